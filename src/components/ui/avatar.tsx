@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { useTheme } from '@/theme/theme.provider';
+
+import { getAvatarColorPair, getInitials } from './avatar.utils';
+import { PresenceDot, type PresenceState } from './presence-dot';
+
+interface AvatarProps {
+  /** Selects the colours. */
+  id: string;
+  name: string;
+  size?: number;
+  shape?: 'circle' | 'square';
+  presence?: PresenceState;
+}
+
+export function Avatar({ id, name, size = 48, shape = 'circle', presence }: AvatarProps): ReactElement {
+  const isDark = useTheme().colorScheme === 'dark';
+  const { pale, deep } = getAvatarColorPair(id);
+
+  return (
+    <View
+      className="items-center justify-center"
+      style={{
+        width: size,
+        height: size,
+        borderRadius: shape === 'circle' ? size / 2 : size / 3,
+        backgroundColor: isDark ? deep : pale,
+      }}
+    >
+      <Text
+        aria-hidden
+        allowFontScaling={false}
+        className="select-none font-semibold"
+        style={{ color: isDark ? pale : deep, fontSize: Math.max(11, Math.round(size * 0.36)) }}
+      >
+        {getInitials(name)}
+      </Text>
+      {presence !== undefined && <PresenceDot presence={presence} avatarSize={size} />}
+    </View>
+  );
+}

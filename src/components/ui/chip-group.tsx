@@ -1,0 +1,62 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { AppText } from './app-text';
+
+interface ChipOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipGroupProps<Value> {
+  options: ChipOption<Value>[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+/** A row of chips of which exactly one is selected. It scrolls when the labels do not fit. */
+export function ChipGroup<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="shrink-0 grow-0"
+    >
+      <View role="tablist" className="flex-row gap-2 px-4">
+        {options.map(({ value, label }) => {
+          const isSelected = value === selectedValue;
+          return (
+            <Pressable
+              key={value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onSelect(value)}
+              className="min-h-11 justify-center rounded-full hover:opacity-80 active:opacity-60"
+            >
+              <View
+                className={clsx(
+                  'rounded-full px-3.5 py-1.5',
+                  isSelected ? 'bg-primary' : 'bg-input-background',
+                )}
+              >
+                <AppText
+                  variant="secondary"
+                  weight={isSelected ? 'semibold' : 'medium'}
+                  color={isSelected ? 'on-primary' : 'foreground-muted'}
+                >
+                  {label}
+                </AppText>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
