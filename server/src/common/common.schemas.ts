@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+const DEFAULT_PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 200;
+const MAX_ID_COUNT = 100;
+
+export const uuidSchema = z.uuid().toLowerCase();
+
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+interface TextOptions {
+  minLength?: number;
+  maxLength: number;
+  /** Removes leading and trailing whitespace before the length is checked. */
+  trim?: boolean;
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Text that PostgreSQL stores unchanged. `minLength` and `maxLength` count code points. */
+export function createTextSchema({ minLength = 1, maxLength, trim = false }: TextOptions): z.ZodString {
+  return (trim ? z.string().trim() : z.string())
+    .superRefine((text, context) => {
+      if (text.includes('\0') || !text.isWellFormed()) {
+        context.addIssue('must not contain NUL or an unpaired surrogate');
+      }
+      const length = countCodePoints(text);
+      if (length < minLength || length > maxLength) {
+        context.addIssue(`length ${length} is outside the range ${minLength} to ${maxLength} code points`);
+      }
+    })
+    .meta({ minLength, maxLength });
+}
+
+/** A query parameter of comma-separated UUIDs. */
+export const idListSchema = z
+  .string()
+  .transform((text) => text.split(',').map((id) => id.trim()))
+  .pipe(z.array(uuidSchema).max(MAX_ID_COUNT))
+  .describe(`At most ${MAX_ID_COUNT} comma-separated ids`);
+
+export const limitSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
+
+/** The successful acknowledgement of a client event; `extend` it to return data. */
+export const acknowledgementSchema = z.object({ ok: z.literal(true) }).meta({ id: 'Acknowledgement' });
+export type Acknowledgement = z.infer<typeof acknowledgementSchema>;

@@ -1,0 +1,68 @@
+import { parse as parseConnectionString } from 'pg-connection-string';
+import { z } from 'zod';
+import { isLoopbackHost } from '../common/network.js';
+
+const MASTER_KEY_SIZE_BYTES = 32;
+
+function createCommaSeparatedSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
+  return z
+    .string()
+    .transform((text) => text.split(',').map((item) => item.trim()))
+    .pipe(z.array(itemSchema))
+    .default([]);
+}
+
+function createUrlSchema(...schemes: string[]): z.ZodURL {
+  return z.url({
+    protocol: new RegExp(`^(${schemes.join('|')})$`),
+    abort: true,
+    error: ({ input }) =>
+      input === undefined ? 'is required' : `must be a URL with the scheme ${schemes.join(' or ')}`,
+  });
+}
+
+function isDatabaseConnectionSecure(databaseUrl: string): boolean {
+  const { host, sslmode } = parseConnectionString(databaseUrl);
+  const isSameHost = host !== null && (host.startsWith('/') || isLoopbackHost(host));
+  return isSameHost || sslmode === 'verify-full';
+}
+
+function isRedisConnectionSecure(redisUrl: string): boolean {
+  const { protocol, hostname } = new URL(redisUrl);
+  return protocol === 'rediss:' || isLoopbackHost(hostname);
+}
+
+const originSchema = createUrlSchema('https', 'http')
+  .refine((url) => new URL(url).pathname === '/', 'must not have a path')
+  .transform((url) => new URL(url).origin);
+
+export const environmentSchema = z.object({
+  DATABASE_URL: createUrlSchema('postgres', 'postgresql').refine(
+    isDatabaseConnectionSecure,
+    'must have sslmode=verify-full unless the database is on this host',
+  ),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: originSchema,
+  MASTER_KEY: z
+    .base64()
+    .transform((text) => Buffer.from(text, 'base64'))
+    .refine(
+      (key) => key.length === MASTER_KEY_SIZE_BYTES,
+      `must be ${MASTER_KEY_SIZE_BYTES} bytes in base64; generate it with "openssl rand -base64 32"`,
+    ),
+  STORAGE_DIRECTORY: z.string(),
+  SMTP_URL: createUrlSchema('smtps', 'smtp'),
+  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+  REDIS_URL: createUrlSchema('rediss', 'redis')
+    .refine(isRedisConnectionSecure, 'must use rediss:// unless Redis is on this host')
+    .optional(),
+  TLS_CERTIFICATE_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  TLS_PROXY_ADDRESSES: createCommaSeparatedSchema(
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or CIDR ranges'),
+  ),
+  ALLOWED_ORIGINS: createCommaSeparatedSchema(originSchema),
+  WEB_DIRECTORY: z.string().optional(),
+});
+export type Environment = z.infer<typeof environmentSchema>;

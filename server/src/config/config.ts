@@ -1,0 +1,89 @@
+import { resolve } from 'node:path';
+import { isLoopbackHost } from '../common/network.js';
+import { OperatorError } from '../errors/operator-error.js';
+import { environmentSchema, type Environment } from './config.schemas.js';
+
+const DEFAULT_WEB_DIRECTORY = resolve(import.meta.dirname, '../../../dist');
+
+/** The validated settings; docs/configuration.md describes each. The class is the injection token. */
+export abstract class Config {
+  abstract readonly databaseUrl: string;
+  abstract readonly databasePoolSize: number;
+  abstract readonly port: number;
+  /** The address to listen on; null means every interface. */
+  abstract readonly listenHost: string | null;
+  /** An origin, without a trailing slash. */
+  abstract readonly publicUrl: string;
+  abstract readonly masterKey: Buffer;
+  abstract readonly storageDirectory: string;
+  abstract readonly smtpUrl: string;
+  abstract readonly mailFrom: string;
+  abstract readonly redisUrl: string | null;
+  abstract readonly tls: { certificateFile: string; keyFile: string } | null;
+  abstract readonly tlsProxyAddresses: string[];
+  /** Browser origins that may call the API, besides `publicUrl`. */
+  abstract readonly allowedOrigins: (string | RegExp)[];
+  abstract readonly webDirectory: string;
+}
+
+function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  const entries = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
+  const result = environmentSchema.safeParse(Object.fromEntries(entries), {
+    error: ({ input }) => (input === undefined ? 'is required' : undefined),
+  });
+  if (!result.success) {
+    const lines = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
+    throw new OperatorError(['Invalid settings:', ...lines].join('\n'));
+  }
+  return result.data;
+}
+
+function getTlsFiles({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Environment): Config['tls'] {
+  if (TLS_CERTIFICATE_FILE && TLS_KEY_FILE) {
+    return { certificateFile: TLS_CERTIFICATE_FILE, keyFile: TLS_KEY_FILE };
+  }
+  if (TLS_CERTIFICATE_FILE || TLS_KEY_FILE) {
+    throw new OperatorError('TLS_CERTIFICATE_FILE and TLS_KEY_FILE must be set together.');
+  }
+  return null;
+}
+
+/** Without TLS the server is reachable from its own host only. */
+function getListenHost(publicUrl: string, hasTls: boolean): string | null {
+  const { protocol, hostname } = new URL(publicUrl);
+  if (hasTls) {
+    if (protocol !== 'https:') {
+      throw new OperatorError(`PUBLIC_URL ${publicUrl} must use https when TLS is configured.`);
+    }
+    return null;
+  }
+  if (!isLoopbackHost(hostname)) {
+    throw new OperatorError(
+      `PUBLIC_URL ${publicUrl} requires TLS: set TLS_CERTIFICATE_FILE and TLS_KEY_FILE, or TLS_PROXY_ADDRESSES.`,
+    );
+  }
+  return hostname === 'localhost' ? '127.0.0.1' : hostname.replace(/[[\]]/g, '');
+}
+
+/** Validates `variables`. An empty variable counts as unset. */
+export function loadConfig(variables: NodeJS.ProcessEnv): Config {
+  const environment = parseEnvironment(variables);
+  const tls = getTlsFiles(environment);
+  const hasTls = tls !== null || environment.TLS_PROXY_ADDRESSES.length > 0;
+  return {
+    databaseUrl: environment.DATABASE_URL,
+    databasePoolSize: environment.DATABASE_POOL_SIZE,
+    port: environment.PORT,
+    listenHost: getListenHost(environment.PUBLIC_URL, hasTls),
+    publicUrl: environment.PUBLIC_URL,
+    masterKey: environment.MASTER_KEY,
+    storageDirectory: resolve(environment.STORAGE_DIRECTORY),
+    smtpUrl: environment.SMTP_URL,
+    mailFrom: environment.MAIL_FROM,
+    redisUrl: environment.REDIS_URL ?? null,
+    tls,
+    tlsProxyAddresses: environment.TLS_PROXY_ADDRESSES,
+    allowedOrigins: environment.ALLOWED_ORIGINS,
+    webDirectory: resolve(environment.WEB_DIRECTORY ?? DEFAULT_WEB_DIRECTORY),
+  };
+}

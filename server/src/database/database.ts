@@ -1,0 +1,108 @@
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { TypeOverrides, types, type Pool, type PoolClient, type QueryResultRow } from 'pg';
+import { Config } from '../config/config.js';
+import { DatabaseConnectionError, isDatabaseUnavailable } from './database-errors.js';
+import { createPool } from './pool.js';
+
+/** SQL text, or a named statement that each connection prepares once. A name must be unique. */
+export type Statement = string | { name: string; text: string };
+
+/** Runs statements: either the pool or one transaction. */
+export abstract class Queryable {
+  abstract query<Row extends QueryResultRow>(statement: Statement, values?: unknown[]): Promise<Row[]>;
+
+  /** Returns the first row, or null when there is none. */
+  async queryOptional<Row extends QueryResultRow>(
+    statement: Statement,
+    values?: unknown[],
+  ): Promise<Row | null> {
+    const [row] = await this.query<Row>(statement, values);
+    return row ?? null;
+  }
+
+  /** Returns the first row of a statement that always yields one. */
+  async queryOne<Row extends QueryResultRow>(statement: Statement, values?: unknown[]): Promise<Row> {
+    const [row] = await this.query<Row>(statement, values);
+    if (!row) {
+      throw new Error(`statement returned no row: ${JSON.stringify(statement)}`);
+    }
+    return row;
+  }
+}
+
+class Connection extends Queryable {
+  constructor(private readonly client: PoolClient) {
+    super();
+  }
+
+  async query<Row extends QueryResultRow>(statement: Statement, values?: unknown[]): Promise<Row[]> {
+    const query = typeof statement === 'string' ? { text: statement, values } : { ...statement, values };
+    const { rows } = await this.client.query<Row>(query);
+    return rows;
+  }
+}
+
+@Injectable()
+export class Database extends Queryable implements OnApplicationShutdown {
+  private readonly pool: Pool;
+
+  constructor(config: Config) {
+    super();
+    // Counters and row counts stay far below Number.MAX_SAFE_INTEGER.
+    const typeParsers = new TypeOverrides();
+    typeParsers.setTypeParser(types.builtins.INT8, Number);
+    this.pool = createPool({
+      connectionString: config.databaseUrl,
+      max: config.databasePoolSize,
+      types: typeParsers,
+    });
+  }
+
+  query<Row extends QueryResultRow>(statement: Statement, values?: unknown[]): Promise<Row[]> {
+    return this.useConnection((connection) => connection.query<Row>(statement, values));
+  }
+
+  /**
+   * Commits when `callback` resolves and rolls back when it rejects. `callback` must query only through
+   * `transaction`: waiting for a second connection while holding one can exhaust the pool.
+   */
+  runTransaction<Result>(callback: (transaction: Queryable) => Promise<Result>): Promise<Result> {
+    return this.useConnection(async (connection) => {
+      await connection.query('BEGIN');
+      try {
+        const result = await callback(connection);
+        await connection.query('COMMIT');
+        return result;
+      } catch (error) {
+        await connection.query('ROLLBACK');
+        throw error;
+      }
+    });
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+
+  private async useConnection<Result>(callback: (connection: Queryable) => Promise<Result>): Promise<Result> {
+    const client = await this.pool.connect().catch((error: unknown) => {
+      throw new DatabaseConnectionError(error);
+    });
+    let connectionError: DatabaseConnectionError | undefined;
+    const recordConnectionError = (error: unknown): void => {
+      connectionError = new DatabaseConnectionError(error);
+    };
+    client.on('error', recordConnectionError);
+    try {
+      return await callback(new Connection(client));
+    } catch (error) {
+      if (isDatabaseUnavailable(error)) {
+        recordConnectionError(error);
+      }
+      throw connectionError ?? error;
+    } finally {
+      client.off('error', recordConnectionError);
+      client.release(connectionError);
+    }
+  }
+}

@@ -1,0 +1,22 @@
+import { STATUS_BY_ERROR_CODE, type ApiErrorBody, type ErrorCode } from './errors.schemas.js';
+
+/** A refusal that reaches the client: as an HTTP response, an acknowledgement or a handshake error. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: Pick<ApiErrorBody, 'field' | 'retryAfterSeconds'> = {},
+  ) {
+    super(message);
+  }
+
+  get status(): number {
+    return STATUS_BY_ERROR_CODE[this.code];
+  }
+
+  toBody(): ApiErrorBody {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+export const STATUS_BY_ERROR_CODE = {
+  validation_failed: 400,
+  password_too_weak: 400,
+  invalid_password_token: 400,
+  invalid_one_time_code: 400,
+  challenge_expired: 400,
+  wrong_current_password: 400,
+  invalid_credentials: 401,
+  token_invalid: 401,
+  token_expired: 401,
+  account_deactivated: 401,
+  forbidden: 403,
+  read_only: 403,
+  not_group_owner: 403,
+  not_message_author: 403,
+  not_found: 404,
+  email_taken: 409,
+  extension_taken: 409,
+  last_admin: 409,
+  member_unavailable: 409,
+  group_full: 409,
+  owner_must_transfer: 409,
+  edit_window_expired: 409,
+  message_not_editable: 409,
+  conversation_archived: 409,
+  reaction_limit_reached: 409,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+export const errorCodeSchema = z
+  .enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[])
+  .meta({ id: 'ErrorCode' });
+
+export const apiErrorBodySchema = z
+  .object({
+    code: errorCodeSchema,
+    message: z.string(),
+    field: z.string().optional(),
+    retryAfterSeconds: z.int().optional(),
+  })
+  .meta({ id: 'ApiErrorBody' });
+export type ApiErrorBody = z.infer<typeof apiErrorBodySchema>;

@@ -1,0 +1,41 @@
+import { HttpException, HttpStatus, Logger } from '@nestjs/common';
+import { isDatabaseUnavailable } from '../database/database-errors.js';
+import { ApiError } from './api-error.js';
+
+const logger = new Logger('Errors');
+
+/** Returns the status of an error raised by Nest or by Express middleware, such as the body parser. */
+function getHttpStatus(error: Error): HttpStatus {
+  if (error instanceof HttpException) {
+    return error.getStatus();
+  }
+  return 'expose' in error && 'status' in error ? Number(error.status) : HttpStatus.INTERNAL_SERVER_ERROR;
+}
+
+function toClientError(error: Error): ApiError | null {
+  const status = getHttpStatus(error);
+  if (status === HttpStatus.NOT_FOUND) {
+    return new ApiError('not_found', 'no route or file matches the request');
+  }
+  if (status === HttpStatus.PAYLOAD_TOO_LARGE) {
+    return new ApiError('payload_too_large', error.message);
+  }
+  return status < HttpStatus.INTERNAL_SERVER_ERROR ? new ApiError('validation_failed', error.message) : null;
+}
+
+/** Maps any thrown value to the error that the client receives. Unexpected errors are logged, not sent. */
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (isDatabaseUnavailable(error)) {
+    logger.warn(`database is unavailable: ${String(error)}`);
+    return new ApiError('service_unavailable', 'database is unavailable');
+  }
+  const clientError = error instanceof Error ? toClientError(error) : null;
+  if (clientError) {
+    return clientError;
+  }
+  logger.error(error instanceof Error ? error.stack : error);
+  return new ApiError('internal_error', 'internal server error');
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { errorCodeSchema } from '../errors/errors.schemas.js';
+import { messagingClientEvents, messagingServerEvents } from '../messaging-events.schemas.js';
+import { presenceClientEvents, presenceServerEvents } from '../presence/presence.schemas.js';
+import { userSchema } from '../users/users.schemas.js';
+
+/** Every client event, with its payload and its successful acknowledgement. */
+export const clientEventsSchema = z
+  .object({ ...presenceClientEvents, ...messagingClientEvents })
+  .meta({ id: 'ClientEvents' });
+export type ClientEvents = z.input<typeof clientEventsSchema>;
+export type ClientEventName = keyof ClientEvents;
+
+/** Every server event, with its payload. */
+export const serverEventsSchema = z
+  .object({
+    'session:ended': z.object({ code: errorCodeSchema }),
+    'user:changed': userSchema,
+    ...presenceServerEvents,
+    ...messagingServerEvents,
+  })
+  .meta({ id: 'ServerEvents' });
+export type ServerEvents = z.infer<typeof serverEventsSchema>;
+export type ServerEventName = keyof ServerEvents;

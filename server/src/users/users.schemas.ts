@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { createTextSchema, idListSchema, timestampSchema, uuidSchema } from '../common/common.schemas.js';
+import { createListSchema, pageQuerySchema } from '../common/pagination.js';
+import { presenceSchema } from '../presence/presence.schemas.js';
+
+export const MAX_EMAIL_LENGTH = 254;
+
+export const roleSchema = z.enum(['member', 'admin', 'auditor']).meta({ id: 'Role' });
+export type Role = z.infer<typeof roleSchema>;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH)
+  .pipe(z.email({ pattern: z.regexes.html5Email }));
+
+export const languageSchema = z
+  .string()
+  .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/, 'must be a BCP 47 language tag, such as de or pt-BR');
+
+export const userSchema = z
+  .object({
+    id: uuidSchema,
+    orgId: uuidSchema,
+    email: z.string(),
+    displayName: z.string(),
+    title: z.string().nullable(),
+    department: z.string().nullable(),
+    extension: z.string().nullable(),
+    roles: z.array(roleSchema),
+    active: z.boolean(),
+    presence: presenceSchema,
+    language: z.string(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof userSchema>;
+
+export const userListSchema = createListSchema(userSchema).meta({ id: 'UserList' });
+export type UserList = z.infer<typeof userListSchema>;
+
+export const userSearchQuerySchema = pageQuerySchema.extend({
+  query: createTextSchema({ minLength: 0, maxLength: MAX_EMAIL_LENGTH, trim: true }).optional(),
+});
+export type UserSearchQuery = z.infer<typeof userSearchQuerySchema>;
+
+export const directoryQuerySchema = userSearchQuerySchema.extend({ ids: idListSchema.optional() });
+export type DirectoryQuery = z.infer<typeof directoryQuerySchema>;
