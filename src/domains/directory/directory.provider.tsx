@@ -1,0 +1,37 @@
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
+
+import { useSession } from '@/domains/session/session.context';
+import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
+import { useRequiredContext } from '@/infrastructure/use-required-context.hook';
+
+import { PresenceService } from './presence.service';
+import { UserService } from './user.service';
+
+interface Directory {
+  users: UserService;
+  presence: PresenceService;
+}
+
+const DirectoryContext = createContext<Directory | null>(null);
+
+/** Mounted inside a signed-in session. */
+export function DirectoryProvider({ children }: PropsWithChildren): ReactNode {
+  const { user, api, realtime, cache } = useSession();
+  const { appActivity } = useDependencies();
+  const isMember = user.roles.includes('member');
+  const directory = useMemo(() => {
+    const dependencies = { api, realtime, cache, appActivity };
+    return { users: new UserService(dependencies), presence: new PresenceService(dependencies) };
+  }, [api, realtime, cache, appActivity]);
+
+  useEffect(() => {
+    const subscriptions = [...directory.users.start(), ...(isMember ? directory.presence.start() : [])];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [directory, isMember]);
+
+  return <DirectoryContext value={directory}>{children}</DirectoryContext>;
+}
+
+export function useDirectory(): Directory {
+  return useRequiredContext(DirectoryContext, 'DirectoryProvider');
+}

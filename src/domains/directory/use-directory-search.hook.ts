@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { NetworkError } from '@/infrastructure/api/api.errors';
+import type { User } from '@/infrastructure/api/api.generated';
+import { matchesQuery } from '@/infrastructure/text/text-match.utils';
+
+import { useDirectory } from './directory.provider';
+import { type PagedSearchState, usePagedSearch } from './use-paged-search.hook';
+
+const STALE_TIME_MS = 30_000;
+
+function searchKnownUsers(users: User[], query: string): User[] {
+  const { compare } = new Intl.Collator();
+  return users
+    .filter(({ active, roles }) => active && roles.includes('member'))
+    .filter(({ displayName, title, department, email, extension }) =>
+      matchesQuery([displayName, title, department, email, extension].join(' '), query),
+    )
+    .sort((first, second) => compare(first.displayName, second.displayName));
+}
+
+/** Searches the active members; an empty `query` lists them all. Offline, it searches the users already known. */
+export function useDirectorySearch(query: string): PagedSearchState & { users: User[] } {
+  const { users } = useDirectory();
+  const { items, ...search } = usePagedSearch({
+    queryKey: ['directory', 'search'],
+    query,
+    staleTimeMs: STALE_TIME_MS,
+    fetchPage: (debouncedQuery, cursor) => users.fetchUsers({ query: debouncedQuery, cursor }),
+  });
+
+  const isUnreachable = items.length === 0 && search.error instanceof NetworkError;
+  const knownUsers = useStore(users.state, (state) => (isUnreachable ? state.users : null));
+  const knownMatches = useMemo(
+    () => (knownUsers ? searchKnownUsers([...knownUsers.values()], query) : []),
+    [knownUsers, query],
+  );
+
+  // Without a known match the error stays, because "nobody found" could be untrue.
+  if (knownMatches.length === 0) return { ...search, users: items };
+  return { ...search, users: knownMatches, isLoading: false, error: null };
+}

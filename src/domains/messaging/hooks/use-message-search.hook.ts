@@ -1,0 +1,23 @@
+import { type PagedSearchState, usePagedSearch } from '@/domains/directory/use-paged-search.hook';
+import { useSession } from '@/domains/session/session.context';
+import type { MessageMatch } from '@/infrastructure/api/api.generated';
+
+import { messagingQueryKeys } from '../messaging.query-keys';
+
+/** Searches one conversation, or all of them without `conversationId`. A blank `query` has no matches. */
+export function useMessageSearch(
+  query: string,
+  conversationId?: string,
+): PagedSearchState & { matches: MessageMatch[] } {
+  const { api } = useSession();
+  const { items, ...search } = usePagedSearch<MessageMatch>({
+    queryKey: [...messagingQueryKeys.search, conversationId],
+    query,
+    staleTimeMs: 0,
+    fetchPage: async (debouncedQuery, cursor) =>
+      debouncedQuery === ''
+        ? { items: [], nextCursor: null }
+        : api.get('/search/messages', { query: { query: debouncedQuery, conversationId, cursor } }),
+  });
+  return { ...search, matches: items };
+}

@@ -1,0 +1,28 @@
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
+
+import { useSession } from '@/domains/session/session.context';
+import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
+import { useRequiredContext } from '@/infrastructure/use-required-context.hook';
+
+import { MessagingClient } from './messaging.client';
+
+export const MessagingContext = createContext<MessagingClient | null>(null);
+
+/** Mounted inside a signed-in session, and only for an account with the member role. */
+export function MessagingProvider({ children }: PropsWithChildren): ReactNode {
+  const { user, api, realtime, cache, queryClient } = useSession();
+  const { appActivity, createUuid } = useDependencies();
+  const client = useMemo(
+    () =>
+      new MessagingClient({ userId: user.id, api, realtime, cache, queryClient, appActivity, createUuid }),
+    [user.id, api, realtime, cache, queryClient, appActivity, createUuid],
+  );
+
+  useEffect(() => client.start(), [client]);
+
+  return <MessagingContext value={client}>{children}</MessagingContext>;
+}
+
+export function useMessaging(): MessagingClient {
+  return useRequiredContext(MessagingContext, 'MessagingProvider');
+}

@@ -1,0 +1,17 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/infrastructure/api/api.client';
+import type { HttpMethod } from '@/infrastructure/api/api.types';
+import type { AppActivity } from '@/infrastructure/app-activity/app-activity.types';
+import type { RealtimeConnection } from '@/infrastructure/realtime/realtime.connection';
+import type { DeviceCache } from '@/infrastructure/storage/device.cache';
+
+export interface MessagingDependencies {
+  userId: string;
+  api: Pick<ApiClient, HttpMethod>;
+  realtime: Pick<RealtimeConnection, 'status' | 'emit' | 'subscribe'>;
+  cache: DeviceCache;
+  queryClient: QueryClient;
+  appActivity: AppActivity;
+  createUuid: () => string;
+}

@@ -1,0 +1,91 @@
+import { logBackgroundError } from '@/infrastructure/logging/error.logger';
+import type { DeviceCache } from '@/infrastructure/storage/device.cache';
+import { SerialQueue } from '@/infrastructure/storage/serial.queue';
+
+import { CacheCollection } from '../cache/cache.collection';
+import type { MessagingStore } from '../messaging.store';
+import { omitKeys } from '../record.utils';
+import { getNextTimestamp, isUnsent, type OutboxEntry, sortEntries } from './outbox.rules';
+
+/** Keeps the outbox in the store and in the device cache. A change is stored before the store shows it. */
+export class OutboxRepository {
+  private readonly storedEntries: CacheCollection<OutboxEntry>;
+  private readonly queue = new SerialQueue();
+
+  constructor(
+    private readonly store: MessagingStore,
+    cache: DeviceCache,
+  ) {
+    this.storedEntries = new CacheCollection(cache, 'outbox:');
+  }
+
+  /** Adopts what an earlier run or another browser tab has stored, sent or discarded. */
+  reloadEntries(): Promise<void> {
+    const entriesAtCall = this.store.getState().outbox;
+    return this.queue.enqueue(async () => {
+      const stored = await this.storedEntries.getAll();
+      this.store.setState(({ outbox }) => {
+        // The keys of the entries that were confirmed or released since the call are still being removed.
+        const unsentIds = new Set(outbox.filter(isUnsent).map((entry) => entry.clientId));
+        const settledIds = [...entriesAtCall, ...outbox]
+          .map((entry) => entry.clientId)
+          .filter((id) => !unsentIds.has(id));
+        const confirmed = outbox.filter((entry) => !isUnsent(entry));
+        return { outbox: sortEntries([...confirmed, ...Object.values(omitKeys(stored, ...settledIds))]) };
+      });
+    });
+  }
+
+  addEntry(fields: Omit<OutboxEntry, 'createdAt'>): Promise<void> {
+    return this.queue.enqueue(async () => {
+      const entry = { ...fields, createdAt: getNextTimestamp(this.store.getState().outbox, Date.now()) };
+      await this.storedEntries.set(entry.clientId, entry);
+      this.store.setState(({ outbox }) => ({ outbox: [...outbox, entry] }));
+    });
+  }
+
+  /** Does nothing when the entry has been confirmed or removed in the meantime. */
+  updateEntry(clientId: string, changes: Partial<OutboxEntry>): Promise<void> {
+    return this.queue.enqueue(async () => {
+      const entry = this.store.getState().outbox.find((candidate) => candidate.clientId === clientId);
+      if (!entry || !isUnsent(entry)) return;
+      await this.storedEntries.set(clientId, { ...entry, ...changes });
+      this.applyChanges(clientId, changes);
+    });
+  }
+
+  removeEntry(clientId: string): Promise<void> {
+    return this.queue.enqueue(async () => {
+      await this.storedEntries.remove(clientId);
+      this.removeFromStore(clientId);
+    });
+  }
+
+  confirmEntry(clientId: string, confirmedSequence: number): void {
+    this.applyChanges(clientId, { confirmedSequence });
+    this.removeKey(clientId);
+  }
+
+  /** Removes an obsolete entry from the store at once. */
+  releaseEntry(clientId: string): void {
+    this.removeFromStore(clientId);
+    this.removeKey(clientId);
+  }
+
+  /** A key that remains causes only a resend, which the server de-duplicates. */
+  private removeKey(clientId: string): void {
+    this.queue.enqueue(() => this.storedEntries.remove(clientId)).catch(logBackgroundError);
+  }
+
+  private applyChanges(clientId: string, changes: Partial<OutboxEntry>): void {
+    this.store.setState(({ outbox }) => ({
+      outbox: sortEntries(
+        outbox.map((entry) => (entry.clientId === clientId ? { ...entry, ...changes } : entry)),
+      ),
+    }));
+  }
+
+  private removeFromStore(clientId: string): void {
+    this.store.setState(({ outbox }) => ({ outbox: outbox.filter((entry) => entry.clientId !== clientId) }));
+  }
+}

@@ -1,0 +1,108 @@
+import type { Conversation, Membership, Message, MessagePage } from '@/infrastructure/api/api.generated';
+
+import { buildConversation } from './messaging.builders';
+
+const DEFAULT_PAGE_SIZE = 50;
+
+export interface PageQuery {
+  limit?: number;
+  after?: number;
+  beforeSequence?: number;
+  afterSequence?: number;
+  aroundSequence?: number;
+  fromTimestamp?: string;
+}
+
+type ConversationFields = Pick<
+  Conversation,
+  'id' | 'type' | 'title' | 'createdBy' | 'createdAt' | 'archived'
+>;
+
+/** The rows of one conversation, and each member's view of them as the server's API defines it. */
+export class StoredConversation {
+  revision = 0;
+  readonly memberships = new Map<string, Membership>();
+  /** By id, in sequence order. The stored messages have no `quote`, which depends on the reader. */
+  readonly messages = new Map<string, Message>();
+
+  constructor(readonly fields: ConversationFields) {}
+
+  viewMessage(reader: Membership, message: Message): Message {
+    const quoted = this.messages.get(message.replyToId ?? '');
+    if (!quoted || message.deletedAt || quoted.sequence < reader.joinedSequence) return { ...message };
+    const { id, senderId, kind, body, sequence, revision, deletedAt } = quoted;
+    return { ...message, quote: { id, senderId, kind, body, sequence, revision, deletedAt } };
+  }
+
+  viewMessages(reader: Membership): Message[] {
+    return [...this.messages.values()]
+      .filter((message) => message.sequence >= reader.joinedSequence)
+      .map((message) => this.viewMessage(reader, message));
+  }
+
+  viewSummary(reader: Membership): Conversation {
+    const messages = this.viewMessages(reader);
+    const others = [...this.memberships.values()].filter((membership) => membership !== reader);
+    const unread = messages.filter(
+      ({ sequence, senderId, kind, deletedAt }) =>
+        sequence > reader.lastReadSequence && senderId !== reader.userId && kind !== 'system' && !deletedAt,
+    );
+    const getWatermark = (field: 'lastDeliveredSequence' | 'lastReadSequence') =>
+      others.length === 0 ? 0 : Math.min(...others.map((membership) => membership[field]));
+
+    return buildConversation({
+      ...this.fields,
+      peerId: this.fields.type === 'direct' ? (others[0]?.userId ?? null) : null,
+      memberCount: this.memberships.size,
+      revision: this.revision,
+      membership: { ...reader },
+      deliveredSequence: getWatermark('lastDeliveredSequence'),
+      readSequence: getWatermark('lastReadSequence'),
+      unreadCount: Math.min(unread.length, 1000),
+      unreadMentionCount: unread.filter(({ mentions }) =>
+        mentions.some(({ userId }) => userId === reader.userId),
+      ).length,
+      lastMessage: messages.at(-1) ?? null,
+      lastMessageAt: messages.at(-1)?.createdAt ?? this.fields.createdAt,
+    });
+  }
+
+  viewPage(reader: Membership, { limit = DEFAULT_PAGE_SIZE, after, ...position }: PageQuery): MessagePage {
+    const messages = this.viewMessages(reader);
+    const page = { nextCursor: null, hasOlder: false, throughRevision: this.revision };
+
+    if (after !== undefined) {
+      const changes = messages
+        .filter(({ revision }) => revision > after)
+        .sort((a, b) => a.revision - b.revision);
+      const items = changes.slice(0, limit);
+      const hasNewer = changes.length > limit;
+      return {
+        ...page,
+        items,
+        hasNewer,
+        throughRevision: hasNewer ? (items.at(-1)?.revision ?? after) : this.revision,
+      };
+    }
+
+    const [start, end] = getIndexRange(messages, position, limit);
+    return {
+      ...page,
+      items: messages.slice(Math.max(start, 0), end),
+      hasOlder: start > 0,
+      hasNewer: end < messages.length,
+    };
+  }
+}
+
+function getIndexRange(messages: Message[], query: PageQuery, limit: number): [start: number, end: number] {
+  const { beforeSequence = Infinity, afterSequence, aroundSequence, fromTimestamp } = query;
+  const countBefore = (sequence: number) => messages.filter((message) => message.sequence < sequence).length;
+  const rangeFrom = (start: number): [number, number] => [start, start + limit];
+
+  if (afterSequence !== undefined) return rangeFrom(countBefore(afterSequence + 1));
+  if (aroundSequence !== undefined) return rangeFrom(countBefore(aroundSequence) - Math.floor(limit / 2));
+  if (fromTimestamp !== undefined)
+    return rangeFrom(messages.filter(({ createdAt }) => createdAt < fromTimestamp).length);
+  return rangeFrom(countBefore(beforeSequence) - limit);
+}
