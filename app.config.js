@@ -1,0 +1,58 @@
+const { version } = require('./package.json');
+
+const BRAND_COLOR = '#00338D';
+// Each organisation signs and distributes its own build, under its own identifier.
+const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.sotto.messenger';
+const FACE_ID_PERMISSION = 'Sotto uses Face ID to unlock the app.';
+
+/** Returns the configuration for the Expo project in `projectRoot`: the repository, or dev/. */
+module.exports = ({ projectRoot }) => {
+  const getAssetPath = (fileName) => `${projectRoot === __dirname ? '.' : '..'}/assets/${fileName}`;
+
+  return {
+    name: 'Sotto',
+    slug: 'sotto',
+    scheme: 'sotto',
+    version,
+    platforms: ['ios', 'android', 'web'],
+    icon: getAssetPath('icon.png'),
+    userInterfaceStyle: 'automatic',
+    ios: {
+      bundleIdentifier: APP_IDENTIFIER,
+      supportsTablet: true,
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        RCTAsyncStorageExcludeFromBackup: true,
+      },
+    },
+    android: {
+      package: APP_IDENTIFIER,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: getAssetPath('adaptive-icon.png'),
+        monochromeImage: getAssetPath('adaptive-icon.png'),
+        backgroundColor: BRAND_COLOR,
+      },
+      // Expo's template and expo-screen-capture's screenshot listener request these; the app uses neither.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.READ_MEDIA_IMAGES',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    web: { output: 'single', favicon: getAssetPath('favicon.png'), themeColor: BRAND_COLOR },
+    // The server hosts the web build under /app/.
+    experiments: { baseUrl: '/app' },
+    plugins: [
+      ['expo-dev-client', { addGeneratedScheme: false }],
+      ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
+      ['expo-localization', { supportedLocales: ['de', 'en'] }],
+      ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
+      [
+        'expo-splash-screen',
+        { image: getAssetPath('adaptive-icon.png'), imageWidth: 240, backgroundColor: BRAND_COLOR },
+      ],
+    ],
+  };
+};

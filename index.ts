@@ -1,0 +1,4 @@
+import { productionDependencies } from '@/infrastructure/dependencies/production.dependencies';
+import { registerApp } from '@/register-app';
+
+registerApp(productionDependencies);

@@ -1,0 +1,19 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+/** Room for the focused field's error message. */
+const KEYBOARD_CLEARANCE_PX = 72;
+
+/** Scrolls the focused field clear of the keyboard. Its content fills at least the available height. */
+export function FormScrollView({ children }: PropsWithChildren): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE_PX}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ListGroup } from '@/components/ui/list-group';
+import { SectionLabel } from '@/components/ui/section-label';
+import { useToast } from '@/components/ui/toast.provider';
+
+import { useErrorToast } from '../hooks/use-error-toast.hook';
+import type { AppLockService } from '../services/app-lock.service';
+import { SwitchRow } from './switch-row';
+
+export function AppLockSection({ appLock }: { appLock: AppLockService }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const { preferences } = useStore(appLock.state);
+
+  async function setLockEnabled(isEnabled: boolean): Promise<void> {
+    const result = await appLock.setLockEnabled(isEnabled, t('settings.appLock.confirmPrompt'));
+    if (result === 'noScreenLock') showToast(t('settings.appLock.noScreenLock'), 'warning');
+  }
+
+  return (
+    <View>
+      <SectionLabel label={t('settings.appLock.section')} />
+      <ListGroup>
+        <SwitchRow
+          icon="finger-print"
+          label={t('settings.appLock.label')}
+          description={t('settings.appLock.description')}
+          value={preferences.isLockEnabled}
+          onChange={(isEnabled) => void setLockEnabled(isEnabled).catch(showErrorToast)}
+        />
+        <SwitchRow
+          icon="eye-off"
+          label={t('settings.appSwitcher.label')}
+          description={t(
+            Platform.OS === 'android'
+              ? 'settings.appSwitcher.androidDescription'
+              : 'settings.appSwitcher.description',
+          )}
+          value={preferences.isHiddenInAppSwitcher}
+          onChange={(isHidden) => void appLock.setHiddenInAppSwitcher(isHidden).catch(showErrorToast)}
+        />
+      </ListGroup>
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { TitleHeader } from '@/components/ui/title-header';
+import { LANGUAGES } from '@/infrastructure/i18n/language.catalog';
+import { useLanguage } from '@/infrastructure/i18n/language.provider';
+import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
+import { useSelectedRouteName } from '@/infrastructure/navigation/use-selected-route.hook';
+
+import { useAppearance } from '../appearance.provider';
+import { ProfileCard } from '../components/profile-card';
+import { useSignOut } from '../hooks/use-sign-out.hook';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const { appearance } = useAppearance();
+  const openDetail = useOpenDetail();
+  const selectedRouteName = useSelectedRouteName();
+  const signOut = useSignOut();
+
+  const sections = [
+    {
+      routeName: 'Language',
+      icon: 'language',
+      label: t('settings.language.title'),
+      value: LANGUAGES[language].nativeName,
+    },
+    {
+      routeName: 'Appearance',
+      icon: 'contrast',
+      label: t('settings.appearance.title'),
+      value: t(`settings.appearance.${appearance}`),
+    },
+    { routeName: 'Security', icon: 'key', label: t('settings.security.title') },
+  ] as const;
+
+  return (
+    <Screen background="surface" hasBottomInset={false}>
+      <TitleHeader title={t('settings.title')} />
+      <ScrollView contentContainerClassName="gap-4 px-4 pb-6">
+        <ProfileCard />
+        <ListGroup>
+          {sections.map(({ routeName, ...rowProps }) => (
+            <ListRow
+              key={routeName}
+              {...rowProps}
+              hasChevron
+              isSelected={routeName === selectedRouteName}
+              onPress={() => openDetail('Settings', routeName)}
+            />
+          ))}
+        </ListGroup>
+        <ListGroup>
+          <ListRow
+            icon="log-out-outline"
+            label={t('settings.signOut.label')}
+            isDestructive
+            onPress={signOut}
+          />
+        </ListGroup>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createStore } from 'zustand';
+
+import type { Connectivity } from './connectivity.types';
+
+export function createConnectivityMonitor(): Connectivity {
+  // NetInfo's reachability test requests a Google host by default.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  const isOnline = createStore<boolean>(() => true);
+  NetInfo.addEventListener(({ isConnected }) => isOnline.setState(isConnected !== false));
+  return { isOnline };
+}

@@ -1,0 +1,23 @@
+import type { Platform } from '@/infrastructure/api/api.generated';
+import type { AppActivity } from '@/infrastructure/app-activity/app-activity.types';
+import type { Connectivity } from '@/infrastructure/connectivity/connectivity.types';
+import type { DeviceSecurity } from '@/infrastructure/device-security/device-security.types';
+import type { PushGateway } from '@/infrastructure/push/push.types';
+import type { CacheDependencies } from '@/infrastructure/storage/device-cache.manager';
+
+/** Everything that the app takes from its platform. An entry point or a test hands it in. */
+export interface AppDependencies extends CacheDependencies {
+  connectivity: Connectivity;
+  appActivity: AppActivity;
+  createUuid: () => string;
+  /** How this device appears in the account's device list. */
+  device: { platform: Platform; name?: string };
+  /** Absent in browsers. */
+  deviceSecurity?: DeviceSecurity;
+  pushGateway?: PushGateway;
+  /** The server that the app connects to without asking. It is accepted even when it uses plain HTTP. */
+  defaultServerUrl?: string;
+  canChangeServer: boolean;
+  /** The token of the invitation or reset link that opened the app. */
+  passwordToken?: string;
+}

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { createAppActivityMonitor } from '@/infrastructure/app-activity/app-activity.monitor';
+import { createConnectivityMonitor } from '@/infrastructure/connectivity/connectivity.monitor';
+import { secretStore } from '@/infrastructure/storage/secret.store';
+
+import type { AppDependencies } from './dependencies.types';
+
+/** The production dependencies that phones and browsers both have. */
+export const sharedDependencies = {
+  keyValueStorage: AsyncStorage,
+  secretStore,
+  connectivity: createConnectivityMonitor(),
+  appActivity: createAppActivityMonitor(),
+  createUuid: randomUUID,
+} satisfies Partial<AppDependencies>;

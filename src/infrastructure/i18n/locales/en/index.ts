@@ -1,0 +1,27 @@
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+
+import auth from './auth.json';
+import chats from './chats.json';
+import common from './common.json';
+import contacts from './contacts.json';
+import conversation from './conversation.json';
+import errors from './errors.json';
+import groups from './groups.json';
+import navigation from './navigation.json';
+import settings from './settings.json';
+import ui from './ui.json';
+
+export { enGB as dateLocale } from 'date-fns/locale/en-GB';
+
+export const translation = {
+  auth,
+  chats,
+  common,
+  contacts,
+  conversation,
+  errors,
+  groups,
+  navigation,
+  settings,
+  ui,
+};

@@ -1,0 +1,138 @@
+import { io, type Socket } from 'socket.io-client';
+import { createStore } from 'zustand';
+
+import { ApiError, isApiErrorBody, isSessionEndError, NetworkError } from '@/infrastructure/api/api.errors';
+import type { ApiErrorBody, ClientEvents, ErrorCode, ServerEvents } from '@/infrastructure/api/api.generated';
+import type { AppActivity } from '@/infrastructure/app-activity/app-activity.types';
+import type { Connectivity } from '@/infrastructure/connectivity/connectivity.types';
+import type { Observable, Unsubscribe } from '@/infrastructure/observable.types';
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+const INITIAL_RECONNECT_DELAY_MS = 500;
+const MAX_RECONNECT_DELAY_MS = 10_000;
+
+export type RealtimeStatus = 'connecting' | 'connected' | 'offline';
+
+export interface RealtimeConnectionOptions {
+  serverUrl: string;
+  accessToken: string;
+  connectivity: Connectivity;
+  appActivity: AppActivity;
+  /** Called when the server no longer accepts `accessToken`. */
+  onSessionEnded: (code: ErrorCode) => void;
+  acknowledgementTimeoutMs?: number;
+}
+
+type Acknowledgement = { ok: true } | { ok: false; error: ApiErrorBody };
+
+/** One device's socket. Between `open` and `close` it reconnects by itself. */
+export class RealtimeConnection {
+  private readonly statusStore = createStore<RealtimeStatus>(() => 'connecting');
+  readonly status: Observable<RealtimeStatus> = this.statusStore;
+
+  private readonly socket: Socket;
+  private subscriptions: Unsubscribe[] = [];
+  private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  private refusalCount = 0;
+
+  constructor(private readonly options: RealtimeConnectionOptions) {
+    this.socket = io(options.serverUrl, {
+      auth: { token: options.accessToken },
+      transports: ['websocket'],
+      autoConnect: false,
+      forceNew: true,
+      reconnectionDelay: INITIAL_RECONNECT_DELAY_MS,
+      reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
+    });
+    this.socket.on('connect', () => this.handleConnect());
+    this.socket.on('disconnect', (reason) => this.handleDisconnect(reason));
+    this.socket.on('connect_error', (error) => this.handleConnectError(error));
+    this.subscribe('session:ended', ({ code }) => options.onSessionEnded(code));
+  }
+
+  open(): void {
+    const { connectivity, appActivity } = this.options;
+    this.subscriptions = [
+      // Also when the network is lost: the socket would otherwise look connected until its ping timeout.
+      connectivity.isOnline.subscribe(() => this.reconnect()),
+      appActivity.state.subscribe((_state, previousState) => {
+        if (previousState === 'background' && !this.socket.connected) this.reconnect();
+      }),
+    ];
+    this.reconnect();
+  }
+
+  close(): void {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    clearTimeout(this.reconnectTimer);
+    this.socket.disconnect();
+  }
+
+  /** Resolves with the acknowledgement. Rejects with NetworkError while disconnected; nothing is buffered. */
+  async emit<Event extends keyof ClientEvents>(
+    event: Event,
+    payload: ClientEvents[Event]['payload'],
+  ): Promise<ClientEvents[Event]['result']> {
+    if (!this.socket.connected) throw new NetworkError(`${event} was not sent: the socket is disconnected`);
+
+    const acknowledgement: Acknowledgement = await this.socket
+      .timeout(this.options.acknowledgementTimeoutMs ?? ACKNOWLEDGEMENT_TIMEOUT_MS)
+      .emitWithAck<string>(event, payload)
+      .catch((cause: unknown) => {
+        throw new NetworkError(`${event} was not acknowledged`, { cause });
+      });
+    if (!acknowledgement.ok) {
+      const error = new ApiError(acknowledgement.error);
+      if (isSessionEndError(error)) this.options.onSessionEnded(error.code);
+      throw error;
+    }
+    return acknowledgement;
+  }
+
+  subscribe<Event extends keyof ServerEvents>(
+    event: Event,
+    listener: (payload: ServerEvents[Event]) => void,
+  ): Unsubscribe {
+    this.socket.on<string>(event, listener);
+    return () => {
+      this.socket.off<string>(event, listener);
+    };
+  }
+
+  /** Connects at once. Disconnecting first cancels the delay of Socket.IO's own reconnection. */
+  private reconnect(): void {
+    clearTimeout(this.reconnectTimer);
+    this.socket.disconnect().connect();
+    this.publishDisconnectedStatus();
+  }
+
+  private handleConnect(): void {
+    this.refusalCount = 0;
+    this.statusStore.setState('connected');
+  }
+
+  private handleDisconnect(reason: Socket.DisconnectReason): void {
+    // Socket.IO buffers an event that is emitted after a missed ping and would replay it out of order.
+    this.socket.sendBuffer = [];
+    this.publishDisconnectedStatus();
+    if (reason === 'io server disconnect') this.scheduleReconnect();
+  }
+
+  private handleConnectError(error: Error): void {
+    const refusal = 'data' in error && isApiErrorBody(error.data) ? new ApiError(error.data) : null;
+    if (refusal && isSessionEndError(refusal)) this.options.onSessionEnded(refusal.code);
+    else if (!this.socket.active) this.scheduleReconnect();
+  }
+
+  /** Socket.IO does not reconnect after the server closed the socket or refused the handshake. */
+  private scheduleReconnect(): void {
+    const delayMs = Math.min(INITIAL_RECONNECT_DELAY_MS * 2 ** this.refusalCount, MAX_RECONNECT_DELAY_MS);
+    const jitterFactor = 0.5 + Math.random() / 2;
+    this.refusalCount += 1;
+    this.reconnectTimer = setTimeout(() => this.reconnect(), delayMs * jitterFactor);
+  }
+
+  private publishDisconnectedStatus(): void {
+    this.statusStore.setState(this.options.connectivity.isOnline.getState() ? 'connecting' : 'offline');
+  }
+}

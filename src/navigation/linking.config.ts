@@ -1,0 +1,30 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import { authPaths } from './auth.routes';
+import { chatPaths } from './chat.routes';
+import { contactPaths } from './contact.routes';
+import type { RootStackParamList } from './routes.types';
+import { settingsPaths } from './settings.routes';
+
+const PREFIXES = ['sotto://'];
+/** The server hosts the web build under /app/. */
+const BASE_PATH = 'app';
+
+export const signedOutLinking: LinkingOptions<RootStackParamList> = {
+  prefixes: PREFIXES,
+  config: { path: BASE_PATH, screens: authPaths },
+};
+
+export const signedInLinking: LinkingOptions<RootStackParamList> = {
+  prefixes: PREFIXES,
+  config: {
+    path: BASE_PATH,
+    initialRouteName: 'Home',
+    screens: {
+      Home: { screens: { Chats: 'chats', Contacts: 'contacts', Settings: 'settings' } },
+      ...chatPaths,
+      ...contactPaths,
+      ...settingsPaths,
+    },
+  },
+};

@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+
+import { useSessionState, useSignInState } from '@/domains/session/session.provider';
+import { AppLockProvider } from '@/features/settings/app-lock.provider';
+import { useTheme } from '@/theme/theme.provider';
+
+import { getAuthScreens } from './auth.routes';
+import { signedInLinking, signedOutLinking } from './linking.config';
+import { RootStack } from './root-stack';
+import { SignedInNavigator } from './signed-in.navigator';
+
+export function RootNavigator(): ReactElement | null {
+  const { colorScheme, colors } = useTheme();
+  const { status } = useSessionState();
+  const signInState = useSignInState();
+  if (status === 'restoring') return null;
+
+  // A mailed link also opens in a browser where someone is signed in.
+  const showsAuthScreens = status === 'signedOut' || signInState.passwordToken !== null;
+  const navigationTheme: Theme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer
+      key={showsAuthScreens ? 'signedOut' : 'signedIn'}
+      theme={navigationTheme}
+      linking={showsAuthScreens ? signedOutLinking : signedInLinking}
+      documentTitle={{ enabled: false }}
+      onReady={hideSplashScreen}
+    >
+      {showsAuthScreens ? (
+        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+          {getAuthScreens(signInState)}
+        </RootStack.Navigator>
+      ) : (
+        <AppLockProvider>
+          <SignedInNavigator />
+        </AppLockProvider>
+      )}
+    </NavigationContainer>
+  );
+}

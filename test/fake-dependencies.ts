@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import { Platform } from 'react-native';
+import { createStore } from 'zustand';
+
+import type { AppActivityState } from '@/infrastructure/app-activity/app-activity.types';
+import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
+
+import { fakeCacheEncryption, FakeKeyValueStorage, FakeSecretStore } from './fake-storage';
+
+export type FakeDependencies = ReturnType<typeof createFakeDependencies>;
+
+/** An online phone in the foreground. Pass the same object twice to simulate a restart. */
+export function createFakeDependencies() {
+  return {
+    keyValueStorage: new FakeKeyValueStorage(),
+    secretStore: new FakeSecretStore(),
+    cacheEncryption: fakeCacheEncryption,
+    connectivity: { isOnline: createStore<boolean>(() => true) },
+    appActivity: { state: createStore<AppActivityState>(() => 'active'), recordInteraction: jest.fn() },
+    createUuid: (): string => randomUUID(),
+    device: { platform: Platform.OS === 'ios' ? 'ios' : 'android', name: 'Test phone' },
+    deviceSecurity: {
+      hasScreenLock: jest.fn(async () => true),
+      authenticateUser: jest.fn(async (_promptMessage: string) => true),
+      setAppSwitcherProtection: jest.fn(async (_isEnabled: boolean) => {}),
+    },
+    canChangeServer: true,
+  } satisfies AppDependencies;
+}
