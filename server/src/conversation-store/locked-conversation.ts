@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { v7 as createUuidV7 } from 'uuid';
+import type { ConversationType } from '../conversations/conversations.schemas.js';
+import type { Mention, Message, MessageEventName, SystemEvent } from '../messages/messages.schemas.js';
+import { DeliveryProgress } from './delivery-progress.js';
+import { createConversationNotFoundError, type Member } from './member.js';
+import { toMessage, type StoredMessage } from './stored-message.js';
+
+export interface ConversationState {
+  id: string;
+  type: ConversationType;
+  title: string | null;
+  archived: boolean;
+  revision: number;
+}
+
+export type MessageDraft = Pick<StoredMessage, 'senderId' | 'clientId' | 'kind'> &
+  Partial<Pick<StoredMessage, 'body' | 'quote' | 'mentions' | 'forwarded' | 'systemEvent'>>;
+
+export type MessageUpdate = Partial<
+  Pick<StoredMessage, 'body' | 'replyToId' | 'quote' | 'mentions' | 'reactions' | 'editedAt' | 'deletedAt'>
+>;
+
+/** One revision of a conversation. */
+export interface MessageChange {
+  event: MessageEventName;
+  message: StoredMessage;
+  /** The socket that receives the message in its acknowledgement instead of as an event. */
+  originSocketId?: string;
+}
+
+/**
+ * A conversation whose row lock the current transaction holds. Its methods only record changes;
+ * `ConversationWriter` stores and publishes them.
+ */
+export class LockedConversation {
+  readonly id: string;
+  readonly messageChanges: MessageChange[] = [];
+  readonly addedMembers: Member[] = [];
+  readonly removedMembers: Member[] = [];
+  private revision: number;
+  private readonly membersByUserId: Map<string, Member>;
+  private readonly progress: DeliveryProgress;
+
+  /** `now` is the time of every change, read after the lock was acquired. */
+  constructor(
+    readonly initialState: ConversationState,
+    members: Member[],
+    readonly now: Date,
+  ) {
+    this.id = initialState.id;
+    this.revision = initialState.revision;
+    this.membersByUserId = new Map(members.map((member) => [member.userId, member]));
+    this.progress = new DeliveryProgress(members);
+  }
+
+  get members(): Member[] {
+    return [...this.membersByUserId.values()];
+  }
+
+  findMember(userId: string): Member | undefined {
+    return this.membersByUserId.get(userId);
+  }
+
+  /** Throws `not_found` unless `userId` is an active member. */
+  getActiveMember(userId: string): Member {
+    const member = this.findMember(userId);
+    if (!member?.isActive) {
+      throw createConversationNotFoundError(this.id);
+    }
+    return member;
+  }
+
+  /** The new member reads from the next message on. */
+  addMember(userId: string): void {
+    const member: Member = {
+      conversationId: this.id,
+      userId,
+      isActive: true,
+      joinedSequence: this.revision + 1,
+      lastDeliveredSequence: this.revision,
+      lastReadSequence: this.revision,
+    };
+    this.membersByUserId.set(userId, member);
+    this.addedMembers.push(member);
+  }
+
+  /** The removed member receives none of this transaction's messages. */
+  removeMember(member: Member): void {
+    this.membersByUserId.delete(member.userId);
+    this.removedMembers.push(member);
+  }
+
+  /** A mention of a non-member stays plain text: they may have left while the message was in an outbox. */
+  selectMemberMentions(mentions: Mention[] = []): Mention[] {
+    return mentions
+      .filter((mention) => this.membersByUserId.has(mention.userId))
+      .sort((left, right) => left.start - right.start);
+  }
+
+  appendMessage(draft: MessageDraft, originSocketId?: string): StoredMessage {
+    this.revision += 1;
+    const message: StoredMessage = {
+      id: createUuidV7(),
+      conversationId: this.id,
+      sequence: this.revision,
+      revision: this.revision,
+      body: null,
+      attachmentId: null,
+      lat: null,
+      lng: null,
+      placeLabel: null,
+      replyToId: draft.quote?.id ?? null,
+      quote: null,
+      forwarded: false,
+      systemEvent: null,
+      mentions: [],
+      reactions: [],
+      createdAt: this.now.toISOString(),
+      editedAt: null,
+      deletedAt: null,
+      ...draft,
+    };
+    this.messageChanges.push({ event: 'message:new', message, originSocketId });
+    return message;
+  }
+
+  appendSystemMessage(actorId: string, systemEvent: SystemEvent): void {
+    this.appendMessage({ senderId: actorId, clientId: randomUUID(), kind: 'system', systemEvent });
+  }
+
+  /** `current` must have been read under this lock. */
+  reviseMessage(current: StoredMessage, update: MessageUpdate): StoredMessage {
+    this.revision += 1;
+    const message = { ...current, ...update, revision: this.revision };
+    this.messageChanges.push({ event: message.deletedAt ? 'message:deleted' : 'message:edited', message });
+    return message;
+  }
+
+  /** Returns `message` as `reader` sees it. */
+  presentMessage(message: StoredMessage, reader: Member): Message {
+    return toMessage(message, reader, this.progress);
+  }
+}

@@ -1,0 +1,59 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../database/database.js';
+import { toUser, USER_COLUMNS, type UserRow } from '../users/user-row.js';
+import type { User } from '../users/users.schemas.js';
+import { DeliveryProgress } from './delivery-progress.js';
+import { MEMBER_COLUMNS, type Member } from './member.js';
+
+const FIND_MEMBERS = {
+  name: 'find_members',
+  text: `SELECT ${MEMBER_COLUMNS} FROM conversation_members WHERE conversation_id = ANY ($1)`,
+};
+
+/** Whichever member is left out, the lowest watermark of the others is one of the two lowest. */
+const FIND_LOWEST_WATERMARKS = {
+  name: 'find_lowest_watermarks',
+  text: `SELECT ${MEMBER_COLUMNS}
+    FROM (
+      SELECT *,
+        row_number() OVER (PARTITION BY conversation_id ORDER BY is_active DESC, last_delivered_sequence)
+          AS delivered_rank,
+        row_number() OVER (PARTITION BY conversation_id ORDER BY is_active DESC, last_read_sequence) AS read_rank
+      FROM conversation_members WHERE conversation_id = ANY ($1)
+    ) ranked
+    WHERE delivered_rank <= 2 OR read_rank <= 2`,
+};
+
+@Injectable()
+export class MembersRepository {
+  findMembers(transaction: Queryable, conversationIds: string[]): Promise<Member[]> {
+    return transaction.query<Member>(FIND_MEMBERS, [conversationIds]);
+  }
+
+  /** Returns the user's membership in `conversationId`, or in every conversation when it is undefined. */
+  findMemberships(transaction: Queryable, userId: string, conversationId?: string): Promise<Member[]> {
+    return transaction.query<Member>(
+      `SELECT ${MEMBER_COLUMNS} FROM conversation_members
+       WHERE user_id = $1 AND ($2::uuid IS NULL OR conversation_id = $2)`,
+      [userId, conversationId],
+    );
+  }
+
+  /** Returns the members with their accounts, ordered by name. */
+  async findMemberUsers(
+    transaction: Queryable,
+    conversationId: string,
+  ): Promise<{ member: Member; user: User }[]> {
+    const rows = await transaction.query<Member & UserRow>(
+      `SELECT ${MEMBER_COLUMNS}, ${USER_COLUMNS}
+       FROM conversation_members JOIN users ON users.id = user_id
+       WHERE conversation_id = $1 ORDER BY users.display_name, users.id`,
+      [conversationId],
+    );
+    return rows.map((row) => ({ member: row, user: toUser(row) }));
+  }
+
+  async getDeliveryProgress(transaction: Queryable, conversationIds: string[]): Promise<DeliveryProgress> {
+    return new DeliveryProgress(await transaction.query<Member>(FIND_LOWEST_WATERMARKS, [conversationIds]));
+  }
+}

@@ -1,0 +1,38 @@
+import { ApiError } from '../errors/api-error.js';
+import type { Message, Quote } from '../messages/messages.schemas.js';
+import { getDeliveryState, type DeliveryProgress } from './delivery-progress.js';
+import { canReadMessage } from './member.js';
+
+/** A message with its quote, whoever may read that. Only `toMessage` makes it fit to leave the server. */
+export type StoredMessage = Omit<Message, 'state'>;
+
+/** Returns `message` as `reader` sees it. */
+export function toMessage(
+  message: StoredMessage,
+  reader: { joinedSequence: number },
+  progress: DeliveryProgress,
+): Message {
+  return {
+    ...message,
+    quote: message.quote && canReadMessage(reader, message.quote) ? message.quote : null,
+    state: getDeliveryState(
+      message.sequence,
+      progress.getWatermarks(message.conversationId, message.senderId),
+    ),
+  };
+}
+
+export function toQuote({ id, senderId, kind, body, sequence, revision, deletedAt }: StoredMessage): Quote {
+  return { id, senderId, kind, body, sequence, revision, deletedAt };
+}
+
+/** A message that the caller cannot read gives the same error as one that does not exist. */
+export function createMessageNotFoundError(messageId: string): ApiError {
+  return new ApiError('not_found', `message ${messageId} was not found`);
+}
+
+export function assertMessageAuthor(message: StoredMessage, userId: string): void {
+  if (message.senderId !== userId) {
+    throw new ApiError('not_message_author', `user ${userId} is not the author of message ${message.id}`);
+  }
+}

@@ -1,0 +1,47 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../database/database.js';
+
+@Injectable()
+export class ConversationManagementRepository {
+  /** Returns null for a direct chat. */
+  async findOwnerId(transaction: Queryable, conversationId: string): Promise<string | null> {
+    const row = await transaction.queryOptional<{ user_id: string | null }>(
+      'SELECT user_id FROM conversation_owners WHERE conversation_id = $1',
+      [conversationId],
+    );
+    return row?.user_id ?? null;
+  }
+
+  /** Returns the user's groups whose current owner can depend on whether that user is active. */
+  async findOwnerDependentGroupIds(transaction: Queryable, userId: string): Promise<string[]> {
+    const rows = await transaction.query<{ id: string }>(
+      `SELECT id FROM memberships
+         JOIN conversation_owners USING (conversation_id) JOIN conversations ON id = conversation_id
+       WHERE memberships.user_id = $1
+         AND (owner_id = $1 OR owner_id IS DISTINCT FROM conversation_owners.user_id)`,
+      [userId],
+    );
+    return rows.map((row) => row.id);
+  }
+
+  /** Returns one of `userIds` that is not an active member account, or null when all are. */
+  async findUnavailableUserId(transaction: Queryable, userIds: string[]): Promise<string | null> {
+    const row = await transaction.queryOptional<{ user_id: string }>(
+      `SELECT user_id FROM unnest($1::uuid[]) AS user_id
+       WHERE NOT EXISTS (SELECT FROM users WHERE id = user_id AND is_active_member) LIMIT 1`,
+      [userIds],
+    );
+    return row?.user_id ?? null;
+  }
+
+  async updateTitle(transaction: Queryable, conversationId: string, title: string): Promise<void> {
+    await transaction.query('UPDATE conversations SET title = $2 WHERE id = $1', [conversationId, title]);
+  }
+
+  async updateOwner(transaction: Queryable, conversationId: string, ownerId: string): Promise<void> {
+    await transaction.query('UPDATE conversations SET owner_id = $2 WHERE id = $1', [
+      conversationId,
+      ownerId,
+    ]);
+  }
+}

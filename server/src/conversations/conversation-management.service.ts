@@ -1,0 +1,173 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { Caller } from '../access/caller.js';
+import { ConversationWriter } from '../conversation-store/conversation-writer.js';
+import type { LockedConversation } from '../conversation-store/locked-conversation.js';
+import { getActiveUserIds, groupByConversation } from '../conversation-store/member.js';
+import { MembersRepository } from '../conversation-store/members.repository.js';
+import { Database, type Queryable } from '../database/database.js';
+import { ApiError } from '../errors/api-error.js';
+import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { UserEvents } from '../users/user-events.js';
+import { ConversationManagementRepository } from './conversation-management.repository.js';
+import type { Conversation, CreateConversationRequest } from './conversations.schemas.js';
+import { ConversationsService } from './conversations.service.js';
+
+const MAX_MEMBER_COUNT = 500;
+
+/** Creates conversations and manages groups. A request that changes nothing leaves no system message. */
+@Injectable()
+export class ConversationManagementService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly publisher: RealtimePublisher,
+    private readonly userEvents: UserEvents,
+    private readonly writer: ConversationWriter,
+    private readonly conversations: ConversationsService,
+    private readonly repository: ConversationManagementRepository,
+    private readonly members: MembersRepository,
+  ) {}
+
+  onModuleInit(): void {
+    this.userEvents.onAvailabilityChanged(({ userId }) => this.publishOwnerChanges(userId));
+  }
+
+  /** Returns the existing direct chat when there is one. */
+  async createConversation(
+    { userId, orgId }: Pick<Caller, 'userId' | 'orgId'>,
+    request: CreateConversationRequest,
+  ): Promise<Conversation> {
+    if (request.memberIds.every((memberId) => memberId === userId)) {
+      throw new ApiError('validation_failed', 'memberIds must name a user other than the caller', {
+        field: 'memberIds',
+      });
+    }
+    const userIds = [userId, ...request.memberIds];
+    const attributes =
+      request.type === 'group' ? { title: request.title, ownerId: userId } : { directMemberIds: userIds };
+    const conversationId = await this.writer.createConversation(
+      { orgId, createdBy: userId, type: request.type, ...attributes },
+      async (conversation, transaction) => {
+        await this.addNewMembers(transaction, conversation, userIds);
+        if (request.type === 'group') {
+          conversation.appendSystemMessage(userId, { type: 'group_created', title: request.title });
+        }
+        return conversation.id;
+      },
+    );
+    return this.conversations.getConversation(userId, conversationId);
+  }
+
+  async renameGroup(actorId: string, groupId: string, title: string): Promise<Conversation> {
+    await this.writer.changeConversation(groupId, async (group, transaction) => {
+      await this.assertOwner(transaction, group, actorId);
+      if (title !== group.initialState.title) {
+        await this.repository.updateTitle(transaction, groupId, title);
+        group.appendSystemMessage(actorId, { type: 'group_renamed', title });
+      }
+    });
+    return this.conversations.getConversation(actorId, groupId);
+  }
+
+  async addMembers(actorId: string, groupId: string, userIds: string[]): Promise<Conversation> {
+    await this.writer.changeConversation(groupId, async (group, transaction) => {
+      await this.assertOwner(transaction, group, actorId);
+      const addedIds = await this.addNewMembers(transaction, group, userIds);
+      if (addedIds.length > 0) {
+        group.appendSystemMessage(actorId, { type: 'members_added', userIds: addedIds });
+      }
+    });
+    return this.conversations.getConversation(actorId, groupId);
+  }
+
+  removeMember(actorId: string, groupId: string, userId: string): Promise<void> {
+    if (userId === actorId) {
+      return this.leaveGroup(userId, groupId);
+    }
+    return this.writer.changeConversation(groupId, async (group, transaction) => {
+      await this.assertOwner(transaction, group, actorId);
+      const member = group.findMember(userId);
+      if (member) {
+        group.removeMember(member);
+        group.appendSystemMessage(actorId, { type: 'member_removed', userId });
+      }
+    });
+  }
+
+  async setOwner(actorId: string, groupId: string, userId: string): Promise<Conversation> {
+    await this.writer.changeConversation(groupId, async (group, transaction) => {
+      await this.assertOwner(transaction, group, actorId);
+      if (!group.findMember(userId)?.isActive) {
+        throw new ApiError(
+          'member_unavailable',
+          `user ${userId} is not an active member of group ${groupId}`,
+        );
+      }
+      if (userId !== actorId) {
+        await this.repository.updateOwner(transaction, groupId, userId);
+        group.appendSystemMessage(actorId, { type: 'owner_changed', userId });
+      }
+    });
+    return this.conversations.getConversation(actorId, groupId);
+  }
+
+  private leaveGroup(userId: string, groupId: string): Promise<void> {
+    return this.writer.changeConversation(groupId, async (group, transaction) => {
+      const member = group.getActiveMember(userId);
+      if (group.initialState.type === 'direct') {
+        throw new ApiError('forbidden', `conversation ${groupId} is a direct chat and cannot be left`);
+      }
+      const isOwner = userId === (await this.repository.findOwnerId(transaction, groupId));
+      if (isOwner && getActiveUserIds(group.members).length > 1) {
+        throw new ApiError(
+          'owner_must_transfer',
+          `group ${groupId} needs another owner before user ${userId} leaves`,
+        );
+      }
+      group.removeMember(member);
+      group.appendSystemMessage(userId, { type: 'member_left' });
+    });
+  }
+
+  private async assertOwner(
+    transaction: Queryable,
+    group: LockedConversation,
+    userId: string,
+  ): Promise<void> {
+    const member = group.getActiveMember(userId);
+    if (member.userId !== (await this.repository.findOwnerId(transaction, group.id))) {
+      throw new ApiError('not_group_owner', `user ${userId} is not the owner of conversation ${group.id}`);
+    }
+  }
+
+  /** Adds those of `userIds` who are not yet members, and returns their ids. */
+  private async addNewMembers(
+    transaction: Queryable,
+    conversation: LockedConversation,
+    userIds: string[],
+  ): Promise<string[]> {
+    const newIds = [...new Set(userIds)].filter((userId) => !conversation.findMember(userId));
+    const memberCount = conversation.members.length + newIds.length;
+    if (memberCount > MAX_MEMBER_COUNT) {
+      throw new ApiError('group_full', `memberCount ${memberCount} exceeds limit ${MAX_MEMBER_COUNT}`);
+    }
+    const unavailableId = await this.repository.findUnavailableUserId(transaction, newIds);
+    if (unavailableId) {
+      throw new ApiError('member_unavailable', `user ${unavailableId} is not an active member account`);
+    }
+    for (const userId of newIds) {
+      conversation.addMember(userId);
+    }
+    return newIds;
+  }
+
+  /** Ownership passes on while an owner is inactive, with no message that would make clients refetch it. */
+  private async publishOwnerChanges(userId: string): Promise<void> {
+    const groupIds = await this.repository.findOwnerDependentGroupIds(this.database, userId);
+    const members = await this.members.findMembers(this.database, groupIds);
+    for (const [conversationId, groupMembers] of groupByConversation(members)) {
+      this.publisher.publishToUsers(getActiveUserIds(groupMembers), 'conversation:changed', {
+        conversationId,
+      });
+    }
+  }
+}

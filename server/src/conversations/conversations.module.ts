@@ -1,0 +1,20 @@
+import { Module } from '@nestjs/common';
+import { ConversationStoreModule } from '../conversation-store/conversation-store.module.js';
+import { ConversationManagementController } from './conversation-management.controller.js';
+import { ConversationManagementRepository } from './conversation-management.repository.js';
+import { ConversationManagementService } from './conversation-management.service.js';
+import { ConversationsController } from './conversations.controller.js';
+import { ConversationsRepository } from './conversations.repository.js';
+import { ConversationsService } from './conversations.service.js';
+
+@Module({
+  imports: [ConversationStoreModule],
+  controllers: [ConversationsController, ConversationManagementController],
+  providers: [
+    ConversationManagementRepository,
+    ConversationManagementService,
+    ConversationsRepository,
+    ConversationsService,
+  ],
+})
+export class ConversationsModule {}

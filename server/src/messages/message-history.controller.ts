@@ -1,0 +1,42 @@
+import { Controller, Get, Param, Query } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import { AllowRoles, CurrentCaller } from '../access/access.decorators.js';
+import type { Caller } from '../access/caller.js';
+import { uuidSchema } from '../common/common.schemas.js';
+import {
+  messageDaysQuerySchema,
+  messageDaysSchema,
+  messagePageQuerySchema,
+  messagePageSchema,
+  type MessageDays,
+  type MessageDaysQuery,
+  type MessagePage,
+  type MessagePageQuery,
+} from './message-history.schemas.js';
+import { MessageHistoryService } from './message-history.service.js';
+
+@Controller('conversations/:id')
+@AllowRoles('member')
+export class MessageHistoryController {
+  constructor(private readonly history: MessageHistoryService) {}
+
+  @Get('messages')
+  @ApiOkResponse({ standardSchema: messagePageSchema })
+  listMessages(
+    @CurrentCaller() caller: Caller,
+    @Param('id', { schema: uuidSchema }) id: string,
+    @Query({ schema: messagePageQuerySchema }) query: MessagePageQuery,
+  ): Promise<MessagePage> {
+    return this.history.getPage(caller.userId, id, query);
+  }
+
+  @Get('message-days')
+  @ApiOkResponse({ standardSchema: messageDaysSchema })
+  getMessageDays(
+    @CurrentCaller() caller: Caller,
+    @Param('id', { schema: uuidSchema }) id: string,
+    @Query({ schema: messageDaysQuerySchema }) query: MessageDaysQuery,
+  ): Promise<MessageDays> {
+    return this.history.getMessageDays(caller.userId, id, query);
+  }
+}

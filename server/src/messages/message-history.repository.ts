@@ -1,0 +1,112 @@
+import { Injectable } from '@nestjs/common';
+import { createConversationNotFoundError } from '../conversation-store/member.js';
+import { MESSAGE_COLUMNS, toStoredMessage, type MessageRow } from '../conversation-store/message-row.js';
+import type { StoredMessage } from '../conversation-store/stored-message.js';
+import type { Queryable } from '../database/database.js';
+import type { CalendarDay } from './calendar-days.js';
+
+/** The part of a conversation that one member can read. */
+export interface HistoryScope {
+  conversationId: string;
+  joinedSequence: number;
+  revision: number;
+}
+
+/** The join-point predicate with constants, which unlike a join bound the index scan. */
+const IN_SCOPE = 'conversation_id = $1 AND sequence >= $2';
+
+@Injectable()
+export class MessageHistoryRepository {
+  /** Throws `not_found` unless `userId` is a member. */
+  async getScope(transaction: Queryable, userId: string, conversationId: string): Promise<HistoryScope> {
+    const scope = await transaction.queryOptional<HistoryScope>(
+      `SELECT id AS "conversationId", joined_sequence AS "joinedSequence", revision
+       FROM conversations JOIN memberships ON conversation_id = id
+       WHERE id = $1 AND user_id = $2`,
+      [conversationId, userId],
+    );
+    if (!scope) {
+      throw createConversationNotFoundError(conversationId);
+    }
+    return scope;
+  }
+
+  /** Returns the messages before `sequence`, the newest first. */
+  async findMessagesBefore(
+    transaction: Queryable,
+    scope: HistoryScope,
+    sequence: number,
+    limit: number,
+  ): Promise<StoredMessage[]> {
+    const rows = await transaction.query<MessageRow>(
+      `SELECT ${MESSAGE_COLUMNS} FROM messages
+       WHERE ${IN_SCOPE} AND sequence < $3::bigint ORDER BY sequence DESC LIMIT $4`,
+      [scope.conversationId, scope.joinedSequence, sequence, limit],
+    );
+    return rows.map(toStoredMessage);
+  }
+
+  /** Returns the messages at and after `sequence`, the oldest first. */
+  async findMessagesFrom(
+    transaction: Queryable,
+    scope: HistoryScope,
+    sequence: number,
+    limit: number,
+  ): Promise<StoredMessage[]> {
+    const rows = await transaction.query<MessageRow>(
+      `SELECT ${MESSAGE_COLUMNS} FROM messages
+       WHERE ${IN_SCOPE} AND sequence >= $3::bigint ORDER BY sequence LIMIT $4`,
+      [scope.conversationId, scope.joinedSequence, sequence, limit],
+    );
+    return rows.map(toStoredMessage);
+  }
+
+  /** Returns the messages created or changed after `revision`, ascending by revision. */
+  async findChangedMessages(
+    transaction: Queryable,
+    scope: HistoryScope,
+    revision: number,
+    limit: number,
+  ): Promise<StoredMessage[]> {
+    const rows = await transaction.query<MessageRow>(
+      `SELECT ${MESSAGE_COLUMNS}
+       FROM (
+         (SELECT * FROM messages WHERE ${IN_SCOPE} AND NOT revision > sequence AND sequence > $3::bigint
+          ORDER BY sequence LIMIT $4)
+         UNION ALL
+         (SELECT * FROM messages WHERE ${IN_SCOPE} AND revision > sequence AND revision > $3::bigint
+          ORDER BY revision LIMIT $4)
+       ) messages
+       ORDER BY revision LIMIT $4`,
+      [scope.conversationId, scope.joinedSequence, revision, limit],
+    );
+    return rows.map(toStoredMessage);
+  }
+
+  /** Returns the sequence of the conversation's first message at or after `time`, readable or not. */
+  async findSequenceAt(transaction: Queryable, conversationId: string, time: Date): Promise<number | null> {
+    const row = await transaction.queryOptional<{ sequence: number }>(
+      `SELECT sequence FROM messages WHERE conversation_id = $1 AND monotonic_created_at >= $2
+       ORDER BY monotonic_created_at, sequence LIMIT 1`,
+      [conversationId, time],
+    );
+    return row?.sequence ?? null;
+  }
+
+  /** Returns the dates of the `days` whose last message is readable: one index lookup a day. */
+  async findDatesWithMessages(
+    transaction: Queryable,
+    scope: HistoryScope,
+    days: CalendarDay[],
+  ): Promise<string[]> {
+    const rows = await transaction.query<{ date: string }>(
+      `SELECT date FROM json_to_recordset($3) AS days (date text, "startsAt" timestamptz, "endsAt" timestamptz),
+         LATERAL (SELECT conversation_id, sequence FROM messages
+           WHERE conversation_id = $1 AND monotonic_created_at >= "startsAt" AND monotonic_created_at < "endsAt"
+           ORDER BY monotonic_created_at DESC, sequence DESC LIMIT 1) last_message
+       WHERE ${IN_SCOPE} ORDER BY date`,
+      [scope.conversationId, scope.joinedSequence, JSON.stringify(days)],
+    );
+    return rows.map((row) => row.date);
+  }
+}
