@@ -52,7 +52,7 @@ export class ConversationsService {
 
   /** Returns every member: the owner first, then by name. */
   listMembers(userId: string, conversationId: string): Promise<MemberList> {
-    return this.database.runSnapshot(async (snapshot) => {
+    return this.database.readSnapshot(async (snapshot) => {
       const memberUsers = await this.members.findMemberUsers(snapshot, conversationId);
       if (!memberUsers.some(({ user }) => user.id === userId)) {
         throw createConversationNotFoundError(conversationId);
@@ -74,7 +74,7 @@ export class ConversationsService {
 
   /** Reads one snapshot, so that a client can apply the events after `revision` to the counts and preview. */
   private readConversations(userId: string, filter: ConversationFilter): Promise<Conversation[]> {
-    return this.database.runSnapshot(async (snapshot) => {
+    return this.database.readSnapshot(async (snapshot) => {
       const summaries = await this.conversations.findConversations(snapshot, userId, filter);
       const ids = summaries.map((summary) => summary.id);
       const lastMessages = await this.conversations.findLastMessages(snapshot, userId, ids);

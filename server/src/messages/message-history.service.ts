@@ -34,7 +34,7 @@ export class MessageHistoryService {
   /** Reads one snapshot, so that `throughRevision` never covers a change that the items lack. */
   getPage(userId: string, conversationId: string, query: MessagePageQuery): Promise<MessagePage> {
     const position = decodeCursor(query.cursor, pagePositionSchema) ?? query;
-    return this.database.runSnapshot(async (snapshot) => {
+    return this.database.readSnapshot(async (snapshot) => {
       const scope = await this.history.getScope(snapshot, userId, conversationId);
       const page =
         position.after === undefined

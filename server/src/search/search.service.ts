@@ -29,7 +29,7 @@ export class SearchService {
   ): Promise<MessageSearchPage> {
     const terms = getQueryTerms(query);
     const before = decodeCursor(cursor, sortKeySchema);
-    return this.database.runSnapshot(async (snapshot) => {
+    return this.database.readSnapshot(async (snapshot) => {
       const memberships = await this.members.findMemberships(snapshot, userId, conversationId);
       if (conversationId && memberships.length === 0) {
         throw createConversationNotFoundError(conversationId);

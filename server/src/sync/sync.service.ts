@@ -14,7 +14,7 @@ export class SyncService {
 
   /** Returns what a client compares with its cache to detect every event that it missed. */
   getSyncState(userId: string): Promise<SyncState> {
-    return this.database.runSnapshot(async (snapshot) => {
+    return this.database.readSnapshot(async (snapshot) => {
       const memberships = await this.repository.findMembershipRevisions(snapshot, userId);
       const conversationIds = memberships.map((membership) => membership.conversationId);
       const progress = await this.members.getDeliveryProgress(snapshot, conversationIds);
