@@ -14,6 +14,7 @@ const lightColors = {
   primary: '#00338D',
   'on-primary': '#FFFFFF',
   'on-primary-muted': '#C9D6F2',
+  'on-primary-danger': '#FF8A8A',
   accent: '#00338D',
   'accent-tint': '#E4EAF7',
   'bubble-outgoing': '#00338D',
@@ -95,6 +96,7 @@ export const radiiPx = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, full: 9999 } as c
 /** Values for the `boxShadow` style, which NativeWind's shadow classes only approximate on phones. */
 export const shadows = {
   raised: '0 1px 2px rgba(14, 19, 34, 0.08)',
+  floating: '0 2px 10px rgba(14, 19, 34, 0.22)',
   overlay: '0 8px 28px rgba(14, 19, 34, 0.18)',
 } as const;
 

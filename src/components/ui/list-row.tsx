@@ -37,8 +37,14 @@ export function ListRow({
   isChecked,
 }: ListRowProps): ReactElement {
   const tone = isDestructive ? 'danger' : 'accent';
-  const content = (
-    <>
+  return (
+    <PressableRow
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
+      isSelected={isSelected}
+      onPress={onPress}
+      className="min-h-[52px] py-2.5"
+    >
       {icon !== undefined && (
         <View
           className={clsx('h-8 w-8 items-center justify-center rounded-sm', TONE_STYLES[tone].tintClassName)}
@@ -62,21 +68,6 @@ export function ListRow({
       {accessory}
       {isChecked === true && <Icon name="checkmark" color="accent" />}
       {hasChevron && <Icon name="chevron-forward" size={16} />}
-    </>
-  );
-
-  if (onPress === undefined) {
-    return <View className="min-h-[52px] flex-row items-center gap-3 px-4 py-2.5">{content}</View>;
-  }
-  return (
-    <PressableRow
-      role={isChecked === undefined ? 'button' : 'radio'}
-      aria-checked={isChecked}
-      isSelected={isSelected}
-      onPress={onPress}
-      className="min-h-[52px] py-2.5"
-    >
-      {content}
     </PressableRow>
   );
 }

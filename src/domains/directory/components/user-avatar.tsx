@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { Avatar } from '@/components/ui/avatar';
+import type { User } from '@/infrastructure/api/api.generated';
+
+import { usePresence } from '../use-presence.hook';
+
+interface UserAvatarProps {
+  /** Undefined while the user is loading. */
+  user: User | undefined;
+  size?: number;
+  hasPresence?: boolean;
+}
+
+export function UserAvatar({ user, size, hasPresence = false }: UserAvatarProps): ReactElement {
+  const presence = usePresence(hasPresence && user !== undefined ? user.id : null);
+  return <Avatar id={user?.id ?? ''} name={user?.displayName ?? ''} size={size} presence={presence} />;
+}

@@ -1,0 +1,2 @@
+export const MAX_GROUP_MEMBER_COUNT = 500;
+export const MAX_GROUP_TITLE_LENGTH = 100;

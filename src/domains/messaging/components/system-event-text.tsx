@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { useUserName } from '@/domains/directory/components/use-user-name.hook';
+import { useUser, useUsers } from '@/domains/directory/use-user.hook';
+import type { SystemEvent } from '@/infrastructure/api/api.generated';
+
+const MAX_NAMED_USER_COUNT = 4;
+
+function getAffectedUserIds(event: SystemEvent): string[] {
+  if ('userIds' in event) return event.userIds;
+  return 'userId' in event ? [event.userId] : [];
+}
+
+interface SystemEventTextProps {
+  actorId: string;
+  event: SystemEvent;
+}
+
+/** Renders the translated sentence as a string, for use inside a text element. */
+export function SystemEventText({ actorId, event }: SystemEventTextProps): string {
+  const { t } = useTranslation();
+  const getUserName = useUserName();
+  const affectedUserIds = getAffectedUserIds(event);
+  const actor = getUserName(useUser(actorId));
+  const names = useUsers(affectedUserIds.slice(0, MAX_NAMED_USER_COUNT))
+    .map(getUserName)
+    .join(t('ui.listSeparator'));
+
+  switch (event.type) {
+    case 'group_created':
+      return t('conversation.events.groupCreated', { actor, title: event.title });
+    case 'group_renamed':
+      return t('conversation.events.groupRenamed', { actor, title: event.title });
+    case 'members_added':
+      return affectedUserIds.length > MAX_NAMED_USER_COUNT
+        ? t('conversation.events.manyMembersAdded', { actor, count: affectedUserIds.length })
+        : t('conversation.events.membersAdded', { actor, names });
+    case 'member_removed':
+      return t('conversation.events.memberRemoved', { actor, name: names });
+    case 'member_left':
+      return t('conversation.events.memberLeft', { actor });
+    case 'owner_changed':
+      return t('conversation.events.ownerChanged', { name: names });
+  }
+}

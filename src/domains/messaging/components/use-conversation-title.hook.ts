@@ -1,0 +1,10 @@
+import { useUserName } from '@/domains/directory/components/use-user-name.hook';
+import { useUser } from '@/domains/directory/use-user.hook';
+import type { Conversation } from '@/infrastructure/api/api.generated';
+
+/** Returns a group's title or the name of a direct chat's other member. */
+export function useConversationTitle(conversation: Conversation | undefined): string {
+  const getUserName = useUserName();
+  const peer = useUser(conversation?.peerId ?? null);
+  return conversation?.title ?? getUserName(peer);
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUserName } from '@/domains/directory/components/use-user-name.hook';
+import { useUser } from '@/domains/directory/use-user.hook';
+import { DeliveryIcon } from '@/domains/messaging/components/delivery-icon';
+import { SystemEventText } from '@/domains/messaging/components/system-event-text';
+import { useMessageSummary } from '@/domains/messaging/components/use-message-summary.hook';
+import { getDeliveryState } from '@/domains/messaging/message.rules';
+import { useSession } from '@/domains/session/session.provider';
+import type { Conversation, Message } from '@/infrastructure/api/api.generated';
+
+import { PreviewLine } from './preview-line';
+
+interface LastMessagePreviewProps {
+  conversation: Conversation;
+  message: Message;
+}
+
+export function LastMessagePreview({ conversation, message }: LastMessagePreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const getUserName = useUserName();
+  const getSummary = useMessageSummary();
+  const ownUserId = useSession().user.id;
+  const sender = useUser(message.senderId);
+
+  if (message.systemEvent !== null) {
+    return (
+      <PreviewLine>
+        <SystemEventText actorId={message.senderId} event={message.systemEvent} />
+      </PreviewLine>
+    );
+  }
+
+  const summary = getSummary(message);
+  if (message.senderId === ownUserId) {
+    const icon = message.deletedAt === null && (
+      <DeliveryIcon state={getDeliveryState(message, conversation)} />
+    );
+    return <PreviewLine icon={icon}>{summary}</PreviewLine>;
+  }
+  if (conversation.type === 'direct') return <PreviewLine>{summary}</PreviewLine>;
+
+  const senderName = getUserName(sender);
+  const shortName = sender?.active === true ? senderName.replace(/ .*/, '') : senderName;
+  return <PreviewLine>{t('chats.groupPreview', { sender: shortName, summary })}</PreviewLine>;
+}

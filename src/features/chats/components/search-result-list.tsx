@@ -1,0 +1,72 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineAlert } from '@/components/ui/inline-alert';
+import { SectionLabel } from '@/components/ui/section-label';
+import { UserRow } from '@/domains/directory/components/user-row';
+import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
+import { MessageMatchRow } from '@/domains/messaging/components/message-match-row';
+import { useOpenDirectChat } from '@/domains/messaging/components/use-open-direct-chat.hook';
+import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
+
+import { type SearchRow, useSearchResults } from '../hooks/use-search-results.hook';
+import { CHAT_ROW_HEIGHT_PX, ChatRow } from './chat-row';
+
+export function SearchResultList({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation();
+  const openDetail = useOpenDetail();
+  const openDirectChat = useOpenDirectChat();
+  const { rows, isLoading, messageSearch } = useSearchResults(query);
+
+  function renderRow(row: SearchRow): ReactElement {
+    switch (row.type) {
+      case 'heading':
+        return <SectionLabel label={t(`chats.search.sections.${row.section}`)} />;
+      case 'chat':
+        return <ChatRow conversation={row.conversation} />;
+      case 'person':
+        return <UserRow user={row.user} onPress={() => openDirectChat.run(row.user.id)} />;
+      case 'message': {
+        const { conversationId, sequence } = row.match;
+        return (
+          <MessageMatchRow
+            match={row.match}
+            hasConversationTitle
+            onPress={() => openDetail('Chats', 'Conversation', { conversationId, sequence })}
+          />
+        );
+      }
+    }
+  }
+
+  if (rows.length === 0) {
+    return (
+      <EmptySearchResult
+        query={query}
+        isLoading={isLoading}
+        error={messageSearch.error}
+        onRetry={messageSearch.refetch}
+      />
+    );
+  }
+  return (
+    <>
+      {messageSearch.error !== null && (
+        <InlineAlert shape="banner" tone="warning" message={t('chats.search.messagesUnavailable')} />
+      )}
+      <LegendList
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => renderRow(item)}
+        estimatedItemSize={CHAT_ROW_HEIGHT_PX}
+        recycleItems
+        onEndReached={() => messageSearch.loadMore()}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      />
+    </>
+  );
+}

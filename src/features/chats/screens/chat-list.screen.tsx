@@ -1,0 +1,45 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup } from '@/components/ui/chip-group';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { TitleHeader } from '@/components/ui/title-header';
+import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
+
+import { CHAT_FILTERS, type ChatFilter } from '../chat-filter.rules';
+import { ChatList } from '../components/chat-list';
+import { NewConversationButton } from '../components/new-conversation-button';
+import { SearchResultList } from '../components/search-result-list';
+
+export function ChatListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<ChatFilter>('all');
+  const isSearching = query.trim() !== '';
+
+  return (
+    <Screen hasBottomInset={false}>
+      <TitleHeader title={t('chats.title')} action={<NewConversationButton />} />
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        placeholder={t('chats.search.placeholder')}
+        className="mx-4 mb-1.5"
+      />
+      {!isSearching && (
+        <ChipGroup
+          options={CHAT_FILTERS.map((value) => ({ value, label: t(`chats.filters.${value}`) }))}
+          selectedValue={filter}
+          onSelect={setFilter}
+        />
+      )}
+      <ConnectionBanner />
+      {isSearching ? (
+        <SearchResultList query={query} />
+      ) : (
+        <ChatList filter={filter} onShowAll={() => setFilter('all')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { SectionLabel } from '@/components/ui/section-label';
+import { TitleHeader } from '@/components/ui/title-header';
+import { DirectoryList } from '@/domains/directory/components/directory-list';
+import { UserRow } from '@/domains/directory/components/user-row';
+import type { User } from '@/infrastructure/api/api.generated';
+import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
+import { useSelectedRouteParam } from '@/infrastructure/navigation/use-selected-route.hook';
+import { foldText } from '@/infrastructure/text/text-match.utils';
+
+function getIndexLetter(user: User): string {
+  const [firstCharacter = ''] = foldText(user.displayName);
+  return firstCharacter.toUpperCase();
+}
+
+export function ContactListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const openDetail = useOpenDetail();
+  const selectedUserId = useSelectedRouteParam('userId');
+  const [query, setQuery] = useState('');
+
+  function renderUser(user: User, previousUser: User | undefined): ReactElement {
+    const indexLetter = getIndexLetter(user);
+    const startsSection = previousUser === undefined || getIndexLetter(previousUser) !== indexLetter;
+    return (
+      <>
+        {query.trim() === '' && startsSection && <SectionLabel label={indexLetter} />}
+        <UserRow
+          user={user}
+          isSelected={user.id === selectedUserId}
+          onPress={() => openDetail('Contacts', 'ContactProfile', { userId: user.id })}
+          accessory={
+            <AppText variant="caption" color="foreground-muted">
+              {t('contacts.extensionShort', { extension: user.extension })}
+            </AppText>
+          }
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen hasBottomInset={false}>
+      <TitleHeader title={t('contacts.title')} />
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        placeholder={t('contacts.search')}
+        className="mx-4 mb-1"
+      />
+      <DirectoryList query={query} renderUser={renderUser} />
+    </Screen>
+  );
+}

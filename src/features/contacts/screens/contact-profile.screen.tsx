@@ -1,0 +1,39 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { DetailHeader } from '@/components/ui/detail-header';
+import { Screen } from '@/components/ui/screen';
+import { ListSkeleton } from '@/components/ui/skeleton';
+import { ContactDetails } from '@/domains/directory/components/contact-details';
+import { ContactSummary } from '@/domains/directory/components/contact-summary';
+import { useUser } from '@/domains/directory/use-user.hook';
+import { useSession } from '@/domains/session/session.provider';
+import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
+
+import { ContactActions } from '../components/contact-actions';
+
+export function ContactProfileScreen({ route }: StaticScreenProps<{ userId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useBackAction();
+  const { user: ownUser } = useSession();
+  const user = useUser(route.params.userId);
+
+  return (
+    <Screen background="surface">
+      <DetailHeader title={t('contacts.profile')} onBack={goBack} />
+      {user === undefined ? (
+        <ListSkeleton rowCount={3} />
+      ) : (
+        <ScrollView contentContainerClassName="w-full max-w-content gap-4 self-center p-4">
+          <ContactSummary user={user} />
+          {user.active && user.id !== ownUser.id && ownUser.roles.includes('member') && (
+            <ContactActions user={user} />
+          )}
+          <ContactDetails user={user} />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import type { AnchorPoint } from '@/components/ui/sheet/popover-panel';
+import { Sheet } from '@/components/ui/sheet/sheet';
+import type { Conversation, Message } from '@/infrastructure/api/api.generated';
+
+import { MessageActionList } from './message-action-list';
+import { ReactionPicker } from './reaction-picker';
+
+interface MessageActionSheetProps {
+  message: Message;
+  conversation: Conversation;
+  anchor: AnchorPoint | undefined;
+  onClosed: () => void;
+}
+
+export function MessageActionSheet({
+  message,
+  conversation,
+  anchor,
+  onClosed,
+}: MessageActionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [isPickerExpanded, setIsPickerExpanded] = useState(false);
+  return (
+    <Sheet title={t('conversation.actions.title')} isTitleHidden anchor={anchor} onClosed={onClosed}>
+      <ScrollView className="grow-0">
+        <ReactionPicker
+          message={message}
+          isExpanded={isPickerExpanded}
+          onExpand={() => setIsPickerExpanded(true)}
+        />
+        {!isPickerExpanded && <MessageActionList message={message} conversation={conversation} />}
+      </ScrollView>
+    </Sheet>
+  );
+}

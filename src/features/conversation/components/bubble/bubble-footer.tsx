@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { DeliveryIcon, type MessageState } from '@/domains/messaging/components/delivery-icon';
+import type { ColorToken } from '@/theme/tokens';
+
+export interface BubbleFooterProps {
+  label: string;
+  color: ColorToken;
+  deliveryState: MessageState | null;
+}
+
+export function BubbleFooter({ label, color, deliveryState }: BubbleFooterProps): ReactElement {
+  return (
+    <View className="ms-auto flex-row items-center gap-1 self-end">
+      <AppText variant="caption" color={color} className="select-none">
+        {label}
+      </AppText>
+      {deliveryState !== null && <DeliveryIcon state={deliveryState} isInBubble />}
+    </View>
+  );
+}

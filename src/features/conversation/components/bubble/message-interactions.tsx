@@ -1,0 +1,1 @@
+export { TouchInteractions as MessageInteractions } from './touch-interactions';

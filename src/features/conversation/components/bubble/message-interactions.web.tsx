@@ -1,0 +1,58 @@
+import { clsx } from 'clsx';
+import type { MouseEvent, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { getAnchorPoint } from '@/components/ui/sheet/popover-panel';
+import { hasHoverPointer } from '@/infrastructure/feedback/pointer.web';
+
+import type { MessageInteractionsProps } from './message-interactions.types';
+import { TouchInteractions } from './touch-interactions';
+
+/** With a mouse: buttons that appear on hover or focus, and the right-click menu. */
+export function MessageInteractions(props: MessageInteractionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { isOwn, hasActions, onOpenActions, onReply, children } = props;
+  if (!hasHoverPointer()) return <TouchInteractions {...props} />;
+
+  function handleContextMenu(event: MouseEvent): void {
+    // Selected text keeps the browser's own menu, which copies just that part.
+    if (!hasActions || window.getSelection()?.isCollapsed === false) return;
+    event.preventDefault();
+    onOpenActions({ x: event.clientX, y: event.clientY });
+  }
+
+  return (
+    <div
+      className={clsx('group flex items-center', isOwn && 'flex-row-reverse')}
+      onContextMenu={handleContextMenu}
+    >
+      {children}
+      {hasActions && (
+        <div
+          className={clsx(
+            '-my-2 flex opacity-0 focus-within:opacity-100 group-hover:opacity-100',
+            isOwn && 'flex-row-reverse',
+          )}
+        >
+          {onReply !== undefined && (
+            <IconButton
+              icon="arrow-undo-outline"
+              iconSize={18}
+              iconColor="foreground-muted"
+              label={t('conversation.actions.reply')}
+              onPress={onReply}
+            />
+          )}
+          <IconButton
+            icon="ellipsis-horizontal"
+            iconSize={18}
+            iconColor="foreground-muted"
+            label={t('conversation.actions.title')}
+            onPress={(event) => onOpenActions(getAnchorPoint(event))}
+          />
+        </div>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,52 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { useUserName } from '@/domains/directory/components/use-user-name.hook';
+import { useUser } from '@/domains/directory/use-user.hook';
+import { useMessageSummary } from '@/domains/messaging/components/use-message-summary.hook';
+import type { Quote } from '@/infrastructure/api/api.generated';
+
+import { useThreadActions } from '../../thread.context';
+import { getBubbleColors } from './bubble.styles';
+
+interface QuoteBlockProps {
+  /** Null when the quoted message was sent before the reader joined. */
+  quote: Quote | null;
+  isOwn: boolean;
+}
+
+export function QuoteBlock({ quote, isOwn }: QuoteBlockProps): ReactElement {
+  const { t } = useTranslation();
+  const { jumpToSequence } = useThreadActions();
+  const getUserName = useUserName();
+  const getSummary = useMessageSummary();
+  const author = useUser(quote?.senderId ?? null);
+  const colors = getBubbleColors(isOwn);
+
+  return (
+    <Pressable
+      role="button"
+      disabled={quote === null}
+      onPress={() => quote !== null && jumpToSequence(quote.sequence)}
+      className={clsx(
+        'my-0.5 overflow-hidden rounded-sm py-1.5 pe-2.5 ps-3 active:opacity-70',
+        isOwn ? 'bg-on-primary/10' : 'bg-accent/5',
+      )}
+    >
+      <View
+        className={clsx('absolute bottom-0 start-0 top-0 w-[3px]', isOwn ? 'bg-highlight' : 'bg-accent')}
+      />
+      {quote !== null && (
+        <AppText variant="secondary" weight="semibold" color={colors.accent} numberOfLines={1}>
+          {getUserName(author)}
+        </AppText>
+      )}
+      <AppText variant="secondary" color={colors.muted} numberOfLines={1}>
+        {quote === null ? t('conversation.quoteUnavailable') : getSummary(quote)}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,84 @@
+import { useLocale } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Icon } from '@/components/ui/icon';
+import { playGestureHaptic } from '@/infrastructure/feedback/haptics';
+import { MOTION_DURATION_MS } from '@/theme/tokens';
+
+import type { MessageInteractionsProps } from './message-interactions.types';
+
+const LONG_PRESS_DURATION_MS = 350;
+const SWIPE_ACTIVATION_PX = 14;
+const REPLY_DISTANCE_PX = 56;
+const MAX_SWIPE_DISTANCE_PX = 80;
+/** Left to the system's swipe-back gesture. */
+const SCREEN_EDGE_PX = 16;
+
+/** Long-press opens a message's actions, and a swipe in the reading direction replies to it. */
+export function TouchInteractions({
+  isOwn,
+  hasActions,
+  onOpenActions,
+  onReply,
+  children,
+}: MessageInteractionsProps): ReactElement {
+  const { t } = useTranslation();
+  const directionSign = useLocale().direction === 'rtl' ? -1 : 1;
+  const swipeDistance = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: swipeDistance.get() * directionSign }],
+  }));
+  const replyIconStyle = useAnimatedStyle(() => ({ opacity: swipeDistance.get() / REPLY_DISTANCE_PX }));
+
+  const longPressGesture = Gesture.LongPress()
+    .enabled(hasActions)
+    .minDuration(LONG_PRESS_DURATION_MS)
+    .onStart((event) => {
+      scheduleOnRN(playGestureHaptic);
+      scheduleOnRN(onOpenActions, { x: event.absoluteX, y: event.absoluteY });
+    });
+
+  const swipeGesture = Gesture.Pan()
+    .enabled(hasActions && onReply !== undefined)
+    .hitSlop({ horizontal: -SCREEN_EDGE_PX })
+    .activeOffsetX(SWIPE_ACTIVATION_PX * directionSign)
+    .failOffsetY([-SWIPE_ACTIVATION_PX, SWIPE_ACTIVATION_PX])
+    .onUpdate((event) => {
+      const distance = clamp(event.translationX * directionSign, 0, MAX_SWIPE_DISTANCE_PX);
+      if (distance >= REPLY_DISTANCE_PX && swipeDistance.get() < REPLY_DISTANCE_PX)
+        scheduleOnRN(playGestureHaptic);
+      swipeDistance.set(distance);
+    })
+    .onEnd((_event, isCompleted) => {
+      if (isCompleted && onReply !== undefined && swipeDistance.get() >= REPLY_DISTANCE_PX)
+        scheduleOnRN(onReply);
+      swipeDistance.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+    });
+
+  return (
+    <GestureDetector gesture={Gesture.Race(swipeGesture, longPressGesture)} touchAction="pan-y">
+      <View collapsable={false} className="justify-center">
+        <Animated.View style={[{ position: 'absolute', start: 8 }, replyIconStyle]}>
+          <Icon name="arrow-undo" size={20} color="accent" />
+        </Animated.View>
+        <Animated.View style={[{ flexDirection: isOwn ? 'row-reverse' : 'row' }, slideStyle]}>
+          {children}
+        </Animated.View>
+        {/* The alternative to both gestures for screen readers and keyboards. */}
+        {hasActions && (
+          <Pressable
+            role="button"
+            aria-label={t('conversation.actions.title')}
+            onPress={() => onOpenActions()}
+            className="absolute bottom-0 end-0 h-px w-px"
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,64 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { useMessaging } from '@/domains/messaging/messaging.provider';
+import type { OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
+
+import { useThreadActions } from '../../thread.context';
+import { Bubble, type BubbleContent } from './bubble';
+import { BubbleRow } from './bubble-row';
+
+function createBubbleContent(entry: OutboxEntry): BubbleContent {
+  return {
+    ...entry,
+    replyToId: entry.quote?.id ?? null,
+    forwarded: entry.forwardedFromId !== null,
+    editedAt: null,
+    deletedAt: null,
+  };
+}
+
+interface UnsentItemProps {
+  entry: OutboxEntry;
+  startsCluster: boolean;
+}
+
+export const UnsentItem = memo(function UnsentItem({ entry, startsCluster }: UnsentItemProps): ReactElement {
+  const { t } = useTranslation();
+  const { openSheet } = useThreadActions();
+  const { outbox } = useMessaging();
+  const retryMessage = useAction(() => outbox.retryMessage(entry.clientId));
+
+  return (
+    <BubbleRow
+      isOwn
+      hasActions
+      startsCluster={startsCluster}
+      onOpenActions={(anchor) => openSheet({ type: 'unsentActions', entry, anchor })}
+    >
+      <Bubble
+        content={createBubbleContent(entry)}
+        deliveryState={entry.state}
+        startsCluster={startsCluster}
+      />
+      {entry.state === 'failed' && (
+        <View className="max-w-full flex-row items-center">
+          <AppText role="alert" variant="caption" weight="medium" color="danger" className="shrink">
+            {entry.errorCode === null ? t('conversation.delivery.failed') : t(`errors.${entry.errorCode}`)}
+          </AppText>
+          <Button
+            size="compact"
+            variant="plain"
+            icon="refresh"
+            label={t('conversation.retry')}
+            onPress={() => retryMessage.run()}
+          />
+        </View>
+      )}
+    </BubbleRow>
+  );
+});

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { DetailHeader } from '@/components/ui/detail-header';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { formatJobDescription } from '@/domains/directory/components/user.utils';
+import { useUser } from '@/domains/directory/use-user.hook';
+import { ConversationAvatar } from '@/domains/messaging/components/conversation-avatar';
+import { useConversationTitle } from '@/domains/messaging/components/use-conversation-title.hook';
+import { useTypingLabel } from '@/domains/messaging/components/use-typing-label.hook';
+import type { Conversation } from '@/infrastructure/api/api.generated';
+import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
+import { useBreakpoint } from '@/theme/use-breakpoint.hook';
+
+interface ConversationHeaderProps {
+  conversation: Conversation;
+  onShowInfo: () => void;
+}
+
+export function ConversationHeader({ conversation, onShowInfo }: ConversationHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useBackAction();
+  const isLarge = useBreakpoint('large');
+  const title = useConversationTitle(conversation);
+  const typingLabel = useTypingLabel(conversation);
+  const peer = useUser(conversation.peerId);
+  const peerDescription = peer === undefined ? '' : formatJobDescription(peer);
+  const description = [
+    conversation.archived ? t('conversation.archive.on') : '',
+    conversation.type === 'group'
+      ? t('groups.memberCount', { count: conversation.memberCount })
+      : peerDescription,
+  ];
+  const subtitle = typingLabel ?? description.filter((part) => part !== '').join(' · ');
+  const infoLabel = t(`conversation.info.${conversation.type}`);
+
+  return (
+    <DetailHeader
+      onBack={goBack}
+      title={
+        <Pressable
+          role="button"
+          accessibilityHint={infoLabel}
+          onPress={onShowInfo}
+          className="flex-row items-center gap-2.5 rounded-md py-1.5 active:opacity-60"
+        >
+          <ConversationAvatar conversation={conversation} size={40} />
+          <View className="flex-1">
+            <AppText role="heading" weight="semibold" numberOfLines={1}>
+              {title}
+            </AppText>
+            {subtitle !== '' && (
+              <View className="flex-row items-center gap-1">
+                {conversation.archived && typingLabel === null && <Icon name="lock-closed" size={11} />}
+                <AppText
+                  variant="caption"
+                  color={typingLabel === null ? 'foreground-muted' : 'accent'}
+                  numberOfLines={1}
+                  className="shrink"
+                >
+                  {subtitle}
+                </AppText>
+              </View>
+            )}
+          </View>
+        </Pressable>
+      }
+      actions={
+        <>
+          <IconButton
+            icon="search-outline"
+            label={t('conversation.search.placeholder')}
+            onPress={() => navigation.navigate('ConversationSearch', { conversationId: conversation.id })}
+          />
+          {isLarge && <IconButton icon="information-circle-outline" label={infoLabel} onPress={onShowInfo} />}
+        </>
+      }
+    />
+  );
+}

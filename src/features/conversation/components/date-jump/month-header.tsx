@@ -1,0 +1,55 @@
+import { eachDayOfInterval, endOfWeek, format, startOfWeek } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
+import { useLanguage } from '@/infrastructure/i18n/language.provider';
+
+interface MonthHeaderProps {
+  month: Date;
+  onMove: (monthOffset: number) => void;
+}
+
+export function MonthHeader({ month, onMove }: MonthHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const dateFormat = useDateFormat();
+  const options = { locale: useLanguage().dateLocale };
+  const weekdays = eachDayOfInterval({ start: startOfWeek(month, options), end: endOfWeek(month, options) });
+
+  return (
+    <>
+      <View className="flex-row items-center px-1">
+        <IconButton
+          icon="chevron-back"
+          iconSize={20}
+          label={t('conversation.dateJump.previousMonth')}
+          onPress={() => onMove(-1)}
+        />
+        <AppText aria-live="polite" weight="semibold" className="flex-1 text-center">
+          {dateFormat.formatMonth(month)}
+        </AppText>
+        <IconButton
+          icon="chevron-forward"
+          iconSize={20}
+          label={t('conversation.dateJump.nextMonth')}
+          onPress={() => onMove(1)}
+        />
+      </View>
+      <View aria-hidden className="flex-row py-1.5">
+        {weekdays.map((weekday) => (
+          <AppText
+            key={weekday.getDay()}
+            variant="caption"
+            color="foreground-muted"
+            className="flex-1 text-center"
+          >
+            {format(weekday, 'ccccc', options)}
+          </AppText>
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionRow } from '@/components/ui/action-row';
+import { ProfileHeader } from '@/components/ui/profile-header';
+import { SectionLabel } from '@/components/ui/section-label';
+import { StatusBadge } from '@/components/ui/status-badge';
+import { ConversationAvatar } from '@/domains/messaging/components/conversation-avatar';
+import type { Conversation } from '@/infrastructure/api/api.generated';
+
+import { InfoActions } from './info-actions';
+
+/** Everything above a group's member list. */
+export function GroupSummary({ group }: { group: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <View className="gap-3 px-4 pt-4">
+        <ProfileHeader
+          avatar={<ConversationAvatar conversation={group} size={80} />}
+          title={group.title ?? ''}
+        >
+          {group.archived ? (
+            <StatusBadge icon="lock-closed" label={t('conversation.archive.on')} />
+          ) : (
+            <StatusBadge icon="lock-open" tone="foreground-muted" label={t('conversation.archive.off')} />
+          )}
+        </ProfileHeader>
+        <InfoActions conversation={group} />
+      </View>
+      <SectionLabel label={t('groups.memberCount', { count: group.memberCount })} />
+      {group.membership.role === 'owner' && (
+        <ActionRow
+          icon="person-add-outline"
+          label={t('groups.addMembers')}
+          onPress={() => navigation.navigate('AddMembers', { conversationId: group.id })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { DetailHeader } from '@/components/ui/detail-header';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useConversationList } from '@/domains/messaging/hooks/use-conversation-list.hook';
+import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
+import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
+
+/** The screen for a conversation that has not loaded yet, or of which the user is not a member. */
+export function MissingConversation(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useBackAction();
+  const { status, error, refresh } = useConversationList();
+
+  return (
+    <Screen>
+      <DetailHeader title={t('chats.title')} onBack={goBack} />
+      {status === 'ready' ? (
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={t('conversation.missing.title')}
+          description={t('conversation.missing.description')}
+          action={
+            <Button
+              size="compact"
+              variant="tonal"
+              label={t('chats.showAll')}
+              onPress={() => navigation.dispatch(StackActions.popToTop())}
+            />
+          }
+        />
+      ) : (
+        <QueryFallback query={{ error, refetch: refresh }} />
+      )}
+    </Screen>
+  );
+}

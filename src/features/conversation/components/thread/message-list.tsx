@@ -1,0 +1,101 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Conversation } from '@/infrastructure/api/api.generated';
+
+import { usePageLoader } from '../../hooks/use-page-loader.hook';
+import { useReadReceipt } from '../../hooks/use-read-receipt.hook';
+import { useScrollTarget } from '../../hooks/use-scroll-target.hook';
+import type { ScrollTarget } from '../../hooks/use-thread-jump.hook';
+import type { ThreadRow } from '../../rules/thread-rows.rules';
+import { FloatingDatePill } from './floating-date-pill';
+import { PageStatus } from './page-status';
+import { ScrollToLatestButton } from './scroll-to-latest-button';
+import { ThreadRowView } from './thread-row-view';
+
+/** A row that only flashes past during a jump does not count as seen. */
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 80 };
+
+/** A date separator moves up when older messages of its day load, so it cannot anchor the viewport. */
+const POSITION_MAINTENANCE = {
+  data: true,
+  shouldRestorePosition: (row: ThreadRow): boolean => row.type !== 'date',
+};
+
+interface MessageListProps {
+  conversation: Conversation;
+  rows: ThreadRow[];
+  hasOlder: boolean;
+  hasNewer: boolean;
+  target: ScrollTarget | null;
+  onJumpToLatest: () => void;
+}
+
+export function MessageList({
+  conversation,
+  rows,
+  hasOlder,
+  hasNewer,
+  target,
+  onJumpToLatest,
+}: MessageListProps): ReactElement {
+  const { t } = useTranslation();
+  const listRef = useRef<LegendListRef>(null);
+  const { initialPosition, highlightedSequence } = useScrollTarget(listRef, rows, target);
+  const olderPage = usePageLoader(conversation.id, 'loadOlder', hasOlder);
+  const newerPage = usePageLoader(conversation.id, 'loadNewer', hasNewer);
+  const [viewport, setViewport] = useState<{ rows: ThreadRow[]; isAtEnd: boolean }>({
+    rows: [],
+    isAtEnd: true,
+  });
+  const isShowingLatest = viewport.isAtEnd && !hasNewer;
+
+  useReadReceipt(viewport.rows.flatMap((row) => ('message' in row ? row.message : [])).at(-1));
+
+  return (
+    <View role="log" aria-label={t('conversation.messages')} aria-live="off" className="flex-1">
+      <LegendList
+        ref={listRef}
+        data={rows}
+        extraData={highlightedSequence}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => (
+          <ThreadRowView
+            row={item}
+            isGroup={conversation.type === 'group'}
+            highlightedSequence={highlightedSequence}
+          />
+        )}
+        recycleItems={false}
+        estimatedItemSize={64}
+        alignItemsAtEnd
+        initialScrollAtEnd={initialPosition === undefined}
+        initialScrollIndex={initialPosition}
+        maintainScrollAtEnd={!hasNewer}
+        maintainVisibleContentPosition={POSITION_MAINTENANCE}
+        onStartReached={olderPage.loadPage}
+        onStartReachedThreshold={1}
+        onEndReached={newerPage.loadPage}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={<PageStatus loader={olderPage} hasArchiveNotice={conversation.archived} />}
+        ListFooterComponent={<PageStatus loader={newerPage} />}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setViewport({
+            rows: viewableItems.map(({ item }) => item),
+            isAtEnd: viewableItems.some(({ index }) => index >= rows.length - 2),
+          })
+        }
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      />
+      {!isShowingLatest && <FloatingDatePill visibleRows={viewport.rows} />}
+      {!isShowingLatest && (
+        <ScrollToLatestButton unreadCount={conversation.unreadCount} onPress={onJumpToLatest} />
+      )}
+    </View>
+  );
+}

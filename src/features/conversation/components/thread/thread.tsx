@@ -1,0 +1,90 @@
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InlineAlert } from '@/components/ui/inline-alert';
+import { useUser } from '@/domains/directory/use-user.hook';
+import { useMessaging } from '@/domains/messaging/messaging.provider';
+import type { Conversation, Message } from '@/infrastructure/api/api.generated';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
+
+import { useThreadJump } from '../../hooks/use-thread-jump.hook';
+import type { UnreadBoundary } from '../../rules/thread-rows.rules';
+import { type ThreadActions, ThreadActionsContext, type ThreadSheet } from '../../thread.context';
+import { ActiveSheet } from '../actions/active-sheet';
+import { Composer, type ComposerHandle } from '../composer/composer';
+import { Timeline } from './timeline';
+
+function getUnreadBoundary({ unreadCount, membership }: Conversation): UnreadBoundary | null {
+  return unreadCount === 0 ? null : { lastReadSequence: membership.lastReadSequence, unreadCount };
+}
+
+interface ThreadProps {
+  conversation: Conversation;
+  initialSequence: number | undefined;
+}
+
+/** Connects a conversation's timeline, its composer and the sheets that open from its rows. */
+export function Thread({ conversation, initialSequence }: ThreadProps): ReactElement {
+  const { t } = useTranslation();
+  const { messages } = useMessaging();
+  const peer = useUser(conversation.peerId);
+  const composerRef = useRef<ComposerHandle>(null);
+  const [sheet, setSheet] = useState<ThreadSheet | null>(null);
+  const [unreadBoundary, setUnreadBoundary] = useState(() => getUnreadBoundary(conversation));
+  const { target, isOpening, jumpToSequence, jumpToDay, jumpToLatest } = useThreadJump(
+    conversation.id,
+    initialSequence,
+  );
+  const toggleReaction = useAction(({ message, emoji }: { message: Message; emoji: string }) =>
+    messages.toggleReaction(message, emoji),
+  ).run;
+
+  const actions = useMemo<ThreadActions>(
+    () => ({
+      openSheet: setSheet,
+      startReply: (message) => composerRef.current?.startReply(message),
+      startEdit: (message) => composerRef.current?.startEdit(message),
+      jumpToSequence,
+      toggleReaction,
+    }),
+    [jumpToSequence, toggleReaction],
+  );
+
+  function handleSent(): void {
+    setUnreadBoundary(null);
+    jumpToLatest();
+  }
+
+  return (
+    <ThreadActionsContext value={actions}>
+      <View className="flex-1 bg-surface">
+        <Timeline
+          conversation={conversation}
+          unreadBoundary={unreadBoundary}
+          target={target}
+          isOpening={isOpening}
+          onJumpToLatest={jumpToLatest}
+        />
+      </View>
+      {peer?.active === false ? (
+        <View className="border-t border-divider p-3">
+          <InlineAlert
+            tone="foreground-muted"
+            message={t('conversation.inactivePeer', { name: peer.displayName })}
+          />
+        </View>
+      ) : (
+        <Composer ref={composerRef} conversation={conversation} onSent={handleSent} />
+      )}
+      {sheet !== null && (
+        <ActiveSheet
+          sheet={sheet}
+          conversation={conversation}
+          onSelectDay={jumpToDay}
+          onClosed={() => setSheet(null)}
+        />
+      )}
+    </ThreadActionsContext>
+  );
+}

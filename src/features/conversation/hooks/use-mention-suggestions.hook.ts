@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { useConversationMembers } from '@/domains/messaging/hooks/use-conversation-members.hook';
+import type { MentionQuery } from '@/domains/messaging/mention.rules';
+import { useSession } from '@/domains/session/session.provider';
+import type { Conversation, User } from '@/infrastructure/api/api.generated';
+import { matchesQuery } from '@/infrastructure/text/text-match.utils';
+
+const MAX_SUGGESTION_COUNT = 5;
+
+interface MentionSuggestions {
+  users: User[];
+  /** The suggestion that Enter selects. */
+  activeUser: User | undefined;
+  moveActiveIndex: (offset: number) => void;
+}
+
+/** Suggests the other active members of a group whose name matches the mention being typed. */
+export function useMentionSuggestions(
+  conversation: Conversation,
+  mentionQuery: MentionQuery | null,
+): MentionSuggestions {
+  const ownUserId = useSession().user.id;
+  const members = useConversationMembers(conversation.id).data ?? [];
+  const query = conversation.type === 'group' ? mentionQuery?.query : undefined;
+  const [active, setActive] = useState({ query, index: 0 });
+  const activeIndex = active.query === query ? active.index : 0;
+
+  const users = members
+    .map((member) => member.user)
+    .filter(
+      (user) =>
+        query !== undefined && user.active && user.id !== ownUserId && matchesQuery(user.displayName, query),
+    )
+    .slice(0, MAX_SUGGESTION_COUNT);
+
+  return {
+    users,
+    activeUser: users[activeIndex],
+    moveActiveIndex: (offset) =>
+      setActive({ query, index: (activeIndex + offset + users.length) % users.length }),
+  };
+}

@@ -1,0 +1,47 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
+import { Screen } from '@/components/ui/screen';
+import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
+import { useConversation } from '@/domains/messaging/hooks/use-conversation.hook';
+
+import { ConversationHeader } from '../components/conversation-header';
+import { ConversationInfo } from '../components/info/conversation-info';
+import { MissingConversation } from '../components/missing-conversation';
+import { Thread } from '../components/thread/thread';
+import { useInfoPanel } from '../hooks/use-info-panel.hook';
+
+type ConversationScreenProps = StaticScreenProps<{ conversationId: string; sequence?: number }>;
+
+export function ConversationScreen({ route }: ConversationScreenProps): ReactElement {
+  const { conversationId, sequence } = route.params;
+  const navigation = useNavigation();
+  const conversation = useConversation(conversationId);
+  const infoPanel = useInfoPanel();
+  if (conversation === undefined) return <MissingConversation />;
+
+  function showInfo(): void {
+    if (infoPanel.isAvailable) infoPanel.togglePanel();
+    else navigation.navigate('ConversationInfo', { conversationId });
+  }
+
+  return (
+    <View key={conversationId} className="flex-1 flex-row">
+      <Screen>
+        <ConversationHeader conversation={conversation} onShowInfo={showInfo} />
+        <ConnectionBanner />
+        <Thread conversation={conversation} initialSequence={sequence} />
+        <KeyboardSpacer />
+      </Screen>
+      {infoPanel.isOpen && (
+        <View role="complementary" className="w-info border-s border-divider">
+          <Screen>
+            <ConversationInfo conversation={conversation} />
+          </Screen>
+        </View>
+      )}
+    </View>
+  );
+}

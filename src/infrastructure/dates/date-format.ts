@@ -1,0 +1,59 @@
+import { differenceInCalendarDays, format, isSameYear, type Locale } from 'date-fns';
+
+const DAYS_PER_WEEK = 7;
+
+export type DateValue = Date | string | number;
+
+interface RelativeDayLabels {
+  today: string;
+  yesterday: string;
+}
+
+/** Formats dates in the device's time zone, for one locale and relative to one day. */
+export class DateFormat {
+  constructor(
+    private readonly locale: Locale,
+    private readonly today: DateValue,
+    private readonly labels: RelativeDayLabels,
+  ) {}
+
+  /** "09:38" */
+  formatTime(date: DateValue): string {
+    return format(date, 'p', { locale: this.locale });
+  }
+
+  /** "2 Nov 2026" */
+  formatDate(date: DateValue): string {
+    return format(date, 'PP', { locale: this.locale });
+  }
+
+  /** "December 2026" */
+  formatMonth(date: DateValue): string {
+    return this.formatFields(date, { month: 'long', year: 'numeric' });
+  }
+
+  /** A heading for one day: "Today", "Yesterday", "Tuesday", "Mon 4 January" or "15 December 2026". */
+  formatDay(date: DateValue): string {
+    const ageInDays = differenceInCalendarDays(this.today, date);
+    if (ageInDays === 0) return this.labels.today;
+    if (ageInDays === 1) return this.labels.yesterday;
+    if (ageInDays > 0 && ageInDays < DAYS_PER_WEEK) return format(date, 'cccc', { locale: this.locale });
+    if (!isSameYear(date, this.today)) return format(date, 'PPP', { locale: this.locale });
+    return this.formatFields(date, { weekday: 'short', day: 'numeric', month: 'long' });
+  }
+
+  /** The shortest label that places a list row in time: "09:38", "Yesterday", "Wed", "4 Jan" or "15/12/2026". */
+  formatRecency(date: DateValue): string {
+    const ageInDays = differenceInCalendarDays(this.today, date);
+    if (ageInDays === 0) return this.formatTime(date);
+    if (ageInDays === 1) return this.labels.yesterday;
+    if (ageInDays > 0 && ageInDays < DAYS_PER_WEEK) return format(date, 'ccc', { locale: this.locale });
+    if (!isSameYear(date, this.today)) return format(date, 'P', { locale: this.locale });
+    return this.formatFields(date, { day: 'numeric', month: 'short' });
+  }
+
+  // date-fns has no localised pattern that omits the year or the day.
+  private formatFields(date: DateValue, options: Intl.DateTimeFormatOptions): string {
+    return new Date(date).toLocaleDateString(this.locale.code, options);
+  }
+}

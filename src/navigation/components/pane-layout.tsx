@@ -1,0 +1,68 @@
+import {
+  getFocusedRouteNameFromRoute,
+  type Route,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSession } from '@/domains/session/session.provider';
+import { SelectedRouteContext } from '@/infrastructure/navigation/use-selected-route.hook';
+import { useBreakpoint } from '@/theme/use-breakpoint.hook';
+
+import { getTabs, type TabDefinition } from '../tabs.config';
+import { NavigationRail } from './navigation-rail';
+
+/** A detail that was opened by its URL has no focused tab below it and selects the tab that lists it. */
+function findSelectedTab(
+  tabs: TabDefinition[],
+  [homeRoute, detailRoute]: Route<string>[],
+): TabDefinition | undefined {
+  const focusedTabName = homeRoute && getFocusedRouteNameFromRoute(homeRoute);
+  return (
+    tabs.find((tab) => tab.name === focusedTabName) ??
+    tabs.find((tab) => tab.detailRouteNames.some((routeName) => routeName === detailRoute?.name)) ??
+    tabs[0]
+  );
+}
+
+interface PaneLayoutProps {
+  routes: Route<string>[];
+  children: ReactNode;
+}
+
+/** Shows the stack alone on a phone, and as the detail pane beside the rail and a list when wide. */
+export function PaneLayout({ routes, children }: PaneLayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isWide = useBreakpoint('medium');
+  const navigation = useNavigation();
+  const tabs = getTabs(useSession().user.roles);
+  const selectedTab = findSelectedTab(tabs, routes);
+
+  return (
+    <View
+      className="flex-1 flex-row bg-background"
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      {isWide && selectedTab !== undefined && (
+        <>
+          <NavigationRail
+            tabs={tabs}
+            selectedTab={selectedTab}
+            onSelect={(tabName) => navigation.dispatch(StackActions.popTo('Home', { screen: tabName }))}
+          />
+          <View className="w-list-narrow border-e border-divider large:w-list">
+            <SelectedRouteContext value={routes[1]}>
+              <selectedTab.ListScreen />
+            </SelectedRouteContext>
+          </View>
+        </>
+      )}
+      <View role="main" className="flex-1">
+        {children}
+      </View>
+    </View>
+  );
+}
