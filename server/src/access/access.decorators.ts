@@ -20,12 +20,12 @@ export function AllowPublic(): AccessDecorator {
   return SetMetadata(ACCESS_RULE_KEY, 'public');
 }
 
-/** Allows every signed-in account, an auditor's too. Use it for reads and for the caller's own account. */
+/** Allows every signed-in account. An auditor-only account still cannot write outside /auth. */
 export function AllowSignedIn(): AccessDecorator {
   return applyDecorators(SetMetadata(ACCESS_RULE_KEY, 'signed-in'), ApiBearerAuth());
 }
 
-/** Allows accounts that have at least one of `roles`. An auditor-only account is refused on any write. */
+/** Allows accounts that have at least one of `roles`. */
 export function AllowRoles(...roles: [Role, ...Role[]]): AccessDecorator {
   return applyDecorators(SetMetadata(ACCESS_RULE_KEY, roles), ApiBearerAuth());
 }

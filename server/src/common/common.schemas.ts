@@ -15,6 +15,11 @@ interface TextOptions {
   trim?: boolean;
 }
 
+/** A zod error map for settings and options, where "expected string, received undefined" would not help. */
+export function describeMissingValue({ input }: { input?: unknown }): string | undefined {
+  return input === undefined ? 'is required' : undefined;
+}
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }

@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { describeMissingValue } from '../common/common.schemas.js';
 import { isLoopbackHost } from '../common/network.js';
 import { OperatorError } from '../errors/operator-error.js';
 import { environmentSchema, type Environment } from './config.schemas.js';
@@ -23,13 +25,14 @@ export abstract class Config {
   abstract readonly tlsProxyAddresses: string[];
   /** Browser origins that may call the API, besides `publicUrl`. */
   abstract readonly allowedOrigins: (string | RegExp)[];
-  abstract readonly webDirectory: string;
+  /** Null when there is no web build. */
+  abstract readonly webDirectory: string | null;
 }
 
 function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
   const entries = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]);
   const result = environmentSchema.safeParse(Object.fromEntries(entries), {
-    error: ({ input }) => (input === undefined ? 'is required' : undefined),
+    error: describeMissingValue,
   });
   if (!result.success) {
     const lines = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
@@ -65,6 +68,17 @@ function getListenHost(publicUrl: string, hasTls: boolean): string | null {
   return hostname === 'localhost' ? '127.0.0.1' : hostname.replace(/[[\]]/g, '');
 }
 
+function findWebDirectory({ WEB_DIRECTORY }: Environment): string | null {
+  const directory = resolve(WEB_DIRECTORY ?? DEFAULT_WEB_DIRECTORY);
+  if (existsSync(resolve(directory, 'index.html'))) {
+    return directory;
+  }
+  if (WEB_DIRECTORY) {
+    throw new OperatorError(`WEB_DIRECTORY ${directory} has no index.html: run "npm run build:web".`);
+  }
+  return null;
+}
+
 /** Validates `variables`. An empty variable counts as unset. */
 export function loadConfig(variables: NodeJS.ProcessEnv): Config {
   const environment = parseEnvironment(variables);
@@ -84,6 +98,6 @@ export function loadConfig(variables: NodeJS.ProcessEnv): Config {
     tls,
     tlsProxyAddresses: environment.TLS_PROXY_ADDRESSES,
     allowedOrigins: environment.ALLOWED_ORIGINS,
-    webDirectory: resolve(environment.WEB_DIRECTORY ?? DEFAULT_WEB_DIRECTORY),
+    webDirectory: findWebDirectory(environment),
   };
 }

@@ -30,7 +30,14 @@ export abstract class Queryable {
   }
 }
 
-class Connection extends Queryable {
+export interface Transaction extends Queryable {
+  /** Runs `callback` directly after the commit, in order of registration, and not at all after a rollback. */
+  afterCommit(callback: () => void): void;
+}
+
+class Connection extends Queryable implements Transaction {
+  readonly commitCallbacks: (() => void)[] = [];
+
   constructor(private readonly client: PoolClient) {
     super();
   }
@@ -39,6 +46,10 @@ class Connection extends Queryable {
     const query = typeof statement === 'string' ? { text: statement, values } : { ...statement, values };
     const { rows } = await this.client.query<Row>(query);
     return rows;
+  }
+
+  afterCommit(callback: () => void): void {
+    this.commitCallbacks.push(callback);
   }
 }
 
@@ -55,6 +66,8 @@ export class Database extends Queryable implements OnApplicationShutdown {
       connectionString: config.databaseUrl,
       max: config.databasePoolSize,
       types: typeParsers,
+      // JIT compilation takes longer than any of these statements runs.
+      options: '-c jit=off',
     });
   }
 
@@ -66,12 +79,33 @@ export class Database extends Queryable implements OnApplicationShutdown {
    * Commits when `callback` resolves and rolls back when it rejects. `callback` must query only through
    * `transaction`: waiting for a second connection while holding one can exhaust the pool.
    */
-  runTransaction<Result>(callback: (transaction: Queryable) => Promise<Result>): Promise<Result> {
+  runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    return this.useTransaction('BEGIN', callback);
+  }
+
+  /** Runs `callback` in a read-only transaction whose statements all see the same snapshot. */
+  readSnapshot<Result>(callback: (snapshot: Queryable) => Promise<Result>): Promise<Result> {
+    return this.useTransaction('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', callback);
+  }
+
+  async checkConnection(): Promise<void> {
+    await this.query('SELECT 1');
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+
+  private useTransaction<Result>(
+    beginStatement: string,
+    callback: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
     return this.useConnection(async (connection) => {
-      await connection.query('BEGIN');
+      await connection.query(beginStatement);
       try {
         const result = await callback(connection);
         await connection.query('COMMIT');
+        connection.commitCallbacks.forEach((commitCallback) => commitCallback());
         return result;
       } catch (error) {
         await connection.query('ROLLBACK');
@@ -80,11 +114,9 @@ export class Database extends Queryable implements OnApplicationShutdown {
     });
   }
 
-  async onApplicationShutdown(): Promise<void> {
-    await this.pool.end();
-  }
-
-  private async useConnection<Result>(callback: (connection: Queryable) => Promise<Result>): Promise<Result> {
+  private async useConnection<Result>(
+    callback: (connection: Connection) => Promise<Result>,
+  ): Promise<Result> {
     const client = await this.pool.connect().catch((error: unknown) => {
       throw new DatabaseConnectionError(error);
     });

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../common/clock.js';
 import { STATUS_BY_ERROR_CODE, type ApiErrorBody, type ErrorCode } from './errors.schemas.js';
 
 /** A refusal that reaches the client: as an HTTP response, an acknowledgement or a handshake error. */
@@ -19,4 +20,11 @@ export class ApiError extends Error {
   toBody(): ApiErrorBody {
     return { code: this.code, message: this.message, ...this.details };
   }
+}
+
+export function createRateLimitError(retryAfterMs: number): ApiError {
+  const retryAfterSeconds = Math.ceil(retryAfterMs / SECOND_MS);
+  return new ApiError('rate_limited', `rate limit exceeded: retry after ${retryAfterSeconds} s`, {
+    retryAfterSeconds,
+  });
 }

@@ -2,3 +2,12 @@
 export class OperatorError extends Error {
   override readonly name = 'OperatorError';
 }
+
+export function rethrowListenError(error: unknown, port: number): never {
+  if (error instanceof Error && 'code' in error && error.code === 'EADDRINUSE') {
+    throw new OperatorError(
+      `Port ${port} is in use: stop the program that listens on it, or set PORT to another.`,
+    );
+  }
+  throw error;
+}

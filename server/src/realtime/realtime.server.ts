@@ -6,9 +6,10 @@ import type { ErrorCode } from '../errors/errors.schemas.js';
 const MAX_PACKET_SIZE_BYTES = 256 * 1024;
 
 /** Events between nodes. They are lost while Redis is down, so each has a periodic fallback. */
-interface NodeEvents {
+export interface NodeEvents {
   'devices:revoked': (userId: string, deviceIds: string[], code: ErrorCode) => void;
-  'roles:changed': (userId: string) => void;
+  'node:connected': () => void;
+  'roles:changed': () => void;
   'presence:invalidated': (userIds: string[]) => void;
 }
 

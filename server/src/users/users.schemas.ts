@@ -4,6 +4,21 @@ import { createListSchema, pageQuerySchema } from '../common/pagination.js';
 import { presenceSchema } from '../presence/presence.schemas.js';
 
 export const MAX_EMAIL_LENGTH = 254;
+const MAX_NAME_LENGTH = 100;
+
+/** A single line. Pasted line breaks, tabs and repeated spaces become one space. */
+function createNameSchema(minLength: number): z.ZodString {
+  return createTextSchema({ minLength, maxLength: MAX_NAME_LENGTH, trim: true }).overwrite((text) =>
+    text.replace(/\s+/g, ' '),
+  );
+}
+
+export const nameSchema = createNameSchema(1);
+
+/** An empty value is stored as null. */
+export const optionalNameSchema = createNameSchema(0)
+  .transform((text) => text || null)
+  .nullable();
 
 export const roleSchema = z.enum(['member', 'admin', 'auditor']).meta({ id: 'Role' });
 export type Role = z.infer<typeof roleSchema>;
@@ -47,3 +62,8 @@ export type UserSearchQuery = z.infer<typeof userSearchQuerySchema>;
 
 export const directoryQuerySchema = userSearchQuerySchema.extend({ ids: idListSchema.optional() });
 export type DirectoryQuery = z.infer<typeof directoryQuerySchema>;
+
+export const updateProfileRequestSchema = z
+  .object({ language: languageSchema })
+  .meta({ id: 'UpdateProfileRequest' });
+export type UpdateProfileRequest = z.infer<typeof updateProfileRequestSchema>;

@@ -1,0 +1,63 @@
+import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { SessionsService } from '../devices/sessions.service.js';
+import { ApiError } from '../errors/api-error.js';
+import type { RealtimeSocket } from '../realtime/realtime.server.js';
+import { ACCESS_RULE_KEY, type AccessRule, type AuthenticatedRequest } from './access.decorators.js';
+import type { Caller } from './caller.js';
+import { SocketRateLimiter } from './socket-rate-limiter.js';
+
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+const READ_METHODS = ['GET', 'HEAD'];
+/** Routes under this prefix change only the caller's own account, which auditors may do too. */
+const OWN_ACCOUNT_PATH_PREFIX = '/auth/';
+
+function authorizeCaller({ roles }: Caller, rule: AccessRule | undefined, isWrite: boolean): void {
+  if (isWrite && roles.every((role) => role === 'auditor')) {
+    throw new ApiError('read_only', 'an auditor-only account cannot write');
+  }
+  if (rule === undefined) {
+    throw new ApiError('forbidden', 'handler declares no access rule');
+  }
+  if (Array.isArray(rule) && !rule.some((role) => roles.includes(role))) {
+    throw new ApiError('forbidden', `requires the role ${rule.join(' or ')}`);
+  }
+}
+
+/** Guards every route and socket event. A handler without an `Allow…` decorator is denied. */
+@Injectable()
+export class AccessGuard implements CanActivate {
+  constructor(
+    private readonly rateLimiter: SocketRateLimiter,
+    private readonly reflector: Reflector,
+    private readonly sessionsService: SessionsService,
+  ) {}
+
+  canActivate(context: ExecutionContext): true | Promise<true> {
+    const rule = this.reflector.getAllAndOverride<AccessRule | undefined>(ACCESS_RULE_KEY, [
+      context.getHandler(),
+      context.getClass(),
+    ]);
+    return context.getType() === 'ws'
+      ? this.authorizeEvent(context.getArgByIndex<RealtimeSocket>(0), rule)
+      : this.authorizeRequest(context.getArgByIndex<AuthenticatedRequest>(0), rule);
+  }
+
+  /** Runs for every message, so it is synchronous and uses only memory. Every event counts as a write. */
+  private authorizeEvent({ data: { caller } }: RealtimeSocket, rule: AccessRule | undefined): true {
+    this.rateLimiter.consumeEvent(caller.userId);
+    authorizeCaller(caller, rule, true);
+    return true;
+  }
+
+  private async authorizeRequest(request: AuthenticatedRequest, rule: AccessRule | undefined): Promise<true> {
+    if (rule !== 'public') {
+      const accessToken = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
+      request.caller = await this.sessionsService.authenticateToken(accessToken);
+      const isWrite =
+        !READ_METHODS.includes(request.method) && !request.path.startsWith(OWN_ACCOUNT_PATH_PREFIX);
+      authorizeCaller(request.caller, rule, isWrite);
+    }
+    return true;
+  }
+}

@@ -1,0 +1,134 @@
+import { Injectable } from '@nestjs/common';
+import { isDeepStrictEqual } from 'node:util';
+import { Clock } from '../common/clock.js';
+import { isUniqueViolation } from '../database/database-errors.js';
+import { Database, type Queryable, type Transaction } from '../database/database.js';
+import { DevicesService } from '../devices/devices.service.js';
+import { SocketSessionsService } from '../devices/socket-sessions.service.js';
+import { ApiError } from '../errors/api-error.js';
+import { MailService } from '../mail/mail.service.js';
+import { OrganisationService } from '../organisation/organisation.service.js';
+import { PasswordLinksService } from '../passwords/password-links.service.js';
+import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { AccountsRepository, type Account } from '../users/accounts.repository.js';
+import { UserEvents } from '../users/user-events.js';
+import { UsersRepository } from '../users/users.repository.js';
+import type { User } from '../users/users.schemas.js';
+import type { CreateUserRequest, UpdateUserRequest } from './admin-users.schemas.js';
+
+function isActiveMember(user: User): boolean {
+  return user.active && user.roles.includes('member');
+}
+
+function rethrowAsConflict(error: unknown): never {
+  if (isUniqueViolation(error, 'users_email_key')) {
+    throw new ApiError('email_taken', 'email belongs to another account', { field: 'email' });
+  }
+  if (isUniqueViolation(error, 'users_extension_key')) {
+    throw new ApiError('extension_taken', 'extension belongs to another account', { field: 'extension' });
+  }
+  throw error;
+}
+
+@Injectable()
+export class AdminUsersService {
+  constructor(
+    private readonly accountsRepository: AccountsRepository,
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly devicesService: DevicesService,
+    private readonly mailService: MailService,
+    private readonly organisationService: OrganisationService,
+    private readonly passwordLinks: PasswordLinksService,
+    private readonly publisher: RealtimePublisher,
+    private readonly socketSessions: SocketSessionsService,
+    private readonly userEvents: UserEvents,
+    private readonly usersRepository: UsersRepository,
+  ) {}
+
+  /** Creates an account without a password, and mails nothing. */
+  async createUser(transaction: Queryable, request: CreateUserRequest): Promise<User> {
+    const { id: orgId, defaultLanguage } = await this.organisationService.getOrganisation(transaction);
+    const fields = {
+      title: null,
+      department: null,
+      extension: null,
+      active: true,
+      language: defaultLanguage,
+      ...request,
+    };
+    return this.usersRepository
+      .insertUser(transaction, orgId, fields, this.clock.now())
+      .catch(rethrowAsConflict);
+  }
+
+  /** Creates an account and mails its invitation; an inactive account gets it on activation. */
+  async inviteUser(request: CreateUserRequest): Promise<User> {
+    return this.database.runTransaction(async (transaction) => {
+      const user = await this.createUser(transaction, request);
+      if (user.active) {
+        await this.passwordLinks.mailLink(transaction, user, 'invitation');
+      }
+      transaction.afterCommit(() => this.publisher.publishToEveryone('user:changed', user));
+      return user;
+    });
+  }
+
+  async updateUser(userId: string, request: UpdateUserRequest): Promise<User> {
+    const { previousUser, user } = await this.database.runTransaction(async (transaction) => {
+      await this.usersRepository.lockAdminRole(transaction);
+      const account = await this.accountsRepository.lockAccount(transaction, userId);
+      const updatedUser = await this.usersRepository
+        .updateUser(transaction, userId, { ...account.user, ...request })
+        .catch(rethrowAsConflict);
+      if (account.user.roles.includes('admin') && !(await this.usersRepository.hasActiveAdmin(transaction))) {
+        throw new ApiError('last_admin', `user ${userId} is the last active admin`);
+      }
+      await this.updateAccess(transaction, account, updatedUser);
+      transaction.afterCommit(() => this.publisher.publishToEveryone('user:changed', updatedUser));
+      return { previousUser: account.user, user: updatedUser };
+    });
+    if (!isDeepStrictEqual(previousUser.roles, user.roles)) {
+      await this.socketSessions.refreshRoles();
+    }
+    if (isActiveMember(previousUser) !== isActiveMember(user)) {
+      await this.userEvents.emitAvailabilityChanged({ userId, isActiveMember: isActiveMember(user) });
+    }
+    return user;
+  }
+
+  /** Mails a reset link, or a new invitation when the user has not set a password yet. */
+  async issuePasswordReset(userId: string): Promise<void> {
+    await this.database.runTransaction(async (transaction) => {
+      const { user, passwordHash } = await this.accountsRepository.lockAccount(transaction, userId);
+      if (!user.active) {
+        throw new ApiError('member_unavailable', `user ${userId} is deactivated`);
+      }
+      await this.passwordLinks.mailLink(transaction, user, passwordHash ? 'passwordReset' : 'invitation');
+    });
+  }
+
+  /** Withdraws the sessions, codes and links that a change of `active` or `email` invalidates. */
+  private async updateAccess(transaction: Transaction, previous: Account, user: User): Promise<void> {
+    const hasEmailChanged = previous.user.email !== user.email;
+    if (!hasEmailChanged && previous.user.active === user.active) {
+      return;
+    }
+    await this.accountsRepository.deleteMailedSecrets(transaction, user.id);
+    if (hasEmailChanged) {
+      await this.mailService.queueMail(transaction, previous.user, {
+        type: 'emailChanged',
+        newEmail: user.email,
+      });
+    }
+    if (!user.active) {
+      await this.devicesService.disconnectDeactivatedUser(transaction, user.id);
+      return;
+    }
+    // After a reactivation this keeps the earlier tokens from working again.
+    await this.devicesService.revokeUserDevices(transaction, user.id);
+    if (previous.passwordHash === null) {
+      await this.passwordLinks.mailLink(transaction, user, 'invitation');
+    }
+  }
+}

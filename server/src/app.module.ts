@@ -1,0 +1,39 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { AccessModule } from './access/access.module.js';
+import { AdminModule } from './admin/admin.module.js';
+import { AuthModule } from './auth/auth.module.js';
+import { CoreModule, type Dependencies } from './core.module.js';
+import { DevicesModule } from './devices/devices.module.js';
+import { HttpExceptionFilter } from './errors/http-exception.filter.js';
+import { createValidationPipe } from './errors/validation.pipe.js';
+import { HealthController } from './health/health.controller.js';
+import { MessagingModule } from './messaging.module.js';
+import { OrganisationModule } from './organisation/organisation.module.js';
+import { PasswordsModule } from './passwords/passwords.module.js';
+import { PresenceModule } from './presence/presence.module.js';
+import { UsersModule } from './users/users.module.js';
+
+@Module({
+  imports: [
+    AccessModule,
+    OrganisationModule,
+    AuthModule,
+    PasswordsModule,
+    DevicesModule,
+    UsersModule,
+    AdminModule,
+    PresenceModule,
+    MessagingModule,
+  ],
+  controllers: [HealthController],
+  providers: [
+    { provide: APP_FILTER, useClass: HttpExceptionFilter },
+    { provide: APP_PIPE, useFactory: createValidationPipe },
+  ],
+})
+export class AppModule {
+  static register(getDependencies: () => Dependencies): DynamicModule {
+    return { module: AppModule, imports: [CoreModule.register(getDependencies)] };
+  }
+}

@@ -1,0 +1,78 @@
+import type { INestApplicationContext, NestApplicationOptions } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { readFile } from 'node:fs/promises';
+import { SystemClock } from './common/clock.js';
+import { Config, loadConfig } from './config/config.js';
+import { AppModule } from './app.module.js';
+import type { Dependencies } from './core.module.js';
+import { migrateDatabase } from './database/migrate.js';
+import { OperatorError, rethrowListenError } from './errors/operator-error.js';
+import { configureHttp } from './http/configure-http.js';
+import { JobQueue } from './jobs/job-queue.js';
+import { SmtpMailer } from './mail/smtp-mailer.js';
+import { RealtimeAdapter } from './realtime/realtime.adapter.js';
+
+export function createProductionDependencies(): Dependencies {
+  const config = loadConfig(process.env);
+  return { config, clock: new SystemClock(), mailer: new SmtpMailer(config) };
+}
+
+async function readHttpsOptions({ tls }: Config): Promise<NestApplicationOptions['httpsOptions']> {
+  if (!tls) {
+    return undefined;
+  }
+  try {
+    return { cert: await readFile(tls.certificateFile), key: await readFile(tls.keyFile) };
+  } catch (cause) {
+    throw new OperatorError(`Cannot read TLS_CERTIFICATE_FILE or TLS_KEY_FILE (${String(cause)}).`, {
+      cause,
+    });
+  }
+}
+
+/** Migrates the database and returns the application, which does not listen yet. */
+export async function createApplication(dependencies: Dependencies): Promise<NestExpressApplication> {
+  const { config } = dependencies;
+  await migrateDatabase(config.databaseUrl);
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.register(() => dependencies),
+    {
+      abortOnError: false,
+      bodyParser: false,
+      httpsOptions: await readHttpsOptions(config),
+    },
+  );
+  configureHttp(app, config);
+  app.useWebSocketAdapter(new RealtimeAdapter(app));
+  return app;
+}
+
+/** Starts listening and running jobs. A failed start closes `app`. */
+export async function startApplication(app: NestExpressApplication): Promise<void> {
+  const { port, listenHost } = app.get(Config);
+  try {
+    await (listenHost === null ? app.listen(port) : app.listen(port, listenHost));
+    await app.get(JobQueue).startWorkers();
+  } catch (error) {
+    await app.close();
+    rethrowListenError(error, port);
+  }
+}
+
+/** Migrates the database and runs `callback` with the application's services, without listening. */
+export async function runWithServices(
+  dependencies: Dependencies,
+  callback: (app: INestApplicationContext) => Promise<void>,
+): Promise<void> {
+  await migrateDatabase(dependencies.config.databaseUrl);
+  const app = await NestFactory.createApplicationContext(
+    AppModule.register(() => dependencies),
+    { abortOnError: false },
+  );
+  try {
+    await callback(app);
+  } finally {
+    await app.close();
+  }
+}

@@ -1,0 +1,46 @@
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Config } from '../config/config.js';
+import { createWebAppRouter } from './web-app.router.js';
+
+export const MAX_BODY_SIZE_BYTES = 256 * 1024;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+function createSecurityHeaders(publicUrl: string): RequestHandler {
+  return helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        baseUri: ["'self'"],
+        connectSrc: ["'self'", publicUrl, publicUrl.replace(/^http/, 'ws')],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        objectSrc: ["'none'"],
+        // react-native-web inserts its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+      },
+    },
+    strictTransportSecurity: publicUrl.startsWith('https:'),
+    xFrameOptions: { action: 'deny' },
+  });
+}
+
+const preventCaching: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
+export function configureHttp(app: NestExpressApplication, config: Config): void {
+  app.set('trust proxy', config.tlsProxyAddresses);
+  app.set('etag', false);
+  app.use(createSecurityHeaders(config.publicUrl));
+  app.enableCors({ origin: [config.publicUrl, ...config.allowedOrigins], maxAge: PREFLIGHT_MAX_AGE_SECONDS });
+  if (config.webDirectory !== null) {
+    app.use(createWebAppRouter(config.webDirectory));
+  }
+  app.use(preventCaching);
+  app.useBodyParser('json', { limit: MAX_BODY_SIZE_BYTES });
+}

@@ -1,0 +1,100 @@
+import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
+import {
+  parseCronItems,
+  run,
+  runOnce,
+  type CronItem,
+  type Runner,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
+import type { Pool } from 'pg';
+import { SECOND_MS } from '../common/clock.js';
+import { PeriodicTask } from '../common/periodic-task.js';
+import { Config } from '../config/config.js';
+import type { Queryable } from '../database/database.js';
+import { createPool } from '../database/pool.js';
+import { jobLogger } from './job-logger.js';
+
+export const HOURLY_SCHEDULE = '17 * * * *';
+
+const WORKER_COUNT = 4;
+/** One connection listens for new jobs; the workers share the others. */
+const POOL_SIZE = 3;
+const RESTART_INTERVAL_MS = 5 * SECOND_MS;
+
+type TaskHandler = (payload: unknown) => Promise<void>;
+
+/** Durable background jobs. A job runs on one node and is retried with backoff until it succeeds. */
+@Injectable()
+export class JobQueue implements BeforeApplicationShutdown {
+  private readonly logger = new Logger(JobQueue.name);
+  private readonly taskList: TaskList = {};
+  private readonly cronItems: CronItem[] = [];
+  private readonly supervisor = new PeriodicTask(JobQueue.name, RESTART_INTERVAL_MS, () =>
+    this.ensureRunner(),
+  );
+  private readonly pool: Pool;
+  private runner: Runner | null = null;
+
+  constructor(config: Config) {
+    this.pool = createPool({ connectionString: config.databaseUrl, max: POOL_SIZE });
+  }
+
+  /** Call this in `onModuleInit`. */
+  registerTask(taskName: string, handler: TaskHandler): void {
+    this.taskList[taskName] = handler;
+  }
+
+  /** Registers a task that runs at `schedule`, a cron pattern in UTC. */
+  scheduleTask(taskName: string, schedule: string, handler: TaskHandler): void {
+    this.registerTask(taskName, handler);
+    this.cronItems.push({ task: taskName, match: schedule });
+  }
+
+  /** Adds a job that exists only if `transaction` commits. A lower `priority` runs first. */
+  async addJob(transaction: Queryable, taskName: string, payload: object, priority: number): Promise<void> {
+    await transaction.query('SELECT graphile_worker.add_job($1, $2::json, priority => $3)', [
+      taskName,
+      JSON.stringify(payload),
+      priority,
+    ]);
+  }
+
+  async startWorkers(): Promise<void> {
+    await this.ensureRunner();
+    this.supervisor.start();
+  }
+
+  /** Runs the jobs that are due, then returns. Commands use it in place of `startWorkers`. */
+  async runDueJobs(): Promise<void> {
+    await runOnce(this.getRunnerOptions());
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.supervisor.stop();
+    await this.runner?.stop();
+    await this.pool.end();
+  }
+
+  private getRunnerOptions(): RunnerOptions {
+    return { pgPool: this.pool, taskList: this.taskList, logger: jobLogger, noHandleSignals: true };
+  }
+
+  /** graphile-worker stops its runner after a long database outage, so the supervisor starts another. */
+  private async ensureRunner(): Promise<void> {
+    if (this.runner) {
+      return;
+    }
+    this.runner = await run({
+      ...this.getRunnerOptions(),
+      concurrency: WORKER_COUNT,
+      parsedCronItems: parseCronItems(this.cronItems),
+    });
+    void this.runner.promise
+      .catch((error: unknown) => this.logger.error(error))
+      .finally(() => {
+        this.runner = null;
+      });
+  }
+}

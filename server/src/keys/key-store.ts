@@ -1,0 +1,61 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { createHmac, randomBytes } from 'node:crypto';
+import { Config } from '../config/config.js';
+import { OperatorError } from '../errors/operator-error.js';
+import { decryptBytes, encryptBytes } from './encryption.js';
+import { KeysRepository } from './keys.repository.js';
+
+const KEY_SIZE_BYTES = 32;
+const KEY_PURPOSES = ['mail', 'one-time-code', 'redis-channel', 'throttle'] as const;
+
+type KeyPurpose = (typeof KEY_PURPOSES)[number];
+
+/** One random key per purpose. MASTER_KEY only wraps these keys, so rotating it re-encrypts no data. */
+@Injectable()
+export class KeyStore implements OnModuleInit {
+  private readonly keys = new Map<string, Buffer>();
+
+  constructor(
+    private readonly config: Config,
+    private readonly repository: KeysRepository,
+  ) {}
+
+  async onModuleInit(): Promise<void> {
+    // Loading first stops a wrong MASTER_KEY before it wraps a new key.
+    await this.loadKeys();
+    for (const purpose of KEY_PURPOSES) {
+      if (!this.keys.has(purpose)) {
+        const wrappedKey = encryptBytes(this.config.masterKey, randomBytes(KEY_SIZE_BYTES), purpose);
+        await this.repository.insertIfAbsent({ purpose, wrappedKey });
+        // Another node may have inserted its key first.
+        await this.loadKeys();
+      }
+    }
+  }
+
+  getKey(purpose: KeyPurpose): Buffer {
+    const key = this.keys.get(purpose);
+    if (!key) {
+      throw new Error(`key for purpose ${purpose} was requested before onModuleInit`);
+    }
+    return key;
+  }
+
+  /** Hashes a guessable `value` so that the database alone cannot be searched for it. */
+  computeHmac(purpose: KeyPurpose, value: string): Buffer {
+    return createHmac('sha256', this.getKey(purpose)).update(value).digest();
+  }
+
+  private async loadKeys(): Promise<void> {
+    for (const { purpose, wrappedKey } of await this.repository.findAll()) {
+      try {
+        this.keys.set(purpose, decryptBytes(this.config.masterKey, wrappedKey, purpose));
+      } catch (cause) {
+        throw new OperatorError(
+          'MASTER_KEY does not decrypt the keys in this database: set the key that it was created with.',
+          { cause },
+        );
+      }
+    }
+  }
+}

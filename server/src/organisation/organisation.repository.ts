@@ -1,0 +1,31 @@
+import { Injectable } from '@nestjs/common';
+import { Database, type Queryable } from '../database/database.js';
+import type { Organisation } from './organisation.schemas.js';
+
+export type NewOrganisation = Pick<Organisation, 'name' | 'defaultLanguage'>;
+
+@Injectable()
+export class OrganisationRepository {
+  constructor(private readonly database: Database) {}
+
+  findOrganisation(queryable: Queryable = this.database): Promise<Omit<Organisation, 'serverUrl'> | null> {
+    return queryable.queryOptional(
+      `SELECT id, name, default_language AS "defaultLanguage", plugins_enabled AS "pluginsEnabled"
+       FROM organisations`,
+    );
+  }
+
+  /** Returns false when the organisation already exists. */
+  async insertIfAbsent(
+    transaction: Queryable,
+    organisation: NewOrganisation,
+    createdAt: Date,
+  ): Promise<boolean> {
+    const row = await transaction.queryOptional(
+      `INSERT INTO organisations (name, default_language, created_at) VALUES ($1, $2, $3)
+       ON CONFLICT DO NOTHING RETURNING id`,
+      [organisation.name, organisation.defaultLanguage, createdAt],
+    );
+    return row !== null;
+  }
+}

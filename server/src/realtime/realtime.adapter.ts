@@ -1,0 +1,71 @@
+import { Logger, type INestApplication } from '@nestjs/common';
+import { IoAdapter } from '@nestjs/platform-socket.io';
+import type { MessageMappingProperties } from '@nestjs/websockets';
+import type { Server as HttpServer } from 'node:http';
+import { setTimeout as delay } from 'node:timers/promises';
+import type { Server, Socket } from 'socket.io';
+import { SECOND_MS } from '../common/clock.js';
+import { ApiError } from '../errors/api-error.js';
+import { RealtimeServer } from './realtime.server.js';
+
+const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
+
+type Acknowledge = (result: unknown) => void;
+
+function isAcknowledge(value: unknown): value is Acknowledge {
+  return typeof value === 'function';
+}
+
+/** Connects Nest's gateways to the `RealtimeServer`. */
+export class RealtimeAdapter extends IoAdapter {
+  protected override readonly logger = new Logger(RealtimeAdapter.name);
+  private readonly pendingEvents = new Set<Promise<void>>();
+  private isClosing = false;
+
+  constructor(private readonly app: INestApplication<HttpServer>) {
+    super(app);
+  }
+
+  override createIOServer(): Server {
+    return this.app.get(RealtimeServer).attach(this.app.getHttpServer());
+  }
+
+  /**
+   * Binds plain listeners. The base class keeps an RxJS pipeline per socket and event, which costs memory
+   * for every idle connection and time for every message. Handlers therefore cannot return Observables.
+   */
+  override bindMessageHandlers(socket: Socket, handlers: MessageMappingProperties[]): void {
+    for (const { message, callback } of handlers) {
+      socket.on(message, (...eventArguments: unknown[]) => this.handleEvent(callback, eventArguments));
+    }
+  }
+
+  /** Lets the events in progress finish and be acknowledged before the sockets close. */
+  override async close(server: Server): Promise<void> {
+    this.isClosing = true;
+    await Promise.race([Promise.all(this.pendingEvents), delay(DRAIN_TIMEOUT_MS, null, { ref: false })]);
+    await super.close(server);
+  }
+
+  private handleEvent(callback: MessageMappingProperties['callback'], eventArguments: unknown[]): void {
+    const acknowledge = eventArguments.find(isAcknowledge);
+    if (this.isClosing) {
+      acknowledge?.({
+        ok: false,
+        error: new ApiError('service_unavailable', 'server is shutting down').toBody(),
+      });
+      return;
+    }
+    const payload = eventArguments[0] === acknowledge ? undefined : eventArguments[0];
+    const pendingEvent = Promise.resolve(callback(payload, acknowledge))
+      .then((result: unknown) => {
+        // The result is undefined when SocketExceptionFilter has already acknowledged an error.
+        if (result !== undefined) {
+          acknowledge?.(result);
+        }
+      })
+      .catch((error: unknown) => this.logger.error(error))
+      .then(() => void this.pendingEvents.delete(pendingEvent));
+    this.pendingEvents.add(pendingEvent);
+  }
+}
