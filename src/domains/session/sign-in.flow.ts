@@ -54,13 +54,14 @@ export class SignInFlow {
   }
 
   async selectServer(address: string): Promise<void> {
-    const url = parseServerAddress(address, this.dependencies.defaultServerUrl);
+    const { defaultServerUrl, keyValueStorage } = this.dependencies;
+    const url = parseServerAddress(address, defaultServerUrl);
     const organisation = await new ApiClient({ serverUrl: url }).get('/org');
     // A captive portal or an unrelated site answers any path with 200.
     if (typeof organisation?.defaultLanguage !== 'string') {
       throw new NetworkError(`GET ${url}/org did not return an organisation`);
     }
-    await this.dependencies.keyValueStorage.setItem(SERVER_URL_STORAGE_KEY, url);
+    if (!defaultServerUrl) await keyValueStorage.setItem(SERVER_URL_STORAGE_KEY, url);
     this.store.setState({ server: { url, organisation }, challenge: null });
   }
 

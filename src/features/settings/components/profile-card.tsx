@@ -18,7 +18,7 @@ export function ProfileCard(): ReactElement {
   const isConnected = useStore(realtime.status) === 'connected';
   const openDetail = useOpenDetail();
   const isSelected = useSelectedRouteName() === 'ContactProfile';
-  const details = [user.title, t('settings.extension', { extension: user.extension })]
+  const details = [user.title, user.extension && t('settings.extension', { extension: user.extension })]
     .filter(Boolean)
     .join(' · ');
 

@@ -49,8 +49,17 @@ export class AppLockService {
     };
   }
 
-  async unlockApp(promptMessage: string): Promise<void> {
-    if (await this.authenticateUser(promptMessage)) this.store.setState({ status: 'unlocked' });
+  /** Shows the system's prompt, unless it is already open, and resolves with whether the user passed it. */
+  async unlockApp(promptMessage: string): Promise<boolean> {
+    if (this.isAuthenticating) return false;
+    this.isAuthenticating = true;
+    try {
+      const isAuthenticated = await this.deviceSecurity.authenticateUser(promptMessage);
+      if (isAuthenticated) this.store.setState({ status: 'unlocked' });
+      return isAuthenticated;
+    } finally {
+      this.isAuthenticating = false;
+    }
   }
 
   /** Both enabling and disabling need the phone's owner to authenticate. */
@@ -59,7 +68,7 @@ export class AppLockService {
     promptMessage: string,
   ): Promise<'changed' | 'cancelled' | 'noScreenLock'> {
     if (!(await this.deviceSecurity.hasScreenLock())) return 'noScreenLock';
-    if (!(await this.authenticateUser(promptMessage))) return 'cancelled';
+    if (!(await this.unlockApp(promptMessage))) return 'cancelled';
     await this.savePreferences({ isLockEnabled });
     return 'changed';
   }
@@ -91,9 +100,7 @@ export class AppLockService {
   }
 
   private handleActivity(activity: AppActivityState): void {
-    // Android shows its passcode prompt as another activity, which sends the app to the background.
-    const hasUserLeft = activity === 'background' && !this.isAuthenticating;
-    if (hasUserLeft && this.store.getState().preferences.isLockEnabled)
+    if (activity === 'background' && this.store.getState().preferences.isLockEnabled)
       this.store.setState({ status: 'locked' });
     this.publishContentActivity();
   }
@@ -101,15 +108,5 @@ export class AppLockService {
   private publishContentActivity(): void {
     const isUnlocked = this.store.getState().status === 'unlocked';
     this.contentActivityStore.setState(isUnlocked ? this.appActivity.state.getState() : 'background');
-  }
-
-  private async authenticateUser(promptMessage: string): Promise<boolean> {
-    if (this.isAuthenticating) return false;
-    this.isAuthenticating = true;
-    try {
-      return await this.deviceSecurity.authenticateUser(promptMessage);
-    } finally {
-      this.isAuthenticating = false;
-    }
   }
 }

@@ -1,0 +1,44 @@
+import { submitPassword } from './support/auth.actions';
+import { expect, test } from './support/fixtures';
+import { ORGANISATION_NAME, PASSWORD } from './support/test-organisation';
+import { DESKTOP } from './support/viewports';
+
+test('the web app names the organisation of its own origin before sign-in', async ({ openApp }) => {
+  const page = await openApp();
+
+  await expect(page.getByText(ORGANISATION_NAME)).toBeVisible();
+});
+
+test('a member signs in with the keyboard alone', async ({ organisation, openApp }) => {
+  const { user } = await organisation.createMember('Clara Diaz');
+  const page = await openApp(DESKTOP);
+
+  await page.getByLabel('Username').focus();
+  await page.keyboard.type(`${user.email}\n`);
+  await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
+  await page.keyboard.type(`${PASSWORD}\n`);
+  await expect(page.getByLabel('One-time code')).toBeFocused();
+  await page.keyboard.type(await organisation.server.mailbox.readOneTimeCode(user.email));
+
+  await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+});
+
+test('reloading the code screen returns to sign-in', async ({ organisation, openApp }) => {
+  const { user } = await organisation.createMember('David Eriksen');
+  const page = await openApp();
+  await submitPassword(page, user.email);
+  await expect(page).toHaveURL('sign-in/code');
+
+  await page.reload();
+
+  await expect(page.getByLabel('Username')).toBeVisible();
+});
+
+test('an account without the member role signs in and has no Chats', async ({ organisation, openApp }) => {
+  const { user } = await organisation.createMember('Edith Frank', { roles: ['auditor'] });
+
+  const page = await openApp({ email: user.email });
+
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Chats' })).toBeHidden();
+});

@@ -1,0 +1,76 @@
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  type Page,
+  test as baseTest,
+} from '@playwright/test';
+
+import { createSignedInStorageState } from './storage-state';
+import { TestOrganisation } from './test-organisation';
+
+export interface WorkerOptions {
+  /** Starts with the sample firm instead of an organisation that has only its admin. */
+  hasSampleData: boolean;
+  /** Tests share their worker's organisation. `test.use` with a key of its own gives a file a new one. */
+  organisationKey: string;
+}
+
+interface OpenAppOptions extends BrowserContextOptions {
+  /** The e-mail address of the account to sign in, on a new device. Without it the app opens signed out. */
+  email?: string;
+  /** Relative to /app/. */
+  path?: string;
+}
+
+interface TestFixtures {
+  /** Opens the app in a new browser profile. An uncaught error or a request to another host fails the test. */
+  openApp: (options?: OpenAppOptions) => Promise<Page>;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerOptions & { organisation: TestOrganisation }>({
+  hasSampleData: [false, { scope: 'worker', option: true }],
+  organisationKey: ['shared', { scope: 'worker', option: true }],
+
+  organisation: [
+    async ({ hasSampleData }, provideFixture) => {
+      const organisation = new TestOrganisation();
+      try {
+        await organisation.start({ hasSampleData });
+        await provideFixture(organisation);
+      } finally {
+        await organisation.stop();
+      }
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  openApp: async ({ browser, organisation }, provideFixture) => {
+    const serverUrl = organisation.server.url;
+    const contexts: BrowserContext[] = [];
+    const problems: string[] = [];
+
+    await provideFixture(async ({ email, path = '', ...contextOptions } = {}) => {
+      const member = email ? await organisation.signIn(email, { platform: 'web' }) : undefined;
+      const storageState = member && (await createSignedInStorageState(serverUrl, member));
+      const context = await browser.newContext({
+        baseURL: `${serverUrl}/app/`,
+        storageState,
+        ...contextOptions,
+      });
+      contexts.push(context);
+      context.on('weberror', (webError) => problems.push(`Uncaught ${webError.error().stack}`));
+      context.on('request', (request) => {
+        if (new URL(request.url()).origin !== serverUrl) problems.push(`Request to ${request.url()}`);
+      });
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };

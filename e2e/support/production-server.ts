@@ -1,0 +1,69 @@
+import { execFile, spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import { expect } from '@playwright/test';
+import getPort from 'get-port';
+
+import { ApiClient } from '@/infrastructure/api/api.client';
+
+import { Mailbox } from './mailbox';
+import { createTemporaryDatabase } from './temporary-database';
+
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+
+/** The built server, which also serves the web build, with its own database, storage and mailbox. */
+export class ProductionServer {
+  readonly mailbox = new Mailbox();
+  url = '';
+
+  private readonly teardowns: (() => Promise<unknown>)[] = [];
+
+  /** Runs the server's npm script in `setupCommand` on the empty database, then starts the server. */
+  async start(setupCommand: string[]) {
+    const options = { cwd: SERVER_DIRECTORY, env: await this.createEnvironment() };
+    await promisify(execFile)('npm', ['run', ...setupCommand], options);
+
+    const serverProcess = spawn(process.execPath, ['dist/main.js'], {
+      ...options,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    });
+    const exit = once(serverProcess, 'exit');
+    this.teardowns.push(() => {
+      serverProcess.kill();
+      return exit;
+    });
+    const api = new ApiClient({ serverUrl: this.url });
+    await expect(() => api.get('/health')).toPass({ intervals: [100], timeout: 30_000 });
+  }
+
+  async stop() {
+    for (const teardown of this.teardowns.reverse()) await teardown();
+  }
+
+  private async createEnvironment() {
+    const database = await createTemporaryDatabase();
+    this.teardowns.push(database.drop);
+    const storageDirectory = await mkdtemp(path.join(tmpdir(), 'sotto-e2e-'));
+    this.teardowns.push(() => rm(storageDirectory, { recursive: true }));
+    const smtpUrl = await this.mailbox.listen();
+    this.teardowns.push(() => this.mailbox.close());
+    const port = await getPort({ host: '127.0.0.1' });
+    this.url = `http://127.0.0.1:${port}`;
+
+    return {
+      ...process.env,
+      DATABASE_URL: database.url,
+      PORT: String(port),
+      PUBLIC_URL: this.url,
+      MASTER_KEY: randomBytes(32).toString('base64'),
+      STORAGE_DIRECTORY: storageDirectory,
+      SMTP_URL: smtpUrl,
+      MAIL_FROM: 'Sotto <sotto@halden.example>',
+    };
+  }
+}

@@ -1,0 +1,38 @@
+import { existsSync } from 'node:fs';
+
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM_ARGUMENTS, findChromium } from './e2e/support/chromium';
+import type { WorkerOptions } from './e2e/support/fixtures';
+import { DESKTOP, PHONE } from './e2e/support/viewports';
+
+if (existsSync('.env')) process.loadEnvFile('.env');
+
+const screenshotProjects = Object.entries({ phone: PHONE, desktop: DESKTOP }).flatMap(
+  ([deviceName, device]) =>
+    (['light', 'dark'] as const).map((colorScheme) => ({
+      name: `screenshots/${deviceName}-${colorScheme}`,
+      testMatch: '*.screenshots.ts',
+      use: {
+        ...device,
+        colorScheme,
+        contextOptions: { reducedMotion: 'reduce' as const },
+        hasSampleData: true,
+      },
+    })),
+);
+
+export default defineConfig<object, WorkerOptions>({
+  testDir: 'e2e',
+  forbidOnly: true,
+  workers: 2,
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    locale: 'en-GB',
+    trace: 'retain-on-failure',
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+  },
+  projects: [{ name: 'e2e', testMatch: '*.spec.ts', use: PHONE }, ...screenshotProjects],
+});

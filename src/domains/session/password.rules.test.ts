@@ -1,0 +1,10 @@
+import { findPasswordProblem } from './password.rules';
+
+it.each([
+  [11, 'tooShort'],
+  [12, null],
+  [256, null],
+  [257, 'tooLong'],
+])('judges a password of %i code points as %s', (length, expected) => {
+  expect(findPasswordProblem('🔑'.repeat(length))).toBe(expected);
+});

@@ -1,0 +1,14 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+export async function pressByRole(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressByRole('button', name);
+}
+
+/** Replaces the field's text in one step, as pasting or autofill does. */
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
