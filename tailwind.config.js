@@ -25,6 +25,8 @@ module.exports = {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise a touch screen's browser keeps the hover style on whatever was tapped last.
+  future: { hoverOnlyWhenSupported: true },
   // `font-semibold` and its siblings select a family; a numeric weight on top would embolden it twice.
   corePlugins: { fontWeight: false },
   theme: {

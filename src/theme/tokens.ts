@@ -56,6 +56,7 @@ const darkColors: ColorPalette = {
   'warning-tint': '#3D3524',
   danger: '#FF8A8A',
   'danger-tint': '#43262F',
+  scrim: '#000000',
 };
 
 export const colorPalettes: Record<ColorScheme, ColorPalette> = { light: lightColors, dark: darkColors };

@@ -1,8 +1,9 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
 import type { AnchorPoint } from '@/components/ui/sheet/popover-panel';
 import type { OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
 import type { Message } from '@/infrastructure/api/api.generated';
+import { useRequiredContext } from '@/infrastructure/use-required-context.hook';
 
 export type ThreadSheet =
   | { type: 'actions'; message: Message; anchor?: AnchorPoint }
@@ -22,7 +23,5 @@ export interface ThreadActions {
 export const ThreadActionsContext = createContext<ThreadActions | null>(null);
 
 export function useThreadActions(): ThreadActions {
-  const actions = use(ThreadActionsContext);
-  if (actions === null) throw new Error('useThreadActions requires a Thread ancestor');
-  return actions;
+  return useRequiredContext(ThreadActionsContext, 'Thread');
 }

@@ -16,9 +16,6 @@ export function useAction<Input = void>(performAction: (input: Input) => Promise
   const { t } = useTranslation();
   const { mutate, isPending } = useMutation({
     mutationFn: (input: Input) => performAction(input),
-    // The default mode would queue the action while offline and run it unexpectedly later.
-    networkMode: 'always',
-    gcTime: 0,
     onError: (error) => showToast(getErrorMessage(t, error), 'danger'),
   });
   return { run: mutate, isRunning: isPending };

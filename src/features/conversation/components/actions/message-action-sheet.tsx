@@ -2,8 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
 import type { AnchorPoint } from '@/components/ui/sheet/popover-panel';
 import { Sheet } from '@/components/ui/sheet/sheet';
+import { useMessageSummary } from '@/domains/messaging/components/use-message-summary.hook';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 
 import { MessageActionList } from './message-action-list';
@@ -23,10 +25,20 @@ export function MessageActionSheet({
   onClosed,
 }: MessageActionSheetProps): ReactElement {
   const { t } = useTranslation();
+  const getSummary = useMessageSummary();
   const [isPickerExpanded, setIsPickerExpanded] = useState(false);
   return (
     <Sheet title={t('conversation.actions.title')} isTitleHidden anchor={anchor} onClosed={onClosed}>
       <ScrollView className="grow-0">
+        {/* A bottom sheet may cover the bubble that it belongs to. */}
+        <AppText
+          variant="secondary"
+          color="foreground-muted"
+          numberOfLines={1}
+          className="px-6 pb-1.5 text-center medium:hidden"
+        >
+          {getSummary(message)}
+        </AppText>
         <ReactionPicker
           message={message}
           isExpanded={isPickerExpanded}

@@ -3,7 +3,7 @@ import type { MouseEvent, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { getAnchorPoint } from '@/components/ui/sheet/popover-panel';
+import { type AnchorPoint, getAnchorPoint } from '@/components/ui/sheet/popover-panel';
 import { hasHoverPointer } from '@/infrastructure/feedback/pointer.web';
 
 import type { MessageInteractionsProps } from './message-interactions.types';
@@ -13,7 +13,13 @@ import { TouchInteractions } from './touch-interactions';
 export function MessageInteractions(props: MessageInteractionsProps): ReactElement {
   const { t } = useTranslation();
   const { isOwn, hasActions, onOpenActions, onReply, children } = props;
-  if (!hasHoverPointer()) return <TouchInteractions {...props} />;
+
+  function handleLongPress(anchor?: AnchorPoint): void {
+    // Lifting the finger would click the row of the sheet that has opened below it.
+    if (anchor !== undefined)
+      document.addEventListener('touchend', (event) => event.preventDefault(), { once: true, capture: true });
+    onOpenActions(anchor);
+  }
 
   function handleContextMenu(event: MouseEvent): void {
     // Selected text keeps the browser's own menu, which copies just that part.
