@@ -23,7 +23,12 @@ export const chatScreens = (
   <RootStack.Group>
     <RootStack.Screen name="NewChat" component={NewChatScreen} />
     <RootStack.Screen name="NewGroup" component={NewGroupScreen} />
-    <RootStack.Screen name="Conversation" component={ConversationScreen} />
+    {/* From iOS 26 a swipe anywhere goes back by default, which would conflict with swipe to reply. */}
+    <RootStack.Screen
+      name="Conversation"
+      component={ConversationScreen}
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <RootStack.Screen name="ConversationInfo" component={ConversationInfoScreen} />
     <RootStack.Screen name="ConversationSearch" component={ConversationSearchScreen} />
     <RootStack.Screen name="AddMembers" component={AddMembersScreen} />

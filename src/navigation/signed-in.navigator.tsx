@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DirectoryProvider } from '@/domains/directory/directory.provider';
 import { MessagingProvider } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
+import { UnreadDocumentTitle } from '@/features/chats/components/unread-document-title';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
 import { chatScreens } from './chat.routes';
@@ -29,6 +30,15 @@ export function SignedInNavigator(): ReactElement {
   );
 
   return (
-    <DirectoryProvider>{isMember ? <MessagingProvider>{stack}</MessagingProvider> : stack}</DirectoryProvider>
+    <DirectoryProvider>
+      {isMember ? (
+        <MessagingProvider>
+          <UnreadDocumentTitle />
+          {stack}
+        </MessagingProvider>
+      ) : (
+        stack
+      )}
+    </DirectoryProvider>
   );
 }

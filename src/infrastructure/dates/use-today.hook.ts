@@ -2,7 +2,12 @@ import { startOfToday, startOfTomorrow } from 'date-fns';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribeToDayChanges(onChange: () => void): () => void {
+import type { Unsubscribe } from '@/infrastructure/observable.types';
+
+const listeners = new Set<() => void>();
+let stopWatching: Unsubscribe | undefined;
+
+function watchDayChanges(): Unsubscribe {
   let timer: ReturnType<typeof setTimeout>;
 
   function scheduleMidnightTimer(): void {
@@ -12,7 +17,7 @@ function subscribeToDayChanges(onChange: () => void): () => void {
   function handlePossibleChange(): void {
     clearTimeout(timer);
     scheduleMidnightTimer();
-    onChange();
+    listeners.forEach((listener) => listener());
   }
 
   scheduleMidnightTimer();
@@ -21,6 +26,16 @@ function subscribeToDayChanges(onChange: () => void): () => void {
   return () => {
     clearTimeout(timer);
     subscription.remove();
+  };
+}
+
+/** Every row of a list subscribes, so all listeners share one timer and one AppState subscription. */
+function subscribeToDayChanges(listener: () => void): Unsubscribe {
+  if (listeners.size === 0) stopWatching = watchDayChanges();
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) stopWatching?.();
   };
 }
 

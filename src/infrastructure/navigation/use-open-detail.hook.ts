@@ -1,5 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useCallback } from 'react';
 
 type RouteParams = ReactNavigation.RootParamList;
 type TabName = NonNullable<NonNullable<RouteParams['Home']>['screen']>;
@@ -12,12 +12,18 @@ type OpenDetail = <RouteName extends keyof RouteParams>(
 
 /** Returns a function that shows a route directly above a tab's list, in place of any open detail. */
 export function useOpenDetail(): OpenDetail {
-  const navigation = useNavigation();
+  const container = use(NavigationContainerRefContext);
   return useCallback<OpenDetail>(
     (tabName, routeName, ...params) => {
-      navigation.dispatch(StackActions.popTo('Home', { screen: tabName }));
-      navigation.dispatch(StackActions.push(routeName, params[0]));
+      const state = container?.getRootState();
+      if (state === undefined) throw new Error('useOpenDetail requires a mounted root navigator');
+      const routes = [
+        { ...state.routes[0], name: 'Home', params: { screen: tabName } },
+        { name: routeName, params: params[0] },
+      ];
+      // One action, so that a screen with unsaved input can prevent or resume the whole change.
+      container?.dispatch({ ...CommonActions.reset({ ...state, routes, index: 1 }), target: state.key });
     },
-    [navigation],
+    [container],
   );
 }

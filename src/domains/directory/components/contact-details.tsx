@@ -10,16 +10,19 @@ import { useCopyText } from '@/infrastructure/feedback/use-copy-text.hook';
 export function ContactDetails({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const copyText = useCopyText();
+  const { extension } = user;
   const copyIcon = <Icon name="copy-outline" size={18} label={t('ui.copy')} />;
   return (
     <ListGroup>
-      <ListRow
-        icon="keypad"
-        label={t('contacts.extension')}
-        description={user.extension}
-        accessory={copyIcon}
-        onPress={() => copyText(user.extension)}
-      />
+      {extension !== null && (
+        <ListRow
+          icon="keypad"
+          label={t('contacts.extension')}
+          description={extension}
+          accessory={copyIcon}
+          onPress={() => copyText(extension)}
+        />
+      )}
       <ListRow
         icon="mail"
         label={t('contacts.email')}

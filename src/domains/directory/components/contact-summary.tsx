@@ -7,8 +7,8 @@ import type { Tone } from '@/components/ui/tone.styles';
 import type { Presence, User } from '@/infrastructure/api/api.generated';
 
 import { usePresence } from '../use-presence.hook';
-import { useUserName } from './use-user-name.hook';
-import { formatJobDescription } from './user.utils';
+import { useUserName } from '../use-user-name.hook';
+import { formatJobDescription } from '../user.utils';
 import { UserAvatar } from './user-avatar';
 
 const PRESENCE_TONES: Record<Presence, Tone> = {

@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/app-text';
 import { PressableRow, type PressableRowProps } from '@/components/ui/pressable-row';
 import type { User } from '@/infrastructure/api/api.generated';
 
-import { useUserName } from './use-user-name.hook';
-import { formatJobDescription } from './user.utils';
+import { useUserName } from '../use-user-name.hook';
+import { formatJobDescription } from '../user.utils';
 import { UserAvatar } from './user-avatar';
 
 interface UserRowProps extends Omit<PressableRowProps, 'children'> {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/ui/text-field';
 
-import { MAX_GROUP_TITLE_LENGTH } from './group.constants';
+import { MAX_GROUP_TITLE_LENGTH } from '../conversations/group.constants';
 
 interface GroupTitleFieldProps {
   value: string;

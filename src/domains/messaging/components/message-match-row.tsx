@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { PressableRow } from '@/components/ui/pressable-row';
-import { useUserName } from '@/domains/directory/components/use-user-name.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { UserAvatar } from '@/domains/directory/components/user-avatar';
 import { useUser } from '@/domains/directory/use-user.hook';
 import type { MessageMatch } from '@/infrastructure/api/api.generated';
@@ -12,7 +12,7 @@ import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 
 import { useConversation } from '../hooks/use-conversation.hook';
 import { MatchExcerpt } from './match-excerpt';
-import { useConversationTitle } from './use-conversation-title.hook';
+import { useConversationTitle } from '../hooks/use-conversation-title.hook';
 
 interface MessageMatchRowProps {
   match: MessageMatch;

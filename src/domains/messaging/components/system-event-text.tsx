@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUserName } from '@/domains/directory/components/use-user-name.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser, useUsers } from '@/domains/directory/use-user.hook';
 import type { SystemEvent } from '@/infrastructure/api/api.generated';
 

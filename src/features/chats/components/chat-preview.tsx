@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
 import { DeliveryIcon } from '@/domains/messaging/components/delivery-icon';
-import { useMessageSummary } from '@/domains/messaging/components/use-message-summary.hook';
-import { useTypingLabel } from '@/domains/messaging/components/use-typing-label.hook';
+import { useMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
+import { useTypingLabel } from '@/domains/messaging/hooks/use-typing-label.hook';
 import { useDraft } from '@/domains/messaging/hooks/use-draft.hook';
 import type { OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
 import type { Conversation } from '@/infrastructure/api/api.generated';

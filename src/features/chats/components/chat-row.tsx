@@ -7,7 +7,7 @@ import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { PressableRow } from '@/components/ui/pressable-row';
 import { ConversationAvatar } from '@/domains/messaging/components/conversation-avatar';
-import { useConversationTitle } from '@/domains/messaging/components/use-conversation-title.hook';
+import { useConversationTitle } from '@/domains/messaging/hooks/use-conversation-title.hook';
 import { useOutboxEntries } from '@/domains/messaging/hooks/use-outbox-entries.hook';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';

@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { UserRow } from '@/domains/directory/components/user-row';
 import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { MessageMatchRow } from '@/domains/messaging/components/message-match-row';
-import { useOpenDirectChat } from '@/domains/messaging/components/use-open-direct-chat.hook';
+import { useOpenDirectChat } from '@/domains/messaging/hooks/use-open-direct-chat.hook';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 
 import { type SearchRow, useSearchResults } from '../hooks/use-search-results.hook';

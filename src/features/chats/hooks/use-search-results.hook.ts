@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useRecipientSearch } from '@/domains/messaging/components/use-recipient-search.hook';
+import { useRecipientSearch } from '@/domains/messaging/hooks/use-recipient-search.hook';
 import { useMessageSearch } from '@/domains/messaging/hooks/use-message-search.hook';
 import type { Conversation, MessageMatch, User } from '@/infrastructure/api/api.generated';
 

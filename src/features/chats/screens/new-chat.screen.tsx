@@ -8,7 +8,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { DirectoryList } from '@/domains/directory/components/directory-list';
 import { UserRow } from '@/domains/directory/components/user-row';
-import { useOpenDirectChat } from '@/domains/messaging/components/use-open-direct-chat.hook';
+import { useOpenDirectChat } from '@/domains/messaging/hooks/use-open-direct-chat.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { User } from '@/infrastructure/api/api.generated';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';

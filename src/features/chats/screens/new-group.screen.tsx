@@ -9,12 +9,13 @@ import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
 import { Screen } from '@/components/ui/screen';
 import { MemberPicker } from '@/domains/directory/components/member-picker';
 import { GroupTitleField } from '@/domains/messaging/components/group-title-field';
-import { MAX_GROUP_MEMBER_COUNT } from '@/domains/messaging/components/group.constants';
+import { MAX_GROUP_MEMBER_COUNT } from '@/domains/messaging/conversations/group.constants';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
 import type { User } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
+import { useDiscardConfirmation } from '@/infrastructure/navigation/use-discard-confirmation.hook';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 
 export function NewGroupScreen(): ReactElement {
@@ -34,6 +35,8 @@ export function NewGroupScreen(): ReactElement {
     );
     openDetail('Chats', 'Conversation', { conversationId: group.id });
   });
+
+  useDiscardConfirmation((title.trim() !== '' || members.length > 0) && !createGroup.isRunning);
 
   function submitForm(): void {
     setIsSubmitted(true);

@@ -35,9 +35,11 @@ export function ContactListScreen(): ReactElement {
           isSelected={user.id === selectedUserId}
           onPress={() => openDetail('Contacts', 'ContactProfile', { userId: user.id })}
           accessory={
-            <AppText variant="caption" color="foreground-muted">
-              {t('contacts.extensionShort', { extension: user.extension })}
-            </AppText>
+            user.extension !== null && (
+              <AppText variant="caption" color="foreground-muted">
+                {t('contacts.extensionShort', { extension: user.extension })}
+              </AppText>
+            )
           }
         />
       </>

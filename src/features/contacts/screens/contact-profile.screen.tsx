@@ -5,10 +5,10 @@ import { ScrollView } from 'react-native';
 
 import { DetailHeader } from '@/components/ui/detail-header';
 import { Screen } from '@/components/ui/screen';
-import { ListSkeleton } from '@/components/ui/skeleton';
 import { ContactDetails } from '@/domains/directory/components/contact-details';
 import { ContactSummary } from '@/domains/directory/components/contact-summary';
-import { useUser } from '@/domains/directory/use-user.hook';
+import { MissingUser } from '@/domains/directory/components/missing-user';
+import { useUserLookup } from '@/domains/directory/use-user-lookup.hook';
 import { useSession } from '@/domains/session/session.provider';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
@@ -18,13 +18,14 @@ export function ContactProfileScreen({ route }: StaticScreenProps<{ userId: stri
   const { t } = useTranslation();
   const goBack = useBackAction();
   const { user: ownUser } = useSession();
-  const user = useUser(route.params.userId);
+  const lookup = useUserLookup(route.params.userId);
+  const { user } = lookup;
 
   return (
     <Screen background="surface">
       <DetailHeader title={t('contacts.profile')} onBack={goBack} />
       {user === undefined ? (
-        <ListSkeleton rowCount={3} />
+        <MissingUser lookup={lookup} />
       ) : (
         <ScrollView contentContainerClassName="w-full max-w-content gap-4 self-center p-4">
           <ContactSummary user={user} />

@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { useDraft } from '@/domains/messaging/hooks/use-draft.hook';
 import { type MentionText, trimBody } from '@/domains/messaging/mention.rules';
 import { countCodePoints, createQuote, MAX_MESSAGE_LENGTH } from '@/domains/messaging/message.rules';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
@@ -8,7 +7,7 @@ import type { Draft } from '@/domains/messaging/messaging.store';
 import type { Message, Quote } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
-const EMPTY_DRAFT: Draft = { body: '', mentions: [], quote: null };
+import { EMPTY_DRAFT, useDraftState } from './use-draft-state.hook';
 
 interface Edit extends MentionText {
   message: Message;
@@ -31,14 +30,12 @@ export interface ComposerState {
 }
 
 export function useComposer(conversationId: string, onSent: () => void): ComposerState {
-  const { drafts, messages, outbox, typing } = useMessaging();
-  const [draft, setDraft] = useState(useDraft(conversationId) ?? EMPTY_DRAFT);
+  const { messages, outbox, typing } = useMessaging();
+  const [draft, setDraft] = useDraftState(conversationId);
   const [edit, setEdit] = useState<Edit | null>(null);
   const text = edit ?? draft;
   const trimmedText = trimBody(text);
   const remainingLength = MAX_MESSAGE_LENGTH - countCodePoints(trimmedText.body);
-
-  useEffect(() => drafts.saveDraft(conversationId, draft), [conversationId, draft, drafts]);
 
   const sendDraft = useAction(async (sentDraft: Draft) => {
     try {

@@ -1,18 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import type { Message } from '@/infrastructure/api/api.generated';
-import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 
-/** Marks the conversation as read up to `lastVisibleMessage`, but only while someone is looking at it. */
+import { useIsScreenActive } from './use-is-screen-active.hook';
+
+/** Marks the conversation as read up to `lastVisibleMessage` while the screen is active. */
 export function useReadReceipt(lastVisibleMessage: Message | undefined): void {
   const { receipts } = useMessaging();
-  const isFocused = useIsFocused();
-  const isActive = useStore(useDependencies().appActivity.state) === 'active';
+  const isScreenActive = useIsScreenActive();
 
   useEffect(() => {
-    if (isFocused && isActive && lastVisibleMessage !== undefined) receipts.markRead(lastVisibleMessage);
-  }, [isActive, isFocused, lastVisibleMessage, receipts]);
+    if (isScreenActive && lastVisibleMessage !== undefined) receipts.markRead(lastVisibleMessage);
+  }, [isScreenActive, lastVisibleMessage, receipts]);
 }

@@ -32,13 +32,18 @@ interface ScrollState {
   highlightedSequence: number | null;
 }
 
-/** Scrolls the list to each new `target` and highlights its message for a moment. */
+/**
+ * Scrolls the list to each new `target` and highlights its message for a moment. While `isShowingLatest`, it
+ * also stops at a new unread marker, which the messages below it would otherwise push out of view.
+ */
 export function useScrollTarget(
   listRef: RefObject<LegendListRef | null>,
   rows: ThreadRow[],
   target: ScrollTarget | null,
+  isShowingLatest: boolean,
 ): ScrollState {
-  const [initial] = useState(() => ({ target, position: findScrollPosition(rows, target) }));
+  const markerKey = rows.find((row) => row.type === 'unread')?.key;
+  const [initial] = useState(() => ({ target, markerKey, position: findScrollPosition(rows, target) }));
   const [expiredTarget, setExpiredTarget] = useState<ScrollTarget | null>(null);
 
   const scrollToTarget = useEffectEvent(() => {
@@ -50,6 +55,16 @@ export function useScrollTarget(
   useLayoutEffect(() => {
     if (target !== initial.target) scrollToTarget();
   }, [initial, target]);
+
+  const scrollToMarker = useEffectEvent(() => {
+    const position = findScrollPosition(rows, null);
+    if (isShowingLatest && position !== undefined)
+      void listRef.current?.scrollToIndex({ ...position, animated: false });
+  });
+
+  useLayoutEffect(() => {
+    if (markerKey !== initial.markerKey) scrollToMarker();
+  }, [initial, markerKey]);
 
   useEffect(() => {
     if (target === null) return undefined;

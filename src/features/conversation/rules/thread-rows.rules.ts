@@ -1,12 +1,12 @@
 import { differenceInMinutes, lightFormat } from 'date-fns';
 
-import { type DeliveryState, getDeliveryState } from '@/domains/messaging/message.rules';
+import { getDeliveryState } from '@/domains/messaging/message.rules';
 import type { OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
-import type { Conversation, Message, SystemEvent } from '@/infrastructure/api/api.generated';
+import type { Conversation, DeliveryState, Message, SystemEvent } from '@/infrastructure/api/api.generated';
 
 const CLUSTER_GAP_MINUTES = 5;
 
-/** Where the unread messages began when the conversation was opened. */
+/** The read position and the unread count that the unread marker shows. */
 export interface UnreadBoundary {
   lastReadSequence: number;
   unreadCount: number;
@@ -74,7 +74,7 @@ function insertUnreadRow(rows: ContentRow[], { ownUserId, unreadBoundary }: Thre
   );
   return rows.flatMap((row) =>
     row === firstUnreadRow
-      ? [{ type: 'unread', key: 'unread', createdAt: row.createdAt, unreadCount }, row]
+      ? [{ type: 'unread', key: `unread:${lastReadSequence}`, createdAt: row.createdAt, unreadCount }, row]
       : [row],
   );
 }

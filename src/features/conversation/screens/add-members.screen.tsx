@@ -7,13 +7,14 @@ import { DetailHeader } from '@/components/ui/detail-header';
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
 import { Screen } from '@/components/ui/screen';
 import { MemberPicker } from '@/domains/directory/components/member-picker';
-import { MAX_GROUP_MEMBER_COUNT } from '@/domains/messaging/components/group.constants';
+import { MAX_GROUP_MEMBER_COUNT } from '@/domains/messaging/conversations/group.constants';
 import { useConversationMembers } from '@/domains/messaging/hooks/use-conversation-members.hook';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import type { User } from '@/infrastructure/api/api.generated';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
+import { useDiscardConfirmation } from '@/infrastructure/navigation/use-discard-confirmation.hook';
 
 export function AddMembersScreen({ route }: StaticScreenProps<{ conversationId: string }>): ReactElement {
   const { conversationId } = route.params;
@@ -31,6 +32,8 @@ export function AddMembersScreen({ route }: StaticScreenProps<{ conversationId: 
     );
     navigation.goBack();
   });
+
+  useDiscardConfirmation(newMembers.length > 0 && !addMembers.isRunning);
 
   return (
     <Screen>

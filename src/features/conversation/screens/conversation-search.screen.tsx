@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { MessageMatchRow } from '@/domains/messaging/components/message-match-row';
-import { useConversationTitle } from '@/domains/messaging/components/use-conversation-title.hook';
+import { useConversationTitle } from '@/domains/messaging/hooks/use-conversation-title.hook';
 import { useConversation } from '@/domains/messaging/hooks/use-conversation.hook';
 import { useMessageSearch } from '@/domains/messaging/hooks/use-message-search.hook';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';

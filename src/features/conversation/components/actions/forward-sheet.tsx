@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { SheetList } from '@/components/ui/sheet/sheet-list';
 import { useToast } from '@/components/ui/toast.provider';
-import { useRecipientSearch } from '@/domains/messaging/components/use-recipient-search.hook';
+import { useRecipientSearch } from '@/domains/messaging/hooks/use-recipient-search.hook';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import type { Message } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
@@ -67,7 +67,14 @@ export function ForwardSheet({ message, onClosed }: ForwardSheetProps): ReactEle
         items={[...matches.conversations, ...matches.people]}
         getKey={({ id }) => id}
         renderItem={renderRecipient}
-        fallback={<EmptyState icon="search" title={t('chats.search.noResults', { query: query.trim() })} />}
+        fallback={
+          <EmptySearchResult
+            query={query}
+            isLoading={matches.isLoading}
+            error={matches.error}
+            onRetry={matches.refetch}
+          />
+        }
         hasFixedHeight
       />
       <Button

@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import type { AnchorPoint } from '@/components/ui/sheet/popover-panel';
 import { Sheet } from '@/components/ui/sheet/sheet';
-import { useMessageSummary } from '@/domains/messaging/components/use-message-summary.hook';
+import { useMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 
 import { MessageActionList } from './message-action-list';

@@ -5,7 +5,7 @@ import { Checkmark } from '@/components/ui/checkmark';
 import { PressableRow } from '@/components/ui/pressable-row';
 import { UserAvatar } from '@/domains/directory/components/user-avatar';
 import { ConversationAvatar } from '@/domains/messaging/components/conversation-avatar';
-import { useConversationTitle } from '@/domains/messaging/components/use-conversation-title.hook';
+import { useConversationTitle } from '@/domains/messaging/hooks/use-conversation-title.hook';
 import type { Conversation, User } from '@/infrastructure/api/api.generated';
 
 /** A conversation, or a member with whom there is no direct chat yet. */

@@ -28,6 +28,8 @@ export function MessageInteractions(props: MessageInteractionsProps): ReactEleme
     onOpenActions({ x: event.clientX, y: event.clientY });
   }
 
+  if (!hasHoverPointer()) return <TouchInteractions {...props} onOpenActions={handleLongPress} />;
+
   return (
     <div
       className={clsx('group flex items-center', isOwn && 'flex-row-reverse')}

@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useUserName } from '@/domains/directory/components/use-user-name.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { UserAvatar } from '@/domains/directory/components/user-avatar';
 import { useUser } from '@/domains/directory/use-user.hook';
-import type { DeliveryState } from '@/domains/messaging/message.rules';
-import type { Message } from '@/infrastructure/api/api.generated';
+import type { DeliveryState, Message } from '@/infrastructure/api/api.generated';
 
 import type { ClusterPosition } from '../../rules/thread-rows.rules';
 import { useThreadActions } from '../../thread.context';

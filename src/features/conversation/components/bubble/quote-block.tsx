@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { useUserName } from '@/domains/directory/components/use-user-name.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser } from '@/domains/directory/use-user.hook';
-import { useMessageSummary } from '@/domains/messaging/components/use-message-summary.hook';
+import { useMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
 import type { Quote } from '@/infrastructure/api/api.generated';
 
 import { useThreadActions } from '../../thread.context';

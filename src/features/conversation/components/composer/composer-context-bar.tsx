@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { useUserName } from '@/domains/directory/components/use-user-name.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser } from '@/domains/directory/use-user.hook';
-import { useMessageSummary } from '@/domains/messaging/components/use-message-summary.hook';
+import { useMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
 
 import type { ComposerState } from '../../hooks/use-composer.hook';
 

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { PressableRow } from '@/components/ui/pressable-row';
-import { formatJobDescription } from '@/domains/directory/components/user.utils';
+import { formatJobDescription } from '@/domains/directory/user.utils';
 import { UserAvatar } from '@/domains/directory/components/user-avatar';
 import type { User } from '@/infrastructure/api/api.generated';
 

@@ -43,7 +43,6 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<LegendListRef>(null);
-  const { initialPosition, highlightedSequence } = useScrollTarget(listRef, rows, target);
   const olderPage = usePageLoader(conversation.id, 'loadOlder', hasOlder);
   const newerPage = usePageLoader(conversation.id, 'loadNewer', hasNewer);
   const [viewport, setViewport] = useState<{ rows: ThreadRow[]; isAtEnd: boolean }>({
@@ -51,6 +50,7 @@ export function MessageList({
     isAtEnd: true,
   });
   const isShowingLatest = viewport.isAtEnd && !hasNewer;
+  const { initialPosition, highlightedSequence } = useScrollTarget(listRef, rows, target, isShowingLatest);
 
   useReadReceipt(viewport.rows.flatMap((row) => ('message' in row ? row.message : [])).at(-1));
 
@@ -89,6 +89,7 @@ export function MessageList({
             isAtEnd: viewableItems.some(({ index }) => index >= rows.length - 2),
           })
         }
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
       />

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { useUser } from '@/domains/directory/use-user.hook';
@@ -9,15 +9,11 @@ import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 import { useThreadJump } from '../../hooks/use-thread-jump.hook';
-import type { UnreadBoundary } from '../../rules/thread-rows.rules';
+import { useUnreadBoundary } from '../../hooks/use-unread-boundary.hook';
 import { type ThreadActions, ThreadActionsContext, type ThreadSheet } from '../../thread.context';
 import { ActiveSheet } from '../actions/active-sheet';
 import { Composer, type ComposerHandle } from '../composer/composer';
 import { Timeline } from './timeline';
-
-function getUnreadBoundary({ unreadCount, membership }: Conversation): UnreadBoundary | null {
-  return unreadCount === 0 ? null : { lastReadSequence: membership.lastReadSequence, unreadCount };
-}
 
 interface ThreadProps {
   conversation: Conversation;
@@ -31,7 +27,7 @@ export function Thread({ conversation, initialSequence }: ThreadProps): ReactEle
   const peer = useUser(conversation.peerId);
   const composerRef = useRef<ComposerHandle>(null);
   const [sheet, setSheet] = useState<ThreadSheet | null>(null);
-  const [unreadBoundary, setUnreadBoundary] = useState(() => getUnreadBoundary(conversation));
+  const { unreadBoundary, clearUnreadBoundary } = useUnreadBoundary(conversation);
   const { target, isOpening, jumpToSequence, jumpToDay, jumpToLatest } = useThreadJump(
     conversation.id,
     initialSequence,
@@ -42,7 +38,10 @@ export function Thread({ conversation, initialSequence }: ThreadProps): ReactEle
 
   const actions = useMemo<ThreadActions>(
     () => ({
-      openSheet: setSheet,
+      openSheet: (nextSheet) => {
+        Keyboard.dismiss();
+        setSheet(nextSheet);
+      },
       startReply: (message) => composerRef.current?.startReply(message),
       startEdit: (message) => composerRef.current?.startEdit(message),
       jumpToSequence,
@@ -52,7 +51,7 @@ export function Thread({ conversation, initialSequence }: ThreadProps): ReactEle
   );
 
   function handleSent(): void {
-    setUnreadBoundary(null);
+    clearUnreadBoundary();
     jumpToLatest();
   }
 

@@ -1,5 +1,5 @@
-import { useUserName } from '@/domains/directory/components/use-user-name.hook';
 import { useUser } from '@/domains/directory/use-user.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 
 /** Returns a group's title or the name of a direct chat's other member. */

@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 
 import { useDirectorySearch } from '@/domains/directory/use-directory-search.hook';
+import type { PagedSearchState } from '@/domains/directory/use-paged-search.hook';
 import { useUsers } from '@/domains/directory/use-user.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { Conversation, User } from '@/infrastructure/api/api.generated';
 import { matchesQuery } from '@/infrastructure/text/text-match.utils';
 
-import { useConversationList } from '../hooks/use-conversation-list.hook';
+import { useConversationList } from './use-conversation-list.hook';
 
-interface RecipientMatches {
+interface RecipientMatches extends PagedSearchState {
   conversations: Conversation[];
   /** The other matching members, without those whose direct chat is in `conversations`. */
   people: User[];
-  isLoading: boolean;
 }
 
 /** Finds conversations by their title and people in the directory. */
@@ -21,14 +21,16 @@ export function useRecipientSearch(query: string): RecipientMatches {
   const allConversations = useConversationList().conversations;
   const peerIds = useMemo(() => allConversations.flatMap(({ peerId }) => peerId ?? []), [allConversations]);
   const peers = useUsers(peerIds);
-  const { users, isLoading } = useDirectorySearch(query);
+  const { users, ...directorySearch } = useDirectorySearch(query);
 
-  return useMemo(() => {
+  const matches = useMemo(() => {
     const peerNames = new Map(peers.map((peer) => [peer?.id ?? null, peer?.displayName]));
     const conversations = allConversations.filter(({ title, peerId }) =>
       matchesQuery(title ?? peerNames.get(peerId) ?? '', query),
     );
     const listedUserIds = new Set([ownUserId, ...conversations.map(({ peerId }) => peerId)]);
-    return { conversations, people: users.filter((user) => !listedUserIds.has(user.id)), isLoading };
-  }, [allConversations, isLoading, ownUserId, peers, query, users]);
+    return { conversations, people: users.filter((user) => !listedUserIds.has(user.id)) };
+  }, [allConversations, ownUserId, peers, query, users]);
+
+  return { ...matches, ...directorySearch };
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUserName } from '@/domains/directory/components/use-user-name.hook';
 import { useUser } from '@/domains/directory/use-user.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 
-import { useTypingUserIds } from '../hooks/use-typing-user-ids.hook';
+import { useTypingUserIds } from './use-typing-user-ids.hook';
 
 /** Returns "typing…", with the name or the number of people in a group, or null when nobody is typing. */
 export function useTypingLabel(conversation: Conversation): string | null {

@@ -1,0 +1,4 @@
+/** Only a browser has a document title. */
+export function UnreadDocumentTitle(): null {
+  return null;
+}
