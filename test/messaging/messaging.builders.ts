@@ -1,3 +1,4 @@
+import type { OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
 import type { Conversation, Membership, Message } from '@/infrastructure/api/api.generated';
 
 const CREATED_AT = '2026-03-02T09:00:00.000Z';
@@ -66,6 +67,23 @@ export function buildConversation(overrides: Partial<Conversation> = {}): Conver
     unreadCount: 0,
     unreadMentionCount: 0,
     lastMessage: null,
+    ...overrides,
+  };
+}
+
+export function buildOutboxEntry(overrides: Partial<OutboxEntry> = {}): OutboxEntry {
+  return {
+    clientId: 'outbox-client-1',
+    conversationId: 'conversation-1',
+    kind: 'text',
+    body: 'Pending message',
+    mentions: [],
+    quote: null,
+    forwardedFromId: null,
+    createdAt: CREATED_AT,
+    state: 'pending',
+    errorCode: null,
+    confirmedSequence: null,
     ...overrides,
   };
 }

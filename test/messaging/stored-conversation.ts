@@ -1,6 +1,6 @@
 import type { Conversation, Membership, Message, MessagePage } from '@/infrastructure/api/api.generated';
 
-import { buildConversation } from './messaging.builders';
+import { buildConversation, buildMembership } from './messaging.builders';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -27,6 +27,18 @@ export class StoredConversation {
 
   constructor(readonly fields: ConversationFields) {}
 
+  addMembers(userIds: string[]) {
+    const { fields, memberships, revision } = this;
+    const sequences = {
+      joinedSequence: revision + 1,
+      lastDeliveredSequence: revision,
+      lastReadSequence: revision,
+    };
+    for (const userId of userIds.filter((id) => !memberships.has(id))) {
+      memberships.set(userId, buildMembership({ conversationId: fields.id, userId, ...sequences }));
+    }
+  }
+
   viewMessage(reader: Membership, message: Message): Message {
     const quoted = this.messages.get(message.replyToId ?? '');
     if (!quoted || message.deletedAt || quoted.sequence < reader.joinedSequence) return { ...message };
@@ -40,24 +52,30 @@ export class StoredConversation {
       .map((message) => this.viewMessage(reader, message));
   }
 
+  viewWatermarks(reader: Membership) {
+    const others = this.getOtherMembers(reader);
+    const getLowest = (field: 'lastDeliveredSequence' | 'lastReadSequence') =>
+      others.length === 0 ? 0 : Math.min(...others.map((membership) => membership[field]));
+    return {
+      deliveredSequence: getLowest('lastDeliveredSequence'),
+      readSequence: getLowest('lastReadSequence'),
+    };
+  }
+
   viewSummary(reader: Membership): Conversation {
     const messages = this.viewMessages(reader);
-    const others = [...this.memberships.values()].filter((membership) => membership !== reader);
     const unread = messages.filter(
       ({ sequence, senderId, kind, deletedAt }) =>
         sequence > reader.lastReadSequence && senderId !== reader.userId && kind !== 'system' && !deletedAt,
     );
-    const getWatermark = (field: 'lastDeliveredSequence' | 'lastReadSequence') =>
-      others.length === 0 ? 0 : Math.min(...others.map((membership) => membership[field]));
 
     return buildConversation({
       ...this.fields,
-      peerId: this.fields.type === 'direct' ? (others[0]?.userId ?? null) : null,
+      peerId: this.fields.type === 'direct' ? (this.getOtherMembers(reader)[0]?.userId ?? null) : null,
       memberCount: this.memberships.size,
       revision: this.revision,
       membership: { ...reader },
-      deliveredSequence: getWatermark('lastDeliveredSequence'),
-      readSequence: getWatermark('lastReadSequence'),
+      ...this.viewWatermarks(reader),
       unreadCount: Math.min(unread.length, 1000),
       unreadMentionCount: unread.filter(({ mentions }) =>
         mentions.some(({ userId }) => userId === reader.userId),
@@ -92,6 +110,10 @@ export class StoredConversation {
       hasOlder: start > 0,
       hasNewer: end < messages.length,
     };
+  }
+
+  private getOtherMembers(reader: Membership) {
+    return [...this.memberships.values()].filter((membership) => membership !== reader);
   }
 }
 

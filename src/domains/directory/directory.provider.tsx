@@ -1,6 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
 
-import { useSession } from '@/domains/session/session.context';
+import { useSession } from '@/domains/session/session.provider';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useRequiredContext } from '@/infrastructure/use-required-context.hook';
 
@@ -25,7 +25,12 @@ export function DirectoryProvider({ children }: PropsWithChildren): ReactNode {
   }, [api, realtime, cache, appActivity]);
 
   useEffect(() => {
-    const subscriptions = [...directory.users.start(), ...(isMember ? directory.presence.start() : [])];
+    const { users, presence } = directory;
+    const subscriptions = [
+      ...users.start(),
+      ...presence.start(),
+      ...(isMember ? presence.startReporting() : []),
+    ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [directory, isMember]);
 

@@ -32,10 +32,8 @@ export class PresenceService {
   constructor(private readonly dependencies: DirectoryDependencies) {}
 
   start(): Unsubscribe[] {
-    const { realtime, appActivity } = this.dependencies;
-    this.reportOwnPresence();
+    const { realtime } = this.dependencies;
     return [
-      appActivity.state.subscribe(() => this.reportOwnPresence()),
       realtime.subscribe('presence:changed', ({ items }) =>
         this.store.setState(({ presences }) => ({ presences: { ...presences, ...indexByUserId(items) } })),
       ),
@@ -43,9 +41,17 @@ export class PresenceService {
         // The server keeps the subscription per socket, so it ends with the connection.
         this.subscribedIds = [];
         this.store.setState({ presences: {} });
-        this.reportOwnPresence();
         this.scheduleSubscription();
       }),
+    ];
+  }
+
+  startReporting(): Unsubscribe[] {
+    const { realtime, appActivity } = this.dependencies;
+    this.reportOwnPresence();
+    return [
+      appActivity.state.subscribe(() => this.reportOwnPresence()),
+      realtime.status.subscribe(() => this.reportOwnPresence()),
     ];
   }
 

@@ -32,9 +32,10 @@ export function usePagedSearch<Item>({
   const [debouncedQuery, setDebouncedQuery] = useState(trimmedQuery);
 
   useEffect(() => {
+    if (trimmedQuery === debouncedQuery) return undefined;
     const timer = setTimeout(() => setDebouncedQuery(trimmedQuery), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [trimmedQuery]);
+  }, [trimmedQuery, debouncedQuery]);
 
   const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [...queryKey, debouncedQuery],

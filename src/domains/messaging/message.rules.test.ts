@@ -42,6 +42,7 @@ describe('canEditMessage', () => {
   it.each([
     ['a message of another user', buildMessage({ ...ownMessage, senderId: 'user-2' })],
     ['a deleted message', buildMessage({ ...ownMessage, deletedAt: ownMessage.createdAt })],
+    ['a forwarded message', buildMessage({ ...ownMessage, forwarded: true })],
     ['a system message', buildMessage({ ...ownMessage, kind: 'system' })],
   ])('refuses %s', (_description, message) => {
     expect(canEditMessage(message, 'user-1', windowEnd)).toBe(false);

@@ -1,9 +1,7 @@
-import type { Conversation, Message, Quote } from '@/infrastructure/api/api.generated';
+import type { Conversation, DeliveryState, Message, Quote } from '@/infrastructure/api/api.generated';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 const EDIT_WINDOW_MS = 15 * 60 * 1000;
-
-export type DeliveryState = 'sent' | 'delivered' | 'read';
 
 /** Returns the length that MAX_MESSAGE_LENGTH limits; `text.length` counts a surrogate pair twice. */
 export function countCodePoints(text: string): number {
@@ -25,7 +23,7 @@ function isOwnRecentMessage(message: Message, userId: string, now: Date | number
 
 /** Decides whether to offer the action; the server enforces the edit window by its own clock. */
 export function canEditMessage(message: Message, userId: string, now: Date | number): boolean {
-  return message.kind === 'text' && isOwnRecentMessage(message, userId, now);
+  return message.kind === 'text' && !message.forwarded && isOwnRecentMessage(message, userId, now);
 }
 
 export function canDeleteMessage(

@@ -43,7 +43,7 @@ export class MessagingClient {
     this.receipts = new ReceiptService(store, dependencies);
     this.drafts = new DraftService(store, dependencies.cache);
     this.typing = new TypingService(store, dependencies);
-    this.sync = new SyncService(store, dependencies, () => this.retryFailedRequests());
+    this.sync = new SyncService(store, dependencies, () => this.handleSynchronised());
   }
 
   /** Runs the services until the returned function is called. */
@@ -83,8 +83,10 @@ export class MessagingClient {
     void this.history.saveChanges();
   }
 
-  private retryFailedRequests(): void {
+  /** A successful sync shows that the server is reachable, so whatever failed earlier is repeated. */
+  private handleSynchronised(): void {
     this.timelines.refreshOutdated();
+    this.timelines.schedulePreload();
     this.receipts.scheduleSend();
   }
 }

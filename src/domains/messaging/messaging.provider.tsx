@@ -1,6 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
 
-import { useSession } from '@/domains/session/session.context';
+import { useSession } from '@/domains/session/session.provider';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useRequiredContext } from '@/infrastructure/use-required-context.hook';
 

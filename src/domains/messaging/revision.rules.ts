@@ -1,5 +1,6 @@
-import { createQuote } from './message.rules';
 import type { Message, Quote } from '@/infrastructure/api/api.generated';
+
+import { createQuote } from './message.rules';
 
 function mergeQuote(message: Message, quote: Quote | null): Message {
   if (!message.quote || !quote) return message;

@@ -6,8 +6,8 @@ import type { Unsubscribe } from '@/infrastructure/observable.types';
 import type { DeviceCache } from '@/infrastructure/storage/device.cache';
 
 import { CoalescingQueue } from '../coalescing.queue';
-import { sortByActivity } from '../conversations/conversation-list.rules';
 import { invalidateConversations } from '../conversations/conversation.reducers';
+import { sortByActivity } from '../conversations/conversation-list.rules';
 import type { MessagingState, MessagingStore } from '../messaging.store';
 import { keepNewest, type Timeline } from '../timeline/timeline.rules';
 import { CacheCollection } from './cache.collection';
@@ -40,7 +40,7 @@ function countFittingValues(values: unknown[], maxSizeBytes: number): number {
 }
 
 /**
- * Keeps the conversation list and the newest messages of recently opened conversations on the device, in
+ * Keeps the conversation list and the newest messages of recent conversations on the device, in
  * about 2 MB. Each value carries its own cursor, so values that were saved at different times stay valid.
  */
 export class HistoryCache {

@@ -2,7 +2,8 @@ import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 
 import type { MessagingState } from '../messaging.store';
 import { incrementCounts, omitKeys } from '../record.utils';
-import { applyChanges, type Timeline } from '../timeline/timeline.rules';
+import { setTimeline } from '../timeline/timeline.reducers';
+import { applyChanges } from '../timeline/timeline.rules';
 import {
   advanceReadPosition,
   advanceRevision,
@@ -21,15 +22,6 @@ export function updateConversation(
   const updated = update(conversation);
   if (updated === conversation) return state;
   return { ...state, conversations: { ...state.conversations, [conversationId]: updated } };
-}
-
-export function setTimeline(
-  state: MessagingState,
-  conversationId: string,
-  timeline: Timeline,
-): MessagingState {
-  if (timeline === state.timelines[conversationId]) return state;
-  return { ...state, timelines: { ...state.timelines, [conversationId]: timeline } };
 }
 
 /** Marks summaries for refetching, which SyncService does. */

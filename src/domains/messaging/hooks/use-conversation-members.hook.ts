@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useSession } from '@/domains/session/session.context';
+import { useSession } from '@/domains/session/session.provider';
 import type { ConversationMember } from '@/infrastructure/api/api.generated';
 
 import { messagingQueryKeys } from '../messaging.query-keys';

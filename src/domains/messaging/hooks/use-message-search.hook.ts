@@ -1,5 +1,5 @@
 import { type PagedSearchState, usePagedSearch } from '@/domains/directory/use-paged-search.hook';
-import { useSession } from '@/domains/session/session.context';
+import { useSession } from '@/domains/session/session.provider';
 import type { MessageMatch } from '@/infrastructure/api/api.generated';
 
 import { messagingQueryKeys } from '../messaging.query-keys';

@@ -1,3 +1,4 @@
+import { OUTBOX_KEY_PREFIX } from '@/domains/session/session.repository';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { DeviceCache } from '@/infrastructure/storage/device.cache';
 import { SerialQueue } from '@/infrastructure/storage/serial.queue';
@@ -16,7 +17,7 @@ export class OutboxRepository {
     private readonly store: MessagingStore,
     cache: DeviceCache,
   ) {
-    this.storedEntries = new CacheCollection(cache, 'outbox:');
+    this.storedEntries = new CacheCollection(cache, OUTBOX_KEY_PREFIX);
   }
 
   /** Adopts what an earlier run or another browser tab has stored, sent or discarded. */

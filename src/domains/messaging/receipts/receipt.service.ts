@@ -20,7 +20,6 @@ import {
 } from '../conversations/conversation.rules';
 import type { MessagingStore } from '../messaging.store';
 import type { MessagingDependencies } from '../messaging.types';
-import { omitKeys } from '../record.utils';
 import { isPermanentRejection } from '../retry.rules';
 
 const SEND_INTERVAL_MS = 250;
@@ -98,19 +97,8 @@ export class ReceiptService {
   }
 
   private async sendRead(conversationId: string, position: ReadPosition): Promise<void> {
-    try {
-      await this.dependencies.realtime.emit('message:read', {
-        conversationId,
-        messageId: position.lastReadMessageId,
-      });
-      this.store.setState((state) => confirmReadPosition(state, conversationId, position));
-    } catch (error) {
-      if (!isPermanentRejection(error)) throw error;
-      this.store.setState((state) => ({
-        ...invalidateConversations(state, conversationId),
-        pendingReads: omitKeys(state.pendingReads, conversationId),
-      }));
-    }
+    await this.emitReceipt('message:read', conversationId, position.lastReadMessageId);
+    this.store.setState((state) => confirmReadPosition(state, conversationId, position));
   }
 
   private async sendDelivered({ id, lastMessage, membership, unreadCount }: Conversation): Promise<void> {
@@ -122,12 +110,23 @@ export class ReceiptService {
       return;
     if (lastMessage.senderId === membership.userId && unreadCount === 0) return;
 
-    await this.dependencies.realtime.emit('message:delivered', {
-      conversationId: id,
-      messageId: lastMessage.id,
-    });
+    await this.emitReceipt('message:delivered', id, lastMessage.id);
     this.store.setState((state) =>
       updateConversation(state, id, (current) => advanceDeliveredPosition(current, lastMessage.sequence)),
     );
+  }
+
+  /** A rejected receipt is not repeated. The membership has probably ended, which the refetch establishes. */
+  private async emitReceipt(
+    event: 'message:read' | 'message:delivered',
+    conversationId: string,
+    messageId: string,
+  ): Promise<void> {
+    try {
+      await this.dependencies.realtime.emit(event, { conversationId, messageId });
+    } catch (error) {
+      if (!isPermanentRejection(error)) throw error;
+      this.store.setState((state) => invalidateConversations(state, conversationId));
+    }
   }
 }

@@ -55,7 +55,7 @@ export class SyncService {
     this.failureCount = 0;
     // The jitter spreads the requests of devices that reconnected at the same moment.
     this.scheduleSync(MEAN_SYNC_INTERVAL_MS * (0.5 + Math.random()));
-    this.onSynchronised();
+    if (this.isStarted) this.onSynchronised();
   }
 
   private async refetchInvalidated(): Promise<void> {

@@ -1,10 +1,10 @@
 import type { Conversation, Message, MessagePage } from '@/infrastructure/api/api.generated';
 import type { ApiRequest } from '@/infrastructure/api/api.types';
 
-import { setTimeline } from '../conversations/conversation.reducers';
 import { getLatestRevision, hasUnreadBefore } from '../conversations/conversation.rules';
 import type { MessagingStore } from '../messaging.store';
 import type { MessagingDependencies } from '../messaging.types';
+import { removeTimeline, setTimeline } from './timeline.reducers';
 import {
   applyChanges,
   type ChangeSet,
@@ -42,11 +42,13 @@ export class TimelineLoader {
   /** Prefers `cached`, unless it starts after the first unread message and the server can supply that. */
   async initialise(cached: Timeline | null): Promise<void> {
     if (!cached) return this.loadInitialPage();
+    const missesFirstUnread = cached.hasOlder && hasUnreadBefore(this.conversation, cached.messages);
+    if (!missesFirstUnread) return this.updateTimeline(() => cached);
     try {
-      if (cached.hasOlder && hasUnreadBefore(this.conversation, cached.messages))
-        await this.loadInitialPage();
-    } finally {
-      this.updateTimeline((timeline) => timeline ?? cached);
+      await this.loadInitialPage();
+    } catch (error) {
+      this.updateTimeline(() => cached);
+      throw error;
     }
   }
 
@@ -83,11 +85,16 @@ export class TimelineLoader {
   }
 
   private async loadInitialPage(): Promise<void> {
-    const { unreadCount, lastMessage, membership } = this.conversation;
+    const { id, unreadCount, lastMessage, membership } = this.conversation;
     const unreadSpan =
       unreadCount > 0 && lastMessage ? lastMessage.sequence - membership.lastReadSequence : 0;
+    const startsInHistory = unreadSpan > PAGE_SIZE;
+    // That position is chosen only on opening, since reading on another device moves it.
+    if (startsInHistory && !this.store.getState().openConversationIds.includes(id)) {
+      return this.store.setState((state) => removeTimeline(state, id));
+    }
     const aroundFirstUnread = { aroundSequence: membership.lastReadSequence + 1, limit: 2 * PAGE_SIZE };
-    const page = await this.fetchPage(unreadSpan > PAGE_SIZE ? aroundFirstUnread : {});
+    const page = await this.fetchPage(startsInHistory ? aroundFirstUnread : {});
     this.updateTimeline(() => createTimeline(page));
   }
 

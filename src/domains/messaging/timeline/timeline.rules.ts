@@ -1,4 +1,5 @@
 import type { Message, MessagePage } from '@/infrastructure/api/api.generated';
+
 import { mergeRevision } from '../revision.rules';
 
 export const MAX_TIMELINE_MESSAGE_COUNT = 1000;

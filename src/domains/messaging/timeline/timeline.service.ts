@@ -1,17 +1,29 @@
 import { parseISO } from 'date-fns/parseISO';
+import { throttle } from 'es-toolkit/function';
 
 import type { Conversation } from '@/infrastructure/api/api.generated';
+import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { Unsubscribe } from '@/infrastructure/observable.types';
 
 import type { HistoryCache } from '../cache/history.cache';
 import { CoalescingQueue } from '../coalescing.queue';
 import { getLatestRevision } from '../conversations/conversation.rules';
+import { sortByActivity } from '../conversations/conversation-list.rules';
 import type { MessagingState, MessagingStore } from '../messaging.store';
 import type { MessagingDependencies } from '../messaging.types';
 import { omitKeys } from '../record.utils';
 import { TimelineLoader } from './timeline.loader';
-import { addTimelineView, removeTimelineView } from './timeline.reducers';
+import {
+  addTimelineView,
+  evictClosedTimelines,
+  removeTimelineView,
+  setTimelineError,
+} from './timeline.reducers';
 import { getLowerBound, getUpperBound } from './timeline.rules';
+
+const PRELOADED_TIMELINE_COUNT = 10;
+/** Leaves the network to the first screen. */
+const PRELOAD_DELAY_MS = 3000;
 
 /** Returns the conversations that are open without a timeline, or whose timeline is behind their summary. */
 function getOutdatedIds({ conversations, timelines, openConversationIds }: MessagingState): string[] {
@@ -25,6 +37,13 @@ function getOutdatedIds({ conversations, timelines, openConversationIds }: Messa
 /** Decides when timelines load. The operations on one timeline run one at a time, so concurrent calls are safe. */
 export class TimelineService {
   private readonly queues = new Map<string, CoalescingQueue>();
+
+  /** Loads the most recently active conversations, so that they open at once and can be read offline. */
+  readonly schedulePreload = throttle(
+    () => void this.preloadRecent().catch(logBackgroundError),
+    PRELOAD_DELAY_MS,
+    { edges: ['trailing'] },
+  );
 
   constructor(
     private readonly store: MessagingStore,
@@ -42,7 +61,7 @@ export class TimelineService {
         if (hasChanged) void this.refreshTimeline(id);
       }
     });
-    return [unsubscribe];
+    return [unsubscribe, this.schedulePreload.cancel];
   }
 
   /** Keeps the timeline loaded until the returned function is called. */
@@ -60,7 +79,7 @@ export class TimelineService {
   refreshTimeline(id: string): Promise<void> {
     return this.getQueue(id).enqueueOnce('refresh', () =>
       this.loadOutdated(id).catch((error: Error) =>
-        this.store.setState(({ timelineErrors }) => ({ timelineErrors: { ...timelineErrors, [id]: error } })),
+        this.store.setState((state) => setTimelineError(state, id, error)),
       ),
     );
   }
@@ -97,10 +116,25 @@ export class TimelineService {
     });
   }
 
+  private async preloadRecent(): Promise<void> {
+    const { conversations, outbox } = this.store.getState();
+    for (const { id } of sortByActivity(Object.values(conversations), outbox).slice(
+      0,
+      PRELOADED_TIMELINE_COUNT,
+    )) {
+      if (id in this.store.getState().conversations)
+        await this.runOperation(id, (loader) => this.loadAndCatchUp(loader));
+      this.store.setState(evictClosedTimelines);
+    }
+  }
+
   private async loadOutdated(id: string): Promise<void> {
     this.store.setState(({ timelineErrors }) => ({ timelineErrors: omitKeys(timelineErrors, id) }));
     if (!getOutdatedIds(this.store.getState()).includes(id)) return;
-    const loader = await this.createLoader(id);
+    await this.loadAndCatchUp(await this.createLoader(id));
+  }
+
+  private async loadAndCatchUp(loader: TimelineLoader): Promise<void> {
     if (!loader.getTimeline()) await loader.initialise(await this.history.readTimeline(loader.conversation));
     await loader.catchUp();
   }

@@ -1,3 +1,5 @@
+import { throttle } from 'es-toolkit/function';
+
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { Unsubscribe } from '@/infrastructure/observable.types';
 
@@ -10,7 +12,14 @@ const TYPING_TIMEOUT_MS = 5000;
 export class TypingService {
   /** By conversation id, then by user id. */
   private readonly expiryTimers = new Map<string, Map<string, ReturnType<typeof setTimeout>>>();
-  private lastReport: { conversationId: string; timeMs: number } | undefined;
+
+  /** May be called on every keystroke. */
+  readonly reportTyping = throttle(
+    (conversationId: string) =>
+      void this.dependencies.realtime.emit('typing:set', { conversationId }).catch(logBackgroundError),
+    REPORT_INTERVAL_MS,
+    { edges: ['leading'] },
+  );
 
   constructor(
     private readonly store: MessagingStore,
@@ -26,20 +35,9 @@ export class TypingService {
       realtime.subscribe('message:new', ({ conversationId, senderId }) =>
         this.removeTypingUser(conversationId, senderId),
       ),
+      this.reportTyping.cancel,
       () => this.expiryTimers.forEach((timers) => timers.forEach((timer) => clearTimeout(timer))),
     ];
-  }
-
-  /** May be called on every keystroke. */
-  reportTyping(conversationId: string): void {
-    const timeMs = Date.now();
-    if (
-      this.lastReport?.conversationId === conversationId &&
-      timeMs - this.lastReport.timeMs < REPORT_INTERVAL_MS
-    )
-      return;
-    this.lastReport = { conversationId, timeMs };
-    this.dependencies.realtime.emit('typing:set', { conversationId }).catch(logBackgroundError);
   }
 
   private addTypingUser(conversationId: string, userId: string): void {
