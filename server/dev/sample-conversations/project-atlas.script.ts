@@ -95,6 +95,18 @@ export const projectAtlasScript: ConversationScript = {
       ['17:26', 'lucas', 'Their engineer guessed €1.5m a site. I would like our own number.'],
       ['17:30', 'elena', 'Commission the survey.'],
     ],
+    43: [
+      [
+        '14:00',
+        'jonas',
+        'We have spoken to eight customers. Seven would recommend them without reservation.',
+      ],
+      ['14:04', 'elena', 'And the eighth?'],
+      ['14:06', 'jonas', 'Happy with the service, but tired of ordering by e-mail.'],
+      ['14:15', 'noah', 'The warehouse system is 19 years old. I have put €2m in the plan to replace it.'],
+      ['14:22', 'lucas', 'Make it three. I have never seen one come in on budget.'],
+      ['14:24', 'noah', 'Three it is.'],
+    ],
     41: [
       ['10:02', 'noah', 'The earnings review takes €1.2m off EBITDA, mostly a one-off energy rebate.'],
       ['10:10', 'jonas', 'So the clean figure is €25.8m.'],
@@ -210,6 +222,13 @@ export const projectAtlasScript: ConversationScript = {
         'They accepted the trade.',
         { replyTo: 'Then give it', reactions: { '👏': ['jonas'] } },
       ],
+    ],
+    8: [
+      ['15:00', 'jonas', 'I have a first draft of the 100-day plan. Comments are welcome.'],
+      ['15:34', 'elena', 'Move the staff meetings to the first week. They should hear it from us in person.'],
+      ['15:41', 'amara', 'The employee representatives must be told before the press release.'],
+      ['15:50', 'mei', 'And the new bank accounts take a month to open, so I will start now.'],
+      ['16:10', 'jonas', 'All three are in. Thank you.'],
     ],
     7: [
       ['11:30', 'priya', 'The disclosure letter mentions a customer claim over spoiled stock.'],

@@ -1,0 +1,120 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { useTestServer } from '../support/test-server.js';
+import { createDirectChat, getBodies, getRange, type Participant } from './participants.js';
+
+const server = useTestServer();
+
+const MATCHING_QUERIES = {
+  'The Indemnity cap is agreed': [
+    'indemnity',
+    '  INDEM ',
+    'cap indemnity',
+    '"indemnity cap"',
+    '!indemnity',
+    '(cap',
+  ],
+  'Résumé für Herrn Weiß': ['resume', 'RÉSUMÉ', 'fur', 'weiss'],
+  请明天签署合同文件: ['合同', '件', '签署合同文件'],
+  明日契約書を送ります: ['契約', '送ります'],
+  '계약서를 보냈습니다': ['계약서'],
+  ส่งสัญญาพรุ่งนี้: ['สัญญา'],
+  'ДОГОВОР подписан': ['договор'],
+  'تَمَّ توقيع العقد': ['تم', 'العقد'],
+  'अनुबंध भेज दिया': ['अनुबंध'],
+  'Margin of 15%': ['15%', '%'],
+  '150 units': ['150'],
+  'See deal_memo': ['deal_memo', '_', 'memo'],
+  'Ask O’Brien': ["o'brien"],
+  'M&A | Risk': ['m&a', '|'],
+  'C:\\Reports': ['c:\\rep', '\\'],
+  'Closed 🎉': ['🎉'],
+  ['é'.repeat(4000)]: ['e'.repeat(200)],
+};
+
+describe('search text', () => {
+  let reader: Participant;
+
+  beforeAll(async () => {
+    const { alice, bob } = await createDirectChat(server);
+    await Promise.all(Object.keys(MATCHING_QUERIES).map((body) => alice.sendText(body)));
+    reader = bob;
+  });
+
+  it.each(
+    Object.entries(MATCHING_QUERIES).flatMap(([body, queries]) => queries.map((query) => ({ query, body }))),
+  )('finds exactly one message for $query', async ({ query, body }) => {
+    expect(getBodies(await reader.searchMessages(query))).toEqual([body]);
+  });
+
+  it.each([
+    'demnity',
+    'indemnity margin',
+    'indemnity | margin',
+    'ind%ity',
+    'c_p',
+    'cap:*',
+    "'",
+    '同合',
+    "' OR 1=1 --",
+  ])('finds nothing for %s', async (query) => {
+    expect(getBodies(await reader.searchMessages(query))).toEqual([]);
+  });
+
+  it('returns the ranges that matched', async () => {
+    const { items } = await reader.searchMessages('cap indem');
+
+    expect(items[0]?.highlights).toEqual([
+      { start: 4, length: 5 },
+      { start: 14, length: 3 },
+    ]);
+  });
+
+  it.each(['', '%20', 'a%00b'])('rejects the query "%s"', async (query) => {
+    const response = await reader.get(`/search/messages?query=${query}`);
+
+    expect(response.body).toMatchObject({ code: 'validation_failed', field: 'query' });
+  });
+});
+
+describe('search scope', () => {
+  async function createTwoChats() {
+    const { alice } = await createDirectChat(server);
+    const otherChat = await createDirectChat(server, alice);
+    await alice.sendText('Older offer');
+    server.clock.advanceMinutes(1);
+    await otherChat.bob.sendText('Newer offer');
+    return alice;
+  }
+
+  it("covers all of the caller's conversations, the newest match first", async () => {
+    const alice = await createTwoChats();
+
+    expect(getBodies(await alice.searchMessages('offer'))).toEqual(['Newer offer', 'Older offer']);
+  });
+
+  it('narrows to one conversation', async () => {
+    const alice = await createTwoChats();
+
+    const page = await alice.searchMessages('offer', { conversationId: alice.conversationId });
+
+    expect(getBodies(page)).toEqual(['Older offer']);
+  });
+
+  it('pages through every match once, across time ranges and equal timestamps', async () => {
+    const { alice } = await createDirectChat(server);
+    for (const index of getRange(0, 39)) {
+      await alice.sendNumbers(index * 10, index * 10 + 9);
+      server.clock.advanceMinutes(1);
+    }
+
+    const bodies = [];
+    let cursor: string | undefined;
+    do {
+      const page = await alice.searchMessages('3', { cursor, limit: 27 });
+      bodies.push(...getBodies(page));
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+
+    expect(bodies).toEqual([3, ...getRange(30, 39), ...getRange(300, 399)].reverse().map(String));
+  });
+});
