@@ -21,8 +21,8 @@ export function createFakeDependencies() {
     createUuid: (): string => randomUUID(),
     device: { platform: Platform.OS === 'ios' ? 'ios' : 'android', name: 'Test phone' },
     deviceSecurity: {
-      hasScreenLock: jest.fn(async () => true),
-      authenticateUser: jest.fn(async (_promptMessage: string) => true),
+      hasScreenLock: jest.fn(async (): Promise<boolean> => true),
+      authenticateUser: jest.fn(async (_promptMessage: string): Promise<boolean> => true),
       setAppSwitcherProtection: jest.fn(async (_isEnabled: boolean) => {}),
     },
     canChangeServer: true,

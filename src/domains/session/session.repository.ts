@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@/infrastructure/api/api.generated';
 import type { Unsubscribe } from '@/infrastructure/observable.types';
-import { type CacheDependencies, DeviceCacheManager } from '@/infrastructure/storage/device-cache.manager';
 import type { DeviceCache } from '@/infrastructure/storage/device.cache';
+import { type CacheDependencies, DeviceCacheManager } from '@/infrastructure/storage/device-cache.manager';
 import type { SecretStore } from '@/infrastructure/storage/storage.types';
 
 import type { Credentials, Profile } from './session.types';

@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useRequiredContext } from '@/infrastructure/use-required-context.hook';
 
-import { LanguageBoundary } from './language-boundary';
 import type { Language } from './language.catalog';
 import { type ActiveLanguage, LanguageService } from './language.service';
+import { LanguageBoundary } from './language-boundary';
 
 interface LanguageContextValue extends ActiveLanguage {
   /** Rejects when the language cannot be loaded; the current one then stays. */

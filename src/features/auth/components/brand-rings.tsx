@@ -15,7 +15,7 @@ export function BrandRings({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-      <View className="absolute" style={{ top: size * -0.18, end: size * -0.29 }}>
+      <View className="absolute" style={{ top: size * -0.24, end: size * -0.35 }}>
         <Svg width={size} height={size} fill="none" stroke={colors.highlight}>
           {RINGS.map(({ radiusRatio, opacity }) => (
             <Circle key={radiusRatio} cx={size / 2} cy={size / 2} r={size * radiusRatio} opacity={opacity} />

@@ -13,6 +13,7 @@ import { useDependencies } from '@/infrastructure/dependencies/dependencies.cont
 
 import { AuthHeading } from './auth-heading';
 import { AuthLayout } from './auth-layout';
+import { SessionEndNotice } from './session-end-notice';
 import { SignInSkeleton } from './sign-in-skeleton';
 
 interface ServerFormProps {
@@ -62,6 +63,7 @@ export function ServerForm({ initialAddress, isChangingServer }: ServerFormProps
       }
     >
       <AuthHeading title={t('auth.server.title')} description={t('auth.server.description')} />
+      {!isChangingServer && <SessionEndNotice />}
       <TextField
         {...VERBATIM_FIELD_PROPS}
         label={t('auth.server.label')}

@@ -13,7 +13,7 @@ import {
 import { FormField } from '@/components/form/form-field';
 import { Button } from '@/components/ui/button';
 import { InlineAlert } from '@/components/ui/inline-alert';
-import { useSessionState, useSignInFlow, useSignInState } from '@/domains/session/session.provider';
+import { useSignInFlow, useSignInState } from '@/domains/session/session.provider';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 
@@ -21,6 +21,7 @@ import { AuthHeading } from '../components/auth-heading';
 import { AuthLayout } from '../components/auth-layout';
 import { ForgotPasswordHelp } from '../components/forgot-password-help';
 import { OrganisationCard } from '../components/organisation-card';
+import { SessionEndNotice } from '../components/session-end-notice';
 
 interface SignInValues {
   username: string;
@@ -31,7 +32,6 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canChangeServer } = useDependencies();
-  const sessionState = useSessionState();
   const signInFlow = useSignInFlow();
   const { server, username } = useSignInState();
 
@@ -41,7 +41,6 @@ export function SignInScreen(): ReactElement {
     onSuccess: () => navigation.navigate('OneTimeCode'),
   });
   const submitForm = createSubmitHandler(form, signIn);
-  const endReason = sessionState.status === 'signedOut' ? sessionState.endReason : null;
 
   return (
     <AuthLayout
@@ -54,7 +53,7 @@ export function SignInScreen(): ReactElement {
         />
       )}
       <AuthHeading title={t('auth.signIn.title')} />
-      {endReason && signIn.isIdle && <InlineAlert tone="warning" message={t(`errors.${endReason}`)} />}
+      {signIn.isIdle && <SessionEndNotice />}
       {signIn.isError && <InlineAlert message={getErrorMessage(t, signIn.error)} />}
       <FormField
         {...VERBATIM_FIELD_PROPS}

@@ -2,8 +2,8 @@ import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/ui/icon';
 import { useConfirmation } from '@/components/ui/confirm.provider';
+import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import type { Device, Platform } from '@/infrastructure/api/api.generated';

@@ -53,15 +53,17 @@ export function LanguageScreen(): ReactElement {
           />
         ) : (
           <View role="radiogroup" aria-label={t('settings.language.title')}>
-            {matchingCodes.map((code) => (
-              <ListRow
-                key={code}
-                label={LANGUAGES[code].nativeName}
-                description={LANGUAGES[code].englishName}
-                isChecked={code === language}
-                onPress={() => selection.mutate(code)}
-              />
-            ))}
+            <ListGroup>
+              {matchingCodes.map((code) => (
+                <ListRow
+                  key={code}
+                  label={LANGUAGES[code].nativeName}
+                  description={LANGUAGES[code].englishName}
+                  isChecked={code === language}
+                  onPress={() => selection.mutate(code)}
+                />
+              ))}
+            </ListGroup>
           </View>
         )}
       </ListGroup>
