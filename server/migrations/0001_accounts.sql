@@ -18,7 +18,7 @@ CREATE TABLE users (
   display_name text COLLATE "und-x-icu" NOT NULL,
   title text,
   department text,
-  extension text CONSTRAINT users_extension_key UNIQUE CHECK (extension ~ '^[0-9]{3,6}$'),
+  extension text NOT NULL CONSTRAINT users_extension_key UNIQUE CHECK (extension ~ '^[0-9]{3,6}$'),
   roles text[] NOT NULL CHECK (
     cardinality(roles) > 0 AND roles <@ '{member,admin,auditor}' AND NOT roles @> '{admin,auditor}'
   ),

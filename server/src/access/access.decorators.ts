@@ -1,4 +1,4 @@
-import { applyDecorators, createParamDecorator, SetMetadata, type ExecutionContext } from '@nestjs/common';
+import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
 import { ApiBearerAuth } from '@nestjs/swagger';
 import type { Request } from 'express';
 import type { RealtimeSocket } from '../realtime/realtime.server.js';
@@ -31,7 +31,7 @@ export function AllowRoles(...roles: [Role, ...Role[]]): AccessDecorator {
 }
 
 /** Injects the `Caller` into a controller or gateway handler. */
-export const CurrentCaller = createParamDecorator((_data: unknown, context: ExecutionContext): Caller =>
+export const CurrentCaller = createParamDecorator((_data: unknown, context): Caller =>
   context.getType() === 'ws'
     ? context.getArgByIndex<RealtimeSocket>(0).data.caller
     : context.getArgByIndex<AuthenticatedRequest>(0).caller,

@@ -12,7 +12,7 @@ const READ_METHODS = ['GET', 'HEAD'];
 /** Routes under this prefix change only the caller's own account, which auditors may do too. */
 const OWN_ACCOUNT_PATH_PREFIX = '/auth/';
 
-function authorizeCaller({ roles }: Caller, rule: AccessRule | undefined, isWrite: boolean): void {
+export function authorizeCaller({ roles }: Caller, rule: AccessRule | undefined, isWrite: boolean): void {
   if (isWrite && roles.every((role) => role === 'auditor')) {
     throw new ApiError('read_only', 'an auditor-only account cannot write');
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   emailSchema,
+  extensionSchema,
   languageSchema,
   nameSchema,
   optionalNameSchema,
@@ -16,25 +17,17 @@ const rolesSchema = z
   )
   .transform((roles) => roleSchema.options.filter((role) => roles.includes(role)));
 
-const extensionSchema = z
-  .string()
-  .trim()
-  .regex(/^(\d{3,6})?$/, 'must be 3 to 6 digits')
-  .transform((extension) => extension || null)
-  .nullable();
-
-const optionalFieldsSchema = z
-  .object({
-    title: optionalNameSchema,
-    department: optionalNameSchema,
-    extension: extensionSchema,
-    active: z.boolean(),
-    language: languageSchema,
-  })
-  .partial();
-
 export const createUserRequestSchema = z
-  .object({ email: emailSchema, displayName: nameSchema, roles: rolesSchema, ...optionalFieldsSchema.shape })
+  .object({
+    email: emailSchema,
+    displayName: nameSchema,
+    extension: extensionSchema,
+    roles: rolesSchema,
+    title: optionalNameSchema.optional(),
+    department: optionalNameSchema.optional(),
+    active: z.boolean().optional(),
+    language: languageSchema.optional(),
+  })
   .meta({ id: 'CreateUserRequest' });
 export type CreateUserRequest = z.infer<typeof createUserRequestSchema>;
 

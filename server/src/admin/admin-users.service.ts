@@ -52,7 +52,6 @@ export class AdminUsersService {
     const fields = {
       title: null,
       department: null,
-      extension: null,
       active: true,
       language: defaultLanguage,
       ...request,

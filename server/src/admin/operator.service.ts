@@ -23,7 +23,7 @@ export class OperatorService {
   /** Creates the organisation and its first admin. Returns the invitation link, which is also mailed. */
   bootstrapOrganisation(
     organisation: NewOrganisation,
-    admin: Pick<User, 'email' | 'displayName'>,
+    admin: Pick<User, 'email' | 'displayName' | 'extension'>,
   ): Promise<string> {
     return this.database.runTransaction(async (transaction) => {
       if (!(await this.organisationRepository.insertIfAbsent(transaction, organisation, this.clock.now()))) {

@@ -1,26 +1,29 @@
-import { HttpException, HttpStatus, Logger } from '@nestjs/common';
+import { HttpException, Logger } from '@nestjs/common';
 import { isDatabaseUnavailable } from '../database/database-errors.js';
 import { ApiError } from './api-error.js';
+import { STATUS_BY_ERROR_CODE } from './errors.schemas.js';
 
 const logger = new Logger('Errors');
 
 /** Returns the status of an error raised by Nest or by Express middleware, such as the body parser. */
-function getHttpStatus(error: Error): HttpStatus {
+function getHttpStatus(error: Error): number {
   if (error instanceof HttpException) {
     return error.getStatus();
   }
-  return 'expose' in error && 'status' in error ? Number(error.status) : HttpStatus.INTERNAL_SERVER_ERROR;
+  return 'expose' in error && 'status' in error ? Number(error.status) : STATUS_BY_ERROR_CODE.internal_error;
 }
 
 function toClientError(error: Error): ApiError | null {
   const status = getHttpStatus(error);
-  if (status === HttpStatus.NOT_FOUND) {
+  if (status === STATUS_BY_ERROR_CODE.not_found) {
     return new ApiError('not_found', 'no route or file matches the request');
   }
-  if (status === HttpStatus.PAYLOAD_TOO_LARGE) {
+  if (status === STATUS_BY_ERROR_CODE.payload_too_large) {
     return new ApiError('payload_too_large', error.message);
   }
-  return status < HttpStatus.INTERNAL_SERVER_ERROR ? new ApiError('validation_failed', error.message) : null;
+  return status < STATUS_BY_ERROR_CODE.internal_error
+    ? new ApiError('validation_failed', error.message)
+    : null;
 }
 
 /** Maps any thrown value to the error that the client receives. Unexpected errors are logged, not sent. */

@@ -16,6 +16,19 @@ function isAcknowledge(value: unknown): value is Acknowledge {
   return typeof value === 'function';
 }
 
+function acknowledgeError(eventArguments: unknown[], error: ApiError): void {
+  eventArguments.find(isAcknowledge)?.({ ok: false, error: error.toBody() });
+}
+
+/** Without this, an app that is newer than the server would wait for its acknowledgement timeout. */
+function rejectUnknownEvents(socket: Socket): void {
+  socket.onAny((event: string, ...eventArguments: unknown[]) => {
+    if (socket.listenerCount(event) === 0) {
+      acknowledgeError(eventArguments, new ApiError('not_found', `event ${event} is unknown`));
+    }
+  });
+}
+
 /** Connects Nest's gateways to the `RealtimeServer`. */
 export class RealtimeAdapter extends IoAdapter {
   protected override readonly logger = new Logger(RealtimeAdapter.name);
@@ -27,7 +40,9 @@ export class RealtimeAdapter extends IoAdapter {
   }
 
   override createIOServer(): Server {
-    return this.app.get(RealtimeServer).attach(this.app.getHttpServer());
+    const server = this.app.get(RealtimeServer);
+    server.on('connection', rejectUnknownEvents);
+    return server.attach(this.app.getHttpServer());
   }
 
   /**
@@ -48,14 +63,11 @@ export class RealtimeAdapter extends IoAdapter {
   }
 
   private handleEvent(callback: MessageMappingProperties['callback'], eventArguments: unknown[]): void {
-    const acknowledge = eventArguments.find(isAcknowledge);
     if (this.isClosing) {
-      acknowledge?.({
-        ok: false,
-        error: new ApiError('service_unavailable', 'server is shutting down').toBody(),
-      });
+      acknowledgeError(eventArguments, new ApiError('service_unavailable', 'server is shutting down'));
       return;
     }
+    const acknowledge = eventArguments.find(isAcknowledge);
     const payload = eventArguments[0] === acknowledge ? undefined : eventArguments[0];
     const pendingEvent = Promise.resolve(callback(payload, acknowledge))
       .then((result: unknown) => {

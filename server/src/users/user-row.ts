@@ -18,7 +18,7 @@ export interface UserRow {
   display_name: string;
   title: string | null;
   department: string | null;
-  extension: string | null;
+  extension: string;
   roles: Role[];
   active: boolean;
   presence: Presence;

@@ -30,6 +30,11 @@ export const emailSchema = z
   .max(MAX_EMAIL_LENGTH)
   .pipe(z.email({ pattern: z.regexes.html5Email }));
 
+export const extensionSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{3,6}$/, 'must be 3 to 6 digits');
+
 export const languageSchema = z
   .string()
   .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/, 'must be a BCP 47 language tag, such as de or pt-BR');
@@ -42,7 +47,7 @@ export const userSchema = z
     displayName: z.string(),
     title: z.string().nullable(),
     department: z.string().nullable(),
-    extension: z.string().nullable(),
+    extension: z.string(),
     roles: z.array(roleSchema),
     active: z.boolean(),
     presence: presenceSchema,

@@ -1,7 +1,7 @@
 import { Logger } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { loadDevConfig } from '../../dev/dev-config.js';
 import { ManualClock } from '../../dev/manual-clock.js';
 import type { CreateUserRequest, UpdateUserRequest } from '../../src/admin/admin-users.schemas.js';
@@ -24,9 +24,17 @@ const TEST_CONFIG: Partial<Config> = {
   tls: null,
   tlsProxyAddresses: [],
   allowedOrigins: [],
+  webDirectory: null,
 };
 
 Logger.overrideLogger(['error', 'fatal']);
+
+let lastExtension = 900_000;
+
+export function generateExtension() {
+  lastExtension += 1;
+  return String(lastExtension);
+}
 
 /** The real application on a temporary database, with a manual clock and a recording mailer. */
 export class TestServer {
@@ -83,12 +91,21 @@ export class TestServer {
     );
   }
 
+  /** Starts another node, which stops when the calling test ends. */
+  async startNode(configOverrides: Partial<Config> = {}) {
+    const node = this.createNode(configOverrides);
+    onTestFinished(() => node.stop());
+    await node.start();
+    return node;
+  }
+
   /** Creates a signed-in account. It has no password, which saves the cost of hashing one. */
   async createMember(fields: Partial<CreateUserRequest> = {}) {
     const suffix = randomUUID().slice(0, 8);
     const user = await this.app.get(AdminUsersService).createUser(this.database, {
       email: `member-${suffix}@bank.example`,
       displayName: `Member ${suffix}`,
+      extension: generateExtension(),
       roles: ['member'],
       ...fields,
     });

@@ -1,0 +1,90 @@
+import { execFile } from 'node:child_process';
+import { resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { getDevEnvironment } from '../../dev/dev-config.js';
+import { PASSWORD, startSignIn } from '../support/sign-in.js';
+import { startSmtpServer } from '../support/smtp-server.js';
+import { extractLinkToken } from '../support/test-mailer.js';
+import { TestServer, useTestServer } from '../support/test-server.js';
+
+const COMMAND_TIMEOUT_MS = 90_000;
+const BOOTSTRAP_ARGUMENTS = [
+  '--org-name',
+  'Meyer & Co',
+  '--admin-email',
+  'Ada@Bank.example',
+  '--admin-name',
+  'Ada',
+];
+
+const server = useTestServer();
+
+async function runOperatorCommand(name: string, commandArguments: string[], { testDatabase } = server) {
+  const smtpServer = await startSmtpServer();
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    ['--import', '@swc-node/register/esm-register', `src/commands/${name}.command.ts`, ...commandArguments],
+    {
+      cwd: resolve(import.meta.dirname, '../..'),
+      env: { ...getDevEnvironment(), DATABASE_URL: testDatabase.url, SMTP_URL: smtpServer.url },
+    },
+  );
+  return { stdout, smtpServer };
+}
+
+describe('bootstrap', { timeout: COMMAND_TIMEOUT_MS }, () => {
+  it('prints and mails a link with which the first admin signs in', async () => {
+    const newServer = new TestServer();
+    await newServer.testDatabase.create();
+    onTestFinished(async () => {
+      await newServer.stop();
+      await newServer.testDatabase.drop();
+    });
+
+    const { stdout, smtpServer } = await runOperatorCommand('bootstrap', BOOTSTRAP_ARGUMENTS, newServer);
+
+    const token = extractLinkToken(stdout);
+    expect((await smtpServer.waitForMail()).text).toContain(`/app/set-password#token=${token}`);
+    await newServer.start();
+    await newServer.api.post('/auth/set-password', { token, password: PASSWORD }).expect(200);
+    const { body } = await newServer.api.post(
+      '/auth/verify',
+      await startSignIn(newServer, 'ada@bank.example'),
+    );
+    expect(body.user.roles).toEqual(['member', 'admin']);
+  });
+
+  it('refuses a second organisation', async () => {
+    await expect(runOperatorCommand('bootstrap', BOOTSTRAP_ARGUMENTS)).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('already has an organisation'),
+    });
+  });
+
+  it('names a missing option', async () => {
+    await expect(runOperatorCommand('bootstrap', BOOTSTRAP_ARGUMENTS.slice(2))).rejects.toMatchObject({
+      stderr: expect.stringContaining('--org-name: is required'),
+    });
+  });
+});
+
+describe('reset-password', { timeout: COMMAND_TIMEOUT_MS }, () => {
+  it('prints a working link', async () => {
+    const { email } = (await server.createAdmin()).user;
+
+    const { stdout } = await runOperatorCommand('reset-password', ['--email', email]);
+
+    await server.api
+      .post('/auth/set-password', { token: extractLinkToken(stdout), password: PASSWORD })
+      .expect(200, { email });
+  });
+
+  it('names an unknown address', async () => {
+    await expect(
+      runOperatorCommand('reset-password', ['--email', 'unknown@bank.example']),
+    ).rejects.toMatchObject({
+      stderr: expect.stringContaining('No active account has the e-mail address unknown@bank.example.'),
+    });
+  });
+});
