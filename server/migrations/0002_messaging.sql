@@ -64,12 +64,6 @@ CREATE INDEX messages_revision_idx ON messages (conversation_id, revision) WHERE
 CREATE INDEX messages_time_idx ON messages (conversation_id, monotonic_created_at, sequence);
 CREATE INDEX messages_search_idx ON messages USING gin (search_vector);
 
--- The join-point predicate: who can read which message. Recreate the view after adding a column to messages.
-CREATE VIEW readable_messages AS
-SELECT memberships.user_id AS reader_id, joined_sequence, messages.*
-FROM messages JOIN memberships USING (conversation_id)
-WHERE sequence >= joined_sequence;
-
 CREATE INDEX users_unavailable_idx ON users (id) WHERE NOT is_active_member;
 
 -- Probing the small index above costs less than joining each of a group's 500 members to users.
@@ -91,6 +85,6 @@ FROM conversations;
 
 -- Down Migration
 
-DROP VIEW conversation_owners, conversation_members, readable_messages;
+DROP VIEW conversation_owners, conversation_members;
 DROP INDEX users_unavailable_idx;
 DROP TABLE messages, memberships, conversations;

@@ -9,7 +9,7 @@ import { ReceiptsService } from '../../src/receipts/receipts.service.js';
 import type { ManualClock } from '../manual-clock.js';
 import type { SamplePersonKey, SampleUsers } from '../sample-people.js';
 import type { ConversationScript, GroupAction, MessageOptions } from './conversation-script.js';
-import { getStepTime } from './script-time.js';
+import { getTimedSteps } from './script-time.js';
 
 export interface SeedContext {
   app: INestApplicationContext;
@@ -129,19 +129,16 @@ async function createConversation(
 
 /** Runs `script` through the server's own services, setting the clock to each step's time before `now`. */
 export async function runScript(seed: SeedContext, script: ConversationScript, now: Date): Promise<void> {
-  const days = Object.entries(script.days)
-    .map(([workingDaysAgo, steps]) => ({ workingDaysAgo: Number(workingDaysAgo), steps }))
-    .sort((left, right) => right.workingDaysAgo - left.workingDaysAgo);
-  seed.clock.set(getStepTime(now, Math.max(...days.map((day) => day.workingDaysAgo)), '08:00'));
+  const steps = getTimedSteps(script, now);
+  seed.clock.set(steps[0]?.time ?? now);
   const context = await createConversation(seed, script);
-  for (const { workingDaysAgo, steps } of days) {
-    for (const [time, actor, content, options] of steps) {
-      seed.clock.set(getStepTime(now, workingDaysAgo, time));
-      if (typeof content === 'string') {
-        await sendText(context, seed.users[actor].id, content, options);
-      } else {
-        await applyGroupAction(context, seed.users[actor].id, content);
-      }
+  for (const { time, step } of steps) {
+    const [, actor, content, options] = step;
+    seed.clock.set(time);
+    if (typeof content === 'string') {
+      await sendText(context, seed.users[actor].id, content, options);
+    } else {
+      await applyGroupAction(context, seed.users[actor].id, content);
     }
   }
   for (const person of context.members) {

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { Database, type Queryable } from '../database/database.js';
+import { Database, type Queryable, type Transaction } from '../database/database.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { ConversationWriterRepository, type NewConversation } from './conversation-writer.repository.js';
 import { LockedConversation, type MessageChange } from './locked-conversation.js';
@@ -14,10 +14,10 @@ import { MembersRepository } from './members.repository.js';
 import { WatermarkPublisher } from './watermark.publisher.js';
 
 /** Keyed by id. A conversation that does not exist is absent. */
-export type LockedConversations = ReadonlyMap<string, LockedConversation>;
+type LockedConversations = ReadonlyMap<string, LockedConversation>;
 
 /** Checks the rules and records changes on `target`. If it throws, nothing is stored or published. */
-type Change<Target, Result> = (target: Target, transaction: Queryable) => Promise<Result>;
+type Change<Target, Result> = (target: Target, transaction: Transaction) => Promise<Result>;
 
 export function getLockedConversation(conversations: LockedConversations, id: string): LockedConversation {
   const conversation = conversations.get(id);
@@ -47,10 +47,11 @@ export class ConversationWriter {
     conversation: NewConversation,
     change: Change<LockedConversation, Result>,
   ): Promise<Result> {
-    return this.commitChanges(async (transaction) => {
+    return this.database.runTransaction(async (transaction) => {
       const id = await this.repository.upsertConversation(transaction, conversation, this.clock.now());
-      const conversations = await this.lockConversations(transaction, [id]);
-      return { conversations, result: await change(getLockedConversation(conversations, id), transaction) };
+      return this.applyChange(transaction, [id], (conversations) =>
+        change(getLockedConversation(conversations, id), transaction),
+      );
     });
   }
 
@@ -61,23 +62,18 @@ export class ConversationWriter {
   }
 
   changeConversations<Result>(ids: string[], change: Change<LockedConversations, Result>): Promise<Result> {
-    return this.commitChanges(async (transaction) => {
-      const conversations = await this.lockConversations(transaction, [...new Set(ids)]);
-      return { conversations, result: await change(conversations, transaction) };
-    });
+    return this.database.runTransaction((transaction) => this.applyChange(transaction, ids, change));
   }
 
-  private async commitChanges<Result>(
-    applyChanges: (transaction: Queryable) => Promise<{ conversations: LockedConversations; result: Result }>,
+  private async applyChange<Result>(
+    transaction: Transaction,
+    ids: string[],
+    change: Change<LockedConversations, Result>,
   ): Promise<Result> {
-    const { conversations, result } = await this.database.runTransaction(async (transaction) => {
-      const applied = await applyChanges(transaction);
-      await this.storeChanges(transaction, [...applied.conversations.values()]);
-      return applied;
-    });
-    for (const conversation of conversations.values()) {
-      this.publishChanges(conversation);
-    }
+    const conversations = await this.lockConversations(transaction, [...new Set(ids)]);
+    const result = await change(conversations, transaction);
+    await this.storeChanges(transaction, [...conversations.values()]);
+    transaction.afterCommit(() => conversations.forEach((conversation) => this.publishChanges(conversation)));
     return result;
   }
 

@@ -16,7 +16,7 @@ export const MEMBER_COLUMNS = `conversation_id AS "conversationId", user_id AS "
   joined_sequence AS "joinedSequence", last_delivered_sequence AS "lastDeliveredSequence",
   last_read_sequence AS "lastReadSequence"`;
 
-/** The join-point predicate. The view `readable_messages` is its SQL form. */
+/** The join-point predicate. In SQL it is `sequence >= joined_sequence`. */
 export function canReadMessage(reader: { joinedSequence: number }, message: { sequence: number }): boolean {
   return message.sequence >= reader.joinedSequence;
 }

@@ -13,6 +13,14 @@ export const MESSAGE_COLUMNS = `messages.id, messages.conversation_id, messages.
      'revision', revision, 'deletedAt', deleted_at)
    FROM messages quoted WHERE quoted.id = messages.reply_to_id) AS quote`;
 
+/**
+ * Returns a LIMIT clause whose value the planner cannot see, so that it reads an index in order and stops
+ * early. Otherwise it can take a long conversation for an average one, and fetch and sort all its messages.
+ */
+export function formatOpaqueLimit(placeholder: `$${number}`): string {
+  return `LIMIT (SELECT ${placeholder}::integer)`;
+}
+
 export interface MessageRow {
   id: string;
   conversation_id: string;

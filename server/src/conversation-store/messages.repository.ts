@@ -16,7 +16,9 @@ const FIND_READABLE_MESSAGES = {
   name: 'find_readable_messages',
   text: `SELECT ordinal, ${MESSAGE_COLUMNS}
     FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS input (user_id, message_id, ordinal),
-      LATERAL (SELECT * FROM readable_messages WHERE reader_id = user_id AND id = message_id LIMIT 1) messages`,
+      LATERAL (SELECT * FROM messages WHERE id = message_id LIMIT 1) messages
+    WHERE sequence >= (SELECT joined_sequence FROM memberships
+      WHERE conversation_id = messages.conversation_id AND user_id = input.user_id)`,
 };
 
 const FIND_SENT_MESSAGES = {

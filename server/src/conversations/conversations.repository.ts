@@ -1,5 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { MESSAGE_COLUMNS, toStoredMessage, type MessageRow } from '../conversation-store/message-row.js';
+import {
+  formatOpaqueLimit,
+  MESSAGE_COLUMNS,
+  toStoredMessage,
+  type MessageRow,
+} from '../conversation-store/message-row.js';
 import type { StoredMessage } from '../conversation-store/stored-message.js';
 import type { Queryable } from '../database/database.js';
 import { toConversationSummary, type ConversationRow, type ConversationSummary } from './conversation-row.js';
@@ -35,7 +40,7 @@ export class ConversationsRepository {
            SELECT mentions FROM messages
            WHERE conversation_id = page.id AND sequence > page.last_read_sequence
              AND sender_id <> $1 AND kind <> 'system' AND deleted_at IS NULL
-           ORDER BY sequence DESC LIMIT $7
+           ORDER BY sequence DESC ${formatOpaqueLimit('$7')}
          ) unread_messages
        ) unread
        ORDER BY last_message_at DESC, id DESC`,

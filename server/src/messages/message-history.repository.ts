@@ -1,6 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { createConversationNotFoundError } from '../conversation-store/member.js';
-import { MESSAGE_COLUMNS, toStoredMessage, type MessageRow } from '../conversation-store/message-row.js';
+import {
+  formatOpaqueLimit,
+  MESSAGE_COLUMNS,
+  toStoredMessage,
+  type MessageRow,
+} from '../conversation-store/message-row.js';
 import type { StoredMessage } from '../conversation-store/stored-message.js';
 import type { Queryable } from '../database/database.js';
 import type { CalendarDay } from './calendar-days.js';
@@ -14,6 +19,7 @@ export interface HistoryScope {
 
 /** The join-point predicate with constants, which unlike a join bound the index scan. */
 const IN_SCOPE = 'conversation_id = $1 AND sequence >= $2';
+const PAGE_LIMIT = formatOpaqueLimit('$4');
 
 @Injectable()
 export class MessageHistoryRepository {
@@ -40,7 +46,7 @@ export class MessageHistoryRepository {
   ): Promise<StoredMessage[]> {
     const rows = await transaction.query<MessageRow>(
       `SELECT ${MESSAGE_COLUMNS} FROM messages
-       WHERE ${IN_SCOPE} AND sequence < $3::bigint ORDER BY sequence DESC LIMIT $4`,
+       WHERE ${IN_SCOPE} AND sequence < $3::bigint ORDER BY sequence DESC ${PAGE_LIMIT}`,
       [scope.conversationId, scope.joinedSequence, sequence, limit],
     );
     return rows.map(toStoredMessage);
@@ -55,7 +61,7 @@ export class MessageHistoryRepository {
   ): Promise<StoredMessage[]> {
     const rows = await transaction.query<MessageRow>(
       `SELECT ${MESSAGE_COLUMNS} FROM messages
-       WHERE ${IN_SCOPE} AND sequence >= $3::bigint ORDER BY sequence LIMIT $4`,
+       WHERE ${IN_SCOPE} AND sequence >= $3::bigint ORDER BY sequence ${PAGE_LIMIT}`,
       [scope.conversationId, scope.joinedSequence, sequence, limit],
     );
     return rows.map(toStoredMessage);
@@ -72,12 +78,12 @@ export class MessageHistoryRepository {
       `SELECT ${MESSAGE_COLUMNS}
        FROM (
          (SELECT * FROM messages WHERE ${IN_SCOPE} AND NOT revision > sequence AND sequence > $3::bigint
-          ORDER BY sequence LIMIT $4)
+          ORDER BY sequence ${PAGE_LIMIT})
          UNION ALL
          (SELECT * FROM messages WHERE ${IN_SCOPE} AND revision > sequence AND revision > $3::bigint
-          ORDER BY revision LIMIT $4)
+          ORDER BY revision ${PAGE_LIMIT})
        ) messages
-       ORDER BY revision LIMIT $4`,
+       ORDER BY revision ${PAGE_LIMIT}`,
       [scope.conversationId, scope.joinedSequence, revision, limit],
     );
     return rows.map(toStoredMessage);

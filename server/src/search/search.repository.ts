@@ -1,5 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { MESSAGE_COLUMNS, toStoredMessage, type MessageRow } from '../conversation-store/message-row.js';
+import {
+  formatOpaqueLimit,
+  MESSAGE_COLUMNS,
+  toStoredMessage,
+  type MessageRow,
+} from '../conversation-store/message-row.js';
 import type { StoredMessage } from '../conversation-store/stored-message.js';
 import type { Queryable } from '../database/database.js';
 import { formatTsQuery } from './search-tokenizer.js';
@@ -14,10 +19,14 @@ export interface SearchCriteria {
   before: MatchSortKey | null;
 }
 
-/** `from` is inclusive and `until` exclusive; null leaves that side open. */
-interface TimeRange {
-  from: Date | null;
-  until: Date | null;
+/** Selects the messages that are compared with the terms. */
+interface CandidateFilter {
+  /** Inclusive. */
+  from?: Date | null;
+  /** Exclusive. */
+  until?: Date;
+  /** The terms to look up in the search index. Without them, every message in the time range is read. */
+  indexTerms?: string[];
 }
 
 export interface StoredMatch {
@@ -26,57 +35,77 @@ export interface StoredMatch {
   sortKey: MatchSortKey;
 }
 
+/** The time of the message at offset $3, among at most $4 of each conversation's newest since $5. */
+const FIND_TIME_AT_OFFSET = `SELECT monotonic_created_at AS time
+  FROM unnest($1::uuid[]) AS input (id), LATERAL (
+    SELECT monotonic_created_at FROM messages
+    WHERE conversation_id = input.id
+      AND monotonic_created_at <= coalesce($2::timestamptz, 'infinity')
+      AND monotonic_created_at >= coalesce($5::timestamptz, '-infinity')
+    ORDER BY monotonic_created_at DESC ${formatOpaqueLimit('$4')}
+  ) newest
+  ORDER BY monotonic_created_at DESC OFFSET $3 LIMIT 1`;
+
 @Injectable()
 export class SearchRepository {
   /**
-   * Returns the latest time from which one of the conversations has more than `messageCount` messages
-   * before the cursor, or null when none has that many.
+   * Returns the time from which the conversations together have more than `messageCount` messages before the
+   * cursor, or null when they have no more than that.
    */
   async findRangeStart(
     transaction: Queryable,
     criteria: SearchCriteria,
     messageCount: number,
   ): Promise<Date | null> {
-    const row = await transaction.queryOne<{ range_start: Date | null }>(
-      `SELECT max(monotonic_created_at) AS range_start
-       FROM conversations, LATERAL (
-         SELECT monotonic_created_at FROM messages
-         WHERE conversation_id = conversations.id AND ($2::timestamptz IS NULL OR monotonic_created_at <= $2)
-         ORDER BY monotonic_created_at DESC OFFSET $3 LIMIT 1
-       ) boundary
-       WHERE id = ANY ($1) AND revision > $3`,
-      [criteria.conversationIds, criteria.before?.[0], messageCount],
-    );
-    return row.range_start;
+    const values = [criteria.conversationIds, criteria.before?.[0], messageCount];
+    // A small sample of each conversation gives a lower bound, which keeps the exact pass short.
+    const sampleSize = Math.ceil((2 * messageCount) / criteria.conversationIds.length);
+    const bound = await transaction.queryOptional<{ time: Date }>(FIND_TIME_AT_OFFSET, [
+      ...values,
+      sampleSize,
+      null,
+    ]);
+    const start = await transaction.queryOptional<{ time: Date }>(FIND_TIME_AT_OFFSET, [
+      ...values,
+      messageCount + 1,
+      bound?.time,
+    ]);
+    return start?.time ?? null;
   }
 
-  /** Returns the readable matches in `range`, the newest first. */
+  /** Returns the readable matches among the candidates, the newest first. */
   async findMatches(
     transaction: Queryable,
     criteria: SearchCriteria,
-    range: TimeRange,
+    filter: CandidateFilter,
     limit: number,
   ): Promise<StoredMatch[]> {
     const [beforeTime, beforeSequence, beforeId] = criteria.before ?? [];
+    // OFFSET 0 keeps the outer conditions out of the scan, so `filter` decides which index is read.
     const rows = await transaction.query<
       MessageRow & { monotonic_created_at: Date; joined_sequence: number }
     >(
       `SELECT ${MESSAGE_COLUMNS}, monotonic_created_at, joined_sequence
-       FROM readable_messages messages
-       WHERE reader_id = $1 AND conversation_id = ANY ($2) AND search_vector @@ $3::tsquery
-         AND ($4::timestamptz IS NULL OR monotonic_created_at >= $4)
-         AND ($5::timestamptz IS NULL OR monotonic_created_at < $5)
-         AND ($6::timestamptz IS NULL OR (monotonic_created_at, sequence, id) < ($6, $7::integer, $8::uuid))
-       ORDER BY monotonic_created_at DESC, sequence DESC, id DESC LIMIT $9`,
+       FROM (
+         SELECT * FROM messages
+         WHERE conversation_id = ANY ($1) AND ($2::tsquery IS NULL OR search_vector @@ $2)
+           AND ($3::timestamptz IS NULL OR monotonic_created_at >= $3)
+           AND ($4::timestamptz IS NULL OR monotonic_created_at < $4)
+           AND ($5::timestamptz IS NULL OR (monotonic_created_at, sequence, id) < ($5, $6::integer, $7::uuid))
+         OFFSET 0
+       ) messages JOIN memberships USING (conversation_id)
+       WHERE user_id = $8 AND sequence >= joined_sequence AND search_vector @@ $9::tsquery
+       ORDER BY monotonic_created_at DESC, sequence DESC, id DESC LIMIT $10`,
       [
-        criteria.userId,
         criteria.conversationIds,
-        formatTsQuery(criteria.terms),
-        range.from,
-        range.until,
+        filter.indexTerms && formatTsQuery(filter.indexTerms),
+        filter.from,
+        filter.until,
         beforeTime,
         beforeSequence,
         beforeId,
+        criteria.userId,
+        formatTsQuery(criteria.terms),
         limit,
       ],
     );

@@ -10,10 +10,16 @@ import { findHighlights, getQueryTerms } from './search-tokenizer.js';
 import { SearchRepository, type SearchCriteria, type StoredMatch } from './search.repository.js';
 import type { MessageSearchPage, MessageSearchQuery } from './search.schemas.js';
 
-/** How many messages of the busiest conversation each successive time range reaches back. */
-const RANGE_MESSAGE_COUNTS = [16, 256, 4096];
+const RECENT_MESSAGE_COUNT = 2000;
+const MIN_INDEX_TERM_BYTES = 4;
 
 const sortKeySchema = z.tuple([timestampSchema.transform((text) => new Date(text)), z.int32(), uuidSchema]);
+
+/** A short prefix can match most of the index, so it is looked up only when there is no longer term. */
+function selectIndexTerms(terms: string[]): string[] {
+  const longTerms = terms.filter((term) => Buffer.byteLength(term) >= MIN_INDEX_TERM_BYTES);
+  return longTerms.length > 0 ? longTerms : terms;
+}
 
 @Injectable()
 export class SearchService {
@@ -34,7 +40,7 @@ export class SearchService {
       if (conversationId && memberships.length === 0) {
         throw createConversationNotFoundError(conversationId);
       }
-      if (terms.length === 0) {
+      if (terms.length === 0 || memberships.length === 0) {
         return { items: [], nextCursor: null };
       }
       const conversationIds = memberships.map((membership) => membership.conversationId);
@@ -57,28 +63,26 @@ export class SearchService {
   }
 
   /**
-   * The search index returns matches unordered, and a common word has too many to sort. So this searches
-   * growing time ranges, the newest first: a common word fills the page early, and only a rare one reaches
-   * the last, unbounded range.
+   * The search index returns matches unordered, and a common word has too many to sort. So this first reads
+   * the newest messages, among which a common word fills the page, and uses the index only for the rest.
    */
   private async findNewestMatches(
     snapshot: Queryable,
     criteria: SearchCriteria,
     limit: number,
   ): Promise<StoredMatch[]> {
-    const matches: StoredMatch[] = [];
-    let until: Date | null = null;
-    for (const messageCount of [...RANGE_MESSAGE_COUNTS, null]) {
-      const from =
-        messageCount === null ? null : await this.repository.findRangeStart(snapshot, criteria, messageCount);
-      matches.push(
-        ...(await this.repository.findMatches(snapshot, criteria, { from, until }, limit - matches.length)),
-      );
-      if (from === null || matches.length === limit) {
-        break;
-      }
-      until = from;
+    const from = await this.repository.findRangeStart(snapshot, criteria, RECENT_MESSAGE_COUNT);
+    const recentMatches = await this.repository.findMatches(snapshot, criteria, { from }, limit);
+    if (from === null || recentMatches.length === limit) {
+      return recentMatches;
     }
-    return matches;
+    const filter = { until: from, indexTerms: selectIndexTerms(criteria.terms) };
+    const olderMatches = await this.repository.findMatches(
+      snapshot,
+      criteria,
+      filter,
+      limit - recentMatches.length,
+    );
+    return [...recentMatches, ...olderMatches];
   }
 }

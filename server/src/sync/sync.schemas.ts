@@ -3,7 +3,7 @@ import { membershipSchema } from '../conversations/conversations.schemas.js';
 import { watermarksSchema } from '../receipts/receipts.schemas.js';
 
 const syncEntrySchema = membershipSchema
-  .omit({ userId: true, role: true, lastReadMessageId: true })
+  .omit({ userId: true, lastReadMessageId: true })
   .extend({ revision: z.int(), ...watermarksSchema.shape })
   .meta({ id: 'SyncEntry' });
 export type SyncEntry = z.infer<typeof syncEntrySchema>;

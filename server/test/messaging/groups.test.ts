@@ -209,6 +209,12 @@ describe('a group whose owner is deactivated', () => {
     expect((await earlierMember.removeMember(laterMember)).status).toBe(204);
   });
 
+  it('shows the new owner in /sync, for a device that missed the notification', async () => {
+    const { earlierMember } = await createOwnerlessGroup();
+
+    expect((await earlierMember.get('/sync')).body.items).toMatchObject([{ role: 'owner' }]);
+  });
+
   it('returns to the owner on reactivation', async () => {
     const { owner, earlierMember } = await createOwnerlessGroup();
 

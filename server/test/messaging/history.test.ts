@@ -130,6 +130,7 @@ describe('GET /sync', () => {
         lastDeliveredSequence: 2,
         lastReadSequence: 0,
         muted: false,
+        role: 'member',
         deliveredSequence: 1,
         readSequence: 1,
       },

@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { useTestServer } from '../support/test-server.js';
-import { createDirectChat, getBodies, getRange, type Participant } from './participants.js';
+import { createDirectChat, createGroup, getBodies, getRange, type Participant } from './participants.js';
 
 const server = useTestServer();
 
@@ -99,22 +99,44 @@ describe('search scope', () => {
 
     expect(getBodies(page)).toEqual(['Older offer']);
   });
+});
 
-  it('pages through every match once, across time ranges and equal timestamps', async () => {
-    const { alice } = await createDirectChat(server);
-    for (const index of getRange(0, 39)) {
-      await alice.sendNumbers(index * 10, index * 10 + 9);
+describe('search beyond the 2,000 newest messages', () => {
+  let reader: Participant;
+
+  beforeAll(async () => {
+    const { owner, alice, outsider } = await createGroup(server);
+    await owner.sendText('Indemnity cap before the join');
+    await owner.addMember(outsider);
+    await owner.sendText('Indemnity cap agreed');
+    await owner.sendText('Indemnity period agreed');
+    for (const index of getRange(0, 21)) {
       server.clock.advanceMinutes(1);
+      await (index % 2 === 0 ? owner : alice).sendNumbers(index * 100, index * 100 + 99);
     }
+    reader = outsider;
+  });
 
+  it('applies every term and the join point', async () => {
+    expect(getBodies(await reader.searchMessages('indemn cap'))).toEqual(['Indemnity cap agreed']);
+  });
+
+  it('pages through every match once, also among equal timestamps', async () => {
     const bodies = [];
     let cursor: string | undefined;
     do {
-      const page = await alice.searchMessages('3', { cursor, limit: 27 });
+      const page = await reader.searchMessages('2', { cursor, limit: 61 });
       bodies.push(...getBodies(page));
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
 
-    expect(bodies).toEqual([3, ...getRange(30, 39), ...getRange(300, 399)].reverse().map(String));
+    const sentBodies = getRange(0, 2199).map(String);
+    expect(bodies).toEqual(sentBodies.filter((body) => body.startsWith('2')).reverse());
+  });
+
+  it('joins recent and older matches in one page', async () => {
+    const page = await reader.searchMessages('99');
+
+    expect(getBodies(page)).toEqual([99, ...getRange(990, 999)].reverse().map(String));
   });
 });
