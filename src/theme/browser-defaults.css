@@ -17,6 +17,10 @@
   outline-offset: -2px;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 /* The container of a field draws its focus ring. */
 input:focus-visible,
 textarea:focus-visible {

@@ -101,7 +101,7 @@ export const shadows = {
   overlay: '0 8px 28px rgba(14, 19, 34, 0.18)',
 } as const;
 
-export const paneWidthsPx = { rail: 80, 'list-narrow': 290, list: 350, info: 300, content: 680 } as const;
+export const paneWidthsPx = { rail: 88, 'list-narrow': 290, list: 350, info: 300, content: 680 } as const;
 
 export const breakpointsPx = { medium: 640, large: 1024, 'extra-large': 1280 } as const;
 

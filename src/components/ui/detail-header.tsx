@@ -27,7 +27,7 @@ export function DetailHeader({ title, onBack, actions }: DetailHeaderProps): Rea
       {onBack !== undefined && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
       <View className="flex-1">
         {typeof title === 'string' ? (
-          <AppText role="heading" variant="subtitle" numberOfLines={1}>
+          <AppText role="heading" variant="subtitle" numberOfLines={2}>
             {title}
           </AppText>
         ) : (

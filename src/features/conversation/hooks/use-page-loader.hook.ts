@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 
 export interface PageLoader {
   hasMore: boolean;
+  isLoading: boolean;
   hasFailed: boolean;
   loadPage: () => void;
 }
@@ -15,13 +16,11 @@ export function usePageLoader(
   hasMore: boolean,
 ): PageLoader {
   const { timelines } = useMessaging();
-  const [hasFailed, setHasFailed] = useState(false);
+  const { mutate, isPending, isError } = useMutation({ mutationFn: () => timelines[method](conversationId) });
 
   function loadPage(): void {
-    if (!hasMore) return;
-    setHasFailed(false);
-    timelines[method](conversationId).catch(() => setHasFailed(true));
+    if (hasMore) mutate();
   }
 
-  return { hasMore, hasFailed, loadPage };
+  return { hasMore, isLoading: isPending, hasFailed: isError, loadPage };
 }

@@ -1,12 +1,12 @@
-import { find as findLinks, registerCustomProtocol } from 'linkifyjs';
+import { find as findLinks } from 'linkifyjs';
 
 import type { Mention } from '@/infrastructure/api/api.generated';
 import { splitByRanges, type TextRange, type TextSegment } from '@/infrastructure/text/text-range.utils';
 
-const ALLOWED_LINK_PATTERN = /^(?:https?|mailto|tel):/i;
+const ALLOWED_LINK_PATTERN = /^(?:https?|mailto):/i;
+/** linkifyjs ends a link at the "+" of an international number. */
+const PHONE_LINK_PATTERN = /\btel:\+?[\d().-]+\d/gi;
 const RIGHT_TO_LEFT_LETTER_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-
-registerCustomProtocol('tel', true);
 
 type LinkRange = TextRange & { url: string };
 
@@ -16,7 +16,12 @@ export function splitMessageText(body: string, mentions: Mention[]): MessageSegm
   const links = findLinks(body, { defaultProtocol: 'https' })
     .filter((link) => ALLOWED_LINK_PATTERN.test(link.href))
     .map((link) => ({ start: link.start, length: link.end - link.start, url: link.href }));
-  return splitByRanges(body, [...mentions, ...links]);
+  const phoneLinks = Array.from(body.matchAll(PHONE_LINK_PATTERN), (match) => ({
+    start: match.index,
+    length: match[0].length,
+    url: match[0].toLowerCase(),
+  }));
+  return splitByRanges(body, [...mentions, ...links, ...phoneLinks]);
 }
 
 /** Returns the direction of the first letter outside mentions and links, which keep their own script. */

@@ -13,7 +13,7 @@ interface PageStatusProps {
   hasArchiveNotice?: boolean;
 }
 
-/** One end of the message list: a spinner while more messages lie beyond it, or a retry after a failure. */
+/** One end of the message list: a spinner while its next page loads, or a retry after a failure. */
 export function PageStatus({ loader, hasArchiveNotice = false }: PageStatusProps): ReactElement {
   const { t } = useTranslation();
   if (!loader.hasMore) {
@@ -27,7 +27,8 @@ export function PageStatus({ loader, hasArchiveNotice = false }: PageStatusProps
   }
   return (
     <View className="min-h-14 items-center justify-center">
-      {loader.hasFailed ? (
+      {loader.isLoading && <Spinner />}
+      {loader.hasFailed && (
         <Button
           size="compact"
           variant="plain"
@@ -35,8 +36,6 @@ export function PageStatus({ loader, hasArchiveNotice = false }: PageStatusProps
           label={t('conversation.loadMore')}
           onPress={loader.loadPage}
         />
-      ) : (
-        <Spinner />
       )}
     </View>
   );

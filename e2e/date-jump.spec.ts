@@ -1,0 +1,34 @@
+import { format, isSameMonth, subMonths } from 'date-fns';
+
+import { expect, test } from './support/fixtures';
+import { SAMPLE_MEMBER_EMAIL } from './support/capture-screen';
+import { getBubble, getButton } from './support/messaging.actions';
+
+test.use({ hasSampleData: true });
+
+test('a date in the middle month of three scrolls to the first message of that date', async ({
+  organisation,
+  openApp,
+}) => {
+  const { api } = await organisation.signIn(SAMPLE_MEMBER_EMAIL);
+  const { id } = (await api.get('/conversations')).items.find(({ title }) => title === 'Project Atlas')!;
+  const { items: messages } = await api.get('/conversations/{id}/messages', {
+    path: { id },
+    query: { limit: 200 },
+  });
+  const middleMonth = subMonths(messages.at(-1)!.createdAt, 1);
+  const firstMessage = messages.find(
+    ({ kind, createdAt }) => kind === 'text' && isSameMonth(createdAt, middleMonth),
+  )!;
+  const page = await openApp({ email: SAMPLE_MEMBER_EMAIL, path: `chats/${id}` });
+  await expect(getBubble(page, messages.at(-1)!.body!)).toBeInViewport();
+  await expect(getBubble(page, firstMessage.body!).first()).not.toBeInViewport();
+
+  await getButton(page, /jump to date/)
+    .last()
+    .click();
+  await getButton(page, 'Previous month').click();
+  await getButton(page, `${format(firstMessage.createdAt, 'd MMM yyyy')}, has messages`).click();
+
+  await expect(getBubble(page, firstMessage.body!).first()).toBeInViewport({ ratio: 1 });
+});

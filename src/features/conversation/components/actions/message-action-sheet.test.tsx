@@ -1,0 +1,186 @@
+import { buildApiError } from '@test/account.builders';
+import { fillField, pressButton, pressByRole } from '@test/user-actions';
+import { waitUntil } from '@test/wait-until';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createMessagingFixture,
+  type MessagingFixture,
+  confirmQuestion,
+  elena,
+  findThread,
+  jonas,
+  mei,
+  openMessageActions,
+  selectMessageAction,
+  sendText,
+} from '@test/messaging/screen.actions';
+import { subMinutes } from 'date-fns';
+import { setStringAsync } from 'expo-clipboard';
+
+import type { Message } from '@/infrastructure/api/api.generated';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
+
+let fixture: MessagingFixture;
+let chatId: string;
+
+beforeEach(async () => {
+  fixture = await createMessagingFixture();
+  chatId = fixture.backend.createDirectChat(elena.id, jonas.id);
+});
+
+async function openChatWithMessage(senderId: string, fields: Partial<Message> = {}) {
+  const message = fixture.backend.sendText(senderId, chatId, 'Pay 100', fields);
+  await fixture.openConversation(/Jonas Weber/);
+  return message;
+}
+
+describe('the actions offered', () => {
+  async function listRestrictedActions() {
+    await openMessageActions();
+    return ['Edit', 'Read by', 'Delete for everyone'].filter((label) => screen.queryByText(label) !== null);
+  }
+
+  it('exclude editing, receipts and deletion for another member’s message', async () => {
+    await openChatWithMessage(jonas.id);
+
+    expect(await listRestrictedActions()).toEqual([]);
+  });
+
+  it('exclude editing and deletion after 15 minutes', async () => {
+    await openChatWithMessage(elena.id, { createdAt: subMinutes(Date.now(), 16).toISOString() });
+
+    expect(await listRestrictedActions()).toEqual(['Read by']);
+  });
+
+  it('exclude editing for a forwarded message', async () => {
+    await openChatWithMessage(elena.id, { forwarded: true });
+
+    expect(await listRestrictedActions()).toEqual(['Read by', 'Delete for everyone']);
+  });
+
+  it('exclude deletion in an archived conversation', async () => {
+    fixture.backend.getAccess(elena.id, chatId).conversation.fields.archived = true;
+    await openChatWithMessage(elena.id);
+
+    expect(await listRestrictedActions()).toEqual(['Edit', 'Read by']);
+  });
+});
+
+describe('Reply', () => {
+  async function startReply() {
+    const message = await openChatWithMessage(jonas.id);
+    await selectMessageAction('Reply');
+    await screen.findByText('Replying to Jonas Weber');
+    return message;
+  }
+
+  it('sends a message that quotes the original', async () => {
+    await startReply();
+
+    await sendText('Paid');
+
+    expect(await (await findThread()).findByRole('button', { name: /Pay 100/ })).toBeOnTheScreen();
+  });
+
+  it('replaces the draft’s quote once its message is deleted', async () => {
+    const message = await startReply();
+
+    fixture.backend.deleteMessage(jonas.id, message.id);
+
+    await waitUntil(() => screen.queryAllByText('Message deleted').length === 2);
+    expect(screen.queryByText(/Pay 100/)).toBeNull();
+  });
+});
+
+describe('Edit', () => {
+  async function submitEdit() {
+    await openChatWithMessage(elena.id);
+    await fillField('Message', 'Unsent draft');
+    await selectMessageAction('Edit');
+    await screen.findByDisplayValue('Pay 100');
+    await fillField('Message', 'Pay 25');
+    await pressButton('Save');
+  }
+
+  it('replaces the text and marks the message as edited', async () => {
+    await submitEdit();
+
+    const thread = await findThread();
+    expect(await thread.findByText(/^Edited/)).toBeOnTheScreen();
+    expect(thread.getByText(/Pay 25/)).toBeOnTheScreen();
+  });
+
+  it('restores the draft afterwards', async () => {
+    await submitEdit();
+
+    expect(await screen.findByDisplayValue('Unsent draft')).toBeOnTheScreen();
+  });
+
+  it('keeps the new text when the server refuses it', async () => {
+    fixture.server.reject('patch', '/messages/{id}', buildApiError('edit_window_expired'));
+
+    await submitEdit();
+
+    await screen.findByText('Messages can only be edited or deleted for 15 minutes.');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Pay 25');
+  });
+});
+
+it('copies the text', async () => {
+  await openChatWithMessage(jonas.id);
+
+  await selectMessageAction('Copy');
+
+  await screen.findByText('Copied');
+  expect(setStringAsync).toHaveBeenCalledWith('Pay 100');
+});
+
+it('deletes for everyone after a confirmation', async () => {
+  await openChatWithMessage(elena.id);
+  await selectMessageAction('Delete for everyone');
+
+  await confirmQuestion('Delete this message?', 'Delete for everyone');
+
+  expect(await (await findThread()).findByText('Message deleted')).toBeOnTheScreen();
+});
+
+it('adds a reaction', async () => {
+  await openChatWithMessage(jonas.id);
+  await openMessageActions();
+
+  await pressByRole('checkbox', '👍');
+
+  expect(await screen.findByLabelText('👍 from 1 person')).toBeChecked();
+});
+
+it('removes an own reaction when it is pressed', async () => {
+  await openChatWithMessage(jonas.id, { reactions: [{ emoji: '👍', userIds: [jonas.id, elena.id] }] });
+
+  await pressByRole('checkbox', '👍 from 2 people');
+
+  expect(await screen.findByLabelText('👍 from 1 person')).not.toBeChecked();
+});
+
+it('forwards to a member with whom there is no chat yet', async () => {
+  await openChatWithMessage(jonas.id);
+  await selectMessageAction('Forward');
+
+  await pressByRole('checkbox', 'Mei Tanaka');
+  await pressButton('Forward to 1 chat');
+
+  await waitFor(() =>
+    expect(fixture.backend.listConversations(mei.id)).toMatchObject([
+      { lastMessage: { body: 'Pay 100', forwarded: true } },
+    ]),
+  );
+});
+
+it('shows who has read a message', async () => {
+  const message = await openChatWithMessage(elena.id);
+  fixture.backend.markRead(jonas.id, message.id);
+
+  await selectMessageAction('Read by');
+
+  expect(await screen.findByText('Read')).toBeOnTheScreen();
+});
