@@ -48,6 +48,25 @@ function getSearchTokens(message: StoredMessage): string {
   return getIndexTokens(message.body ?? '').join(' ');
 }
 
+/** Returns the fields that INSERT_MESSAGES reads. */
+function toInsertRecord(message: StoredMessage): Partial<StoredMessage> & { searchTokens: string } {
+  return {
+    id: message.id,
+    conversationId: message.conversationId,
+    senderId: message.senderId,
+    clientId: message.clientId,
+    sequence: message.sequence,
+    kind: message.kind,
+    body: message.body,
+    replyToId: message.replyToId,
+    forwarded: message.forwarded,
+    systemEvent: message.systemEvent,
+    mentions: message.mentions,
+    createdAt: message.createdAt,
+    searchTokens: getSearchTokens(message),
+  };
+}
+
 /** The statements of `ConversationWriter`. The module does not export it. */
 @Injectable()
 export class ConversationWriterRepository {
@@ -95,7 +114,7 @@ export class ConversationWriterRepository {
 
   /** Inserts `messages` and advances their conversations' counters, in one round trip. */
   async insertMessages(transaction: Queryable, messages: StoredMessage[]): Promise<void> {
-    const records = messages.map((message) => ({ ...message, searchTokens: getSearchTokens(message) }));
+    const records = messages.map(toInsertRecord);
     const conversationIds = [...new Set(messages.map((message) => message.conversationId))];
     await transaction.query(INSERT_MESSAGES, [JSON.stringify(records), conversationIds]);
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { v7 as createUuidV7 } from 'uuid';
+import { parse as parseUuid, v7 as createUuidV7 } from 'uuid';
 import type { ConversationType } from '../conversations/conversations.schemas.js';
 import type { Mention, Message, MessageEventName, SystemEvent } from '../messages/messages.schemas.js';
 import { DeliveryProgress } from './delivery-progress.js';
@@ -27,6 +27,11 @@ export interface MessageChange {
   message: StoredMessage;
   /** The socket that receives the message in its acknowledgement instead of as an event. */
   originSocketId?: string;
+}
+
+/** `randomUUID` draws on Node's entropy cache; by default `uuid` calls OpenSSL for every id. */
+function createMessageId(): string {
+  return createUuidV7({ random: parseUuid(randomUUID()) });
 }
 
 /**
@@ -101,7 +106,7 @@ export class LockedConversation {
   appendMessage(draft: MessageDraft, originSocketId?: string): StoredMessage {
     this.revision += 1;
     const message: StoredMessage = {
-      id: createUuidV7(),
+      id: createMessageId(),
       conversationId: this.id,
       sequence: this.revision,
       revision: this.revision,

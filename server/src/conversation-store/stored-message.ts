@@ -12,13 +12,12 @@ export function toMessage(
   reader: { joinedSequence: number },
   progress: DeliveryProgress,
 ): Message {
+  const watermarks = progress.getWatermarks(message.conversationId, message.senderId);
+  // `state` precedes the spread: a property added after a leading spread makes V8 create a hidden class per object.
   return {
+    state: getDeliveryState(message.sequence, watermarks),
     ...message,
     quote: message.quote && canReadMessage(reader, message.quote) ? message.quote : null,
-    state: getDeliveryState(
-      message.sequence,
-      progress.getWatermarks(message.conversationId, message.senderId),
-    ),
   };
 }
 

@@ -46,6 +46,23 @@ const FIND_TIME_AT_OFFSET = `SELECT monotonic_created_at AS time
   ) newest
   ORDER BY monotonic_created_at DESC OFFSET $3 LIMIT 1`;
 
+/** OFFSET 0 keeps the outer conditions out of the scan, so the `CandidateFilter` decides which index is read. */
+const FIND_MATCHES = `WITH candidates AS (
+    SELECT id, conversation_id, sequence, monotonic_created_at, search_vector FROM messages
+    WHERE conversation_id = ANY ($1) AND ($2::tsquery IS NULL OR search_vector @@ $2)
+      AND ($3::timestamptz IS NULL OR monotonic_created_at >= $3)
+      AND ($4::timestamptz IS NULL OR monotonic_created_at < $4)
+      AND ($5::timestamptz IS NULL OR (monotonic_created_at, sequence, id) < ($5, $6::integer, $7::uuid))
+    OFFSET 0
+  ), matches AS (
+    SELECT id, joined_sequence FROM candidates JOIN memberships USING (conversation_id)
+    WHERE user_id = $8 AND sequence >= joined_sequence AND search_vector @@ $9::tsquery
+    ORDER BY monotonic_created_at DESC, sequence DESC, id DESC LIMIT $10
+  )
+  SELECT ${MESSAGE_COLUMNS}, monotonic_created_at, joined_sequence
+  FROM matches JOIN messages USING (id)
+  ORDER BY monotonic_created_at DESC, sequence DESC, id DESC`;
+
 @Injectable()
 export class SearchRepository {
   /**
@@ -81,34 +98,20 @@ export class SearchRepository {
     limit: number,
   ): Promise<StoredMatch[]> {
     const [beforeTime, beforeSequence, beforeId] = criteria.before ?? [];
-    // OFFSET 0 keeps the outer conditions out of the scan, so `filter` decides which index is read.
     const rows = await transaction.query<
       MessageRow & { monotonic_created_at: Date; joined_sequence: number }
-    >(
-      `SELECT ${MESSAGE_COLUMNS}, monotonic_created_at, joined_sequence
-       FROM (
-         SELECT * FROM messages
-         WHERE conversation_id = ANY ($1) AND ($2::tsquery IS NULL OR search_vector @@ $2)
-           AND ($3::timestamptz IS NULL OR monotonic_created_at >= $3)
-           AND ($4::timestamptz IS NULL OR monotonic_created_at < $4)
-           AND ($5::timestamptz IS NULL OR (monotonic_created_at, sequence, id) < ($5, $6::integer, $7::uuid))
-         OFFSET 0
-       ) messages JOIN memberships USING (conversation_id)
-       WHERE user_id = $8 AND sequence >= joined_sequence AND search_vector @@ $9::tsquery
-       ORDER BY monotonic_created_at DESC, sequence DESC, id DESC LIMIT $10`,
-      [
-        criteria.conversationIds,
-        filter.indexTerms && formatTsQuery(filter.indexTerms),
-        filter.from,
-        filter.until,
-        beforeTime,
-        beforeSequence,
-        beforeId,
-        criteria.userId,
-        formatTsQuery(criteria.terms),
-        limit,
-      ],
-    );
+    >(FIND_MATCHES, [
+      criteria.conversationIds,
+      filter.indexTerms && formatTsQuery(filter.indexTerms),
+      filter.from,
+      filter.until,
+      beforeTime,
+      beforeSequence,
+      beforeId,
+      criteria.userId,
+      formatTsQuery(criteria.terms),
+      limit,
+    ]);
     return rows.map((row) => ({
       message: toStoredMessage(row),
       joinedSequence: row.joined_sequence,
