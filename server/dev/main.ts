@@ -19,7 +19,8 @@ function getAppUrl(): string {
 }
 
 /** Mailed links point at the web build, which Expo's dev server replaces here. */
-const redirectToExpo: RequestHandler = (request, response) => response.redirect(getAppUrl() + request.url);
+const redirectToExpo: RequestHandler = (request, response) =>
+  response.redirect(getAppUrl() + request.originalUrl);
 
 function printInstructions(port: number): void {
   const lanAddress = Object.values(networkInterfaces())

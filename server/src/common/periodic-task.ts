@@ -1,9 +1,10 @@
 import { Logger } from '@nestjs/common';
 
-/** Runs `callback` on this node every `intervalMs`. Runs never overlap, and a failed run is logged. */
+/** Runs `callback` on this node every `intervalMs`. Runs never overlap. */
 export class PeriodicTask {
   private readonly logger: Logger;
   private timer: NodeJS.Timeout | null = null;
+  private isFailing = false;
   private lastRun: Promise<void> = Promise.resolve();
 
   constructor(
@@ -22,7 +23,7 @@ export class PeriodicTask {
 
   /** Runs `callback` once, after the run in progress. Never rejects. */
   run(): Promise<void> {
-    this.lastRun = this.lastRun.then(this.callback).catch((error: unknown) => this.logger.error(error));
+    this.lastRun = this.lastRun.then(() => this.runCallback());
     return this.lastRun;
   }
 
@@ -31,5 +32,18 @@ export class PeriodicTask {
     clearTimeout(this.timer ?? undefined);
     this.timer = null;
     await this.lastRun;
+  }
+
+  /** Logs only the first of consecutive failures, so that an outage does not flood the log. */
+  private async runCallback(): Promise<void> {
+    try {
+      await this.callback();
+      this.isFailing = false;
+    } catch (error) {
+      if (!this.isFailing) {
+        this.logger.error(error);
+      }
+      this.isFailing = true;
+    }
   }
 }

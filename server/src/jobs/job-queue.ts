@@ -18,7 +18,7 @@ import { jobLogger } from './job-logger.js';
 
 export const HOURLY_SCHEDULE = '17 * * * *';
 
-const WORKER_COUNT = 4;
+const WORKER_COUNT = 3;
 /** One connection listens for new jobs; the workers share the others. */
 const POOL_SIZE = 3;
 const RESTART_INTERVAL_MS = 5 * SECOND_MS;
@@ -78,7 +78,14 @@ export class JobQueue implements BeforeApplicationShutdown {
   }
 
   private getRunnerOptions(): RunnerOptions {
-    return { pgPool: this.pool, taskList: this.taskList, logger: jobLogger, noHandleSignals: true };
+    return {
+      pgPool: this.pool,
+      taskList: this.taskList,
+      logger: jobLogger,
+      noHandleSignals: true,
+      // Only the batched paths retry. Without them, a job that ends during an outage crashes the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    };
   }
 
   /** graphile-worker stops its runner after a long database outage, so the supervisor starts another. */
@@ -91,10 +98,8 @@ export class JobQueue implements BeforeApplicationShutdown {
       concurrency: WORKER_COUNT,
       parsedCronItems: parseCronItems(this.cronItems),
     });
-    void this.runner.promise
-      .catch((error: unknown) => this.logger.error(error))
-      .finally(() => {
-        this.runner = null;
-      });
+    this.runner.events.once('stop', () => {
+      this.runner = null;
+    });
   }
 }

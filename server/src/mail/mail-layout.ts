@@ -31,7 +31,7 @@ const STYLES = {
   code: `margin:24px 0;padding:20px;border-radius:12px;background:${COLORS.surface};color:${COLORS.primary};font-size:32px;line-height:40px;font-weight:700;letter-spacing:8px;text-align:center`,
   button: `display:inline-block;margin:8px 0;padding:12px 24px;border-radius:12px;background:${COLORS.primary};color:${COLORS.background};font-weight:600;text-decoration:none`,
   note: `margin:16px 0 0;color:${COLORS.muted};font-size:14px;line-height:20px`,
-  footer: `padding:16px 32px;color:${COLORS.muted};font-size:12px;text-align:center`,
+  footer: `padding:16px 32px;color:${COLORS.muted};font-size:12px;line-height:16px;text-align:center`,
 };
 
 export function renderMailText({ greeting, introduction, code, link, note, footer }: MailContent): string {

@@ -7,6 +7,8 @@ import { KeyStore } from '../keys/key-store.js';
 import { RealtimeServer, type NodeEvents } from './realtime.server.js';
 
 const RECONNECT_DELAY_MS = SECOND_MS / 2;
+/** Reconnects when Redis stops answering, which bounds the commands that wait for a reply. */
+const REPLY_TIMEOUT_MS = 10 * SECOND_MS;
 
 const logger = new Logger('Redis');
 
@@ -21,6 +23,7 @@ class AdapterRedisClient extends Redis {
 function createClient(redisUrl: string, role: 'publisher' | 'subscriber'): Redis {
   const client = new AdapterRedisClient(redisUrl, {
     retryStrategy: () => RECONNECT_DELAY_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
     // Subscriptions wait for Redis. Events are dropped instead: queued ones would fill the memory and
     // could reach a user who has lost access in the meantime.
     enableOfflineQueue: role === 'subscriber',

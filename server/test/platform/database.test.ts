@@ -1,10 +1,15 @@
+import { Logger } from '@nestjs/common';
+import { EventEmitter, once } from 'node:events';
 import { describe, expect, it, vi } from 'vitest';
 import { runMaintenanceStatement } from '../../dev/create-database.js';
 import { isDatabaseUnavailable } from '../../src/database/database-errors.js';
-import { createMemberWithPassword, startSignIn } from '../support/sign-in.js';
+import { createMemberWithPassword, startSignIn, submitPassword } from '../support/sign-in.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
+
+// The job queue logs every failed reconnection.
+vi.spyOn(Logger.prototype, 'error').mockReturnValue();
 
 /** Runs `callback` while this file's database has no connections and accepts none, as during a restart. */
 async function runDuringOutage<Result>(callback: () => Promise<Result>) {
@@ -84,7 +89,24 @@ describe('a database outage', () => {
     await server.api.get('/health').expect(200, { status: 'ok' });
   });
 
-  it('does not stop the mail queue', async () => {
+  it('does not stop the mail queue when it interrupts a job', async () => {
+    const { user } = await createMemberWithPassword(server);
+    const mailerControl = new EventEmitter();
+    const sendMail = vi.spyOn(server.mailer, 'sendMail').mockImplementationOnce(async () => {
+      await once(mailerControl, 'resume');
+    });
+    await submitPassword(server, user.email);
+    await expect.poll(() => sendMail).toHaveBeenCalled();
+
+    await runDuringOutage(async () => {
+      mailerControl.emit('resume');
+      await server.api.get('/health').expect(503);
+    });
+
+    await server.api.post('/auth/verify', await startSignIn(server, user.email)).expect(200);
+  });
+
+  it('does not stop the idle mail queue', async () => {
     const { user } = await createMemberWithPassword(server);
 
     await runDuringOutage(() => server.api.get('/health'));
