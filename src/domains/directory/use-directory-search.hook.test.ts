@@ -46,6 +46,15 @@ it('keeps the previous results while typing and requests only the final, trimmed
   expect(server.getRequests('get', '/users').map(({ query }) => query.query)).toEqual(['', 'zoe']);
 });
 
+it('drops a listed user who is deactivated', async () => {
+  const { server, result } = await setUpFirstPage();
+  await waitFor(() => expect(server.realtime.getConnectionCount()).toBe(1));
+
+  server.realtime.publish('user:changed', { ...ada, active: false });
+
+  await waitFor(() => expect(result.current.users).toEqual([jose]));
+});
+
 it('searches the known users offline', async () => {
   const { server, result } = await setUpFirstPage();
   server.setReachable(false);

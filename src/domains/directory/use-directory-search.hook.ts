@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { NetworkError } from '@/infrastructure/api/api.errors';
 import type { User } from '@/infrastructure/api/api.generated';
@@ -10,10 +11,14 @@ import { type PagedSearchState, usePagedSearch } from './use-paged-search.hook';
 
 const STALE_TIME_MS = 30_000;
 
+function isActiveMember({ active, roles }: User): boolean {
+  return active && roles.includes('member');
+}
+
 function searchKnownUsers(users: User[], query: string): User[] {
   const { compare } = new Intl.Collator();
   return users
-    .filter(({ active, roles }) => active && roles.includes('member'))
+    .filter(isActiveMember)
     .filter(({ displayName, title, department, email, extension }) =>
       matchesQuery([displayName, title, department, email, extension].join(' '), query),
     )
@@ -30,6 +35,11 @@ export function useDirectorySearch(query: string): PagedSearchState & { users: U
     fetchPage: (debouncedQuery, cursor) => users.fetchUsers({ query: debouncedQuery, cursor }),
   });
 
+  const currentItems = useStore(
+    users.state,
+    useShallow((state) => items.map((user) => state.users.get(user.id) ?? user).filter(isActiveMember)),
+  );
+
   const isUnreachable = items.length === 0 && search.error instanceof NetworkError;
   const knownUsers = useStore(users.state, (state) => (isUnreachable ? state.users : null));
   const knownMatches = useMemo(
@@ -38,6 +48,6 @@ export function useDirectorySearch(query: string): PagedSearchState & { users: U
   );
 
   // Without a known match the error stays, because "nobody found" could be untrue.
-  if (knownMatches.length === 0) return { ...search, users: items };
+  if (knownMatches.length === 0) return { ...search, users: currentItems };
   return { ...search, users: knownMatches, isLoading: false, error: null };
 }

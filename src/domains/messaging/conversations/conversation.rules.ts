@@ -134,6 +134,7 @@ export function matchesSyncEntry({ revision, membership }: Conversation, entry: 
     revision === entry.revision &&
     membership.joinedSequence === entry.joinedSequence &&
     membership.lastReadSequence === entry.lastReadSequence &&
+    membership.role === entry.role &&
     membership.muted === entry.muted
   );
 }

@@ -47,6 +47,15 @@ it.each<[string, (conversations: ConversationService, id: string) => Promise<voi
   expect(device.getState().conversations[groupId]).toMatchObject(expected);
 });
 
+it('finds by sync a change of role that took no revision', async () => {
+  const { backend, device, groupId } = await setUpOwnGroup();
+  backend.getAccess(USER_ID, groupId).reader.role = 'member';
+
+  await device.client.sync.synchronise();
+
+  expect(device.getState().conversations[groupId]?.membership.role).toBe('member');
+});
+
 it('drops a group on leaving it', async () => {
   const { device, groupId } = await setUpOwnGroup();
 

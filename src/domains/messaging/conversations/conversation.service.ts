@@ -17,7 +17,7 @@ export class ConversationService {
     const { realtime } = this.dependencies;
     return [
       realtime.subscribe('conversation:changed', ({ conversationId }) =>
-        this.store.setState((state) => invalidateConversations(state, conversationId)),
+        this.refetchConversation(conversationId),
       ),
       realtime.subscribe('conversation:removed', ({ conversationId }) =>
         this.store.setState((state) => removeConversation(state, conversationId)),
@@ -62,8 +62,7 @@ export class ConversationService {
 
   async removeMember(id: string, userId: string): Promise<void> {
     await this.dependencies.api.delete('/conversations/{id}/members/{userId}', { path: { id, userId } });
-    this.store.setState((state) => invalidateConversations(state, id));
-    this.invalidateMembers(id);
+    this.refetchConversation(id);
   }
 
   async leaveGroup(id: string): Promise<void> {
@@ -90,6 +89,11 @@ export class ConversationService {
       advanceEpoch(receiveConversation(state, requestState, conversation), conversation.id),
     );
     return conversation;
+  }
+
+  private refetchConversation(id: string): void {
+    this.store.setState((state) => invalidateConversations(state, id));
+    this.invalidateMembers(id);
   }
 
   private invalidateMembers(conversationId: string): void {
