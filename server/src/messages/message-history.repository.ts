@@ -21,6 +21,23 @@ export interface HistoryScope {
 const IN_SCOPE = 'conversation_id = $1 AND sequence >= $2';
 const PAGE_LIMIT = formatOpaqueLimit('$4');
 
+const PAGE_STATEMENTS = {
+  beforeSequence: `SELECT ${MESSAGE_COLUMNS} FROM messages
+    WHERE ${IN_SCOPE} AND sequence < $3::bigint ORDER BY sequence DESC ${PAGE_LIMIT}`,
+  fromSequence: `SELECT ${MESSAGE_COLUMNS} FROM messages
+    WHERE ${IN_SCOPE} AND sequence >= $3::bigint ORDER BY sequence ${PAGE_LIMIT}`,
+  // Only changed messages are indexed by revision; for the others it equals the sequence.
+  afterRevision: `SELECT ${MESSAGE_COLUMNS}
+    FROM (
+      (SELECT * FROM messages WHERE ${IN_SCOPE} AND NOT revision > sequence AND sequence > $3::bigint
+       ORDER BY sequence ${PAGE_LIMIT})
+      UNION ALL
+      (SELECT * FROM messages WHERE ${IN_SCOPE} AND revision > sequence AND revision > $3::bigint
+       ORDER BY revision ${PAGE_LIMIT})
+    ) messages
+    ORDER BY revision ${PAGE_LIMIT}`,
+};
+
 @Injectable()
 export class MessageHistoryRepository {
   /** Throws `not_found` unless `userId` is a member. */
@@ -37,55 +54,16 @@ export class MessageHistoryRepository {
     return scope;
   }
 
-  /** Returns the messages before `sequence`, the newest first. */
-  async findMessagesBefore(
+  /** Returns up to `limit` messages next to `position`, a sequence or revision, the nearest first. */
+  async findMessages(
     transaction: Queryable,
     scope: HistoryScope,
-    sequence: number,
+    direction: keyof typeof PAGE_STATEMENTS,
+    position: number,
     limit: number,
   ): Promise<StoredMessage[]> {
-    const rows = await transaction.query<MessageRow>(
-      `SELECT ${MESSAGE_COLUMNS} FROM messages
-       WHERE ${IN_SCOPE} AND sequence < $3::bigint ORDER BY sequence DESC ${PAGE_LIMIT}`,
-      [scope.conversationId, scope.joinedSequence, sequence, limit],
-    );
-    return rows.map(toStoredMessage);
-  }
-
-  /** Returns the messages at and after `sequence`, the oldest first. */
-  async findMessagesFrom(
-    transaction: Queryable,
-    scope: HistoryScope,
-    sequence: number,
-    limit: number,
-  ): Promise<StoredMessage[]> {
-    const rows = await transaction.query<MessageRow>(
-      `SELECT ${MESSAGE_COLUMNS} FROM messages
-       WHERE ${IN_SCOPE} AND sequence >= $3::bigint ORDER BY sequence ${PAGE_LIMIT}`,
-      [scope.conversationId, scope.joinedSequence, sequence, limit],
-    );
-    return rows.map(toStoredMessage);
-  }
-
-  /** Returns the messages created or changed after `revision`, ascending by revision. */
-  async findChangedMessages(
-    transaction: Queryable,
-    scope: HistoryScope,
-    revision: number,
-    limit: number,
-  ): Promise<StoredMessage[]> {
-    const rows = await transaction.query<MessageRow>(
-      `SELECT ${MESSAGE_COLUMNS}
-       FROM (
-         (SELECT * FROM messages WHERE ${IN_SCOPE} AND NOT revision > sequence AND sequence > $3::bigint
-          ORDER BY sequence ${PAGE_LIMIT})
-         UNION ALL
-         (SELECT * FROM messages WHERE ${IN_SCOPE} AND revision > sequence AND revision > $3::bigint
-          ORDER BY revision ${PAGE_LIMIT})
-       ) messages
-       ORDER BY revision ${PAGE_LIMIT}`,
-      [scope.conversationId, scope.joinedSequence, revision, limit],
-    );
+    const values = [scope.conversationId, scope.joinedSequence, position, limit];
+    const rows = await transaction.query<MessageRow>(PAGE_STATEMENTS[direction], values);
     return rows.map(toStoredMessage);
   }
 

@@ -84,8 +84,14 @@ export class MessageHistoryService {
   private async readRange(snapshot: Queryable, scope: HistoryScope, range: PageRange): Promise<StoredPage> {
     const { sequence, olderCount, newerCount } = range;
     // One extra row in each direction shows whether there are more.
-    const older = await this.history.findMessagesBefore(snapshot, scope, sequence, olderCount + 1);
-    const newer = await this.history.findMessagesFrom(snapshot, scope, sequence, newerCount + 1);
+    const older = await this.history.findMessages(
+      snapshot,
+      scope,
+      'beforeSequence',
+      sequence,
+      olderCount + 1,
+    );
+    const newer = await this.history.findMessages(snapshot, scope, 'fromSequence', sequence, newerCount + 1);
     const items = [...older.slice(0, olderCount).reverse(), ...newer.slice(0, newerCount)];
     const hasOlder = older.length > olderCount;
     const hasNewer = newer.length > newerCount;
@@ -101,7 +107,13 @@ export class MessageHistoryService {
     afterRevision: number,
     limit: number,
   ): Promise<StoredPage> {
-    const changed = await this.history.findChangedMessages(snapshot, scope, afterRevision, limit + 1);
+    const changed = await this.history.findMessages(
+      snapshot,
+      scope,
+      'afterRevision',
+      afterRevision,
+      limit + 1,
+    );
     const items = changed.slice(0, limit);
     const hasNewer = changed.length > limit;
     const throughRevision = hasNewer ? Math.max(...items.map((item) => item.revision)) : scope.revision;

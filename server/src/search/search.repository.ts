@@ -9,7 +9,7 @@ import type { StoredMessage } from '../conversation-store/stored-message.js';
 import type { Queryable } from '../database/database.js';
 import { formatTsQuery } from './search-tokenizer.js';
 
-export type MatchSortKey = [monotonicCreatedAt: Date, sequence: number, id: string];
+type MatchSortKey = [monotonicCreatedAt: Date, sequence: number, id: string];
 
 export interface SearchCriteria {
   userId: string;
