@@ -8,6 +8,8 @@ import { SupervisedProcess } from './supervised-process.js';
 const SERVER_DIRECTORY = resolve(import.meta.dirname, '../..');
 /** Separate from dist/, from which another server may be running. */
 const BUILD_DIRECTORY = join(SERVER_DIRECTORY, '.build');
+/** As in the `start` script. */
+const PRODUCTION_NODE_OPTIONS = ['--enable-source-maps', '--max-semi-space-size=64'];
 const MASTER_KEY = randomBytes(32).toString('base64');
 
 interface ServerSettings {
@@ -32,7 +34,7 @@ export class ServerProcess extends SupervisedProcess {
   ) {
     super({
       command: process.execPath,
-      args: ['--enable-source-maps', ...nodeOptions, join(BUILD_DIRECTORY, 'main.js')],
+      args: [...PRODUCTION_NODE_OPTIONS, ...nodeOptions, join(BUILD_DIRECTORY, 'main.js')],
       readyText: 'listening on',
       killSignal: 'SIGKILL',
       env: {
