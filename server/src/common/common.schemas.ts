@@ -3,6 +3,7 @@ import { z } from 'zod';
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
 const MAX_ID_COUNT = 100;
+const SURROGATE_PAIR_PATTERN = /[\u{10000}-\u{10FFFF}]/gu;
 
 export const uuidSchema = z.uuid().toLowerCase();
 
@@ -21,7 +22,7 @@ export function describeMissingValue({ input }: { input?: unknown }): string | u
 }
 
 export function countCodePoints(text: string): number {
-  return Array.from(text).length;
+  return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
 }
 
 /** Text that PostgreSQL stores unchanged. `minLength` and `maxLength` count code points. */

@@ -62,7 +62,9 @@ export class ConversationWriter {
   }
 
   changeConversations<Result>(ids: string[], change: Change<LockedConversations, Result>): Promise<Result> {
-    return this.database.runTransaction((transaction) => this.applyChange(transaction, ids, change));
+    return this.database.runTransactionWithGenericPlans((transaction) =>
+      this.applyChange(transaction, ids, change),
+    );
   }
 
   private async applyChange<Result>(

@@ -58,14 +58,18 @@ export class UsersRepository {
     );
   }
 
+  /** The subquery keeps PostgreSQL from computing the presence of every match before it applies `limit`. */
   async findMatching({ scope, terms, after, limit }: UserFilter): Promise<User[]> {
     const rows = await this.database.query<UserRow>(
-      `SELECT ${USER_COLUMNS} FROM users
-       WHERE ($1 OR is_active_member)
-         AND ($2::tsquery IS NULL OR search_vector @@ $2)
-         AND ($3::text IS NULL OR (display_name, id) > ($3, $4::uuid))
-       ORDER BY display_name, id
-       LIMIT $5`,
+      `SELECT ${USER_COLUMNS} FROM (
+         SELECT * FROM users
+         WHERE ($1 OR is_active_member)
+           AND ($2::tsquery IS NULL OR search_vector @@ $2)
+           AND ($3::text IS NULL OR (display_name, id) > ($3, $4::uuid))
+         ORDER BY display_name, id
+         LIMIT $5
+       ) AS users
+       ORDER BY display_name, id`,
       [
         scope === 'all-accounts',
         terms.length > 0 ? formatTsQuery(terms) : null,
