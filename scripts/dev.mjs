@@ -13,8 +13,12 @@ const { result } = concurrently(
   [
     'npm run --silent dev --prefix server',
     {
-      command: 'npm run --silent expo -- start dev',
-      env: { EXPO_PUBLIC_SERVER_PORT: process.env.PORT || DEFAULT_SERVER_PORT },
+      command: 'npm run --silent expo -- start dev --dev-client --scheme sotto',
+      env: {
+        EXPO_PUBLIC_SERVER_PORT: process.env.PORT || DEFAULT_SERVER_PORT,
+        // Metro cannot serve a lazy bundle from outside dev/, such as a language in src/.
+        EXPO_NO_METRO_LAZY: '1',
+      },
     },
   ],
   // Raw output gives Expo the terminal, for its QR code and keyboard commands.

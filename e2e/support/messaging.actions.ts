@@ -17,9 +17,11 @@ export async function createDirectChat(organisation: TestOrganisation) {
   /** Sends from a device without an interface. */
   async function sendMessages(sender: TestMember, bodies: string[]) {
     const socket = await organisation.connectSocket(sender);
-    for (const body of bodies) {
-      await socket.emit('message:send', { conversationId: id, clientId: randomUUID(), kind: 'text', body });
-    }
+    await Promise.all(
+      bodies.map((body) =>
+        socket.emit('message:send', { conversationId: id, clientId: randomUUID(), kind: 'text', body }),
+      ),
+    );
     socket.close();
   }
 

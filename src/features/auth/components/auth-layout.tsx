@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '@/components/form/form-scroll-view';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
-import { BrandHeading } from './brand-heading';
+import { BrandHeader } from './brand-header';
 import { BrandPanel } from './brand-panel';
 import { BrandRings } from './brand-rings';
 
@@ -30,8 +30,8 @@ export function AuthLayout({ children, actions }: AuthLayoutProps): ReactElement
       <View role="main" className="flex-1" style={{ paddingTop: insets.top }}>
         <FormScrollView>
           {!isWide && (
-            <View className={clsx(COLUMN_CLASS_NAME, 'pb-8 pt-9')}>
-              <BrandHeading logoSize={64} />
+            <View className={COLUMN_CLASS_NAME}>
+              <BrandHeader />
             </View>
           )}
           <View className="grow rounded-t-xl bg-background" style={{ paddingBottom: insets.bottom }}>

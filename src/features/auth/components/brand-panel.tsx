@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 
-import { BrandHeading } from './brand-heading';
+import { BrandIdentity } from './brand-identity';
 import { BrandRings } from './brand-rings';
 
 const STATEMENTS = [
@@ -20,7 +20,7 @@ export function BrandPanel(): ReactElement {
   return (
     <View className="w-[45%] justify-end gap-8 bg-brand p-16">
       <BrandRings size={720} />
-      <BrandHeading logoSize={96} />
+      <BrandIdentity logoSize={96} />
       <View className="gap-4 border-t border-on-primary/15 pt-8">
         {STATEMENTS.map(({ key, icon }) => (
           <View key={key} className="flex-row items-center gap-3">

@@ -7,20 +7,20 @@ import { ListGroup } from '@/components/ui/list-group';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useToast } from '@/components/ui/toast.provider';
 
-import { useErrorToast } from '../hooks/use-error-toast.hook';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import type { AppLockService } from '../services/app-lock.service';
 import { SwitchRow } from './switch-row';
 
 export function AppLockSection({ appLock }: { appLock: AppLockService }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const showErrorToast = useErrorToast();
   const { preferences } = useStore(appLock.state);
 
-  async function setLockEnabled(isEnabled: boolean): Promise<void> {
+  const lockChange = useAction(async (isEnabled: boolean) => {
     const result = await appLock.setLockEnabled(isEnabled, t('settings.appLock.confirmPrompt'));
     if (result === 'noScreenLock') showToast(t('settings.appLock.noScreenLock'), 'warning');
-  }
+  });
+  const appSwitcherChange = useAction((isHidden: boolean) => appLock.setHiddenInAppSwitcher(isHidden));
 
   return (
     <View>
@@ -31,7 +31,7 @@ export function AppLockSection({ appLock }: { appLock: AppLockService }): ReactE
           label={t('settings.appLock.label')}
           description={t('settings.appLock.description')}
           value={preferences.isLockEnabled}
-          onChange={(isEnabled) => void setLockEnabled(isEnabled).catch(showErrorToast)}
+          onChange={lockChange.run}
         />
         <SwitchRow
           icon="eye-off"
@@ -42,7 +42,7 @@ export function AppLockSection({ appLock }: { appLock: AppLockService }): ReactE
               : 'settings.appSwitcher.description',
           )}
           value={preferences.isHiddenInAppSwitcher}
-          onChange={(isHidden) => void appLock.setHiddenInAppSwitcher(isHidden).catch(showErrorToast)}
+          onChange={appSwitcherChange.run}
         />
       </ListGroup>
     </View>

@@ -10,7 +10,7 @@ import type { Device, Platform } from '@/infrastructure/api/api.generated';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
 import { useDeviceSignOut } from '../hooks/use-devices.hook';
-import { useErrorToast } from '../hooks/use-error-toast.hook';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 const ICONS: Record<Platform, IconName> = {
   ios: 'logo-apple',
@@ -22,23 +22,22 @@ export function DeviceRow({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
   const { dateLocale } = useLanguage();
   const requestConfirmation = useConfirmation();
-  const showErrorToast = useErrorToast();
-  const signOut = useDeviceSignOut(device.id);
+  const signOutDevice = useDeviceSignOut();
   // A browser reports its operating system as its name; a phone reports its model.
   const name =
     device.platform === 'web' && device.name
       ? t('settings.devices.browserOn', { system: device.name })
       : (device.name ?? t(`settings.devices.${device.platform}`));
 
-  async function confirmSignOut(): Promise<void> {
+  const signOut = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('settings.devices.signOutTitle', { name }),
       message: t('settings.devices.signOutMessage'),
       confirmLabel: t('settings.devices.signOutConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) signOut.mutate(undefined, { onError: showErrorToast });
-  }
+    if (isConfirmed) await signOutDevice(device.id);
+  });
 
   if (device.isCurrent) {
     return <ListRow icon={ICONS[device.platform]} label={name} description={t('settings.devices.current')} />;
@@ -54,8 +53,8 @@ export function DeviceRow({ device }: { device: Device }): ReactElement {
           icon="log-out-outline"
           iconColor="danger"
           label={t('settings.devices.signOutLabel', { name })}
-          isDisabled={signOut.isPending}
-          onPress={() => void confirmSignOut()}
+          isDisabled={signOut.isRunning}
+          onPress={() => signOut.run()}
         />
       }
     />

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '@/domains/session/session.provider';
 import type { Device } from '@/infrastructure/api/api.generated';
@@ -17,10 +17,10 @@ export function useDevices(): UseQueryResult<Device[]> {
   });
 }
 
-export function useDeviceSignOut(deviceId: string): UseMutationResult<void, Error, void> {
+export function useDeviceSignOut(): (deviceId: string) => Promise<void> {
   const { api, queryClient } = useSession();
-  return useMutation({
-    mutationFn: () => api.delete('/auth/devices/{id}', { path: { id: deviceId } }),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: DEVICES_QUERY_KEY }),
-  });
+  return (deviceId) =>
+    api
+      .delete('/auth/devices/{id}', { path: { id: deviceId } })
+      .finally(() => void queryClient.invalidateQueries({ queryKey: DEVICES_QUERY_KEY }));
 }

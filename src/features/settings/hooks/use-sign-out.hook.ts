@@ -4,16 +4,15 @@ import { useConfirmation } from '@/components/ui/confirm.provider';
 import { useSession } from '@/domains/session/session.provider';
 import { OUTBOX_KEY_PREFIX } from '@/domains/session/session.repository';
 
-import { useErrorToast } from './use-error-toast.hook';
+import { type Action, useAction } from '@/infrastructure/feedback/use-action.hook';
 
-/** Returns a function that signs out after a confirmation, which names the unsent messages. */
-export function useSignOut(): () => void {
+/** Signs out after a confirmation, which names the unsent messages. */
+export function useSignOut(): Action<void> {
   const { t } = useTranslation();
   const { cache, signOut } = useSession();
   const requestConfirmation = useConfirmation();
-  const showErrorToast = useErrorToast();
 
-  async function confirmSignOut(): Promise<void> {
+  return useAction(async () => {
     const { length: unsentCount } = await cache.getKeys(OUTBOX_KEY_PREFIX);
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.title'),
@@ -25,7 +24,5 @@ export function useSignOut(): () => void {
       isDestructive: true,
     });
     if (isConfirmed) await signOut();
-  }
-
-  return () => void confirmSignOut().catch(showErrorToast);
+  });
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,22 +14,18 @@ import { matchesQuery } from '@/infrastructure/text/text-match.utils';
 
 import { Footnote } from '../components/footnote';
 import { SettingsPage } from '../components/settings-page';
-import { useErrorToast } from '../hooks/use-error-toast.hook';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation();
   const { api } = useSession();
   const { language, setLanguage } = useLanguage();
-  const showErrorToast = useErrorToast();
   const [query, setQuery] = useState('');
 
-  const selection = useMutation({
-    mutationFn: async (code: Language) => {
-      await setLanguage(code);
-      // The server needs the language only for mails, so the interface changes even while offline.
-      api.patch('/auth/me', { body: { language: code } }).catch(logBackgroundError);
-    },
-    onError: showErrorToast,
+  const selection = useAction(async (code: Language) => {
+    await setLanguage(code);
+    // The server needs the language only for mails, so the interface changes even while offline.
+    api.patch('/auth/me', { body: { language: code } }).catch(logBackgroundError);
   });
   const matchingCodes = LANGUAGE_CODES.filter((code) =>
     matchesQuery(`${LANGUAGES[code].nativeName} ${LANGUAGES[code].englishName}`, query),
@@ -60,7 +55,7 @@ export function LanguageScreen(): ReactElement {
                   label={LANGUAGES[code].nativeName}
                   description={LANGUAGES[code].englishName}
                   isChecked={code === language}
-                  onPress={() => selection.mutate(code)}
+                  onPress={() => selection.run(code)}
                 />
               ))}
             </ListGroup>

@@ -60,7 +60,7 @@ export function SettingsScreen(): ReactElement {
             icon="log-out-outline"
             label={t('settings.signOut.label')}
             isDestructive
-            onPress={signOut}
+            onPress={() => signOut.run()}
           />
         </ListGroup>
       </ScrollView>

@@ -8,7 +8,7 @@ import { Logo } from '@/components/ui/logo';
 /** The share of the logo's width that lies between its edge and the speech bubble. */
 const LOGO_PADDING_RATIO = 0.2;
 
-export function BrandHeading({ logoSize }: { logoSize: number }): ReactElement {
+export function BrandIdentity({ logoSize }: { logoSize: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <View>
