@@ -3,6 +3,8 @@ const { version } = require('./package.json');
 const BRAND_COLOR = '#00338D';
 // Each organisation signs and distributes its own build, under its own identifier.
 const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.sotto.messenger';
+// Without a key, Android shows maps with Leaflet in place of react-native-maps.
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
 const FACE_ID_PERMISSION = 'Sotto uses Face ID to unlock the app.';
 
 /** Returns the configuration for the Expo project in `projectRoot`: the repository, or dev/. */
@@ -44,7 +46,25 @@ module.exports = ({ projectRoot }) => {
     web: { output: 'single', favicon: getAssetPath('favicon.png'), themeColor: BRAND_COLOR },
     // The server hosts the web build under /app/.
     experiments: { baseUrl: '/app' },
+    extra: { hasGoogleMapsApiKey: GOOGLE_MAPS_API_KEY !== undefined },
     plugins: [
+      [
+        'expo-audio',
+        {
+          microphonePermission: 'Sotto uses the microphone for calls, voice messages and videos.',
+          enableBackgroundPlayback: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: 'Sotto uses your position when you share a location.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
       ['expo-dev-client', { addGeneratedScheme: false }],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
       ['expo-localization', { supportedLocales: ['de', 'en'] }],

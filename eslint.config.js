@@ -57,6 +57,7 @@ module.exports = defineConfig([
     'playwright-report',
     'server',
     'test-results',
+    'tools',
   ]),
   expoConfig,
   {

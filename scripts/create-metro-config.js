@@ -5,7 +5,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '..');
-const UNBUNDLED_DIRECTORIES = ['dist', 'screenshots', 'server', 'test-results'];
+const UNBUNDLED_DIRECTORIES = ['dist', 'screenshots', 'server', 'test-results', 'tools'];
 
 /** Returns Metro's configuration for the Expo project in `projectRoot`: the repository, or dev/. */
 function createMetroConfig(projectRoot) {

@@ -6,18 +6,21 @@ import { createStore } from 'zustand';
 import type { AppActivityState } from '@/infrastructure/app-activity/app-activity.types';
 import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
 
+import { createFakePermissions } from './fake-permissions';
 import { fakeCacheEncryption, FakeKeyValueStorage, FakeSecretStore } from './fake-storage';
 
 export type FakeDependencies = ReturnType<typeof createFakeDependencies>;
 
 /** An online phone in the foreground. Pass the same object twice to simulate a restart. */
 export function createFakeDependencies() {
+  const appActivity = { state: createStore<AppActivityState>(() => 'active'), recordInteraction: jest.fn() };
   return {
     keyValueStorage: new FakeKeyValueStorage(),
     secretStore: new FakeSecretStore(),
     cacheEncryption: fakeCacheEncryption,
     connectivity: { isOnline: createStore<boolean>(() => true) },
-    appActivity: { state: createStore<AppActivityState>(() => 'active'), recordInteraction: jest.fn() },
+    appActivity,
+    permissions: createFakePermissions(appActivity),
     createUuid: (): string => randomUUID(),
     device: { platform: Platform.OS === 'ios' ? 'ios' : 'android', name: 'Test phone' },
     deviceSecurity: {

@@ -71,6 +71,17 @@ export const avatarColorPairs = [
   { pale: '#FADFE5', deep: '#9B1C3F' },
 ] as const;
 
+/** Street tiles are images, so maps have the same colours in both schemes. */
+export const mapColors = {
+  land: '#E9EDF3',
+  water: '#B9D7F1',
+  border: '#B4BDCF',
+  grid: '#D9DFEA',
+  pin: '#00338D',
+  label: '#4A5368',
+  halo: '#FFFFFF',
+} as const;
+
 /** Android selects a bundled font by family name only, so each weight is a family of its own. */
 export const fontFamilies = {
   regular: 'Inter_400Regular',

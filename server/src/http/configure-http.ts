@@ -14,11 +14,15 @@ function createSecurityHeaders(publicUrl: string): RequestHandler {
       directives: {
         defaultSrc: ["'self'"],
         baseUri: ["'self'"],
-        connectSrc: ["'self'", publicUrl, publicUrl.replace(/^http/, 'ws')],
+        connectSrc: ["'self'", 'blob:', publicUrl, publicUrl.replace(/^http/, 'ws')],
         formAction: ["'self'"],
         frameAncestors: ["'none'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
         objectSrc: ["'none'"],
+        // The AAC encoder for voice notes is WebAssembly, in a worker that it creates from a blob.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", 'blob:'],
         // react-native-web inserts its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
       },

@@ -7,9 +7,12 @@ import contacts from './contacts.json';
 import conversation from './conversation.json';
 import errors from './errors.json';
 import groups from './groups.json';
+import location from './location.json';
 import navigation from './navigation.json';
+import permissions from './permissions.json';
 import settings from './settings.json';
 import ui from './ui.json';
+import voice from './voice.json';
 
 export { de as dateLocale } from 'date-fns/locale/de';
 
@@ -21,7 +24,10 @@ export const translation = {
   conversation,
   errors,
   groups,
+  location,
   navigation,
+  permissions,
   settings,
   ui,
+  voice,
 };
