@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
-import type { Organisation } from './organisation.schemas.js';
+import type { Organisation, OrganisationSettings } from './organisation.schemas.js';
 
 export type NewOrganisation = Pick<Organisation, 'name' | 'defaultLanguage'>;
 
@@ -10,7 +10,8 @@ export class OrganisationRepository {
 
   findOrganisation(queryable: Queryable = this.database): Promise<Omit<Organisation, 'serverUrl'> | null> {
     return queryable.queryOptional(
-      `SELECT id, name, default_language AS "defaultLanguage", plugins_enabled AS "pluginsEnabled"
+      `SELECT id, name, default_language AS "defaultLanguage", plugins_enabled AS "pluginsEnabled",
+         default_map_area AS "defaultMapArea", archive_new_conversations AS "archiveNewConversations"
        FROM organisations`,
     );
   }
@@ -27,5 +28,17 @@ export class OrganisationRepository {
       [organisation.name, organisation.defaultLanguage, createdAt],
     );
     return row !== null;
+  }
+
+  async lockOrganisation(transaction: Queryable): Promise<void> {
+    await transaction.query('SELECT FROM organisations FOR NO KEY UPDATE');
+  }
+
+  async updateSettings(transaction: Queryable, settings: OrganisationSettings): Promise<void> {
+    await transaction.query(
+      `UPDATE organisations
+       SET name = $1, default_language = $2, default_map_area = $3, archive_new_conversations = $4`,
+      [settings.name, settings.defaultLanguage, settings.defaultMapArea, settings.archiveNewConversations],
+    );
   }
 }

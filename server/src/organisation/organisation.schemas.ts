@@ -1,13 +1,32 @@
 import { z } from 'zod';
 import { uuidSchema } from '../common/common.schemas.js';
+import { languageSchema, nameSchema } from '../users/users.schemas.js';
 
-export const organisationSchema = z
+const MAX_MAP_ZOOM = 22;
+
+const mapAreaSchema = z
   .object({
-    id: uuidSchema,
-    name: z.string(),
-    serverUrl: z.string(),
-    defaultLanguage: z.string(),
-    pluginsEnabled: z.array(z.string()),
+    lat: z.number().min(-90).max(90),
+    lng: z.number().min(-180).max(180),
+    zoom: z.number().min(0).max(MAX_MAP_ZOOM),
   })
+  .meta({ id: 'MapArea' });
+
+/** The fields that an admin can change. */
+export const organisationSettingsSchema = z.object({
+  name: nameSchema,
+  defaultLanguage: languageSchema,
+  defaultMapArea: mapAreaSchema,
+  archiveNewConversations: z.boolean(),
+});
+export type OrganisationSettings = z.infer<typeof organisationSettingsSchema>;
+
+export const organisationSchema = organisationSettingsSchema
+  .extend({ id: uuidSchema, serverUrl: z.string(), pluginsEnabled: z.array(z.string()) })
   .meta({ id: 'Organisation' });
 export type Organisation = z.infer<typeof organisationSchema>;
+
+export const updateOrganisationRequestSchema = organisationSettingsSchema
+  .partial()
+  .meta({ id: 'UpdateOrganisationRequest' });
+export type UpdateOrganisationRequest = z.infer<typeof updateOrganisationRequestSchema>;
