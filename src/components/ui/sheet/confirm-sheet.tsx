@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../app-text';
+import { Button } from '../button';
+import { Sheet } from './sheet';
+
+export interface ConfirmOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmSheetProps extends ConfirmOptions {
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  isDestructive = false,
+  onAnswer,
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} onClosed={() => onAnswer(false)}>
+      <View className="gap-2 px-4 pb-2">
+        <AppText color="foreground-muted" className="pb-3">
+          {message}
+        </AppText>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={() => onAnswer(true)}
+        />
+        <Button label={t('common.cancel')} variant="plain" onPress={() => onAnswer(false)} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { useBreakpoint } from '@/theme/use-breakpoint.hook';
+
+import { ColumnTable } from './column-table';
+import { RowList } from './row-list';
+import type { PagedTableProps } from './table.types';
+
+/** A table with pages in a large window, otherwise an endless list. A new `key` returns it to its start. */
+export function PagedTable<Item>(props: PagedTableProps<Item>): ReactElement {
+  const isLarge = useBreakpoint('large');
+  return isLarge ? <ColumnTable {...props} /> : <RowList {...props} />;
+}

@@ -1,0 +1,46 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { type ReactElement, useTransition } from 'react';
+
+import { PressableRow } from '../pressable-row';
+import type { PagedTableProps } from './table.types';
+
+const ESTIMATED_ROW_HEIGHT_PX = 64;
+
+export function RowList<Item>({
+  items,
+  getKey,
+  renderListRow,
+  onLoadMore,
+  onRefresh,
+  onPressItem,
+  fallback,
+}: PagedTableProps<Item>): ReactElement {
+  const [isRefreshing, startRefresh] = useTransition();
+
+  if (items.length === 0) return fallback;
+  return (
+    <LegendList
+      data={items}
+      extraData={renderListRow}
+      keyExtractor={getKey}
+      renderItem={({ item }) => (
+        <PressableRow onPress={onPressItem && (() => onPressItem(item))} className="min-h-16 py-2.5">
+          {renderListRow(item)}
+        </PressableRow>
+      )}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+      recycleItems
+      onEndReached={() => onLoadMore()}
+      onEndReachedThreshold={1}
+      refreshing={isRefreshing}
+      onRefresh={() =>
+        startRefresh(async () => {
+          await onRefresh();
+        })
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+    />
+  );
+}
