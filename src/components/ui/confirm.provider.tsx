@@ -1,17 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, use, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from './app-text';
-import { Button } from './button';
-import { Sheet } from './sheet/sheet';
-
-interface ConfirmOptions {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  isDestructive?: boolean;
-}
+import { type ConfirmOptions, ConfirmSheet } from './sheet/confirm-sheet';
 
 interface ConfirmRequest extends ConfirmOptions {
   resolve: (isConfirmed: boolean) => void;
@@ -22,7 +11,6 @@ type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;
 const ConfirmContext = createContext<RequestConfirmation | null>(null);
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const requestConfirmation = useCallback<RequestConfirmation>(
     (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
@@ -37,21 +25,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <ConfirmContext value={requestConfirmation}>
       {children}
-      {request !== null && (
-        <Sheet title={request.title} onClosed={() => settleRequest(false)}>
-          <View className="gap-2 px-4 pb-2">
-            <AppText color="foreground-muted" className="pb-3">
-              {request.message}
-            </AppText>
-            <Button
-              label={request.confirmLabel}
-              variant={request.isDestructive === true ? 'danger' : 'primary'}
-              onPress={() => settleRequest(true)}
-            />
-            <Button label={t('common.cancel')} variant="plain" onPress={() => settleRequest(false)} />
-          </View>
-        </Sheet>
-      )}
+      {request !== null && <ConfirmSheet {...request} onAnswer={settleRequest} />}
     </ConfirmContext>
   );
 }

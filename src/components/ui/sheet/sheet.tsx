@@ -1,17 +1,13 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
 
-import { MOTION_DURATION_MS } from '@/theme/tokens';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
 import { AppText } from '../app-text';
 import { BottomPanel } from './bottom-panel';
 import { DialogPanel } from './dialog-panel';
 import { type AnchorPoint, PopoverPanel } from './popover-panel';
-import { CloseSheetContext } from './sheet.context';
+import { SheetModal } from './sheet-modal';
+import { useSheetTransition } from './use-sheet-transition.hook';
 
 interface SheetProps {
   title: string;
@@ -32,27 +28,9 @@ export function Sheet({
   onClosed,
   children,
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
   const isWide = useBreakpoint('medium');
-  const isClosingRef = useRef(false);
-  const progress = useSharedValue(0);
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const { progress, closeSheet } = useSheetTransition(onClosed);
   const isPopover = isWide && anchor !== undefined;
-
-  useEffect(() => {
-    progress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
-  }, [progress]);
-
-  function closeSheet(afterClose?: () => void): void {
-    if (isClosingRef.current) return;
-    isClosingRef.current = true;
-    progress.set(withTiming(0, { duration: MOTION_DURATION_MS }));
-    setTimeout(() => {
-      onClosed();
-      // iOS presents a modal or the keyboard only after the previous modal has unmounted.
-      if (afterClose !== undefined) requestAnimationFrame(() => afterClose());
-    }, MOTION_DURATION_MS);
-  }
 
   const heading = !isTitleHidden && (
     <AppText role="heading" variant="subtitle" className="px-4 pb-2 pt-2">
@@ -77,30 +55,14 @@ export function Sheet({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={() => closeSheet()}
+    <SheetModal
+      title={title}
+      progress={progress}
+      closeSheet={closeSheet}
+      hasScrim={!isPopover}
+      onDismiss={() => closeSheet()}
     >
-      <CloseSheetContext value={closeSheet}>
-        {/* On Android a modal is a separate window, which the app's gesture root does not cover. */}
-        <GestureHandlerRootView>
-          <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-            <Pressable
-              role="button"
-              aria-label={t('ui.dismiss')}
-              onPress={() => closeSheet()}
-              className={
-                isPopover ? 'flex-1 cursor-auto outline-none' : 'flex-1 cursor-auto bg-scrim/50 outline-none'
-              }
-            />
-          </Animated.View>
-          {renderPanel()}
-        </GestureHandlerRootView>
-      </CloseSheetContext>
-    </Modal>
+      {renderPanel()}
+    </SheetModal>
   );
 }
