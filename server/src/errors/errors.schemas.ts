@@ -15,6 +15,7 @@ export const STATUS_BY_ERROR_CODE = {
   read_only: 403,
   not_group_owner: 403,
   not_message_author: 403,
+  link_invalid: 403,
   not_found: 404,
   email_taken: 409,
   extension_taken: 409,
@@ -27,9 +28,11 @@ export const STATUS_BY_ERROR_CODE = {
   conversation_archived: 409,
   reaction_limit_reached: 409,
   payload_too_large: 413,
+  range_not_satisfiable: 416,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,
+  storage_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

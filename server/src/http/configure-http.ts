@@ -1,11 +1,15 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
+import { FILES_PATH } from '../attachments/attachment-links.service.js';
+import { HOUR_MS } from '../common/clock.js';
 import type { Config } from '../config/config.js';
 import { createWebAppRouter } from './web-app.router.js';
 
 export const MAX_BODY_SIZE_BYTES = 256 * 1024;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+/** Enough for a 200 MB video at 0.5 Mbit/s. Node's default is five minutes. */
+const REQUEST_TIMEOUT_MS = HOUR_MS;
 
 function createSecurityHeaders(publicUrl: string): RequestHandler {
   return helmet({
@@ -14,10 +18,11 @@ function createSecurityHeaders(publicUrl: string): RequestHandler {
       directives: {
         defaultSrc: ["'self'"],
         baseUri: ["'self'"],
-        connectSrc: ["'self'", 'blob:', publicUrl, publicUrl.replace(/^http/, 'ws')],
+        connectSrc: ["'self'", 'blob:', 'blob:', publicUrl, publicUrl.replace(/^http/, 'ws')],
         formAction: ["'self'"],
         frameAncestors: ["'none'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
         mediaSrc: ["'self'", 'blob:'],
         objectSrc: ["'none'"],
         // The AAC encoder for voice notes is WebAssembly, in a worker that it creates from a blob.
@@ -37,14 +42,22 @@ const preventCaching: RequestHandler = (_request, response, next) => {
   next();
 };
 
+/** Keeps the body parser from reading an uploaded JSON file. */
+const treatBodyAsBinary: RequestHandler = (request, _response, next) => {
+  request.headers['content-type'] = 'application/octet-stream';
+  next();
+};
+
 export function configureHttp(app: NestExpressApplication, config: Config): void {
   app.set('trust proxy', config.tlsProxyAddresses);
   app.set('etag', false);
+  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
   app.use(createSecurityHeaders(config.publicUrl));
   app.enableCors({ origin: [config.publicUrl, ...config.allowedOrigins], maxAge: PREFLIGHT_MAX_AGE_SECONDS });
   if (config.webDirectory !== null) {
     app.use(createWebAppRouter(config.webDirectory));
   }
   app.use(preventCaching);
+  app.use(FILES_PATH, treatBodyAsBinary);
   app.useBodyParser('json', { limit: MAX_BODY_SIZE_BYTES });
 }

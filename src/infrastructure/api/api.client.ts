@@ -36,6 +36,13 @@ export class ApiClient {
     });
   }
 
+  /** Returns the path and query of `url` at this client's server, whichever address the server calls its own. */
+  resolveUrl(url: string): string {
+    const { serverUrl } = this.options;
+    const { pathname, search } = new URL(url, serverUrl);
+    return serverUrl + pathname + search;
+  }
+
   private createRequestMethod<Method extends HttpMethod>(method: Method): RequestMethod<Method> {
     return (pathTemplate, ...[options]) => this.sendRequest(method, pathTemplate, options);
   }
