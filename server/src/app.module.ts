@@ -8,6 +8,7 @@ import { DevicesModule } from './devices/devices.module.js';
 import { HttpExceptionFilter } from './errors/http-exception.filter.js';
 import { createValidationPipe } from './errors/validation.pipe.js';
 import { HealthController } from './health/health.controller.js';
+import { MapsModule } from './maps/maps.module.js';
 import { MessagingModule } from './messaging.module.js';
 import { OrganisationModule } from './organisation/organisation.module.js';
 import { PasswordsModule } from './passwords/passwords.module.js';
@@ -25,6 +26,7 @@ import { UsersModule } from './users/users.module.js';
     AdminModule,
     PresenceModule,
     MessagingModule,
+    MapsModule,
   ],
   controllers: [HealthController],
   providers: [

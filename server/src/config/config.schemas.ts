@@ -64,5 +64,6 @@ export const environmentSchema = z.object({
   ),
   ALLOWED_ORIGINS: createCommaSeparatedSchema(originSchema),
   WEB_DIRECTORY: z.string().optional(),
+  MAP_TILES_DIRECTORY: z.string().optional(),
 });
 export type Environment = z.infer<typeof environmentSchema>;

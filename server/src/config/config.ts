@@ -5,6 +5,7 @@ import { isLoopbackHost } from '../common/network.js';
 import { OperatorError } from '../errors/operator-error.js';
 import { environmentSchema, type Environment } from './config.schemas.js';
 
+const DEFAULT_MAP_TILES_DIRECTORY = resolve(import.meta.dirname, '../../map-tiles');
 const DEFAULT_WEB_DIRECTORY = resolve(import.meta.dirname, '../../../dist');
 
 /** The validated settings; docs/configuration.md describes each. The class is the injection token. */
@@ -27,6 +28,7 @@ export abstract class Config {
   abstract readonly allowedOrigins: (string | RegExp)[];
   /** Null when there is no web build. */
   abstract readonly webDirectory: string | null;
+  abstract readonly mapTilesDirectory: string;
 }
 
 function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
@@ -99,5 +101,6 @@ export function loadConfig(variables: NodeJS.ProcessEnv): Config {
     tlsProxyAddresses: environment.TLS_PROXY_ADDRESSES,
     allowedOrigins: environment.ALLOWED_ORIGINS,
     webDirectory: findWebDirectory(environment),
+    mapTilesDirectory: resolve(environment.MAP_TILES_DIRECTORY ?? DEFAULT_MAP_TILES_DIRECTORY),
   };
 }

@@ -6,7 +6,15 @@ import { decryptBytes, encryptBytes } from './encryption.js';
 import { KeysRepository } from './keys.repository.js';
 
 const KEY_SIZE_BYTES = 32;
-const KEY_PURPOSES = ['file', 'file-link', 'mail', 'one-time-code', 'redis-channel', 'throttle'] as const;
+const KEY_PURPOSES = [
+  'file',
+  'file-link',
+  'mail',
+  'map-tile',
+  'one-time-code',
+  'redis-channel',
+  'throttle',
+] as const;
 
 type KeyPurpose = (typeof KEY_PURPOSES)[number];
 
