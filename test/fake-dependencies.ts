@@ -7,6 +7,7 @@ import type { AppActivityState } from '@/infrastructure/app-activity/app-activit
 import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
 
 import { createFakePermissions } from './fake-permissions';
+import { createFakeFileDependencies } from './fake-files';
 import { fakeCacheEncryption, FakeKeyValueStorage, FakeSecretStore } from './fake-storage';
 
 export type FakeDependencies = ReturnType<typeof createFakeDependencies>;
@@ -15,6 +16,7 @@ export type FakeDependencies = ReturnType<typeof createFakeDependencies>;
 export function createFakeDependencies() {
   const appActivity = { state: createStore<AppActivityState>(() => 'active'), recordInteraction: jest.fn() };
   return {
+    ...createFakeFileDependencies(),
     keyValueStorage: new FakeKeyValueStorage(),
     secretStore: new FakeSecretStore(),
     cacheEncryption: fakeCacheEncryption,

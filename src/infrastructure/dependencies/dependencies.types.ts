@@ -2,6 +2,7 @@ import type { Platform } from '@/infrastructure/api/api.generated';
 import type { AppActivity } from '@/infrastructure/app-activity/app-activity.types';
 import type { Connectivity } from '@/infrastructure/connectivity/connectivity.types';
 import type { DeviceSecurity } from '@/infrastructure/device-security/device-security.types';
+import type { FilePicker, FileStore, MediaProcessor } from '@/infrastructure/files/files.types';
 import type { PermissionService } from '@/infrastructure/permissions/permission.service';
 import type { PushGateway } from '@/infrastructure/push/push.types';
 import type { CacheDependencies } from '@/infrastructure/storage/device-cache.manager';
@@ -12,6 +13,9 @@ export interface AppDependencies extends CacheDependencies {
   appActivity: AppActivity;
   permissions: PermissionService;
   createUuid: () => string;
+  fileStore: FileStore;
+  filePicker: FilePicker;
+  mediaProcessor: MediaProcessor;
   /** How this device appears in the account's device list. */
   device: { platform: Platform; name?: string };
   /** Absent in browsers. */

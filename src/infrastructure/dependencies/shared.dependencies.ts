@@ -3,6 +3,9 @@ import { randomUUID } from 'expo-crypto';
 
 import { createAppActivityMonitor } from '@/infrastructure/app-activity/app-activity.monitor';
 import { createConnectivityMonitor } from '@/infrastructure/connectivity/connectivity.monitor';
+import { filePicker } from '@/infrastructure/files/file.picker';
+import { fileStore } from '@/infrastructure/files/file.store';
+import { mediaProcessor } from '@/infrastructure/files/media.processor';
 import { createPermissionService } from '@/infrastructure/permissions/create-permission-service';
 import { secretStore } from '@/infrastructure/storage/secret.store';
 
@@ -18,4 +21,7 @@ export const sharedDependencies = {
   appActivity,
   permissions: createPermissionService(appActivity),
   createUuid: randomUUID,
+  fileStore,
+  filePicker,
+  mediaProcessor,
 } satisfies Partial<AppDependencies>;
