@@ -34,7 +34,7 @@ test('an older page loads without moving the visible messages', async ({ openApp
   );
   await expect(getBubble(page, 'Item 250.')).toBeInViewport();
   await scrollToBubble(page, 'Item 201.', -5000);
-  const anchor = getBubble(page, 'Item 201.');
+  const anchor = page.getByText('Item 201.');
   await anchor.hover({ trial: true });
   const initialBox = (await anchor.boundingBox())!;
 

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { buildUser } from '../account.builders';
@@ -51,9 +51,11 @@ export async function createMessagingFixture() {
   return { server, backend, dependencies, openChats, openConversation, setOnline };
 }
 
-/** Returns the queries for the message list. */
+/** Returns the queries for the message list, which is invisible and ignores presses until it has scrolled. */
 export async function findThread() {
-  return within(await screen.findByLabelText('Messages'));
+  const thread = within(await screen.findByLabelText('Messages'));
+  await waitFor(() => expect(thread.getAllByLabelText(/jump to date/)[0]).toBeVisible());
+  return thread;
 }
 
 export async function sendText(text: string) {

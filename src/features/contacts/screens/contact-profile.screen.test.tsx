@@ -4,6 +4,7 @@ import {
   createMessagingFixture,
   type MessagingFixture,
   elena,
+  findThread,
   jonas,
   mei,
 } from '@test/messaging/screen.actions';
@@ -26,7 +27,7 @@ async function findMentionLink(userId: string) {
   const chatId = fixture.backend.createDirectChat(elena.id, jonas.id);
   fixture.backend.sendText(jonas.id, chatId, 'Ask @Someone', { mentions: [{ userId, start: 4, length: 8 }] });
   await fixture.openConversation(/Jonas Weber/);
-  return screen.findByRole('link');
+  return (await findThread()).getByRole('link');
 }
 
 it('shows the contact details', async () => {

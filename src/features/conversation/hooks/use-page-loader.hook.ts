@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 
@@ -9,18 +10,22 @@ export interface PageLoader {
   loadPage: () => void;
 }
 
-/** Loads the next page at one end of a timeline and remembers a failure, so that the list can offer a retry. */
+/**
+ * Loads the next page at one end of a timeline once the viewport `isNear` that end. LegendList's own
+ * `onStartReached` is not used: after `onEndReached` it stays suppressed until the viewport has been far from
+ * both ends, which a fast scroll skips.
+ */
 export function usePageLoader(
   conversationId: string,
   method: 'loadOlder' | 'loadNewer',
-  hasMore: boolean,
+  { hasMore, isNear }: { hasMore: boolean; isNear: boolean },
 ): PageLoader {
   const { timelines } = useMessaging();
   const { mutate, isPending, isError } = useMutation({ mutationFn: () => timelines[method](conversationId) });
 
-  function loadPage(): void {
-    if (hasMore) mutate();
-  }
+  useEffect(() => {
+    if (hasMore && isNear) mutate();
+  }, [hasMore, isNear, mutate]);
 
-  return { hasMore, isLoading: isPending, hasFailed: isError, loadPage };
+  return { hasMore, isLoading: isPending, hasFailed: isError, loadPage: () => mutate() };
 }

@@ -115,3 +115,7 @@ export function buildThreadRows(content: ThreadContent): ThreadRow[] {
 export function findRowIndexBySequence(rows: readonly ThreadRow[], sequence: number): number {
   return rows.findIndex((row) => 'message' in row && row.message.sequence >= sequence);
 }
+
+export function includesMessage(rows: readonly ThreadRow[], message: Message | undefined): boolean {
+  return rows.some((row) => 'message' in row && row.message.id === message?.id);
+}

@@ -32,6 +32,7 @@ beforeEach(async () => {
 async function openChatWithMessage(senderId: string, fields: Partial<Message> = {}) {
   const message = fixture.backend.sendText(senderId, chatId, 'Pay 100', fields);
   await fixture.openConversation(/Jonas Weber/);
+  await findThread();
   return message;
 }
 

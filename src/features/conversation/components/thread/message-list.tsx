@@ -9,11 +9,13 @@ import { usePageLoader } from '../../hooks/use-page-loader.hook';
 import { useReadReceipt } from '../../hooks/use-read-receipt.hook';
 import { useScrollTarget } from '../../hooks/use-scroll-target.hook';
 import type { ScrollTarget } from '../../hooks/use-thread-jump.hook';
-import type { ThreadRow } from '../../rules/thread-rows.rules';
+import { includesMessage, type ThreadRow } from '../../rules/thread-rows.rules';
 import { FloatingDatePill } from './floating-date-pill';
 import { PageStatus } from './page-status';
 import { ScrollToLatestButton } from './scroll-to-latest-button';
 import { ThreadRowView } from './thread-row-view';
+
+const PREFETCH_ROW_COUNT = 20;
 
 /** A row that only flashes past during a jump does not count as seen. */
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 80 };
@@ -43,8 +45,6 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<LegendListRef>(null);
-  const olderPage = usePageLoader(conversation.id, 'loadOlder', hasOlder);
-  const newerPage = usePageLoader(conversation.id, 'loadNewer', hasNewer);
   const [viewport, setViewport] = useState<{ rows: ThreadRow[]; isAtEnd: boolean }>({
     rows: [],
     isAtEnd: true,
@@ -52,7 +52,17 @@ export function MessageList({
   const isShowingLatest = viewport.isAtEnd && !hasNewer;
   const { initialPosition, highlightedSequence } = useScrollTarget(listRef, rows, target, isShowingLatest);
 
-  useReadReceipt(viewport.rows.flatMap((row) => ('message' in row ? row.message : [])).at(-1));
+  const visibleMessages = viewport.rows.flatMap((row) => ('message' in row ? row.message : []));
+  const olderPage = usePageLoader(conversation.id, 'loadOlder', {
+    hasMore: hasOlder,
+    isNear: includesMessage(rows.slice(0, PREFETCH_ROW_COUNT), visibleMessages.at(0)),
+  });
+  const newerPage = usePageLoader(conversation.id, 'loadNewer', {
+    hasMore: hasNewer,
+    isNear: includesMessage(rows.slice(-PREFETCH_ROW_COUNT), visibleMessages.at(-1)),
+  });
+
+  useReadReceipt(visibleMessages.at(-1));
 
   return (
     <View role="log" aria-label={t('conversation.messages')} aria-live="off" className="flex-1">
@@ -76,10 +86,6 @@ export function MessageList({
         initialScrollIndex={initialPosition}
         maintainScrollAtEnd={!hasNewer}
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
-        onStartReached={olderPage.loadPage}
-        onStartReachedThreshold={1}
-        onEndReached={newerPage.loadPage}
-        onEndReachedThreshold={1}
         ListHeaderComponent={<PageStatus loader={olderPage} hasArchiveNotice={conversation.archived} />}
         ListFooterComponent={<PageStatus loader={newerPage} />}
         viewabilityConfig={VIEWABILITY_CONFIG}
