@@ -18,11 +18,10 @@ function createSecurityHeaders(publicUrl: string): RequestHandler {
       directives: {
         defaultSrc: ["'self'"],
         baseUri: ["'self'"],
-        connectSrc: ["'self'", 'blob:', 'blob:', publicUrl, publicUrl.replace(/^http/, 'ws')],
+        connectSrc: ["'self'", 'blob:', publicUrl, publicUrl.replace(/^http/, 'ws')],
         formAction: ["'self'"],
         frameAncestors: ["'none'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
-        mediaSrc: ["'self'", 'blob:'],
         mediaSrc: ["'self'", 'blob:'],
         objectSrc: ["'none'"],
         // The AAC encoder for voice notes is WebAssembly, in a worker that it creates from a blob.
