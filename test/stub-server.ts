@@ -107,11 +107,12 @@ export class StubServer {
       throw buildApiError('not_found', { message: `No stub handles ${message.method} ${pathname}` });
 
     const pathParameters = Object.entries(route.pattern.exec(pathname)?.groups ?? {});
-    const json = await text(message);
+    const bodyText = await text(message);
+    const isJson = bodyText !== '' && message.headers['content-type'] !== 'text/csv';
     const request = {
       path: Object.fromEntries(pathParameters.map(([name, value]) => [name, decodeURIComponent(value)])),
       query: Object.fromEntries(searchParams),
-      body: json === '' ? undefined : JSON.parse(json),
+      body: isJson ? JSON.parse(bodyText) : bodyText || undefined,
       headers: message.headers,
     };
     this.requests.push({ route, request });

@@ -10,12 +10,12 @@ import type { User } from '../src/users/users.schemas.js';
 import { createDatabaseIfAbsent } from './create-database.js';
 import { Mailbox } from './mailbox.js';
 import { ManualClock } from './manual-clock.js';
+import { seedSampleAdministration } from './sample-administration.js';
 import { seedSampleConversations } from './sample-conversations.js';
 import {
   SAMPLE_ORGANISATION_NAME,
   SAMPLE_PASSWORD,
   SAMPLE_PEOPLE,
-  type SamplePersonKey,
   type SampleUsers,
 } from './sample-people.js';
 
@@ -54,11 +54,7 @@ export async function seedDatabase(config: Config): Promise<void> {
     }
     clock.set(new Date());
     await seedSampleConversations({ app, users, clock });
-    // People who have left wrote their messages while they were still active.
-    for (const [key, user] of Object.entries(users)) {
-      if (!SAMPLE_PEOPLE[key as SamplePersonKey].active) {
-        await app.get(AdminUsersService).updateUser(user.id, { active: false });
-      }
-    }
+    clock.set(new Date());
+    await seedSampleAdministration(app, users);
   });
 }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AuditLogModule } from '../audit-log/audit-log.module.js';
 import { DevicesModule } from '../devices/devices.module.js';
 import { MailModule } from '../mail/mail.module.js';
 import { ThrottleModule } from '../throttle/throttle.module.js';
@@ -8,7 +9,7 @@ import { SignInController } from './sign-in.controller.js';
 import { SignInService } from './sign-in.service.js';
 
 @Module({
-  imports: [DevicesModule, MailModule, ThrottleModule, UsersModule],
+  imports: [AuditLogModule, DevicesModule, MailModule, ThrottleModule, UsersModule],
   controllers: [SignInController],
   providers: [ChallengesRepository, SignInService],
 })

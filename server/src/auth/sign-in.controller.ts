@@ -38,7 +38,10 @@ export class SignInController {
   @Post('verify')
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ standardSchema: signInResultSchema })
-  completeSignIn(@Body({ schema: verifyRequestSchema }) request: VerifyRequest): Promise<SignInResult> {
-    return this.signInService.completeSignIn(request);
+  completeSignIn(
+    @Body({ schema: verifyRequestSchema }) request: VerifyRequest,
+    @Ip() ipAddress: string,
+  ): Promise<SignInResult> {
+    return this.signInService.completeSignIn(request, ipAddress);
   }
 }

@@ -1,5 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
+import type { SignInFailureReason } from '../audit-log/audit-event.schemas.js';
+import { AuditLogService } from '../audit-log/audit-log.service.js';
 import { Clock, MINUTE_MS, SECOND_MS } from '../common/clock.js';
 import { Database, type Queryable } from '../database/database.js';
 import { DevicesService } from '../devices/devices.service.js';
@@ -31,6 +33,13 @@ function createCredentialsError(): ApiError {
   return new ApiError('invalid_credentials', 'username or password is wrong');
 }
 
+function getFailureReason(account: Account | null): SignInFailureReason {
+  if (!account) {
+    return 'unknown_username';
+  }
+  return account.user.active ? 'wrong_password' : 'account_deactivated';
+}
+
 function createChallengeError(challengeId: string): ApiError {
   return new ApiError('challenge_expired', `challenge ${challengeId} is expired, used or out of attempts`);
 }
@@ -40,6 +49,7 @@ function createChallengeError(challengeId: string): ApiError {
 export class SignInService implements OnModuleInit {
   constructor(
     private readonly accountsRepository: AccountsRepository,
+    private readonly auditLogService: AuditLogService,
     private readonly challengesRepository: ChallengesRepository,
     private readonly clock: Clock,
     private readonly database: Database,
@@ -87,19 +97,22 @@ export class SignInService implements OnModuleInit {
     return { challengeId };
   }
 
-  async completeSignIn({
-    challengeId,
-    oneTimeCode,
-    platform,
-    deviceName,
-  }: VerifyRequest): Promise<SignInResult> {
-    const { userId } = await this.checkCode(challengeId, oneTimeCode);
+  async completeSignIn(
+    { challengeId, oneTimeCode, platform, deviceName }: VerifyRequest,
+    ipAddress: string,
+  ): Promise<SignInResult> {
+    const { userId } = await this.checkCode(challengeId, oneTimeCode, ipAddress);
     const result = await this.database.runTransaction(async (transaction) => {
       const { user } = await this.accountsRepository.lockAccount(transaction, userId);
       if (!(await this.challengesRepository.deleteChallenge(transaction, challengeId))) {
         throw createChallengeError(challengeId);
       }
       const device = { userId, platform, name: deviceName ?? null };
+      await this.auditLogService.recordEvent(
+        transaction,
+        { userId, ipAddress },
+        { type: 'signed_in', platform, deviceName: device.name },
+      );
       return { ...(await this.devicesService.createDevice(transaction, device)), user };
     });
     await this.throttle.resetAttempts([getOneTimeCodeLimit(userId)]);
@@ -113,13 +126,19 @@ export class SignInService implements OnModuleInit {
     const account = await this.accountsRepository.findByEmail(username);
     const isPasswordCorrect = await verifyPassword(account?.passwordHash ?? null, password);
     if (!isPasswordCorrect || !account?.user.active) {
+      // An unknown username is not recorded, since people type their password into that field by mistake.
+      await this.auditLogService.recordEvent(
+        this.database,
+        { userId: account?.user.id ?? null, ipAddress },
+        { type: 'sign_in_failed', reason: getFailureReason(account) },
+      );
       throw createCredentialsError();
     }
     await this.throttle.refundAttempt(limits);
     return account;
   }
 
-  private async checkCode(challengeId: string, code: string): Promise<Challenge> {
+  private async checkCode(challengeId: string, code: string, ipAddress: string): Promise<Challenge> {
     const cutoff = this.clock.getOffsetTime(-CODE_VALIDITY_MS);
     const challenge = await this.challengesRepository.consumeAttempt(
       challengeId,
@@ -130,6 +149,11 @@ export class SignInService implements OnModuleInit {
       throw createChallengeError(challengeId);
     }
     if (!timingSafeEqual(challenge.codeHash, this.hashCode(challengeId, code))) {
+      await this.auditLogService.recordEvent(
+        this.database,
+        { userId: challenge.userId, ipAddress },
+        { type: 'sign_in_failed', reason: 'wrong_code' },
+      );
       throw new ApiError('invalid_one_time_code', 'oneTimeCode is wrong', { field: 'oneTimeCode' });
     }
     return challenge;

@@ -20,6 +20,8 @@ export const STATUS_BY_ERROR_CODE = {
   email_taken: 409,
   extension_taken: 409,
   last_admin: 409,
+  email_recently_changed: 409,
+  import_invalid: 409,
   member_unavailable: 409,
   group_full: 409,
   owner_must_transfer: 409,

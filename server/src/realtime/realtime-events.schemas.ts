@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { errorCodeSchema } from '../errors/errors.schemas.js';
 import { messagingClientEvents, messagingServerEvents } from '../messaging-events.schemas.js';
+import { organisationSchema } from '../organisation/organisation.schemas.js';
 import { presenceClientEvents, presenceServerEvents } from '../presence/presence.schemas.js';
 import { userSchema } from '../users/users.schemas.js';
 
@@ -16,6 +17,7 @@ export const serverEventsSchema = z
   .object({
     'session:ended': z.object({ code: errorCodeSchema }),
     'user:changed': userSchema,
+    'organisation:changed': organisationSchema,
     ...presenceServerEvents,
     ...messagingServerEvents,
   })

@@ -14,6 +14,6 @@ export class DirectoryController {
   listUsers(@Query({ schema: directoryQuerySchema }) query: DirectoryQuery): Promise<UserList> {
     return query.ids
       ? this.directoryService.listUsersByIds(query.ids)
-      : this.directoryService.searchUsers('active-members', query);
+      : this.directoryService.searchUsers(query);
   }
 }

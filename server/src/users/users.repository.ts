@@ -9,11 +9,9 @@ type UserFields = Pick<
   'email' | 'displayName' | 'title' | 'department' | 'extension' | 'roles' | 'active' | 'language'
 >;
 
-export type UserScope = 'active-members' | 'all-accounts';
 export type UserSortKey = [displayName: string, id: string];
 
 interface UserFilter {
-  scope: UserScope;
   /** Each must be the prefix of a word; an empty list matches everyone. */
   terms: string[];
   after: UserSortKey | null;
@@ -22,20 +20,21 @@ interface UserFilter {
 
 const FIELD_COLUMNS =
   'email, display_name, title, department, extension, roles, active, language, search_vector';
-const FIELD_PARAMETERS = '$1, $2, $3, $4, $5, $6, $7, $8, array_to_tsvector($9)';
+/** Selects FIELD_COLUMNS from FIELD_INPUT, the result of `serialiseFields` in $1. */
+const FIELD_VALUES = `email, "displayName", title, department, extension, roles, active, language,
+  array_to_tsvector("searchTokens")`;
+const FIELD_INPUT = `json_to_recordset($1) AS input (email text, "displayName" text, title text, department text,
+  extension text, roles text[], active boolean, language text, "searchTokens" text[])`;
 
-function getFieldValues({
-  email,
-  displayName,
-  title,
-  department,
-  extension,
-  roles,
-  active,
-  language,
-}: UserFields): unknown[] {
-  const searchableValues = [email, displayName, title, department, extension];
-  return [...searchableValues, roles, active, language, getIndexTokens(searchableValues.join(' '))];
+function serialiseFields(users: UserFields[]): string {
+  return JSON.stringify(
+    users.map((user) => {
+      const searchableText = [user.email, user.displayName, user.title, user.department, user.extension].join(
+        ' ',
+      );
+      return { ...user, searchTokens: getIndexTokens(searchableText) };
+    }),
+  );
 }
 
 @Injectable()
@@ -59,46 +58,42 @@ export class UsersRepository {
   }
 
   /** The subquery keeps PostgreSQL from computing the presence of every match before it applies `limit`. */
-  async findMatching({ scope, terms, after, limit }: UserFilter): Promise<User[]> {
+  async findMatching({ terms, after, limit }: UserFilter): Promise<User[]> {
     const rows = await this.database.query<UserRow>(
       `SELECT ${USER_COLUMNS} FROM (
          SELECT * FROM users
-         WHERE ($1 OR is_active_member)
-           AND ($2::tsquery IS NULL OR search_vector @@ $2)
-           AND ($3::text IS NULL OR (display_name, id) > ($3, $4::uuid))
+         WHERE is_active_member
+           AND ($1::tsquery IS NULL OR search_vector @@ $1)
+           AND ($2::text IS NULL OR (display_name, id) > ($2, $3::uuid))
          ORDER BY display_name, id
-         LIMIT $5
+         LIMIT $4
        ) AS users
        ORDER BY display_name, id`,
-      [
-        scope === 'all-accounts',
-        terms.length > 0 ? formatTsQuery(terms) : null,
-        after?.[0],
-        after?.[1],
-        limit,
-      ],
+      [terms.length > 0 ? formatTsQuery(terms) : null, after?.[0], after?.[1], limit],
     );
     return rows.map(toUser);
   }
 
-  async insertUser(
+  async insertUsers(
     transaction: Queryable,
     orgId: string,
-    fields: UserFields,
+    users: UserFields[],
     createdAt: Date,
-  ): Promise<User> {
-    const row = await transaction.queryOne<UserRow>(
-      `INSERT INTO users (${FIELD_COLUMNS}, org_id, created_at) VALUES (${FIELD_PARAMETERS}, $10, $11)
+  ): Promise<User[]> {
+    const rows = await transaction.query<UserRow>(
+      `INSERT INTO users (${FIELD_COLUMNS}, org_id, created_at)
+       SELECT ${FIELD_VALUES}, $2, $3 FROM ${FIELD_INPUT}
        RETURNING ${USER_COLUMNS}`,
-      [...getFieldValues(fields), orgId, createdAt],
+      [serialiseFields(users), orgId, createdAt],
     );
-    return toUser(row);
+    return rows.map(toUser);
   }
 
   async updateUser(transaction: Queryable, userId: string, fields: UserFields): Promise<User> {
     const row = await transaction.queryOne<UserRow>(
-      `UPDATE users SET (${FIELD_COLUMNS}) = (${FIELD_PARAMETERS}) WHERE id = $10 RETURNING ${USER_COLUMNS}`,
-      [...getFieldValues(fields), userId],
+      `UPDATE users SET (${FIELD_COLUMNS}) = (SELECT ${FIELD_VALUES} FROM ${FIELD_INPUT})
+       WHERE id = $2 RETURNING ${USER_COLUMNS}`,
+      [serialiseFields([fields]), userId],
     );
     return toUser(row);
   }

@@ -60,6 +60,8 @@ export type User = z.infer<typeof userSchema>;
 export const userListSchema = createListSchema(userSchema).meta({ id: 'UserList' });
 export type UserList = z.infer<typeof userListSchema>;
 
+export const userSortKeySchema = z.tuple([nameSchema, uuidSchema]);
+
 export const userSearchQuerySchema = pageQuerySchema.extend({
   query: createTextSchema({ minLength: 0, maxLength: MAX_EMAIL_LENGTH, trim: true }).optional(),
 });

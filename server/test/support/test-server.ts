@@ -7,6 +7,7 @@ import { ManualClock } from '../../dev/manual-clock.js';
 import type { CreateUserRequest, UpdateUserRequest } from '../../src/admin/admin-users.schemas.js';
 import { AdminUsersService } from '../../src/admin/admin-users.service.js';
 import { createApplication, startApplication } from '../../src/application.js';
+import { OPERATOR_ACTOR } from '../../src/audit-log/audit-actor.js';
 import type { Config } from '../../src/config/config.js';
 import { Database } from '../../src/database/database.js';
 import { DevicesService } from '../../src/devices/devices.service.js';
@@ -126,7 +127,7 @@ export class TestServer {
 
   /** Edits an account as an admin would. */
   updateUser(userId: string, changes: UpdateUserRequest) {
-    return this.app.get(AdminUsersService).updateUser(userId, changes);
+    return this.app.get(AdminUsersService).updateUser(OPERATOR_ACTOR, userId, changes);
   }
 }
 

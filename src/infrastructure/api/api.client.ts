@@ -50,11 +50,15 @@ export class ApiClient {
   private async sendRequest<Body>(
     method: HttpMethod,
     pathTemplate: string,
-    { path = {}, query, body, signal }: RequestOptions = {},
+    { path = {}, query, body, csvBytes, signal }: RequestOptions = {},
   ): Promise<Body> {
     const url = expandPathTemplate(pathTemplate, path);
+    // axios sends the whole buffer behind a view, so it gets an exact copy.
+    const content = csvBytes
+      ? { data: new Uint8Array(csvBytes).buffer, headers: { 'Content-Type': 'text/csv' } }
+      : { data: body };
     try {
-      const response = await this.http.request<Body>({ method, url, params: query, data: body, signal });
+      const response = await this.http.request<Body>({ method, url, params: query, signal, ...content });
       return response.data;
     } catch (error) {
       if (!isAxiosError<unknown>(error)) throw error;

@@ -17,9 +17,13 @@ type ParameterOptions<Definition> = Definition extends { parameters: infer Group
   ? Omit<Groups, 'header' | 'cookie'>
   : never;
 
+type CsvOption<Definition> = Definition extends { requestBody: { content: { 'text/csv': unknown } } }
+  ? { csvBytes: Uint8Array }
+  : { csvBytes?: never };
+
 type BodyOption<Definition> = Definition extends { requestBody: JsonContent<infer Body> }
   ? { body: Body }
-  : { body?: never };
+  : { body?: never } & CsvOption<Definition>;
 
 export type ApiRequest<Method extends HttpMethod, Path extends ApiPath<Method>> = ParameterOptions<
   Operation<Method, Path>
@@ -44,5 +48,6 @@ export interface RequestOptions {
   path?: Record<string, string | number>;
   query?: object;
   body?: unknown;
+  csvBytes?: Uint8Array;
   signal?: AbortSignal;
 }
