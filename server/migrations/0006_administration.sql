@@ -3,7 +3,7 @@
 ALTER TABLE organisations
   ADD COLUMN archive_new_conversations boolean NOT NULL DEFAULT false,
   -- The area of the bundled map tiles.
-  ADD COLUMN default_map_area jsonb NOT NULL DEFAULT '{"lat": 37.7749, "lng": -122.4194, "zoom": 15}';
+  ADD COLUMN default_map_area jsonb NOT NULL DEFAULT '{"lat": 37.7664, "lng": -122.4481, "zoom": 15}';
 
 ALTER TABLE users ADD COLUMN email_changed_at timestamptz;
 

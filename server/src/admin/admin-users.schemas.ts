@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { timestampSchema } from '../common/common.schemas.js';
+import { createListSchema } from '../common/pagination.js';
 import {
   emailSchema,
   extensionSchema,
@@ -6,6 +8,8 @@ import {
   nameSchema,
   optionalNameSchema,
   roleSchema,
+  userSchema,
+  userSearchQuerySchema,
 } from '../users/users.schemas.js';
 
 const rolesSchema = z
@@ -33,3 +37,27 @@ export type CreateUserRequest = z.infer<typeof createUserRequestSchema>;
 
 export const updateUserRequestSchema = createUserRequestSchema.partial().meta({ id: 'UpdateUserRequest' });
 export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>;
+
+const accountStatusSchema = z
+  .enum(['active', 'invited', 'inactive'])
+  .meta({ id: 'AccountStatus', description: 'An invited account is active but has no password yet' });
+export type AccountStatus = z.infer<typeof accountStatusSchema>;
+
+const adminUserSchema = userSchema
+  .extend({ status: accountStatusSchema, deviceCount: z.int(), lastSeen: timestampSchema.nullable() })
+  .meta({ id: 'AdminUser' });
+export type AdminUser = z.infer<typeof adminUserSchema>;
+
+export const adminUserListSchema = createListSchema(adminUserSchema)
+  .extend({
+    totalCount: z.int().describe('The accounts that match the filters'),
+    statusCounts: z.object({ active: z.int(), invited: z.int(), inactive: z.int() }).describe('All accounts'),
+  })
+  .meta({ id: 'AdminUserList' });
+export type AdminUserList = z.infer<typeof adminUserListSchema>;
+
+export const adminUserQuerySchema = userSearchQuerySchema.extend({
+  role: roleSchema.optional(),
+  status: accountStatusSchema.optional(),
+});
+export type AdminUserQuery = z.infer<typeof adminUserQuerySchema>;

@@ -1,6 +1,10 @@
 import { Injectable } from '@nestjs/common';
+import assert from 'node:assert';
 import { isDeepStrictEqual } from 'node:util';
-import { Clock } from '../common/clock.js';
+import type { AuditActor } from '../audit-log/audit-actor.js';
+import { AuditLogService } from '../audit-log/audit-log.service.js';
+import { findChangedValues, toMemberCreatedEvent, toMemberSubject } from '../audit-log/audit-values.js';
+import { Clock, DAY_MS } from '../common/clock.js';
 import { isUniqueViolation } from '../database/database-errors.js';
 import { Database, type Queryable, type Transaction } from '../database/database.js';
 import { DevicesService } from '../devices/devices.service.js';
@@ -14,7 +18,15 @@ import { AccountsRepository, type Account } from '../users/accounts.repository.j
 import { UserEvents } from '../users/user-events.js';
 import { UsersRepository } from '../users/users.repository.js';
 import type { User } from '../users/users.schemas.js';
+import { AdminUsersRepository } from './admin-users.repository.js';
 import type { CreateUserRequest, UpdateUserRequest } from './admin-users.schemas.js';
+import { InvitationsService } from './invitations.service.js';
+
+/**
+ * A reset link and the one-time codes all go to the account's address, so an admin who changes it could sign in
+ * as the member. During this delay the member, who is notified and signed out, can object.
+ */
+const RESET_DELAY_AFTER_EMAIL_CHANGE_MS = DAY_MS;
 
 function isActiveMember(user: User): boolean {
   return user.active && user.roles.includes('member');
@@ -34,9 +46,12 @@ function rethrowAsConflict(error: unknown): never {
 export class AdminUsersService {
   constructor(
     private readonly accountsRepository: AccountsRepository,
+    private readonly adminUsersRepository: AdminUsersRepository,
+    private readonly auditLogService: AuditLogService,
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly devicesService: DevicesService,
+    private readonly invitationsService: InvitationsService,
     private readonly mailService: MailService,
     private readonly organisationService: OrganisationService,
     private readonly passwordLinks: PasswordLinksService,
@@ -46,37 +61,54 @@ export class AdminUsersService {
     private readonly usersRepository: UsersRepository,
   ) {}
 
-  /** Creates an account without a password, and mails nothing. */
-  async createUser(transaction: Queryable, request: CreateUserRequest): Promise<User> {
+  /** Creates accounts without a password, and mails nothing. */
+  async createUsers(transaction: Queryable, requests: CreateUserRequest[]): Promise<User[]> {
     const { id: orgId, defaultLanguage } = await this.organisationService.getOrganisation(transaction);
-    const fields = {
-      title: null,
-      department: null,
-      active: true,
-      language: defaultLanguage,
-      ...request,
-    };
+    const users = requests.map(
+      ({ title = null, department = null, active = true, language = defaultLanguage, ...fields }) => ({
+        ...fields,
+        title,
+        department,
+        active,
+        language,
+      }),
+    );
     return this.usersRepository
-      .insertUser(transaction, orgId, fields, this.clock.now())
+      .insertUsers(transaction, orgId, users, this.clock.now())
       .catch(rethrowAsConflict);
   }
 
+  async createUser(transaction: Queryable, request: CreateUserRequest): Promise<User> {
+    const [user] = await this.createUsers(transaction, [request]);
+    assert(user, `insert of ${request.email} returned no row`);
+    return user;
+  }
+
   /** Creates an account and mails its invitation; an inactive account gets it on activation. */
-  async inviteUser(request: CreateUserRequest): Promise<User> {
+  async inviteUser(actor: AuditActor, request: CreateUserRequest): Promise<User> {
     return this.database.runTransaction(async (transaction) => {
       const user = await this.createUser(transaction, request);
       if (user.active) {
-        await this.passwordLinks.mailLink(transaction, user, 'invitation');
+        await this.invitationsService.mailInvitation(transaction, user);
       }
+      await this.auditLogService.recordEvent(transaction, actor, toMemberCreatedEvent(user));
       transaction.afterCommit(() => this.publisher.publishToEveryone('user:changed', user));
       return user;
     });
   }
 
-  async updateUser(userId: string, request: UpdateUserRequest): Promise<User> {
+  async updateUser(actor: AuditActor, userId: string, request: UpdateUserRequest): Promise<User> {
     const { previousUser, user } = await this.database.runTransaction(async (transaction) => {
       await this.usersRepository.lockAdminRole(transaction);
       const account = await this.accountsRepository.lockAccount(transaction, userId);
+      const changes = findChangedValues(account.user, request);
+      if (changes) {
+        await this.auditLogService.recordEvent(transaction, actor, {
+          type: 'member_updated',
+          member: toMemberSubject(account.user),
+          ...changes,
+        });
+      }
       const updatedUser = await this.usersRepository
         .updateUser(transaction, userId, { ...account.user, ...request })
         .catch(rethrowAsConflict);
@@ -97,14 +129,45 @@ export class AdminUsersService {
   }
 
   /** Mails a reset link, or a new invitation when the user has not set a password yet. */
-  async issuePasswordReset(userId: string): Promise<void> {
+  async issuePasswordReset(actor: AuditActor, userId: string): Promise<void> {
     await this.database.runTransaction(async (transaction) => {
       const { user, passwordHash } = await this.accountsRepository.lockAccount(transaction, userId);
       if (!user.active) {
         throw new ApiError('member_unavailable', `user ${userId} is deactivated`);
       }
-      await this.passwordLinks.mailLink(transaction, user, passwordHash ? 'passwordReset' : 'invitation');
+      if (passwordHash === null) {
+        await this.invitationsService.mailInvitation(transaction, user);
+      } else {
+        await this.assertResetDelayElapsed(transaction, userId);
+        await this.passwordLinks.mailLink(transaction, user, 'passwordReset');
+      }
+      await this.auditLogService.recordEvent(transaction, actor, {
+        type: passwordHash === null ? 'invitation_sent' : 'password_reset_issued',
+        member: toMemberSubject(user),
+        email: user.email,
+      });
     });
+  }
+
+  async signOutDevices(actor: AuditActor, userId: string): Promise<void> {
+    await this.database.runTransaction(async (transaction) => {
+      const { user } = await this.accountsRepository.lockAccount(transaction, userId);
+      await this.devicesService.revokeUserDevices(transaction, userId);
+      await this.auditLogService.recordEvent(transaction, actor, {
+        type: 'devices_signed_out',
+        member: toMemberSubject(user),
+      });
+    });
+  }
+
+  private async assertResetDelayElapsed(transaction: Queryable, userId: string): Promise<void> {
+    const changedAt = await this.adminUsersRepository.findEmailChangeTime(transaction, userId);
+    if (changedAt && this.clock.getElapsedMs(changedAt) < RESET_DELAY_AFTER_EMAIL_CHANGE_MS) {
+      throw new ApiError(
+        'email_recently_changed',
+        `email of user ${userId} changed at ${changedAt.toISOString()}, less than 24 hours ago`,
+      );
+    }
   }
 
   /** Withdraws the sessions, codes and links that a change of `active` or `email` invalidates. */
@@ -114,6 +177,9 @@ export class AdminUsersService {
       return;
     }
     await this.accountsRepository.deleteMailedSecrets(transaction, user.id);
+    if (hasEmailChanged && previous.passwordHash !== null) {
+      await this.adminUsersRepository.updateEmailChangeTime(transaction, user.id, this.clock.now());
+    }
     if (hasEmailChanged) {
       await this.mailService.queueMail(transaction, previous.user, {
         type: 'emailChanged',
@@ -127,7 +193,7 @@ export class AdminUsersService {
     // After a reactivation this keeps the earlier tokens from working again.
     await this.devicesService.revokeUserDevices(transaction, user.id);
     if (previous.passwordHash === null) {
-      await this.passwordLinks.mailLink(transaction, user, 'invitation');
+      await this.invitationsService.mailInvitation(transaction, user);
     }
   }
 }

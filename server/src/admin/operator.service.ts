@@ -1,4 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { OPERATOR_ACTOR } from '../audit-log/audit-actor.js';
+import { AuditLogService } from '../audit-log/audit-log.service.js';
+import { toMemberCreatedEvent, toMemberSubject } from '../audit-log/audit-values.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { OperatorError } from '../errors/operator-error.js';
@@ -14,6 +17,7 @@ export class OperatorService {
   constructor(
     private readonly accountsRepository: AccountsRepository,
     private readonly adminUsersService: AdminUsersService,
+    private readonly auditLogService: AuditLogService,
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly organisationRepository: OrganisationRepository,
@@ -35,6 +39,7 @@ export class OperatorService {
         ...admin,
         roles: ['member', 'admin'],
       });
+      await this.auditLogService.recordEvent(transaction, OPERATOR_ACTOR, toMemberCreatedEvent(user));
       return this.passwordLinks.mailLink(transaction, user, 'invitation');
     });
   }
@@ -44,6 +49,11 @@ export class OperatorService {
     if (!account?.user.active) {
       throw new OperatorError(`No active account has the e-mail address ${email}.`);
     }
+    await this.auditLogService.recordEvent(this.database, OPERATOR_ACTOR, {
+      type: 'password_reset_issued',
+      member: toMemberSubject(account.user),
+      email,
+    });
     return this.passwordLinks.createLink(this.database, account.user.id, 'passwordReset');
   }
 }

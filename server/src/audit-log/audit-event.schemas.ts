@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { uuidSchema } from '../common/common.schemas.js';
+import { timestampSchema, uuidSchema } from '../common/common.schemas.js';
 import { platformSchema } from '../devices/devices.schemas.js';
 import { organisationSettingsSchema } from '../organisation/organisation.schemas.js';
 import { roleSchema, userSchema } from '../users/users.schemas.js';

@@ -11,14 +11,14 @@ import { UserEvents } from '../users/user-events.js';
 import { ConversationManagementRepository } from './conversation-management.repository.js';
 import type { Conversation, CreateConversationRequest } from './conversations.schemas.js';
 import { ConversationsService } from './conversations.service.js';
+import { GroupEditor } from './group-editor.js';
 
-const MAX_MEMBER_COUNT = 500;
-
-/** Creates conversations and manages groups. A request that changes nothing leaves no system message. */
+/** Creates a member's conversations and lets owners manage their groups. */
 @Injectable()
 export class ConversationManagementService implements OnModuleInit {
   constructor(
     private readonly database: Database,
+    private readonly groupEditor: GroupEditor,
     private readonly publisher: RealtimePublisher,
     private readonly userEvents: UserEvents,
     private readonly writer: ConversationWriter,
@@ -47,10 +47,7 @@ export class ConversationManagementService implements OnModuleInit {
     const conversationId = await this.writer.createConversation(
       { orgId, createdBy: userId, type: request.type, ...attributes },
       async (conversation, transaction) => {
-        await this.addNewMembers(transaction, conversation, userIds);
-        if (request.type === 'group') {
-          conversation.appendSystemMessage(userId, { type: 'group_created', title: request.title });
-        }
+        await this.groupEditor.addInitialMembers(transaction, conversation, userId, userIds);
         return conversation.id;
       },
     );
@@ -60,10 +57,7 @@ export class ConversationManagementService implements OnModuleInit {
   async renameGroup(actorId: string, groupId: string, title: string): Promise<Conversation> {
     await this.writer.changeConversation(groupId, async (group, transaction) => {
       await this.assertOwner(transaction, group, actorId);
-      if (title !== group.initialState.title) {
-        await this.repository.updateTitle(transaction, groupId, title);
-        group.appendSystemMessage(actorId, { type: 'group_renamed', title });
-      }
+      await this.groupEditor.renameGroup(transaction, group, actorId, title);
     });
     return this.conversations.getConversation(actorId, groupId);
   }
@@ -71,10 +65,7 @@ export class ConversationManagementService implements OnModuleInit {
   async addMembers(actorId: string, groupId: string, userIds: string[]): Promise<Conversation> {
     await this.writer.changeConversation(groupId, async (group, transaction) => {
       await this.assertOwner(transaction, group, actorId);
-      const addedIds = await this.addNewMembers(transaction, group, userIds);
-      if (addedIds.length > 0) {
-        group.appendSystemMessage(actorId, { type: 'members_added', userIds: addedIds });
-      }
+      await this.groupEditor.addMembers(transaction, group, actorId, userIds);
     });
     return this.conversations.getConversation(actorId, groupId);
   }
@@ -85,27 +76,14 @@ export class ConversationManagementService implements OnModuleInit {
     }
     return this.writer.changeConversation(groupId, async (group, transaction) => {
       await this.assertOwner(transaction, group, actorId);
-      const member = group.findMember(userId);
-      if (member) {
-        group.removeMember(member);
-        group.appendSystemMessage(actorId, { type: 'member_removed', userId });
-      }
+      await this.groupEditor.removeMember(transaction, group, actorId, userId);
     });
   }
 
   async setOwner(actorId: string, groupId: string, userId: string): Promise<Conversation> {
     await this.writer.changeConversation(groupId, async (group, transaction) => {
       await this.assertOwner(transaction, group, actorId);
-      if (!group.findMember(userId)?.isActive) {
-        throw new ApiError(
-          'member_unavailable',
-          `user ${userId} is not an active member of group ${groupId}`,
-        );
-      }
-      if (userId !== actorId) {
-        await this.repository.updateOwner(transaction, groupId, userId);
-        group.appendSystemMessage(actorId, { type: 'owner_changed', userId });
-      }
+      await this.groupEditor.setOwner(transaction, group, actorId, userId);
     });
     return this.conversations.getConversation(actorId, groupId);
   }
@@ -116,15 +94,7 @@ export class ConversationManagementService implements OnModuleInit {
       if (group.initialState.type === 'direct') {
         throw new ApiError('forbidden', `conversation ${groupId} is a direct chat and cannot be left`);
       }
-      const isOwner = userId === (await this.repository.findOwnerId(transaction, groupId));
-      if (isOwner && getActiveUserIds(group.members).length > 1) {
-        throw new ApiError(
-          'owner_must_transfer',
-          `group ${groupId} needs another owner before user ${userId} leaves`,
-        );
-      }
-      group.removeMember(member);
-      group.appendSystemMessage(userId, { type: 'member_left' });
+      await this.groupEditor.removeMember(transaction, group, userId, member.userId);
     });
   }
 
@@ -137,27 +107,6 @@ export class ConversationManagementService implements OnModuleInit {
     if (member.userId !== (await this.repository.findOwnerId(transaction, group.id))) {
       throw new ApiError('not_group_owner', `user ${userId} is not the owner of conversation ${group.id}`);
     }
-  }
-
-  /** Adds those of `userIds` who are not yet members, and returns their ids. */
-  private async addNewMembers(
-    transaction: Queryable,
-    conversation: LockedConversation,
-    userIds: string[],
-  ): Promise<string[]> {
-    const newIds = [...new Set(userIds)].filter((userId) => !conversation.findMember(userId));
-    const memberCount = conversation.members.length + newIds.length;
-    if (memberCount > MAX_MEMBER_COUNT) {
-      throw new ApiError('group_full', `memberCount ${memberCount} exceeds limit ${MAX_MEMBER_COUNT}`);
-    }
-    const unavailableId = await this.repository.findUnavailableUserId(transaction, newIds);
-    if (unavailableId) {
-      throw new ApiError('member_unavailable', `user ${unavailableId} is not an active member account`);
-    }
-    for (const userId of newIds) {
-      conversation.addMember(userId);
-    }
-    return newIds;
   }
 
   /** Ownership passes on while an owner is inactive, with no message that would make clients refetch it. */

@@ -6,6 +6,7 @@ import { ConversationManagementService } from './conversation-management.service
 import { ConversationsController } from './conversations.controller.js';
 import { ConversationsRepository } from './conversations.repository.js';
 import { ConversationsService } from './conversations.service.js';
+import { GroupEditor } from './group-editor.js';
 
 @Module({
   imports: [ConversationStoreModule],
@@ -15,6 +16,8 @@ import { ConversationsService } from './conversations.service.js';
     ConversationManagementService,
     ConversationsRepository,
     ConversationsService,
+    GroupEditor,
   ],
+  exports: [GroupEditor],
 })
 export class ConversationsModule {}

@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { uuidSchema } from '../common/common.schemas.js';
 import { languageSchema, nameSchema } from '../users/users.schemas.js';
 
-const MAX_MAP_ZOOM = 22;
+const MIN_MAP_ZOOM = 2;
+const MAX_MAP_ZOOM = 18;
 
 const mapAreaSchema = z
   .object({
     lat: z.number().min(-90).max(90),
     lng: z.number().min(-180).max(180),
-    zoom: z.number().min(0).max(MAX_MAP_ZOOM),
+    zoom: z.number().min(MIN_MAP_ZOOM).max(MAX_MAP_ZOOM),
   })
   .meta({ id: 'MapArea' });
 

@@ -1,0 +1,57 @@
+import { Injectable } from '@nestjs/common';
+import { z } from 'zod';
+import { createTextSchema, uuidSchema } from '../../common/common.schemas.js';
+import { createPage, decodeCursor } from '../../common/pagination.js';
+import { createConversationNotFoundError } from '../../conversation-store/member.js';
+import { MembersRepository } from '../../conversation-store/members.repository.js';
+import { Database } from '../../database/database.js';
+import { AdminConversationsRepository } from './admin-conversations.repository.js';
+import type {
+  AdminConversationList,
+  AdminConversationQuery,
+  AdminGroup,
+} from './admin-conversations.schemas.js';
+
+const MAX_CONVERSATION_NAME_LENGTH = 256;
+
+const sortKeySchema = z.tuple([
+  z.boolean(),
+  createTextSchema({ maxLength: MAX_CONVERSATION_NAME_LENGTH }),
+  uuidSchema,
+]);
+
+/** Reads the names and members of all conversations, and never a message. */
+@Injectable()
+export class AdminConversationsService {
+  constructor(
+    private readonly database: Database,
+    private readonly membersRepository: MembersRepository,
+    private readonly repository: AdminConversationsRepository,
+  ) {}
+
+  async listConversations({
+    query = '',
+    cursor,
+    limit,
+    ...options
+  }: AdminConversationQuery): Promise<AdminConversationList> {
+    const filter = { ...options, words: query.match(/\S+/g) ?? [] };
+    const after = decodeCursor(cursor, sortKeySchema);
+    const conversations = await this.repository.findConversations(filter, after, limit + 1);
+    return {
+      ...createPage(conversations, limit, ({ type, name, id }) => [type === 'direct', name, id]),
+      totalCount: await this.repository.countConversations(filter),
+    };
+  }
+
+  getGroup(groupId: string): Promise<AdminGroup> {
+    return this.database.readSnapshot(async (snapshot) => {
+      const group = await this.repository.findGroup(snapshot, groupId);
+      if (!group) {
+        throw createConversationNotFoundError(groupId);
+      }
+      const memberUsers = await this.membersRepository.findMemberUsers(snapshot, groupId);
+      return { ...group, members: memberUsers.map(({ user }) => user) };
+    });
+  }
+}
