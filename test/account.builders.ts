@@ -45,6 +45,7 @@ export function buildDevice(overrides: Partial<Device> = {}): Device {
     name: 'iPhone 17',
     lastSeen: CREATED_AT,
     createdAt: CREATED_AT,
+    pushEndpoint: null,
     isCurrent: false,
     ...overrides,
   };

@@ -32,6 +32,11 @@ function isRedisConnectionSecure(redisUrl: string): boolean {
   return protocol === 'rediss:' || isLoopbackHost(hostname);
 }
 
+function isRelayConnectionSecure(relayUrl: string): boolean {
+  const { protocol, hostname } = new URL(relayUrl);
+  return protocol === 'https:' || isLoopbackHost(hostname);
+}
+
 const originSchema = createUrlSchema('https', 'http')
   .refine((url) => new URL(url).pathname === '/', 'must not have a path')
   .transform((url) => new URL(url).origin);
@@ -64,6 +69,17 @@ export const environmentSchema = z.object({
   ),
   ALLOWED_ORIGINS: createCommaSeparatedSchema(originSchema),
   WEB_DIRECTORY: z.string().optional(),
+  PUSH_RELAY_URL: createUrlSchema('https', 'http')
+    .refine(isRelayConnectionSecure, 'must use https:// unless the relay is on this host')
+    .refine((url) => new URL(url).username === '', 'must not contain credentials')
+    .optional(),
+  APP_IDENTIFIER: z.string().default('app.sotto.messenger'),
+  WEB_PUSH_HOSTS: createCommaSeparatedSchema(
+    z
+      .string()
+      .toLowerCase()
+      .regex(/^(\*\.)?[a-z\d.-]+(:\d+)?$/, 'must be host names, such as push.example.com or *.example.com'),
+  ),
   MAP_TILES_DIRECTORY: z.string().optional(),
 });
 export type Environment = z.infer<typeof environmentSchema>;

@@ -28,6 +28,11 @@ export abstract class Config {
   abstract readonly allowedOrigins: (string | RegExp)[];
   /** Null when there is no web build. */
   abstract readonly webDirectory: string | null;
+  abstract readonly pushRelayUrl: string | null;
+  /** The iOS app's bundle identifier, which is the topic of its notifications. */
+  abstract readonly appIdentifier: string;
+  /** Empty while Web Push is off. */
+  abstract readonly webPushHosts: string[];
   abstract readonly mapTilesDirectory: string;
 }
 
@@ -101,6 +106,9 @@ export function loadConfig(variables: NodeJS.ProcessEnv): Config {
     tlsProxyAddresses: environment.TLS_PROXY_ADDRESSES,
     allowedOrigins: environment.ALLOWED_ORIGINS,
     webDirectory: findWebDirectory(environment),
+    pushRelayUrl: environment.PUSH_RELAY_URL ?? null,
+    appIdentifier: environment.APP_IDENTIFIER,
+    webPushHosts: environment.WEB_PUSH_HOSTS,
     mapTilesDirectory: resolve(environment.MAP_TILES_DIRECTORY ?? DEFAULT_MAP_TILES_DIRECTORY),
   };
 }

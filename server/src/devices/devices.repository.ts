@@ -46,7 +46,7 @@ export class DevicesRepository {
   async findDevicesSeenAfter(caller: Caller, cutoff: Date): Promise<Device[]> {
     const rows = await this.database.query<DeviceRow>(
       `SELECT id, user_id AS "userId", platform, name, last_seen_at AS "lastSeen", created_at AS "createdAt",
-         id = $2 AS "isCurrent"
+         push_endpoint AS "pushEndpoint", id = $2 AS "isCurrent"
        FROM devices WHERE user_id = $1 AND last_seen_at > $3
        ORDER BY "isCurrent" DESC, last_seen_at DESC, id`,
       [caller.userId, caller.deviceId, cutoff],

@@ -10,6 +10,7 @@ const deviceSchema = z
     userId: uuidSchema,
     platform: platformSchema,
     name: z.string().nullable(),
+    pushEndpoint: z.string().nullable(),
     lastSeen: timestampSchema,
     createdAt: timestampSchema,
     isCurrent: z.boolean(),

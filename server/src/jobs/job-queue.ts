@@ -53,11 +53,18 @@ export class JobQueue implements BeforeApplicationShutdown {
   }
 
   /** Adds a job that exists only if `transaction` commits. A lower `priority` runs first. */
-  async addJob(transaction: Queryable, taskName: string, payload: object, priority: number): Promise<void> {
-    await transaction.query('SELECT graphile_worker.add_job($1, $2::json, priority => $3)', [
+  async addJob(
+    transaction: Queryable,
+    taskName: string,
+    payload: object,
+    priority: number,
+    runAt?: Date,
+  ): Promise<void> {
+    await transaction.query('SELECT graphile_worker.add_job($1, $2::json, priority => $3, run_at => $4)', [
       taskName,
       JSON.stringify(payload),
       priority,
+      runAt,
     ]);
   }
 

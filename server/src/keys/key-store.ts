@@ -14,6 +14,7 @@ const KEY_PURPOSES = [
   'one-time-code',
   'redis-channel',
   'throttle',
+  'web-push',
 ] as const;
 
 type KeyPurpose = (typeof KEY_PURPOSES)[number];

@@ -35,6 +35,11 @@ export function getOneTimeCodeLimit(userId: string): ThrottleLimit {
   return { key: `one-time-code:${userId}`, maxAttemptCount: 10, windowMs: 30 * MINUTE_MS };
 }
 
+/** Meeting codes that match no meeting. */
+export function getMeetingCodeLimit(userId: string): ThrottleLimit {
+  return { key: `meeting-code:${userId}`, maxAttemptCount: 10, windowMs: 10 * MINUTE_MS };
+}
+
 export function getPasswordChangeLimit(userId: string): ThrottleLimit {
   return { key: `password-change:${userId}`, maxAttemptCount: 10, windowMs: PASSWORD_WINDOW_MS };
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/common/clock.js';
-import { renderMail, type MailTemplate } from '../../src/mail/render-mail.js';
+import type { MailTemplate } from '../../src/mail/mail-template.js';
+import { renderMail } from '../../src/mail/render-mail.js';
 import { getSmtpTransportUrl, SmtpMailer } from '../../src/mail/smtp-mailer.js';
 import { startSmtpServer } from '../support/smtp-server.js';
 
