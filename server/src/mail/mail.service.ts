@@ -6,8 +6,9 @@ import { JobQueue } from '../jobs/job-queue.js';
 import { decryptBytes, encryptBytes } from '../keys/encryption.js';
 import { KeyStore } from '../keys/key-store.js';
 import { OrganisationService } from '../organisation/organisation.service.js';
+import type { MailTemplate } from './mail-template.js';
 import { Mailer, type Mail } from './mailer.js';
-import { renderMail, type MailTemplate, type Recipient } from './render-mail.js';
+import { renderMail, type Recipient } from './render-mail.js';
 
 const SEND_MAIL_TASK = 'send_mail';
 /** A sign-in code must not wait behind a batch of invitations. */

@@ -1,8 +1,15 @@
+export interface CalendarEvent {
+  method: 'REQUEST' | 'CANCEL';
+  /** An iCalendar object. */
+  content: string;
+}
+
 export interface Mail {
   to: string;
   subject: string;
   text: string;
   html: string;
+  icalEvent?: CalendarEvent;
 }
 
 /** Delivers one mail, and rejects when it was not accepted. */

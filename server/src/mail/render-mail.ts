@@ -1,26 +1,12 @@
-import { createInstance } from 'i18next';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/clock.js';
 import type { Organisation } from '../organisation/organisation.schemas.js';
 import type { User } from '../users/users.schemas.js';
-import { de } from './locales/de.js';
-import { en } from './locales/en.js';
+import { i18n } from './i18n.js';
 import { renderMailHtml, renderMailText, type MailContent } from './mail-layout.js';
+import type { MailTemplate, MeetingDetails } from './mail-template.js';
 import type { Mail } from './mailer.js';
 
-export type MailTemplate =
-  | { type: 'oneTimeCode'; code: string; validityMs: number }
-  | { type: 'invitation' | 'passwordReset'; url: string; validityMs: number }
-  | { type: 'emailChanged'; newEmail: string };
-
 export type Recipient = Pick<User, 'email' | 'displayName' | 'language'>;
-
-const i18n = createInstance();
-await i18n.init({
-  resources: { en: { translation: en }, de: { translation: de } },
-  fallbackLng: 'en',
-  // renderMailHtml escapes every part; the plain-text part needs none.
-  interpolation: { escapeValue: false },
-});
 
 function formatDuration(durationMs: number, language: string): string {
   const formatUnit = (unit: string, unitMs: number): string =>
@@ -29,6 +15,20 @@ function formatDuration(durationMs: number, language: string): string {
     return formatUnit('day', DAY_MS);
   }
   return durationMs > HOUR_MS ? formatUnit('hour', HOUR_MS) : formatUnit('minute', MINUTE_MS);
+}
+
+/** "Friday, January 8, 2027, 10:00 – 10:45 AM GMT+1" */
+function formatMeetingTime({ startAt, endAt, timeZone }: MeetingDetails, language: string): string {
+  return new Intl.DateTimeFormat(language, {
+    weekday: 'long',
+    year: 'numeric',
+    month: 'long',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone,
+    timeZoneName: 'short',
+  }).formatRange(startAt, endAt);
 }
 
 /** Renders `template` in the recipient's language, or in English when that has no translation. */
@@ -53,6 +53,7 @@ export function renderMail(
     subject: translate(`${template.type}.subject`),
     greeting: translate('greeting'),
     introduction: translate(`${template.type}.introduction`),
+    time: 'meeting' in template ? formatMeetingTime(template.meeting, language) : undefined,
     code: 'code' in template ? template.code : undefined,
     link:
       'url' in template
@@ -70,5 +71,6 @@ export function renderMail(
     subject: content.subject,
     text: renderMailText(content),
     html: renderMailHtml(content),
+    icalEvent: 'calendarEvent' in template ? template.calendarEvent : undefined,
   };
 }

@@ -31,4 +31,52 @@ export const de: MailTranslation = {
       'die Administration von {{organisation}} hat die E-Mail-Adresse Ihres Kontos in {{newEmail}} geändert. Sie wurden auf allen Geräten abgemeldet; melden Sie sich mit der neuen Adresse wieder an.',
     note: 'Wenn Sie das nicht erwartet haben, wenden Sie sich sofort an Ihr Sicherheitsteam.',
   },
+  archiveCheckFailed: {
+    subject: 'Das Archiv von {{organisation}} hat die Integritätsprüfung nicht bestanden',
+    introduction:
+      'Einträge oder Dateien im Archiv stimmen nicht mehr mit der Aufzeichnung überein. Betroffen sind diese Ordner, jeweils ab dem Eintrag in Klammern: {{failures}}.',
+    note: 'Einzelheiten finden Sie in Sotto unter „Archiv“. Informieren Sie Ihr Sicherheitsteam und bewahren Sie alle Sicherungen der Datenbank und des Speicherverzeichnisses auf.',
+  },
+  meetingInvitation: {
+    subject: 'Einladung: {{meeting.title}}',
+    introduction: '{{meeting.hostName}} hat dieses Meeting in Sotto geplant.',
+    action: 'Am Meeting teilnehmen',
+    note: '$t(joinByCode)',
+  },
+  meetingUpdate: {
+    subject: 'Geändert: {{meeting.title}}',
+    introduction: '{{meeting.hostName}} hat dieses Meeting geändert. Der Code bleibt derselbe.',
+    action: 'Am Meeting teilnehmen',
+    note: '$t(joinByCode)',
+  },
+  meetingReminder: {
+    subject: 'Beginnt in Kürze: {{meeting.title}}',
+    introduction: 'dieses Meeting beginnt in Kürze.',
+    action: 'Am Meeting teilnehmen',
+    note: '$t(joinByCode)',
+  },
+  meetingCancellation: {
+    subject: 'Abgesagt: {{meeting.title}}',
+    introduction: '{{meeting.hostName}} hat dieses Meeting abgesagt.',
+    note: 'Der Code ist nicht mehr gültig.',
+  },
+  meetingRemoval: {
+    subject: 'Einladung zurückgezogen: {{meeting.title}}',
+    introduction: '{{meeting.hostName}} hat Sie aus diesem Meeting entfernt.',
+    note: 'Es erscheint in Sotto nicht mehr unter „Anrufe“.',
+  },
+  joinByCode:
+    'Öffnen Sie in der App „Anrufe“ und wählen Sie das Meeting, oder geben Sie den Code unter „Mit Code beitreten“ ein. Alle in Ihrer Organisation, die den Code kennen, können teilnehmen.',
+  push: {
+    message: 'Neue Nachricht',
+    mention: 'Sie wurden erwähnt',
+    incomingCall: 'Eingehender Anruf',
+    missedCall: 'Verpasster Anruf',
+    ringEnded: 'Anruf auf einem anderen Gerät angenommen oder abgelehnt',
+    meetingReminder: 'Ein Meeting beginnt in Kürze',
+    answer: 'Annehmen',
+    decline: 'Ablehnen',
+    callBack: 'Zurückrufen',
+    videoCall: 'Videoanruf',
+  },
 };
