@@ -21,6 +21,7 @@ const lightColors = {
   highlight: '#4DD4FF',
   success: '#047857',
   'success-tint': '#E3F6EF',
+  'success-fill': '#047857',
   warning: '#9A5B00',
   'warning-tint': '#FEF3DC',
   danger: '#C62828',
@@ -28,6 +29,8 @@ const lightColors = {
   'danger-fill': '#C62828',
   'presence-online': '#10B981',
   'presence-away': '#F59E0B',
+  'call-background': '#0E1322',
+  'call-tile': '#222A42',
   scrim: '#0E1322',
 };
 

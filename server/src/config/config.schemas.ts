@@ -62,6 +62,15 @@ export const environmentSchema = z.object({
   REDIS_URL: createUrlSchema('rediss', 'redis')
     .refine(isRedisConnectionSecure, 'must use rediss:// unless Redis is on this host')
     .optional(),
+  TURN_URLS: createCommaSeparatedSchema(
+    z
+      .string()
+      .regex(
+        /^turns?:(\[[\da-f:]+\]|[\w.-]+)(:\d+)?(\?transport=(udp|tcp))?$/,
+        'must be TURN URIs, such as turns:turn.example.com:5349',
+      ),
+  ),
+  TURN_SECRET: z.string().optional(),
   TLS_CERTIFICATE_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TLS_PROXY_ADDRESSES: createCommaSeparatedSchema(

@@ -22,6 +22,7 @@ export abstract class Config {
   abstract readonly smtpUrl: string;
   abstract readonly mailFrom: string;
   abstract readonly redisUrl: string | null;
+  abstract readonly turn: { urls: string[]; secret: string } | null;
   abstract readonly tls: { certificateFile: string; keyFile: string } | null;
   abstract readonly tlsProxyAddresses: string[];
   /** Browser origins that may call the API, besides `publicUrl`. */
@@ -54,6 +55,16 @@ function getTlsFiles({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Environment): Confi
   }
   if (TLS_CERTIFICATE_FILE || TLS_KEY_FILE) {
     throw new OperatorError('TLS_CERTIFICATE_FILE and TLS_KEY_FILE must be set together.');
+  }
+  return null;
+}
+
+function getTurnSettings({ TURN_URLS, TURN_SECRET }: Environment): Config['turn'] {
+  if (TURN_URLS.length > 0 && TURN_SECRET) {
+    return { urls: TURN_URLS, secret: TURN_SECRET };
+  }
+  if (TURN_URLS.length > 0 || TURN_SECRET) {
+    throw new OperatorError('TURN_URLS and TURN_SECRET must be set together.');
   }
   return null;
 }
@@ -102,6 +113,7 @@ export function loadConfig(variables: NodeJS.ProcessEnv): Config {
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
     redisUrl: environment.REDIS_URL ?? null,
+    turn: getTurnSettings(environment),
     tls,
     tlsProxyAddresses: environment.TLS_PROXY_ADDRESSES,
     allowedOrigins: environment.ALLOWED_ORIGINS,

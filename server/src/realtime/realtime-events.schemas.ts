@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { callClientEvents, callServerEvents } from '../calls/call-socket.schemas.js';
 import { errorCodeSchema } from '../errors/errors.schemas.js';
 import { messagingClientEvents, messagingServerEvents } from '../messaging-events.schemas.js';
 import { organisationSchema } from '../organisation/organisation.schemas.js';
@@ -7,7 +8,7 @@ import { userSchema } from '../users/users.schemas.js';
 
 /** Every client event, with its payload and its successful acknowledgement. */
 export const clientEventsSchema = z
-  .object({ ...presenceClientEvents, ...messagingClientEvents })
+  .object({ ...presenceClientEvents, ...messagingClientEvents, ...callClientEvents })
   .meta({ id: 'ClientEvents' });
 export type ClientEvents = z.input<typeof clientEventsSchema>;
 export type ClientEventName = keyof ClientEvents;
@@ -20,6 +21,7 @@ export const serverEventsSchema = z
     'organisation:changed': organisationSchema,
     ...presenceServerEvents,
     ...messagingServerEvents,
+    ...callServerEvents,
   })
   .meta({ id: 'ServerEvents' });
 export type ServerEvents = z.infer<typeof serverEventsSchema>;

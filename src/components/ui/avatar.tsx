@@ -13,10 +13,19 @@ interface AvatarProps {
   size?: number;
   shape?: 'circle' | 'square';
   presence?: PresenceState;
+  /** Selects the dark colours on a screen that is dark in both themes. */
+  isOnDark?: boolean;
 }
 
-export function Avatar({ id, name, size = 48, shape = 'circle', presence }: AvatarProps): ReactElement {
-  const isDark = useTheme().colorScheme === 'dark';
+export function Avatar({
+  id,
+  name,
+  size = 48,
+  shape = 'circle',
+  presence,
+  isOnDark = false,
+}: AvatarProps): ReactElement {
+  const isDark = useTheme().colorScheme === 'dark' || isOnDark;
   const { pale, deep } = getAvatarColorPair(id);
 
   return (
