@@ -4,7 +4,7 @@ import type { Queryable } from '../database/database.js';
 import { getIndexTokens } from '../search/search-tokenizer.js';
 import type { ConversationState } from './locked-conversation.js';
 import type { Member } from './member.js';
-import type { StoredMessage } from './stored-message.js';
+import { getSearchText, type StoredMessage } from './stored-message.js';
 
 export interface NewConversation {
   orgId: string;
@@ -27,7 +27,8 @@ const INSERT_MESSAGES = {
   text: `WITH input AS (
       SELECT * FROM json_to_recordset($1) AS input (id uuid, "conversationId" uuid, "senderId" uuid,
         "clientId" uuid, sequence integer, kind text, body text, "replyToId" uuid, forwarded boolean,
-        "systemEvent" jsonb, mentions jsonb, "createdAt" timestamptz, "searchTokens" text)
+        "systemEvent" jsonb, mentions jsonb, "createdAt" timestamptz, "searchTokens" text,
+        attachment jsonb, lat float8, lng float8, "placeLabel" text)
     ), advanced AS (
       UPDATE conversations
       SET revision = latest.sequence, last_message_at = greatest(last_message_at, latest.created_at)
@@ -37,18 +38,20 @@ const INSERT_MESSAGES = {
       RETURNING "conversationId", last_message_at
     )
     INSERT INTO messages (id, conversation_id, sender_id, client_id, sequence, revision, kind, body, reply_to_id,
-      forwarded, system_event, mentions, created_at, monotonic_created_at, search_vector)
+      forwarded, system_event, mentions, created_at, monotonic_created_at, search_vector,
+      attachment_id, attachment, lat, lng, place_label)
     SELECT id, "conversationId", "senderId", "clientId", sequence, sequence, kind, body, "replyToId",
       forwarded, "systemEvent", mentions, "createdAt", last_message_at,
-      array_to_tsvector(string_to_array("searchTokens", ' '))
+      array_to_tsvector(string_to_array("searchTokens", ' ')),
+      (attachment ->> 'id')::uuid, attachment, lat, lng, "placeLabel"
     FROM input JOIN advanced USING ("conversationId")`,
 };
 
 function getSearchTokens(message: StoredMessage): string {
-  return getIndexTokens(message.body ?? '').join(' ');
+  return getIndexTokens(getSearchText(message)).join(' ');
 }
 
-/** Returns the fields that INSERT_MESSAGES reads. */
+/** Returns the fields that INSERT_MESSAGES reads. JSON omits the undefined ones. */
 function toInsertRecord(message: StoredMessage): Partial<StoredMessage> & { searchTokens: string } {
   return {
     id: message.id,
@@ -58,6 +61,10 @@ function toInsertRecord(message: StoredMessage): Partial<StoredMessage> & { sear
     sequence: message.sequence,
     kind: message.kind,
     body: message.body,
+    attachment: message.attachment ?? undefined,
+    lat: message.lat ?? undefined,
+    lng: message.lng ?? undefined,
+    placeLabel: message.placeLabel ?? undefined,
     replyToId: message.replyToId,
     forwarded: message.forwarded,
     systemEvent: message.systemEvent,
@@ -125,7 +132,8 @@ export class ConversationWriterRepository {
       `WITH advanced AS (UPDATE conversations SET revision = greatest(revision, $3) WHERE id = $2)
        UPDATE messages
        SET revision = $3, body = $4, search_vector = array_to_tsvector(string_to_array($5, ' ')),
-         reply_to_id = $6, mentions = $7, reactions = $8, edited_at = $9, deleted_at = $10
+         reply_to_id = $6, mentions = $7, reactions = $8, edited_at = $9, deleted_at = $10,
+         attachment_id = $11, attachment = $12, lat = $13, lng = $14, place_label = $15
        WHERE id = $1`,
       [
         message.id,
@@ -138,6 +146,11 @@ export class ConversationWriterRepository {
         JSON.stringify(message.reactions),
         message.editedAt,
         message.deletedAt,
+        message.attachmentId,
+        message.attachment,
+        message.lat,
+        message.lng,
+        message.placeLabel,
       ],
     );
   }

@@ -1,3 +1,4 @@
+import type { Attachment } from '../attachments/attachments.schemas.js';
 import type { Mention, MessageKind, Quote, Reaction, SystemEvent } from '../messages/messages.schemas.js';
 import type { StoredMessage } from './stored-message.js';
 
@@ -8,9 +9,9 @@ import type { StoredMessage } from './stored-message.js';
 export const MESSAGE_COLUMNS = `messages.id, messages.conversation_id, messages.sender_id, messages.client_id,
   messages.sequence, messages.revision, messages.kind, messages.body, messages.reply_to_id, messages.forwarded,
   messages.system_event, messages.mentions, messages.reactions, messages.created_at, messages.edited_at,
-  messages.deleted_at,
+  messages.deleted_at, messages.attachment, messages.lat, messages.lng, messages.place_label,
   (SELECT json_build_object('id', id, 'senderId', sender_id, 'kind', kind, 'body', body, 'sequence', sequence,
-     'revision', revision, 'deletedAt', deleted_at)
+     'revision', revision, 'deletedAt', deleted_at, 'attachment', attachment, 'placeLabel', place_label)
    FROM messages quoted WHERE quoted.id = messages.reply_to_id) AS quote`;
 
 /**
@@ -30,6 +31,10 @@ export interface MessageRow {
   revision: number;
   kind: MessageKind;
   body: string | null;
+  attachment: Attachment | null;
+  lat: number | null;
+  lng: number | null;
+  place_label: string | null;
   reply_to_id: string | null;
   forwarded: boolean;
   system_event: SystemEvent | null;
@@ -52,10 +57,11 @@ export function toStoredMessage(row: MessageRow): StoredMessage {
     revision: row.revision,
     kind: row.kind,
     body: row.body,
-    attachmentId: null,
-    lat: null,
-    lng: null,
-    placeLabel: null,
+    attachmentId: row.attachment?.id ?? null,
+    attachment: row.attachment,
+    lat: row.lat,
+    lng: row.lng,
+    placeLabel: row.place_label,
     replyToId: row.reply_to_id,
     quote: quote && { ...quote, deletedAt: quote.deletedAt && new Date(quote.deletedAt).toISOString() },
     forwarded: row.forwarded,

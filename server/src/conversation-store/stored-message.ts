@@ -3,7 +3,7 @@ import type { Message, Quote } from '../messages/messages.schemas.js';
 import { getDeliveryState, type DeliveryProgress } from './delivery-progress.js';
 import { canReadMessage } from './member.js';
 
-/** A message with its quote, whoever may read that. Only `toMessage` makes it fit to leave the server. */
+/** A message with its quote, whoever may read that. Pass it through `toMessage` before sending it. */
 export type StoredMessage = Omit<Message, 'state'>;
 
 /** Returns `message` as `reader` sees it. */
@@ -21,8 +21,9 @@ export function toMessage(
   };
 }
 
-export function toQuote({ id, senderId, kind, body, sequence, revision, deletedAt }: StoredMessage): Quote {
-  return { id, senderId, kind, body, sequence, revision, deletedAt };
+export function toQuote(message: StoredMessage): Quote {
+  const { id, senderId, kind, body, attachment, placeLabel, sequence, revision, deletedAt } = message;
+  return { id, senderId, kind, body, attachment, placeLabel, sequence, revision, deletedAt };
 }
 
 /** A message that the caller cannot read gives the same error as one that does not exist. */
@@ -34,4 +35,15 @@ export function assertMessageAuthor(message: StoredMessage, userId: string): voi
   if (message.senderId !== userId) {
     throw new ApiError('not_message_author', `user ${userId} is not the author of message ${message.id}`);
   }
+}
+
+/** Returns what search indexes: a document's name or a location's label, then the body on a new line. */
+export function getSearchText({
+  kind,
+  body,
+  attachment,
+  placeLabel,
+}: Pick<StoredMessage, 'kind' | 'body' | 'attachment' | 'placeLabel'>): string {
+  const title = kind === 'document' ? attachment?.fileName : placeLabel;
+  return title && body ? `${title}\n${body}` : (title ?? body ?? '');
 }

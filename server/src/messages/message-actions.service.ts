@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
+import { AttachmentRemovalService } from '../attachments/attachment-removal.service.js';
 import { MINUTE_MS } from '../common/clock.js';
 import { ConversationWriter } from '../conversation-store/conversation-writer.js';
 import type { LockedConversation, MessageUpdate } from '../conversation-store/locked-conversation.js';
@@ -11,6 +12,19 @@ import type { EditMessageRequest, Message } from './messages.schemas.js';
 import { addReaction, hasReaction, removeReaction } from './reactions.js';
 
 const EDIT_WINDOW_MS = 15 * MINUTE_MS;
+
+const DELETED_CONTENT: MessageUpdate = {
+  body: null,
+  attachmentId: null,
+  attachment: null,
+  lat: null,
+  lng: null,
+  placeLabel: null,
+  replyToId: null,
+  quote: null,
+  mentions: [],
+  reactions: [],
+};
 
 function assertChangeable(message: StoredMessage): void {
   if (message.kind === 'system' || message.deletedAt) {
@@ -32,6 +46,7 @@ export class MessageActionsService {
     private readonly database: Database,
     private readonly writer: ConversationWriter,
     private readonly messages: MessagesRepository,
+    private readonly attachmentRemovalService: AttachmentRemovalService,
   ) {}
 
   editMessage(userId: string, messageId: string, request: EditMessageRequest): Promise<Message> {
@@ -41,29 +56,34 @@ export class MessageActionsService {
       if (message.kind !== 'text' || message.forwarded) {
         throw new ApiError('message_not_editable', `message ${messageId} is not text that its sender wrote`);
       }
-      assertWithinEditWindow(message, conversation.now);
       const mentions = conversation.selectMemberMentions(request.mentions);
       if (request.body === message.body && isDeepStrictEqual(mentions, message.mentions)) {
         return null;
       }
+      assertWithinEditWindow(message, conversation.now);
       return { body: request.body, mentions, editedAt: conversation.now.toISOString() };
     });
   }
 
-  deleteMessage(userId: string, messageId: string): Promise<Message> {
-    return this.reviseMessage(userId, messageId, (message, conversation) => {
+  async deleteMessage(userId: string, messageId: string): Promise<Message> {
+    const result = await this.reviseMessage(userId, messageId, (message, conversation) => {
       assertMessageAuthor(message, userId);
       if (message.deletedAt) {
         return null;
       }
       assertChangeable(message);
       if (conversation.initialState.archived) {
-        throw new ApiError('conversation_archived', `conversation ${conversation.id} is archived`);
+        conversation.recordRejectedDeletion(message);
+        return null;
       }
       assertWithinEditWindow(message, conversation.now);
-      const deletedAt = conversation.now.toISOString();
-      return { body: null, replyToId: null, quote: null, mentions: [], reactions: [], deletedAt };
+      return { ...DELETED_CONTENT, deletedAt: conversation.now.toISOString() };
     });
+    // Thrown after the commit, so that the archive keeps its record of the attempt.
+    if (!result.deletedAt) {
+      throw new ApiError('conversation_archived', `conversation ${result.conversationId} is archived`);
+    }
+    return result;
   }
 
   addReaction(userId: string, messageId: string, emoji: string): Promise<Message> {
@@ -93,6 +113,9 @@ export class MessageActionsService {
       const member = conversation.getActiveMember(userId);
       const message = await this.messages.getReadableMessage(transaction, userId, messageId);
       const update = getUpdate(message, conversation);
+      if (update?.deletedAt && message.attachmentId) {
+        await this.attachmentRemovalService.scheduleRemoval(transaction, message.attachmentId);
+      }
       return conversation.presentMessage(
         update ? conversation.reviseMessage(message, update) : message,
         member,

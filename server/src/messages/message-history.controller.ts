@@ -4,10 +4,14 @@ import { AllowRoles, CurrentCaller } from '../access/access.decorators.js';
 import type { Caller } from '../access/caller.js';
 import { uuidSchema } from '../common/common.schemas.js';
 import {
+  fileMessagePageSchema,
+  fileMessageQuerySchema,
   messageDaysQuerySchema,
   messageDaysSchema,
   messagePageQuerySchema,
   messagePageSchema,
+  type FileMessagePage,
+  type FileMessageQuery,
   type MessageDays,
   type MessageDaysQuery,
   type MessagePage,
@@ -28,6 +32,16 @@ export class MessageHistoryController {
     @Query({ schema: messagePageQuerySchema }) query: MessagePageQuery,
   ): Promise<MessagePage> {
     return this.history.getPage(caller.userId, id, query);
+  }
+
+  @Get('files')
+  @ApiOkResponse({ standardSchema: fileMessagePageSchema })
+  listFileMessages(
+    @CurrentCaller() caller: Caller,
+    @Param('id', { schema: uuidSchema }) id: string,
+    @Query({ schema: fileMessageQuerySchema }) query: FileMessageQuery,
+  ): Promise<FileMessagePage> {
+    return this.history.getFileMessages(caller.userId, id, query);
   }
 
   @Get('message-days')

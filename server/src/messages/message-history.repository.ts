@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import type { AttachmentKind } from '../attachments/attachments.schemas.js';
 import { createConversationNotFoundError } from '../conversation-store/member.js';
 import {
   formatOpaqueLimit,
@@ -64,6 +65,23 @@ export class MessageHistoryRepository {
   ): Promise<StoredMessage[]> {
     const values = [scope.conversationId, scope.joinedSequence, position, limit];
     const rows = await transaction.query<MessageRow>(PAGE_STATEMENTS[direction], values);
+    return rows.map(toStoredMessage);
+  }
+
+  /** Returns the messages of `kinds` that carry a file, the newest first. */
+  async findFileMessages(
+    transaction: Queryable,
+    scope: HistoryScope,
+    kinds: readonly AttachmentKind[],
+    beforeSequence: number,
+    limit: number,
+  ): Promise<StoredMessage[]> {
+    const rows = await transaction.query<MessageRow>(
+      `SELECT ${MESSAGE_COLUMNS} FROM messages
+       WHERE ${IN_SCOPE} AND sequence < $3 AND attachment_id IS NOT NULL AND kind = ANY ($5)
+       ORDER BY sequence DESC ${PAGE_LIMIT}`,
+      [scope.conversationId, scope.joinedSequence, beforeSequence, limit, kinds],
+    );
     return rows.map(toStoredMessage);
   }
 

@@ -44,3 +44,11 @@ export type MessageDaysQuery = z.infer<typeof messageDaysQuerySchema>;
 
 export const messageDaysSchema = z.object({ days: z.array(z.iso.date()) }).meta({ id: 'MessageDays' });
 export type MessageDays = z.infer<typeof messageDaysSchema>;
+
+export const fileMessageQuerySchema = pageQuerySchema.extend({
+  category: z.enum(['media', 'documents']).meta({ id: 'FileCategory' }),
+});
+export type FileMessageQuery = z.infer<typeof fileMessageQuerySchema>;
+
+export const fileMessagePageSchema = createListSchema(messageSchema).meta({ id: 'FileMessagePage' });
+export type FileMessagePage = z.infer<typeof fileMessagePageSchema>;

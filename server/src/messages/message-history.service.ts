@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { decodeCursor, encodeCursor } from '../common/pagination.js';
+import { z } from 'zod';
+import { createPage, decodeCursor, encodeCursor } from '../common/pagination.js';
 import { MembersRepository } from '../conversation-store/members.repository.js';
 import { toMessage, type StoredMessage } from '../conversation-store/stored-message.js';
 import { Database, type Queryable } from '../database/database.js';
@@ -7,12 +8,16 @@ import { getCalendarDays } from './calendar-days.js';
 import { MessageHistoryRepository, type HistoryScope } from './message-history.repository.js';
 import {
   pagePositionSchema,
+  type FileMessagePage,
+  type FileMessageQuery,
   type MessageDays,
   type MessageDaysQuery,
   type MessagePage,
   type MessagePageQuery,
   type PagePosition,
 } from './message-history.schemas.js';
+
+const KINDS_BY_CATEGORY = { media: ['image', 'video'], documents: ['document'] } as const;
 
 type StoredPage = Omit<MessagePage, 'items'> & { items: StoredMessage[] };
 
@@ -47,6 +52,26 @@ export class MessageHistoryService {
       const progress = await this.members.getDeliveryProgress(snapshot, [conversationId]);
       return { ...page, items: page.items.map((message) => toMessage(message, scope, progress)) };
     });
+  }
+
+  async getFileMessages(
+    userId: string,
+    conversationId: string,
+    { category, cursor, limit }: FileMessageQuery,
+  ): Promise<FileMessagePage> {
+    const scope = await this.history.getScope(this.database, userId, conversationId);
+    const beforeSequence = decodeCursor(cursor, z.int32()) ?? scope.revision + 1;
+    const kinds = KINDS_BY_CATEGORY[category];
+    const messages = await this.history.findFileMessages(
+      this.database,
+      scope,
+      kinds,
+      beforeSequence,
+      limit + 1,
+    );
+    const progress = await this.members.getDeliveryProgress(this.database, [conversationId]);
+    const items = messages.map((message) => toMessage(message, scope, progress));
+    return createPage(items, limit, (message) => message.sequence);
   }
 
   async getMessageDays(

@@ -1,4 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { createAttachmentNotFoundError } from '../attachments/attachment-links.service.js';
+import { AttachmentsRepository } from '../attachments/attachments.repository.js';
+import type { Attachment } from '../attachments/attachments.schemas.js';
 import { BatchQueue } from '../conversation-store/batch-queue.js';
 import { ConversationWriter, getLockedConversation } from '../conversation-store/conversation-writer.js';
 import type { LockedConversation, MessageDraft } from '../conversation-store/locked-conversation.js';
@@ -18,8 +21,9 @@ interface SendRequest extends SendMessagePayload {
   originSocketId?: string;
 }
 
-/** The stored messages that a request names, as far as its sender can read them. */
-interface ReferencedMessages {
+/** The messages and the upload that a request names, as far as its sender may use them. */
+interface References {
+  attachment?: Attachment;
   quoted?: StoredMessage;
   forwarded?: StoredMessage;
 }
@@ -28,30 +32,55 @@ function getDeduplicationKey({ senderId, clientId }: SendRequest | StoredMessage
   return `${senderId}:${clientId}`;
 }
 
+/** Returns the fields that only some kinds have. */
+function getKindFields(
+  request: SendRequest,
+  attachment: Attachment | undefined,
+): Partial<MessageDraft> | null {
+  const { kind, attachmentId, lat, lng, placeLabel } = request;
+  if (kind === 'text') {
+    return null;
+  }
+  if (kind === 'location') {
+    return { lat, lng, placeLabel: placeLabel || null };
+  }
+  if (attachment?.kind !== kind) {
+    throw createAttachmentNotFoundError(String(attachmentId));
+  }
+  return { attachmentId, attachment };
+}
+
+function getForwardedContent(message: StoredMessage): Omit<MessageDraft, 'senderId' | 'clientId'> {
+  const { kind, body, attachmentId, attachment, lat, lng, placeLabel } = message;
+  return { kind, body, attachmentId, attachment, lat, lng, placeLabel };
+}
+
 function createDraft(
   conversation: LockedConversation,
   request: SendRequest,
-  { quoted, forwarded }: ReferencedMessages,
+  { quoted, forwarded, attachment }: References,
 ): MessageDraft {
-  const { senderId, clientId, kind, body, replyToId, forwardedFromId } = request;
+  const { senderId, clientId, kind, replyToId, forwardedFromId } = request;
   if (forwardedFromId) {
     if (!forwarded || forwarded.deletedAt || forwarded.kind === 'system') {
       throw createMessageNotFoundError(forwardedFromId);
     }
-    return { senderId, clientId, kind: forwarded.kind, body: forwarded.body, forwarded: true };
+    return { senderId, clientId, forwarded: true, ...getForwardedContent(forwarded) };
   }
   if (replyToId && quoted?.conversationId !== conversation.id) {
     throw createMessageNotFoundError(replyToId);
   }
   const mentions = conversation.selectMemberMentions(request.mentions);
-  return { senderId, clientId, kind, body, mentions, quote: quoted ? toQuote(quoted) : null };
+  const body = request.body?.trim() ? request.body : null;
+  const quote = quoted ? toQuote(quoted) : null;
+  return { senderId, clientId, kind, body, mentions, quote, ...getKindFields(request, attachment) };
 }
 
 /** Appends the requested message, unless `sentMessages` shows that it is a retry. */
 function applyRequest(
   conversation: LockedConversation,
   request: SendRequest,
-  references: ReferencedMessages,
+  references: References,
   sentMessages: Map<string, StoredMessage>,
 ): Message {
   const sender = conversation.getActiveMember(request.senderId);
@@ -84,6 +113,7 @@ export class MessageSendService {
   constructor(
     private readonly writer: ConversationWriter,
     private readonly messages: MessagesRepository,
+    private readonly attachmentsRepository: AttachmentsRepository,
   ) {}
 
   /** Resolves after the commit. A repeated `clientId` returns the stored message and changes nothing. */
@@ -104,10 +134,15 @@ export class MessageSendService {
         transaction,
         requests.map((request) => ({ userId: request.senderId, messageId: request.forwardedFromId })),
       );
+      const uploads = await this.attachmentsRepository.findUploads(transaction, requests);
       return requests.map((request, index) => {
         try {
           const conversation = getLockedConversation(conversations, request.conversationId);
-          const references = { quoted: quoted.get(index), forwarded: forwarded.get(index) };
+          const references = {
+            quoted: quoted.get(index),
+            forwarded: forwarded.get(index),
+            attachment: uploads.get(index),
+          };
           return applyRequest(conversation, request, references, sentMessages);
         } catch (error) {
           if (error instanceof ApiError) {

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AttachmentsModule } from '../attachments/attachments.module.js';
 import { ConversationStoreModule } from '../conversation-store/conversation-store.module.js';
 import { MessageActionsController } from './message-actions.controller.js';
 import { MessageActionsService } from './message-actions.service.js';
@@ -9,7 +10,7 @@ import { MessageSendService } from './message-send.service.js';
 import { MessagesGateway } from './messages.gateway.js';
 
 @Module({
-  imports: [ConversationStoreModule],
+  imports: [AttachmentsModule, ConversationStoreModule],
   controllers: [MessageActionsController, MessageHistoryController],
   providers: [
     MessageActionsService,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { attachmentSchema } from '../attachments/attachments.schemas.js';
 import {
   acknowledgementSchema,
   createTextSchema,
@@ -7,6 +8,7 @@ import {
 } from '../common/common.schemas.js';
 
 const MAX_BODY_LENGTH = 4000;
+const MAX_PLACE_LABEL_LENGTH = 200;
 const MAX_MENTION_COUNT = 500;
 const EMOJI_PATTERN = new RegExp('^\\p{RGI_Emoji}$', 'v');
 const EMOJI_PRESENTATION_SELECTOR = '\uFE0F';
@@ -38,6 +40,8 @@ const quoteSchema = z
     senderId: uuidSchema,
     kind: messageKindSchema,
     body: z.string().nullable(),
+    attachment: attachmentSchema.nullable(),
+    placeLabel: z.string().nullable(),
     sequence: z.int(),
     revision: z.int(),
     deletedAt: timestampSchema.nullable(),
@@ -53,6 +57,16 @@ const systemEventSchema = z
     z.object({ type: z.literal('member_removed'), userId: uuidSchema }),
     z.object({ type: z.literal('member_left') }),
     z.object({ type: z.literal('owner_changed'), userId: uuidSchema }),
+    z.object({ type: z.literal('archiving_enabled'), automatic: z.boolean() }),
+    z.object({ type: z.literal('archiving_disabled') }),
+    z.object({ type: z.literal('call_started'), callId: uuidSchema, hasVideo: z.boolean() }),
+    z.object({
+      type: z.literal('call_ended'),
+      callId: uuidSchema,
+      hasVideo: z.boolean(),
+      outcome: z.enum(['ended', 'missed', 'declined']),
+      durationSeconds: z.int(),
+    }),
   ])
   .meta({ id: 'SystemEvent', description: "The message's sender is the actor" });
 export type SystemEvent = z.infer<typeof systemEventSchema>;
@@ -66,6 +80,7 @@ export const messageSchema = z
     kind: messageKindSchema,
     body: z.string().nullable(),
     attachmentId: uuidSchema.nullable(),
+    attachment: attachmentSchema.nullable(),
     lat: z.number().nullable(),
     lng: z.number().nullable(),
     placeLabel: z.string().nullable(),
@@ -85,18 +100,24 @@ export const messageSchema = z
   .meta({ id: 'Message' });
 export type Message = z.infer<typeof messageSchema>;
 
-const textContentShape = {
-  body: createTextSchema({ maxLength: MAX_BODY_LENGTH }).regex(/\S/, 'must not be only white space'),
-  mentions: z.array(mentionSchema).max(MAX_MENTION_COUNT).optional(),
-};
+const mentionListSchema = z.array(mentionSchema).max(MAX_MENTION_COUNT).optional();
+
+const REQUIRED_FIELDS_BY_KIND = {
+  text: ['body'],
+  location: ['lat', 'lng'],
+  image: ['attachmentId'],
+  video: ['attachmentId'],
+  document: ['attachmentId'],
+  voice: ['attachmentId'],
+} as const;
 
 function checkMentionRanges(
-  { body, mentions = [] }: { body: string; mentions?: Mention[] },
+  { body, mentions = [] }: { body?: string | null; mentions?: Mention[] },
   context: z.RefinementCtx,
 ): void {
   let previousEnd = 0;
   for (const { start, length } of mentions.toSorted((left, right) => left.start - right.start)) {
-    const text = body.slice(start, start + length);
+    const text = body?.slice(start, start + length) ?? '';
     if (start < previousEnd || text.length !== length || !text.startsWith('@') || !text.isWellFormed()) {
       const message = `start ${start} and length ${length} must cover an "@Name" in body and no other mention`;
       context.addIssue({ code: 'custom', path: ['mentions'], message });
@@ -109,12 +130,30 @@ export const sendMessagePayloadSchema = z
   .object({
     conversationId: uuidSchema,
     clientId: uuidSchema,
-    kind: z.literal('text'),
-    ...textContentShape,
+    kind: messageKindSchema.exclude(['system']),
+    body: createTextSchema({ minLength: 0, maxLength: MAX_BODY_LENGTH })
+      .nullish()
+      .describe("The text, or a file's caption"),
+    mentions: mentionListSchema,
+    attachmentId: uuidSchema.nullish(),
+    lat: z.number().min(-90).max(90).nullish(),
+    lng: z.number().min(-180).max(180).nullish(),
+    placeLabel: createTextSchema({ minLength: 0, maxLength: MAX_PLACE_LABEL_LENGTH, trim: true }).nullish(),
     replyToId: uuidSchema.nullish(),
     forwardedFromId: uuidSchema
       .nullish()
-      .describe("The server stores this message's content instead of `body`"),
+      .describe("The server copies this message's kind and content, so the payload needs no content"),
+  })
+  .superRefine((payload, context) => {
+    for (const field of payload.forwardedFromId ? [] : REQUIRED_FIELDS_BY_KIND[payload.kind]) {
+      if (!/\S/.test(String(payload[field] ?? ''))) {
+        context.addIssue({
+          code: 'custom',
+          path: [field],
+          message: `must not be blank for kind ${payload.kind}`,
+        });
+      }
+    }
   })
   .superRefine(checkMentionRanges)
   .meta({ id: 'SendMessagePayload' });
@@ -124,7 +163,10 @@ const sendMessageResultSchema = acknowledgementSchema.extend({ message: messageS
 export type SendMessageResult = z.infer<typeof sendMessageResultSchema>;
 
 export const editMessageRequestSchema = z
-  .object(textContentShape)
+  .object({
+    body: createTextSchema({ maxLength: MAX_BODY_LENGTH }).regex(/\S/, 'must not be only white space'),
+    mentions: mentionListSchema,
+  })
   .superRefine(checkMentionRanges)
   .meta({ id: 'EditMessageRequest' });
 export type EditMessageRequest = z.infer<typeof editMessageRequestSchema>;
