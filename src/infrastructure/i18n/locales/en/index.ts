@@ -1,5 +1,6 @@
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 
+import attachments from './attachments.json';
 import auth from './auth.json';
 import chats from './chats.json';
 import common from './common.json';
@@ -17,6 +18,7 @@ import voice from './voice.json';
 export { enGB as dateLocale } from 'date-fns/locale/en-GB';
 
 export const translation = {
+  attachments,
   auth,
   chats,
   common,
