@@ -2,6 +2,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
 import { AccessModule } from './access/access.module.js';
 import { AdminModule } from './admin/admin.module.js';
+import { ArchiveModule } from './archive/archive.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { CoreModule, type Dependencies } from './core.module.js';
 import { DevicesModule } from './devices/devices.module.js';
@@ -24,6 +25,7 @@ import { UsersModule } from './users/users.module.js';
     DevicesModule,
     UsersModule,
     AdminModule,
+    ArchiveModule,
     PresenceModule,
     MessagingModule,
     MapsModule,

@@ -7,6 +7,8 @@ import { KeysRepository } from './keys.repository.js';
 
 const KEY_SIZE_BYTES = 32;
 const KEY_PURPOSES = [
+  'archive-link',
+  'archive-signing',
   'file',
   'file-link',
   'mail',

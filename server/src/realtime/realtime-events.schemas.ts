@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { archiveServerEvents } from '../archive/export/export.schemas.js';
 import { callClientEvents, callServerEvents } from '../calls/call-socket.schemas.js';
 import { errorCodeSchema } from '../errors/errors.schemas.js';
 import { messagingClientEvents, messagingServerEvents } from '../messaging-events.schemas.js';
@@ -21,6 +22,7 @@ export const serverEventsSchema = z
     'organisation:changed': organisationSchema,
     ...presenceServerEvents,
     ...messagingServerEvents,
+    ...archiveServerEvents,
     ...callServerEvents,
   })
   .meta({ id: 'ServerEvents' });
