@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ArchiveRecordingModule } from '../archive/recording/archive-recording.module.js';
 import { ConversationWriter } from './conversation-writer.js';
 import { ConversationWriterRepository } from './conversation-writer.repository.js';
 import { MembersRepository } from './members.repository.js';
@@ -7,6 +8,7 @@ import { WatermarkPublisher } from './watermark.publisher.js';
 
 /** What the messaging features share. It imports none of them, so they need not import each other. */
 @Module({
+  imports: [ArchiveRecordingModule],
   providers: [
     ConversationWriter,
     ConversationWriterRepository,

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { ArchiveRecorder } from '../archive/recording/archive-recorder.js';
 import { Clock } from '../common/clock.js';
 import { Database, type Queryable, type Transaction } from '../database/database.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
@@ -11,6 +12,7 @@ import {
   groupByConversation,
 } from './member.js';
 import { MembersRepository } from './members.repository.js';
+import type { StoredMessage } from './stored-message.js';
 import { WatermarkPublisher } from './watermark.publisher.js';
 
 /** Keyed by id. A conversation that does not exist is absent. */
@@ -18,6 +20,8 @@ type LockedConversations = ReadonlyMap<string, LockedConversation>;
 
 /** Checks the rules and records changes on `target`. If it throws, nothing is stored or published. */
 type Change<Target, Result> = (target: Target, transaction: Transaction) => Promise<Result>;
+
+type MessageListener = (messages: StoredMessage[]) => void;
 
 export function getLockedConversation(conversations: LockedConversations, id: string): LockedConversation {
   const conversation = conversations.get(id);
@@ -28,11 +32,13 @@ export function getLockedConversation(conversations: LockedConversations, id: st
 }
 
 /**
- * The one path by which messages and memberships change: lock, apply, store, commit, publish. The row lock
- * orders the changes of a conversation across nodes, and no caller chooses the recipients.
+ * The one path by which messages and memberships change: lock, apply, store, archive, commit, publish.
+ * The row lock orders the changes of a conversation across nodes, and no caller chooses the recipients.
  */
 @Injectable()
 export class ConversationWriter {
+  private readonly messageListeners: MessageListener[] = [];
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -40,7 +46,13 @@ export class ConversationWriter {
     private readonly watermarkPublisher: WatermarkPublisher,
     private readonly repository: ConversationWriterRepository,
     private readonly members: MembersRepository,
+    private readonly archiveRecorder: ArchiveRecorder,
   ) {}
+
+  /** Calls `listener` with the new messages of each transaction that this node commits. It must not throw. */
+  onMessagesCommitted(listener: MessageListener): void {
+    this.messageListeners.push(listener);
+  }
 
   /** Applies `change` to a new conversation without members, or to the direct chat that already exists. */
   createConversation<Result>(
@@ -49,9 +61,15 @@ export class ConversationWriter {
   ): Promise<Result> {
     return this.database.runTransaction(async (transaction) => {
       const id = await this.repository.upsertConversation(transaction, conversation, this.clock.now());
-      return this.applyChange(transaction, [id], (conversations) =>
-        change(getLockedConversation(conversations, id), transaction),
-      );
+      return this.applyChange(transaction, [id], async (conversations) => {
+        const target = getLockedConversation(conversations, id);
+        const isNew = target.members.length === 0;
+        const result = await change(target, transaction);
+        if (isNew) {
+          await this.archiveRecorder.applyArchivingDefault(transaction, target, conversation.createdBy);
+        }
+        return result;
+      });
     });
   }
 
@@ -74,8 +92,15 @@ export class ConversationWriter {
   ): Promise<Result> {
     const conversations = await this.lockConversations(transaction, [...new Set(ids)]);
     const result = await change(conversations, transaction);
-    await this.storeChanges(transaction, [...conversations.values()]);
-    transaction.afterCommit(() => conversations.forEach((conversation) => this.publishChanges(conversation)));
+    const targets = [...conversations.values()];
+    const newMessages = await this.storeChanges(transaction, targets);
+    await this.archiveRecorder.recordChanges(transaction, targets);
+    transaction.afterCommit(() => {
+      targets.forEach((conversation) => this.publishChanges(conversation));
+      if (newMessages.length > 0) {
+        this.messageListeners.forEach((listener) => listener(newMessages));
+      }
+    });
     return result;
   }
 
@@ -89,7 +114,11 @@ export class ConversationWriter {
     );
   }
 
-  private async storeChanges(transaction: Queryable, conversations: LockedConversation[]): Promise<void> {
+  /** Returns the new messages. */
+  private async storeChanges(
+    transaction: Queryable,
+    conversations: LockedConversation[],
+  ): Promise<StoredMessage[]> {
     for (const { addedMembers, removedMembers } of conversations) {
       if (addedMembers.length > 0) {
         await this.repository.insertMembers(transaction, addedMembers);
@@ -106,6 +135,7 @@ export class ConversationWriter {
     for (const { message } of changes.filter(({ event }) => event !== 'message:new')) {
       await this.repository.updateMessage(transaction, message);
     }
+    return newMessages;
   }
 
   private publishChanges(conversation: LockedConversation): void {

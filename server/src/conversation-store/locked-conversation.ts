@@ -14,19 +14,32 @@ export interface ConversationState {
   revision: number;
 }
 
+type ContentField =
+  'body' | 'quote' | 'mentions' | 'attachmentId' | 'attachment' | 'lat' | 'lng' | 'placeLabel';
+
 export type MessageDraft = Pick<StoredMessage, 'senderId' | 'clientId' | 'kind'> &
-  Partial<Pick<StoredMessage, 'body' | 'quote' | 'mentions' | 'forwarded' | 'systemEvent'>>;
+  Partial<Pick<StoredMessage, ContentField | 'forwarded' | 'systemEvent'>>;
 
 export type MessageUpdate = Partial<
-  Pick<StoredMessage, 'body' | 'replyToId' | 'quote' | 'mentions' | 'reactions' | 'editedAt' | 'deletedAt'>
+  Pick<StoredMessage, ContentField | 'replyToId' | 'reactions' | 'editedAt' | 'deletedAt'>
 >;
 
 /** One revision of a conversation. */
 export interface MessageChange {
   event: MessageEventName;
   message: StoredMessage;
+  /** The message before this change; undefined for a new one. */
+  previous?: StoredMessage;
   /** The socket that receives the message in its acknowledgement instead of as an event. */
   originSocketId?: string;
+}
+
+/** Something done with a message that changes nothing in its conversation, so that only the archive keeps it. */
+interface ArchivedAction {
+  action: 'forwarded' | 'deletion_rejected';
+  actorId: string;
+  message: StoredMessage;
+  details?: { destinationId: string };
 }
 
 /** `randomUUID` draws on Node's entropy cache; by default `uuid` calls OpenSSL for every id. */
@@ -43,6 +56,9 @@ export class LockedConversation {
   readonly messageChanges: MessageChange[] = [];
   readonly addedMembers: Member[] = [];
   readonly removedMembers: Member[] = [];
+  readonly archivedActions: ArchivedAction[] = [];
+  /** The new archiving state, when this transaction changes it. */
+  archivingChange: 'enabled' | 'disabled' | null = null;
   private revision: number;
   private readonly membersByUserId: Map<string, Member>;
   private readonly progress: DeliveryProgress;
@@ -61,6 +77,11 @@ export class LockedConversation {
 
   get members(): Member[] {
     return [...this.membersByUserId.values()];
+  }
+
+  /** Whether the archive records this transaction's changes. It records both turning on and turning off. */
+  get isRecorded(): boolean {
+    return this.initialState.archived || this.archivingChange !== null;
   }
 
   findMember(userId: string): Member | undefined {
@@ -112,6 +133,7 @@ export class LockedConversation {
       revision: this.revision,
       body: null,
       attachmentId: null,
+      attachment: null,
       lat: null,
       lng: null,
       placeLabel: null,
@@ -138,8 +160,30 @@ export class LockedConversation {
   reviseMessage(current: StoredMessage, update: MessageUpdate): StoredMessage {
     this.revision += 1;
     const message = { ...current, ...update, revision: this.revision };
-    this.messageChanges.push({ event: message.deletedAt ? 'message:deleted' : 'message:edited', message });
+    const event = message.deletedAt ? 'message:deleted' : 'message:edited';
+    this.messageChanges.push({ event, message, previous: current });
     return message;
+  }
+
+  /** The caller throws its error after the commit. */
+  recordRejectedDeletion(message: StoredMessage): void {
+    this.archivedActions.push({ action: 'deletion_rejected', actorId: message.senderId, message });
+  }
+
+  /** Records that `message` of this conversation was copied into the conversation `destinationId`. */
+  recordForward(actorId: string, message: StoredMessage, destinationId: string): void {
+    this.archivedActions.push({ action: 'forwarded', actorId, message, details: { destinationId } });
+  }
+
+  /** `automatic` is true when the organisation's setting caused it, not `actorId`. */
+  enableArchiving(actorId: string, { automatic }: { automatic: boolean }): void {
+    this.archivingChange = 'enabled';
+    this.appendSystemMessage(actorId, { type: 'archiving_enabled', automatic });
+  }
+
+  disableArchiving(actorId: string): void {
+    this.archivingChange = 'disabled';
+    this.appendSystemMessage(actorId, { type: 'archiving_disabled' });
   }
 
   /** Returns `message` as `reader` sees it. */

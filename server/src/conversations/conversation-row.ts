@@ -15,6 +15,7 @@ export interface ConversationRow {
   created_at: Date;
   archived: boolean;
   archive_folder_id: string | null;
+  archiving_changed_at: Date | null;
   revision: number;
   last_message_at: Date;
   member_count: number;
@@ -37,6 +38,7 @@ export function toConversationSummary(row: ConversationRow): ConversationSummary
     createdBy: row.created_by,
     createdAt: row.created_at.toISOString(),
     archived: row.archived,
+    archivedSince: row.archived && row.archiving_changed_at ? row.archiving_changed_at.toISOString() : null,
     archiveFolderId: row.archive_folder_id,
     lastMessageAt: row.last_message_at.toISOString(),
     peerId: row.direct_member_ids?.find((id) => id !== row.user_id) ?? null,

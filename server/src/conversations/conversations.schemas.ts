@@ -35,6 +35,9 @@ export const conversationSchema = z
     createdBy: uuidSchema,
     createdAt: timestampSchema,
     archived: z.boolean(),
+    archivedSince: timestampSchema
+      .nullable()
+      .describe('When archiving was last turned on; null while it is off'),
     archiveFolderId: uuidSchema.nullable(),
     lastMessageAt: timestampSchema.describe('Equals `createdAt` until the first message'),
     peerId: uuidSchema.nullable().describe('The other member of a direct chat'),

@@ -1,0 +1,105 @@
+import { TZDate } from '@date-fns/tz';
+import type { MessageKind, SystemEvent } from '../../messages/messages.schemas.js';
+import type { ArchiveAction, EntryDetails, StoredEntry } from '../entry.schemas.js';
+import type { ExportHeader, FolderSource } from './export-source.js';
+
+const KIND_LABELS: Record<MessageKind, string> = {
+  text: 'Message',
+  voice: 'Voice message',
+  image: 'Photo',
+  video: 'Video',
+  document: 'Document',
+  location: 'Location',
+  system: 'System message',
+};
+
+const ACTION_LABELS: Record<Exclude<ArchiveAction, 'sent'>, string> = {
+  edited: 'Edit',
+  reaction_added: 'Reaction added',
+  reaction_removed: 'Reaction removed',
+  forwarded: 'Forwarded to another conversation',
+  deletion_rejected: 'Deletion attempt refused',
+};
+
+/** "2027-01-08T09:14:03.120+01:00" */
+export function formatZonedTime(timestamp: string, timeZone: string): string {
+  return new TZDate(Date.parse(timestamp), timeZone).toISOString();
+}
+
+export function formatPerson({ name, email }: { name: string; email: string }): string {
+  return `${name} <${email}>`;
+}
+
+/** Turns "call_ended" into "Call ended" and "durationSeconds" into "Duration seconds". */
+function formatIdentifier(identifier: string): string {
+  const words = identifier.replaceAll(/_|(?=[A-Z])/g, ' ').toLowerCase();
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+/** Lists the parameters of any system event, so that a new type needs no change here. */
+function describeParameters(event: SystemEvent): string[] {
+  return Object.entries(event)
+    .filter(([name]) => name !== 'type' && !/Ids?$/.test(name))
+    .map(([name, value]) => `${formatIdentifier(name)}: ${String(value)}`);
+}
+
+function describeDetails({
+  emoji,
+  location,
+  systemEvent,
+  people,
+}: EntryDetails): (string | null | undefined)[] {
+  return [
+    emoji,
+    location?.placeLabel,
+    location && `Latitude ${location.lat}, longitude ${location.lng}`,
+    ...(systemEvent ? describeParameters(systemEvent) : []),
+    people && `Members: ${people.map(formatPerson).join(', ')}`,
+  ];
+}
+
+export function getEventLabel({ action, kind, details }: StoredEntry): string {
+  if (action !== 'sent') {
+    return ACTION_LABELS[action];
+  }
+  if (details.systemEvent) {
+    return formatIdentifier(details.systemEvent.type);
+  }
+  return details.forwarded ? `${KIND_LABELS[kind]} (forwarded)` : KIND_LABELS[kind];
+}
+
+/** Returns the body, followed by what else the entry says apart from its file and previous text. */
+export function getEntryText({ body, details }: StoredEntry): string {
+  return [body, ...describeDetails(details)].filter(Boolean).join('\n');
+}
+
+function describeFilter({ filter, timeZone }: ExportHeader): string {
+  const conditions = [
+    filter.from && `from ${formatZonedTime(filter.from, timeZone)}`,
+    filter.until && `before ${formatZonedTime(filter.until, timeZone)}`,
+    filter.fromEntryNumber && `from entry ${filter.fromEntryNumber}`,
+    filter.senderName && `sent by ${filter.senderName}`,
+    filter.query && `matching "${filter.query}"`,
+  ].filter(Boolean);
+  return conditions.length > 0
+    ? `Only entries ${conditions.join(', ')} are included.`
+    : 'No filter was applied.';
+}
+
+/** Returns the sentences that every format states about a folder. */
+export function getFolderNotices(header: ExportHeader, { folder, integrity }: FolderSource): string[] {
+  const formatTime = (timestamp: string): string => formatZonedTime(timestamp, header.timeZone);
+  return [
+    `Exported from the archive of ${header.organisation} by ${formatPerson(header.exportedBy)} at ${formatTime(header.exportedAt)}.`,
+    `Times are in the time zone ${header.timeZone}.`,
+    describeFilter(header),
+    integrity.failedEntryNumber === null
+      ? 'Integrity check passed.'
+      : `Integrity check failed at entry ${integrity.failedEntryNumber}.`,
+    ...folder.gaps.map(({ from, until }) =>
+      until === null
+        ? `Archiving has been off since ${formatTime(from)}.`
+        : `Archiving was off from ${formatTime(from)} to ${formatTime(until)}.`,
+    ),
+  ];
+}

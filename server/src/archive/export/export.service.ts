@@ -1,0 +1,152 @@
+import { randomUUID } from 'node:crypto';
+import { Readable, type Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { Injectable } from '@nestjs/common';
+import { FileStorage } from '../../attachments/storage/file-storage.js';
+import type { UserActor } from '../../audit-log/audit-actor.js';
+import { Clock } from '../../common/clock.js';
+import { OrganisationService } from '../../organisation/organisation.service.js';
+import { RealtimePublisher } from '../../realtime/realtime.publisher.js';
+import { ArchiveAccessLog } from '../archive-access-log.js';
+import { EntriesRepository, type SelectionSize } from '../entries.repository.js';
+import { entryFilterSchema, type EntryFilter } from '../entry.schemas.js';
+import type { Folder } from '../folder.schemas.js';
+import { FoldersRepository } from '../folders.repository.js';
+import { ArchiveSigner } from '../integrity/archive-signer.js';
+import { IntegrityService } from '../integrity/integrity.service.js';
+import { PeopleRepository } from '../people.repository.js';
+import { csvFormat } from './csv-format.js';
+import { ExportProgress } from './export-progress.js';
+import type { Content, ExportFormat, ExportHeader, FolderSource } from './export-source.js';
+import {
+  exportFormatSchema,
+  type ExportFile,
+  type ExportFormatName,
+  type ExportRequest,
+  type ExportSelection,
+  type ExportSummary,
+} from './export.schemas.js';
+import { toFileStem } from './file-names.js';
+import { rsmfFormat } from './rsmf-format.js';
+import { zipFormat } from './zip-format.js';
+
+const FORMATS: Record<ExportFormatName, ExportFormat> = { zip: zipFormat, csv: csvFormat, rsmf: rsmfFormat };
+
+function sumSizes(sizes: SelectionSize[]): SelectionSize {
+  return {
+    entryCount: sizes.reduce((sum, size) => sum + size.entryCount, 0),
+    attachmentBytes: sizes.reduce((sum, size) => sum + size.attachmentBytes, 0),
+  };
+}
+
+function describeFile(format: ExportFormatName, scopeName: string, sizes: SelectionSize[]): ExportFile {
+  const { extension, mime } = FORMATS[format].getFileType(sizes);
+  return { format, fileName: `${toFileStem(scopeName)}.${extension}`, mime };
+}
+
+@Injectable()
+export class ExportService {
+  constructor(
+    private readonly accessLog: ArchiveAccessLog,
+    private readonly clock: Clock,
+    private readonly entries: EntriesRepository,
+    private readonly fileStorage: FileStorage,
+    private readonly folders: FoldersRepository,
+    private readonly integrity: IntegrityService,
+    private readonly organisation: OrganisationService,
+    private readonly people: PeopleRepository,
+    private readonly publisher: RealtimePublisher,
+    private readonly signer: ArchiveSigner,
+  ) {}
+
+  async summarizeExport({ scope, id, ...filter }: ExportSelection): Promise<ExportSummary> {
+    const { name, folders } = await this.resolveScope({ scope, id });
+    const sizes: SelectionSize[] = [];
+    for (const folder of folders) {
+      sizes.push(await this.entries.measureSelection({ ...filter, folderId: folder.id }));
+    }
+    const files = exportFormatSchema.options.map((format) => describeFile(format, name, sizes));
+    return { folderCount: folders.length, ...sumSizes(sizes), files };
+  }
+
+  /** A failure after the first byte destroys the output, so that a partial file never looks complete. */
+  async writeExport(
+    actor: UserActor,
+    request: ExportRequest,
+    openOutput: (file: ExportFile) => Writable,
+  ): Promise<void> {
+    const { exportId = randomUUID() } = request;
+    let isComplete = false;
+    try {
+      const { file, content } = await this.createExport(actor, request, (percent) =>
+        this.publisher.publishToUsers([actor.userId], 'archive:export-progress', { exportId, percent }),
+      );
+      await pipeline(Readable.from(content, { objectMode: false }), openOutput(file));
+      isComplete = true;
+    } finally {
+      this.publisher.publishToUsers([actor.userId], 'archive:export-ended', { exportId, isComplete });
+    }
+  }
+
+  private async createExport(
+    actor: UserActor,
+    request: ExportRequest,
+    onPercentChanged: (percent: number) => void,
+  ): Promise<{ file: ExportFile; content: Content }> {
+    const { name, folders } = await this.resolveScope(request);
+    await this.accessLog.recordExport(actor, request, name);
+    const header = await this.createHeader(actor, request, name);
+    const sources: FolderSource[] = [];
+    for (const folder of folders) {
+      sources.push(await this.openFolder(folder, header.filter));
+    }
+    const format = FORMATS[request.format];
+    const progress = new ExportProgress(format, sumSizes(sources), onPercentChanged);
+    const content = format.createContent({
+      header,
+      folders: sources.map((source) => ({
+        ...source,
+        readEntries: () => progress.trackEntries(source.readEntries()),
+      })),
+      readFile: ({ storageKey }) => progress.trackFile(() => this.fileStorage.readFile(storageKey)),
+      signBytes: (bytes) => this.signer.signBytes(bytes),
+    });
+    return { file: describeFile(request.format, name, sources), content };
+  }
+
+  private async resolveScope({ scope, id }: ExportSelection): Promise<{ name: string; folders: Folder[] }> {
+    if (scope === 'participant') {
+      const { name } = await this.people.getPerson(id);
+      return { name, folders: await this.folders.findMemberFolders(id) };
+    }
+    const folder = await this.folders.getFolder(id);
+    return { name: folder.name, folders: [folder] };
+  }
+
+  private async createHeader(actor: UserActor, request: ExportRequest, name: string): Promise<ExportHeader> {
+    const sender = request.senderId ? await this.people.getPerson(request.senderId) : undefined;
+    return {
+      organisation: (await this.organisation.getOrganisation()).name,
+      exportedAt: this.clock.now().toISOString(),
+      exportedBy: await this.people.getPerson(actor.userId),
+      timeZone: request.timeZone,
+      scope: { type: request.scope, id: request.id, name },
+      filter: { ...entryFilterSchema.parse(request), senderName: sender?.name },
+    };
+  }
+
+  /** Checks the folder first, so that the server never signs altered entries as intact. */
+  private async openFolder(folder: Folder, filter: EntryFilter): Promise<FolderSource> {
+    const { result, head } = await this.integrity.checkFolder(folder.id);
+    const selection = { ...filter, folderId: folder.id, throughEntryNumber: result.entryCount };
+    return {
+      folder,
+      members: await this.people.findFolderMembers(folder.id),
+      integrity: result,
+      headHash: head.hash,
+      ...(await this.entries.measureSelection(selection)),
+      readEntries: () => this.entries.readBatches(selection),
+      readEntriesWithFiles: () => this.entries.readBatches({ ...selection, hasAttachment: true }),
+    };
+  }
+}

@@ -1,0 +1,149 @@
+import { Injectable } from '@nestjs/common';
+import { Database, type Queryable } from '../database/database.js';
+import { ApiError } from '../errors/api-error.js';
+import { formatTsQuery, getQueryTerms } from '../search/search-tokenizer.js';
+import type { ArchivingState, FailedFolder, Folder, FolderListQuery, Overview } from './folder.schemas.js';
+import type { IntegrityResult } from './integrity/integrity.schemas.js';
+
+export type FolderSortKey = [isDirect: boolean, name: string, id: string];
+
+interface FolderRow extends Omit<Folder, 'createdAt' | 'lastEntryAt'> {
+  createdAt: Date;
+  lastEntryAt: Date;
+}
+
+/** `gaps` lists those that have ended. The entry that ends one records its start. */
+const SELECT_FOLDERS = `SELECT id, conversation_id AS "conversationId", type, name, created_at AS "createdAt",
+    (SELECT archived FROM conversations WHERE id = conversation_id) AS "isRecording",
+    entry_count AS "entryCount", last_entry_at AS "lastEntryAt", last_check AS "lastCheck",
+    ARRAY(SELECT json_build_object('from', details -> 'offSince', 'until', recorded_at) FROM archive_entries
+      WHERE folder_id = archive_folders.id AND details ? 'offSince' ORDER BY entry_number) AS gaps
+  FROM archive_folders`;
+
+function toFolder(row: FolderRow): Folder {
+  const lastEntryAt = row.lastEntryAt.toISOString();
+  const endedGaps = row.gaps.map(({ from, until }) => ({
+    from,
+    until: until && new Date(until).toISOString(),
+  }));
+  // While archiving is off, the last entry is the one that turned it off.
+  const gaps = row.isRecording ? endedGaps : [...endedGaps, { from: lastEntryAt, until: null }];
+  return { ...row, createdAt: row.createdAt.toISOString(), lastEntryAt, gaps };
+}
+
+export function createFolderNotFoundError(folderId: string): ApiError {
+  return new ApiError('not_found', `archive folder ${folderId} was not found`);
+}
+
+@Injectable()
+export class FoldersRepository {
+  constructor(private readonly database: Database) {}
+
+  async findFolder(id: string): Promise<Folder | null> {
+    const row = await this.database.queryOptional<FolderRow>(`${SELECT_FOLDERS} WHERE id = $1`, [id]);
+    return row && toFolder(row);
+  }
+
+  async getFolder(id: string): Promise<Folder> {
+    const folder = await this.findFolder(id);
+    if (!folder) {
+      throw createFolderNotFoundError(id);
+    }
+    return folder;
+  }
+
+  /** Returns groups before direct chats, each by name. */
+  async findFolders(
+    { type, query }: Pick<FolderListQuery, 'type' | 'query'>,
+    after: FolderSortKey | null,
+    limit: number,
+  ): Promise<Folder[]> {
+    const rows = await this.database.query<FolderRow>(
+      `${SELECT_FOLDERS}
+       WHERE ($1::text IS NULL OR type = $1) AND ($2::tsquery IS NULL OR search_vector @@ $2)
+         AND ($3::boolean IS NULL OR (type = 'direct', name, id) > ($3, $4::text, $5::uuid))
+       ORDER BY type = 'direct', name, id LIMIT $6`,
+      [type, query ? formatTsQuery(getQueryTerms(query)) : null, after?.[0], after?.[1], after?.[2], limit],
+    );
+    return rows.map(toFolder);
+  }
+
+  async findMemberFolders(userId: string): Promise<Folder[]> {
+    const rows = await this.database.query<FolderRow>(
+      `${SELECT_FOLDERS}
+       WHERE id IN (SELECT folder_id FROM archive_participants WHERE user_id = $1 AND was_member)
+       ORDER BY type = 'direct', name, id`,
+      [userId],
+    );
+    return rows.map(toFolder);
+  }
+
+  async findFolderIds(): Promise<string[]> {
+    const rows = await this.database.query<{ id: string }>('SELECT id FROM archive_folders');
+    return rows.map((row) => row.id);
+  }
+
+  /** Returns the folders that have grown since `markVisited`. */
+  findChangedFolders(): Promise<Pick<Folder, 'id' | 'name' | 'entryCount' | 'lastCheck'>[]> {
+    return this.database.query(
+      `SELECT id, name, entry_count AS "entryCount", last_check AS "lastCheck"
+       FROM archive_folders WHERE entry_count <> visited_entry_count`,
+    );
+  }
+
+  findFailedFolders(): Promise<FailedFolder[]> {
+    return this.database.query(
+      `SELECT id, name, last_check -> 'failedEntryNumber' AS "failedEntryNumber", false AS "isMissing"
+       FROM archive_folders WHERE last_check @> '{"isValid": false}' ORDER BY name`,
+    );
+  }
+
+  countFolders(): Promise<Pick<Overview, 'groupCount' | 'directCount' | 'entryCount'>> {
+    return this.database.queryOne(
+      `SELECT count(*) FILTER (WHERE type = 'group') AS "groupCount",
+         count(*) FILTER (WHERE type = 'direct') AS "directCount", coalesce(sum(entry_count), 0) AS "entryCount"
+       FROM archive_folders`,
+    );
+  }
+
+  async markVisited(id: string, entryCount: number): Promise<void> {
+    await this.database.query('UPDATE archive_folders SET visited_entry_count = $2 WHERE id = $1', [
+      id,
+      entryCount,
+    ]);
+  }
+
+  async updateLastCheck(id: string, result: IntegrityResult): Promise<void> {
+    await this.database.query('UPDATE archive_folders SET last_check = $2 WHERE id = $1', [id, result]);
+  }
+
+  /** Runs `callback` on one node at a time. The lock does not delay appends to the folder. */
+  runWithCheckpointLock(id: string, callback: () => Promise<void>): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      await transaction.query("SELECT pg_advisory_xact_lock(hashtext('sotto:checkpoints'), hashtext($1))", [
+        id,
+      ]);
+      await callback();
+    });
+  }
+
+  async getConversationName(transaction: Queryable, conversationId: string): Promise<string> {
+    const { name } = await transaction.queryOne<{ name: string }>(
+      'SELECT name FROM conversation_names WHERE conversation_id = $1',
+      [conversationId],
+    );
+    return name;
+  }
+
+  async getArchivingState(conversationId: string): Promise<ArchivingState> {
+    const row = await this.database.queryOne<
+      Omit<ArchivingState, 'archivedSince'> & { archivedSince: Date | null }
+    >(
+      `SELECT archived, archive_folder_id AS "archiveFolderId",
+         CASE WHEN archived THEN archiving_changed_at END AS "archivedSince"
+       FROM conversations WHERE id = $1`,
+      [conversationId],
+    );
+    return { ...row, archivedSince: row.archivedSince?.toISOString() ?? null };
+  }
+}

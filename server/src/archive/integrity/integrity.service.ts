@@ -1,0 +1,143 @@
+import { Injectable, Logger } from '@nestjs/common';
+import { FileStorage } from '../../attachments/storage/file-storage.js';
+import { Clock } from '../../common/clock.js';
+import { EntriesRepository } from '../entries.repository.js';
+import { getEntryFiles, type EntryFile } from '../entry-file.js';
+import type { FailedFolder, Folder } from '../folder.schemas.js';
+import { createFolderNotFoundError, FoldersRepository } from '../folders.repository.js';
+import { CheckpointStore, type Checkpoint } from './checkpoint-store.js';
+import { createEmptyHead, type ChainHead } from './entry-hash.js';
+import type { IntegrityFailure, IntegrityResult } from './integrity.schemas.js';
+import { verifyChain, type ChainResult } from './verify-chain.js';
+
+type CheckedFolder = Pick<Folder, 'id' | 'name' | 'entryCount'>;
+
+export interface FolderCheck {
+  folder: CheckedFolder;
+  result: IntegrityResult;
+  head: ChainHead;
+}
+
+@Injectable()
+export class IntegrityService {
+  private readonly logger = new Logger(IntegrityService.name);
+
+  constructor(
+    private readonly checkpoints: CheckpointStore,
+    private readonly clock: Clock,
+    private readonly entries: EntriesRepository,
+    private readonly fileStorage: FileStorage,
+    private readonly folders: FoldersRepository,
+  ) {}
+
+  /** Verifies every entry against the hash chain and the checkpoints, and signs the head of an intact chain. */
+  async checkFolder(folderId: string, { includesFiles = false } = {}): Promise<FolderCheck> {
+    // In this order, a checkpoint that is appended meanwhile cannot be ahead of the entries that are read.
+    const latest = await this.checkpoints.findLatestCheckpoint(folderId);
+    const storedFolder = await this.folders.findFolder(folderId);
+    if (!storedFolder) {
+      if (!latest) {
+        throw createFolderNotFoundError(folderId);
+      }
+      const folder = { id: folderId, name: latest.folderName, entryCount: latest.entryNumber };
+      const failure: IntegrityFailure = { entryNumber: 1, reason: 'entry_missing' };
+      return this.describeCheck(folder, { head: createEmptyHead(folderId), failure });
+    }
+    const checkpoints = this.checkpoints.readCheckpoints(folderId);
+    const chain = await this.verifyAndSign(
+      storedFolder,
+      latest,
+      createEmptyHead(folderId),
+      checkpoints,
+    ).finally(() => checkpoints.return(undefined));
+    // A check without the files must not clear a failure that the files caused.
+    if (!chain.failure && (includesFiles || storedFolder.lastCheck?.failureReason === 'attachment_changed')) {
+      chain.failure = await this.findChangedFile(folderId);
+    }
+    const check = this.describeCheck(storedFolder, chain);
+    await this.folders.updateLastCheck(folderId, check.result);
+    return check;
+  }
+
+  /** Verifies only the entries after the latest checkpoint, and signs the new head if they extend it. */
+  async checkNewEntries(folder: CheckedFolder): Promise<FolderCheck> {
+    const latest = await this.checkpoints.findLatestCheckpoint(folder.id);
+    const chain = await this.verifyAndSign(folder, latest, latest ?? createEmptyHead(folder.id));
+    const check = this.describeCheck(folder, chain);
+    if (!check.result.isValid) {
+      await this.folders.updateLastCheck(folder.id, check.result);
+    }
+    return check;
+  }
+
+  /** Returns the folders that have checkpoints but are no longer in the database. */
+  async findMissingFolders(): Promise<FailedFolder[]> {
+    const signedIds = await this.checkpoints.listFolderIds();
+    const storedIds = new Set(await this.folders.findFolderIds());
+    const missingFolders: FailedFolder[] = [];
+    for (const id of signedIds.filter((signedId) => !storedIds.has(signedId))) {
+      const latest = await this.checkpoints.findLatestCheckpoint(id);
+      missingFolders.push({ id, name: latest?.folderName ?? id, failedEntryNumber: 1, isMissing: true });
+    }
+    return missingFolders;
+  }
+
+  /** The latest checkpoint's hash depends on every earlier entry, so its signature is the one to verify. */
+  private async verifyAndSign(
+    folder: CheckedFolder,
+    latest: Checkpoint | null,
+    start: ChainHead,
+    checkpoints?: AsyncIterator<ChainHead, undefined>,
+  ): Promise<ChainResult> {
+    if (latest && !this.checkpoints.isAuthentic(latest, folder.id)) {
+      return { head: createEmptyHead(folder.id), failure: { entryNumber: 1, reason: 'checkpoint_forged' } };
+    }
+    const signedEntryCount = latest?.entryNumber ?? 0;
+    const chain = await verifyChain({
+      start,
+      batches: this.entries.readBatches({ folderId: folder.id, fromEntryNumber: start.entryNumber + 1 }),
+      checkpoints,
+      minEntryCount: Math.max(folder.entryCount, signedEntryCount),
+    });
+    if (!chain.failure && chain.head.entryNumber > signedEntryCount) {
+      await this.folders.runWithCheckpointLock(folder.id, async () => {
+        const current = await this.checkpoints.findLatestCheckpoint(folder.id);
+        if (current?.hash === latest?.hash) {
+          await this.checkpoints.appendCheckpoint(chain.head, folder.name);
+        }
+      });
+    }
+    return chain;
+  }
+
+  private async findChangedFile(folderId: string): Promise<IntegrityFailure | null> {
+    for await (const batch of this.entries.readBatches({ folderId, hasAttachment: true })) {
+      for (const file of getEntryFiles(batch)) {
+        if (!(await this.isFileIntact(file))) {
+          return { entryNumber: file.entryNumber, reason: 'attachment_changed' };
+        }
+      }
+    }
+    return null;
+  }
+
+  private async isFileIntact({ storageKey, sha256 }: EntryFile): Promise<boolean> {
+    try {
+      return (await this.fileStorage.computeSha256(storageKey)) === sha256;
+    } catch (error) {
+      this.logger.warn(`file with storageKey ${storageKey} is unreadable: ${String(error)}`);
+      return false;
+    }
+  }
+
+  private describeCheck(folder: CheckedFolder, { head, failure }: ChainResult): FolderCheck {
+    const result = {
+      isValid: failure === null,
+      entryCount: Math.max(head.entryNumber, folder.entryCount),
+      failedEntryNumber: failure?.entryNumber ?? null,
+      failureReason: failure?.reason ?? null,
+      checkedAt: this.clock.now().toISOString(),
+    };
+    return { folder, result, head };
+  }
+}
