@@ -127,7 +127,7 @@ export async function startStubServer() {
   server.handle('post', '/auth/logout', () => undefined);
   server.handle('get', '/users', () => ({ items: [], nextCursor: null }));
   server.handle('get', '/conversations', () => ({ items: [], nextCursor: null }));
-  server.handle('get', '/sync', () => ({ items: [] }));
+  server.handle('get', '/sync', () => ({ items: [], serverTime: new Date().toISOString() }));
   server.realtime.handle('presence:subscribe', () => ({ ok: true, items: [] }));
   await server.listen();
   addTeardown(() => server.close());

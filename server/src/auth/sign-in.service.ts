@@ -134,7 +134,7 @@ export class SignInService implements OnModuleInit {
       );
       throw createCredentialsError();
     }
-    await this.throttle.refundAttempt(limits);
+    await this.throttle.decrementAttemptCounts(limits);
     return account;
   }
 

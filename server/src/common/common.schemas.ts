@@ -3,6 +3,8 @@ import { z } from 'zod';
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
 const MAX_ID_COUNT = 100;
+/** A search query can be a whole e-mail address. */
+export const MAX_QUERY_LENGTH = 254;
 const SURROGATE_PAIR_PATTERN = /[\u{10000}-\u{10FFFF}]/gu;
 
 export const uuidSchema = z.uuid().toLowerCase();

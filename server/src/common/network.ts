@@ -1,5 +1,8 @@
 import ipaddr from 'ipaddr.js';
 
+/** Some proxies write `[IPv6]:port` or `IPv4:port` in X-Forwarded-For. */
+const ADDRESS_WITH_PORT_PATTERN = /^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/;
+
 /** Accepts a host name, an IP address, or an IPv6 address in URL brackets. */
 export function isLoopbackHost(host: string): boolean {
   const address = host.replace(/^\[(.*)\]$/, '$1');
@@ -11,10 +14,11 @@ export function isLoopbackHost(host: string): boolean {
 
 /** Returns an IPv4 address itself, and for IPv6 the /64 prefix, all of which one client can use. */
 export function getClientNetwork(ipAddress: string): string {
-  if (!ipaddr.isValid(ipAddress)) {
-    return ipAddress;
+  const host = ipAddress.replace(ADDRESS_WITH_PORT_PATTERN, '$1$2');
+  if (!ipaddr.isValid(host)) {
+    return host;
   }
-  const address = ipaddr.process(ipAddress);
+  const address = ipaddr.process(host);
   if (address.kind() === 'ipv4') {
     return address.toString();
   }

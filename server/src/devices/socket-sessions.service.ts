@@ -11,12 +11,23 @@ import { getUserRoom, RealtimeServer, type RealtimeSocket } from '../realtime/re
 import { SessionsService } from './sessions.service.js';
 
 const REVALIDATION_INTERVAL_MS = 30 * SECOND_MS;
+const OUTAGE_REVALIDATION_INTERVAL_MS = SECOND_MS;
 
 /** Authenticates each socket once and keeps `socket.data.caller` current, so that events need no query. */
 @Injectable()
 export class SocketSessionsService implements OnModuleInit, OnModuleDestroy {
-  private readonly revalidation = new PeriodicTask('SocketRevalidation', REVALIDATION_INTERVAL_MS, () =>
+  private readonly revalidationTask = new PeriodicTask('SocketRevalidation', REVALIDATION_INTERVAL_MS, () =>
     this.applyCurrentSessions(),
+  );
+  /** While Redis is down, only the database shows another node's revocations. */
+  private readonly outageTask = new PeriodicTask(
+    'OutageRevalidation',
+    OUTAGE_REVALIDATION_INTERVAL_MS,
+    async () => {
+      if (this.nodeBus.isDisconnected()) {
+        await this.revalidationTask.run();
+      }
+    },
   );
   /** Counts the revocations and role changes that this node has learnt of. */
   private accessChangeCount = 0;
@@ -47,11 +58,13 @@ export class SocketSessionsService implements OnModuleInit, OnModuleDestroy {
     );
     this.server.on('roles:changed', () => void this.revalidateSockets());
     this.nodeBus.onConnected(() => void this.revalidateSockets());
-    this.revalidation.start();
+    this.revalidationTask.start();
+    this.outageTask.start();
   }
 
   async onModuleDestroy(): Promise<void> {
-    await this.revalidation.stop();
+    await this.outageTask.stop();
+    await this.revalidationTask.stop();
   }
 
   /** Closes the devices' sockets on every node; this node's do not depend on Redis. Call it after the commit. */
@@ -69,7 +82,7 @@ export class SocketSessionsService implements OnModuleInit, OnModuleDestroy {
   /** Checks this node's sockets against the database, which covers node events that were lost. */
   revalidateSockets(): Promise<void> {
     this.accessChangeCount += 1;
-    return this.revalidation.run();
+    return this.revalidationTask.run();
   }
 
   private async authenticateHandshake(socket: RealtimeSocket): Promise<Caller> {

@@ -1,4 +1,4 @@
-import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
+import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
 import {
   parseCronItems,
   run,
@@ -7,13 +7,16 @@ import {
   type Runner,
   type RunnerOptions,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
 import type { Pool } from 'pg';
 import { SECOND_MS } from '../common/clock.js';
 import { PeriodicTask } from '../common/periodic-task.js';
 import { Config } from '../config/config.js';
 import type { Queryable } from '../database/database.js';
 import { createPool } from '../database/pool.js';
+import { JobLeasesRepository } from './job-leases.repository.js';
 import { jobLogger } from './job-logger.js';
 
 export const HOURLY_SCHEDULE = '17 * * * *';
@@ -22,13 +25,14 @@ const WORKER_COUNT = 3;
 /** One connection listens for new jobs; the workers share the others. */
 const POOL_SIZE = 3;
 const RESTART_INTERVAL_MS = 5 * SECOND_MS;
+const LEASE_RENEWAL_INTERVAL_MS = 30 * SECOND_MS;
 
 type TaskHandler = (payload: unknown) => Promise<void>;
 
 /** Durable background jobs. A job runs on one node and is retried with backoff until it succeeds. */
 @Injectable()
 export class JobQueue implements BeforeApplicationShutdown {
-  private readonly logger = new Logger(JobQueue.name);
+  readonly leaseTask = new PeriodicTask('JobLeases', LEASE_RENEWAL_INTERVAL_MS, () => this.updateLeases());
   private readonly taskList: TaskList = {};
   private readonly cronItems: CronItem[] = [];
   private readonly supervisor = new PeriodicTask(JobQueue.name, RESTART_INTERVAL_MS, () =>
@@ -36,8 +40,12 @@ export class JobQueue implements BeforeApplicationShutdown {
   );
   private readonly pool: Pool;
   private runner: Runner | null = null;
+  private workerPoolId: string | null = null;
 
-  constructor(config: Config) {
+  constructor(
+    config: Config,
+    private readonly leasesRepository: JobLeasesRepository,
+  ) {
     this.pool = createPool({ connectionString: config.databaseUrl, max: POOL_SIZE });
   }
 
@@ -71,6 +79,7 @@ export class JobQueue implements BeforeApplicationShutdown {
   async startWorkers(): Promise<void> {
     await this.ensureRunner();
     this.supervisor.start();
+    this.leaseTask.start();
   }
 
   /** Runs the jobs that are due, then returns. Commands use it in place of `startWorkers`. */
@@ -81,6 +90,7 @@ export class JobQueue implements BeforeApplicationShutdown {
   async beforeApplicationShutdown(): Promise<void> {
     await this.supervisor.stop();
     await this.runner?.stop();
+    await this.leaseTask.stop();
     await this.pool.end();
   }
 
@@ -95,13 +105,26 @@ export class JobQueue implements BeforeApplicationShutdown {
     };
   }
 
+  /** Left to graphile-worker, the jobs of a killed node would stay locked for four hours. */
+  private async updateLeases(): Promise<void> {
+    if (this.workerPoolId !== null) {
+      await this.leasesRepository.renewLease(this.workerPoolId);
+    }
+    await this.leasesRepository.unlockOrphanedJobs();
+  }
+
   /** graphile-worker stops its runner after a long database outage, so the supervisor starts another. */
   private async ensureRunner(): Promise<void> {
     if (this.runner) {
       return;
     }
+    const events: WorkerEvents = new EventEmitter();
+    events.once('pool:create', ({ workerPool }) => {
+      this.workerPoolId = workerPool.id;
+    });
     this.runner = await run({
       ...this.getRunnerOptions(),
+      events,
       concurrency: WORKER_COUNT,
       parsedCronItems: parseCronItems(this.cronItems),
     });

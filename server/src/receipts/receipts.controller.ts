@@ -9,7 +9,7 @@ import { ReceiptsService } from './receipts.service.js';
 @Controller('messages/:id/receipts')
 @AllowRoles('member')
 export class ReceiptsController {
-  constructor(private readonly receipts: ReceiptsService) {}
+  constructor(private readonly receiptsService: ReceiptsService) {}
 
   @Get()
   @ApiOkResponse({ standardSchema: receiptListSchema })
@@ -17,6 +17,6 @@ export class ReceiptsController {
     @CurrentCaller() caller: Caller,
     @Param('id', { schema: uuidSchema }) id: string,
   ): Promise<ReceiptList> {
-    return this.receipts.listReceipts(caller.userId, id);
+    return this.receiptsService.listReceipts(caller.userId, id);
   }
 }

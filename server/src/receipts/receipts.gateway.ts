@@ -9,14 +9,14 @@ import { ReceiptsService } from './receipts.service.js';
 @RealtimeGateway()
 @AllowRoles('member')
 export class ReceiptsGateway {
-  constructor(private readonly receipts: ReceiptsService) {}
+  constructor(private readonly receiptsService: ReceiptsService) {}
 
   @SubscribeMessage('message:delivered')
   async markDelivered(
     @CurrentCaller() caller: Caller,
     @MessageBody({ schema: receiptPayloadSchema }) payload: ReceiptPayload,
   ): Promise<Acknowledgement> {
-    await this.receipts.recordReceipt({ userId: caller.userId, state: 'delivered', ...payload });
+    await this.receiptsService.recordReceipt({ userId: caller.userId, state: 'delivered', ...payload });
     return { ok: true };
   }
 
@@ -25,7 +25,7 @@ export class ReceiptsGateway {
     @CurrentCaller() caller: Caller,
     @MessageBody({ schema: receiptPayloadSchema }) payload: ReceiptPayload,
   ): Promise<Acknowledgement> {
-    await this.receipts.recordReceipt({ userId: caller.userId, state: 'read', ...payload });
+    await this.receiptsService.recordReceipt({ userId: caller.userId, state: 'read', ...payload });
     return { ok: true };
   }
 }

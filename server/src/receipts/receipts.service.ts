@@ -22,7 +22,7 @@ export class ReceiptsService {
     private readonly database: Database,
     private readonly publisher: RealtimePublisher,
     private readonly watermarkPublisher: WatermarkPublisher,
-    private readonly receipts: ReceiptsRepository,
+    private readonly repository: ReceiptsRepository,
     private readonly members: MembersRepository,
     private readonly messages: MessagesRepository,
   ) {}
@@ -32,7 +32,7 @@ export class ReceiptsService {
     return this.queue.enqueueRequest(request);
   }
 
-  /** Returns, for its author, how far each recipient has got with a message. */
+  /** Returns each recipient's delivery state. `userId` must be the message's author. */
   async listReceipts(userId: string, messageId: string): Promise<ReceiptList> {
     const message = await this.messages.getReadableMessage(this.database, userId, messageId);
     assertMessageAuthor(message, userId);
@@ -57,7 +57,7 @@ export class ReceiptsService {
         ? { sequence: message.sequence, ...request }
         : null;
     });
-    const advancedMembers = await this.receipts.advanceWatermarks(
+    const advancedMembers = await this.repository.advanceWatermarks(
       receipts.filter((receipt) => receipt !== null),
     );
     for (const member of advancedMembers) {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timestampSchema } from '../common/common.schemas.js';
 import { membershipSchema } from '../conversations/conversations.schemas.js';
 import { watermarksSchema } from '../receipts/receipts.schemas.js';
 
@@ -8,5 +9,7 @@ const syncEntrySchema = membershipSchema
   .meta({ id: 'SyncEntry' });
 export type SyncEntry = z.infer<typeof syncEntrySchema>;
 
-export const syncStateSchema = z.object({ items: z.array(syncEntrySchema) }).meta({ id: 'SyncState' });
+export const syncStateSchema = z
+  .object({ items: z.array(syncEntrySchema), serverTime: timestampSchema })
+  .meta({ id: 'SyncState' });
 export type SyncState = z.infer<typeof syncStateSchema>;

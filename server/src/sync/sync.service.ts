@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
 import { MembersRepository } from '../conversation-store/members.repository.js';
 import { Database } from '../database/database.js';
 import { SyncRepository } from './sync.repository.js';
@@ -7,6 +8,7 @@ import type { SyncState } from './sync.schemas.js';
 @Injectable()
 export class SyncService {
   constructor(
+    private readonly clock: Clock,
     private readonly database: Database,
     private readonly repository: SyncRepository,
     private readonly members: MembersRepository,
@@ -22,7 +24,7 @@ export class SyncService {
         ...membership,
         ...progress.getWatermarks(membership.conversationId, userId),
       }));
-      return { items };
+      return { items, serverTime: this.clock.now().toISOString() };
     });
   }
 }

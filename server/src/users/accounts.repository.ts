@@ -32,7 +32,7 @@ export class AccountsRepository {
 
   /**
    * Every transaction that grants or withdraws access takes this lock before it touches the user's
-   * challenges, password token or devices, so a sign-in cannot overtake a deactivation or a new password.
+   * challenges, password token or devices, so a sign-in is serialised with deactivation and password changes.
    */
   async lockAccount(transaction: Queryable, userId: string): Promise<Account> {
     const row = await transaction.queryOptional<AccountRow>(
@@ -43,6 +43,14 @@ export class AccountsRepository {
       throw new ApiError('not_found', `user ${userId} does not exist`);
     }
     return toAccount(row);
+  }
+
+  async getPasswordHash(userId: string): Promise<string | null> {
+    const row = await this.database.queryOne<Pick<AccountRow, 'password_hash'>>(
+      'SELECT password_hash FROM users WHERE id = $1',
+      [userId],
+    );
+    return row.password_hash;
   }
 
   async updatePasswordHash(transaction: Queryable, userId: string, passwordHash: string): Promise<void> {

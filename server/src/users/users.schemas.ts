@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createTextSchema, idListSchema, timestampSchema, uuidSchema } from '../common/common.schemas.js';
+import {
+  createTextSchema,
+  idListSchema,
+  MAX_QUERY_LENGTH,
+  timestampSchema,
+  uuidSchema,
+} from '../common/common.schemas.js';
 import { createListSchema, pageQuerySchema } from '../common/pagination.js';
 import { presenceSchema } from '../presence/presence.schemas.js';
 
@@ -63,7 +69,7 @@ export type UserList = z.infer<typeof userListSchema>;
 export const userSortKeySchema = z.tuple([nameSchema, uuidSchema]);
 
 export const userSearchQuerySchema = pageQuerySchema.extend({
-  query: createTextSchema({ minLength: 0, maxLength: MAX_EMAIL_LENGTH, trim: true }).optional(),
+  query: createTextSchema({ minLength: 0, maxLength: MAX_QUERY_LENGTH, trim: true }).optional(),
 });
 export type UserSearchQuery = z.infer<typeof userSearchQuerySchema>;
 

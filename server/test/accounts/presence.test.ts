@@ -24,9 +24,10 @@ function renewLeases() {
 
 /** Writes leases as another node would, which then stops renewing them. */
 function writeForeignLeases(...members: TestMember[]) {
-  const leases = members.map(({ id }) => ({
+  const leases = members.map(({ id, deviceId }) => ({
     socketId: randomUUID(),
     userId: id,
+    deviceId,
     presence: 'online' as const,
   }));
   return server.app
@@ -121,6 +122,16 @@ describe('a lease', () => {
     await renewLeases();
 
     expect(await waitForPresence(subscriber)).toBe('offline');
+  });
+
+  it('is deleted by a starting node once it has expired', async () => {
+    const member = await server.createMember();
+    await writeForeignLeases(member);
+    server.clock.advance(LEASE_DURATION_MS);
+
+    await server.startNode();
+
+    expect((await member.get('/auth/me')).body.presence).toBe('offline');
   });
 
   it('is renewed while its socket is open', async () => {

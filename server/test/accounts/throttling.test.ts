@@ -78,6 +78,22 @@ describe('wrong passwords', () => {
     await submitPasswordFrom(OFFICE_ADDRESS, email).expect(429);
   });
 
+  it('does not count refused attempts against the address', async () => {
+    const limit = getAddressLimit(OFFICE_ADDRESS);
+    await server.app.get(ThrottleService).consumeAttempt(Array(limit.maxAttemptCount - 11).fill(limit));
+    await submitWrongPasswords(OFFICE_ADDRESS, 'colleague@bank.example');
+
+    await submitPasswordFrom(OFFICE_ADDRESS, 'colleague@bank.example').expect(429);
+
+    await submitPasswordFrom(OFFICE_ADDRESS, email).expect(200);
+  });
+
+  it.each([OFFICE_ADDRESS, '[2001:db8::1]'])('ignores the port that a proxy appends to %s', async (host) => {
+    await submitWrongPasswords(`${host}:50001`, email);
+
+    await submitPasswordFrom(`${host}:50002`, email).expect(429);
+  });
+
   it('treats an IPv6 /64 network as one address', async () => {
     await submitWrongPasswords('2001:db8::1', email);
 

@@ -1,5 +1,4 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { SocketSessionsService } from '../../src/devices/socket-sessions.service.js';
 import { RealtimeServer } from '../../src/realtime/realtime.server.js';
 import { RedisServer } from '../support/redis-server.js';
 import { TestServer } from '../support/test-server.js';
@@ -96,12 +95,11 @@ describe('with Redis down since the start', () => {
     expect(await socket.waitForEvent('session:ended')).toEqual({ code: 'account_deactivated' });
   });
 
-  it('closes the socket on the other node at its periodic revalidation', async () => {
+  it('closes the socket on the other node without waiting for Redis', async () => {
     const member = await secondNode.createMember();
     const socket = await member.connect();
-    await firstNode.updateUser(member.id, { active: false });
 
-    await secondNode.app.get(SocketSessionsService).revalidateSockets();
+    await firstNode.updateUser(member.id, { active: false });
 
     expect(await socket.waitForEvent('session:ended')).toEqual({ code: 'account_deactivated' });
   });

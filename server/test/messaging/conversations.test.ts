@@ -143,6 +143,18 @@ describe('PUT /conversations/:id/mute', () => {
 });
 
 describe('typing:set', () => {
+  it('publishes one of a burst of events', async () => {
+    const { alice, bob } = await createGroup(server);
+    const { conversationId } = alice;
+
+    await Promise.all(
+      Array.from({ length: 20 }, () => alice.socket.emitOk('typing:set', { conversationId })),
+    );
+
+    await bob.socket.flush();
+    expect(bob.socket.getEvents('typing:changed')).toHaveLength(1);
+  });
+
   it('reaches the other members and not the typist', async () => {
     const { alice, bob } = await createGroup(server);
     const { conversationId } = alice;

@@ -138,5 +138,5 @@ export async function connectDevice(server: TestServer, participant: Participant
 
 /** Publishes the pending `message:state` events without waiting for the interval. */
 export function publishWatermarks(server: TestServer) {
-  return server.app.get(WatermarkPublisher).task.run();
+  return server.app.get(WatermarkPublisher).publishTask.run();
 }

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { MembersRepository } from '../../src/conversation-store/members.repository.js';
 import { useTestServer } from '../support/test-server.js';
 import {
   connectDevice,
@@ -12,6 +13,19 @@ import {
 const server = useTestServer();
 
 describe('receipts in a direct chat', () => {
+  it('reach the sender after a failed query', async () => {
+    const { alice, bob } = await createDirectChat(server);
+    const message = await alice.sendText('Draft ready');
+    const findMembers = vi.spyOn(server.app.get(MembersRepository), 'findMembers');
+    findMembers.mockRejectedValue(new Error('simulated query failure'));
+    await bob.markRead(message);
+    await publishWatermarks(server);
+
+    findMembers.mockRestore();
+
+    expect((await alice.socket.waitForEvent('message:state')).readSequence).toBe(message.sequence);
+  });
+
   it('tell the sender delivered, then read', async () => {
     const { alice, bob } = await createDirectChat(server);
     const message = await alice.sendText('Draft ready');

@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { describe, expect, it, vi } from 'vitest';
 import { runMaintenanceStatement } from '../../dev/create-database.js';
 import { isDatabaseUnavailable } from '../../src/database/database-errors.js';
+import { QUERY_TIMEOUT_MS } from '../../src/database/pool.js';
 import { createMemberWithPassword, startSignIn, submitPassword } from '../support/sign-in.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -61,6 +62,47 @@ describe('Database', () => {
     const result = server.database.runTransaction((transaction) =>
       transaction.query('SELECT pg_terminate_backend(pg_backend_pid())'),
     );
+
+    await expect(result).rejects.toSatisfy(isDatabaseUnavailable);
+  });
+});
+
+describe('timeouts', () => {
+  it('are set on every connection', async () => {
+    const settings = await server.database.queryOne(
+      `SELECT current_setting('idle_in_transaction_session_timeout') AS "idleTransaction",
+         current_setting('statement_timeout') AS statement`,
+    );
+
+    expect(settings).toEqual({ idleTransaction: '15s', statement: '1min' });
+  });
+
+  it('release the locks of an idle transaction and report it as unavailable', async () => {
+    const result = server.database.runTransaction(async (transaction) => {
+      await transaction.query(
+        "SELECT set_config('idle_in_transaction_session_timeout', '1ms', true) FROM organisations FOR UPDATE",
+      );
+      await server.database.query('SELECT FROM organisations FOR UPDATE');
+    });
+
+    await expect(result).rejects.toSatisfy(isDatabaseUnavailable);
+  });
+
+  it('report a cancelled statement as unavailable', async () => {
+    const result = server.database.runTransaction((transaction) =>
+      transaction.query('SET LOCAL statement_timeout = 1; SELECT pg_sleep(5)'),
+    );
+
+    await expect(result).rejects.toSatisfy(isDatabaseUnavailable);
+  });
+
+  it('report a missing reply as unavailable', async () => {
+    const result = server.database.runTransaction((transaction) => {
+      vi.useFakeTimers({ toFake: ['setTimeout'] });
+      const reply = transaction.query('SELECT pg_sleep(1)');
+      vi.advanceTimersByTime(QUERY_TIMEOUT_MS).useRealTimers();
+      return reply;
+    });
 
     await expect(result).rejects.toSatisfy(isDatabaseUnavailable);
   });
