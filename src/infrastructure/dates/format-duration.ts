@@ -4,9 +4,9 @@ function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-/** Returns `durationMs` in completed seconds, as "0:05", "12:30" or "1:02:03". */
+/** Returns `durationMs` to the nearest second, as "0:05", "12:30" or "1:02:03". */
 export function formatDuration(durationMs: number): string {
-  const totalSeconds = Math.floor(durationMs / millisecondsInSecond);
+  const totalSeconds = Math.round(durationMs / millisecondsInSecond);
   const hours = Math.floor(totalSeconds / secondsInHour);
   const minutes = Math.floor(totalSeconds / secondsInMinute) % minutesInHour;
   const seconds = padTwoDigits(totalSeconds % secondsInMinute);

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { formatDuration } from '@/infrastructure/dates/format-duration';
+
+import { useNotePlayback, usePauseOnRemoval } from '../hooks/use-note-playback.hook';
+import type { VoiceDraft } from '../services/voice.recorder';
+import { PlayButton } from './play-button';
+import { SeekBar } from './seek-bar';
+
+/** Plays a recording before it is sent. */
+export function DraftPlayer({ draft }: { draft: VoiceDraft }): ReactElement {
+  const playback = useNotePlayback({ id: draft.uri, getUri: async () => draft.uri });
+  usePauseOnRemoval(draft.uri);
+
+  return (
+    <View className="flex-1 flex-row items-center rounded-xl bg-input-background pe-4">
+      <PlayButton playback={playback} variant="plain" />
+      <SeekBar playback={playback} waveform={draft.waveform} durationMs={draft.durationMs} />
+      <AppText
+        variant="secondary"
+        color="foreground-muted"
+        className="ps-2"
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
+        {formatDuration(playback.positionMs > 0 ? playback.positionMs : draft.durationMs)}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,114 @@
+import { useLocale } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type GestureResponderEvent, Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { Icon } from '@/components/ui/icon';
+import { playGestureHaptic } from '@/infrastructure/feedback/haptics';
+import { MOTION_DURATION_MS, shadows } from '@/theme/tokens';
+
+const MAX_TAP_DURATION_MS = 400;
+const CANCEL_DISTANCE_PX = 100;
+const LOCK_DISTANCE_PX = 70;
+const HELD_SCALE = 1.35;
+
+export type HoldOutcome = 'tapped' | 'released' | 'cancelled' | 'locked' | 'interrupted';
+
+interface RecordButtonProps {
+  isRecording: boolean;
+  onHoldStart: () => void;
+  onHoldEnd: (outcome: HoldOutcome) => void;
+  /** Activation by a keyboard, a switch or a screen reader, none of which can hold. */
+  onActivate: () => void;
+}
+
+/** Records while held. Sliding towards the message field cancels, and sliding up locks. */
+export function RecordButton({
+  isRecording,
+  onHoldStart,
+  onHoldEnd,
+  onActivate,
+}: RecordButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const cancelDirectionSign = useLocale().direction === 'rtl' ? 1 : -1;
+  const holdRef = useRef<{ pageX: number; pageY: number; startTimeMs: number }>(null);
+  const releaseTimeMsRef = useRef(0);
+  const offset = useSharedValue({ x: 0, y: 0 });
+  const buttonStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offset.get().x },
+      { translateY: offset.get().y },
+      { scale: withTiming(isRecording ? HELD_SCALE : 1, { duration: MOTION_DURATION_MS }) },
+    ],
+  }));
+
+  function startHold({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    holdRef.current = { pageX, pageY, startTimeMs: Date.now() };
+    playGestureHaptic();
+    onHoldStart();
+  }
+
+  function endHold(outcome: HoldOutcome): void {
+    if (holdRef.current === null) return;
+    holdRef.current = null;
+    offset.set({ x: 0, y: 0 });
+    if (outcome === 'cancelled' || outcome === 'locked') playGestureHaptic();
+    onHoldEnd(outcome);
+  }
+
+  function handleMove({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    if (holdRef.current === null) return;
+    const cancelDistancePx = Math.max(0, (pageX - holdRef.current.pageX) * cancelDirectionSign);
+    const lockDistancePx = Math.max(0, holdRef.current.pageY - pageY);
+    if (lockDistancePx >= LOCK_DISTANCE_PX) endHold('locked');
+    else if (cancelDistancePx >= CANCEL_DISTANCE_PX) endHold('cancelled');
+    else if (cancelDistancePx > lockDistancePx)
+      offset.set({ x: cancelDistancePx * cancelDirectionSign, y: 0 });
+    else offset.set({ x: 0, y: -lockDistancePx });
+  }
+
+  function handleRelease(): void {
+    releaseTimeMsRef.current = Date.now();
+    if (holdRef.current === null) return;
+    endHold(Date.now() - holdRef.current.startTimeMs < MAX_TAP_DURATION_MS ? 'tapped' : 'released');
+  }
+
+  function handlePress(): void {
+    // A browser follows a release with a click, which is part of the same gesture.
+    if (Date.now() - releaseTimeMsRef.current > MAX_TAP_DURATION_MS) onActivate();
+  }
+
+  return (
+    <View
+      className="touch-none select-none items-center"
+      onStartShouldSetResponderCapture={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={startHold}
+      onResponderMove={handleMove}
+      onResponderRelease={handleRelease}
+      onResponderTerminate={() => endHold('interrupted')}
+    >
+      {isRecording && (
+        <View
+          className="pointer-events-none absolute bottom-[72px] w-10 items-center gap-1 rounded-full bg-surface-elevated py-3"
+          style={{ boxShadow: shadows.floating }}
+        >
+          <Icon name="lock-closed" size={18} color="accent" />
+          <Icon name="chevron-up" size={16} />
+        </View>
+      )}
+      <Animated.View style={buttonStyle}>
+        <Pressable
+          role="button"
+          aria-label={t('voice.record')}
+          onPress={handlePress}
+          onAccessibilityTap={onActivate}
+          className="h-11 w-11 items-center justify-center rounded-full bg-primary hover:bg-primary/90"
+        >
+          <Icon name="mic" color="on-primary" />
+        </Pressable>
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+/** Phones and tablets are operated by touch. */
+export function hasHoverPointer(): boolean {
+  return false;
+}
