@@ -6,6 +6,8 @@ import { createStore } from 'zustand';
 import type { AppActivityState } from '@/infrastructure/app-activity/app-activity.types';
 import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
 
+import { FakeAudioPlayer, FakeAudioRecorder } from './fake-audio';
+import { createFakeMaps } from './fake-maps';
 import { createFakePermissions } from './fake-permissions';
 import { createFakeFileDependencies } from './fake-files';
 import { fakeCacheEncryption, FakeKeyValueStorage, FakeSecretStore } from './fake-storage';
@@ -23,6 +25,9 @@ export function createFakeDependencies() {
     connectivity: { isOnline: createStore<boolean>(() => true) },
     appActivity,
     permissions: createFakePermissions(appActivity),
+    audioPlayer: new FakeAudioPlayer(),
+    audioRecorder: new FakeAudioRecorder(),
+    maps: createFakeMaps(),
     createUuid: (): string => randomUUID(),
     device: { platform: Platform.OS === 'ios' ? 'ios' : 'android', name: 'Test phone' },
     deviceSecurity: {

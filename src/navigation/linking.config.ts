@@ -3,6 +3,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { authPaths } from './auth.routes';
 import { chatPaths } from './chat.routes';
 import { contactPaths } from './contact.routes';
+import { locationPaths } from './location.routes';
 import type { RootStackParamList } from './routes.types';
 import { settingsPaths } from './settings.routes';
 
@@ -23,6 +24,7 @@ export const signedInLinking: LinkingOptions<RootStackParamList> = {
     screens: {
       Home: { screens: { Chats: 'chats', Contacts: 'contacts', Settings: 'settings' } },
       ...chatPaths,
+      ...locationPaths,
       ...contactPaths,
       ...settingsPaths,
     },

@@ -23,6 +23,8 @@ export type RootStackParamList = {
   ConversationInfo: { conversationId: string };
   ConversationSearch: { conversationId: string };
   AddMembers: { conversationId: string };
+  LocationPicker: { conversationId: string };
+  LocationMap: undefined;
 
   ContactProfile: { userId: string };
 

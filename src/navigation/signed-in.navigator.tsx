@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DirectoryProvider } from '@/domains/directory/directory.provider';
+import { OfflineTiles } from '@/domains/maps/components/offline-tiles';
 import { MessagingProvider } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
 import { UnreadDocumentTitle } from '@/features/chats/components/unread-document-title';
@@ -10,6 +11,7 @@ import { chatScreens } from './chat.routes';
 import { PaneLayout } from './components/pane-layout';
 import { contactScreens } from './contact.routes';
 import { HomeNavigator } from './home.navigator';
+import { locationScreens } from './location.routes';
 import { RootStack } from './root-stack';
 import { settingsScreens } from './settings.routes';
 
@@ -24,6 +26,7 @@ export function SignedInNavigator(): ReactElement {
     >
       <RootStack.Screen name="Home" component={HomeNavigator} />
       {isMember && chatScreens}
+      {isMember && locationScreens}
       {contactScreens}
       {settingsScreens}
     </RootStack.Navigator>
@@ -34,6 +37,7 @@ export function SignedInNavigator(): ReactElement {
       {isMember ? (
         <MessagingProvider>
           <UnreadDocumentTitle />
+          <OfflineTiles />
           {stack}
         </MessagingProvider>
       ) : (

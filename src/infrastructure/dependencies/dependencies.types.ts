@@ -1,8 +1,10 @@
 import type { Platform } from '@/infrastructure/api/api.generated';
 import type { AppActivity } from '@/infrastructure/app-activity/app-activity.types';
+import type { AudioPlayer, AudioRecorder } from '@/infrastructure/audio/audio.types';
 import type { Connectivity } from '@/infrastructure/connectivity/connectivity.types';
 import type { DeviceSecurity } from '@/infrastructure/device-security/device-security.types';
 import type { FilePicker, FileStore, MediaProcessor } from '@/infrastructure/files/files.types';
+import type { MapPlatform } from '@/infrastructure/maps/maps.types';
 import type { PermissionService } from '@/infrastructure/permissions/permission.service';
 import type { PushGateway } from '@/infrastructure/push/push.types';
 import type { CacheDependencies } from '@/infrastructure/storage/device-cache.manager';
@@ -12,6 +14,9 @@ export interface AppDependencies extends CacheDependencies {
   connectivity: Connectivity;
   appActivity: AppActivity;
   permissions: PermissionService;
+  audioPlayer: AudioPlayer;
+  audioRecorder: AudioRecorder;
+  maps: MapPlatform;
   createUuid: () => string;
   fileStore: FileStore;
   filePicker: FilePicker;

@@ -2,10 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { createAppActivityMonitor } from '@/infrastructure/app-activity/app-activity.monitor';
+import { audioPlayer } from '@/infrastructure/audio/audio.player';
+import { audioRecorder } from '@/infrastructure/audio/audio.recorder';
 import { createConnectivityMonitor } from '@/infrastructure/connectivity/connectivity.monitor';
 import { filePicker } from '@/infrastructure/files/file.picker';
 import { fileStore } from '@/infrastructure/files/file.store';
 import { mediaProcessor } from '@/infrastructure/files/media.processor';
+import { mapPlatform } from '@/infrastructure/maps/map.platform';
 import { createPermissionService } from '@/infrastructure/permissions/create-permission-service';
 import { secretStore } from '@/infrastructure/storage/secret.store';
 
@@ -20,6 +23,9 @@ export const sharedDependencies = {
   connectivity: createConnectivityMonitor(),
   appActivity,
   permissions: createPermissionService(appActivity),
+  audioPlayer,
+  audioRecorder,
+  maps: mapPlatform,
   createUuid: randomUUID,
   fileStore,
   filePicker,
