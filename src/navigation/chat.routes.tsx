@@ -1,5 +1,6 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
+import { SharedFilesScreen } from '@/features/attachments/screens/shared-files.screen';
 import { NewChatScreen } from '@/features/chats/screens/new-chat.screen';
 import { NewGroupScreen } from '@/features/chats/screens/new-group.screen';
 import { AddMembersScreen } from '@/features/conversation/screens/add-members.screen';
@@ -16,6 +17,7 @@ export const chatPaths: PathConfigMap<RootStackParamList> = {
   Conversation: { path: 'chats/:conversationId', parse: { sequence: Number } },
   ConversationInfo: 'chats/:conversationId/info',
   ConversationSearch: 'chats/:conversationId/search',
+  SharedFiles: 'chats/:conversationId/files',
   AddMembers: 'chats/:conversationId/add-members',
 };
 
@@ -31,6 +33,7 @@ export const chatScreens = (
     />
     <RootStack.Screen name="ConversationInfo" component={ConversationInfoScreen} />
     <RootStack.Screen name="ConversationSearch" component={ConversationSearchScreen} />
+    <RootStack.Screen name="SharedFiles" component={SharedFilesScreen} />
     <RootStack.Screen name="AddMembers" component={AddMembersScreen} />
   </RootStack.Group>
 );

@@ -22,6 +22,7 @@ export type RootStackParamList = {
   Conversation: { conversationId: string; sequence?: number };
   ConversationInfo: { conversationId: string };
   ConversationSearch: { conversationId: string };
+  SharedFiles: { conversationId: string };
   AddMembers: { conversationId: string };
   LocationPicker: { conversationId: string };
   LocationMap: undefined;

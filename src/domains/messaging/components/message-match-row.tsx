@@ -51,7 +51,7 @@ export function MessageMatchRow({
             {dateFormat.formatRecency(match.createdAt)}
           </AppText>
         </View>
-        <MatchExcerpt text={match.body ?? ''} highlights={match.highlights} />
+        <MatchExcerpt text={match.searchText} highlights={match.highlights} />
       </View>
     </PressableRow>
   );

@@ -8,6 +8,7 @@ import { ProfileHeader } from '@/components/ui/profile-header';
 import { SectionLabel } from '@/components/ui/section-label';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { ConversationAvatar } from '@/domains/messaging/components/conversation-avatar';
+import { SharedFilesRow } from '@/features/attachments/components/shared-files-row';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 
 import { InfoActions } from './info-actions';
@@ -18,7 +19,7 @@ export function GroupSummary({ group }: { group: Conversation }): ReactElement {
   const navigation = useNavigation();
   return (
     <>
-      <View className="gap-3 px-4 pt-4">
+      <View className="gap-3 px-4 pb-2 pt-4">
         <ProfileHeader
           avatar={<ConversationAvatar conversation={group} size={80} />}
           title={group.title ?? ''}
@@ -31,6 +32,7 @@ export function GroupSummary({ group }: { group: Conversation }): ReactElement {
         </ProfileHeader>
         <InfoActions conversation={group} />
       </View>
+      <SharedFilesRow conversationId={group.id} />
       <SectionLabel label={t('groups.memberCount', { count: group.memberCount })} />
       {group.membership.role === 'owner' && (
         <ActionRow
