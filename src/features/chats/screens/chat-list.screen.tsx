@@ -11,6 +11,7 @@ import { CHAT_FILTERS, type ChatFilter } from '../chat-filter.rules';
 import { ChatList } from '../components/chat-list';
 import { NewConversationButton } from '../components/new-conversation-button';
 import { SearchResultList } from '../components/search-result-list';
+import { UnsentMessageAlert } from '../components/unsent-message-alert';
 
 export function ChatListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ export function ChatListScreen(): ReactElement {
         />
       )}
       <ConnectionBanner />
+      <UnsentMessageAlert />
       {isSearching ? (
         <SearchResultList query={query} />
       ) : (
