@@ -1,0 +1,59 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database.js';
+import type { HistoryEntry, ParticipantState } from './calls.schemas.js';
+import type { StoredCall } from './stored-call.js';
+
+export type HistorySortKey = [startedAt: string, callId: string];
+
+/** A call with one user's part in it. */
+export interface HistoryRow
+  extends
+    Pick<HistoryEntry, 'id' | 'conversationId' | 'meetingId' | 'kind' | 'title' | 'initiatorId' | 'peerId'>,
+    Pick<StoredCall, 'state' | 'endReason' | 'startedAt' | 'endedAt'> {
+  participantState: ParticipantState;
+  /** When the user was first in the connected call; null if never. */
+  connectedAt: Date | null;
+  leftAt: Date | null;
+}
+
+@Injectable()
+export class CallHistoryRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Returns the calls that the user is no longer rung for or in, the newest first. */
+  findRows(userId: string, before: HistorySortKey | null, limit: number): Promise<HistoryRow[]> {
+    return this.database.query<HistoryRow>(
+      `SELECT calls.id, memberships.conversation_id AS "conversationId", meeting_id AS "meetingId", kind,
+         calls.title, initiator_id AS "initiatorId", calls.state, end_reason AS "endReason",
+         own.created_at AS "startedAt", ended_at AS "endedAt", own.state AS "participantState",
+         own.left_at AS "leftAt",
+         CASE WHEN own.joined_at IS NOT NULL AND connected_at IS NOT NULL
+           THEN greatest(own.joined_at, connected_at) END AS "connectedAt",
+         COALESCE(own.inviter_id, (array_remove(direct_member_ids, $1))[1]) AS "peerId"
+       FROM call_participants own
+       JOIN calls ON calls.id = own.call_id
+       LEFT JOIN memberships ON memberships.conversation_id = calls.conversation_id AND memberships.user_id = $1
+       LEFT JOIN conversations ON conversations.id = memberships.conversation_id
+       WHERE own.user_id = $1 AND own.state NOT IN ('ringing', 'joined')
+         AND ($2::timestamptz IS NULL OR (own.created_at, own.call_id) < ($2, $3::uuid))
+       ORDER BY own.created_at DESC, own.call_id DESC
+       LIMIT $4`,
+      [userId, before?.[0], before?.[1], limit],
+    );
+  }
+
+  async countUnseenMissedCalls(userId: string): Promise<number> {
+    const { count } = await this.database.queryOne<{ count: number }>(
+      'SELECT count(*) FROM call_participants WHERE user_id = $1 AND is_missed AND NOT is_seen',
+      [userId],
+    );
+    return count;
+  }
+
+  async markMissedCallsSeen(userId: string): Promise<void> {
+    await this.database.query(
+      'UPDATE call_participants SET is_seen = true WHERE user_id = $1 AND is_missed AND NOT is_seen',
+      [userId],
+    );
+  }
+}

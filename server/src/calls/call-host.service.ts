@@ -1,0 +1,33 @@
+import { Injectable } from '@nestjs/common';
+import type { Caller } from '../access/caller.js';
+import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { CallWriter } from './call-writer.js';
+import type { Call } from './calls.schemas.js';
+
+/** What the host of a meeting can do in its call. */
+@Injectable()
+export class CallHostService {
+  constructor(
+    private readonly publisher: RealtimePublisher,
+    private readonly writer: CallWriter,
+  ) {}
+
+  /** The server cannot reach mesh media, so the participant's app mutes itself and reports the new state. */
+  muteParticipant(host: Caller, callId: string, participantId: string): Promise<Call> {
+    return this.writer.changeCall(callId, (machine, transaction) => {
+      const { userId } = machine.getHostedParticipant(host, participantId);
+      transaction.afterCommit(() =>
+        this.publisher.publishToUsers([userId], 'call:muted-by-host', { callId }),
+      );
+    });
+  }
+
+  /** The removed user can return to this call only when the host invites them. */
+  removeParticipant(host: Caller, callId: string, participantId: string): Promise<Call> {
+    return this.writer.changeCall(callId, (machine) => machine.removeParticipant(host, participantId));
+  }
+
+  endCall(host: Caller, callId: string): Promise<Call> {
+    return this.writer.changeCall(callId, (machine) => machine.endForAll(host));
+  }
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { acknowledgementSchema, uuidSchema } from '../common/common.schemas.js';
+import { callSchema, mediaStateSchema } from './calls.schemas.js';
+
+const MAX_SDP_LENGTH = 64 * 1024;
+const MAX_CANDIDATE_LENGTH = 1024;
+
+export const callReferenceSchema = z.object({ callId: uuidSchema });
+export type CallReference = z.infer<typeof callReferenceSchema>;
+
+export const invitePayloadSchema = callReferenceSchema.extend({ userId: uuidSchema });
+export type InvitePayload = z.infer<typeof invitePayloadSchema>;
+
+export const mediaPayloadSchema = callReferenceSchema.extend({ media: mediaStateSchema });
+export type MediaPayload = z.infer<typeof mediaPayloadSchema>;
+
+const iceServerSchema = z
+  .object({ urls: z.array(z.string()), username: z.string(), credential: z.string() })
+  .meta({ id: 'IceServer' });
+export type IceServer = z.infer<typeof iceServerSchema>;
+
+const connectResultSchema = acknowledgementSchema.extend({
+  call: callSchema,
+  generation: z.int(),
+  iceServers: z.array(iceServerSchema),
+});
+export type ConnectResult = z.infer<typeof connectResultSchema>;
+
+const signalMessageSchema = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.enum(['offer', 'answer']), sdp: z.string().max(MAX_SDP_LENGTH) }),
+    z.object({
+      type: z.literal('candidate'),
+      candidate: z.string().max(MAX_CANDIDATE_LENGTH),
+      sdpMLineIndex: z.int().min(0),
+    }),
+  ])
+  .meta({ id: 'SignalMessage' });
+
+export const signalSchema = callReferenceSchema
+  .extend({ senderGeneration: z.int32(), recipientGeneration: z.int32(), message: signalMessageSchema })
+  .meta({ id: 'CallSignal', description: 'A generation names one connection of one participant' });
+export type Signal = z.infer<typeof signalSchema>;
+
+const ringOutcomeSchema = z.enum(['answered', 'declined', 'missed']);
+export type RingOutcome = z.infer<typeof ringOutcomeSchema>;
+
+export const callClientEvents = {
+  'call:invite': z.object({ payload: invitePayloadSchema, result: acknowledgementSchema }),
+  'call:connect': z.object({ payload: mediaPayloadSchema, result: connectResultSchema }),
+  'call:media': z.object({ payload: mediaPayloadSchema, result: acknowledgementSchema }),
+  'call:heartbeat': z.object({ payload: callReferenceSchema, result: acknowledgementSchema }),
+  'call:signal': z.object({ payload: signalSchema, result: acknowledgementSchema }),
+};
+
+export const callServerEvents = {
+  'call:ring': callSchema,
+  'call:ring-ended': z.object({ outcome: ringOutcomeSchema, callerId: uuidSchema, call: callSchema }),
+  'call:updated': callSchema,
+  'call:ended': callSchema,
+  'call:signal': signalSchema,
+  'call:muted-by-host': callReferenceSchema,
+  'call:history-changed': z.object({}),
+};

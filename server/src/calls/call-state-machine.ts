@@ -1,0 +1,204 @@
+import { SECOND_MS } from '../common/clock.js';
+import { ApiError } from '../errors/api-error.js';
+import { CallRoster, type CallDevice } from './call-roster.js';
+import type { CallEndReason, CallState, MediaState } from './calls.schemas.js';
+import { isActiveParticipant, type StoredCall, type StoredParticipant } from './stored-call.js';
+
+export const RING_TIMEOUT_MS = 45 * SECOND_MS;
+/** The app's 30 s of reconnecting, plus the 5 s between its heartbeats. */
+export const LEASE_DURATION_MS = 35 * SECOND_MS;
+/** The time from joining to the first `call:connect`, which can include permission prompts. */
+const INITIAL_LEASE_DURATION_MS = 60 * SECOND_MS;
+
+function getFinalCallState(call: StoredCall, reason: CallEndReason): CallState {
+  if (call.connectedAt) {
+    return 'ended';
+  }
+  return reason === 'declined' ? 'declined' : 'missed';
+}
+
+/** Every transition of one locked call. It only changes `call`; `CallWriter` stores and publishes the result. */
+export class CallStateMachine {
+  readonly roster: CallRoster;
+  readonly isNew: boolean;
+
+  constructor(
+    readonly call: StoredCall,
+    readonly now: Date,
+  ) {
+    this.roster = new CallRoster(call, now);
+    this.isNew = call.revision === 0;
+  }
+
+  /** Rings `calleeIds` for a new call. Without any, the call is open at once and waits for others to join. */
+  start(calleeIds: string[], busyUserIds: string[]): void {
+    if (calleeIds.length === 0) {
+      this.markConnected();
+      return;
+    }
+    for (const userId of calleeIds) {
+      if (busyUserIds.includes(userId)) {
+        this.roster.markBusy(userId, this.call.initiatorId);
+      } else {
+        this.roster.markRinging(userId, this.call.initiatorId, this.getDeadline(RING_TIMEOUT_MS));
+      }
+    }
+    this.endIfAbandoned('busy');
+  }
+
+  /** Joining on a second device moves the participant there. */
+  join(device: CallDevice): void {
+    const state = this.roster.findParticipant(device.userId)?.state;
+    if (state === 'removed') {
+      throw new ApiError('removed_from_call', `user ${device.userId} was removed from call ${this.call.id}`);
+    }
+    if (state !== 'joined') {
+      this.assertCapacity();
+    }
+    this.roster.markJoined(device, this.getDeadline(INITIAL_LEASE_DURATION_MS));
+    if (this.call.state === 'ringing' && this.roster.countParticipants('joined') > 1) {
+      this.markConnected();
+    }
+  }
+
+  /** The first device to answer joins. Repeating its request changes nothing. */
+  answer(device: CallDevice): void {
+    const participant = this.roster.getParticipant(device.userId);
+    if (participant.state === 'ringing') {
+      this.join(device);
+    } else if (participant.deviceId !== device.deviceId) {
+      throw new ApiError('call_not_ringing', `participant ${participant.id} is ${participant.state}`);
+    }
+  }
+
+  /** Does nothing once another device has answered. */
+  decline(userId: string): void {
+    const participant = this.roster.getParticipant(userId);
+    if (participant.state === 'ringing') {
+      this.roster.finishParticipant(participant, 'declined');
+      this.endIfAbandoned('declined');
+    }
+  }
+
+  /** Does nothing on a device from which the call has moved. */
+  leave({ userId, deviceId }: CallDevice): void {
+    if (this.roster.getParticipant(userId).deviceId === deviceId) {
+      this.leaveOnAnyDevice(userId);
+    }
+  }
+
+  leaveOnAnyDevice(userId: string): void {
+    const participant = this.roster.getParticipant(userId);
+    if (participant.state === 'joined') {
+      this.roster.finishParticipant(participant, 'left');
+      this.endIfAbandoned(this.call.connectedAt ? 'completed' : 'cancelled');
+    }
+  }
+
+  invite(inviter: CallDevice, userId: string, isBusy: boolean): void {
+    this.roster.getJoinedParticipant(inviter);
+    const participant = this.roster.findParticipant(userId);
+    if (participant && isActiveParticipant(participant)) {
+      return;
+    }
+    if (participant?.state === 'removed') {
+      this.assertHost(inviter);
+    }
+    this.assertCapacity();
+    if (isBusy) {
+      throw new ApiError('member_busy', `user ${userId} is in another call`);
+    }
+    this.roster.markRinging(userId, inviter.userId, this.getDeadline(RING_TIMEOUT_MS));
+  }
+
+  /** Starts a new connection generation, for which every peer builds a new connection. */
+  connect(device: CallDevice, socketId: string, media: MediaState): void {
+    this.roster.updateParticipant(this.roster.getJoinedParticipant(device), {
+      socketId,
+      generation: this.roster.nextRevision,
+    });
+    this.setMedia(device, media);
+  }
+
+  setMedia(device: CallDevice, media: MediaState): void {
+    const expiresAt = this.getDeadline(LEASE_DURATION_MS);
+    this.roster.updateParticipant(this.roster.getJoinedParticipant(device), { media, expiresAt });
+  }
+
+  /** Returns the participant on whom `host` may act. */
+  getHostedParticipant(host: CallDevice, participantId: string): StoredParticipant {
+    this.assertHost(host);
+    const participant = this.call.participants.find(({ id }) => id === participantId);
+    if (!participant || !isActiveParticipant(participant) || participant.userId === host.userId) {
+      throw new ApiError('not_found', `call ${this.call.id} has no other participant ${participantId}`);
+    }
+    return participant;
+  }
+
+  removeParticipant(host: CallDevice, participantId: string): void {
+    this.roster.finishParticipant(this.getHostedParticipant(host, participantId), 'removed');
+  }
+
+  endForAll(host: CallDevice): void {
+    this.assertHost(host);
+    this.end('ended_by_host', this.now);
+  }
+
+  /** Ends a ring or a lease. The recorded time is its deadline, so a server outage adds no duration. */
+  expireParticipant(participant: StoredParticipant): void {
+    const time = participant.expiresAt && participant.expiresAt < this.now ? participant.expiresAt : this.now;
+    if (participant.state === 'ringing') {
+      this.roster.finishParticipant(participant, 'missed', time);
+      this.endIfAbandoned('no_answer', time);
+    } else if (participant.state === 'joined') {
+      this.roster.finishParticipant(participant, 'disconnected', time);
+      this.endIfAbandoned('connection_lost', time);
+    }
+  }
+
+  private assertHost(device: CallDevice): void {
+    this.roster.getJoinedParticipant(device);
+    if (device.userId !== this.call.hostId) {
+      throw new ApiError('forbidden', `user ${device.userId} is not the host of call ${this.call.id}`);
+    }
+  }
+
+  private assertCapacity(): void {
+    const { id, maxParticipantCount } = this.call;
+    if (this.roster.countParticipants('joined') >= maxParticipantCount) {
+      throw new ApiError('call_full', `call ${id} is at its limit of ${maxParticipantCount} participants`);
+    }
+  }
+
+  private markConnected(): void {
+    this.call.state = 'connected';
+    this.call.connectedAt = this.now;
+  }
+
+  /** A connected group call or meeting stays open for its last participant, so that others can still join. */
+  private endIfAbandoned(reason: CallEndReason, time: Date = this.now): void {
+    const joinedCount = this.roster.countParticipants('joined');
+    const isJoinable = this.call.title !== null && this.call.state === 'connected';
+    const expectsOthers = isJoinable || this.roster.countParticipants('ringing') > 0;
+    if (joinedCount === 0 || (joinedCount === 1 && !expectsOthers)) {
+      this.end(reason, time);
+    }
+  }
+
+  private end(endReason: CallEndReason, endedAt: Date): void {
+    for (const participant of this.call.participants.filter(isActiveParticipant)) {
+      this.roster.finishParticipant(
+        participant,
+        participant.state === 'ringing' ? 'missed' : 'left',
+        endedAt,
+      );
+    }
+    this.call.state = getFinalCallState(this.call, endReason);
+    this.call.endReason = endReason;
+    this.call.endedAt = endedAt;
+  }
+
+  private getDeadline(durationMs: number): Date {
+    return new Date(this.now.getTime() + durationMs);
+  }
+}

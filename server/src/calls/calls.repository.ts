@@ -1,0 +1,101 @@
+import { Injectable } from '@nestjs/common';
+import { Database, type Queryable } from '../database/database.js';
+import { toUser, USER_COLUMNS, type UserRow } from '../users/user-row.js';
+import type { User } from '../users/users.schemas.js';
+import { MAX_MESH_PARTICIPANT_COUNT, type StoredCall, type StoredParticipant } from './stored-call.js';
+
+type CallRow = Omit<StoredCall, 'participants' | 'maxParticipantCount'>;
+
+const CALL_COLUMNS = `id, conversation_id AS "conversationId", meeting_id AS "meetingId", kind, title,
+  initiator_id AS "initiatorId", host_id AS "hostId", room_id AS "roomId", state, end_reason AS "endReason",
+  revision, started_at AS "startedAt", connected_at AS "connectedAt", ended_at AS "endedAt"`;
+
+const PARTICIPANT_COLUMNS = `id, call_id AS "callId", user_id AS "userId", inviter_id AS "inviterId", state,
+  device_id AS "deviceId", socket_id AS "socketId", generation, media, expires_at AS "expiresAt",
+  created_at AS "createdAt", joined_at AS "joinedAt", left_at AS "leftAt"`;
+
+/**
+ * User $1 may enter a running call that rings or includes them, and that of a group of theirs. A direct
+ * call that continues with others is closed to the member who left it.
+ */
+const IS_OPEN_TO_USER = `ended_at IS NULL AND (
+  id IN (SELECT call_id FROM call_participants WHERE user_id = $1 AND state IN ('ringing', 'joined'))
+  OR title IS NOT NULL AND conversation_id IN (SELECT conversation_id FROM memberships WHERE user_id = $1)
+)`;
+
+@Injectable()
+export class CallsRepository {
+  constructor(private readonly database: Database) {}
+
+  async findCall(queryable: Queryable, callId: string): Promise<StoredCall | undefined> {
+    const [call] = await this.findCalls(queryable, 'id = $1', [callId]);
+    return call;
+  }
+
+  findOpenCalls(queryable: Queryable, userId: string): Promise<StoredCall[]> {
+    return this.findCalls(queryable, IS_OPEN_TO_USER, [userId]);
+  }
+
+  async findMeetingCall(queryable: Queryable, meetingId: string): Promise<StoredCall | undefined> {
+    const [call] = await this.findCalls(queryable, 'meeting_id = $1 AND ended_at IS NULL', [meetingId]);
+    return call;
+  }
+
+  /** Takes a lock on `key` until the transaction ends. */
+  async acquireLock(transaction: Queryable, key: string): Promise<void> {
+    await transaction.query("SELECT pg_advisory_xact_lock(hashtext('sotto:call'), hashtext($1))", [key]);
+  }
+
+  async saveCall(transaction: Queryable, call: StoredCall, participants: StoredParticipant[]): Promise<void> {
+    await transaction.query(
+      `INSERT INTO calls (id, conversation_id, meeting_id, kind, title, initiator_id, host_id, room_id, state,
+         end_reason, revision, started_at, connected_at, ended_at)
+       SELECT * FROM json_to_record($1) AS call (id uuid, "conversationId" uuid, "meetingId" uuid, kind text,
+         title text, "initiatorId" uuid, "hostId" uuid, "roomId" text, state text, "endReason" text,
+         revision integer, "startedAt" timestamptz, "connectedAt" timestamptz, "endedAt" timestamptz)
+       ON CONFLICT (id) DO UPDATE SET state = excluded.state, end_reason = excluded.end_reason,
+         revision = excluded.revision, connected_at = excluded.connected_at, ended_at = excluded.ended_at`,
+      [JSON.stringify({ ...call, participants: undefined })],
+    );
+    await transaction.query(
+      `INSERT INTO call_participants (id, call_id, user_id, inviter_id, state, device_id, socket_id, generation,
+         media, expires_at, created_at, joined_at, left_at)
+       SELECT * FROM json_to_recordset($1) AS participant (id uuid, "callId" uuid, "userId" uuid,
+         "inviterId" uuid, state text, "deviceId" uuid, "socketId" text, generation integer, media jsonb,
+         "expiresAt" timestamptz, "createdAt" timestamptz, "joinedAt" timestamptz, "leftAt" timestamptz)
+       ON CONFLICT (id) DO UPDATE SET inviter_id = excluded.inviter_id, state = excluded.state,
+         device_id = excluded.device_id, socket_id = excluded.socket_id, generation = excluded.generation,
+         media = excluded.media, expires_at = excluded.expires_at, joined_at = excluded.joined_at,
+         left_at = excluded.left_at`,
+      [JSON.stringify(participants)],
+    );
+  }
+
+  async findUserByExtension(extension: string): Promise<User | null> {
+    const row = await this.database.queryOptional<UserRow>(
+      `SELECT ${USER_COLUMNS} FROM users WHERE extension = $1`,
+      [extension],
+    );
+    return row && toUser(row);
+  }
+
+  /** `queryable` must hold the call's lock or be a snapshot, so that both statements see one state. */
+  private async findCalls(queryable: Queryable, condition: string, values: unknown[]): Promise<StoredCall[]> {
+    const rows = await queryable.query<CallRow>(
+      `SELECT ${CALL_COLUMNS} FROM calls WHERE ${condition}`,
+      values,
+    );
+    if (rows.length === 0) {
+      return [];
+    }
+    const participants = await queryable.query<StoredParticipant>(
+      `SELECT ${PARTICIPANT_COLUMNS} FROM call_participants WHERE call_id = ANY ($1) ORDER BY call_id, id`,
+      [rows.map((row) => row.id)],
+    );
+    return rows.map((row) => ({
+      ...row,
+      maxParticipantCount: MAX_MESH_PARTICIPANT_COUNT,
+      participants: participants.filter((participant) => participant.callId === row.id),
+    }));
+  }
+}

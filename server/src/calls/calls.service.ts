@@ -1,0 +1,195 @@
+import { Injectable } from '@nestjs/common';
+import type { Caller } from '../access/caller.js';
+import { Clock } from '../common/clock.js';
+import type { LockedConversation } from '../conversation-store/locked-conversation.js';
+import { getActiveUserIds } from '../conversation-store/member.js';
+import { ConversationManagementService } from '../conversations/conversation-management.service.js';
+import { Database, type Queryable } from '../database/database.js';
+import { ApiError } from '../errors/api-error.js';
+import { UsersRepository } from '../users/users.repository.js';
+import type { User } from '../users/users.schemas.js';
+import { CallParticipantsRepository } from './call-participants.repository.js';
+import { CallStateMachine } from './call-state-machine.js';
+import { CallWriter } from './call-writer.js';
+import { CallsRepository } from './calls.repository.js';
+import type { Call, CallList, StartCallRequest } from './calls.schemas.js';
+import { createCallNotFoundError, createStoredCall, toCall } from './stored-call.js';
+
+/** A call in a larger group rings nobody. Its members join from the conversation. */
+export const MAX_RUNG_GROUP_SIZE = 32;
+
+interface CallMeeting {
+  id: string;
+  title: string;
+  hostId: string;
+}
+
+function getCalleeIds(conversation: LockedConversation, callerId: string): string[] {
+  const memberIds = getActiveUserIds(conversation.members);
+  if (conversation.initialState.type === 'direct' && memberIds.length < 2) {
+    throw new ApiError('member_unavailable', `the peer in conversation ${conversation.id} is inactive`);
+  }
+  return memberIds.length > MAX_RUNG_GROUP_SIZE ? [] : memberIds.filter((userId) => userId !== callerId);
+}
+
+/** Starts calls, and lets users into and out of them. */
+@Injectable()
+export class CallsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly conversations: ConversationManagementService,
+    private readonly users: UsersRepository,
+    private readonly writer: CallWriter,
+    private readonly calls: CallsRepository,
+    private readonly participants: CallParticipantsRepository,
+  ) {}
+
+  /** Joins the conversation's running call if there is one, which connects two people who call each other. */
+  async startCall(caller: Caller, request: StartCallRequest): Promise<Call> {
+    const { userId: initiatorId } = caller;
+    const conversationId = await this.resolveConversationId(caller, request);
+    const call = await this.writer.changeConversationCall(
+      conversationId,
+      async (transaction, conversation) => {
+        conversation.getActiveMember(initiatorId);
+        const { title } = conversation.initialState;
+        const attributes = {
+          conversationId,
+          meetingId: null,
+          kind: request.kind,
+          title,
+          initiatorId,
+          hostId: null,
+        };
+        const openCalls = await this.calls.findOpenCalls(transaction, initiatorId);
+        const machine = new CallStateMachine(
+          openCalls.find((openCall) => openCall.conversationId === conversationId) ??
+            createStoredCall(attributes, conversation.now),
+          conversation.now,
+        );
+        machine.join(caller);
+        if (machine.isNew) {
+          const calleeIds = getCalleeIds(conversation, initiatorId);
+          machine.start(calleeIds, await this.findBusyUserIds(transaction, calleeIds));
+        }
+        return machine;
+      },
+    );
+    await this.leaveOtherCalls(initiatorId, call);
+    return call;
+  }
+
+  /** Joins the meeting's running call, or starts it. It rings nobody. */
+  async joinMeetingCall(caller: Caller, { id: meetingId, title, hostId }: CallMeeting): Promise<Call> {
+    const { userId: initiatorId } = caller;
+    const attributes = {
+      conversationId: null,
+      meetingId,
+      kind: 'video',
+      title,
+      initiatorId,
+      hostId,
+    } as const;
+    const call = await this.writer.changeStandaloneCall(meetingId, async (transaction) => {
+      const now = this.clock.now();
+      const runningCall = await this.calls.findMeetingCall(transaction, meetingId);
+      const machine = new CallStateMachine(runningCall ?? createStoredCall(attributes, now), now);
+      machine.join(caller);
+      if (machine.isNew) {
+        machine.start([], []);
+      }
+      return machine;
+    });
+    await this.leaveOtherCalls(initiatorId, call);
+    return call;
+  }
+
+  async answerCall(caller: Caller, callId: string): Promise<Call> {
+    const call = await this.writer.changeCall(callId, (machine) => machine.answer(caller));
+    await this.leaveOtherCalls(caller.userId, call);
+    return call;
+  }
+
+  declineCall(caller: Caller, callId: string): Promise<Call> {
+    return this.writer.changeCall(callId, (machine) => machine.decline(caller.userId));
+  }
+
+  leaveCall(caller: Caller, callId: string): Promise<Call> {
+    return this.writer.changeCall(callId, (machine) => machine.leave(caller));
+  }
+
+  async inviteUser(caller: Caller, callId: string, userId: string): Promise<void> {
+    await this.writer.changeCall(callId, async (machine, transaction) => {
+      const [user] = await this.users.findByIds([userId], transaction);
+      if (!user?.active || !user.roles.includes('member')) {
+        throw new ApiError('member_unavailable', `user ${userId} is not an active member`);
+      }
+      const busyUserIds = await this.findBusyUserIds(transaction, [userId]);
+      machine.invite(caller, userId, busyUserIds.includes(userId));
+    });
+  }
+
+  async getCall(userId: string, callId: string): Promise<Call> {
+    const call = await this.database.readSnapshot((snapshot) => this.calls.findCall(snapshot, callId));
+    if (!call?.participants.some((participant) => participant.userId === userId)) {
+      throw createCallNotFoundError(callId);
+    }
+    return toCall(call, this.clock.now());
+  }
+
+  /** Returns the calls that ring or include the user, and those running in their groups. */
+  async listRunningCalls(userId: string): Promise<CallList> {
+    const calls = await this.database.readSnapshot((snapshot) => this.calls.findOpenCalls(snapshot, userId));
+    return { items: calls.map((call) => toCall(call, this.clock.now())), nextCursor: null };
+  }
+
+  async getMemberByExtension(extension: string): Promise<User> {
+    const user = await this.calls.findUserByExtension(extension);
+    if (!user?.roles.includes('member')) {
+      throw new ApiError('extension_not_found', `no member has extension ${extension}`);
+    }
+    if (!user.active) {
+      throw new ApiError('extension_unavailable', `the member with extension ${extension} is inactive`);
+    }
+    return user;
+  }
+
+  /** A call to a user or an extension belongs to the direct chat, which holds its system messages. */
+  private async resolveConversationId(caller: Caller, request: StartCallRequest): Promise<string> {
+    const { conversationId, userId, extension } = request;
+    const [target, ...otherTargets] = [conversationId, userId, extension].filter(
+      (value) => value !== undefined,
+    );
+    if (!target || otherTargets.length > 0) {
+      throw new ApiError(
+        'validation_failed',
+        'exactly one of conversationId, userId and extension is required',
+      );
+    }
+    if (conversationId) {
+      return conversationId;
+    }
+    const calleeId = extension ? (await this.getMemberByExtension(extension)).id : target;
+    const { id } = await this.conversations.createConversation(caller, {
+      type: 'direct',
+      memberIds: [calleeId],
+    });
+    return id;
+  }
+
+  private async findBusyUserIds(transaction: Queryable, userIds: string[]): Promise<string[]> {
+    const participations = await this.participants.findActiveParticipations(transaction, userIds);
+    return participations.map(({ userId }) => userId);
+  }
+
+  /** A user is in one call at a time, on any device. */
+  private async leaveOtherCalls(userId: string, currentCall: Call): Promise<void> {
+    const participations = await this.participants.findActiveParticipations(this.database, [userId]);
+    for (const { callId, state } of participations) {
+      if (state === 'joined' && callId !== currentCall.id && !currentCall.endedAt) {
+        await this.writer.changeCall(callId, (machine) => machine.leaveOnAnyDevice(userId));
+      }
+    }
+  }
+}

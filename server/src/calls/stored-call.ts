@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND_MS } from '../common/clock.js';
+import { ApiError } from '../errors/api-error.js';
+import type { Call, Participant } from './calls.schemas.js';
+
+/** In a mesh each device sends its media to every other, which phones sustain up to about this size. */
+export const MAX_MESH_PARTICIPANT_COUNT = 8;
+
+export interface StoredParticipant extends Omit<Participant, 'joinedAt' | 'leftAt' | 'ringTimeoutMs'> {
+  /** Null for a joined participant whose device was signed out. */
+  deviceId: string | null;
+  socketId: string | null;
+  /** The end of the ring timeout or the lease. */
+  expiresAt: Date | null;
+  createdAt: Date;
+  joinedAt: Date | null;
+  leftAt: Date | null;
+}
+
+export interface StoredCall extends Omit<Call, 'startedAt' | 'connectedAt' | 'endedAt' | 'participants'> {
+  startedAt: Date;
+  connectedAt: Date | null;
+  endedAt: Date | null;
+  participants: StoredParticipant[];
+}
+
+export type CallAttributes = Pick<
+  Call,
+  'conversationId' | 'meetingId' | 'kind' | 'title' | 'initiatorId' | 'hostId'
+>;
+
+/** Returns a call without participants, at revision 0. */
+export function createStoredCall(attributes: CallAttributes, now: Date): StoredCall {
+  return {
+    ...attributes,
+    id: randomUUID(),
+    roomId: randomUUID(),
+    state: 'ringing',
+    endReason: null,
+    revision: 0,
+    startedAt: now,
+    connectedAt: null,
+    endedAt: null,
+    maxParticipantCount: MAX_MESH_PARTICIPANT_COUNT,
+    participants: [],
+  };
+}
+
+export function isActiveParticipant({ state }: StoredParticipant): boolean {
+  return state === 'ringing' || state === 'joined';
+}
+
+export function getDurationSeconds(start: Date | null, end: Date | null): number {
+  return start && end ? Math.max(0, Math.round((end.getTime() - start.getTime()) / SECOND_MS)) : 0;
+}
+
+/** Someone who is not in a call gets the same error as for a call that does not exist. */
+export function createCallNotFoundError(callId: string): ApiError {
+  return new ApiError('not_found', `call ${callId} was not found`);
+}
+
+function toParticipant(participant: StoredParticipant, now: Date): Participant {
+  const { id, callId, userId, inviterId, state, generation, media, expiresAt } = participant;
+  return {
+    id,
+    callId,
+    userId,
+    inviterId,
+    state,
+    generation,
+    media,
+    joinedAt: participant.joinedAt?.toISOString() ?? null,
+    leftAt: participant.leftAt?.toISOString() ?? null,
+    ringTimeoutMs: state === 'ringing' && expiresAt ? Math.max(0, expiresAt.getTime() - now.getTime()) : null,
+  };
+}
+
+export function toCall(call: StoredCall, now: Date): Call {
+  return {
+    ...call,
+    startedAt: call.startedAt.toISOString(),
+    connectedAt: call.connectedAt?.toISOString() ?? null,
+    endedAt: call.endedAt?.toISOString() ?? null,
+    participants: call.participants.map((participant) => toParticipant(participant, now)),
+  };
+}
