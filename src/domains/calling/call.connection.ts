@@ -1,0 +1,198 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { hasErrorCode } from '@/infrastructure/api/api.errors';
+import type { Call, CallMediaState } from '@/infrastructure/api/api.generated';
+import { logBackgroundError } from '@/infrastructure/logging/error.logger';
+import type { MediaTransport, RemoteMedia } from '@/infrastructure/media/media.types';
+import { MeshTransport } from '@/infrastructure/media/mesh/mesh.transport';
+import type { Observable, Unsubscribe } from '@/infrastructure/observable.types';
+import { SerialQueue } from '@/infrastructure/storage/serial.queue';
+
+import { findEndReason, findLoudestId, findParticipant, getJoinedParticipants } from './call.rules';
+import type { CallingDependencies, LocalEndReason } from './calling.types';
+import type { LocalMedia, LocalMediaState } from './local-media';
+
+export const HEARTBEAT_INTERVAL_MS = 5000;
+const AUDIO_LEVEL_INTERVAL_MS = 500;
+
+export interface CallConnectionState {
+  call: Call;
+  /** True while the server knows this device's socket and connection generation. */
+  isSignallingConnected: boolean;
+  remoteMedia: ReadonlyMap<string, RemoteMedia>;
+  /** The participant who spoke last. */
+  activeSpeakerId: string | null;
+}
+
+/** Keeps this device connected to one call: its lease on the server, and a media transport to the others. */
+export class CallConnection {
+  private readonly store: StoreApi<CallConnectionState>;
+  readonly state: Observable<CallConnectionState>;
+
+  private readonly callId: string;
+  private readonly mediaReports = new SerialQueue();
+  private subscriptions: Unsubscribe[] = [];
+  private timers: ReturnType<typeof setInterval>[] = [];
+  private transport: MediaTransport | null = null;
+  /** Null from the loss of the signalling until the server grants the next generation. */
+  private generation: number | null = null;
+  private isConnecting = false;
+  private isClosed = false;
+
+  constructor(
+    private readonly dependencies: CallingDependencies,
+    call: Call,
+    private readonly localMedia: LocalMedia,
+    private readonly onEnded: (reason: LocalEndReason) => void,
+  ) {
+    this.callId = call.id;
+    this.store = createStore<CallConnectionState>(() => ({
+      call,
+      isSignallingConnected: false,
+      remoteMedia: new Map(),
+      activeSpeakerId: null,
+    }));
+    this.state = this.store;
+  }
+
+  open(): void {
+    const { realtime } = this.dependencies;
+    this.subscriptions = [
+      realtime.subscribe('call:updated', (call) => this.applyCall(call)),
+      realtime.subscribe('call:ended', (call) => this.applyCall(call)),
+      realtime.subscribe('call:signal', (signal) => {
+        if (signal.callId === this.callId) this.transport?.handleSignal(signal);
+      }),
+      realtime.subscribe('call:muted-by-host', ({ callId }) => {
+        if (callId === this.callId) this.localMedia.setMicrophoneOn(false, 'mutedByHost');
+      }),
+      realtime.status.subscribe(() => {
+        this.setGeneration(null);
+        this.keepConnected();
+      }),
+      this.localMedia.state.subscribe((state, previous) => this.handleMediaChange(state, previous)),
+    ];
+    this.timers = [
+      setInterval(() => this.keepConnected(), HEARTBEAT_INTERVAL_MS),
+      setInterval(() => void this.updateActiveSpeaker().catch(logBackgroundError), AUDIO_LEVEL_INTERVAL_MS),
+    ];
+    this.applyCall(this.store.getState().call);
+    this.keepConnected();
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.timers.forEach((timer) => clearInterval(timer));
+    this.transport?.close();
+  }
+
+  /** Renews the lease, or connects when there is no current generation. */
+  private keepConnected(): void {
+    const { realtime } = this.dependencies;
+    if (this.isClosed || this.isConnecting || realtime.status.getState() !== 'connected') return;
+    this.watchRequest(
+      this.generation === null ? this.connect() : realtime.emit('call:heartbeat', { callId: this.callId }),
+    );
+  }
+
+  private async connect(): Promise<void> {
+    const { realtime, callMedia } = this.dependencies;
+    const media = this.getMediaState();
+    this.isConnecting = true;
+    const { call, generation, iceServers } = await realtime
+      .emit('call:connect', { callId: this.callId, media })
+      .finally(() => {
+        this.isConnecting = false;
+      });
+    this.applyCall(call);
+    if (this.isClosed) return;
+
+    this.transport?.close();
+    this.transport = new MeshTransport({
+      callMedia,
+      call: this.store.getState().call,
+      generation,
+      iceServers,
+      localTracks: this.localMedia.getTracks(),
+      sendSignal: (signal) => realtime.emit('call:signal', signal),
+    });
+    this.transport.remoteMedia.subscribe((remoteMedia) => this.store.setState({ remoteMedia }));
+    this.setGeneration(generation);
+    this.reportMediaChange(media);
+  }
+
+  /** After any failure the server's view of this device is unknown, so the next heartbeat connects again. */
+  private watchRequest(request: Promise<unknown>): void {
+    request.catch((error: unknown) => {
+      if (this.isClosed) return;
+      this.setGeneration(null);
+      if (hasErrorCode(error, 'not_found')) this.fetchEndReason().catch(logBackgroundError);
+      else logBackgroundError(error);
+    });
+  }
+
+  /** The server no longer has this device in the call, and the event that said why was lost. */
+  private async fetchEndReason(): Promise<void> {
+    const { api, userId } = this.dependencies;
+    const call = await api.get('/calls/{id}', { path: { id: this.callId } });
+    this.onEnded(findEndReason(call, userId) ?? 'moved');
+  }
+
+  private applyCall(call: Call): void {
+    if (this.isClosed || call.id !== this.callId || call.revision < this.store.getState().call.revision)
+      return;
+    const endReason = findEndReason(call, this.dependencies.userId);
+    if (endReason !== null || this.hasMoved(call)) {
+      this.onEnded(endReason ?? 'moved');
+      return;
+    }
+    this.store.setState({ call });
+    this.transport?.updateCall(call);
+  }
+
+  private hasMoved(call: Call): boolean {
+    return (
+      this.generation !== null &&
+      findParticipant(call, this.dependencies.userId)?.generation !== this.generation
+    );
+  }
+
+  private setGeneration(generation: number | null): void {
+    this.generation = generation;
+    this.store.setState({ isSignallingConnected: generation !== null });
+  }
+
+  private getMediaState(): CallMediaState {
+    const { isMicrophoneOn, videoSource } = this.localMedia.state.getState();
+    return { isMicrophoneOn, videoSource };
+  }
+
+  private handleMediaChange(state: LocalMediaState, previous: LocalMediaState): void {
+    if (state.videoStream !== previous.videoStream || state.microphoneStream !== previous.microphoneStream) {
+      this.transport?.setLocalTracks(this.localMedia.getTracks());
+    }
+    this.reportMediaChange(previous);
+  }
+
+  /** Reports go one at a time, because the server applies concurrent ones in any order. */
+  private reportMediaChange(previous: CallMediaState): void {
+    const media = this.getMediaState();
+    const isChanged =
+      media.isMicrophoneOn !== previous.isMicrophoneOn || media.videoSource !== previous.videoSource;
+    if (!isChanged || this.generation === null) return;
+    this.watchRequest(
+      this.mediaReports.enqueue(() =>
+        this.dependencies.realtime.emit('call:media', { callId: this.callId, media }),
+      ),
+    );
+  }
+
+  private async updateActiveSpeaker(): Promise<void> {
+    if (this.transport === null || getJoinedParticipants(this.store.getState().call).length <= 2) return;
+    const activeSpeakerId = findLoudestId(await this.transport.readAudioLevels());
+    if (activeSpeakerId !== null && activeSpeakerId !== this.store.getState().activeSpeakerId) {
+      this.store.setState({ activeSpeakerId });
+    }
+  }
+}

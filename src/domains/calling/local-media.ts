@@ -1,0 +1,154 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { CallMediaState } from '@/infrastructure/api/api.generated';
+import { logBackgroundError } from '@/infrastructure/logging/error.logger';
+import type { CameraFacing, LocalTracks } from '@/infrastructure/media/media.types';
+import type { Stream } from '@/infrastructure/media/webrtc.types';
+import type { Observable } from '@/infrastructure/observable.types';
+import { SerialQueue } from '@/infrastructure/storage/serial.queue';
+
+import type { CallingDependencies } from './calling.types';
+
+type VideoSource = CallMediaState['videoSource'];
+
+/** Explains why the microphone or the video is off when the user did not turn it off. */
+export type MediaNotice = 'cameraDenied' | 'cameraUnavailable' | 'screenUnavailable' | 'mutedByHost';
+
+export interface LocalMediaState extends CallMediaState {
+  microphoneStream: Stream;
+  videoStream: Stream | null;
+  cameraFacing: CameraFacing;
+  notice: MediaNotice | null;
+}
+
+/** What this device captures during one call: the microphone, and the camera or the screen. */
+export class LocalMedia {
+  private readonly store: StoreApi<LocalMediaState>;
+  readonly state: Observable<LocalMediaState>;
+
+  /** Captures open one at a time, so that fast taps cannot leave one running. */
+  private readonly operations = new SerialQueue();
+  private sourceBeforeSharing: VideoSource = 'none';
+  private isReleased = false;
+
+  constructor(
+    private readonly dependencies: Pick<CallingDependencies, 'callMedia' | 'permissions'>,
+    microphoneStream: Stream,
+  ) {
+    this.store = createStore<LocalMediaState>(() => ({
+      microphoneStream,
+      isMicrophoneOn: true,
+      videoSource: 'none',
+      videoStream: null,
+      cameraFacing: 'user',
+      notice: null,
+    }));
+    this.state = this.store;
+    this.watchMicrophone(microphoneStream);
+  }
+
+  getTracks(): LocalTracks {
+    const { microphoneStream, videoStream, videoSource } = this.store.getState();
+    return {
+      audioTrack: microphoneStream.getTracks()[0] ?? null,
+      videoTrack: videoStream?.getTracks()[0] ?? null,
+      isScreen: videoSource === 'screen',
+    };
+  }
+
+  setMicrophoneOn(isMicrophoneOn: boolean, notice: MediaNotice | null = null): void {
+    for (const track of this.store.getState().microphoneStream.getTracks()) track.enabled = isMicrophoneOn;
+    this.store.setState({ isMicrophoneOn, notice });
+  }
+
+  /** Never rejects: a camera that is denied or fails leaves the call audio-only, with a notice. */
+  setCameraOn(isOn: boolean): Promise<void> {
+    return this.operations.enqueue(async () => (isOn ? this.openCamera() : this.closeVideo()));
+  }
+
+  flipCamera(): Promise<void> {
+    return this.operations.enqueue(() =>
+      this.openCamera(this.store.getState().cameraFacing === 'user' ? 'environment' : 'user'),
+    );
+  }
+
+  /** The screen takes the camera's position until the sharing stops. */
+  startScreenSharing(): Promise<void> {
+    return this.operations.enqueue(async () => {
+      try {
+        const stream = await this.dependencies.callMedia.openScreen?.();
+        if (!stream) return;
+        this.sourceBeforeSharing = this.store.getState().videoSource;
+        this.setVideo('screen', stream, () => void this.stopScreenSharing());
+      } catch {
+        this.store.setState({ notice: 'screenUnavailable' });
+      }
+    });
+  }
+
+  stopScreenSharing(): Promise<void> {
+    return this.setCameraOn(this.sourceBeforeSharing === 'camera');
+  }
+
+  dismissNotice(): void {
+    this.store.setState({ notice: null });
+  }
+
+  release(): void {
+    this.isReleased = true;
+    this.closeVideo();
+    this.dependencies.callMedia.closeCapture(this.store.getState().microphoneStream);
+  }
+
+  private async openCamera(cameraFacing: CameraFacing = this.store.getState().cameraFacing): Promise<void> {
+    const { callMedia, permissions } = this.dependencies;
+    try {
+      if (!(await permissions.requestPermission('camera'))) {
+        this.store.setState({ notice: 'cameraDenied' });
+        return;
+      }
+      // Most phones cannot run both cameras at once.
+      this.closeVideo();
+      const stream = await callMedia.openCamera(cameraFacing);
+      this.store.setState({ cameraFacing });
+      this.setVideo('camera', stream, () => this.closeVideo('cameraUnavailable'));
+    } catch {
+      this.store.setState({ notice: 'cameraUnavailable' });
+    }
+  }
+
+  /** `onEnded` runs when the capture ends outside the app, as when a camera is unplugged. */
+  private setVideo(videoSource: VideoSource, videoStream: Stream, onEnded: () => void): void {
+    this.closeVideo();
+    videoStream.getTracks()[0]?.addEventListener('ended', onEnded);
+    this.store.setState({ videoSource, videoStream });
+    if (this.isReleased) this.closeVideo();
+  }
+
+  private closeVideo(notice: MediaNotice | null = null): void {
+    const { videoStream } = this.store.getState();
+    this.store.setState({ videoSource: 'none', videoStream: null, notice });
+    if (videoStream !== null) this.dependencies.callMedia.closeCapture(videoStream);
+  }
+
+  /** Continues on the default microphone when a headset is unplugged. */
+  private watchMicrophone(stream: Stream): void {
+    stream.getTracks()[0]?.addEventListener('ended', () => {
+      this.reopenMicrophone().catch(logBackgroundError);
+    });
+  }
+
+  private async reopenMicrophone(): Promise<void> {
+    const { callMedia } = this.dependencies;
+    const microphoneStream = await callMedia.openMicrophone();
+    if (this.isReleased) {
+      callMedia.closeCapture(microphoneStream);
+      return;
+    }
+    const { isMicrophoneOn, microphoneStream: endedStream } = this.store.getState();
+    for (const track of microphoneStream.getTracks()) track.enabled = isMicrophoneOn;
+    this.watchMicrophone(microphoneStream);
+    this.store.setState({ microphoneStream });
+    callMedia.closeCapture(endedStream);
+  }
+}

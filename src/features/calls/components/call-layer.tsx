@@ -1,0 +1,39 @@
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useCalling } from '@/domains/calling/calling.provider';
+import { useIncomingCall } from '@/domains/calling/hooks/use-incoming-call.hook';
+import { useIsCallScreenOpen } from '@/domains/calling/hooks/use-is-call-screen-open.hook';
+
+import { CallScreen } from '../screens/call.screen';
+import { IncomingCallScreen } from '../screens/incoming-call.screen';
+import { CallRefusalSheet } from './call-refusal-sheet';
+import { MinimisedCallBar } from './minimised-call-bar';
+
+/** Shows a call above `children`, which keep their state. A call is no route, so navigating cannot end it. */
+export function CallLayer({ children }: PropsWithChildren): ReactElement {
+  const { activeCall, isMinimised, refusal } = useStore(useCalling().calls.state);
+  const incomingCall = useIncomingCall();
+  const isCovered = useIsCallScreenOpen();
+  const insets = useSafeAreaInsets();
+  const contentInsets = useMemo(() => (isMinimised ? { ...insets, top: 0 } : insets), [insets, isMinimised]);
+
+  function renderCallScreen(): ReactElement | null {
+    if (incomingCall !== undefined) return <IncomingCallScreen key={incomingCall.id} call={incomingCall} />;
+    if (activeCall === null || isMinimised) return null;
+    return <CallScreen key={activeCall.callId} activeCall={activeCall} />;
+  }
+
+  return (
+    <View className="flex-1">
+      {activeCall !== null && isMinimised && <MinimisedCallBar activeCall={activeCall} />}
+      <View aria-hidden={isCovered} className={isCovered ? 'invisible flex-1' : 'visible flex-1'}>
+        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      </View>
+      {renderCallScreen()}
+      {refusal !== null && <CallRefusalSheet refusal={refusal} />}
+    </View>
+  );
+}

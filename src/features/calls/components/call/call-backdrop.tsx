@@ -1,0 +1,53 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
+
+import { useTheme } from '@/theme/theme.provider';
+
+interface CallBackdropProps {
+  hasGradient: boolean;
+  /** Handles Android's back button, which must not reach the covered screens. */
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** The frame of a call screen. It covers the app and is dark in both themes. */
+export function CallBackdrop({ hasGradient, onBack, children }: CallBackdropProps): ReactElement {
+  const { colors } = useTheme();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const handleBack = useEffectEvent(() => {
+    onBack?.();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View className="absolute inset-0 bg-call-background">
+      {hasGradient && (
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+          <Defs>
+            <LinearGradient id="call-gradient" x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.brand} />
+              <Stop offset="0.72" stopColor={colors['call-background']} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill="url(#call-gradient)" />
+        </Svg>
+      )}
+      <View
+        className="flex-1"
+        style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+import { AppText } from '@/components/ui/app-text';
+import { Avatar } from '@/components/ui/avatar';
+
+import type { CallSubject } from '../../hooks/use-call-subject.hook';
+
+const MAX_AVATAR_SIZE_PX = 120;
+const AVATAR_WINDOW_HEIGHT_RATIO = 0.15;
+const HALO_AVATAR_RATIO = 0.27;
+const PULSE_DURATION_MS = 900;
+
+interface CallPortraitProps {
+  subject: CallSubject;
+  isPulsing?: boolean;
+  /** The lines below the name. */
+  children?: ReactNode;
+}
+
+/** Whom the call is with, centred and large. */
+export function CallPortrait({ subject, isPulsing = false, children }: CallPortraitProps): ReactElement {
+  const avatarSize = Math.min(MAX_AVATAR_SIZE_PX, useWindowDimensions().height * AVATAR_WINDOW_HEIGHT_RATIO);
+  const haloWidth = avatarSize * HALO_AVATAR_RATIO;
+  const haloScale = useSharedValue(1);
+  const haloStyle = useAnimatedStyle(() => ({ transform: [{ scale: haloScale.get() }] }));
+
+  useEffect(() => {
+    haloScale.set(
+      isPulsing ? withRepeat(withTiming(0.88, { duration: PULSE_DURATION_MS }), -1, true) : withTiming(1),
+    );
+  }, [haloScale, isPulsing]);
+
+  return (
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName="grow items-center justify-center gap-1 px-6 py-2"
+    >
+      <View style={{ padding: haloWidth, marginBottom: haloWidth / 2 }}>
+        <Animated.View style={[StyleSheet.absoluteFill, haloStyle]}>
+          <View className="flex-1 rounded-full bg-on-primary/5" style={{ padding: haloWidth / 2 }}>
+            <View className="flex-1 rounded-full bg-on-primary/10" />
+          </View>
+        </Animated.View>
+        <Avatar {...subject.avatar} size={avatarSize} isOnDark />
+      </View>
+      <AppText role="heading" variant="title" color="on-primary" numberOfLines={3} className="text-center">
+        {subject.title}
+      </AppText>
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,90 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Avatar } from '@/components/ui/avatar';
+import { Icon } from '@/components/ui/icon';
+import { useUser } from '@/domains/directory/use-user.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
+import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
+
+import type { Size, Tile } from '../../rules/call-layout.rules';
+import { AudioStateIcon } from './audio-state-icon';
+
+const MAX_AVATAR_SIZE_PX = 112;
+const AVATAR_TILE_RATIO = 0.4;
+const MAX_COMPACT_SIDE_PX = 130;
+
+interface ParticipantTileProps {
+  tile: Tile;
+  size: Size;
+  isFloating?: boolean;
+}
+
+export function ParticipantTile({ tile, size, isFloating = false }: ParticipantTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { VideoView } = useDependencies().callMedia;
+  const user = useUser(tile.userId);
+  const name = useUserName()(user);
+  const shortSide = Math.min(size.width, size.height);
+  const avatarSize = Math.min(MAX_AVATAR_SIZE_PX, shortSide * AVATAR_TILE_RATIO);
+  const isScreen = tile.videoSource === 'screen';
+
+  function renderPicture(): ReactElement {
+    // Showing one's own screen on that screen would repeat it endlessly.
+    if (tile.isOwn && isScreen) {
+      return (
+        <Icon name="desktop-outline" size={avatarSize} color="highlight" label={t('calls.sending.screen')} />
+      );
+    }
+    if (tile.videoStream === null)
+      return <Avatar id={tile.userId} name={user?.displayName ?? ''} size={avatarSize} isOnDark />;
+    return (
+      <VideoView
+        stream={tile.videoStream}
+        fit={isScreen ? 'contain' : 'cover'}
+        isMirrored={tile.isMirrored}
+        isFloating={isFloating}
+      />
+    );
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label={name}
+      className="items-center justify-center gap-1 overflow-hidden rounded-lg bg-call-tile"
+      style={size}
+    >
+      {renderPicture()}
+      {!tile.isConnected && (
+        <AppText variant="caption" color="on-primary-muted" numberOfLines={1}>
+          {t('calls.status.connecting')}
+        </AppText>
+      )}
+      <View
+        className={clsx(
+          'absolute bottom-0 end-0 start-0 flex-row',
+          shortSide > MAX_COMPACT_SIDE_PX ? 'p-2' : 'p-1',
+        )}
+      >
+        <View className="shrink flex-row items-center gap-1 rounded-md bg-call-background/70 px-2 py-1">
+          <AudioStateIcon tile={tile} size={13} />
+          <AppText
+            variant="caption"
+            weight="semibold"
+            color="on-primary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            className="shrink"
+          >
+            {tile.isOwn ? t('contacts.you') : name}
+          </AppText>
+        </View>
+      </View>
+      {tile.isSpeaking && <View className="absolute inset-0 rounded-lg border-[3px] border-highlight" />}
+    </View>
+  );
+}

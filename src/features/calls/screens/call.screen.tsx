@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { ActiveCall } from '@/domains/calling/active-call';
+import { isDirectCall, isOrdinaryEnd } from '@/domains/calling/call.rules';
+import { useCalling } from '@/domains/calling/calling.provider';
+import { useSession } from '@/domains/session/session.provider';
+
+import { CallActionRow } from '../components/call/call-action-row';
+import { CallBackdrop } from '../components/call/call-backdrop';
+import { CallControls } from '../components/call/call-controls';
+import { CallHeader } from '../components/call/call-header';
+import { CallNotices } from '../components/call/call-notices';
+import { CallStage } from '../components/call/call-stage';
+import { CallSummary } from '../components/call/call-summary';
+import { EndedCallActions } from '../components/call/ended-call-actions';
+import { AddParticipantSheet } from '../components/sheets/add-participant-sheet';
+import { LeaveMeetingSheet } from '../components/sheets/leave-meeting-sheet';
+import { ParticipantsSheet } from '../components/sheets/participants-sheet';
+import { useCallSubject } from '../hooks/use-call-subject.hook';
+import { useTiles } from '../hooks/use-tiles.hook';
+import { getStageLayout } from '../rules/call-layout.rules';
+import { getCallTarget } from '../rules/call-target.rules';
+
+type CallSheet = 'participants' | 'addParticipant' | 'leaveMeeting';
+
+export function CallScreen({ activeCall }: { activeCall: ActiveCall }): ReactElement {
+  const { t } = useTranslation();
+  const { calls } = useCalling();
+  const userId = useSession().user.id;
+  const { call, endReason } = useStore(activeCall.state);
+  const target = getCallTarget(call, userId);
+  const subject = useCallSubject(target);
+  const tiles = useTiles(activeCall);
+  const [sheet, setSheet] = useState<CallSheet | null>(null);
+
+  if (endReason !== null) {
+    return (
+      <CallBackdrop hasGradient onBack={() => calls.dismissEndedCall()}>
+        <CallSummary activeCall={activeCall} subject={subject} />
+        <CallActionRow>{!isOrdinaryEnd(endReason) && <EndedCallActions target={target} />}</CallActionRow>
+      </CallBackdrop>
+    );
+  }
+
+  const layout = getStageLayout(call.kind, tiles);
+  const peerTile = tiles.find((tile) => !tile.isOwn);
+  const isOneToOne = isDirectCall(call) && layout.type === 'pair';
+  const showsPortrait = peerTile === undefined || (isOneToOne && peerTile.videoStream === null);
+  const title = isOneToOne ? subject.title : (call.title ?? t('calls.conferenceCall'));
+  const canEndForAll = call.hostId === userId && peerTile !== undefined;
+  const closeSheet = (): void => setSheet(null);
+
+  return (
+    <CallBackdrop hasGradient={showsPortrait} onBack={() => calls.setMinimised(true)}>
+      <CallHeader
+        activeCall={activeCall}
+        title={showsPortrait ? undefined : title}
+        participantCount={tiles.length}
+        onShowParticipants={() => setSheet('participants')}
+      />
+      <CallNotices activeCall={activeCall} />
+      <CallStage
+        layout={layout}
+        tiles={tiles}
+        portrait={
+          showsPortrait ? <CallSummary activeCall={activeCall} subject={subject} peerTile={peerTile} /> : null
+        }
+      />
+      <CallControls
+        activeCall={activeCall}
+        onAddParticipant={() => setSheet('addParticipant')}
+        onEnd={() => (canEndForAll ? setSheet('leaveMeeting') : activeCall.hangUp())}
+      />
+      {sheet === 'participants' && <ParticipantsSheet call={call} onClosed={closeSheet} />}
+      {sheet === 'addParticipant' && <AddParticipantSheet call={call} onClosed={closeSheet} />}
+      {sheet === 'leaveMeeting' && <LeaveMeetingSheet activeCall={activeCall} onClosed={closeSheet} />}
+    </CallBackdrop>
+  );
+}
