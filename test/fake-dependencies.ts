@@ -6,6 +6,7 @@ import { createStore } from 'zustand';
 import type { AppActivityState } from '@/infrastructure/app-activity/app-activity.types';
 import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
 
+import { createFakeCallMedia } from './calling/fake-call-media';
 import { FakeAudioPlayer, FakeAudioRecorder } from './fake-audio';
 import { createFakeMaps } from './fake-maps';
 import { createFakePermissions } from './fake-permissions';
@@ -28,6 +29,7 @@ export function createFakeDependencies() {
     audioPlayer: new FakeAudioPlayer(),
     audioRecorder: new FakeAudioRecorder(),
     maps: createFakeMaps(),
+    callMedia: createFakeCallMedia(),
     createUuid: (): string => randomUUID(),
     device: { platform: Platform.OS === 'ios' ? 'ios' : 'android', name: 'Test phone' },
     deviceSecurity: {

@@ -127,6 +127,9 @@ export async function startStubServer() {
   server.handle('post', '/auth/logout', () => undefined);
   server.handle('get', '/users', () => ({ items: [], nextCursor: null }));
   server.handle('get', '/conversations', () => ({ items: [], nextCursor: null }));
+  server.handle('get', '/calls', () => ({ items: [], nextCursor: null }));
+  server.handle('get', '/calls/running', () => ({ items: [], nextCursor: null }));
+  server.handle('get', '/calls/missed', () => ({ unseenCount: 0 }));
   server.handle('get', '/sync', () => ({ items: [], serverTime: new Date().toISOString() }));
   server.realtime.handle('presence:subscribe', () => ({ ok: true, items: [] }));
   await server.listen();

@@ -1,6 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
 import { authPaths } from './auth.routes';
+import { callPaths } from './call.routes';
 import { chatPaths } from './chat.routes';
 import { contactPaths } from './contact.routes';
 import { locationPaths } from './location.routes';
@@ -22,8 +23,9 @@ export const signedInLinking: LinkingOptions<RootStackParamList> = {
     path: BASE_PATH,
     initialRouteName: 'Home',
     screens: {
-      Home: { screens: { Chats: 'chats', Contacts: 'contacts', Settings: 'settings' } },
+      Home: { screens: { Chats: 'chats', Calls: 'calls', Contacts: 'contacts', Settings: 'settings' } },
       ...chatPaths,
+      ...callPaths,
       ...locationPaths,
       ...contactPaths,
       ...settingsPaths,

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabParamList = {
   Chats: undefined;
+  Calls: undefined;
   Contacts: undefined;
   Settings: undefined;
 };
@@ -26,6 +27,8 @@ export type RootStackParamList = {
   AddMembers: { conversationId: string };
   LocationPicker: { conversationId: string };
   LocationMap: undefined;
+
+  DialPad: undefined;
 
   ContactProfile: { userId: string };
 

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { CallingProvider } from '@/domains/calling/calling.provider';
 import { DirectoryProvider } from '@/domains/directory/directory.provider';
 import { OfflineTiles } from '@/domains/maps/components/offline-tiles';
 import { MessagingProvider } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
+import { CallLayer } from '@/features/calls/components/call-layer';
 import { UnreadDocumentTitle } from '@/features/chats/components/unread-document-title';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
+import { callScreens } from './call.routes';
 import { chatScreens } from './chat.routes';
 import { PaneLayout } from './components/pane-layout';
 import { contactScreens } from './contact.routes';
@@ -26,6 +29,7 @@ export function SignedInNavigator(): ReactElement {
     >
       <RootStack.Screen name="Home" component={HomeNavigator} />
       {isMember && chatScreens}
+      {isMember && callScreens}
       {isMember && locationScreens}
       {contactScreens}
       {settingsScreens}
@@ -38,7 +42,9 @@ export function SignedInNavigator(): ReactElement {
         <MessagingProvider>
           <UnreadDocumentTitle />
           <OfflineTiles />
-          {stack}
+          <CallingProvider>
+            <CallLayer>{stack}</CallLayer>
+          </CallingProvider>
         </MessagingProvider>
       ) : (
         stack

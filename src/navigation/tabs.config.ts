@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components/ui/icon';
+import { CallListScreen } from '@/features/calls/screens/call-list.screen';
 import { ChatListScreen } from '@/features/chats/screens/chat-list.screen';
 import { ContactListScreen } from '@/features/contacts/screens/contact-list.screen';
 import { SettingsScreen } from '@/features/settings/screens/settings.screen';
 import type { Role } from '@/infrastructure/api/api.generated';
 
+import { callPaths } from './call.routes';
 import { chatPaths } from './chat.routes';
 import { contactPaths } from './contact.routes';
 import type { TabName } from './routes.types';
@@ -29,6 +31,14 @@ const TABS: TabDefinition[] = [
     selectedIcon: 'chatbubbles',
     ListScreen: ChatListScreen,
     detailRouteNames: Object.keys(chatPaths),
+    roles: ['member'],
+  },
+  {
+    name: 'Calls',
+    icon: 'call-outline',
+    selectedIcon: 'call',
+    ListScreen: CallListScreen,
+    detailRouteNames: Object.keys(callPaths),
     roles: ['member'],
   },
   {

@@ -5,6 +5,7 @@ import type { Connectivity } from '@/infrastructure/connectivity/connectivity.ty
 import type { DeviceSecurity } from '@/infrastructure/device-security/device-security.types';
 import type { FilePicker, FileStore, MediaProcessor } from '@/infrastructure/files/files.types';
 import type { MapPlatform } from '@/infrastructure/maps/maps.types';
+import type { CallMedia } from '@/infrastructure/media/media.types';
 import type { PermissionService } from '@/infrastructure/permissions/permission.service';
 import type { PushGateway } from '@/infrastructure/push/push.types';
 import type { CacheDependencies } from '@/infrastructure/storage/device-cache.manager';
@@ -14,6 +15,7 @@ export interface AppDependencies extends CacheDependencies {
   connectivity: Connectivity;
   appActivity: AppActivity;
   permissions: PermissionService;
+  callMedia: CallMedia;
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
   maps: MapPlatform;

@@ -9,6 +9,7 @@ import { filePicker } from '@/infrastructure/files/file.picker';
 import { fileStore } from '@/infrastructure/files/file.store';
 import { mediaProcessor } from '@/infrastructure/files/media.processor';
 import { mapPlatform } from '@/infrastructure/maps/map.platform';
+import { callMedia } from '@/infrastructure/media/call-media';
 import { createPermissionService } from '@/infrastructure/permissions/create-permission-service';
 import { secretStore } from '@/infrastructure/storage/secret.store';
 
@@ -26,6 +27,7 @@ export const sharedDependencies = {
   audioPlayer,
   audioRecorder,
   maps: mapPlatform,
+  callMedia,
   createUuid: randomUUID,
   fileStore,
   filePicker,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatCallEvent } from '@/domains/calling/call-text.utils';
 import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser, useUsers } from '@/domains/directory/use-user.hook';
 import type { SystemEvent } from '@/infrastructure/api/api.generated';
@@ -37,6 +38,9 @@ export function SystemEventText({ actorId, event }: SystemEventTextProps): strin
         : t('conversation.events.membersAdded', { actor, names });
     case 'member_removed':
       return t('conversation.events.memberRemoved', { actor, name: names });
+    case 'call_started':
+    case 'call_ended':
+      return formatCallEvent(t, event, actor);
     case 'member_left':
       return t('conversation.events.memberLeft', { actor });
     case 'owner_changed':

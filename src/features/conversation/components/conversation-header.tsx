@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { DetailHeader } from '@/components/ui/detail-header';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { ConversationCallButtons } from '@/domains/calling/components/conversation-call-buttons';
 import { formatJobDescription } from '@/domains/directory/user.utils';
 import { useUser } from '@/domains/directory/use-user.hook';
 import { ConversationAvatar } from '@/domains/messaging/components/conversation-avatar';
@@ -72,11 +73,14 @@ export function ConversationHeader({ conversation, onShowInfo }: ConversationHea
       }
       actions={
         <>
-          <IconButton
-            icon="search-outline"
-            label={t('conversation.search.placeholder')}
-            onPress={() => navigation.navigate('ConversationSearch', { conversationId: conversation.id })}
-          />
+          {peer?.active !== false && <ConversationCallButtons conversationId={conversation.id} />}
+          {isLarge && (
+            <IconButton
+              icon="search-outline"
+              label={t('conversation.search.placeholder')}
+              onPress={() => navigation.navigate('ConversationSearch', { conversationId: conversation.id })}
+            />
+          )}
           {isLarge && <IconButton icon="information-circle-outline" label={infoLabel} onPress={onShowInfo} />}
         </>
       }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
 import { Screen } from '@/components/ui/screen';
+import { RunningCallBanner } from '@/domains/calling/components/running-call-banner';
 import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import { useConversation } from '@/domains/messaging/hooks/use-conversation.hook';
 
@@ -32,6 +33,7 @@ export function ConversationScreen({ route }: ConversationScreenProps): ReactEle
       <Screen>
         <ConversationHeader conversation={conversation} onShowInfo={showInfo} />
         <ConnectionBanner />
+        <RunningCallBanner conversationId={conversationId} />
         <Thread conversation={conversation} initialSequence={sequence} />
         <KeyboardSpacer />
       </Screen>

@@ -2,6 +2,7 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 
 import attachments from './attachments.json';
 import auth from './auth.json';
+import calls from './calls.json';
 import chats from './chats.json';
 import common from './common.json';
 import contacts from './contacts.json';
@@ -20,6 +21,7 @@ export { enGB as dateLocale } from 'date-fns/locale/en-GB';
 export const translation = {
   attachments,
   auth,
+  calls,
   chats,
   common,
   contacts,
