@@ -4,3 +4,7 @@ import type { User } from '@/infrastructure/api/api.generated';
 export function formatJobDescription({ title, department }: User): string {
   return [title, department].filter((part) => part !== null).join(' · ');
 }
+
+export function hasMemberRole({ roles }: User): boolean {
+  return roles.includes('member');
+}
