@@ -20,7 +20,7 @@ import {
 @Controller('conversations')
 @AllowRoles('member')
 export class ConversationManagementController {
-  constructor(private readonly management: ConversationManagementService) {}
+  constructor(private readonly managementService: ConversationManagementService) {}
 
   @Post()
   @ApiCreatedResponse({ standardSchema: conversationSchema })
@@ -28,7 +28,7 @@ export class ConversationManagementController {
     @CurrentCaller() caller: Caller,
     @Body({ schema: createConversationRequestSchema }) request: CreateConversationRequest,
   ): Promise<Conversation> {
-    return this.management.createConversation(caller, request);
+    return this.managementService.createConversation(caller, request);
   }
 
   @Patch(':id')
@@ -38,7 +38,7 @@ export class ConversationManagementController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Body({ schema: renameGroupRequestSchema }) request: RenameGroupRequest,
   ): Promise<Conversation> {
-    return this.management.renameGroup(caller.userId, id, request.title);
+    return this.managementService.renameGroup(caller.userId, id, request.title);
   }
 
   @Post(':id/members')
@@ -49,7 +49,7 @@ export class ConversationManagementController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Body({ schema: addMembersRequestSchema }) request: AddMembersRequest,
   ): Promise<Conversation> {
-    return this.management.addMembers(caller.userId, id, request.userIds);
+    return this.managementService.addMembers(caller.userId, id, request.userIds);
   }
 
   @Delete(':id/members/:userId')
@@ -60,7 +60,7 @@ export class ConversationManagementController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Param('userId', { schema: uuidSchema }) userId: string,
   ): Promise<void> {
-    return this.management.removeMember(caller.userId, id, userId);
+    return this.managementService.removeMember(caller.userId, id, userId);
   }
 
   @Put(':id/owner')
@@ -70,6 +70,6 @@ export class ConversationManagementController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Body({ schema: setOwnerRequestSchema }) request: SetOwnerRequest,
   ): Promise<Conversation> {
-    return this.management.setOwner(caller.userId, id, request.userId);
+    return this.managementService.setOwner(caller.userId, id, request.userId);
   }
 }

@@ -22,9 +22,9 @@ export class ConversationManagementService implements OnModuleInit {
     private readonly publisher: RealtimePublisher,
     private readonly userEvents: UserEvents,
     private readonly writer: ConversationWriter,
-    private readonly conversations: ConversationsService,
+    private readonly conversationsService: ConversationsService,
     private readonly repository: ConversationManagementRepository,
-    private readonly members: MembersRepository,
+    private readonly membersRepository: MembersRepository,
   ) {}
 
   onModuleInit(): void {
@@ -51,7 +51,7 @@ export class ConversationManagementService implements OnModuleInit {
         return conversation.id;
       },
     );
-    return this.conversations.getConversation(userId, conversationId);
+    return this.conversationsService.getConversation(userId, conversationId);
   }
 
   async renameGroup(actorId: string, groupId: string, title: string): Promise<Conversation> {
@@ -59,7 +59,7 @@ export class ConversationManagementService implements OnModuleInit {
       await this.assertOwner(transaction, group, actorId);
       await this.groupEditor.renameGroup(transaction, group, actorId, title);
     });
-    return this.conversations.getConversation(actorId, groupId);
+    return this.conversationsService.getConversation(actorId, groupId);
   }
 
   async addMembers(actorId: string, groupId: string, userIds: string[]): Promise<Conversation> {
@@ -67,7 +67,7 @@ export class ConversationManagementService implements OnModuleInit {
       await this.assertOwner(transaction, group, actorId);
       await this.groupEditor.addMembers(transaction, group, actorId, userIds);
     });
-    return this.conversations.getConversation(actorId, groupId);
+    return this.conversationsService.getConversation(actorId, groupId);
   }
 
   removeMember(actorId: string, groupId: string, userId: string): Promise<void> {
@@ -85,7 +85,7 @@ export class ConversationManagementService implements OnModuleInit {
       await this.assertOwner(transaction, group, actorId);
       await this.groupEditor.setOwner(transaction, group, actorId, userId);
     });
-    return this.conversations.getConversation(actorId, groupId);
+    return this.conversationsService.getConversation(actorId, groupId);
   }
 
   private leaveGroup(userId: string, groupId: string): Promise<void> {
@@ -112,7 +112,7 @@ export class ConversationManagementService implements OnModuleInit {
   /** Ownership passes on while an owner is inactive, with no message that would make clients refetch it. */
   private async publishOwnerChanges(userId: string): Promise<void> {
     const groupIds = await this.repository.findOwnerDependentGroupIds(this.database, userId);
-    const members = await this.members.findMembers(this.database, groupIds);
+    const members = await this.membersRepository.findMembers(this.database, groupIds);
     for (const [conversationId, groupMembers] of groupByConversation(members)) {
       this.publisher.publishToUsers(getActiveUserIds(groupMembers), 'conversation:changed', {
         conversationId,

@@ -18,6 +18,6 @@ import { GroupEditor } from './group-editor.js';
     ConversationsService,
     GroupEditor,
   ],
-  exports: [GroupEditor],
+  exports: [ConversationManagementService, GroupEditor],
 })
 export class ConversationsModule {}
