@@ -5,6 +5,8 @@ const BRAND_COLOR = '#00338D';
 const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.sotto.messenger';
 // Without a key, Android shows maps with Leaflet in place of react-native-maps.
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
+// Android apps ignore the certificate authorities that users or device management install.
+const { SERVER_CA_FILE } = process.env;
 const FACE_ID_PERMISSION = 'Sotto uses Face ID to unlock the app.';
 
 /** Returns the configuration for the Expo project in `projectRoot`: the repository, or dev/. */
@@ -24,6 +26,7 @@ module.exports = ({ projectRoot }) => {
       supportsTablet: true,
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        NSLocalNetworkUsageDescription: 'Sotto connects to your organisation’s server.',
         RCTAsyncStorageExcludeFromBackup: true,
       },
     },
@@ -48,6 +51,7 @@ module.exports = ({ projectRoot }) => {
     experiments: { baseUrl: '/app' },
     extra: { hasGoogleMapsApiKey: GOOGLE_MAPS_API_KEY !== undefined },
     plugins: [
+      ...(SERVER_CA_FILE ? [[require.resolve('./config-plugins/with-server-ca'), SERVER_CA_FILE]] : []),
       [
         'expo-audio',
         {

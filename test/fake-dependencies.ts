@@ -23,7 +23,10 @@ export function createFakeDependencies() {
     keyValueStorage: new FakeKeyValueStorage(),
     secretStore: new FakeSecretStore(),
     cacheEncryption: fakeCacheEncryption,
-    connectivity: { isOnline: createStore<boolean>(() => true) },
+    connectivity: {
+      isOnline: createStore<boolean>(() => true),
+      networkType: createStore<string>(() => 'wifi'),
+    },
     appActivity,
     permissions: createFakePermissions(appActivity),
     audioPlayer: new FakeAudioPlayer(),

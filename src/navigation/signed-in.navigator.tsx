@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { CallingProvider } from '@/domains/calling/calling.provider';
 import { DirectoryProvider } from '@/domains/directory/directory.provider';
 import { OfflineTiles } from '@/domains/maps/components/offline-tiles';
+import { hasMemberRole } from '@/domains/directory/user.utils';
 import { MessagingProvider } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
 import { CallLayer } from '@/features/calls/components/call-layer';
@@ -20,7 +21,7 @@ import { settingsScreens } from './settings.routes';
 
 export function SignedInNavigator(): ReactElement {
   const isWide = useBreakpoint('medium');
-  const isMember = useSession().user.roles.includes('member');
+  const isMember = hasMemberRole(useSession().user);
 
   const stack = (
     <RootStack.Navigator

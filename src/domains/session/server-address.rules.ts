@@ -2,13 +2,13 @@ const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\/\//;
 const HOSTNAME_PATTERN = /^(\[[\da-f:]+\]|[\w-]+(\.[\w-]+)*\.?)$/;
 const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 
-export type ServerAddressProblem = 'empty' | 'malformed' | 'insecure';
+type ServerAddressErrorCode = 'empty' | 'malformed' | 'insecure';
 
 export class ServerAddressError extends Error {
   override readonly name = 'ServerAddressError';
 
-  constructor(readonly problem: ServerAddressProblem) {
-    super(`The server address is ${problem}`);
+  constructor(readonly code: ServerAddressErrorCode) {
+    super(`The server address is ${code}`);
   }
 }
 

@@ -8,6 +8,10 @@ export function createConnectivityMonitor(): Connectivity {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   const isOnline = createStore<boolean>(() => true);
-  NetInfo.addEventListener(({ isConnected }) => isOnline.setState(isConnected !== false));
-  return { isOnline };
+  const networkType = createStore<string>(() => 'unknown');
+  NetInfo.addEventListener(({ isConnected, type }) => {
+    isOnline.setState(isConnected !== false);
+    networkType.setState(type);
+  });
+  return { isOnline, networkType };
 }

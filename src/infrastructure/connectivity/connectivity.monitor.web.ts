@@ -7,5 +7,5 @@ export function createConnectivityMonitor(): Connectivity {
   const isOnline = createStore<boolean>(() => navigator.onLine);
   window.addEventListener('online', () => isOnline.setState(true));
   window.addEventListener('offline', () => isOnline.setState(false));
-  return { isOnline };
+  return { isOnline, networkType: createStore<string>(() => 'unknown') };
 }

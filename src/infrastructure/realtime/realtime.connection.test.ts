@@ -94,6 +94,24 @@ describe('events', () => {
 });
 
 describe('reconnection', () => {
+  it('reconnects when nothing arrives before the acknowledgement timeout', async () => {
+    const { connection, server } = await openConnection({ acknowledgementTimeoutMs: 1 });
+    server.realtime.delayAcknowledgements();
+
+    await expect(connection.emit('presence:set', { presence: 'away' })).rejects.toThrow();
+
+    expect(connection.status.getState()).toBe('connecting');
+  });
+
+  it('reconnects when the network type changes', async () => {
+    const { server, connectivity, waitForStatus } = await openConnection();
+
+    connectivity.networkType.setState('cellular');
+    await waitForStatus('connected');
+
+    expect(server.realtime.handshakeTokens).toHaveLength(2);
+  });
+
   it('reconnects with its token after a server-side disconnect', async () => {
     const { server } = await openConnection();
 

@@ -34,6 +34,7 @@ export class RealtimeConnection {
   private subscriptions: Unsubscribe[] = [];
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private refusalCount = 0;
+  private receivedPacketCount = 0;
 
   constructor(private readonly options: RealtimeConnectionOptions) {
     this.socket = io(options.serverUrl, {
@@ -47,6 +48,9 @@ export class RealtimeConnection {
     this.socket.on('connect', () => this.handleConnect());
     this.socket.on('disconnect', (reason) => this.handleDisconnect(reason));
     this.socket.on('connect_error', (error) => this.handleConnectError(error));
+    this.socket.io.on('packet', () => {
+      this.receivedPacketCount += 1;
+    });
     this.subscribe('session:ended', ({ code }) => options.onSessionEnded(code));
   }
 
@@ -55,6 +59,9 @@ export class RealtimeConnection {
     this.subscriptions = [
       // Also when the network is lost: the socket would otherwise look connected until its ping timeout.
       connectivity.isOnline.subscribe(() => this.reconnect()),
+      connectivity.networkType.subscribe(() => {
+        if (this.socket.connected) this.reconnect();
+      }),
       appActivity.state.subscribe((_state, previousState) => {
         if (previousState === 'background' && !this.socket.connected) this.reconnect();
       }),
@@ -75,10 +82,13 @@ export class RealtimeConnection {
   ): Promise<ClientEvents[Event]['result']> {
     if (!this.socket.connected) throw new NetworkError(`${event} was not sent: the socket is disconnected`);
 
+    const initialPacketCount = this.receivedPacketCount;
     const acknowledgement: Acknowledgement = await this.socket
       .timeout(this.options.acknowledgementTimeoutMs ?? ACKNOWLEDGEMENT_TIMEOUT_MS)
       .emitWithAck<string>(event, payload)
       .catch((cause: unknown) => {
+        // Without any packet since the event, the socket is dead; its ping timeout would take 45 s to notice.
+        if (this.socket.connected && this.receivedPacketCount === initialPacketCount) this.reconnect();
         throw new NetworkError(`${event} was not acknowledged`, { cause });
       });
     if (!acknowledgement.ok) {

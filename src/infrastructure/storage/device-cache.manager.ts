@@ -17,8 +17,8 @@ export interface CacheDependencies {
 export class DeviceCacheManager {
   constructor(private readonly dependencies: CacheDependencies) {}
 
-  async openCache(userId: string): Promise<DeviceCache> {
-    const namespace = getNamespace(userId);
+  async openCache(accountId: string): Promise<DeviceCache> {
+    const namespace = getNamespace(accountId);
     await this.removeValues((storageKey) => !storageKey.startsWith(namespace));
     return new DeviceCache(this.dependencies.keyValueStorage, namespace, await this.loadCipher());
   }
@@ -28,9 +28,9 @@ export class DeviceCacheManager {
     await this.removeValues(() => true);
   }
 
-  /** Deletes every value except those of `userId` whose key starts with `keyPrefix`. */
-  deleteAllExcept(userId: string, keyPrefix: string): Promise<void> {
-    return this.removeValues((storageKey) => !storageKey.startsWith(getNamespace(userId) + keyPrefix));
+  /** Deletes every value except those of `accountId` whose key starts with `keyPrefix`. */
+  deleteAllExcept(accountId: string, keyPrefix: string): Promise<void> {
+    return this.removeValues((storageKey) => !storageKey.startsWith(getNamespace(accountId) + keyPrefix));
   }
 
   private async removeValues(shouldRemove: (storageKey: string) => boolean): Promise<void> {
@@ -53,6 +53,6 @@ export class DeviceCacheManager {
   }
 }
 
-function getNamespace(userId: string): string {
-  return `${ROOT_PREFIX}v${FORMAT_VERSION}:${userId}:`;
+function getNamespace(accountId: string): string {
+  return `${ROOT_PREFIX}v${FORMAT_VERSION}:${accountId}:`;
 }

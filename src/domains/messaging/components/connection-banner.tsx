@@ -11,14 +11,14 @@ const RECONNECT_GRACE_PERIOD_MS = 2000;
 
 function ReconnectingBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const [isOverdue, setIsOverdue] = useState(false);
+  const [hasGracePeriodElapsed, setHasGracePeriodElapsed] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsOverdue(true), RECONNECT_GRACE_PERIOD_MS);
+    const timer = setTimeout(() => setHasGracePeriodElapsed(true), RECONNECT_GRACE_PERIOD_MS);
     return () => clearTimeout(timer);
   }, []);
 
-  if (!isOverdue) return null;
+  if (!hasGracePeriodElapsed) return null;
   return (
     <InlineAlert
       shape="banner"

@@ -46,7 +46,7 @@ export function ServerForm({ initialAddress, isChangingServer }: ServerFormProps
 
   if (!canChangeServer && !error) return <SignInSkeleton />;
 
-  const problem = error instanceof ServerAddressError ? error.problem : error && 'unreachable';
+  const errorCode = error instanceof ServerAddressError ? error.code : error && 'unreachable';
   return (
     <AuthLayout
       actions={
@@ -70,7 +70,7 @@ export function ServerForm({ initialAddress, isChangingServer }: ServerFormProps
         icon="server-outline"
         placeholder={t('auth.server.placeholder')}
         hint={t('auth.server.hint')}
-        errorMessage={problem ? t(`auth.server.${problem}`) : undefined}
+        errorMessage={errorCode ? t(`auth.server.${errorCode}`) : undefined}
         value={address}
         readOnly={!canChangeServer}
         inputMode="url"
@@ -79,7 +79,7 @@ export function ServerForm({ initialAddress, isChangingServer }: ServerFormProps
         onChangeText={setAddress}
         onSubmitEditing={submitAddress}
       />
-      {problem === 'unreachable' && (
+      {errorCode === 'unreachable' && (
         <AppText variant="secondary" color="foreground-muted">
           {t('auth.server.unreachableHelp')}
         </AppText>

@@ -9,6 +9,7 @@ import { ContactDetails } from '@/domains/directory/components/contact-details';
 import { ContactSummary } from '@/domains/directory/components/contact-summary';
 import { MissingUser } from '@/domains/directory/components/missing-user';
 import { useUserLookup } from '@/domains/directory/use-user-lookup.hook';
+import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSession } from '@/domains/session/session.provider';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
@@ -29,9 +30,7 @@ export function ContactProfileScreen({ route }: StaticScreenProps<{ userId: stri
       ) : (
         <ScrollView contentContainerClassName="w-full max-w-content gap-4 self-center p-4">
           <ContactSummary user={user} />
-          {user.active && user.id !== ownUser.id && ownUser.roles.includes('member') && (
-            <ContactActions user={user} />
-          )}
+          {user.active && user.id !== ownUser.id && hasMemberRole(ownUser) && <ContactActions user={user} />}
           <ContactDetails user={user} />
         </ScrollView>
       )}
