@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { difference } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
 import { useSession } from '@/domains/session/session.provider';
@@ -7,17 +8,19 @@ import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 import { EmptyDetailPane } from './components/empty-detail-pane';
 import { TabBar } from './components/tab-bar';
 import type { TabParamList } from './routes.types';
-import { getTabs } from './tabs.config';
+import { getStackedPages, getTabs } from './tabs.config';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-/** In a wide window `PaneLayout` shows the lists, and a tab's own screen is the empty detail pane. */
+/** In a wide window `PaneLayout` shows the lists, and a list tab's own screen is the empty detail pane. */
 export function HomeNavigator(): ReactElement {
   const isWide = useBreakpoint('medium');
-  const tabs = getTabs(useSession().user.roles);
+  const { roles } = useSession().user;
+  const tabs = difference(getTabs(roles), getStackedPages(roles));
 
   return (
     <Tab.Navigator
+      initialRouteName={tabs.find((tab) => tab.name === 'Admin')?.name}
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) =>
         !isWide && (
@@ -31,7 +34,10 @@ export function HomeNavigator(): ReactElement {
     >
       {tabs.map((tab) => (
         <Tab.Screen key={tab.name} name={tab.name}>
-          {() => (isWide ? <EmptyDetailPane tab={tab} /> : <tab.ListScreen />)}
+          {() => {
+            if ('PageScreen' in tab) return <tab.PageScreen />;
+            return isWide ? <EmptyDetailPane tab={tab} /> : <tab.ListScreen />;
+          }}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

@@ -10,7 +10,7 @@ import { ConfirmProvider } from './confirm.provider';
 import { DetailHeader } from './detail-header';
 import { IconButton } from './icon-button';
 import { Screen } from './screen';
-import { ConfirmSheet } from './sheet/confirm-sheet';
+import { ConfirmSheet, getDiscardOptions } from './sheet/confirm-sheet';
 import { SheetModal } from './sheet/sheet-modal';
 import { useSheetTransition } from './sheet/use-sheet-transition.hook';
 import { ToastProvider } from './toast.provider';
@@ -80,15 +80,7 @@ export function SidePanel({
           </ConfirmProvider>
         </ToastProvider>
       </Animated.View>
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={t('navigation.discard.title')}
-          message={t('navigation.discard.message')}
-          confirmLabel={t('navigation.discard.confirm')}
-          isDestructive
-          onAnswer={settleDiscard}
-        />
-      )}
+      {isConfirmingDiscard && <ConfirmSheet {...getDiscardOptions(t)} onAnswer={settleDiscard} />}
     </SheetModal>
   );
 }

@@ -5,9 +5,9 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useSession } from '@/domains/session/session.provider';
 
-import type { TabDefinition } from '../tabs.config';
+import type { ListTab } from '../tabs.types';
 
-export function EmptyDetailPane({ tab }: { tab: TabDefinition }): ReactElement {
+export function EmptyDetailPane({ tab }: { tab: ListTab }): ReactElement {
   const { t } = useTranslation();
   const { organisation } = useSession();
   return (

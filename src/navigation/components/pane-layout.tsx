@@ -9,10 +9,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSession } from '@/domains/session/session.provider';
+import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 import { SelectedRouteContext } from '@/infrastructure/navigation/use-selected-route.hook';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
-import { getTabs, type TabDefinition } from '../tabs.config';
+import type { TabName } from '../routes.types';
+import { getStackedPages, getTabs } from '../tabs.config';
+import type { TabDefinition } from '../tabs.types';
 import { NavigationRail } from './navigation-rail';
 
 /** A detail that was opened by its URL has no focused tab below it and selects the tab that lists it. */
@@ -21,11 +24,11 @@ function findSelectedTab(
   [homeRoute, detailRoute]: Route<string>[],
 ): TabDefinition | undefined {
   const focusedTabName = homeRoute && getFocusedRouteNameFromRoute(homeRoute);
-  return (
-    tabs.find((tab) => tab.name === focusedTabName) ??
-    tabs.find((tab) => tab.detailRouteNames.some((routeName) => routeName === detailRoute?.name)) ??
-    tabs[0]
+  const owningTab = tabs.find((tab) =>
+    [tab.name, ...tab.detailRouteNames].some((routeName) => routeName === detailRoute?.name),
   );
+  if (owningTab && 'PageScreen' in owningTab) return owningTab;
+  return tabs.find((tab) => tab.name === focusedTabName) ?? owningTab ?? tabs[0];
 }
 
 interface PaneLayoutProps {
@@ -38,8 +41,16 @@ export function PaneLayout({ routes, children }: PaneLayoutProps): ReactElement 
   const insets = useSafeAreaInsets();
   const isWide = useBreakpoint('medium');
   const navigation = useNavigation();
-  const tabs = getTabs(useSession().user.roles);
+  const openDetail = useOpenDetail();
+  const { roles } = useSession().user;
+  const tabs = getTabs(roles);
   const selectedTab = findSelectedTab(tabs, routes);
+
+  function selectTab(tabName: TabName): void {
+    const page = getStackedPages(roles).find(({ name }) => name === tabName);
+    if (page) openDetail('Settings', page.name, undefined);
+    else navigation.dispatch(StackActions.popTo('Home', { screen: tabName }));
+  }
 
   return (
     <View
@@ -47,18 +58,14 @@ export function PaneLayout({ routes, children }: PaneLayoutProps): ReactElement 
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {isWide && selectedTab !== undefined && (
-        <>
-          <NavigationRail
-            tabs={tabs}
-            selectedTab={selectedTab}
-            onSelect={(tabName) => navigation.dispatch(StackActions.popTo('Home', { screen: tabName }))}
-          />
-          <View className="w-list-narrow border-e border-divider large:w-list">
-            <SelectedRouteContext value={routes[1]}>
-              <selectedTab.ListScreen />
-            </SelectedRouteContext>
-          </View>
-        </>
+        <NavigationRail tabs={tabs} selectedTab={selectedTab} onSelect={selectTab} />
+      )}
+      {isWide && selectedTab !== undefined && 'ListScreen' in selectedTab && (
+        <View className="w-list-narrow border-e border-divider large:w-list">
+          <SelectedRouteContext value={routes[1]}>
+            <selectedTab.ListScreen />
+          </SelectedRouteContext>
+        </View>
       )}
       <View role="main" className="flex-1">
         {children}

@@ -5,10 +5,9 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { UnreadChatsBadge } from '@/features/chats/components/unread-chats-badge';
 
 import type { TabName } from '../routes.types';
-import type { TabDefinition } from '../tabs.config';
+import type { TabDefinition } from '../tabs.types';
 
 export interface TabSelectionProps {
   tabs: TabDefinition[];
@@ -50,9 +49,9 @@ export function TabButtons({ tabs, selectedTab, onSelect, direction }: TabButton
                 name={isSelected ? tab.selectedIcon : tab.icon}
                 color={isSelected ? 'accent' : 'foreground-muted'}
               />
-              {tab.name === 'Chats' && !isSelected && (
+              {tab.Badge !== undefined && !isSelected && (
                 <View className="absolute -top-1 start-8">
-                  <UnreadChatsBadge />
+                  <tab.Badge />
                 </View>
               )}
             </View>

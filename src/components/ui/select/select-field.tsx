@@ -7,7 +7,10 @@ import { type AnchorPoint, getAnchorPoint } from '../sheet/popover-panel';
 import { OptionSheet, type SelectProps } from './option-sheet';
 
 /** A form field whose value is one of `options`. */
-export function SelectField<Value>(selectProps: SelectProps<Value>): ReactElement {
+export function SelectField<Value>({
+  hint,
+  ...selectProps
+}: SelectProps<Value> & { hint?: string }): ReactElement {
   const { label, options, selectedValue } = selectProps;
   const [menu, setMenu] = useState<{ anchor: AnchorPoint | undefined } | null>(null);
   const selectedLabel = options.find(({ value }) => value === selectedValue)?.label ?? '';
@@ -29,6 +32,11 @@ export function SelectField<Value>(selectProps: SelectProps<Value>): ReactElemen
         <AppText className="flex-1">{selectedLabel}</AppText>
         <Icon name="chevron-down" size={18} />
       </Pressable>
+      {hint !== undefined && (
+        <AppText variant="secondary" color="foreground-muted">
+          {hint}
+        </AppText>
+      )}
       {menu !== null && <OptionSheet {...selectProps} anchor={menu.anchor} onClosed={() => setMenu(null)} />}
     </View>
   );

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,15 @@ export interface ConfirmOptions {
   message: string;
   confirmLabel: string;
   isDestructive?: boolean;
+}
+
+export function getDiscardOptions(t: TFunction): ConfirmOptions {
+  return {
+    title: t('navigation.discard.title'),
+    message: t('navigation.discard.message'),
+    confirmLabel: t('navigation.discard.confirm'),
+    isDestructive: true,
+  };
 }
 
 interface ConfirmSheetProps extends ConfirmOptions {

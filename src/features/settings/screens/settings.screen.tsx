@@ -13,6 +13,7 @@ import { useSelectedRouteName } from '@/infrastructure/navigation/use-selected-r
 
 import { useAppearance } from '../appearance.provider';
 import { ProfileCard } from '../components/profile-card';
+import { RolePages } from '../components/role-pages';
 import { useSignOut } from '../hooks/use-sign-out.hook';
 
 export function SettingsScreen(): ReactElement {
@@ -55,6 +56,7 @@ export function SettingsScreen(): ReactElement {
             />
           ))}
         </ListGroup>
+        <RolePages />
         <ListGroup>
           <ListRow
             icon="log-out-outline"

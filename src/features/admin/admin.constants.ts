@@ -1,0 +1,21 @@
+import type { IconName } from '@/components/ui/icon';
+import type { Role } from '@/infrastructure/api/api.generated';
+
+/** Each is the last segment of its URL. */
+export const ADMIN_SECTIONS = ['members', 'groups', 'archiving', 'organisation', 'audit-log'] as const;
+export type AdminSection = (typeof ADMIN_SECTIONS)[number];
+
+export const SECTION_ICONS: Record<AdminSection, IconName> = {
+  members: 'people',
+  groups: 'chatbubbles',
+  archiving: 'lock-closed',
+  organisation: 'business',
+  'audit-log': 'receipt',
+};
+
+export const ROLES: Role[] = ['member', 'admin', 'auditor'];
+
+/** The prefix of every query of this feature. */
+export const ADMIN_QUERY_KEY = ['admin'];
+
+export const MAX_NAME_LENGTH = 100;

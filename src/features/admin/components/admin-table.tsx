@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { InlineAlert } from '@/components/ui/inline-alert';
+import { PagedTable } from '@/components/ui/table/paged-table';
+import type { PagedTableProps } from '@/components/ui/table/table.types';
+import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+
+import type { AdminList } from '../hooks/use-admin-lists.hook';
+
+interface AdminTableProps<Item> extends Pick<
+  PagedTableProps<Item>,
+  'label' | 'columns' | 'renderListRow' | 'totalCount' | 'onPressItem'
+> {
+  list: AdminList<Item>;
+  /** Replaces "Nothing matches" for a list that is empty without any filter. */
+  emptyState?: ReactElement | false;
+}
+
+export function AdminTable<Item extends { id: string | number }>({
+  list,
+  emptyState,
+  ...tableProps
+}: AdminTableProps<Item>): ReactElement {
+  const { t } = useTranslation();
+
+  function renderFallback(): ReactElement {
+    if (list.isLoading || list.error !== null) return <QueryFallback query={list} />;
+    if (emptyState) return emptyState;
+    return <EmptyState icon="search" title={t('admin.noMatches')} description={t('admin.noMatchesHint')} />;
+  }
+
+  return (
+    <>
+      {list.error !== null && list.items.length > 0 && (
+        <View className="px-4 py-1 large:px-8">
+          <InlineAlert
+            tone="warning"
+            message={getErrorMessage(t, list.error)}
+            action={
+              <Button
+                label={t('common.retry')}
+                variant="plain"
+                size="compact"
+                onPress={() => void list.refetch()}
+              />
+            }
+          />
+        </View>
+      )}
+      <PagedTable
+        key={list.filterKey}
+        items={list.items}
+        getKey={({ id }) => String(id)}
+        hasMore={list.hasMore}
+        onLoadMore={list.loadMore}
+        onRefresh={list.refetch}
+        fallback={renderFallback()}
+        {...tableProps}
+      />
+    </>
+  );
+}

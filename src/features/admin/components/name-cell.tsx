@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Avatar } from '@/components/ui/avatar';
+import { useBreakpoint } from '@/theme/use-breakpoint.hook';
+
+interface NameCellProps {
+  id: string;
+  name: string;
+  description: string;
+  shape?: 'circle' | 'square';
+}
+
+/** The start of a row, in a table and in a list. */
+export function NameCell({ description, ...avatarProps }: NameCellProps): ReactElement {
+  const isLarge = useBreakpoint('large');
+  return (
+    <View className="shrink grow flex-row items-center gap-3">
+      <Avatar {...avatarProps} size={isLarge ? 36 : 42} />
+      <View className="flex-1">
+        <AppText variant={isLarge ? 'secondary' : 'body'} weight="semibold" numberOfLines={1}>
+          {avatarProps.name}
+        </AppText>
+        <AppText variant={isLarge ? 'caption' : 'secondary'} color="foreground-muted" numberOfLines={1}>
+          {description}
+        </AppText>
+      </View>
+    </View>
+  );
+}

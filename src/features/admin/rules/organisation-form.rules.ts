@@ -1,0 +1,36 @@
+import { formatCoordinates } from '@/domains/maps/coordinates.rules';
+import type { MapArea, Organisation, UpdateOrganisationRequest } from '@/infrastructure/api/api.generated';
+import { type Language, selectLanguage } from '@/infrastructure/i18n/language.catalog';
+
+import { parseCoordinates } from './coordinate-input.rules';
+
+export interface OrganisationValues {
+  name: string;
+  defaultLanguage: Language;
+  /** What the map shows. */
+  mapArea: MapArea;
+  /** The centre as typed. It takes precedence over the centre of `mapArea`. */
+  mapCentre: string;
+}
+
+export function toOrganisationValues({
+  name,
+  defaultLanguage,
+  defaultMapArea,
+}: Organisation): OrganisationValues {
+  return {
+    name,
+    defaultLanguage: selectLanguage([defaultLanguage]),
+    mapArea: defaultMapArea,
+    mapCentre: formatCoordinates(defaultMapArea),
+  };
+}
+
+export function toOrganisationRequest({
+  mapArea,
+  mapCentre,
+  ...fields
+}: OrganisationValues): UpdateOrganisationRequest {
+  const defaultMapArea = { ...mapArea, ...parseCoordinates(mapCentre), zoom: Math.round(mapArea.zoom) };
+  return { ...fields, defaultMapArea };
+}

@@ -1,0 +1,17 @@
+import type { TFunction } from 'i18next';
+
+import type { Role } from '@/infrastructure/api/api.generated';
+import { LANGUAGE_CODES, LANGUAGES, selectLanguage } from '@/infrastructure/i18n/language.catalog';
+
+export const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((code) => ({
+  value: code,
+  label: LANGUAGES[code].nativeName,
+}));
+
+export function formatRoles(t: TFunction, roles: Role[]): string {
+  return roles.map((role) => t(`admin.roles.${role}`)).join(t('ui.listSeparator'));
+}
+
+export function formatLanguage(languageTag: string): string {
+  return LANGUAGES[selectLanguage([languageTag])].nativeName;
+}

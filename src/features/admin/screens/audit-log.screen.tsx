@@ -1,0 +1,86 @@
+import { format } from 'date-fns';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterSelect } from '@/components/ui/select/filter-select';
+import type { TableColumn } from '@/components/ui/table/table.types';
+import { TableText } from '@/components/ui/table/table-text';
+import type { AuditCategory, AuditEntry } from '@/infrastructure/api/api.generated';
+import { useLanguage } from '@/infrastructure/i18n/language.provider';
+
+import { AdminPage } from '../components/admin-page';
+import { AdminTable } from '../components/admin-table';
+import { AuditEventCell } from '../components/audit-log/audit-event-cell';
+import { useAuditEntries } from '../hooks/use-admin-lists.hook';
+
+const CATEGORIES: AuditCategory[] = [
+  'sign_in',
+  'failed_sign_in',
+  'member',
+  'group',
+  'setting',
+  'archive_access',
+];
+
+export function AuditLogScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { dateLocale } = useLanguage();
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState<AuditCategory>();
+  const entries = useAuditEntries({ query, category });
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const formatTimestamp = ({ createdAt }: AuditEntry): string =>
+    format(createdAt, 'PPpp', { locale: dateLocale });
+
+  const columns: TableColumn<AuditEntry>[] = [
+    {
+      title: t('auditLog.event'),
+      className: 'flex-[2]',
+      renderCell: (entry) => <AuditEventCell entry={entry} />,
+    },
+    {
+      title: t('auditLog.account'),
+      className: 'flex-1',
+      renderCell: ({ actor }) => <TableText text={actor?.email ?? null} />,
+    },
+    {
+      title: t('auditLog.ipAddress'),
+      className: 'w-36',
+      renderCell: ({ ipAddress }) => <TableText text={ipAddress} />,
+    },
+    {
+      title: t('auditLog.time'),
+      className: 'w-44',
+      renderCell: (entry) => <TableText text={formatTimestamp(entry)} />,
+    },
+  ];
+
+  return (
+    <AdminPage
+      section="audit-log"
+      subtitle={t('auditLog.subtitle', { timeZone: timeZone.replaceAll('_', ' ') })}
+      search={{ value: query, onChangeText: setQuery, placeholder: t('auditLog.search') }}
+      filters={
+        <FilterSelect
+          label={t('auditLog.event')}
+          anyLabel={t('auditLog.anyEvent')}
+          options={CATEGORIES.map((value) => ({ value, label: t(`auditLog.categories.${value}`) }))}
+          selectedValue={category}
+          onSelect={setCategory}
+        />
+      }
+    >
+      <AdminTable
+        label={t('admin.sections.audit-log')}
+        list={entries}
+        columns={columns}
+        renderListRow={(entry) => (
+          <AuditEventCell
+            entry={entry}
+            footnote={[formatTimestamp(entry)].concat(entry.ipAddress ?? []).join(' · ')}
+          />
+        )}
+      />
+    </AdminPage>
+  );
+}
