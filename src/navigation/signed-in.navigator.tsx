@@ -8,6 +8,7 @@ import { MessagingProvider } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
 import { CallLayer } from '@/features/calls/components/call-layer';
 import { UnreadDocumentTitle } from '@/features/chats/components/unread-document-title';
+import { VoiceProvider } from '@/features/voice/voice.provider';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
 import { callScreens } from './call.routes';
@@ -44,7 +45,9 @@ export function SignedInNavigator(): ReactElement {
           <UnreadDocumentTitle />
           <OfflineTiles />
           <CallingProvider>
-            <CallLayer>{stack}</CallLayer>
+            <VoiceProvider>
+              <CallLayer>{stack}</CallLayer>
+            </VoiceProvider>
           </CallingProvider>
         </MessagingProvider>
       ) : (
