@@ -11,6 +11,7 @@ import { createDatabaseIfAbsent } from './create-database.js';
 import { Mailbox } from './mailbox.js';
 import { ManualClock } from './manual-clock.js';
 import { seedSampleAdministration } from './sample-administration.js';
+import { seedSampleCalls } from './sample-calls.js';
 import { seedSampleConversations } from './sample-conversations.js';
 import {
   SAMPLE_ORGANISATION_NAME,
@@ -54,6 +55,7 @@ export async function seedDatabase(config: Config): Promise<void> {
     }
     clock.set(new Date());
     await seedSampleConversations({ app, users, clock });
+    await seedSampleCalls({ app, users, clock });
     clock.set(new Date());
     await seedSampleAdministration(app, users);
   });

@@ -4,6 +4,7 @@ import { AccessModule } from './access/access.module.js';
 import { AdminModule } from './admin/admin.module.js';
 import { ArchiveModule } from './archive/archive.module.js';
 import { AuthModule } from './auth/auth.module.js';
+import { CallsModule } from './calls/calls.module.js';
 import { CoreModule, type Dependencies } from './core.module.js';
 import { DevicesModule } from './devices/devices.module.js';
 import { HttpExceptionFilter } from './errors/http-exception.filter.js';
@@ -28,6 +29,7 @@ import { UsersModule } from './users/users.module.js';
     ArchiveModule,
     PresenceModule,
     MessagingModule,
+    CallsModule,
     MapsModule,
   ],
   controllers: [HealthController],
