@@ -32,4 +32,4 @@ ALTER TABLE presence_leases ADD COLUMN device_id uuid;
 
 ALTER TABLE presence_leases DROP COLUMN device_id;
 ALTER TABLE devices DROP COLUMN push_endpoint, DROP COLUMN push_topics, DROP COLUMN push_has_sound;
-DROP TABLE meetings CASCADE;
+DROP TABLE meetings;

@@ -1,0 +1,127 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { z } from 'zod';
+import { Clock, DAY_MS, MINUTE_MS, SECOND_MS } from '../common/clock.js';
+import { uuidSchema } from '../common/common.schemas.js';
+import { Database, type Queryable } from '../database/database.js';
+import { SESSION_IDLE_TIMEOUT_MS } from '../devices/sessions.service.js';
+import { JobQueue } from '../jobs/job-queue.js';
+import type { PushRequest, PushSender } from './push-sender.js';
+import { PushRepository, type AddressedDelivery, type PushDelivery } from './push.repository.js';
+import { pushNotificationSchema, type PushNotification, type PushTopic } from './push.schemas.js';
+import { RelaySender } from './relay.sender.js';
+import { renderPushMessage } from './render-push-message.js';
+import { WebPushSender } from './web-push.sender.js';
+
+export const SEND_PUSH_TASK = 'send_push';
+/** gorush's default `core.max_notification`. */
+const MAX_BATCH_SIZE = 100;
+/** The delay doubles from 2 s, so the last attempt follows the first by 17 minutes. */
+const MAX_ATTEMPT_COUNT = 10;
+const CALL_PRIORITY = -1;
+/** Below mail and timers, which must not wait for a slow push service. */
+const DEFAULT_PRIORITY = 1;
+
+const TIME_TO_LIVE_MS: Record<PushNotification['kind'], number> = {
+  message: DAY_MS,
+  mention: DAY_MS,
+  incomingCall: 45 * SECOND_MS,
+  missedCall: DAY_MS,
+  ringEnded: MINUTE_MS,
+  meetingReminder: 30 * MINUTE_MS,
+};
+
+const pushJobSchema = z.object({
+  deliveries: z.array(z.object({ deviceId: uuidSchema, notification: pushNotificationSchema })),
+  attemptNumber: z.int(),
+});
+
+/** Queues notifications in batches, sends them, retries those that failed and removes dead endpoints. */
+@Injectable()
+export class PushDeliveryService implements OnModuleInit {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly jobQueue: JobQueue,
+    private readonly relay: RelaySender,
+    private readonly repository: PushRepository,
+    private readonly webPush: WebPushSender,
+  ) {}
+
+  get isEnabled(): boolean {
+    return this.relay.isEnabled || this.webPush.isEnabled;
+  }
+
+  onModuleInit(): void {
+    this.jobQueue.registerTask(SEND_PUSH_TASK, (payload) => this.runJob(payload));
+  }
+
+  /** Notifies the devices of `userIds` that subscribe to `topic`, once `transaction` commits. */
+  async queueNotification(
+    transaction: Queryable,
+    userIds: string[],
+    topic: PushTopic,
+    notification: PushNotification,
+  ): Promise<void> {
+    const deviceIds = await this.repository.findSubscribedDeviceIds(transaction, userIds, topic);
+    await this.queueDeliveries(
+      transaction,
+      deviceIds.map((deviceId) => ({ deviceId, notification })),
+      topic === 'calls' ? CALL_PRIORITY : DEFAULT_PRIORITY,
+    );
+  }
+
+  async queueDeliveries(
+    transaction: Queryable,
+    deliveries: PushDelivery[],
+    priority: number = DEFAULT_PRIORITY,
+  ): Promise<void> {
+    for (let offset = 0; offset < deliveries.length; offset += MAX_BATCH_SIZE) {
+      const job = { deliveries: deliveries.slice(offset, offset + MAX_BATCH_SIZE), attemptNumber: 1 };
+      await this.jobQueue.addJob(transaction, SEND_PUSH_TASK, job, priority);
+    }
+  }
+
+  /** Failed deliveries get a new job, because repeating this one would notify the other devices twice. */
+  private async runJob(payload: unknown): Promise<void> {
+    const { deliveries, attemptNumber } = pushJobSchema.parse(payload);
+    const sessionCutoff = this.clock.getOffsetTime(-SESSION_IDLE_TIMEOUT_MS);
+    const dueDeliveries = await this.repository.findDueDeliveries(deliveries, sessionCutoff);
+    const browserDeliveries = dueDeliveries.filter(({ platform }) => platform === 'web');
+    const phoneDeliveries = dueDeliveries.filter(({ platform }) => platform !== 'web');
+    const failures = await Promise.all([
+      this.sendDeliveries(this.webPush, browserDeliveries),
+      this.sendDeliveries(this.relay, phoneDeliveries),
+    ]);
+    const retryJob = { deliveries: failures.flat(), attemptNumber: attemptNumber + 1 };
+    if (retryJob.deliveries.length > 0 && attemptNumber < MAX_ATTEMPT_COUNT) {
+      const runAt = this.clock.getOffsetTime(2 ** attemptNumber * SECOND_MS);
+      await this.jobQueue.addJob(this.database, SEND_PUSH_TASK, retryJob, DEFAULT_PRIORITY, runAt);
+    }
+  }
+
+  /** Returns the deliveries that failed. */
+  private async sendDeliveries(sender: PushSender, deliveries: AddressedDelivery[]): Promise<PushDelivery[]> {
+    if (!sender.isEnabled || deliveries.length === 0) {
+      return [];
+    }
+    const outcomes = await sender.sendBatch(deliveries.map(createPushRequest));
+    const goneEndpoints = deliveries
+      .filter((_delivery, index) => outcomes[index] === 'endpointGone')
+      .map(({ pushEndpoint }) => pushEndpoint);
+    if (goneEndpoints.length > 0) {
+      await this.repository.clearEndpoints(this.database, goneEndpoints);
+    }
+    return deliveries
+      .filter((_delivery, index) => outcomes[index] === 'failed')
+      .map(({ deviceId, notification }) => ({ deviceId, notification }));
+  }
+}
+
+function createPushRequest(delivery: AddressedDelivery): PushRequest {
+  return {
+    platform: delivery.platform,
+    pushEndpoint: delivery.pushEndpoint,
+    message: renderPushMessage(delivery.notification, delivery),
+    timeToLiveSeconds: TIME_TO_LIVE_MS[delivery.notification.kind] / SECOND_MS,
+  };
+}

@@ -1,0 +1,42 @@
+import { SECOND_MS } from '../common/clock.js';
+import type { Device } from '../devices/devices.schemas.js';
+import { ApiError } from '../errors/api-error.js';
+import type { PushMessage } from './push.schemas.js';
+
+/** Short, because a request occupies one of the few job workers. */
+const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
+
+export interface PushRequest {
+  platform: Device['platform'];
+  pushEndpoint: string;
+  message: PushMessage;
+  timeToLiveSeconds: number;
+}
+
+/** `failed` is retried; `endpointGone` removes the endpoint. */
+export type PushOutcome = 'sent' | 'failed' | 'endpointGone';
+
+export interface PushSender {
+  readonly isEnabled: boolean;
+  /** Throws `validation_failed` unless this sender can deliver to `pushEndpoint`. */
+  assertValidEndpoint(pushEndpoint: string): void;
+  /** Resolves with the outcome of each of `requests`, in order. Never rejects. */
+  sendBatch(requests: PushRequest[]): Promise<PushOutcome[]>;
+}
+
+export function createEndpointError(reason: string): ApiError {
+  return new ApiError('validation_failed', `pushEndpoint ${reason}`, { field: 'pushEndpoint' });
+}
+
+/** Rejects on a redirect, which could lead to a host that the operator has not allowed. */
+export function postToPushService(
+  url: string | URL,
+  request: Pick<RequestInit, 'headers' | 'body'>,
+): Promise<Response> {
+  return fetch(url, {
+    ...request,
+    method: 'POST',
+    redirect: 'error',
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
+}

@@ -1,0 +1,121 @@
+import { Injectable, Logger } from '@nestjs/common';
+import { z } from 'zod';
+import { Clock, SECOND_MS } from '../common/clock.js';
+import { Config } from '../config/config.js';
+import {
+  createEndpointError,
+  postToPushService,
+  type PushOutcome,
+  type PushRequest,
+  type PushSender,
+} from './push-sender.js';
+
+const GORUSH_PLATFORM_IOS = 1;
+const GORUSH_PLATFORM_ANDROID = 2;
+const DEVICE_TOKEN_PATTERN = /^[\w:-]+$/;
+/** gorush passes on APNs's reason and FCM's error message as text. */
+const ENDPOINT_GONE_PATTERN =
+  /Unregistered|BadDeviceToken|ExpiredToken|NotRegistered|entity was not found|not a valid FCM registration token/i;
+
+/** gorush lists only failures, and those of APNs and FCM only with `core.sync: true`. */
+const relayResponseSchema = z.object({
+  logs: z.array(z.object({ notif_id: z.string().optional(), error: z.string() })).default([]),
+});
+
+/**
+ * A data-only message, which expo-notifications displays itself with the buttons of `categoryId`. With a
+ * top-level `title` or `message`, Android would display it without them.
+ */
+function getAndroidFields({ message, timeToLiveSeconds }: PushRequest): object {
+  return {
+    platform: GORUSH_PLATFORM_ANDROID,
+    android: { ttl: `${timeToLiveSeconds}s` },
+    data: {
+      title: message.title,
+      message: message.body,
+      tag: message.tag,
+      channelId: message.channel,
+      categoryId: message.notification.kind,
+      body: message.notification,
+    },
+  };
+}
+
+/** Sends to phones through the organisation's gorush server, which holds the APNs and FCM credentials. */
+@Injectable()
+export class RelaySender implements PushSender {
+  private readonly logger = new Logger(RelaySender.name);
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly config: Config,
+  ) {}
+
+  get isEnabled(): boolean {
+    return this.config.pushRelayUrl !== null;
+  }
+
+  assertValidEndpoint(pushEndpoint: string): void {
+    if (!this.isEnabled) {
+      throw createEndpointError('cannot be registered while PUSH_RELAY_URL is unset');
+    }
+    if (!DEVICE_TOKEN_PATTERN.test(pushEndpoint)) {
+      throw createEndpointError('must be an APNs or FCM token');
+    }
+  }
+
+  async sendBatch(requests: PushRequest[]): Promise<PushOutcome[]> {
+    try {
+      const { logs } = await this.postNotifications(requests);
+      return requests.map((_request, index) => {
+        const failure = logs.find((entry) => entry.notif_id === String(index));
+        return failure ? this.classifyFailure(failure.error) : 'sent';
+      });
+    } catch (error) {
+      this.logger.warn(error);
+      return requests.map(() => 'failed');
+    }
+  }
+
+  private async postNotifications(requests: PushRequest[]): Promise<z.infer<typeof relayResponseSchema>> {
+    // gorush masks the tokens in its reply, so each token gets a notification and an id of its own.
+    const notifications = requests.map((request, index) => ({
+      notif_id: String(index),
+      tokens: [request.pushEndpoint],
+      priority: 'high',
+      ...(request.platform === 'ios' ? this.getIosFields(request) : getAndroidFields(request)),
+    }));
+    const response = await postToPushService(new URL('/api/push', this.config.pushRelayUrl ?? undefined), {
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ notifications }),
+    });
+    if (!response.ok) {
+      throw new Error(`push relay replied with status ${response.status}: ${await response.text()}`);
+    }
+    return relayResponseSchema.parse(await response.json());
+  }
+
+  private getIosFields({ message, timeToLiveSeconds }: PushRequest): object {
+    return {
+      platform: GORUSH_PLATFORM_IOS,
+      topic: this.config.appIdentifier,
+      push_type: 'alert',
+      expiration: Math.floor(this.clock.now().getTime() / SECOND_MS) + timeToLiveSeconds,
+      collapse_id: message.tag,
+      title: message.title,
+      message: message.body,
+      category: message.notification.kind,
+      sound: message.channel === 'silent' ? undefined : 'default',
+      // expo-notifications reads a remote notification's data from the key `body`.
+      data: { body: message.notification },
+    };
+  }
+
+  private classifyFailure(reason: string): PushOutcome {
+    if (ENDPOINT_GONE_PATTERN.test(reason)) {
+      return 'endpointGone';
+    }
+    this.logger.warn(`push relay did not deliver a notification: ${reason}`);
+    return 'failed';
+  }
+}
