@@ -13,6 +13,7 @@ import { ManualClock } from './manual-clock.js';
 import { seedSampleAdministration } from './sample-administration.js';
 import { seedSampleCalls } from './sample-calls.js';
 import { seedSampleConversations } from './sample-conversations.js';
+import { seedSampleMeetings } from './sample-meetings.js';
 import {
   SAMPLE_ORGANISATION_NAME,
   SAMPLE_PASSWORD,
@@ -56,6 +57,7 @@ export async function seedDatabase(config: Config): Promise<void> {
     clock.set(new Date());
     await seedSampleConversations({ app, users, clock });
     await seedSampleCalls({ app, users, clock });
+    await seedSampleMeetings(app, users);
     clock.set(new Date());
     await seedSampleAdministration(app, users);
   });

@@ -11,10 +11,12 @@ import { HttpExceptionFilter } from './errors/http-exception.filter.js';
 import { createValidationPipe } from './errors/validation.pipe.js';
 import { HealthController } from './health/health.controller.js';
 import { MapsModule } from './maps/maps.module.js';
+import { MeetingsModule } from './meetings/meetings.module.js';
 import { MessagingModule } from './messaging.module.js';
 import { OrganisationModule } from './organisation/organisation.module.js';
 import { PasswordsModule } from './passwords/passwords.module.js';
 import { PresenceModule } from './presence/presence.module.js';
+import { PushModule } from './push/push.module.js';
 import { UsersModule } from './users/users.module.js';
 
 @Module({
@@ -30,6 +32,8 @@ import { UsersModule } from './users/users.module.js';
     PresenceModule,
     MessagingModule,
     CallsModule,
+    MeetingsModule,
+    PushModule,
     MapsModule,
   ],
   controllers: [HealthController],

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { archiveServerEvents } from '../archive/export/export.schemas.js';
 import { callClientEvents, callServerEvents } from '../calls/call-socket.schemas.js';
 import { errorCodeSchema } from '../errors/errors.schemas.js';
+import { meetingServerEvents } from '../meetings/meetings.schemas.js';
 import { messagingClientEvents, messagingServerEvents } from '../messaging-events.schemas.js';
 import { organisationSchema } from '../organisation/organisation.schemas.js';
 import { presenceClientEvents, presenceServerEvents } from '../presence/presence.schemas.js';
@@ -24,6 +25,7 @@ export const serverEventsSchema = z
     ...messagingServerEvents,
     ...archiveServerEvents,
     ...callServerEvents,
+    ...meetingServerEvents,
   })
   .meta({ id: 'ServerEvents' });
 export type ServerEvents = z.infer<typeof serverEventsSchema>;
