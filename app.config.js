@@ -27,6 +27,7 @@ module.exports = ({ projectRoot }) => {
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
         NSLocalNetworkUsageDescription: 'Sotto connects to your organisation’s server.',
+        NSPhotoLibraryAddUsageDescription: 'Sotto adds the photos and videos that you choose to save.',
         RCTAsyncStorageExcludeFromBackup: true,
       },
     },
@@ -72,6 +73,14 @@ module.exports = ({ projectRoot }) => {
       '@config-plugins/react-native-webrtc',
       ['expo-asset', { assets: [getAssetPath('sounds')] }],
       require.resolve('./scripts/with-background-calls'),
+      [
+        'expo-image-picker',
+        {
+          cameraPermission:
+            'Sotto uses the camera for video calls and for the photos and videos that you send.',
+          photosPermission: 'Sotto reads the photos and videos that you choose to send.',
+        },
+      ],
       ['expo-dev-client', { addGeneratedScheme: false }],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
       ['expo-localization', { supportedLocales: ['de', 'en'] }],

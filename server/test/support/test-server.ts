@@ -1,6 +1,9 @@
 import { Logger } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { loadDevConfig } from '../../dev/dev-config.js';
 import { ManualClock } from '../../dev/manual-clock.js';
@@ -54,6 +57,11 @@ export class TestServer {
     return this.app.get(Database);
   }
 
+  /** Named after the database, so that nodes share both. */
+  get storageDirectory() {
+    return this.configOverrides.storageDirectory ?? join(tmpdir(), new URL(this.testDatabase.url).pathname);
+  }
+
   /** A client without an access token. */
   get api() {
     return new RestClient(this.url);
@@ -64,6 +72,7 @@ export class TestServer {
       ...loadDevConfig(),
       ...TEST_CONFIG,
       databaseUrl: this.testDatabase.url,
+      storageDirectory: this.storageDirectory,
       ...this.configOverrides,
     };
     this.app = await createApplication({ config, clock: this.clock, mailer: this.mailer });
@@ -141,6 +150,7 @@ export function useTestServer(configOverrides: Partial<Config> = {}) {
   afterAll(async () => {
     await server.stop();
     await server.testDatabase.drop();
+    await rm(server.storageDirectory, { force: true, recursive: true });
   });
   return server;
 }
