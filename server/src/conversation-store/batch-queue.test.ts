@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { DatabaseConnectionError } from '../database/database-errors.js';
 import { ApiError } from '../errors/api-error.js';
-import { BatchQueue } from './batch-queue.js';
+import { BatchQueue, MAX_QUEUE_LENGTH } from './batch-queue.js';
 
 /** Enqueues a, b and c at once, and returns the batches that were processed and each request's outcome. */
 async function processRequests(getResult: (name: string) => string | ApiError) {
@@ -43,6 +43,16 @@ describe('BatchQueue', () => {
     const result = await processRequests((name) => (name === 'b' ? new ApiError('not_found', name) : name));
 
     expect(result).toEqual({ batches: ['a', 'bc'], outcomes: ['a', 'rejected', 'c'] });
+  });
+
+  it('refuses a request while the queue is full', async () => {
+    const request = { conversationId: randomUUID() };
+    const queue = new BatchQueue(() => new Promise<never>(() => {}));
+    for (let index = 0; index <= MAX_QUEUE_LENGTH; index += 1) {
+      void queue.enqueueRequest(request);
+    }
+
+    await expect(queue.enqueueRequest(request)).rejects.toMatchObject({ code: 'service_unavailable' });
   });
 
   it('retries a failed batch request by request', async () => {

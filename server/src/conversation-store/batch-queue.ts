@@ -11,12 +11,14 @@ interface QueueEntry<Request, Result> {
 }
 
 const MAX_BATCH_SIZE = 256;
+/** Bounds one partition's memory while PostgreSQL does not answer. */
+export const MAX_QUEUE_LENGTH = 40 * MAX_BATCH_SIZE;
 /** While PostgreSQL commits one partition's batch, this process prepares or publishes another's. */
 const PARTITION_COUNT = 3;
 
 /**
- * Group commit: the requests that arrive while a batch is in flight share the next one, so a busy server pays
- * for one transaction per batch and an idle one adds no delay. A conversation's requests keep their order.
+ * Group commit: the requests that arrive while a batch is in flight share the next one, so a busy server runs
+ * one transaction per batch and an idle one adds no delay. A conversation's requests keep their order.
  */
 export class BatchQueue<Request extends { conversationId: string }, Result> {
   /** A partition is present while it has a batch in flight. */
@@ -29,10 +31,12 @@ export class BatchQueue<Request extends { conversationId: string }, Result> {
     return new Promise((resolve, reject) => {
       const entry = { request, resolve, reject };
       const waitingEntries = this.entriesByPartition.get(partition);
-      if (waitingEntries) {
+      if (!waitingEntries) {
+        void this.drainPartition(partition, [entry]);
+      } else if (waitingEntries.length < MAX_QUEUE_LENGTH) {
         waitingEntries.push(entry);
       } else {
-        void this.drainPartition(partition, [entry]);
+        reject(new ApiError('service_unavailable', `queue length exceeds limit ${MAX_QUEUE_LENGTH}`));
       }
     });
   }

@@ -25,7 +25,9 @@ function getWatermarksKey({ deliveredSequence, readSequence }: Watermarks): stri
  */
 @Injectable()
 export class WatermarkPublisher implements OnModuleInit, OnModuleDestroy {
-  readonly task = new PeriodicTask(WatermarkPublisher.name, PUBLISH_INTERVAL_MS, () => this.publishChanges());
+  readonly publishTask = new PeriodicTask(WatermarkPublisher.name, PUBLISH_INTERVAL_MS, () =>
+    this.publishChanges(),
+  );
   private previousMembers = new Map<string, Member>();
 
   constructor(
@@ -37,11 +39,11 @@ export class WatermarkPublisher implements OnModuleInit, OnModuleDestroy {
 
   onModuleInit(): void {
     this.userEvents.onAvailabilityChanged((change) => this.recordAvailabilityChange(change));
-    this.task.start();
+    this.publishTask.start();
   }
 
   onModuleDestroy(): Promise<void> {
-    return this.task.stop();
+    return this.publishTask.stop();
   }
 
   /** Takes a member as they were before a committed receipt, removal or account change. */
@@ -65,7 +67,13 @@ export class WatermarkPublisher implements OnModuleInit, OnModuleDestroy {
     }
     this.previousMembers = new Map();
     const conversationIds = new Set(Array.from(previousMembers.values(), (member) => member.conversationId));
-    const members = await this.members.findMembers(this.database, [...conversationIds]);
+    const members = await this.members
+      .findMembers(this.database, [...conversationIds])
+      .catch((error: unknown) => {
+        // The next run publishes these changes. Of two states of one member, the earlier is kept.
+        this.previousMembers = new Map([...this.previousMembers, ...previousMembers]);
+        throw error;
+      });
     const unchangedMembers = members.filter((member) => !previousMembers.has(getMemberKey(member)));
     const previous = new DeliveryProgress([...unchangedMembers, ...previousMembers.values()]);
     for (const [conversationId, conversationMembers] of groupByConversation(members)) {
@@ -79,7 +87,7 @@ export class WatermarkPublisher implements OnModuleInit, OnModuleDestroy {
     previous: DeliveryProgress,
   ): void {
     const current = new DeliveryProgress(members);
-    // All members but the slowest share their watermarks, and so one broadcast.
+    // Only a member who holds a minimum has different watermarks; the others share one broadcast.
     const broadcasts = new Map<string, { watermarks: Watermarks; userIds: string[] }>();
     for (const userId of getActiveUserIds(members)) {
       const watermarks = current.getWatermarks(conversationId, userId);

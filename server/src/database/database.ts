@@ -122,7 +122,10 @@ export class Database extends Queryable implements OnApplicationShutdown {
         connection.commitCallbacks.forEach((commitCallback) => commitCallback());
         return result;
       } catch (error) {
-        await connection.query('ROLLBACK');
+        // Otherwise `useConnection` closes the connection, which may no longer answer.
+        if (!isDatabaseUnavailable(error)) {
+          await connection.query('ROLLBACK');
+        }
         throw error;
       }
     });

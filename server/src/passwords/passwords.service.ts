@@ -28,6 +28,10 @@ function assertPasswordLength(password: string, field: string): void {
   }
 }
 
+function createCurrentPasswordError(): ApiError {
+  return new ApiError('wrong_current_password', 'currentPassword is wrong', { field: 'currentPassword' });
+}
+
 @Injectable()
 export class PasswordsService {
   constructor(
@@ -58,14 +62,18 @@ export class PasswordsService {
   async changePassword({ userId, deviceId }: Caller, request: ChangePasswordRequest): Promise<void> {
     assertPasswordLength(request.newPassword, 'newPassword');
     await this.throttle.consumeAttempt([getPasswordChangeLimit(userId)]);
+    // Hashing can wait for a thread, so it must not hold a connection or the account's lock.
+    const currentHash = await this.accountsRepository.getPasswordHash(userId);
+    if (!(await verifyPassword(currentHash, request.currentPassword))) {
+      throw createCurrentPasswordError();
+    }
+    const newHash = await hashPassword(request.newPassword);
     await this.database.runTransaction(async (transaction) => {
       const account = await this.accountsRepository.lockAccount(transaction, userId);
-      if (!(await verifyPassword(account.passwordHash, request.currentPassword))) {
-        throw new ApiError('wrong_current_password', 'currentPassword is wrong', {
-          field: 'currentPassword',
-        });
+      if (account.passwordHash !== currentHash) {
+        throw createCurrentPasswordError();
       }
-      await this.replacePassword(transaction, userId, await hashPassword(request.newPassword), deviceId);
+      await this.replacePassword(transaction, userId, newHash, deviceId);
     });
     await this.throttle.resetAttempts([getPasswordChangeLimit(userId), getOneTimeCodeLimit(userId)]);
   }

@@ -17,11 +17,11 @@ export class PresenceLeasesService implements OnModuleInit, OnApplicationShutdow
   private readonly leases = new Map<string, Lease>();
   /** Leases that were changed or released since the last write, by socket id. */
   private readonly dirtyLeases = new Map<string, Lease>();
-  private readonly flush = new PeriodicTask('PresenceFlush', FLUSH_INTERVAL_MS, async () => {
+  private readonly flushTask = new PeriodicTask('PresenceFlush', FLUSH_INTERVAL_MS, async () => {
     await this.writeDirtyLeases();
     await this.subscriptions.publishChanges();
   });
-  private readonly renewal = new PeriodicTask('PresenceRenewal', RENEWAL_INTERVAL_MS, () =>
+  private readonly renewalTask = new PeriodicTask('PresenceRenewal', RENEWAL_INTERVAL_MS, () =>
     this.renewLeases(),
   );
 
@@ -33,24 +33,27 @@ export class PresenceLeasesService implements OnModuleInit, OnApplicationShutdow
     private readonly subscriptions: PresenceSubscriptionsService,
   ) {}
 
-  onModuleInit(): void {
+  async onModuleInit(): Promise<void> {
+    // The leases of a crashed node would otherwise count as online until the first renewal.
+    await this.repository.deleteExpiredLeases(this.clock.now());
     this.server.on('presence:invalidated', (userIds) => this.subscriptions.invalidateUsers(userIds));
     this.nodeBus.onConnected(() => this.subscriptions.invalidateAllUsers());
-    this.flush.start();
-    this.renewal.start();
+    this.flushTask.start();
+    this.renewalTask.start();
   }
 
   /** The sockets are closed by now, so the last flush releases their leases. */
   async onApplicationShutdown(): Promise<void> {
-    await this.renewal.stop();
-    await this.flush.stop();
-    await this.flush.run();
+    await this.renewalTask.stop();
+    await this.flushTask.stop();
+    await this.flushTask.run();
   }
 
   holdLease(socket: RealtimeSocket, presence: Lease['presence']): void {
     // A socket can close while its event is being validated; nothing would release its lease.
     if (socket.connected && this.leases.get(socket.id)?.presence !== presence) {
-      const lease = { socketId: socket.id, userId: socket.data.caller.userId, presence };
+      const { userId, deviceId } = socket.data.caller;
+      const lease = { socketId: socket.id, userId, deviceId, presence };
       this.leases.set(socket.id, lease);
       this.dirtyLeases.set(socket.id, lease);
     }
@@ -67,10 +70,10 @@ export class PresenceLeasesService implements OnModuleInit, OnApplicationShutdow
   /** Also rereads every subscribed user, which covers expired leases and node events that were lost. */
   async renewLeases(): Promise<void> {
     this.markDirty(this.leases.values());
-    await this.flush.run();
+    await this.flushTask.run();
     await this.repository.deleteExpiredLeases(this.clock.now());
     this.subscriptions.invalidateAllUsers();
-    await this.flush.run();
+    await this.flushTask.run();
   }
 
   private markDirty(leases: Iterable<Lease>): void {

@@ -6,6 +6,7 @@ import type { PresenceEntry, SetPresencePayload } from './presence.schemas.js';
 export interface Lease extends SetPresencePayload {
   socketId: string;
   userId: string;
+  deviceId: string;
 }
 
 @Injectable()
@@ -22,8 +23,8 @@ export class PresenceRepository {
   async writeLeases(heldLeases: Lease[], releasedSocketIds: string[], expiresAt: Date): Promise<void> {
     await this.database.query(
       `WITH released AS (DELETE FROM presence_leases WHERE socket_id = ANY ($5))
-       INSERT INTO presence_leases (socket_id, user_id, presence, expires_at)
-       SELECT *, $4::timestamptz FROM unnest($1::text[], $2::uuid[], $3::text[])
+       INSERT INTO presence_leases (socket_id, user_id, presence, device_id, expires_at)
+       SELECT *, $4::timestamptz FROM unnest($1::text[], $2::uuid[], $3::text[], $6::uuid[])
        ON CONFLICT (socket_id) DO UPDATE SET presence = excluded.presence, expires_at = excluded.expires_at`,
       [
         heldLeases.map((lease) => lease.socketId),
@@ -31,6 +32,7 @@ export class PresenceRepository {
         heldLeases.map((lease) => lease.presence),
         expiresAt,
         releasedSocketIds,
+        heldLeases.map((lease) => lease.deviceId),
       ],
     );
   }

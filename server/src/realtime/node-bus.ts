@@ -81,6 +81,11 @@ export class NodeBus implements OnApplicationBootstrap, OnApplicationShutdown {
     this.connectionListeners.push(listener);
   }
 
+  /** Returns whether events between this node and the others are being lost. */
+  isDisconnected(): boolean {
+    return this.clients.some((client) => client.status !== 'ready');
+  }
+
   /** The other nodes receive `event` through `RealtimeServer.on`. */
   emitToOtherNodes<Name extends keyof NodeEvents>(
     event: Name,

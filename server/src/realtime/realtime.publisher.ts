@@ -30,6 +30,15 @@ export class RealtimePublisher {
     this.server.emit<string>(event, payload);
   }
 
+  /** Sends `event` to one socket, on any node. */
+  publishToSocketId<Name extends ServerEventName>(
+    socketId: string,
+    event: Name,
+    payload: ServerEvents[Name],
+  ): void {
+    this.server.to(socketId).emit<string>(event, payload);
+  }
+
   publishToSocket<Name extends ServerEventName>(
     socket: RealtimeSocket,
     event: Name,

@@ -12,6 +12,8 @@ describe('getIndexTokens', () => {
   it.each([
     ['Résumé, DÉJÀ-vu', ['resume', 'deja', 'vu']],
     ['Straße', ['strasse']],
+    ['Vertrags\u00ADentwurf', ['vertragsentwurf']],
+    ['ශ්\u200Dරී', ['ශ්රී']],
     ['Łódź Tromsø', ['lodz', 'tromso']],
     ['İSTANBUL ısı', ['istanbul', 'isi']],
     ['Hợp đồng', ['hop', 'dong']],

@@ -21,7 +21,9 @@ const UNSPACED = `[${UNSPACED_SCRIPTS.map((script) => `\\p{Script=${script}}`).j
 /** Combining marks, the vowels and finals of decomposed Hangul, and half-width voicing marks. */
 const COMBINING = '[\\p{M}\\u1160-\\u11FF\\uFF9E\\uFF9F]';
 const UNSPACED_RUN = `(?:(?!\\p{P})${UNSPACED}${COMBINING}*)+`;
-const WORD = `(?:(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}])+`;
+/** The soft hyphen and the joiners, which are invisible and do not end a word. */
+const JOINING = '[\\u00AD\\u200D\\u2060]';
+const WORD = `(?:(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}]${JOINING}*)+`;
 /** Flags, emoji, currency and other signs are searchable. The remaining punctuation only separates words. */
 const SYMBOL = '\\p{Regional_Indicator}{2}|[\\p{S}%％‰_&*#@§\\\\]';
 

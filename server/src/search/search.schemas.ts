@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { createTextSchema, uuidSchema } from '../common/common.schemas.js';
+import { createTextSchema, MAX_QUERY_LENGTH, uuidSchema } from '../common/common.schemas.js';
 import { createListSchema, pageQuerySchema } from '../common/pagination.js';
 import { messageSchema, textRangeSchema } from '../messages/messages.schemas.js';
-
-const MAX_QUERY_LENGTH = 254;
 
 export const messageSearchQuerySchema = pageQuerySchema.extend({
   query: createTextSchema({ maxLength: MAX_QUERY_LENGTH, trim: true }),
@@ -12,7 +10,12 @@ export const messageSearchQuerySchema = pageQuerySchema.extend({
 export type MessageSearchQuery = z.infer<typeof messageSearchQuerySchema>;
 
 const messageMatchSchema = messageSchema
-  .extend({ highlights: z.array(textRangeSchema) })
+  .extend({
+    searchText: z
+      .string()
+      .describe('The text that `highlights` refers to: a file name or label, then the body'),
+    highlights: z.array(textRangeSchema),
+  })
   .meta({ id: 'MessageMatch' });
 
 export const messageSearchPageSchema = createListSchema(messageMatchSchema).meta({ id: 'MessageSearchPage' });

@@ -4,7 +4,7 @@ import { timestampSchema, uuidSchema } from '../common/common.schemas.js';
 import { createPage, decodeCursor } from '../common/pagination.js';
 import { createConversationNotFoundError } from '../conversation-store/member.js';
 import { MembersRepository } from '../conversation-store/members.repository.js';
-import { toMessage } from '../conversation-store/stored-message.js';
+import { getSearchText, toMessage } from '../conversation-store/stored-message.js';
 import { Database, type Queryable } from '../database/database.js';
 import { findHighlights, getQueryTerms } from './search-tokenizer.js';
 import { SearchRepository, type SearchCriteria, type StoredMatch } from './search.repository.js';
@@ -54,10 +54,11 @@ export class SearchService {
         snapshot,
         page.items.map((match) => match.message.conversationId),
       );
-      const items = page.items.map((match) => ({
-        ...toMessage(match.message, match, progress),
-        highlights: findHighlights(match.message.body ?? '', terms),
-      }));
+      const items = page.items.map((match) => {
+        const searchText = getSearchText(match.message);
+        const highlights = findHighlights(searchText, terms);
+        return { ...toMessage(match.message, match, progress), searchText, highlights };
+      });
       return { items, nextCursor: page.nextCursor };
     });
   }

@@ -23,24 +23,30 @@ export class ThrottleService implements OnModuleInit {
   }
 
   /**
-   * Counts an attempt against each of `limits` in order, and throws at the first that is exceeded.
-   * Call it before checking the secret, so that concurrent guesses cannot pass the limit.
+   * Counts an attempt against each of `limits` in order, and throws at the first that is exceeded; a refused
+   * attempt counts against none. Call it before checking the secret, so that concurrent guesses cannot
+   * pass the limit.
    */
   async consumeAttempt(limits: ThrottleLimit[]): Promise<void> {
-    for (const limit of limits) {
+    for (const [index, limit] of limits.entries()) {
       const { attemptCount, expiresAt } = await this.repository.incrementCounter(
         this.hashKey(limit),
         this.clock.now(),
         this.clock.getOffsetTime(limit.windowMs),
       );
       if (attemptCount > limit.maxAttemptCount) {
+        await this.decrementAttemptCounts(limits.slice(0, index + 1));
         throw createRateLimitError(expiresAt.getTime() - this.clock.now().getTime());
       }
     }
   }
 
-  /** Takes back a successful attempt, so that only failures count. */
-  async refundAttempt(limits: ThrottleLimit[]): Promise<void> {
+  refundAttempt(limits: ThrottleLimit[]): Promise<void> {
+    return this.decrementAttemptCounts(limits);
+  }
+
+  /** Reverts `consumeAttempt`, so that only wrong guesses count. */
+  async decrementAttemptCounts(limits: ThrottleLimit[]): Promise<void> {
     for (const limit of limits) {
       await this.repository.decrementCounter(this.hashKey(limit));
     }
