@@ -5,6 +5,7 @@ import { callPaths } from './call.routes';
 import { chatPaths } from './chat.routes';
 import { contactPaths } from './contact.routes';
 import { locationPaths } from './location.routes';
+import { pagePaths } from './pages.config';
 import type { RootStackParamList } from './routes.types';
 import { settingsPaths } from './settings.routes';
 
@@ -17,18 +18,29 @@ export const signedOutLinking: LinkingOptions<RootStackParamList> = {
   config: { path: BASE_PATH, screens: authPaths },
 };
 
-export const signedInLinking: LinkingOptions<RootStackParamList> = {
-  prefixes: PREFIXES,
-  config: {
-    path: BASE_PATH,
-    initialRouteName: 'Home',
-    screens: {
-      Home: { screens: { Chats: 'chats', Calls: 'calls', Contacts: 'contacts', Settings: 'settings' } },
-      ...chatPaths,
-      ...callPaths,
-      ...locationPaths,
-      ...contactPaths,
-      ...settingsPaths,
+export function getSignedInLinking(isMember: boolean): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: PREFIXES,
+    config: {
+      path: BASE_PATH,
+      initialRouteName: 'Home',
+      screens: {
+        Home: {
+          screens: {
+            Chats: 'chats',
+            Calls: 'calls',
+            Contacts: 'contacts',
+            Settings: 'settings',
+            ...(!isMember && pagePaths),
+          },
+        },
+        ...(isMember && pagePaths),
+        ...chatPaths,
+        ...callPaths,
+        ...locationPaths,
+        ...contactPaths,
+        ...settingsPaths,
+      },
     },
-  },
-};
+  };
+}

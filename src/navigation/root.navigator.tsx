@@ -2,23 +2,25 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
+import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSessionState, useSignInState } from '@/domains/session/session.provider';
 import { AppLockProvider } from '@/features/settings/app-lock.provider';
 import { useTheme } from '@/theme/theme.provider';
 
 import { getAuthScreens } from './auth.routes';
-import { signedInLinking, signedOutLinking } from './linking.config';
+import { getSignedInLinking, signedOutLinking } from './linking.config';
 import { RootStack } from './root-stack';
 import { SignedInNavigator } from './signed-in.navigator';
 
 export function RootNavigator(): ReactElement | null {
   const { colorScheme, colors } = useTheme();
-  const { status } = useSessionState();
+  const sessionState = useSessionState();
   const signInState = useSignInState();
-  if (status === 'restoring') return null;
+  if (sessionState.status === 'restoring') return null;
 
   // A mailed link also opens in a browser where someone is signed in.
-  const showsAuthScreens = status === 'signedOut' || signInState.passwordToken !== null;
+  const showsAuthScreens = sessionState.status === 'signedOut' || signInState.passwordToken !== null;
+  const isMember = sessionState.status === 'signedIn' && hasMemberRole(sessionState.session.user);
   const navigationTheme: Theme = {
     ...DefaultTheme,
     dark: colorScheme === 'dark',
@@ -28,7 +30,7 @@ export function RootNavigator(): ReactElement | null {
     <NavigationContainer
       key={showsAuthScreens ? 'signedOut' : 'signedIn'}
       theme={navigationTheme}
-      linking={showsAuthScreens ? signedOutLinking : signedInLinking}
+      linking={showsAuthScreens ? signedOutLinking : getSignedInLinking(isMember)}
       documentTitle={{ enabled: false }}
       onReady={hideSplashScreen}
     >

@@ -1,6 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-export type TabParamList = {
+/** Routes of the root stack for a member, and tabs for any other account. */
+export type PageParamList = {
+  Archive: undefined;
+  AuditLog: undefined;
+  Admin: { section?: string } | undefined;
+};
+
+export type TabParamList = PageParamList & {
   Chats: undefined;
   Calls: undefined;
   Contacts: undefined;
@@ -9,7 +16,7 @@ export type TabParamList = {
 
 export type TabName = keyof TabParamList;
 
-export type RootStackParamList = {
+export type RootStackParamList = PageParamList & {
   Server: undefined;
   SignIn: undefined;
   OneTimeCode: undefined;

@@ -19,10 +19,12 @@ import { HomeNavigator } from './home.navigator';
 import { locationScreens } from './location.routes';
 import { RootStack } from './root-stack';
 import { settingsScreens } from './settings.routes';
+import { getStackedPages } from './tabs.config';
 
 export function SignedInNavigator(): ReactElement {
   const isWide = useBreakpoint('medium');
-  const isMember = hasMemberRole(useSession().user);
+  const { user } = useSession();
+  const isMember = hasMemberRole(user);
 
   const stack = (
     <RootStack.Navigator
@@ -35,6 +37,9 @@ export function SignedInNavigator(): ReactElement {
       {isMember && locationScreens}
       {contactScreens}
       {settingsScreens}
+      {getStackedPages(user.roles).map(({ name, PageScreen }) => (
+        <RootStack.Screen key={name} name={name} component={PageScreen} />
+      ))}
     </RootStack.Navigator>
   );
 

@@ -1,8 +1,7 @@
-import type { ComponentType } from 'react';
-
-import type { IconName } from '@/components/ui/icon';
 import { CallListScreen } from '@/features/calls/screens/call-list.screen';
+import { UnreadChatsBadge } from '@/features/chats/components/unread-chats-badge';
 import { ChatListScreen } from '@/features/chats/screens/chat-list.screen';
+import { MissedCallsBadge } from '@/features/calls/components/missed-calls-badge';
 import { ContactListScreen } from '@/features/contacts/screens/contact-list.screen';
 import { SettingsScreen } from '@/features/settings/screens/settings.screen';
 import type { Role } from '@/infrastructure/api/api.generated';
@@ -10,19 +9,9 @@ import type { Role } from '@/infrastructure/api/api.generated';
 import { callPaths } from './call.routes';
 import { chatPaths } from './chat.routes';
 import { contactPaths } from './contact.routes';
-import type { TabName } from './routes.types';
+import { PAGE_TABS } from './pages.config';
 import { settingsPaths } from './settings.routes';
-
-export interface TabDefinition {
-  name: TabName;
-  icon: IconName;
-  selectedIcon: IconName;
-  /** The tab's screen on a phone and its list pane in a wide window. */
-  ListScreen: ComponentType;
-  detailRouteNames: string[];
-  /** An account needs one of these roles to see the tab. */
-  roles: Role[];
-}
+import type { PageTab, TabDefinition } from './tabs.types';
 
 const TABS: TabDefinition[] = [
   {
@@ -30,11 +19,13 @@ const TABS: TabDefinition[] = [
     icon: 'chatbubbles-outline',
     selectedIcon: 'chatbubbles',
     ListScreen: ChatListScreen,
+    Badge: UnreadChatsBadge,
     detailRouteNames: Object.keys(chatPaths),
     roles: ['member'],
   },
   {
     name: 'Calls',
+    Badge: MissedCallsBadge,
     icon: 'call-outline',
     selectedIcon: 'call',
     ListScreen: CallListScreen,
@@ -49,6 +40,7 @@ const TABS: TabDefinition[] = [
     detailRouteNames: Object.keys(contactPaths),
     roles: ['member'],
   },
+  ...PAGE_TABS,
   {
     name: 'Settings',
     icon: 'settings-outline',
@@ -61,4 +53,9 @@ const TABS: TabDefinition[] = [
 
 export function getTabs(accountRoles: Role[]): TabDefinition[] {
   return TABS.filter((tab) => tab.roles.some((role) => accountRoles.includes(role)));
+}
+
+/** A member's tab bar is full, so on a phone their pages open from Settings. Other accounts have them as tabs. */
+export function getStackedPages(accountRoles: Role[]): PageTab[] {
+  return accountRoles.includes('member') ? getTabs(accountRoles).filter((tab) => 'PageScreen' in tab) : [];
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useConfirmation } from '@/components/ui/confirm.provider';
+import { getDiscardOptions } from '@/components/ui/sheet/confirm-sheet';
 
 /** While `hasUnsavedInput` is true, asks before any navigation that removes the current screen. */
 export function useDiscardConfirmation(hasUnsavedInput: boolean): void {
@@ -12,12 +13,7 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean): void {
 
   async function confirmAction(action: NavigationAction): Promise<void> {
     Keyboard.dismiss();
-    const isConfirmed = await requestConfirmation({
-      title: t('navigation.discard.title'),
-      message: t('navigation.discard.message'),
-      confirmLabel: t('navigation.discard.confirm'),
-      isDestructive: true,
-    });
+    const isConfirmed = await requestConfirmation(getDiscardOptions(t));
     if (isConfirmed) navigation.dispatch(action);
   }
 

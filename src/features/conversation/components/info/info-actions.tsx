@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionTile } from '@/components/ui/action-tile';
+import { GroupTitleSheet } from '@/domains/messaging/components/group-title-sheet';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
-
-import { RenameGroupSheet } from './rename-group-sheet';
 
 export function InfoActions({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +33,13 @@ export function InfoActions({ conversation }: { conversation: Conversation }): R
       {conversation.type === 'group' && role === 'owner' && (
         <ActionTile icon="create-outline" label={t('groups.rename')} onPress={() => setIsRenaming(true)} />
       )}
-      {isRenaming && <RenameGroupSheet group={conversation} onClosed={() => setIsRenaming(false)} />}
+      {isRenaming && (
+        <GroupTitleSheet
+          initialTitle={conversation.title ?? ''}
+          onSave={(title) => conversations.renameGroup(conversation.id, title)}
+          onClosed={() => setIsRenaming(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 
+import admin from './admin.json';
 import attachments from './attachments.json';
+import auditLog from './audit-log.json';
 import auth from './auth.json';
 import calls from './calls.json';
 import chats from './chats.json';
@@ -19,7 +21,9 @@ import voice from './voice.json';
 export { enGB as dateLocale } from 'date-fns/locale/en-GB';
 
 export const translation = {
+  admin,
   attachments,
+  auditLog,
   auth,
   calls,
   chats,
