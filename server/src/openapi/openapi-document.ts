@@ -3,6 +3,7 @@ import { DocumentBuilder, SwaggerModule, type OpenAPIObject } from '@nestjs/swag
 import { z } from 'zod';
 import { AppModule } from '../app.module.js';
 import { apiErrorBodySchema } from '../errors/errors.schemas.js';
+import { pushMessageSchema } from '../push/push.schemas.js';
 import { clientEventsSchema, serverEventsSchema } from '../realtime/realtime-events.schemas.js';
 
 const COMPONENT_PREFIX = '#/components/schemas/';
@@ -12,7 +13,7 @@ type ComponentSchemas = NonNullable<OpenAPIObject['components']>['schemas'];
 /** Returns the components that no route refers to, with every named schema that they contain. */
 function getSocketComponents(): ComponentSchemas {
   const { definitions } = z.toJSONSchema(
-    z.tuple([clientEventsSchema, serverEventsSchema, apiErrorBodySchema]),
+    z.tuple([clientEventsSchema, serverEventsSchema, apiErrorBodySchema, pushMessageSchema]),
     {
       target: 'openapi-3.0',
       io: 'input',
