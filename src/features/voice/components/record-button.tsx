@@ -81,6 +81,7 @@ export function RecordButton({
 
   return (
     <View
+      testID="record-gesture"
       className="touch-none select-none items-center"
       onStartShouldSetResponderCapture={() => true}
       onResponderTerminationRequest={() => false}

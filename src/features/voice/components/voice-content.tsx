@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/app-text';
 import type { MessageFile } from '@/domains/messaging/attachments/attachment.rules';
+import { fetchAttachmentUrl } from '@/domains/messaging/attachments/attachment-link.service';
 import { useSession } from '@/domains/session/session.provider';
 import { formatDuration } from '@/infrastructure/dates/format-duration';
 
@@ -40,7 +41,7 @@ export function VoiceContent({ file, isOwn, footer }: VoiceContentProps): ReactE
   const id = file.localUri ?? file.id ?? '';
   const playback = useNotePlayback({
     id,
-    getUri: async () => file.localUri ?? (await api.get('/attachments/{id}/link', { path: { id } })).url,
+    getUri: async () => file.localUri ?? fetchAttachmentUrl(api, id),
   });
   const durationMs = file.durationMs ?? 0;
   usePauseOnRemoval(file.localUri);

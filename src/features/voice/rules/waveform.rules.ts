@@ -24,5 +24,6 @@ export function resampleLevels(levels: number[], count: number): number[] {
 export function createWaveform(levels: number[]): number[] {
   const bars = resampleLevels(levels, WAVEFORM_LENGTH);
   const peak = Math.max(MIN_NORMALISED_PEAK, ...bars);
-  return bars.map((level) => Math.round((level / peak) * MAX_LEVEL));
+  // Averaging flattens speech, and the square restores its contrast.
+  return bars.map((level) => Math.round((level / peak) ** 2 * MAX_LEVEL));
 }

@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+
+import { CHROMIUM_ARGUMENTS, findChromium } from './chromium';
+import { getButton, startTouch } from './messaging.actions';
+
+/** A microphone that beeps. Each browser context decides the permission itself. */
+export const MICROPHONE_LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: [...CHROMIUM_ARGUMENTS, '--use-fake-device-for-media-stream'],
+};
+
+/** Checks on every frame, since a locator's polling interval can miss a whole second. */
+export async function waitForRecordingTime(page: Page, time: string) {
+  await page.waitForFunction(
+    (expected) => (document.querySelector('[role=timer]')?.textContent ?? '') >= expected,
+    time,
+  );
+}
+
+export async function holdMicrophoneUntil(page: Page, time: string) {
+  const touch = await startTouch(getButton(page, 'Record voice message'));
+  await waitForRecordingTime(page, time);
+  return touch;
+}
