@@ -15,19 +15,30 @@ function getAffectedUserIds(event: SystemEvent): string[] {
 interface SystemEventTextProps {
   actorId: string;
   event: SystemEvent;
+  /** Names by user id, as the archive recorded them. They replace the current ones. */
+  recordedNames?: Record<string, string>;
 }
 
 /** Renders the translated sentence as a string, for use inside a text element. */
-export function SystemEventText({ actorId, event }: SystemEventTextProps): string {
+export function SystemEventText({ actorId, event, recordedNames = {} }: SystemEventTextProps): string {
   const { t } = useTranslation();
   const getUserName = useUserName();
   const affectedUserIds = getAffectedUserIds(event);
-  const actor = getUserName(useUser(actorId));
-  const names = useUsers(affectedUserIds.slice(0, MAX_NAMED_USER_COUNT))
-    .map(getUserName)
+  const namedUserIds = affectedUserIds.slice(0, MAX_NAMED_USER_COUNT);
+  const actingUser = useUser(actorId);
+  const namedUsers = useUsers(namedUserIds);
+  const actor = recordedNames[actorId] ?? getUserName(actingUser);
+  const names = namedUserIds
+    .map((userId, index) => recordedNames[userId] ?? getUserName(namedUsers[index]))
     .join(t('ui.listSeparator'));
 
   switch (event.type) {
+    case 'archiving_enabled':
+      return event.automatic
+        ? t('conversation.events.archivingEnabledAutomatically')
+        : t('conversation.events.archivingEnabled', { actor });
+    case 'archiving_disabled':
+      return t('conversation.events.archivingDisabled', { actor });
     case 'group_created':
       return t('conversation.events.groupCreated', { actor, title: event.title });
     case 'group_renamed':

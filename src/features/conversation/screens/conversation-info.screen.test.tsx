@@ -35,10 +35,14 @@ it('lists the members with the owner and the inactive marked', async () => {
 it('shows the archive status of a direct chat', async () => {
   const chatId = fixture.backend.createDirectChat(elena.id, mei.id);
   fixture.backend.sendText(mei.id, chatId, 'Hello');
-  fixture.backend.getAccess(elena.id, chatId).conversation.fields.archived = true;
+  Object.assign(fixture.backend.getAccess(elena.id, chatId).conversation.fields, {
+    archived: true,
+    archivedSince: '2026-11-02T12:00:00.000Z',
+  });
 
   await openInfo(/Mei Tanaka/);
 
+  expect(screen.getByText('Archived since 2 Nov 2026')).toBeOnTheScreen();
   expect(screen.getByText('Messages here are kept in the company archive')).toBeOnTheScreen();
 });
 

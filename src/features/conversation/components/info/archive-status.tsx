@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list-row';
 import type { Conversation } from '@/infrastructure/api/api.generated';
+import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 
 export function ArchiveStatus({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
-  return conversation.archived ? (
+  const dateFormat = useDateFormat();
+  return conversation.archivedSince ? (
     <ListRow
       icon="lock-closed"
-      label={t('conversation.archive.on')}
+      label={t('conversation.archive.since', { date: dateFormat.formatDate(conversation.archivedSince) })}
       description={t('conversation.archive.notice')}
     />
   ) : (

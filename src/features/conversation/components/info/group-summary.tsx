@@ -10,6 +10,7 @@ import { StatusBadge } from '@/components/ui/status-badge';
 import { ConversationAvatar } from '@/domains/messaging/components/conversation-avatar';
 import { SharedFilesRow } from '@/features/attachments/components/shared-files-row';
 import type { Conversation } from '@/infrastructure/api/api.generated';
+import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 
 import { InfoActions } from './info-actions';
 
@@ -17,6 +18,7 @@ import { InfoActions } from './info-actions';
 export function GroupSummary({ group }: { group: Conversation }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dateFormat = useDateFormat();
   return (
     <>
       <View className="gap-3 px-4 pb-2 pt-4">
@@ -24,8 +26,11 @@ export function GroupSummary({ group }: { group: Conversation }): ReactElement {
           avatar={<ConversationAvatar conversation={group} size={80} />}
           title={group.title ?? ''}
         >
-          {group.archived ? (
-            <StatusBadge icon="lock-closed" label={t('conversation.archive.on')} />
+          {group.archivedSince ? (
+            <StatusBadge
+              icon="lock-closed"
+              label={t('conversation.archive.since', { date: dateFormat.formatDate(group.archivedSince) })}
+            />
           ) : (
             <StatusBadge icon="lock-open" tone="foreground-muted" label={t('conversation.archive.off')} />
           )}

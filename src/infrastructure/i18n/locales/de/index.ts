@@ -1,9 +1,11 @@
 import '@formatjs/intl-pluralrules/locale-data/de.js';
 
 import admin from './admin.json';
+import archive from './archive.json';
 import attachments from './attachments.json';
 import auditLog from './audit-log.json';
 import auth from './auth.json';
+import calendar from './calendar.json';
 import calls from './calls.json';
 import chats from './chats.json';
 import common from './common.json';
@@ -22,9 +24,11 @@ export { de as dateLocale } from 'date-fns/locale/de';
 
 export const translation = {
   admin,
+  archive,
   attachments,
   auditLog,
   auth,
+  calendar,
   calls,
   chats,
   common,
