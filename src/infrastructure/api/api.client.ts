@@ -50,7 +50,7 @@ export class ApiClient {
   private async sendRequest<Body>(
     method: HttpMethod,
     pathTemplate: string,
-    { path = {}, query, body, csvBytes, signal }: RequestOptions = {},
+    { path = {}, query, body, csvBytes, signal, timeoutMs: timeout }: RequestOptions = {},
   ): Promise<Body> {
     const url = expandPathTemplate(pathTemplate, path);
     // axios sends the whole buffer behind a view, so it gets an exact copy.
@@ -58,7 +58,14 @@ export class ApiClient {
       ? { data: new Uint8Array(csvBytes).buffer, headers: { 'Content-Type': 'text/csv' } }
       : { data: body };
     try {
-      const response = await this.http.request<Body>({ method, url, params: query, signal, ...content });
+      const response = await this.http.request<Body>({
+        method,
+        url,
+        params: query,
+        signal,
+        timeout,
+        ...content,
+      });
       return response.data;
     } catch (error) {
       if (!isAxiosError<unknown>(error)) throw error;

@@ -50,4 +50,5 @@ export interface RequestOptions {
   body?: unknown;
   csvBytes?: Uint8Array;
   signal?: AbortSignal;
+  timeoutMs?: number;
 }
