@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
+import { archivePaths } from './archive.routes';
 import { authPaths } from './auth.routes';
 import { callPaths } from './call.routes';
 import { chatPaths } from './chat.routes';
@@ -39,6 +40,7 @@ export function getSignedInLinking(isMember: boolean): LinkingOptions<RootStackP
         ...callPaths,
         ...locationPaths,
         ...contactPaths,
+        ...archivePaths,
         ...settingsPaths,
       },
     },

@@ -39,6 +39,9 @@ export type RootStackParamList = PageParamList & {
 
   ContactProfile: { userId: string };
 
+  /** `entryNumber` opens the folder at that entry. */
+  ArchiveFolder: { folderId: string; entryNumber?: number };
+
   Language: undefined;
   Appearance: undefined;
   Security: undefined;

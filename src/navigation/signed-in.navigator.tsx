@@ -11,6 +11,7 @@ import { UnreadDocumentTitle } from '@/features/chats/components/unread-document
 import { VoiceProvider } from '@/features/voice/voice.provider';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
+import { ARCHIVE_ROLES, archiveScreens } from './archive.routes';
 import { callScreens } from './call.routes';
 import { chatScreens } from './chat.routes';
 import { PaneLayout } from './components/pane-layout';
@@ -23,6 +24,7 @@ import { getStackedPages } from './tabs.config';
 
 export function SignedInNavigator(): ReactElement {
   const isWide = useBreakpoint('medium');
+  const canReadArchive = useSession().user.roles.some((role) => ARCHIVE_ROLES.includes(role));
   const { user } = useSession();
   const isMember = hasMemberRole(user);
 
@@ -36,6 +38,7 @@ export function SignedInNavigator(): ReactElement {
       {isMember && callScreens}
       {isMember && locationScreens}
       {contactScreens}
+      {canReadArchive && archiveScreens}
       {settingsScreens}
       {getStackedPages(user.roles).map(({ name, PageScreen }) => (
         <RootStack.Screen key={name} name={name} component={PageScreen} />
