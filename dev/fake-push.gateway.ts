@@ -1,13 +1,43 @@
+import type { PushMessage, PushNotification } from '@/infrastructure/api/api.generated';
 import type { Unsubscribe } from '@/infrastructure/observable.types';
-import type { PushAction, PushGateway, PushNotification } from '@/infrastructure/push/push.types';
+import { getLocalEndpoint } from '@/infrastructure/push/local-endpoint';
+import type {
+  PushAction,
+  PushGateway,
+  PushPermission,
+  RegistrationOptions,
+} from '@/infrastructure/push/push.types';
+import { PushActionEmitter } from '@/infrastructure/push/push-action.emitter';
 
-/** Accepts every registration and delivers the notifications and actions that a script emits. */
+/** Keeps notifications in memory, and delivers the notifications and actions that a script emits. */
 export class FakePushGateway implements PushGateway {
+  /** `register` turns `prompt` into `granted`. */
+  permission: PushPermission = 'granted';
+  /** By tag. */
+  readonly displayedMessages = new Map<string, PushMessage>();
   private readonly notificationHandlers = new Set<(notification: PushNotification) => void>();
-  private readonly actionHandlers = new Set<(action: PushAction) => void>();
+  private readonly actions = new PushActionEmitter();
 
-  register(deviceId: string): Promise<string> {
-    return Promise.resolve(`fake-push://${deviceId}`);
+  async getPermission(): Promise<PushPermission> {
+    return this.permission;
+  }
+
+  async register(deviceId: string, options?: RegistrationOptions): Promise<string | null> {
+    if (this.permission === 'denied') return null;
+    this.permission = 'granted';
+    return options?.config?.hasRelay ? `fake-token-${deviceId}` : getLocalEndpoint(deviceId);
+  }
+
+  async unregister(): Promise<void> {
+    this.displayedMessages.clear();
+  }
+
+  async showNotification(message: PushMessage): Promise<void> {
+    this.displayedMessages.set(message.tag, message);
+  }
+
+  async dismissNotification(tag: string): Promise<void> {
+    this.displayedMessages.delete(tag);
   }
 
   onNotification(handler: (notification: PushNotification) => void): Unsubscribe {
@@ -16,8 +46,7 @@ export class FakePushGateway implements PushGateway {
   }
 
   onAction(handler: (action: PushAction) => void): Unsubscribe {
-    this.actionHandlers.add(handler);
-    return () => this.actionHandlers.delete(handler);
+    return this.actions.subscribe(handler);
   }
 
   emitNotification(notification: PushNotification): void {
@@ -25,6 +54,6 @@ export class FakePushGateway implements PushGateway {
   }
 
   emitAction(action: PushAction): void {
-    this.actionHandlers.forEach((handler) => handler(action));
+    this.actions.emitAction(action);
   }
 }

@@ -8,6 +8,7 @@
     />
     <meta name="referrer" content="no-referrer" />
     <meta name="robots" content="noindex" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
       html,

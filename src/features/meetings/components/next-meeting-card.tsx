@@ -1,0 +1,46 @@
+import { isSameDay } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import type { Meeting } from '@/infrastructure/api/api.generated';
+import { useToday } from '@/infrastructure/dates/use-today.hook';
+import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
+
+import { useMeetingFormat } from '../hooks/use-meeting-format.hook';
+import { formatMeetingCode } from '../rules/meeting-code.rules';
+
+export function NextMeetingCard({ meeting }: { meeting: Meeting }): ReactElement {
+  const { t } = useTranslation();
+  const { formatHours, formatSchedule } = useMeetingFormat();
+  const openDetail = useOpenDetail();
+  const isToday = isSameDay(meeting.startAt, useToday());
+
+  return (
+    <View className="mx-4 mb-1 flex-row items-center rounded-lg bg-primary pe-4">
+      <Pressable
+        role="button"
+        onPress={() => openDetail('Calls', 'Meeting', { meetingId: meeting.id })}
+        className="flex-1 rounded-lg py-3.5 pe-2 ps-4 hover:opacity-90 active:opacity-60"
+      >
+        <AppText weight="semibold" color="on-primary" numberOfLines={2}>
+          {meeting.title}
+        </AppText>
+        <AppText variant="secondary" color="on-primary">
+          {isToday ? `${formatHours(meeting)} · ${formatMeetingCode(meeting.code)}` : formatSchedule(meeting)}
+        </AppText>
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={t('meetings.joinNamed', { title: meeting.title })}
+        onPress={() => openDetail('Calls', 'MeetingLobby', { code: meeting.code })}
+        className="min-h-11 justify-center rounded-full bg-on-primary px-4 hover:opacity-90 active:opacity-70"
+      >
+        <AppText variant="secondary" weight="semibold" color="brand">
+          {t('meetings.join')}
+        </AppText>
+      </Pressable>
+    </View>
+  );
+}

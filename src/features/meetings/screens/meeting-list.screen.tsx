@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DetailHeader } from '@/components/ui/detail-header';
+import { Screen } from '@/components/ui/screen';
+import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
+
+import { LegendList } from '@legendapp/list/react-native';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
+import { MeetingRow } from '../components/meeting-row';
+import { useUpcomingMeetings } from '../hooks/use-meetings.hook';
+
+const ESTIMATED_ROW_HEIGHT_PX = 64;
+
+function MeetingList(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useUpcomingMeetings();
+  const refresh = useAction(() => query.refetch({ throwOnError: true }));
+
+  if (query.data === undefined) return <QueryFallback query={query} />;
+  if (query.data.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title={t('meetings.empty')}
+        action={
+          <Button
+            size="compact"
+            label={t('meetings.new')}
+            onPress={() => navigation.navigate('NewMeeting')}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <LegendList
+      data={query.data}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <MeetingRow meeting={item} onPress={() => navigation.navigate('Meeting', { meetingId: item.id })} />
+      )}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+      recycleItems
+      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      refreshing={refresh.isRunning}
+      onRefresh={() => refresh.run()}
+      style={{ flex: 1 }}
+    />
+  );
+}
+
+export function MeetingListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useBackAction();
+  return (
+    <Screen>
+      <DetailHeader title={t('meetings.list')} onBack={goBack} />
+      <MeetingList />
+    </Screen>
+  );
+}

@@ -1,0 +1,148 @@
+import type { TFunction } from 'i18next';
+
+import type { UserService } from '@/domains/directory/user.service';
+import { getMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
+import type { MessagingClient } from '@/domains/messaging/messaging.client';
+import type { MessagingState } from '@/domains/messaging/messaging.store';
+import type { Session } from '@/domains/session/session.types';
+import type { Call, Message, PushTopic } from '@/infrastructure/api/api.generated';
+import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
+import { logBackgroundError } from '@/infrastructure/logging/error.logger';
+import type { Unsubscribe } from '@/infrastructure/observable.types';
+import { SerialQueue } from '@/infrastructure/storage/serial.queue';
+
+import { createPushMessage, type NotificationContent } from '../rules/notification-content.rules';
+import { classifyMessage, getEnabledTopics } from '../rules/notification-preferences.rules';
+import type { NotificationSettingsService } from './notification-settings.service';
+
+interface NotifierDependencies
+  extends Pick<Session, 'api' | 'realtime'>, Pick<AppDependencies, 'appActivity' | 'device' | 'pushGateway'> {
+  userId: string;
+  messaging: MessagingClient;
+  users: UserService;
+  settings: NotificationSettingsService;
+  t: TFunction;
+}
+
+/** Raises notifications from the socket's events, and removes them once they are obsolete. */
+export class SocketNotifier {
+  /** Keeps a dismissal from overtaking a notification that is still loading its names. */
+  private readonly queue = new SerialQueue();
+  /** By conversation id. */
+  private readonly displayedMessageIds = new Map<string, string>();
+
+  constructor(private readonly dependencies: NotifierDependencies) {}
+
+  start(): Unsubscribe {
+    const { realtime, messaging, userId } = this.dependencies;
+    const subscriptions = [
+      realtime.subscribe('message:new', (message) => this.enqueueTask(() => this.notifyMessage(message))),
+      realtime.subscribe('message:deleted', (message) =>
+        this.enqueueTask(() => this.withdrawMessage(message)),
+      ),
+      messaging.store.subscribe((state, previous) => this.dismissReadConversations(state, previous)),
+      realtime.subscribe('call:ring', (call) => {
+        const callerId = call.participants.find((participant) => participant.userId === userId)?.inviterId;
+        // An app in use shows the incoming call itself.
+        if (callerId && !this.isAppInUse())
+          this.enqueueTask(() => this.notifyCall('incomingCall', call, callerId));
+      }),
+      realtime.subscribe('call:ring-ended', ({ outcome, call, callerId }) => {
+        if (outcome === 'missed') this.enqueueTask(() => this.notifyCall('missedCall', call, callerId));
+        else this.scheduleDismissal(call.id);
+      }),
+      realtime.subscribe('meeting:reminder', ({ meetingId }) =>
+        this.enqueueTask(() => this.notifyMeeting(meetingId)),
+      ),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  private async notifyMessage(message: Message): Promise<void> {
+    const { messaging, userId, t } = this.dependencies;
+    const { conversationId, senderId, sequence } = message;
+    const topics = this.getTopics();
+    const isOnScreen =
+      this.isAppInUse() && messaging.store.getState().openConversationIds.includes(conversationId);
+    if (topics.length === 0 || isOnScreen || senderId === userId || message.kind === 'system') return;
+
+    const conversation = await messaging.conversations.loadConversation(conversationId);
+    const kind = classifyMessage(message, conversation, topics);
+    if (kind === null) return;
+    const name = await this.loadUserName(senderId);
+    const text = getMessageSummary(t, message);
+    this.displayedMessageIds.set(conversationId, message.id);
+    await this.showContent({
+      notification: { kind, conversationId, sequence },
+      title: conversation.title ?? name,
+      body: conversation.type === 'direct' ? text : t(`notifications.inGroup.${kind}`, { name, text }),
+    });
+  }
+
+  private async withdrawMessage({ id, conversationId }: Message): Promise<void> {
+    if (this.displayedMessageIds.get(conversationId) !== id) return;
+    await this.dependencies.pushGateway.dismissNotification(conversationId);
+  }
+
+  private async notifyCall(kind: 'incomingCall' | 'missedCall', call: Call, callerId: string): Promise<void> {
+    if (!this.getTopics().includes('calls')) return;
+    const { t } = this.dependencies;
+    const name = await this.loadUserName(callerId);
+    await this.showContent({
+      notification: { kind, callId: call.id, callerId },
+      title: call.title === null ? name : `${name} · ${call.title}`,
+      body: t(`notifications.${kind}.${call.kind === 'video' ? 'video' : 'voice'}`),
+    });
+  }
+
+  private async notifyMeeting(meetingId: string): Promise<void> {
+    if (!this.getTopics().includes('meetings')) return;
+    const { api, t } = this.dependencies;
+    const { title } = await api.get('/meetings/{id}', { path: { id: meetingId } });
+    await this.showContent({
+      notification: { kind: 'meetingReminder', meetingId },
+      title,
+      body: t('notifications.generic.meetingReminder'),
+    });
+  }
+
+  /** The store also reflects reads on other devices, live or at the next sync. */
+  private dismissReadConversations({ conversations }: MessagingState, previous: MessagingState): void {
+    if (conversations === previous.conversations) return;
+    for (const { id, membership } of Object.values(previous.conversations)) {
+      const lastReadSequence = conversations[id]?.membership.lastReadSequence;
+      if (lastReadSequence !== membership.lastReadSequence) this.scheduleDismissal(id);
+    }
+  }
+
+  private getTopics(): PushTopic[] {
+    const { device, settings } = this.dependencies;
+    const { permission, preferences, hasRemoteDelivery } = settings.state.getState();
+    // The relay notifies a phone that is not in use. Unlike a service worker, a phone would alert twice.
+    const isLeftToRelay = hasRemoteDelivery && device.platform !== 'web' && !this.isAppInUse();
+    return permission === 'granted' && !isLeftToRelay ? getEnabledTopics(preferences) : [];
+  }
+
+  private isAppInUse(): boolean {
+    return this.dependencies.appActivity.state.getState() === 'active';
+  }
+
+  private async loadUserName(id: string): Promise<string> {
+    const { users, t } = this.dependencies;
+    if (!users.state.getState().users.has(id)) await users.fetchUsers({ ids: id }).catch(logBackgroundError);
+    return users.state.getState().users.get(id)?.displayName ?? t('common.appName');
+  }
+
+  private showContent(content: NotificationContent): Promise<void> {
+    const { pushGateway, settings, t } = this.dependencies;
+    return pushGateway.showNotification(createPushMessage(t, content, settings.state.getState().preferences));
+  }
+
+  private scheduleDismissal(tag: string): void {
+    this.enqueueTask(() => this.dependencies.pushGateway.dismissNotification(tag));
+  }
+
+  private enqueueTask(task: () => Promise<void>): void {
+    this.queue.enqueue(task).catch(logBackgroundError);
+  }
+}
