@@ -1,5 +1,6 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
+import { ARCHIVE_ROLES, archivePaths, ArchiveScreen } from './archive.routes';
 import { createLazyScreen } from './components/lazy-screen';
 import type { PageParamList } from './routes.types';
 import type { PageTab } from './tabs.types';
@@ -11,6 +12,14 @@ export const pagePaths = {
 } satisfies PathConfigMap<PageParamList>;
 
 export const PAGE_TABS: PageTab[] = [
+  {
+    name: 'Archive',
+    icon: 'file-tray-full-outline',
+    selectedIcon: 'file-tray-full',
+    PageScreen: ArchiveScreen,
+    detailRouteNames: Object.keys(archivePaths),
+    roles: ARCHIVE_ROLES,
+  },
   {
     name: 'AuditLog',
     icon: 'receipt-outline',

@@ -11,6 +11,7 @@ import {
 } from '../../attachments/attachments.schemas.js';
 import { CurrentActor, type UserActor } from '../../audit-log/audit-actor.js';
 import { uuidSchema } from '../../common/common.schemas.js';
+import { rethrowUnlessDisconnect } from '../../http/rethrow-unless-disconnect.js';
 import { ARCHIVE_ROLES } from '../archive-roles.js';
 import { ExportLinksService } from './export-links.service.js';
 import {
@@ -95,8 +96,8 @@ export class ExportController {
   }
 
   private sendExport(response: Response, actor: UserActor, request: ExportRequest): Promise<void> {
-    return this.exports.writeExport(actor, request, ({ fileName, mime }) =>
-      response.attachment(fileName).type(mime),
-    );
+    return this.exports
+      .writeExport(actor, request, ({ fileName, mime }) => response.attachment(fileName).type(mime))
+      .catch(rethrowUnlessDisconnect);
   }
 }

@@ -1,4 +1,5 @@
 import { eachDayOfInterval, endOfWeek, format, startOfWeek } from 'date-fns';
+import { monthsInYear } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,10 +11,11 @@ import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
 interface MonthHeaderProps {
   month: Date;
+  hasYearButtons: boolean;
   onMove: (monthOffset: number) => void;
 }
 
-export function MonthHeader({ month, onMove }: MonthHeaderProps): ReactElement {
+export function MonthHeader({ month, hasYearButtons, onMove }: MonthHeaderProps): ReactElement {
   const { t } = useTranslation();
   const dateFormat = useDateFormat();
   const options = { locale: useLanguage().dateLocale };
@@ -22,10 +24,18 @@ export function MonthHeader({ month, onMove }: MonthHeaderProps): ReactElement {
   return (
     <>
       <View className="flex-row items-center px-1">
+        {hasYearButtons && (
+          <IconButton
+            icon="play-back-outline"
+            iconSize={18}
+            label={t('calendar.previousYear')}
+            onPress={() => onMove(-monthsInYear)}
+          />
+        )}
         <IconButton
           icon="chevron-back"
           iconSize={20}
-          label={t('conversation.dateJump.previousMonth')}
+          label={t('calendar.previousMonth')}
           onPress={() => onMove(-1)}
         />
         <AppText aria-live="polite" weight="semibold" className="flex-1 text-center">
@@ -34,9 +44,17 @@ export function MonthHeader({ month, onMove }: MonthHeaderProps): ReactElement {
         <IconButton
           icon="chevron-forward"
           iconSize={20}
-          label={t('conversation.dateJump.nextMonth')}
+          label={t('calendar.nextMonth')}
           onPress={() => onMove(1)}
         />
+        {hasYearButtons && (
+          <IconButton
+            icon="play-forward-outline"
+            iconSize={18}
+            label={t('calendar.nextYear')}
+            onPress={() => onMove(monthsInYear)}
+          />
+        )}
       </View>
       <View aria-hidden className="flex-row py-1.5">
         {weekdays.map((weekday) => (

@@ -1,36 +1,47 @@
 import { clsx } from 'clsx';
 import { parseISO } from 'date-fns';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, type ReactElement, use } from 'react';
 import { Pressable, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
 import { AppText } from '@/components/ui/app-text';
-import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
+
+import { useDateFormat } from '../use-date-format.hook';
+
+export interface DayState {
+  isSelected?: boolean;
+  /** Between the two selected ends of a range. */
+  isInRange?: boolean;
+  hasDot?: boolean;
+  /** Replaces the date as the accessible name. */
+  label?: string;
+}
+
+export const DayStateContext = createContext<(localDay: string) => DayState>(() => ({}));
 
 interface CalendarDayProps {
   date?: DateData;
   state?: string;
-  marking?: { marked?: boolean; selected?: boolean };
   onPress?: (date?: DateData) => void;
 }
 
-export function CalendarDay({ date, state, marking, onPress }: CalendarDayProps): ReactElement | null {
-  const { t } = useTranslation();
+export function CalendarDay({ date, state, onPress }: CalendarDayProps): ReactElement | null {
   const dateFormat = useDateFormat();
+  const getDayState = use(DayStateContext);
   if (date === undefined) return null;
 
-  const isSelected = marking?.selected === true;
-  const hasMessages = marking?.marked === true;
-  const day = dateFormat.formatDate(parseISO(date.dateString));
+  const { isSelected = false, isInRange = false, hasDot = false, label } = getDayState(date.dateString);
+  const unselectedClassName = isInRange
+    ? 'bg-accent-tint hover:bg-accent-tint'
+    : 'bg-accent/0 hover:bg-accent/10';
   return (
     <Pressable
       role="button"
-      aria-label={hasMessages ? t('conversation.dateJump.dayWithMessages', { day }) : day}
+      aria-label={label ?? dateFormat.formatDate(parseISO(date.dateString))}
       onPress={() => onPress?.(date)}
       className={clsx(
         'h-11 w-11 items-center justify-center rounded-full border active:opacity-60',
-        isSelected ? 'bg-primary hover:bg-primary' : 'bg-accent/0 hover:bg-accent/10',
+        isSelected ? 'bg-primary hover:bg-primary' : unselectedClassName,
         state === 'today' ? 'border-accent' : 'border-accent/0',
       )}
     >
@@ -41,7 +52,7 @@ export function CalendarDay({ date, state, marking, onPress }: CalendarDayProps)
       >
         {date.day}
       </AppText>
-      {hasMessages && (
+      {hasDot && (
         <View
           className={clsx(
             'absolute bottom-1.5 h-1 w-1 rounded-full',

@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { PressableRow } from '@/components/ui/pressable-row';
+import { Sheet } from '@/components/ui/sheet/sheet';
+import type { ArchiveGap } from '@/infrastructure/api/api.generated';
+
+import { useGapText } from '../../hooks/use-gap-text.hook';
+import { getTimeZone } from '../../rules/entry-filter.rules';
+
+/** States the time zone and the periods when archiving was off, whatever the filter hides. */
+export function CoverageBar({ gaps }: { gaps: ArchiveGap[] }): ReactElement {
+  const { t } = useTranslation();
+  const getGapText = useGapText();
+  const [isOpen, setIsOpen] = useState(false);
+  const hasGaps = gaps.length > 0;
+  return (
+    <View className="border-t border-divider">
+      <PressableRow onPress={hasGaps ? () => setIsOpen(true) : undefined} className="min-h-11 py-1.5">
+        <Icon name="time-outline" size={16} />
+        <AppText variant="caption" color="foreground-muted" className="flex-1">
+          {`${t('archive.timeZone', { timeZone: getTimeZone().replaceAll('_', ' ') })} · `}
+          <AppText
+            variant="caption"
+            weight={hasGaps ? 'semibold' : 'regular'}
+            color={hasGaps ? 'warning' : 'foreground-muted'}
+          >
+            {hasGaps ? t('archive.gaps.count', { count: gaps.length }) : t('archive.gaps.none')}
+          </AppText>
+        </AppText>
+        {hasGaps && <Icon name="chevron-forward" size={16} />}
+      </PressableRow>
+      {isOpen && (
+        <Sheet title={t('archive.gaps.title')} onClosed={() => setIsOpen(false)}>
+          <AppText variant="secondary" color="foreground-muted" className="px-4 pb-2">
+            {t('archive.gaps.hint')}
+          </AppText>
+          <ScrollView className="grow-0">
+            {gaps.map((gap) => (
+              <ListRow key={gap.from} icon="pause" label={getGapText(gap)} />
+            ))}
+          </ScrollView>
+        </Sheet>
+      )}
+    </View>
+  );
+}

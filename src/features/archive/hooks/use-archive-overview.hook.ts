@@ -1,0 +1,13 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useSession } from '@/domains/session/session.provider';
+import type { ArchiveOverview } from '@/infrastructure/api/api.generated';
+
+export function useArchiveOverview(): UseQueryResult<ArchiveOverview> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: ['archive', 'overview'],
+    queryFn: () => api.get('/archive/overview'),
+    staleTime: 0,
+  });
+}
