@@ -84,6 +84,7 @@ module.exports = ({ projectRoot }) => {
       ['expo-dev-client', { addGeneratedScheme: false }],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
       ['expo-localization', { supportedLocales: ['de', 'en'] }],
+      ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: BRAND_COLOR }],
       ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
       [
         'expo-splash-screen',

@@ -55,6 +55,7 @@ module.exports = defineConfig([
     'coverage',
     'dist',
     'playwright-report',
+    'public/service-worker.js',
     'server',
     'test-results',
     'tools',
@@ -77,7 +78,12 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
+    languageOptions: {
+      parserOptions: {
+        project: ['tsconfig.json', 'service-worker/tsconfig.json'],
+        tsconfigRootDir: __dirname,
+      },
+    },
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],

@@ -31,6 +31,9 @@ export default defineConfig<object, WorkerOptions>({
   reporter: 'list',
   use: {
     locale: 'en-GB',
+    permissions: ['notifications'],
+    // Requests that a service worker handles bypass `page.route`. Its own tests allow it.
+    serviceWorkers: 'block',
     trace: 'retain-on-failure',
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },

@@ -7,8 +7,10 @@ import type { AppActivityState } from '@/infrastructure/app-activity/app-activit
 import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
 
 import { createFakeCallMedia } from './calling/fake-call-media';
+import { FakePushGateway } from '../dev/fake-push.gateway';
 import { FakeAudioPlayer, FakeAudioRecorder } from './fake-audio';
 import { createFakeMaps } from './fake-maps';
+import { FakeMicrophoneMeter } from './fake-microphone-meter';
 import { createFakePermissions } from './fake-permissions';
 import { createFakeFileDependencies } from './fake-files';
 import { fakeCacheEncryption, FakeKeyValueStorage, FakeSecretStore } from './fake-storage';
@@ -31,6 +33,8 @@ export function createFakeDependencies() {
     permissions: createFakePermissions(appActivity),
     audioPlayer: new FakeAudioPlayer(),
     audioRecorder: new FakeAudioRecorder(),
+    microphoneMeter: new FakeMicrophoneMeter(),
+    pushGateway: new FakePushGateway(),
     maps: createFakeMaps(),
     callMedia: createFakeCallMedia(),
     createUuid: (): string => randomUUID(),

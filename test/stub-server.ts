@@ -130,6 +130,8 @@ export async function startStubServer() {
   server.handle('get', '/calls', () => ({ items: [], nextCursor: null }));
   server.handle('get', '/calls/running', () => ({ items: [], nextCursor: null }));
   server.handle('get', '/calls/missed', () => ({ unseenCount: 0 }));
+  server.handle('get', '/meetings', () => ({ items: [], nextCursor: null }));
+  server.handle('get', '/push/config', () => ({ hasRelay: false, webPushPublicKey: null }));
   server.handle('get', '/sync', () => ({ items: [], serverTime: new Date().toISOString() }));
   server.realtime.handle('presence:subscribe', () => ({ ok: true, items: [] }));
   await server.listen();

@@ -6,6 +6,7 @@ import { callPaths } from './call.routes';
 import { chatPaths } from './chat.routes';
 import { contactPaths } from './contact.routes';
 import { locationPaths } from './location.routes';
+import { meetingPaths } from './meeting.routes';
 import { pagePaths } from './pages.config';
 import type { RootStackParamList } from './routes.types';
 import { settingsPaths } from './settings.routes';
@@ -38,6 +39,7 @@ export function getSignedInLinking(isMember: boolean): LinkingOptions<RootStackP
         ...(isMember && pagePaths),
         ...chatPaths,
         ...callPaths,
+        ...meetingPaths,
         ...locationPaths,
         ...contactPaths,
         ...archivePaths,

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSessionState, useSignInState } from '@/domains/session/session.provider';
+import { usePushSignOut } from '@/features/notifications/hooks/use-push-sign-out.hook';
 import { AppLockProvider } from '@/features/settings/app-lock.provider';
 import { useTheme } from '@/theme/theme.provider';
 
@@ -16,6 +17,7 @@ export function RootNavigator(): ReactElement | null {
   const { colorScheme, colors } = useTheme();
   const sessionState = useSessionState();
   const signInState = useSignInState();
+  usePushSignOut();
   if (sessionState.status === 'restoring') return null;
 
   // A mailed link also opens in a browser where someone is signed in.

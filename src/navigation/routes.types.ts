@@ -37,12 +37,20 @@ export type RootStackParamList = PageParamList & {
 
   DialPad: undefined;
 
+  MeetingList: undefined;
+  NewMeeting: undefined;
+  JoinMeeting: undefined;
+  MeetingLobby: { code: string };
+  Meeting: { meetingId: string };
+  EditMeeting: { meetingId: string };
+
   ContactProfile: { userId: string };
 
   /** `entryNumber` opens the folder at that entry. */
   ArchiveFolder: { folderId: string; entryNumber?: number };
 
   Language: undefined;
+  Notifications: undefined;
   Appearance: undefined;
   Security: undefined;
   ChangePassword: undefined;

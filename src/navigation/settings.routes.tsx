@@ -1,5 +1,6 @@
 import type { PathConfigMap } from '@react-navigation/native';
 
+import { NotificationsScreen } from '@/features/notifications/screens/notifications.screen';
 import { AppearanceScreen } from '@/features/settings/screens/appearance.screen';
 import { ChangePasswordScreen } from '@/features/settings/screens/change-password.screen';
 import { LanguageScreen } from '@/features/settings/screens/language.screen';
@@ -10,10 +11,15 @@ import type { RootStackParamList } from './routes.types';
 
 export const settingsPaths: PathConfigMap<RootStackParamList> = {
   Language: 'settings/language',
+  Notifications: 'settings/notifications',
   Appearance: 'settings/appearance',
   Security: 'settings/security',
   ChangePassword: 'settings/security/password',
 };
+
+export const memberSettingsScreens = (
+  <RootStack.Screen name="Notifications" component={NotificationsScreen} />
+);
 
 export const settingsScreens = (
   <RootStack.Group>

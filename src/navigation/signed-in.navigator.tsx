@@ -8,6 +8,7 @@ import { MessagingProvider } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
 import { CallLayer } from '@/features/calls/components/call-layer';
 import { UnreadDocumentTitle } from '@/features/chats/components/unread-document-title';
+import { NotificationsProvider } from '@/features/notifications/notifications.provider';
 import { VoiceProvider } from '@/features/voice/voice.provider';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
@@ -18,8 +19,9 @@ import { PaneLayout } from './components/pane-layout';
 import { contactScreens } from './contact.routes';
 import { HomeNavigator } from './home.navigator';
 import { locationScreens } from './location.routes';
+import { meetingScreens } from './meeting.routes';
 import { RootStack } from './root-stack';
-import { settingsScreens } from './settings.routes';
+import { memberSettingsScreens, settingsScreens } from './settings.routes';
 import { getStackedPages } from './tabs.config';
 
 export function SignedInNavigator(): ReactElement {
@@ -36,6 +38,8 @@ export function SignedInNavigator(): ReactElement {
       <RootStack.Screen name="Home" component={HomeNavigator} />
       {isMember && chatScreens}
       {isMember && callScreens}
+      {isMember && meetingScreens}
+      {isMember && memberSettingsScreens}
       {isMember && locationScreens}
       {contactScreens}
       {canReadArchive && archiveScreens}
@@ -54,7 +58,9 @@ export function SignedInNavigator(): ReactElement {
           <OfflineTiles />
           <CallingProvider>
             <VoiceProvider>
-              <CallLayer>{stack}</CallLayer>
+              <NotificationsProvider>
+                <CallLayer>{stack}</CallLayer>
+              </NotificationsProvider>
             </VoiceProvider>
           </CallingProvider>
         </MessagingProvider>

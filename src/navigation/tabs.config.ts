@@ -9,6 +9,7 @@ import type { Role } from '@/infrastructure/api/api.generated';
 import { callPaths } from './call.routes';
 import { chatPaths } from './chat.routes';
 import { contactPaths } from './contact.routes';
+import { meetingPaths } from './meeting.routes';
 import { PAGE_TABS } from './pages.config';
 import { settingsPaths } from './settings.routes';
 import type { PageTab, TabDefinition } from './tabs.types';
@@ -29,7 +30,7 @@ const TABS: TabDefinition[] = [
     icon: 'call-outline',
     selectedIcon: 'call',
     ListScreen: CallListScreen,
-    detailRouteNames: Object.keys(callPaths),
+    detailRouteNames: Object.keys({ ...callPaths, ...meetingPaths }),
     roles: ['member'],
   },
   {

@@ -6,6 +6,7 @@ import type { DeviceSecurity } from '@/infrastructure/device-security/device-sec
 import type { FilePicker, FileStore, MediaProcessor } from '@/infrastructure/files/files.types';
 import type { MapPlatform } from '@/infrastructure/maps/maps.types';
 import type { CallMedia } from '@/infrastructure/media/media.types';
+import type { MicrophoneMeter } from '@/infrastructure/microphone-meter/microphone-meter.types';
 import type { PermissionService } from '@/infrastructure/permissions/permission.service';
 import type { PushGateway } from '@/infrastructure/push/push.types';
 import type { CacheDependencies } from '@/infrastructure/storage/device-cache.manager';
@@ -27,7 +28,8 @@ export interface AppDependencies extends CacheDependencies {
   device: { platform: Platform; name?: string };
   /** Absent in browsers. */
   deviceSecurity?: DeviceSecurity;
-  pushGateway?: PushGateway;
+  microphoneMeter: MicrophoneMeter;
+  pushGateway: PushGateway;
   /** The server that the app connects to without asking. It is accepted even when it uses plain HTTP. */
   defaultServerUrl?: string;
   canChangeServer: boolean;

@@ -1,5 +1,7 @@
 import { osName } from 'expo-device';
 
+import { BrowserPushGateway } from '@/infrastructure/push/browser-push.gateway.web';
+
 import type { AppDependencies } from './dependencies.types';
 import { sharedDependencies } from './shared.dependencies';
 
@@ -19,6 +21,7 @@ function consumePasswordToken(): string | undefined {
 export const productionDependencies: AppDependencies = {
   ...sharedDependencies,
   device: { platform: 'web', name: osName || undefined },
+  pushGateway: new BrowserPushGateway(),
   // The server delivers the web build, so the origin is the organisation's server.
   defaultServerUrl: location.origin,
   canChangeServer: false,

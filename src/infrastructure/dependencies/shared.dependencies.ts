@@ -10,6 +10,7 @@ import { fileStore } from '@/infrastructure/files/file.store';
 import { mediaProcessor } from '@/infrastructure/files/media.processor';
 import { mapPlatform } from '@/infrastructure/maps/map.platform';
 import { callMedia } from '@/infrastructure/media/call-media';
+import { microphoneMeter } from '@/infrastructure/microphone-meter/microphone.meter';
 import { createPermissionService } from '@/infrastructure/permissions/create-permission-service';
 import { secretStore } from '@/infrastructure/storage/secret.store';
 
@@ -26,6 +27,7 @@ export const sharedDependencies = {
   permissions: createPermissionService(appActivity),
   audioPlayer,
   audioRecorder,
+  microphoneMeter,
   maps: mapPlatform,
   callMedia,
   createUuid: randomUUID,

@@ -11,6 +11,8 @@ export interface ConfirmOptions {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Replaces "Cancel" where that would be ambiguous. */
+  cancelLabel?: string;
   isDestructive?: boolean;
 }
 
@@ -31,6 +33,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   isDestructive = false,
   onAnswer,
 }: ConfirmSheetProps): ReactElement {
@@ -46,7 +49,7 @@ export function ConfirmSheet({
           variant={isDestructive ? 'danger' : 'primary'}
           onPress={() => onAnswer(true)}
         />
-        <Button label={t('common.cancel')} variant="plain" onPress={() => onAnswer(false)} />
+        <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={() => onAnswer(false)} />
       </View>
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { TitleHeader } from '@/components/ui/title-header';
 import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
+import { NotificationsBanner } from '@/features/notifications/components/notifications-banner';
 
 import { CHAT_FILTERS, type ChatFilter } from '../chat-filter.rules';
 import { ChatList } from '../components/chat-list';
@@ -36,6 +37,7 @@ export function ChatListScreen(): ReactElement {
         />
       )}
       <ConnectionBanner />
+      {!isSearching && <NotificationsBanner />}
       <UnsentMessageAlert />
       {isSearching ? (
         <SearchResultList query={query} />

@@ -14,7 +14,9 @@ import conversation from './conversation.json';
 import errors from './errors.json';
 import groups from './groups.json';
 import location from './location.json';
+import meetings from './meetings.json';
 import navigation from './navigation.json';
+import notifications from './notifications.json';
 import permissions from './permissions.json';
 import settings from './settings.json';
 import ui from './ui.json';
@@ -37,7 +39,9 @@ export const translation = {
   errors,
   groups,
   location,
+  meetings,
   navigation,
+  notifications,
   permissions,
   settings,
   ui,
