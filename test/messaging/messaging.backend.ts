@@ -1,4 +1,5 @@
 import type {
+  Attachment,
   Conversation,
   Mention,
   Message,
@@ -9,7 +10,7 @@ import type {
 } from '@/infrastructure/api/api.generated';
 
 import { buildApiError } from '../account.builders';
-import { buildMessage } from './messaging.builders';
+import { buildAttachment, buildMessage } from './messaging.builders';
 import { StoredConversation } from './stored-conversation';
 
 export type EventListener = <Event extends keyof ServerEvents>(
@@ -22,6 +23,7 @@ export type EventListener = <Event extends keyof ServerEvents>(
  * membership and no other permission; a test that needs a rejection replaces the stub's handler.
  */
 export class MessagingBackend {
+  readonly attachments: Attachment[] = [];
   private readonly conversations = new Map<string, StoredConversation>();
   private readonly subscriptions: { userId: string; listener: EventListener }[] = [];
 
@@ -114,12 +116,33 @@ export class MessagingBackend {
   }
 
   /** De-duplicates by `clientId`. `origin`, the sending socket, gets the message only as the return value. */
-  sendMessage(senderId: string, payload: SendMessagePayload, origin: EventListener) {
-    const { conversationId, clientId, body, mentions = [], replyToId = null, forwardedFromId } = payload;
+  sendMessage(senderId: string, payload: SendMessagePayload, origin?: EventListener) {
+    const { conversationId, clientId, kind, mentions = [], replyToId = null, forwardedFromId } = payload;
     const { conversation, reader } = this.getAccess(senderId, conversationId);
-    const fields = { senderId, clientId, body, mentions, replyToId, forwarded: Boolean(forwardedFromId) };
+    const { attachmentId = null, lat = null, lng = null, placeLabel = null } = payload;
+    const attachment = this.attachments.find(({ id }) => id === attachmentId) ?? null;
+    const content = { kind, body: payload.body || null, attachmentId, attachment, lat, lng, placeLabel };
+    const fields = {
+      senderId,
+      clientId,
+      ...content,
+      mentions,
+      replyToId,
+      forwarded: Boolean(forwardedFromId),
+    };
     const duplicate = [...conversation.messages.values()].find((message) => message.clientId === clientId);
     return conversation.viewMessage(reader, duplicate ?? this.appendMessage(conversation, fields, origin));
+  }
+
+  createAttachment(fields: Partial<Attachment>) {
+    const attachment = buildAttachment({ ...fields, id: `attachment-${this.attachments.length + 1}` });
+    this.attachments.push(attachment);
+    return attachment;
+  }
+
+  sendFile(senderId: string, conversationId: string, fields: Partial<Attachment> = {}) {
+    const { id, kind } = this.createAttachment(fields);
+    return this.sendMessage(senderId, { conversationId, clientId: `${id}-client`, kind, attachmentId: id });
   }
 
   editMessage(userId: string, messageId: string, body: string, mentions: Mention[] = []) {

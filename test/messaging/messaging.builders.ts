@@ -1,5 +1,5 @@
-import type { OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
-import type { Conversation, Membership, Message } from '@/infrastructure/api/api.generated';
+import { createEntry, type OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
+import type { Attachment, Conversation, Membership, Message } from '@/infrastructure/api/api.generated';
 
 const CREATED_AT = '2026-03-02T09:00:00.000Z';
 
@@ -13,6 +13,7 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
     kind: 'text',
     body: `Message ${sequence}`,
     attachmentId: null,
+    attachment: null,
     lat: null,
     lng: null,
     placeLabel: null,
@@ -56,6 +57,7 @@ export function buildConversation(overrides: Partial<Conversation> = {}): Conver
     createdBy: 'user-1',
     createdAt: CREATED_AT,
     archived: false,
+    archivedSince: null,
     archiveFolderId: null,
     lastMessageAt: CREATED_AT,
     peerId: 'user-2',
@@ -72,18 +74,25 @@ export function buildConversation(overrides: Partial<Conversation> = {}): Conver
 }
 
 export function buildOutboxEntry(overrides: Partial<OutboxEntry> = {}): OutboxEntry {
+  const entry = createEntry('outbox-client-1', { conversationId: 'conversation-1', body: 'Pending message' });
+  return { ...entry, createdAt: CREATED_AT, ...overrides };
+}
+
+export function buildAttachment(overrides: Partial<Attachment> = {}): Attachment {
   return {
-    clientId: 'outbox-client-1',
-    conversationId: 'conversation-1',
-    kind: 'text',
-    body: 'Pending message',
-    mentions: [],
-    quote: null,
-    forwardedFromId: null,
-    createdAt: CREATED_AT,
-    state: 'pending',
-    errorCode: null,
-    confirmedSequence: null,
+    id: 'attachment-1',
+    kind: 'document',
+    source: 'device',
+    fileName: 'SPA redline v7.pdf',
+    mime: 'application/pdf',
+    sizeBytes: 2_500_000,
+    durationMs: null,
+    width: null,
+    height: null,
+    waveform: null,
+    thumbhash: null,
+    storageKey: 'storage-key-1',
+    sha256: '0'.repeat(64),
     ...overrides,
   };
 }

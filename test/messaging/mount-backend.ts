@@ -1,5 +1,7 @@
 import { format } from 'date-fns/format';
 
+import { isVisualMedia } from '@/domains/messaging/attachments/attachment.rules';
+import { LINK_LIFETIME_MS } from '@/domains/messaging/attachments/attachment-link.service';
 import { getDeliveryState } from '@/domains/messaging/message.rules';
 import { matchesQuery } from '@/infrastructure/text/text-match.utils';
 
@@ -19,6 +21,7 @@ export function mountBackend(host: BackendHost, backend: MessagingBackend, userI
   mountSocketEvents(host, backend, userId);
   mountConversationRoutes(host, backend, userId);
   mountMessageRoutes(host, backend, userId);
+  mountFileRoutes(host, backend, userId);
   mountUserRoutes(host, backend, userId);
 }
 
@@ -43,6 +46,7 @@ function mountConversationRoutes(host: BackendHost, backend: MessagingBackend, u
   const getConversation = (id: string) => backend.getConversation(userId, id);
 
   host.handle('get', '/sync', () => ({
+    serverTime: new Date().toISOString(),
     items: backend
       .listConversations(userId)
       .map(({ membership, revision, deliveredSequence, readSequence }) => ({
@@ -119,10 +123,41 @@ function mountMessageRoutes(host: BackendHost, backend: MessagingBackend, userId
       .flatMap((id) => backend.listMessages(userId, id))
       .flatMap((message) => {
         const start = message.body?.toLowerCase().indexOf(query.toLowerCase()) ?? -1;
-        return start < 0 ? [] : [{ ...message, highlights: [{ start, length: query.length }] }];
+        return start < 0
+          ? []
+          : [{ ...message, searchText: message.body ?? '', highlights: [{ start, length: query.length }] }];
       });
     return createList(matches.reverse());
   });
+}
+
+function mountFileRoutes(host: BackendHost, backend: MessagingBackend, userId: string) {
+  let linkCount = 0;
+  const createUrl = (id: string, variant = 'content') => `/files/${id}/${variant}?token=${++linkCount}`;
+
+  host.handle('post', '/attachments', ({ body }) => {
+    const { id, kind } = backend.createAttachment(body);
+    return {
+      id,
+      uploadUrl: createUrl(id),
+      thumbnailUploadUrl: kind === 'video' ? createUrl(id, 'thumbnail') : null,
+    };
+  });
+  host.handle('get', '/attachments/{id}/link', ({ path, query }) => ({
+    url: createUrl(path.id, query.variant),
+    expiresAt: new Date(Date.now() + LINK_LIFETIME_MS).toISOString(),
+  }));
+  host.handle('get', '/conversations/{id}/files', ({ path, query }) =>
+    createList(
+      backend
+        .listMessages(userId, path.id)
+        .filter((message) => message.attachment !== null)
+        .filter((message) =>
+          query.category === 'media' ? isVisualMedia(message) : message.kind === 'document',
+        )
+        .reverse(),
+    ),
+  );
 }
 
 function mountUserRoutes(host: BackendHost, backend: MessagingBackend, userId: string) {

@@ -49,6 +49,7 @@ export class SimulatedNetwork {
     put: this.createRequestMethod('put'),
     patch: this.createRequestMethod('patch'),
     delete: this.createRequestMethod('delete'),
+    resolveUrl: (url) => url,
   };
 
   readonly realtime: MessagingDependencies['realtime'] = {

@@ -1,3 +1,4 @@
+import { createQuote } from '@/domains/messaging/message.rules';
 import type { Conversation, Membership, Message, MessagePage } from '@/infrastructure/api/api.generated';
 
 import { buildConversation, buildMembership } from './messaging.builders';
@@ -42,8 +43,7 @@ export class StoredConversation {
   viewMessage(reader: Membership, message: Message): Message {
     const quoted = this.messages.get(message.replyToId ?? '');
     if (!quoted || message.deletedAt || quoted.sequence < reader.joinedSequence) return { ...message };
-    const { id, senderId, kind, body, sequence, revision, deletedAt } = quoted;
-    return { ...message, quote: { id, senderId, kind, body, sequence, revision, deletedAt } };
+    return { ...message, quote: createQuote(quoted) };
   }
 
   viewMessages(reader: Membership): Message[] {

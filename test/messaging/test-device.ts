@@ -2,7 +2,7 @@ import { MessagingClient } from '@/domains/messaging/messaging.client';
 import { createQueryClient } from '@/infrastructure/api/query.client';
 import { DeviceCache } from '@/infrastructure/storage/device.cache';
 
-import { createFakeDependencies } from '../fake-dependencies';
+import { createFakeDependencies, type FakeDependencies } from '../fake-dependencies';
 import { FakeKeyValueStorage } from '../fake-storage';
 import { MessagingBackend } from './messaging.backend';
 import { mountBackend } from './mount-backend';
@@ -13,6 +13,7 @@ export const PEER_ID = 'user-2';
 
 interface DeviceOptions {
   storage?: FakeKeyValueStorage;
+  fileStore?: FakeDependencies['fileStore'];
   isOnline?: boolean;
 }
 
@@ -38,12 +39,13 @@ export class TestDevice {
 
   constructor(
     private readonly backend: MessagingBackend,
-    { storage = new FakeKeyValueStorage(), isOnline = true }: DeviceOptions = {},
+    { storage = new FakeKeyValueStorage(), fileStore, isOnline = true }: DeviceOptions = {},
   ) {
     const { api, realtime, host } = this.network;
     mountBackend(host, backend, USER_ID);
     this.network.setOnline(isOnline);
     this.storage = storage;
+    if (fileStore) this.dependencies.fileStore = fileStore;
     this.cache = new DeviceCache(storage, '');
     const { cache, queryClient } = this;
     this.client = new MessagingClient({
@@ -100,7 +102,11 @@ export class TestDevice {
   /** Terminates the app and returns its next run on the same storage. */
   async restart({ isOnline }: Pick<DeviceOptions, 'isOnline'> = {}) {
     await this.terminate();
-    return startDevice(this.backend, { storage: this.storage, isOnline });
+    return startDevice(this.backend, {
+      storage: this.storage,
+      fileStore: this.dependencies.fileStore,
+      isOnline,
+    });
   }
 }
 

@@ -1,12 +1,8 @@
 import { buildConversation, buildMessage } from '@test/messaging/messaging.builders';
 
-import {
-  canDeleteMessage,
-  canEditMessage,
-  countCodePoints,
-  getDeliveryState,
-  MAX_MESSAGE_LENGTH,
-} from './message.rules';
+import { countCodePoints } from '@/infrastructure/text/code-point.utils';
+
+import { canDeleteMessage, canEditMessage, getDeliveryState, MAX_MESSAGE_LENGTH } from './message.rules';
 
 const ownMessage = buildMessage({ senderId: 'user-1', createdAt: '2026-03-02T09:00:00.000Z' });
 const windowEnd = new Date('2026-03-02T09:15:00.000Z');

@@ -1,12 +1,8 @@
 import type { Conversation, DeliveryState, Message, Quote } from '@/infrastructure/api/api.generated';
 
+/** In code points. */
 export const MAX_MESSAGE_LENGTH = 4000;
 const EDIT_WINDOW_MS = 15 * 60 * 1000;
-
-/** Returns the length that MAX_MESSAGE_LENGTH limits; `text.length` counts a surrogate pair twice. */
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}
 
 export function getDeliveryState(
   message: Message,
@@ -36,6 +32,6 @@ export function canDeleteMessage(
 }
 
 export function createQuote(message: Message): Quote {
-  const { id, senderId, kind, body, sequence, revision, deletedAt } = message;
-  return { id, senderId, kind, body, sequence, revision, deletedAt };
+  const { id, senderId, kind, body, attachment, placeLabel, sequence, revision, deletedAt } = message;
+  return { id, senderId, kind, body, attachment, placeLabel, sequence, revision, deletedAt };
 }

@@ -1,12 +1,12 @@
 import { OUTBOX_KEY_PREFIX } from '@/domains/session/session.repository';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
-import type { DeviceCache } from '@/infrastructure/storage/device.cache';
 import { SerialQueue } from '@/infrastructure/storage/serial.queue';
 
 import { CacheCollection } from '../cache/cache.collection';
 import type { MessagingStore } from '../messaging.store';
+import type { MessagingDependencies } from '../messaging.types';
 import { omitKeys } from '../record.utils';
-import { getNextTimestamp, isUnsent, type OutboxEntry, sortEntries } from './outbox.rules';
+import { getNextTimestamp, isUnsent, needsUpload, type OutboxEntry, sortEntries } from './outbox.rules';
 
 /** Keeps the outbox in the store and in the device cache. A change is stored before the store shows it. */
 export class OutboxRepository {
@@ -15,9 +15,9 @@ export class OutboxRepository {
 
   constructor(
     private readonly store: MessagingStore,
-    cache: DeviceCache,
+    private readonly dependencies: MessagingDependencies,
   ) {
-    this.storedEntries = new CacheCollection(cache, OUTBOX_KEY_PREFIX);
+    this.storedEntries = new CacheCollection(dependencies.cache, OUTBOX_KEY_PREFIX);
   }
 
   /** Adopts what an earlier run or another browser tab has stored, sent or discarded. */
@@ -31,8 +31,8 @@ export class OutboxRepository {
         const settledIds = [...entriesAtCall, ...outbox]
           .map((entry) => entry.clientId)
           .filter((id) => !unsentIds.has(id));
-        const confirmed = outbox.filter((entry) => !isUnsent(entry));
-        return { outbox: sortEntries([...confirmed, ...Object.values(omitKeys(stored, ...settledIds))]) };
+        const unstored = outbox.filter((entry) => !isUnsent(entry) || !this.isStorable(entry));
+        return { outbox: sortEntries([...unstored, ...Object.values(omitKeys(stored, ...settledIds))]) };
       });
     });
   }
@@ -40,7 +40,7 @@ export class OutboxRepository {
   addEntry(fields: Omit<OutboxEntry, 'createdAt'>): Promise<void> {
     return this.queue.enqueue(async () => {
       const entry = { ...fields, createdAt: getNextTimestamp(this.store.getState().outbox, Date.now()) };
-      await this.storedEntries.set(entry.clientId, entry);
+      await this.storeEntry(entry);
       this.store.setState(({ outbox }) => ({ outbox: [...outbox, entry] }));
     });
   }
@@ -50,7 +50,8 @@ export class OutboxRepository {
     return this.queue.enqueue(async () => {
       const entry = this.store.getState().outbox.find((candidate) => candidate.clientId === clientId);
       if (!entry || !isUnsent(entry)) return;
-      await this.storedEntries.set(clientId, { ...entry, ...changes });
+      if (await this.isRemovedExternally(entry)) return this.removeFromStore(clientId);
+      await this.storeEntry({ ...entry, ...changes });
       this.applyChanges(clientId, changes);
     });
   }
@@ -71,6 +72,20 @@ export class OutboxRepository {
   releaseEntry(clientId: string): void {
     this.removeFromStore(clientId);
     this.removeKey(clientId);
+  }
+
+  /** Returns whether another browser tab has sent or discarded the entry. */
+  async isRemovedExternally(entry: OutboxEntry): Promise<boolean> {
+    return this.isStorable(entry) && (await this.storedEntries.get(entry.clientId)) === null;
+  }
+
+  /** In a browser only this tab has the file, so no other tab or later run may adopt its upload. */
+  private isStorable(entry: OutboxEntry): boolean {
+    return !needsUpload(entry) || this.dependencies.fileStore.pendingFiles.isPersistent;
+  }
+
+  private async storeEntry(entry: OutboxEntry): Promise<void> {
+    if (this.isStorable(entry)) await this.storedEntries.set(entry.clientId, entry);
   }
 
   /** A key that remains causes only a resend, which the server de-duplicates. */

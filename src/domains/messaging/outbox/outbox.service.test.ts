@@ -11,6 +11,8 @@ import {
   USER_ID,
 } from '@test/messaging/test-device';
 
+import { createQuote } from '../message.rules';
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const getSentBodies = (backend: MessagingBackend, id: string) =>
@@ -251,5 +253,62 @@ describe('persistence', () => {
     await Promise.all([firstTab.setOnline(true), secondTab.setOnline(true)]);
 
     expect(getVisibleBodies(firstTab, chatId)).toEqual(['From the first tab', 'From the second tab']);
+  });
+});
+
+describe('a message written offline', () => {
+  async function setUpPendingReply() {
+    const chat = await setUpOpenChat(1);
+    const { device, chatId } = chat;
+    const original = device.getMessages(chatId)[0]!;
+    await device.setOnline(false);
+    await device.client.outbox.enqueueMessage({
+      conversationId: chatId,
+      body: 'Sell',
+      quote: createQuote(original),
+    });
+    await flushPromises();
+    return { ...chat, original, clientId: device.getState().outbox[0]!.clientId };
+  }
+
+  it('is not sent while it is paused', async () => {
+    const { backend, device, chatId, clientId } = await setUpPendingReply();
+    const resumeSending = device.client.outbox.pauseMessage(clientId);
+
+    await device.setOnline(true);
+    expect(getSentBodies(backend, chatId)).not.toContain('Sell');
+    resumeSending();
+    await flushPromises();
+
+    expect(getSentBodies(backend, chatId)).toContain('Sell');
+  });
+
+  it('cannot be discarded while it is in flight', async () => {
+    const { device, clientId } = await setUpPendingReply();
+    device.network.isHoldingResponses = true;
+
+    await device.setOnline(true);
+
+    expect(await device.client.outbox.discardMessage(clientId)).toBe(false);
+  });
+
+  it('is dropped at its next attempt when another tab has discarded it', async () => {
+    const { backend, device, clientId } = await setUpPendingReply();
+    const otherTab = await startDevice(backend, { storage: device.storage, isOnline: false });
+
+    await otherTab.client.outbox.discardMessage(clientId);
+    await advanceTime(2000);
+
+    expect(device.getState().outbox).toEqual([]);
+  });
+
+  it('loses the text of its quote when the original is deleted', async () => {
+    const { backend, device, original } = await setUpPendingReply();
+    backend.deleteMessage(PEER_ID, original.id);
+    rejectNextSend(backend, buildApiError('member_unavailable'));
+
+    await device.setOnline(true);
+
+    expect(device.getState().outbox).toMatchObject([{ state: 'failed', quote: { body: null } }]);
   });
 });

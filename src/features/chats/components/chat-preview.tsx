@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
 import { DeliveryIcon } from '@/domains/messaging/components/delivery-icon';
-import { useMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
+import { MessageSummary } from '@/domains/messaging/components/message-summary';
 import { useTypingLabel } from '@/domains/messaging/hooks/use-typing-label.hook';
 import { useDraft } from '@/domains/messaging/hooks/use-draft.hook';
 import type { OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
@@ -22,7 +22,6 @@ interface ChatPreviewProps {
 /** The second line of a chat row: who is typing, else the draft, else the newest message. */
 export function ChatPreview({ conversation, unsentEntry, isOpen }: ChatPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const getSummary = useMessageSummary();
   const typingLabel = useTypingLabel(conversation);
   const draft = useDraft(conversation.id);
 
@@ -33,13 +32,15 @@ export function ChatPreview({ conversation, unsentEntry, isOpen }: ChatPreviewPr
         <AppText variant="secondary" color="danger">
           {t('chats.draft')}
         </AppText>{' '}
-        {getSummary(draft)}
+        <MessageSummary content={draft} />
       </PreviewLine>
     );
   }
   if (unsentEntry !== undefined) {
     return (
-      <PreviewLine icon={<DeliveryIcon state={unsentEntry.state} />}>{getSummary(unsentEntry)}</PreviewLine>
+      <PreviewLine icon={<DeliveryIcon state={unsentEntry.state} />}>
+        <MessageSummary content={unsentEntry} />
+      </PreviewLine>
     );
   }
   if (conversation.lastMessage === null) return <PreviewLine />;

@@ -5,7 +5,7 @@ import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser } from '@/domains/directory/use-user.hook';
 import { DeliveryIcon } from '@/domains/messaging/components/delivery-icon';
 import { SystemEventText } from '@/domains/messaging/components/system-event-text';
-import { useMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
+import { MessageSummary } from '@/domains/messaging/components/message-summary';
 import { getDeliveryState } from '@/domains/messaging/message.rules';
 import { useSession } from '@/domains/session/session.provider';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
@@ -20,7 +20,6 @@ interface LastMessagePreviewProps {
 export function LastMessagePreview({ conversation, message }: LastMessagePreviewProps): ReactElement {
   const { t } = useTranslation();
   const getUserName = useUserName();
-  const getSummary = useMessageSummary();
   const ownUserId = useSession().user.id;
   const sender = useUser(message.senderId);
 
@@ -32,7 +31,7 @@ export function LastMessagePreview({ conversation, message }: LastMessagePreview
     );
   }
 
-  const summary = getSummary(message);
+  const summary = <MessageSummary content={message} />;
   if (message.senderId === ownUserId) {
     const icon = message.deletedAt === null && (
       <DeliveryIcon state={getDeliveryState(message, conversation)} />
@@ -43,5 +42,10 @@ export function LastMessagePreview({ conversation, message }: LastMessagePreview
 
   const senderName = getUserName(sender);
   const shortName = sender?.active === true ? senderName.replace(/ .*/, '') : senderName;
-  return <PreviewLine>{t('chats.groupPreview', { sender: shortName, summary })}</PreviewLine>;
+  return (
+    <PreviewLine>
+      {t('chats.senderPrefix', { sender: shortName })}
+      {summary}
+    </PreviewLine>
+  );
 }

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 
-import { type MentionText, trimBody } from '@/domains/messaging/mention.rules';
-import { countCodePoints, createQuote, MAX_MESSAGE_LENGTH } from '@/domains/messaging/message.rules';
+import type { OutgoingFile } from '@/domains/messaging/attachments/attachment.rules';
+import { adjustMentions, type MentionText, trimBody } from '@/domains/messaging/mention.rules';
+import { createQuote, MAX_MESSAGE_LENGTH } from '@/domains/messaging/message.rules';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import type { Draft } from '@/domains/messaging/messaging.store';
 import type { Message, Quote } from '@/infrastructure/api/api.generated';
+import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
+import { countCodePoints } from '@/infrastructure/text/code-point.utils';
 
 import { EMPTY_DRAFT, useDraftState } from './use-draft-state.hook';
 
@@ -22,34 +25,39 @@ export interface ComposerState {
   remainingLength: number;
   canSubmit: boolean;
   setText: (text: MentionText) => void;
+  /** Moves the mentions along with the change. */
+  setBody: (body: string) => void;
   startReply: (message: Message) => void;
   startEdit: (message: Message) => void;
   /** Ends the edit, which brings the draft back, or else removes the quote. */
   cancelContext: () => void;
   submitText: () => void;
+  /** Sends one message for each file. The first takes the draft as its caption and quote. */
+  sendFiles: (files: OutgoingFile[]) => Promise<void>;
 }
 
 export function useComposer(conversationId: string, onSent: () => void): ComposerState {
   const { messages, outbox, typing } = useMessaging();
+  const { appActivity } = useDependencies();
   const [draft, setDraft] = useDraftState(conversationId);
   const [edit, setEdit] = useState<Edit | null>(null);
   const text = edit ?? draft;
   const trimmedText = trimBody(text);
   const remainingLength = MAX_MESSAGE_LENGTH - countCodePoints(trimmedText.body);
 
-  const sendDraft = useAction(async (sentDraft: Draft) => {
+  /** Restores `sentDraft` when the outbox cannot store it. */
+  async function enqueueDraft(sentDraft: Draft, file?: OutgoingFile): Promise<void> {
+    const message = { conversationId, ...trimBody(sentDraft), quote: sentDraft.quote };
     try {
-      await outbox.enqueueMessage({
-        conversationId,
-        ...trimBody(sentDraft),
-        quote: sentDraft.quote ?? undefined,
-      });
+      await (file ? outbox.enqueueFile({ ...message, file }) : outbox.enqueueMessage(message));
     } catch (error) {
       setDraft((laterDraft) => ({ ...sentDraft, body: sentDraft.body + laterDraft.body }));
       throw error;
     }
     onSent();
-  });
+  }
+
+  const sendText = useAction(enqueueDraft);
 
   const saveEdit = useAction(async (message: Message) => {
     if (trimmedText.body !== message.body)
@@ -60,6 +68,8 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
   const canSubmit = trimmedText.body !== '' && remainingLength >= 0 && !saveEdit.isRunning;
 
   function setText({ body, mentions }: MentionText): void {
+    // Touches on a phone's keyboard never reach the root view, which records all other activity.
+    appActivity.recordInteraction();
     if (edit !== null) {
       setEdit({ ...edit, body, mentions });
       return;
@@ -81,7 +91,12 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
     }
     // Cleared before the outbox has stored it, so that text typed meanwhile starts the next message.
     setDraft(EMPTY_DRAFT);
-    sendDraft.run(draft);
+    sendText.run(draft);
+  }
+
+  async function sendFiles(files: OutgoingFile[]): Promise<void> {
+    setDraft(EMPTY_DRAFT);
+    for (const [index, file] of files.entries()) await enqueueDraft(index === 0 ? draft : EMPTY_DRAFT, file);
   }
 
   return {
@@ -91,9 +106,11 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
     remainingLength,
     canSubmit,
     setText,
+    setBody: (body) => setText({ body, mentions: adjustMentions(text.body, body, text.mentions) }),
     startReply,
     startEdit: (message) => setEdit({ message, body: message.body ?? '', mentions: message.mentions }),
     cancelContext: () => (edit === null ? setDraft({ ...draft, quote: null }) : setEdit(null)),
     submitText,
+    sendFiles,
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { TimelineMediaViewer } from '@/features/attachments/components/viewer/timeline-media-viewer';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 
 import type { ThreadSheet } from '../../thread.context';
@@ -32,6 +33,8 @@ export function ActiveSheet({ sheet, conversation, onSelectDay, onClosed }: Acti
       return <UnsentActionSheet entry={sheet.entry} anchor={sheet.anchor} onClosed={onClosed} />;
     case 'forward':
       return <ForwardSheet message={sheet.message} onClosed={onClosed} />;
+    case 'media':
+      return <TimelineMediaViewer key={sheet.message.id} message={sheet.message} onClose={onClosed} />;
     case 'receipts':
       return <ReceiptSheet messageId={sheet.message.id} onClosed={onClosed} />;
     case 'reactions':

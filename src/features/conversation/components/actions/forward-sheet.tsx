@@ -9,6 +9,7 @@ import { SheetList } from '@/components/ui/sheet/sheet-list';
 import { useToast } from '@/components/ui/toast.provider';
 import { useRecipientSearch } from '@/domains/messaging/hooks/use-recipient-search.hook';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
+import { createForward } from '@/domains/messaging/outbox/outbox.rules';
 import type { Message } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
@@ -34,11 +35,7 @@ export function ForwardSheet({ message, onClosed }: ForwardSheetProps): ReactEle
       ),
     );
     for (const { id } of destinations) {
-      await outbox.enqueueMessage({
-        conversationId: id,
-        body: message.body ?? '',
-        forwardedFromId: message.id,
-      });
+      await outbox.enqueueMessage(createForward(message, id));
     }
     showToast(t('conversation.forward.done', { count: destinations.length }), 'success');
   });

@@ -6,9 +6,11 @@ import { AppText } from '@/components/ui/app-text';
 import { useConfirmation } from '@/components/ui/confirm.provider';
 import { Icon } from '@/components/ui/icon';
 import { SheetAction } from '@/components/ui/sheet/sheet-action';
+import { useToast } from '@/components/ui/toast.provider';
 import { canDeleteMessage, canEditMessage } from '@/domains/messaging/message.rules';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
+import { useFileExport } from '@/features/attachments/hooks/use-file-export.hook';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useCopyText } from '@/infrastructure/feedback/use-copy-text.hook';
@@ -23,11 +25,13 @@ interface MessageActionListProps {
 export function MessageActionList({ message, conversation }: MessageActionListProps): ReactElement {
   const { t } = useTranslation();
   const { openSheet, startEdit, startReply } = useThreadActions();
-  const { messages } = useMessaging();
+  const { messages, store } = useMessaging();
+  const showToast = useToast();
+  const fileExport = useFileExport(message.attachment);
   const requestConfirmation = useConfirmation();
   const copyText = useCopyText();
   const ownUserId = useSession().user.id;
-  const [openedAt] = useState(Date.now);
+  const [openedAt] = useState(() => Date.now() + store.getState().serverClockOffsetMs);
   const { body } = message;
 
   const deleteMessage = useAction(async () => {
@@ -62,6 +66,17 @@ export function MessageActionList({ message, conversation }: MessageActionListPr
         label={t('conversation.actions.forward')}
         onSelect={() => openSheet({ type: 'forward', message })}
       />
+      {fileExport.actions.map(({ icon, label, run }) => (
+        <SheetAction
+          key={label}
+          icon={icon}
+          label={label}
+          onSelect={() => {
+            showToast(t('attachments.downloading', { fileName: message.attachment?.fileName }));
+            run();
+          }}
+        />
+      ))}
       {message.reactions.length > 0 && (
         <SheetAction
           icon="happy-outline"

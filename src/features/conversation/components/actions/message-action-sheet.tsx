@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import type { AnchorPoint } from '@/components/ui/sheet/popover-panel';
 import { Sheet } from '@/components/ui/sheet/sheet';
-import { useMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
+import { MessageSummary } from '@/domains/messaging/components/message-summary';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 
 import { MessageActionList } from './message-action-list';
@@ -25,7 +25,6 @@ export function MessageActionSheet({
   onClosed,
 }: MessageActionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const getSummary = useMessageSummary();
   const [isPickerExpanded, setIsPickerExpanded] = useState(false);
   return (
     <Sheet title={t('conversation.actions.title')} isTitleHidden anchor={anchor} onClosed={onClosed}>
@@ -37,7 +36,7 @@ export function MessageActionSheet({
           numberOfLines={1}
           className="px-6 pb-1.5 text-center medium:hidden"
         >
-          {getSummary(message)}
+          <MessageSummary content={message} />
         </AppText>
         <ReactionPicker
           message={message}

@@ -5,6 +5,7 @@ import { useConfirmation } from '@/components/ui/confirm.provider';
 import type { AnchorPoint } from '@/components/ui/sheet/popover-panel';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { SheetAction } from '@/components/ui/sheet/sheet-action';
+import { useToast } from '@/components/ui/toast.provider';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import type { OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
@@ -12,7 +13,7 @@ import { useCopyText } from '@/infrastructure/feedback/use-copy-text.hook';
 
 interface UnsentActionSheetProps {
   entry: OutboxEntry;
-  anchor: AnchorPoint | undefined;
+  anchor?: AnchorPoint;
   onClosed: () => void;
 }
 
@@ -20,21 +21,30 @@ export function UnsentActionSheet({ entry, anchor, onClosed }: UnsentActionSheet
   const { t } = useTranslation();
   const { outbox } = useMessaging();
   const requestConfirmation = useConfirmation();
+  const showToast = useToast();
   const copyText = useCopyText();
 
-  const discardMessage = useAction(async () => {
+  async function confirmAndDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('conversation.discard.title'),
       message: t('conversation.discard.message'),
       confirmLabel: t('conversation.actions.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await outbox.discardMessage(entry.clientId);
+    if (isConfirmed && !(await outbox.discardMessage(entry.clientId)))
+      showToast(t('conversation.discard.tooLate'), 'warning');
+  }
+
+  const discardMessage = useAction(() => {
+    const resumeSending = outbox.pauseMessage(entry.clientId);
+    return confirmAndDiscard().finally(resumeSending);
   });
 
   return (
     <Sheet title={t('conversation.actions.title')} isTitleHidden anchor={anchor} onClosed={onClosed}>
-      <SheetAction icon="copy-outline" label={t('ui.copy')} onSelect={() => copyText(entry.body)} />
+      {entry.body !== '' && (
+        <SheetAction icon="copy-outline" label={t('ui.copy')} onSelect={() => copyText(entry.body)} />
+      )}
       <SheetAction
         icon="trash-outline"
         label={t('conversation.actions.discard')}

@@ -5,35 +5,38 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { isVisualMedia } from '@/domains/messaging/attachments/attachment.rules';
 import type { MessageState } from '@/domains/messaging/components/delivery-icon';
-import type { Message } from '@/infrastructure/api/api.generated';
+import { getBubbleMediaSize } from '@/features/attachments/file-message.rules';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 import { shadows } from '@/theme/tokens';
 
 import { getBubbleColors } from './bubble.styles';
+import { BubbleBody, type BubbleBodyProps } from './bubble-body';
 import { BubbleFooter, type BubbleFooterProps } from './bubble-footer';
-import { MessageText } from './message-text';
 import { QuoteBlock } from './quote-block';
 
-/** The fields that a stored message and an outbox entry both provide. */
-export type BubbleContent = Pick<
-  Message,
-  'body' | 'mentions' | 'quote' | 'replyToId' | 'forwarded' | 'createdAt' | 'editedAt' | 'deletedAt'
->;
-
-interface BubbleProps {
-  content: BubbleContent;
+interface BubbleProps extends Pick<BubbleBodyProps, 'content' | 'upload' | 'onOpenMedia'> {
   /** Null for another member's message. */
   deliveryState: MessageState | null;
   senderName?: string;
   startsCluster: boolean;
 }
 
-export function Bubble({ content, deliveryState, senderName, startsCluster }: BubbleProps): ReactElement {
+export function Bubble({
+  deliveryState,
+  senderName,
+  startsCluster,
+  ...bodyProps
+}: BubbleProps): ReactElement {
   const { t } = useTranslation();
+  const { content } = bodyProps;
   const time = useDateFormat().formatTime(content.createdAt);
   const isOwn = deliveryState !== null;
   const isDeleted = content.deletedAt !== null;
+  const isForwarded = content.forwarded && !isDeleted;
+  const media = isVisualMedia(content) ? content.attachment : null;
+  const hasPicture = media !== null || content.lat !== null;
   const colors = getBubbleColors(isOwn);
   const footer: BubbleFooterProps = {
     label: content.editedAt === null || isDeleted ? time : t('conversation.editedAt', { time }),
@@ -44,16 +47,30 @@ export function Bubble({ content, deliveryState, senderName, startsCluster }: Bu
   return (
     <View
       className={clsx(
-        'max-w-full gap-0.5 rounded-lg px-3 py-2',
+        'max-w-full gap-0.5 rounded-lg',
+        hasPicture ? 'p-[3px]' : 'px-3 py-2',
         isOwn ? 'rounded-ee-xs bg-bubble-outgoing' : 'rounded-es-xs bg-surface-elevated',
         !startsCluster && (isOwn ? 'rounded-se-xs' : 'rounded-ss-xs'),
       )}
-      style={{ boxShadow: shadows.raised }}
+      style={{ boxShadow: shadows.raised, width: media ? getBubbleMediaSize(media).width : undefined }}
     >
-      {senderName !== undefined && (
-        <AppText variant="secondary" weight="semibold" color="accent" numberOfLines={1}>
-          {senderName}
-        </AppText>
+      {(senderName !== undefined || isForwarded || content.replyToId !== null) && (
+        <View className={clsx('gap-0.5', hasPicture && 'px-[9px] pb-0.5 pt-[5px]')}>
+          {senderName !== undefined && (
+            <AppText variant="secondary" weight="semibold" color="accent" numberOfLines={1}>
+              {senderName}
+            </AppText>
+          )}
+          {isForwarded && (
+            <View className="flex-row items-center gap-1">
+              <Icon name="arrow-redo" size={12} color={colors.muted} />
+              <AppText variant="caption" color={colors.muted}>
+                {t('conversation.forwarded')}
+              </AppText>
+            </View>
+          )}
+          {content.replyToId !== null && <QuoteBlock quote={content.quote} isOwn={isOwn} />}
+        </View>
       )}
       {isDeleted ? (
         <View className="flex-row items-center gap-1.5">
@@ -64,23 +81,7 @@ export function Bubble({ content, deliveryState, senderName, startsCluster }: Bu
           <BubbleFooter {...footer} />
         </View>
       ) : (
-        <>
-          {content.forwarded && (
-            <View className="flex-row items-center gap-1">
-              <Icon name="arrow-redo" size={12} color={colors.muted} />
-              <AppText variant="caption" color={colors.muted}>
-                {t('conversation.forwarded')}
-              </AppText>
-            </View>
-          )}
-          {content.replyToId !== null && <QuoteBlock quote={content.quote} isOwn={isOwn} />}
-          <MessageText
-            body={content.body ?? ''}
-            mentions={content.mentions}
-            colors={colors}
-            footer={footer}
-          />
-        </>
+        <BubbleBody {...bodyProps} isOwn={isOwn} footer={footer} />
       )}
     </View>
   );

@@ -57,6 +57,7 @@ export const MessageItem = memo(function MessageItem({
         deliveryState={deliveryState}
         senderName={showsSender && startsCluster ? getUserName(sender) : undefined}
         startsCluster={startsCluster}
+        onOpenMedia={() => openSheet({ type: 'media', message })}
       />
       {message.reactions.length > 0 && <ReactionBar message={message} />}
     </BubbleRow>

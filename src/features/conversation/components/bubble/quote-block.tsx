@@ -6,8 +6,10 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser } from '@/domains/directory/use-user.hook';
-import { useMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
-import type { Quote } from '@/infrastructure/api/api.generated';
+import { MessageSummary } from '@/domains/messaging/components/message-summary';
+import { useAttachmentUrl } from '@/domains/messaging/attachments/use-attachment-url.hook';
+import { AttachmentImage } from '@/features/attachments/components/attachment-image';
+import type { Attachment, Quote } from '@/infrastructure/api/api.generated';
 
 import { useThreadActions } from '../../thread.context';
 import { getBubbleColors } from './bubble.styles';
@@ -18,11 +20,19 @@ interface QuoteBlockProps {
   isOwn: boolean;
 }
 
+function QuoteThumbnail({ file }: { file: Attachment }): ReactElement {
+  const { url, handleLoadError } = useAttachmentUrl(file, { variant: 'thumbnail' });
+  return (
+    <View className="absolute bottom-0 end-0 top-0 w-[52px]">
+      <AttachmentImage url={url} thumbhash={file.thumbhash} onError={handleLoadError} />
+    </View>
+  );
+}
+
 export function QuoteBlock({ quote, isOwn }: QuoteBlockProps): ReactElement {
   const { t } = useTranslation();
   const { jumpToSequence } = useThreadActions();
   const getUserName = useUserName();
-  const getSummary = useMessageSummary();
   const author = useUser(quote?.senderId ?? null);
   const colors = getBubbleColors(isOwn);
 
@@ -32,7 +42,8 @@ export function QuoteBlock({ quote, isOwn }: QuoteBlockProps): ReactElement {
       disabled={quote === null}
       onPress={() => quote !== null && jumpToSequence(quote.sequence)}
       className={clsx(
-        'my-0.5 overflow-hidden rounded-sm py-1.5 pe-2.5 ps-3 active:opacity-70',
+        'my-0.5 overflow-hidden rounded-sm py-1.5 ps-3 active:opacity-70',
+        quote?.attachment?.thumbhash ? 'pe-[60px]' : 'pe-2.5',
         isOwn ? 'bg-on-primary/10' : 'bg-accent/5',
       )}
     >
@@ -45,8 +56,13 @@ export function QuoteBlock({ quote, isOwn }: QuoteBlockProps): ReactElement {
         </AppText>
       )}
       <AppText variant="secondary" color={colors.muted} numberOfLines={1}>
-        {quote === null ? t('conversation.quoteUnavailable') : getSummary(quote)}
+        {quote === null ? (
+          t('conversation.quoteUnavailable')
+        ) : (
+          <MessageSummary content={quote} iconColor={colors.muted} />
+        )}
       </AppText>
+      {quote?.attachment?.thumbhash && <QuoteThumbnail file={quote.attachment} />}
     </Pressable>
   );
 }

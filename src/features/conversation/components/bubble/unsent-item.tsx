@@ -1,15 +1,17 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
-import type { OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
+import { needsUpload, type OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 import { useThreadActions } from '../../thread.context';
-import { Bubble, type BubbleContent } from './bubble';
+import { Bubble } from './bubble';
+import type { BubbleContent } from './bubble-content.types';
 import { BubbleRow } from './bubble-row';
 
 function createBubbleContent(entry: OutboxEntry): BubbleContent {
@@ -32,6 +34,17 @@ export const UnsentItem = memo(function UnsentItem({ entry, startsCluster }: Uns
   const { openSheet } = useThreadActions();
   const { outbox } = useMessaging();
   const retryMessage = useAction(() => outbox.retryMessage(entry.clientId));
+  const cancelUpload = useAction(() => outbox.discardMessage(entry.clientId));
+  const uploadedFraction = useStore(outbox.uploader.progress, (progress) => progress[entry.clientId] ?? 0);
+  const attachment = useMemo(
+    () => entry.attachment && outbox.uploader.locateFile(entry.clientId, entry.attachment),
+    [entry, outbox],
+  );
+  const upload = {
+    fraction: uploadedFraction,
+    cancelLabel: t('attachments.cancelUpload'),
+    onCancel: () => cancelUpload.run(),
+  };
 
   return (
     <BubbleRow
@@ -41,8 +54,9 @@ export const UnsentItem = memo(function UnsentItem({ entry, startsCluster }: Uns
       onOpenActions={(anchor) => openSheet({ type: 'unsentActions', entry, anchor })}
     >
       <Bubble
-        content={createBubbleContent(entry)}
+        content={createBubbleContent({ ...entry, attachment })}
         deliveryState={entry.state}
+        upload={entry.state === 'pending' && needsUpload(entry) ? upload : undefined}
         startsCluster={startsCluster}
       />
       {entry.state === 'failed' && (

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser } from '@/domains/directory/use-user.hook';
-import { useMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
+import { MessageSummary } from '@/domains/messaging/components/message-summary';
 
 import type { ComposerState } from '../../hooks/use-composer.hook';
 
@@ -15,7 +15,6 @@ import type { ComposerState } from '../../hooks/use-composer.hook';
 export function ComposerContextBar({ composer }: { composer: ComposerState }): ReactElement | null {
   const { t } = useTranslation();
   const getUserName = useUserName();
-  const getSummary = useMessageSummary();
   const isEditing = composer.editedMessage !== null;
   const message = composer.editedMessage ?? composer.quote;
   const author = useUser(message?.senderId ?? null);
@@ -32,7 +31,7 @@ export function ComposerContextBar({ composer }: { composer: ComposerState }): R
             : t('conversation.composer.replyingTo', { name: getUserName(author) })}
         </AppText>
         <AppText variant="secondary" color="foreground-muted" numberOfLines={1}>
-          {getSummary(message)}
+          <MessageSummary content={message} />
         </AppText>
       </View>
       <IconButton

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { adjustMentions, findMentionQuery, insertMention } from '@/domains/messaging/mention.rules';
+import { findMentionQuery, insertMention } from '@/domains/messaging/mention.rules';
+import { AttachButton } from '@/features/attachments/components/attach/attach-button';
+import { VoiceRecorderRow } from '@/features/voice/components/voice-recorder-row';
 import type { Conversation, User } from '@/infrastructure/api/api.generated';
-import { useTheme } from '@/theme/theme.provider';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 import { type ComposerState, useComposer } from '../../hooks/use-composer.hook';
 import { useMentionSuggestions } from '../../hooks/use-mention-suggestions.hook';
 import { ComposerContextBar } from './composer-context-bar';
-import { ComposerInput } from './composer-input';
+import { CaptionRow } from './caption-row';
+import { ComposerField } from './composer-field';
 import type { KeyCommands } from './composer-input.types';
 import { LengthCounter } from './length-counter';
 import { MentionPicker } from './mention-picker';
@@ -25,10 +28,12 @@ interface ComposerProps {
 
 export function Composer({ ref, conversation, onSent }: ComposerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const composer = useComposer(conversation.id, onSent);
+  const sendFiles = useAction(composer.sendFiles);
   const { text } = composer;
+  const isEditing = composer.editedMessage !== null;
+  const canRecord = text.body === '' && !isEditing;
   // The input controls its own selection, except directly after the composer has moved the cursor.
   const [cursor, setCursor] = useState({ index: text.body.length, isControlled: true });
   const mentionQuery = findMentionQuery(text.body, cursor.index, text.mentions);
@@ -56,7 +61,7 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
 
   function changeBody(body: string): void {
     setCursor({ ...cursor, isControlled: false });
-    composer.setText({ body, mentions: adjustMentions(text.body, body, text.mentions) });
+    composer.setBody(body);
   }
 
   function selectMention(user: User): void {
@@ -83,12 +88,21 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
       )}
       <ComposerContextBar composer={composer} />
       <LengthCounter remainingLength={composer.remainingLength} />
-      <View className="flex-row items-end gap-2 px-3 py-2.5">
-        <ComposerInput
+      <VoiceRecorderRow
+        conversationId={conversation.id}
+        canRecord={canRecord}
+        onSend={(file) => composer.sendFiles([file])}
+      >
+        {!isEditing && (
+          <AttachButton
+            conversationId={conversation.id}
+            renderCaptionRow={(onSubmit) => <CaptionRow composer={composer} onSubmit={onSubmit} />}
+            onSend={sendFiles.run}
+          />
+        )}
+        <ComposerField
           ref={inputRef}
-          aria-label={t('conversation.composer.placeholder')}
-          placeholder={t('conversation.composer.placeholder')}
-          placeholderTextColor={colors['foreground-muted']}
+          label={t('conversation.composer.placeholder')}
           value={text.body}
           onChangeText={changeBody}
           selection={cursor.isControlled ? { start: cursor.index, end: cursor.index } : undefined}
@@ -96,20 +110,21 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
             setCursor({ index: event.nativeEvent.selection.end, isControlled: false })
           }
           keyCommands={keyCommands}
-          className="max-h-36 min-h-11 min-w-0 flex-1 rounded-xl bg-input-background px-4 py-[11px] font-regular text-body text-foreground"
         />
-        <IconButton
-          variant="primary"
-          icon={composer.editedMessage === null ? 'arrow-up' : 'checkmark'}
-          iconSize={22}
-          label={composer.editedMessage === null ? t('conversation.composer.send') : t('common.save')}
-          isDisabled={!composer.canSubmit}
-          onPress={() => {
-            composer.submitText();
-            focusInput();
-          }}
-        />
-      </View>
+        {!canRecord && (
+          <IconButton
+            variant="primary"
+            icon={isEditing ? 'checkmark' : 'arrow-up'}
+            iconSize={22}
+            label={isEditing ? t('common.save') : t('conversation.composer.send')}
+            isDisabled={!composer.canSubmit}
+            onPress={() => {
+              composer.submitText();
+              focusInput();
+            }}
+          />
+        )}
+      </VoiceRecorderRow>
     </View>
   );
 }

@@ -1,0 +1,30 @@
+import type { Attachment, AttachmentKind } from '@/infrastructure/api/api.generated';
+import type { LocalFile } from '@/infrastructure/files/files.types';
+
+export const MEGABYTE_BYTES = 1024 * 1024;
+
+/** A resized photo and a ten-minute voice note stay far below the server's limits for their kinds. */
+export const MAX_SIZE_MEGABYTES = { video: 200, document: 100 } as const;
+
+type MediaDetails = Pick<Attachment, 'durationMs' | 'width' | 'height' | 'waveform'>;
+
+/** A file that is ready to be sent. */
+export interface OutgoingFile extends LocalFile, Partial<MediaDetails> {
+  kind: AttachmentKind;
+  /** A video's first frame. */
+  posterUri?: string;
+}
+
+/** The file of a message or an outbox entry. It has no `id` until it is uploaded. */
+export interface MessageFile
+  extends
+    MediaDetails,
+    Pick<Attachment, 'kind' | 'fileName' | 'mime' | 'sizeBytes'>,
+    Partial<Pick<Attachment, 'id' | 'thumbhash'>> {
+  localUri?: string;
+  localThumbnailUri?: string;
+}
+
+export function isVisualMedia({ kind }: { kind: string }): boolean {
+  return kind === 'image' || kind === 'video';
+}

@@ -1,0 +1,90 @@
+import { createStore } from 'zustand/vanilla';
+
+import { splitFileName } from '@/infrastructure/files/file-format.utils';
+
+import type { MessageFile, OutgoingFile } from '../attachments/attachment.rules';
+import type { MessagingDependencies } from '../messaging.types';
+import { omitKeys } from '../record.utils';
+import type { OutboxRepository } from './outbox.repository';
+import { needsUpload, type OutboxEntry } from './outbox.rules';
+import type { OutboxStage } from './outbox.scheduler';
+
+/** The content keeps its extension, from which the iOS players take a local file's format. */
+function getFileKeys(clientId: string, fileName: string): { content: string; poster: string } {
+  return { content: `${clientId}.${splitFileName(fileName).extension}`, poster: `${clientId}-poster.jpg` };
+}
+
+/** Holds the entries' local files and uploads them. */
+export class OutboxUploader implements OutboxStage {
+  /** The uploaded fraction of each running upload, by `clientId`. */
+  readonly progress = createStore<Record<string, number>>(() => ({}));
+
+  private readonly abortControllers = new Map<string, AbortController>();
+
+  constructor(
+    private readonly dependencies: MessagingDependencies,
+    private readonly repository: OutboxRepository,
+  ) {}
+
+  async addLocalFiles(clientId: string, { fileName, uri, posterUri }: OutgoingFile): Promise<void> {
+    const { pendingFiles } = this.dependencies.fileStore;
+    const keys = getFileKeys(clientId, fileName);
+    await pendingFiles.addFile(keys.content, uri);
+    if (posterUri !== undefined) await pendingFiles.addFile(keys.poster, posterUri);
+  }
+
+  /** Also aborts their upload. */
+  removeLocalFiles(clientId: string, fileName: string): void {
+    this.abortControllers.get(clientId)?.abort();
+    for (const key of Object.values(getFileKeys(clientId, fileName)))
+      this.dependencies.fileStore.pendingFiles.removeFile(key);
+  }
+
+  /** Returns `file` with the URIs of its local copies. */
+  locateFile(clientId: string, file: MessageFile): MessageFile {
+    const { pendingFiles } = this.dependencies.fileStore;
+    const keys = getFileKeys(clientId, file.fileName);
+    const localUri = pendingFiles.findUri(keys.content);
+    const localThumbnailUri = file.kind === 'image' ? localUri : pendingFiles.findUri(keys.poster);
+    return { ...file, localUri, localThumbnailUri };
+  }
+
+  abortUploads(): void {
+    this.abortControllers.forEach((controller) => controller.abort());
+  }
+
+  /** A queue for each kind keeps photos in order, while a long video delays no voice note. */
+  getQueueKey(entry: OutboxEntry): string | null {
+    return entry.state === 'pending' && needsUpload(entry) ? `${entry.conversationId}:${entry.kind}` : null;
+  }
+
+  async processEntry({ clientId, conversationId, attachment }: OutboxEntry): Promise<void> {
+    const file = attachment && this.locateFile(clientId, attachment);
+    // A phone that runs short of space empties its cache directory.
+    if (attachment === null || file?.localUri === undefined)
+      return this.repository.updateEntry(clientId, { state: 'failed', errorCode: 'not_found' });
+
+    const { api, fileStore } = this.dependencies;
+    const controller = new AbortController();
+    const { signal } = controller;
+    this.abortControllers.set(clientId, controller);
+    try {
+      const upload = await api.post('/attachments', { body: { conversationId, ...attachment }, signal });
+      if (upload.thumbnailUploadUrl !== null && file.localThumbnailUri !== undefined)
+        await fileStore.uploadFile(file.localThumbnailUri, api.resolveUrl(upload.thumbnailUploadUrl), {
+          signal,
+        });
+      await fileStore.uploadFile(file.localUri, api.resolveUrl(upload.uploadUrl), {
+        signal,
+        onProgress: ({ transferredBytes }) =>
+          this.progress.setState({ [clientId]: transferredBytes / file.sizeBytes }),
+      });
+      await this.repository.updateEntry(clientId, { attachment: { ...attachment, id: upload.id } });
+    } catch (error) {
+      if (!signal.aborted) throw error;
+    } finally {
+      this.abortControllers.delete(clientId);
+      this.progress.setState((progress) => omitKeys(progress, clientId), true);
+    }
+  }
+}

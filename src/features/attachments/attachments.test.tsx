@@ -1,0 +1,92 @@
+import { buildLocalFile } from '@test/fake-files';
+import { createMessagingFixture, elena, findThread, jonas } from '@test/messaging/screen.actions';
+import { fillField, pressButton } from '@test/user-actions';
+import { waitUntil } from '@test/wait-until';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+async function openGroup() {
+  const fixture = await createMessagingFixture();
+  const groupId = fixture.backend.createGroup(jonas.id, 'Project Atlas', [elena.id]);
+  fixture.backend.sendFile(jonas.id, groupId);
+  await fixture.openConversation(/Project Atlas/);
+  await findThread();
+  return { ...fixture, ...fixture.dependencies, groupId };
+}
+
+async function selectAttachOption(label: string) {
+  await pressButton('Attach');
+  await pressButton(label);
+}
+
+async function submitPreview() {
+  await screen.findByLabelText('Add a caption');
+  await userEvent.press(screen.getAllByLabelText('Send')[0]!);
+}
+
+it('sends the chosen photos in order, with the caption on the first', async () => {
+  const { backend, filePicker, groupId } = await openGroup();
+  filePicker.pickMedia.mockResolvedValueOnce(
+    ['a.png', 'b.png', 'c.png'].map((fileName) => buildLocalFile({ fileName, mime: 'image/png' })),
+  );
+  await selectAttachOption('Photo or video');
+
+  await pressButton('Remove b.jpg');
+  await fillField('Add a caption', 'The site');
+  await submitPreview();
+
+  await waitFor(() =>
+    expect(backend.listMessages(jonas.id, groupId).slice(-2)).toMatchObject([
+      { body: 'The site', attachment: { fileName: 'a.jpg' } },
+      { body: null, attachment: { fileName: 'c.jpg' } },
+    ]),
+  );
+});
+
+it('shows the progress of an upload and removes its bubble when it is cancelled', async () => {
+  const { filePicker, fileStore } = await openGroup();
+  filePicker.pickDocuments.mockResolvedValueOnce([buildLocalFile()]);
+  fileStore.pauseNextUpload(1024);
+  await selectAttachOption('Document');
+  await submitPreview();
+  await screen.findByText('1 KB of 2 KB');
+
+  await pressButton('Cancel upload');
+
+  await waitUntil(() => screen.queryByText('Term sheet.pdf') === null);
+  expect(fileStore.getPendingUris()).toEqual([]);
+});
+
+it('opens a received document through a signed link', async () => {
+  const { fileStore } = await openGroup();
+
+  await userEvent.press(screen.getByText('PDF · 2.4 MB'));
+
+  await waitUntil(() => fileStore.saveDownload.mock.calls.length > 0);
+  expect(fileStore.saveDownload.mock.calls[0]?.[0]).toMatchObject({
+    action: 'open',
+    fileName: 'SPA redline v7.pdf',
+    url: expect.stringContaining('/files/attachment-1/content?token='),
+  });
+});
+
+it('links to the settings when the camera is denied', async () => {
+  const { permissions } = await openGroup();
+  permissions.setAllowed('camera', false);
+
+  await selectAttachOption('Camera');
+  await userEvent.press(await screen.findByText('Open settings'));
+
+  expect(screen.getByText(/Camera access is off/)).toBeOnTheScreen();
+  expect(permissions.openSettings).toHaveBeenCalled();
+});
+
+it("lists the conversation's documents from its info screen", async () => {
+  await openGroup();
+  await pressButton(/Project Atlas/);
+  await pressButton('Media and files');
+  await screen.findByText('No photos or videos yet');
+
+  await userEvent.press(screen.getByText('Documents'));
+
+  expect(await screen.findByLabelText('Show SPA redline v7.pdf in the chat')).toBeOnTheScreen();
+});

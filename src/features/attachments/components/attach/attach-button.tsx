@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type GestureResponderEvent, Keyboard, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { type AnchorPoint, getAnchorPoint } from '@/components/ui/sheet/popover-panel';
+import { Sheet } from '@/components/ui/sheet/sheet';
+import { SheetAction } from '@/components/ui/sheet/sheet-action';
+import { Spinner } from '@/components/ui/spinner';
+import type { OutgoingFile } from '@/domains/messaging/attachments/attachment.rules';
+import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
+
+import { useFileSelection } from '../../hooks/use-file-selection.hook';
+import { CameraCapture, IS_CAMERA_OFFERED } from '../camera/camera-capture';
+import { FileDropZone } from './file-drop-zone';
+import { FilePreviewSheet } from './file-preview-sheet';
+
+interface AttachButtonProps {
+  conversationId: string;
+  /** Returns the preview's caption field and its send button, which calls `onSubmit`. */
+  renderCaptionRow: (onSubmit: () => void) => ReactNode;
+  /** Takes ownership of the files. */
+  onSend: (files: OutgoingFile[]) => void;
+}
+
+/** The attach menu and everything that it leads to, up to the preview of the chosen files. */
+export function AttachButton({ conversationId, renderCaptionRow, onSend }: AttachButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { filePicker } = useDependencies();
+  const { selection, isPreparing, selectFiles, discardFiles, clearSelection } = useFileSelection();
+  const [menu, setMenu] = useState<{ anchor?: AnchorPoint } | null>(null);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+
+  const pickFiles = useAction(async (source: 'media' | 'document') => {
+    const files = await (source === 'media'
+      ? filePicker.pickMedia()
+      : filePicker.pickDocuments({ allowsMultiple: true }));
+    selectFiles({ source, files });
+  });
+
+  function openMenu(event: GestureResponderEvent): void {
+    Keyboard.dismiss();
+    setMenu({ anchor: getAnchorPoint(event) });
+  }
+
+  function sendFiles(files: OutgoingFile[]): void {
+    clearSelection();
+    onSend(files);
+  }
+
+  return (
+    <>
+      {isPreparing ? (
+        <View className="h-11 w-11 items-center justify-center rounded-full bg-accent-tint">
+          <Spinner />
+        </View>
+      ) : (
+        <IconButton variant="tonal" icon="add" label={t('attachments.attach')} onPress={openMenu} />
+      )}
+      {menu !== null && (
+        <Sheet title={t('attachments.attach')} anchor={menu.anchor} onClosed={() => setMenu(null)}>
+          <SheetAction
+            icon="images-outline"
+            label={t('attachments.photoOrVideo')}
+            onSelect={() => pickFiles.run('media')}
+          />
+          {IS_CAMERA_OFFERED && (
+            <SheetAction
+              icon="camera-outline"
+              label={t('attachments.camera.title')}
+              onSelect={() => setIsCameraOpen(true)}
+            />
+          )}
+          <SheetAction
+            icon="document-text-outline"
+            label={t('attachments.kinds.document')}
+            onSelect={() => pickFiles.run('document')}
+          />
+          <SheetAction
+            icon="location-outline"
+            label={t('attachments.kinds.location')}
+            onSelect={() => navigation.navigate('LocationPicker', { conversationId })}
+          />
+        </Sheet>
+      )}
+      {isCameraOpen && (
+        <CameraCapture
+          onFinish={(files) => {
+            setIsCameraOpen(false);
+            selectFiles({ source: 'camera', files });
+          }}
+        />
+      )}
+      {selection !== null && (
+        <FilePreviewSheet
+          selection={selection}
+          onDiscard={discardFiles}
+          onRetake={() => setIsCameraOpen(true)}
+        >
+          {renderCaptionRow(() => sendFiles(selection.files))}
+        </FilePreviewSheet>
+      )}
+      <FileDropZone onReceive={(files) => selectFiles({ source: 'media', files })} />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { LocalFile } from '@/infrastructure/files/files.types';
+
+export interface FileDropZoneProps {
+  onReceive: (files: LocalFile[]) => void;
+}

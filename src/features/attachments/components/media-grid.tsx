@@ -1,0 +1,44 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { useBreakpoint } from '@/theme/use-breakpoint.hook';
+
+import type { FileMessage } from '../file-message.rules';
+import { MediaThumbnail } from './media-thumbnail';
+import { MediaViewer } from './viewer/media-viewer';
+
+export interface FileListProps {
+  messages: FileMessage[];
+  onEndReached: () => void;
+}
+
+export function MediaGrid({ messages, onEndReached }: FileListProps): ReactElement {
+  const columnCount = useBreakpoint('large') ? 5 : 3;
+  const [openMessageId, setOpenMessageId] = useState<string | null>(null);
+  return (
+    <>
+      <LegendList
+        key={columnCount}
+        data={messages}
+        numColumns={columnCount}
+        keyExtractor={(message) => message.id}
+        renderItem={({ item: message }) => (
+          <View className="m-px aspect-square">
+            <MediaThumbnail file={message.attachment} onPress={() => setOpenMessageId(message.id)} />
+          </View>
+        )}
+        recycleItems={false}
+        onEndReached={onEndReached}
+        style={{ flex: 1 }}
+      />
+      {openMessageId !== null && (
+        <MediaViewer
+          messages={messages}
+          initialMessageId={openMessageId}
+          onClose={() => setOpenMessageId(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+export interface VideoPlayerProps {
+  /** When it changes, playback continues at the same position. */
+  url: string;
+  onError: () => void;
+}

@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
+import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { type CameraOutput, type Recorder, usePhotoOutput, useVideoOutput } from 'react-native-vision-camera';
+
+import { MAX_SIZE_MEGABYTES, MEGABYTE_BYTES } from '@/domains/messaging/attachments/attachment.rules';
+import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
+import type { LocalFile } from '@/infrastructure/files/files.types';
+
+/** About five minutes fit the size limit. */
+const VIDEO_BITS_PER_SECOND = 5_000_000;
+/** Leaves room for the index that the recorder writes after it has stopped. */
+const MAX_RECORDING_SIZE_BYTES = (MAX_SIZE_MEGABYTES.video - 5) * MEGABYTE_BYTES;
+const TIMER_INTERVAL_MS = 250;
+const FORMATS = {
+  image: { extension: 'jpg', mime: 'image/jpeg' },
+  video: { extension: 'mp4', mime: 'video/mp4' },
+};
+
+export type CaptureMode = keyof typeof FORMATS;
+
+interface CaptureOptions {
+  mode: CaptureMode;
+  usesFlash: boolean;
+  hasAudio: boolean;
+  onCaptured: (file: LocalFile) => void;
+}
+
+interface CaptureState {
+  output: CameraOutput;
+  /** Null unless a video is being recorded. */
+  recordedMs: number | null;
+  isCapturing: boolean;
+  hasFailed: boolean;
+  startCapture: () => void;
+  stopRecording: () => void;
+}
+
+export function useCameraCapture({ mode, usesFlash, hasAudio, onCaptured }: CaptureOptions): CaptureState {
+  const { fileStore } = useDependencies();
+  const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+  const videoOutput = useVideoOutput({
+    fileType: 'mp4',
+    enableAudio: hasAudio,
+    targetBitRate: VIDEO_BITS_PER_SECOND,
+  });
+  const recorderRef = useRef<Recorder>(null);
+  const [recordedMs, setRecordedMs] = useState<number | null>(null);
+
+  async function takePhoto(): Promise<string> {
+    const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: usesFlash ? 'on' : 'off' }, {});
+    return filePath;
+  }
+
+  async function recordVideo(): Promise<string> {
+    // iPhones default to HEVC, which not every browser plays.
+    if (Platform.OS === 'ios') await videoOutput.setOutputSettings({ codec: 'h264' });
+    const recorder = await videoOutput.createRecorder({ maxFileSize: MAX_RECORDING_SIZE_BYTES });
+    recorderRef.current = recorder;
+    const timer = setInterval(() => setRecordedMs(recorder.recordedDuration * 1000), TIMER_INTERVAL_MS);
+    try {
+      return await new Promise((resolve, reject) => {
+        recorder.startRecording(resolve, reject).catch(reject);
+      });
+    } finally {
+      clearInterval(timer);
+      setRecordedMs(null);
+    }
+  }
+
+  async function captureFile(): Promise<LocalFile> {
+    const uri = `file://${await (mode === 'image' ? takePhoto() : recordVideo())}`;
+    const { extension, mime } = FORMATS[mode];
+    const fileName = `${format(Date.now(), 'yyyy-MM-dd HH.mm.ss')}.${extension}`;
+    return { uri, fileName, mime, sizeBytes: await fileStore.getSize(uri) };
+  }
+
+  const capture = useMutation({ mutationFn: captureFile });
+  const recordingStop = useMutation({ mutationFn: async () => recorderRef.current?.stopRecording() });
+
+  return {
+    output: mode === 'image' ? photoOutput : videoOutput,
+    recordedMs,
+    isCapturing: capture.isPending,
+    hasFailed: capture.isError || recordingStop.isError,
+    // A callback given to `mutate` does not run after the camera has been closed.
+    startCapture: () => capture.mutate(undefined, { onSuccess: (file) => onCaptured(file) }),
+    stopRecording: () => recordingStop.mutate(),
+  };
+}

@@ -1,0 +1,77 @@
+import {
+  MAX_SIZE_MEGABYTES,
+  MEGABYTE_BYTES,
+  type OutgoingFile,
+} from '@/domains/messaging/attachments/attachment.rules';
+import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
+import { splitFileName } from '@/infrastructure/files/file-format.utils';
+import type { JpegOptions, LocalFile } from '@/infrastructure/files/files.types';
+import { logBackgroundError } from '@/infrastructure/logging/error.logger';
+
+const PHOTO_OPTIONS: JpegOptions = { maxEdgePx: 2560, quality: 0.8 };
+const POSTER_OPTIONS: JpegOptions = { maxEdgePx: 1920, quality: 0.8 };
+/** Without GIF and SVG, which would lose their animation and their vectors as a JPEG. */
+const PHOTO_MIME_PATTERN = /^image\/(avif|bmp|heic|heif|jpeg|png|webp)$/;
+
+type PreparationDependencies = Pick<AppDependencies, 'fileStore' | 'mediaProcessor'>;
+
+export interface RefusedFile extends LocalFile {
+  reason: keyof typeof MAX_SIZE_MEGABYTES | 'empty';
+}
+
+export type PreparedFile = OutgoingFile | RefusedFile;
+
+function findRefusal(file: LocalFile, kind: keyof typeof MAX_SIZE_MEGABYTES): RefusedFile | null {
+  if (file.sizeBytes === 0) return { ...file, reason: 'empty' };
+  return file.sizeBytes > MAX_SIZE_MEGABYTES[kind] * MEGABYTE_BYTES ? { ...file, reason: kind } : null;
+}
+
+async function preparePhoto(
+  file: LocalFile,
+  { fileStore, mediaProcessor }: PreparationDependencies,
+): Promise<OutgoingFile> {
+  const image = await mediaProcessor.convertToJpeg(file.uri, PHOTO_OPTIONS);
+  const sizeBytes = await fileStore.getSize(image.uri);
+  fileStore.releaseFile(file.uri);
+  const fileName = `${splitFileName(file.fileName).stem}.jpg`;
+  return { ...image, kind: 'image', fileName, mime: 'image/jpeg', sizeBytes };
+}
+
+async function prepareVideo(
+  file: LocalFile,
+  { mediaProcessor }: PreparationDependencies,
+): Promise<OutgoingFile> {
+  try {
+    const { poster, durationMs } = await mediaProcessor.inspectVideo(file.uri, POSTER_OPTIONS);
+    return {
+      ...file,
+      kind: 'video',
+      durationMs,
+      width: poster.width,
+      height: poster.height,
+      posterUri: poster.uri,
+    };
+  } catch (error) {
+    // The recipient's device may have the codec that this one lacks.
+    logBackgroundError(error);
+    return { ...file, kind: 'video' };
+  }
+}
+
+/** A document is sent byte for byte. */
+export function prepareDocument(file: LocalFile): PreparedFile {
+  return findRefusal(file, 'document') ?? { ...file, kind: 'document' };
+}
+
+/** Prepares a photo or a video. Any other file, and a photo that this device cannot decode, is a document. */
+export async function prepareMedia(
+  file: LocalFile,
+  dependencies: PreparationDependencies,
+): Promise<PreparedFile> {
+  if (file.mime.startsWith('video/')) return findRefusal(file, 'video') ?? prepareVideo(file, dependencies);
+  if (!PHOTO_MIME_PATTERN.test(file.mime)) return prepareDocument(file);
+  return preparePhoto(file, dependencies).catch((error: unknown) => {
+    logBackgroundError(error);
+    return prepareDocument(file);
+  });
+}
