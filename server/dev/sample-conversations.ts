@@ -1,3 +1,4 @@
+import { IntegrityJobs } from '../src/archive/integrity/integrity-jobs.js';
 import { directChatScripts } from './sample-conversations/direct-chats.script.js';
 import { groupChatScripts } from './sample-conversations/group-chats.script.js';
 import { projectAtlasScript } from './sample-conversations/project-atlas.script.js';
@@ -12,4 +13,5 @@ export async function seedSampleConversations(seed: SeedContext): Promise<void> 
     await runScript(seed, script, now);
   }
   seed.clock.set(now);
+  await seed.app.get(IntegrityJobs).checkArchive();
 }

@@ -1,6 +1,10 @@
 import type { SamplePersonKey } from '../sample-people.js';
+import type { SampleFileName } from './sample-files.js';
 
 export interface MessageOptions {
+  /** The step's text, which may be empty, is its caption. */
+  file?: SampleFileName;
+  location?: { lat: number; lng: number; placeLabel: string };
   /** The first words of an earlier message. */
   replyTo?: string;
   editTo?: string;
@@ -23,6 +27,7 @@ export interface ConversationScript {
   title?: string;
   /** The first member creates the conversation. */
   members: [SamplePersonKey, ...SamplePersonKey[]];
+  isArchived?: boolean;
   mutedBy?: SamplePersonKey[];
   /** How many of the last messages a member has received but not read. Everyone else has read them all. */
   unreadCounts?: Partial<Record<SamplePersonKey, number>>;

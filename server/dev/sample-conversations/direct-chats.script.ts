@@ -24,8 +24,13 @@ export const directChatScripts: ConversationScript[] = [
       ],
       0: [
         ['08:58', 'jonas', 'Where should I bring the signed copies?'],
-        ['09:02', 'elena', 'The client entrance, on the Esplanadi side.'],
-        ['09:12', 'jonas', 'I am downstairs with the courier. He needs your signature.'],
+        [
+          '09:02',
+          'elena',
+          '',
+          { location: { lat: 37.76975, lng: -122.4447, placeLabel: 'Client entrance' } },
+        ],
+        ['09:12', 'jonas', '', { file: 'voice-note.m4a' }],
       ],
     },
   },
@@ -84,7 +89,10 @@ export const directChatScripts: ConversationScript[] = [
         ['13:52', 'sofia', 'Not during a live deal, I am afraid.'],
         ['13:55', 'elena', 'I thought so. They go back today.', { reactions: { '👍': ['sofia'] } }],
       ],
-      4: [['09:20', 'sofia', 'The regulator’s team is at the client entrance. I will bring them up.']],
+      4: [
+        ['09:20', 'sofia', 'The regulator’s team is here. I will bring them up.'],
+        ['09:21', 'sofia', '', { location: { lat: 60.16757, lng: 24.94755, placeLabel: 'Helsinki office' } }],
+      ],
     },
   },
   {

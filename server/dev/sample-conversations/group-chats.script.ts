@@ -3,6 +3,7 @@ import type { ConversationScript } from './conversation-script.js';
 export const groupChatScripts: ConversationScript[] = [
   {
     title: 'Credit Committee',
+    isArchived: true,
     members: ['lucas', 'elena', 'henrik', 'ingrid', 'mei', 'katarzyna', 'sofia'],
     days: {
       57: [
@@ -36,6 +37,7 @@ export const groupChatScripts: ConversationScript[] = [
       1: [
         ['15:10', 'ingrid', '@Lucas do we have the exposure figures for the quarter?'],
         ['16:48', 'lucas', 'Exposure is €612m, and every sector is within its limit.'],
+        ['16:49', 'lucas', '', { file: 'q4-exposure.xlsx' }],
       ],
     },
   },
@@ -144,6 +146,7 @@ export const groupChatScripts: ConversationScript[] = [
     days: {
       30: [
         ['09:30', 'charlotte', 'The venue is booked. We expect about 120 investors.'],
+        ['09:31', 'charlotte', '', { file: 'harbour.jpg' }],
         ['09:42', 'henrik', 'Fewer slides and more time for questions than last year, please.'],
       ],
       17: [

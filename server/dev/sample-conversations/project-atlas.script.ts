@@ -2,6 +2,7 @@ import type { ConversationScript } from './conversation-script.js';
 
 export const projectAtlasScript: ConversationScript = {
   title: 'Nordic logistics target',
+  isArchived: true,
   members: ['amara', 'elena', 'jonas', 'lucas', 'mei', 'noah'],
   unreadCounts: { lucas: 1, mei: 1 },
   days: {
@@ -248,7 +249,6 @@ export const projectAtlasScript: ConversationScript = {
     ],
     3: [
       ['13:15', 'mei', 'The funds flow is drafted. @Elena I need your approval for the capital call.'],
-      ['13:16', 'mei', 'The total is €124m.', { isDeleted: true }],
       ['13:17', 'mei', 'The total is €142m, with ten business days of notice.'],
       ['13:42', 'elena', 'Approved. Send it on the day we sign.', { replyTo: 'The funds flow' }],
     ],
@@ -262,10 +262,12 @@ export const projectAtlasScript: ConversationScript = {
       ['16:05', 'amara', 'Two hours on clause 14. They are at 10%, we are at 20%.'],
       ['16:12', 'elena', 'I will call the founder tonight. Neither of us wants to lose this over a cap.'],
       ['16:14', 'jonas', 'The boardroom is booked for the signing, just in case.'],
+      ['18:40', 'priya', '', { file: 'whiteboard.jpg' }],
+      ['18:55', 'elena', 'The view from the room for the signing dinner.', { file: 'harbour.jpg' }],
     ],
     0: [
       ['09:14', 'jonas', 'Their counsel came back on the indemnity cap.'],
-      ['09:20', 'amara', 'SPA redline v7 is in the data room.'],
+      ['09:20', 'amara', '', { file: 'spa-redline.pdf' }],
       [
         '09:31',
         'elena',

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { INestApplicationContext } from '@nestjs/common';
+import { ArchivingService } from '../../src/archive/archiving.service.js';
+import { AttachmentsService } from '../../src/attachments/attachments.service.js';
 import { ConversationManagementService } from '../../src/conversations/conversation-management.service.js';
 import { ConversationsService } from '../../src/conversations/conversations.service.js';
 import { MessageActionsService } from '../../src/messages/message-actions.service.js';
 import { MessageSendService } from '../../src/messages/message-send.service.js';
-import type { Mention, Message } from '../../src/messages/messages.schemas.js';
+import type { Mention, Message, SendMessagePayload } from '../../src/messages/messages.schemas.js';
 import { ReceiptsService } from '../../src/receipts/receipts.service.js';
 import type { ManualClock } from '../manual-clock.js';
 import type { SamplePersonKey, SampleUsers } from '../sample-people.js';
 import type { ConversationScript, GroupAction, MessageOptions } from './conversation-script.js';
+import { importSampleFile } from './sample-files.js';
 import { getTimedSteps } from './script-time.js';
 
 export interface SeedContext {
@@ -43,7 +46,19 @@ function getMessageId(messages: Message[], bodyPrefix: string): string {
   return message.id;
 }
 
-async function sendText(
+async function createKindFields(
+  { app, conversationId }: ScriptContext,
+  senderId: string,
+  { file, location }: MessageOptions,
+): Promise<Omit<SendMessagePayload, 'conversationId' | 'clientId'>> {
+  if (!file) {
+    return { kind: location ? 'location' : 'text', ...location };
+  }
+  const { id, kind } = await importSampleFile(app.get(AttachmentsService), senderId, conversationId, file);
+  return { kind, attachmentId: id };
+}
+
+async function sendMessage(
   context: ScriptContext,
   senderId: string,
   body: string,
@@ -54,7 +69,7 @@ async function sendText(
     conversationId,
     senderId,
     clientId: randomUUID(),
-    kind: 'text',
+    ...(await createKindFields(context, senderId, options)),
     body,
     mentions: findMentions(body, users),
     replyToId: options.replyTo && getMessageId(messages, options.replyTo),
@@ -113,7 +128,7 @@ async function applyMemberState(
 
 async function createConversation(
   seed: SeedContext,
-  { title, members }: ConversationScript,
+  { title, members, isArchived }: ConversationScript,
 ): Promise<ScriptContext> {
   const [creator, ...others] = members;
   const { id: userId, orgId } = seed.users[creator];
@@ -124,6 +139,10 @@ async function createConversation(
       { userId, orgId },
       title ? { type: 'group', title, memberIds } : { type: 'direct', memberIds },
     );
+  if (isArchived) {
+    const admin = { userId: seed.users.amara.id, ipAddress: null };
+    await seed.app.get(ArchivingService).setArchiving(admin, conversation.id, true);
+  }
   return { ...seed, conversationId: conversation.id, members: new Set(members), messages: [] };
 }
 
@@ -136,7 +155,7 @@ export async function runScript(seed: SeedContext, script: ConversationScript, n
     const [, actor, content, options] = step;
     seed.clock.set(time);
     if (typeof content === 'string') {
-      await sendText(context, seed.users[actor].id, content, options);
+      await sendMessage(context, seed.users[actor].id, content, options);
     } else {
       await applyGroupAction(context, seed.users[actor].id, content);
     }

@@ -1,14 +1,13 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DatabaseError } from 'pg';
 import { z } from 'zod';
 import { Clock } from '../common/clock.js';
 import { uuidSchema } from '../common/common.schemas.js';
 import { Database, type Queryable } from '../database/database.js';
+import { isForeignKeyViolation } from '../database/database-errors.js';
 import { HOURLY_SCHEDULE, JobQueue } from '../jobs/job-queue.js';
 import { AttachmentsRepository } from './attachments.repository.js';
 import { FileStorage } from './storage/file-storage.js';
 
-const FOREIGN_KEY_VIOLATION = '23503';
 const REMOVAL_TASK_NAME = 'remove_attachment';
 /** After every mail. */
 const REMOVAL_PRIORITY = 20;
@@ -58,7 +57,7 @@ export class AttachmentRemovalService implements OnModuleInit {
         await this.fileStorage.removeAttachmentFiles(id);
       });
     } catch (error) {
-      if (!(error instanceof DatabaseError && error.code === FOREIGN_KEY_VIOLATION)) {
+      if (!isForeignKeyViolation(error)) {
         throw error;
       }
       await this.repository.clearExpiry(this.database, id);

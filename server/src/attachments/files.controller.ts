@@ -3,6 +3,7 @@ import { ApiBody, ApiConsumes, ApiNoContentResponse, ApiOkResponse, ApiProduces 
 import type { Request, Response } from 'express';
 import { AllowPublic } from '../access/access.decorators.js';
 import { uuidSchema } from '../common/common.schemas.js';
+import { rethrowUnlessDisconnect } from '../http/rethrow-unless-disconnect.js';
 import { AttachmentLinksService, FILES_PATH } from './attachment-links.service.js';
 import {
   fileVariantSchema,
@@ -14,14 +15,6 @@ import { AttachmentsService } from './attachments.service.js';
 import { FileDownloadService } from './file-download.service.js';
 
 const BINARY_SCHEMA = { type: 'string', format: 'binary' } as const;
-const DISCONNECT_CODES: unknown[] = ['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
-
-/** A client that cancels a transfer, or seeks in a video, closes its connection. That is no server error. */
-function rethrowUnlessDisconnect(error: unknown): void {
-  if (!(error instanceof Error && 'code' in error && DISCONNECT_CODES.includes(error.code))) {
-    throw error;
-  }
-}
 
 /** The targets of signed links. The link's token takes the place of the access token. */
 @Controller(`${FILES_PATH}/:id/:variant`)

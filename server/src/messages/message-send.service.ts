@@ -12,6 +12,7 @@ import {
   toQuote,
   type StoredMessage,
 } from '../conversation-store/stored-message.js';
+import { Database } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
 import type { Message, SendMessagePayload } from './messages.schemas.js';
 
@@ -78,11 +79,12 @@ function createDraft(
 
 /** Appends the requested message, unless `sentMessages` shows that it is a retry. */
 function applyRequest(
-  conversation: LockedConversation,
+  conversations: ReadonlyMap<string, LockedConversation>,
   request: SendRequest,
   references: References,
   sentMessages: Map<string, StoredMessage>,
 ): Message {
+  const conversation = getLockedConversation(conversations, request.conversationId);
   const sender = conversation.getActiveMember(request.senderId);
   const key = getDeduplicationKey(request);
   let message = sentMessages.get(key);
@@ -98,6 +100,12 @@ function applyRequest(
       request.originSocketId,
     );
     sentMessages.set(key, message);
+    const { forwarded } = references;
+    if (forwarded) {
+      conversations
+        .get(forwarded.conversationId)
+        ?.recordForward(request.senderId, forwarded, conversation.id);
+    }
   } else if (message.conversationId !== conversation.id || !canReadMessage(sender, message)) {
     throw new ApiError('validation_failed', `clientId ${request.clientId} is already in use`, {
       field: 'clientId',
@@ -111,6 +119,7 @@ export class MessageSendService {
   private readonly queue = new BatchQueue<SendRequest, Message>((requests) => this.commitBatch(requests));
 
   constructor(
+    private readonly database: Database,
     private readonly writer: ConversationWriter,
     private readonly messages: MessagesRepository,
     private readonly attachmentsRepository: AttachmentsRepository,
@@ -121,8 +130,14 @@ export class MessageSendService {
     return this.queue.enqueueRequest(request);
   }
 
-  private commitBatch(requests: SendRequest[]): Promise<(Message | ApiError)[]> {
-    const conversationIds = requests.map((request) => request.conversationId);
+  private async commitBatch(requests: SendRequest[]): Promise<(Message | ApiError)[]> {
+    const forwardReferences = requests.map((request) => ({
+      userId: request.senderId,
+      messageId: request.forwardedFromId,
+    }));
+    // A forward's source is locked too, because its archive records the forward.
+    const sources = await this.messages.findReadableMessages(this.database, forwardReferences);
+    const conversationIds = [...requests, ...sources.values()].map(({ conversationId }) => conversationId);
     return this.writer.changeConversations(conversationIds, async (conversations, transaction) => {
       const duplicates = await this.messages.findSentMessages(transaction, requests);
       const sentMessages = new Map(duplicates.map((message) => [getDeduplicationKey(message), message]));
@@ -130,20 +145,16 @@ export class MessageSendService {
         transaction,
         requests.map((request) => ({ userId: request.senderId, messageId: request.replyToId })),
       );
-      const forwarded = await this.messages.findReadableMessages(
-        transaction,
-        requests.map((request) => ({ userId: request.senderId, messageId: request.forwardedFromId })),
-      );
+      const forwarded = await this.messages.findReadableMessages(transaction, forwardReferences);
       const uploads = await this.attachmentsRepository.findUploads(transaction, requests);
       return requests.map((request, index) => {
         try {
-          const conversation = getLockedConversation(conversations, request.conversationId);
           const references = {
             quoted: quoted.get(index),
             forwarded: forwarded.get(index),
             attachment: uploads.get(index),
           };
-          return applyRequest(conversation, request, references, sentMessages);
+          return applyRequest(conversations, request, references, sentMessages);
         } catch (error) {
           if (error instanceof ApiError) {
             return error;
