@@ -6,8 +6,9 @@ import { createDirectChat, createGroup, getBodies, type Participant } from './pa
 
 const server = useTestServer();
 
-function archiveConversation({ conversationId }: Participant) {
-  return server.database.query('UPDATE conversations SET archived = true WHERE id = $1', [conversationId]);
+async function archiveConversation({ conversationId }: Participant) {
+  const admin = await server.createAdmin();
+  await admin.put(`/admin/conversations/${conversationId}/archiving`, { enabled: true }).expect(200);
 }
 
 describe.each([
