@@ -93,7 +93,7 @@ export class TestOrganisation {
     return connection;
   }
 
-  private async acceptInvitation(email: string) {
+  async acceptInvitation(email: string) {
     const link = new URL(await this.server.mailbox.readPasswordLink(email));
     const token = new URLSearchParams(link.hash.slice(1)).get('token')!;
     await this.createApiClient().post('/auth/set-password', { body: { token, password: PASSWORD } });
