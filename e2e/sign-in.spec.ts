@@ -1,5 +1,6 @@
-import { submitPassword } from './support/auth.actions';
+import { signIn, signOut, submitPassword } from './support/auth.actions';
 import { expect, test } from './support/fixtures';
+import { createDirectChat } from './support/messaging.actions';
 import { ORGANISATION_NAME, PASSWORD } from './support/test-organisation';
 import { DESKTOP } from './support/viewports';
 
@@ -21,6 +22,25 @@ test('a member signs in with the keyboard alone', async ({ organisation, openApp
   await page.keyboard.type(await organisation.server.mailbox.readOneTimeCode(user.email));
 
   await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
+});
+
+test('a link to a chat leads there after sign-in', async ({ organisation, openApp }) => {
+  const chat = await createDirectChat(organisation);
+  const page = await openApp({ path: chat.path });
+
+  await signIn(page, organisation, chat.anna.user.email);
+
+  await expect(page).toHaveURL(chat.path);
+});
+
+test('signing in again leads to Chats, not to the last screen', async ({ organisation, openApp }) => {
+  const { user } = await organisation.createMember('Frida Gross');
+  const page = await openApp({ email: user.email, path: 'settings' });
+  await signOut(page);
+
+  await signIn(page, organisation, user.email);
+
+  await expect(page).toHaveURL('chats');
 });
 
 test('reloading the code screen returns to sign-in', async ({ organisation, openApp }) => {

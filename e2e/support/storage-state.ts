@@ -11,7 +11,8 @@ export async function createSignedInStorageState(
 ) {
   const keyValueStorage = new FakeKeyValueStorage();
   const secretStore = new FakeSecretStore();
-  await new SessionRepository({ keyValueStorage, secretStore }).saveSession(
+  const fileStore = { deleteFiles: () => Promise.resolve() };
+  await new SessionRepository({ keyValueStorage, secretStore, fileStore }).saveSession(
     { serverUrl, accessToken, deviceId, userId: user.id },
     { user, organisation: await api.get('/org') },
   );

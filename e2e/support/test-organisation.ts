@@ -83,7 +83,7 @@ export class TestOrganisation {
     const connection: RealtimeConnection = new RealtimeConnection({
       serverUrl: this.server.url,
       accessToken,
-      connectivity: { isOnline: createStore(() => true) },
+      connectivity: { isOnline: createStore(() => true), networkType: createStore(() => 'unknown') },
       appActivity: new AppActivityTracker(),
       onSessionEnded: () => connection.close(),
     });
