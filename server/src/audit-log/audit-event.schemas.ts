@@ -67,6 +67,13 @@ export const auditEventSchema = z
       oldValues: organisationValuesSchema,
       newValues: organisationValuesSchema,
     }),
+    z.object({
+      type: z.literal('plugin_updated'),
+      name: z.string(),
+      change: z.enum(['enabled', 'disabled', 'edited']),
+      urls: z.array(z.string()),
+      discardedLinkCount: z.int(),
+    }),
 
     z.object({
       type: z.literal('archive_viewed'),
@@ -113,6 +120,7 @@ export const CATEGORY_BY_EVENT_TYPE: Record<AuditEvent['type'], AuditCategory> =
   group_owner_changed: 'group',
   archiving_changed: 'setting',
   organisation_updated: 'setting',
+  plugin_updated: 'setting',
   archive_viewed: 'archive_access',
   archive_searched: 'archive_access',
   archive_exported: 'archive_access',

@@ -3,7 +3,7 @@ import { Database, type Queryable } from '../database/database.js';
 import { formatTsQuery } from '../search/search-tokenizer.js';
 import type { AuditEntry, AuditLogQuery } from './audit-log.schemas.js';
 
-interface AuditFilter extends Pick<AuditLogQuery, 'category' | 'from' | 'to' | 'limit'> {
+interface AuditFilter extends Pick<AuditLogQuery, 'category' | 'from' | 'until' | 'limit'> {
   terms: string[];
   beforeId: number | null;
 }
@@ -36,7 +36,7 @@ export class AuditLogRepository {
   }
 
   /** Returns the newest entries first. */
-  async findEntries({ terms, category, from, to, beforeId, limit }: AuditFilter): Promise<AuditEntry[]> {
+  async findEntries({ terms, category, from, until, beforeId, limit }: AuditFilter): Promise<AuditEntry[]> {
     const rows = await this.database.query<AuditEntryRow>(
       `SELECT id, created_at AS "createdAt", ip_address AS "ipAddress", category, event,
          CASE WHEN actor_id IS NOT NULL
@@ -50,7 +50,7 @@ export class AuditLogRepository {
          AND ($5::bigint IS NULL OR id < $5)
        ORDER BY id DESC
        LIMIT $6`,
-      [terms.length > 0 ? formatTsQuery(terms) : null, category, from, to, beforeId, limit],
+      [terms.length > 0 ? formatTsQuery(terms) : null, category, from, until, beforeId, limit],
     );
     return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
   }

@@ -25,6 +25,6 @@ export type AuditEntryList = z.infer<typeof auditEntryListSchema>;
 export const auditLogQuerySchema = userSearchQuerySchema.extend({
   category: auditCategorySchema.optional(),
   from: timestampSchema.optional().describe('Inclusive'),
-  to: timestampSchema.optional().describe('Exclusive'),
+  until: timestampSchema.optional().describe('Exclusive'),
 });
 export type AuditLogQuery = z.infer<typeof auditLogQuerySchema>;

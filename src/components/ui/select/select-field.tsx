@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../app-text';
-import { Icon } from '../icon';
+import { FieldButton } from '../field-button';
 import { type AnchorPoint, getAnchorPoint } from '../sheet/popover-panel';
 import { OptionSheet, type SelectProps } from './option-sheet';
 
@@ -17,21 +17,11 @@ export function SelectField<Value>({
 
   return (
     <View className="gap-1.5">
-      <AppText variant="secondary" weight="semibold">
-        {label}
-      </AppText>
-      <Pressable
-        role="button"
-        aria-label={`${label}: ${selectedLabel}`}
-        onPress={(event) => {
-          Keyboard.dismiss();
-          setMenu({ anchor: getAnchorPoint(event) });
-        }}
-        className="min-h-[52px] flex-row items-center gap-2.5 rounded-md border border-outline px-3.5 hover:bg-accent/5 active:bg-accent/10"
-      >
-        <AppText className="flex-1">{selectedLabel}</AppText>
-        <Icon name="chevron-down" size={18} />
-      </Pressable>
+      <FieldButton
+        label={label}
+        value={selectedLabel}
+        onPress={(event) => setMenu({ anchor: getAnchorPoint(event) })}
+      />
       {hint !== undefined && (
         <AppText variant="secondary" color="foreground-muted">
           {hint}

@@ -76,6 +76,10 @@ export function getAuditDetails(t: TFunction, dateFormat: DateFormat, event: Aud
     case 'group_created':
     case 'group_members_added':
       return [event.members.map(({ name }) => name).join(t('ui.listSeparator'))];
+    case 'plugin_updated':
+      return event.discardedLinkCount === 0
+        ? event.urls
+        : [...event.urls, t('auditLog.discardedLinks', { count: event.discardedLinkCount })];
     case 'archive_viewed':
     case 'archive_searched':
     case 'archive_exported':

@@ -51,6 +51,8 @@ export function getAuditSentence(t: TFunction, entry: AuditEntry): string {
       });
     case 'organisation_updated':
       return t('auditLog.events.organisation_updated', { actor });
+    case 'plugin_updated':
+      return t(`auditLog.pluginUpdated.${event.change}`, { actor, name: event.name });
     case 'archive_viewed':
       if (event.folder === null) return t('auditLog.viewedFolderList', { actor });
       return t('auditLog.events.archive_viewed', { actor, folder: event.folder.name });

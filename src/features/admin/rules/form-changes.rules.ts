@@ -1,4 +1,3 @@
-import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
 /** Only these are sent, so that saving does not undo what another admin changed in the meantime. */
@@ -6,5 +5,9 @@ export function getChangedValues<Values extends object>(
   initialValues: Values,
   values: Values,
 ): Partial<Values> {
-  return pickBy(values, (value, key) => !isEqual(value, initialValues[key]));
+  const changes: Partial<Values> = {};
+  for (const key in values) {
+    if (!isEqual(values[key], initialValues[key])) changes[key] = values[key];
+  }
+  return changes;
 }

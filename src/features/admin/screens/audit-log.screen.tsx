@@ -6,6 +6,8 @@ import { FilterSelect } from '@/components/ui/select/filter-select';
 import type { TableColumn } from '@/components/ui/table/table.types';
 import { TableText } from '@/components/ui/table/table-text';
 import type { AuditCategory, AuditEntry } from '@/infrastructure/api/api.generated';
+import { DateRangeFilter } from '@/infrastructure/dates/date-range-filter';
+import { type DayRange, toTimeBounds } from '@/infrastructure/dates/day-range.rules';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
 import { AdminPage } from '../components/admin-page';
@@ -27,7 +29,8 @@ export function AuditLogScreen(): ReactElement {
   const { dateLocale } = useLanguage();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<AuditCategory>();
-  const entries = useAuditEntries({ query, category });
+  const [dayRange, setDayRange] = useState<DayRange>();
+  const entries = useAuditEntries({ query, category, ...(dayRange && toTimeBounds(dayRange)) });
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const formatTimestamp = ({ createdAt }: AuditEntry): string =>
     format(createdAt, 'PPpp', { locale: dateLocale });
@@ -61,13 +64,16 @@ export function AuditLogScreen(): ReactElement {
       subtitle={t('auditLog.subtitle', { timeZone: timeZone.replaceAll('_', ' ') })}
       search={{ value: query, onChangeText: setQuery, placeholder: t('auditLog.search') }}
       filters={
-        <FilterSelect
-          label={t('auditLog.event')}
-          anyLabel={t('auditLog.anyEvent')}
-          options={CATEGORIES.map((value) => ({ value, label: t(`auditLog.categories.${value}`) }))}
-          selectedValue={category}
-          onSelect={setCategory}
-        />
+        <>
+          <FilterSelect
+            label={t('auditLog.event')}
+            anyLabel={t('auditLog.anyEvent')}
+            options={CATEGORIES.map((value) => ({ value, label: t(`auditLog.categories.${value}`) }))}
+            selectedValue={category}
+            onSelect={setCategory}
+          />
+          <DateRangeFilter range={dayRange} onChange={setDayRange} />
+        </>
       }
     >
       <AdminTable

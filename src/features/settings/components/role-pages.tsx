@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSession } from '@/domains/session/session.provider';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
@@ -18,10 +19,10 @@ export function RolePages(): ReactElement | null {
   const { t } = useTranslation();
   const openDetail = useOpenDetail();
   const isWide = useBreakpoint('medium');
-  const { roles } = useSession().user;
-  const pages = PAGES.filter((page) => page.roles.some((role) => roles.includes(role)));
+  const { user } = useSession();
+  const pages = PAGES.filter((page) => page.roles.some((role) => user.roles.includes(role)));
 
-  if (isWide || !roles.includes('member') || pages.length === 0) return null;
+  if (isWide || !hasMemberRole(user) || pages.length === 0) return null;
   return (
     <ListGroup>
       {pages.map(({ routeName, icon }) => (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -6,6 +6,9 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { TitleHeader } from '@/components/ui/title-header';
+import { hasMemberRole } from '@/domains/directory/user.utils';
+import { useSession } from '@/domains/session/session.provider';
+import { NotificationsRow } from '@/features/notifications/components/notifications-row';
 import { LANGUAGES } from '@/infrastructure/i18n/language.catalog';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
@@ -16,6 +19,8 @@ import { ProfileCard } from '../components/profile-card';
 import { RolePages } from '../components/role-pages';
 import { useSignOut } from '../hooks/use-sign-out.hook';
 
+type LinkProps = Pick<ComponentProps<typeof ListRow>, 'hasChevron' | 'isSelected' | 'onPress'>;
+
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { language } = useLanguage();
@@ -23,22 +28,15 @@ export function SettingsScreen(): ReactElement {
   const openDetail = useOpenDetail();
   const selectedRouteName = useSelectedRouteName();
   const signOut = useSignOut();
+  const isMember = hasMemberRole(useSession().user);
 
-  const sections = [
-    {
-      routeName: 'Language',
-      icon: 'language',
-      label: t('settings.language.title'),
-      value: LANGUAGES[language].nativeName,
-    },
-    {
-      routeName: 'Appearance',
-      icon: 'contrast',
-      label: t('settings.appearance.title'),
-      value: t(`settings.appearance.${appearance}`),
-    },
-    { routeName: 'Security', icon: 'key', label: t('settings.security.title') },
-  ] as const;
+  function getLinkProps(routeName: 'Language' | 'Appearance' | 'Security'): LinkProps {
+    return {
+      hasChevron: true,
+      isSelected: routeName === selectedRouteName,
+      onPress: () => openDetail('Settings', routeName),
+    };
+  }
 
   return (
     <Screen background="surface" hasBottomInset={false}>
@@ -46,15 +44,20 @@ export function SettingsScreen(): ReactElement {
       <ScrollView contentContainerClassName="gap-4 px-4 pb-6">
         <ProfileCard />
         <ListGroup>
-          {sections.map(({ routeName, ...rowProps }) => (
-            <ListRow
-              key={routeName}
-              {...rowProps}
-              hasChevron
-              isSelected={routeName === selectedRouteName}
-              onPress={() => openDetail('Settings', routeName)}
-            />
-          ))}
+          <ListRow
+            icon="language"
+            label={t('settings.language.title')}
+            value={LANGUAGES[language].nativeName}
+            {...getLinkProps('Language')}
+          />
+          {isMember && <NotificationsRow />}
+          <ListRow
+            icon="contrast"
+            label={t('settings.appearance.title')}
+            value={t(`settings.appearance.${appearance}`)}
+            {...getLinkProps('Appearance')}
+          />
+          <ListRow icon="key" label={t('settings.security.title')} {...getLinkProps('Security')} />
         </ListGroup>
         <RolePages />
         <ListGroup>

@@ -6,6 +6,7 @@ import { useConfirmation } from '@/components/ui/confirm.provider';
 import type { AnchorPoint } from '@/components/ui/sheet/popover-panel';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { SheetAction } from '@/components/ui/sheet/sheet-action';
+import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSession } from '@/domains/session/session.provider';
 import type { AdminGroup, User } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
@@ -27,7 +28,7 @@ export function GroupMemberMenu({ group, user, anchor, onClosed }: GroupMemberMe
   const { api } = useSession();
   const requestConfirmation = useConfirmation();
   const ownerCandidates = group.members.filter(
-    ({ id, active, roles }) => id !== group.ownerId && active && roles.includes('member'),
+    (member) => member.id !== group.ownerId && member.active && hasMemberRole(member),
   );
   const needsOtherOwner = user.id === group.ownerId && ownerCandidates.length > 0;
 

@@ -1,0 +1,218 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createMemberWithPassword, startSignIn, submitPassword } from '../support/sign-in.js';
+import type { TestMember } from '../support/test-member.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+
+let admin: TestMember;
+
+beforeAll(async () => {
+  admin = await server.createAdmin({ displayName: 'Amara Okafor' });
+});
+
+async function getEntries(query: object = {}) {
+  return (await admin.get('/audit-log').query(query).expect(200)).body.items;
+}
+
+async function getLatestEntry() {
+  return (await getEntries({ limit: 1 }))[0];
+}
+
+describe('the member list', () => {
+  beforeAll(async () => {
+    await createMemberWithPassword(server, { displayName: 'Ana', department: 'Tax' });
+    await server.createMember({ displayName: 'Bo', department: 'Tax', roles: ['auditor'] });
+    await server.createMember({ displayName: 'Cy', department: 'Tax', active: false });
+  });
+
+  it.each([
+    [{ status: 'active' }, 'Ana'],
+    [{ status: 'invited' }, 'Bo'],
+    [{ status: 'inactive' }, 'Cy'],
+    [{ role: 'auditor' }, 'Bo'],
+  ])('filters by %j', async (filter, displayName) => {
+    const { body } = await admin.get('/admin/users').query({ query: 'tax', ...filter });
+
+    expect(body).toMatchObject({ items: [{ displayName }], totalCount: 1 });
+  });
+
+  it('continues after the cursor', async () => {
+    const { nextCursor } = (await admin.get('/admin/users?query=tax&limit=2')).body;
+
+    const { body } = await admin.get('/admin/users').query({ query: 'tax', cursor: nextCursor });
+
+    expect(body).toMatchObject({ items: [{ displayName: 'Cy' }], totalCount: 3, nextCursor: null });
+  });
+});
+
+it('signs a member out on all devices', async () => {
+  const phone = await server.createMember();
+  const socket = await (await server.addDevice(phone)).connect();
+
+  await admin.delete(`/admin/users/${phone.id}/devices`).expect(204);
+
+  await socket.waitForDisconnect();
+  await phone.get('/auth/me').expect(401);
+});
+
+describe('a password reset after an e-mail change', () => {
+  async function changeEmail({ id }: TestMember) {
+    await admin.patch(`/admin/users/${id}`, { email: `${id}@other.example` }).expect(200);
+    return `/admin/users/${id}/password-reset`;
+  }
+
+  it('is refused for 24 hours', async () => {
+    const resetPath = await changeEmail(await createMemberWithPassword(server));
+    server.clock.advanceMinutes(24 * 60 - 1);
+
+    expect((await admin.post(resetPath)).body.code).toBe('email_recently_changed');
+  });
+
+  it('is issued after 24 hours', async () => {
+    const resetPath = await changeEmail(await createMemberWithPassword(server));
+    server.clock.advanceDays(1);
+
+    await admin.post(resetPath).expect(204);
+  });
+
+  it('does not delay the invitation of an account without a password', async () => {
+    await admin.post(await changeEmail(await server.createMember())).expect(204);
+  });
+});
+
+describe("the organisation's settings", () => {
+  it('are stored and published to connected members', async () => {
+    const settings = { defaultLanguage: 'de', defaultMapArea: { lat: 47.37, lng: 8.54, zoom: 13 } };
+    const socket = await admin.connect();
+
+    await admin.patch('/admin/organisation', settings).expect(200);
+
+    expect(await socket.waitForEvent('organisation:changed')).toMatchObject(settings);
+    expect((await server.api.get('/org')).body).toMatchObject(settings);
+  });
+
+  it('reject a latitude beyond the pole', async () => {
+    const response = await admin.patch('/admin/organisation', {
+      defaultMapArea: { lat: 91, lng: 0, zoom: 9 },
+    });
+
+    expect(response.body.field).toBe('defaultMapArea.lat');
+  });
+});
+
+describe('the audit log', () => {
+  it('records a sign-in with its address', async () => {
+    const { user } = await createMemberWithPassword(server);
+
+    await server.api.post('/auth/verify', await startSignIn(server, user.email)).expect(200);
+
+    expect(await getLatestEntry()).toMatchObject({
+      actor: { id: user.id, email: user.email },
+      ipAddress: '127.0.0.1',
+      event: { type: 'signed_in', platform: 'ios' },
+    });
+  });
+
+  it.each([
+    ['wrong_password', true],
+    ['account_deactivated', false],
+  ])('records a failed sign-in with the reason %s', async (reason, active) => {
+    const { user } = await createMemberWithPassword(server, { active });
+
+    await submitPassword(server, user.email, 'not the password').expect(401);
+
+    expect(await getLatestEntry()).toMatchObject({ actor: { id: user.id }, event: { reason } });
+  });
+
+  it('records a wrong one-time code', async () => {
+    const request = await startSignIn(server, (await createMemberWithPassword(server)).user.email);
+    const oneTimeCode = request.oneTimeCode === '000000' ? '000001' : '000000';
+
+    await server.api.post('/auth/verify', { ...request, oneTimeCode }).expect(400);
+
+    expect((await getLatestEntry()).event).toEqual({ type: 'sign_in_failed', reason: 'wrong_code' });
+  });
+
+  it('records an unknown username without its text', async () => {
+    await submitPassword(server, 'my secret password').expect(401);
+
+    expect((await getLatestEntry()).event).toEqual({ type: 'sign_in_failed', reason: 'unknown_username' });
+  });
+
+  it('records who changed which values of a member', async () => {
+    const { id, user } = await server.createMember({ title: 'Analyst' });
+
+    await admin.patch(`/admin/users/${id}`, {
+      title: 'Analyst',
+      email: 'moved@bank.example',
+      roles: ['admin'],
+    });
+
+    const { actor, event } = await getLatestEntry();
+    expect(actor.name).toBe('Amara Okafor');
+    expect(event).toEqual({
+      type: 'member_updated',
+      member: { id, name: user.displayName },
+      oldValues: { email: user.email, roles: ['member'] },
+      newValues: { email: 'moved@bank.example', roles: ['admin'] },
+    });
+  });
+
+  it.each([
+    ['password_reset_issued', (id: string) => admin.post(`/admin/users/${id}/password-reset`)],
+    ['devices_signed_out', (id: string) => admin.delete(`/admin/users/${id}/devices`)],
+    ['organisation_updated', () => admin.patch('/admin/organisation', { name: 'Renamed Bank' })],
+  ])('records %s', async (type, sendRequest) => {
+    await sendRequest((await createMemberWithPassword(server)).id);
+
+    expect(await getLatestEntry()).toMatchObject({ actor: { id: admin.id }, event: { type } });
+  });
+
+  it('records nothing for a refused change', async () => {
+    const member = await server.createMember();
+    const previousEntry = await getLatestEntry();
+
+    await admin.patch(`/admin/users/${member.id}`, { email: admin.user.email }).expect(409);
+
+    expect(await getLatestEntry()).toEqual(previousEntry);
+  });
+
+  it('finds an entry by the name that its subject had at the time', async () => {
+    const { id } = await server.createMember({ displayName: 'Zoë Janssen' });
+    await admin.delete(`/admin/users/${id}/devices`);
+    await server.updateUser(id, { displayName: 'Zoë Smit' });
+
+    expect(await getEntries({ query: 'zoe janssen okafor', category: 'member' })).toMatchObject([
+      { event: { type: 'devices_signed_out', member: { name: 'Zoë Janssen' } } },
+    ]);
+  });
+
+  it('filters by period', async () => {
+    const times: string[] = [];
+    for (const name of ['First Bank', 'Second Bank', 'Third Bank']) {
+      server.clock.advanceDays(1);
+      times.push(server.clock.now().toISOString());
+      await admin.patch('/admin/organisation', { name });
+    }
+
+    expect(await getEntries({ from: times[1], until: times[2] })).toMatchObject([
+      { event: { newValues: { name: 'Second Bank' } } },
+    ]);
+  });
+
+  it.each([
+    ['auditor', 200],
+    ['member', 403],
+  ] as const)('answers an account with the role %s with %i', async (role, status) => {
+    await (await server.createMember({ roles: [role] })).get('/audit-log').expect(status);
+  });
+
+  it.each([
+    "UPDATE audit_entries SET actor_name = 'x'",
+    'DELETE FROM audit_entries',
+    'TRUNCATE audit_entries',
+  ])('rejects %s', async (statement) => {
+    await expect(server.database.query(statement)).rejects.toThrow('insert-only');
+  });
+});

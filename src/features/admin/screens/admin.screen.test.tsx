@@ -1,0 +1,112 @@
+import { buildOrganisation } from '@test/account.builders';
+import { createAdminFixture, dealTeam, invitedMei, jonas } from '@test/admin.fixture';
+import { fillField, pressButton, pressByRole } from '@test/user-actions';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+describe('access by role', () => {
+  it('offers a plain member no Admin row', async () => {
+    const { launchApp } = await createAdminFixture();
+    await launchApp({ roles: ['member'] });
+
+    await pressByRole('tab', 'Settings');
+
+    await screen.findByText('Sign out');
+    expect(screen.queryByText('Admin')).toBeNull();
+  });
+
+  it('opens an admin-only account on the members', async () => {
+    const { launchApp } = await createAdminFixture();
+
+    await launchApp({ roles: ['admin'] });
+
+    expect(await screen.findByText('Jonas Weber')).toBeOnTheScreen();
+  });
+
+  it('shows an auditor the audit log as sentences, without the other sections', async () => {
+    const { server, launchApp } = await createAdminFixture();
+    server.handle('get', '/audit-log', () => ({
+      nextCursor: null,
+      items: [
+        {
+          id: 1,
+          createdAt: jonas.createdAt,
+          actor: { id: jonas.id, name: 'Jonas Weber', email: jonas.email },
+          ipAddress: '192.0.2.1',
+          category: 'member',
+          event: {
+            type: 'member_updated',
+            member: { id: invitedMei.id, name: 'Mei Tanaka' },
+            oldValues: { roles: ['member'] },
+            newValues: { roles: ['member', 'admin'] },
+          },
+        },
+      ],
+    }));
+    await launchApp({ roles: ['auditor'] });
+
+    await pressByRole('tab', 'Audit log');
+
+    expect(await screen.findByText('Jonas Weber edited Mei Tanaka')).toBeOnTheScreen();
+    expect(screen.getByText('Role: Member → Member, Admin')).toBeOnTheScreen();
+    expect(screen.queryByText('Organisation')).toBeNull();
+  });
+});
+
+it('removes a member from a group after a confirmation', async () => {
+  const { server, openSection } = await createAdminFixture();
+  server.handle('delete', '/admin/groups/{id}/members/{userId}', () => undefined);
+  await openSection('Groups');
+  await pressButton(/Deal team/);
+  await pressButton(/Mei Tanaka/);
+
+  await pressButton('Remove from group');
+  await screen.findByText('Remove Mei Tanaka?');
+  await pressButton('Remove from group');
+
+  await waitFor(() =>
+    expect(server.getRequests('delete', '/admin/groups/{id}/members/{userId}')).toMatchObject([
+      { path: { id: dealTeam.id, userId: invitedMei.id } },
+    ]),
+  );
+});
+
+it('turns archiving on after a confirmation', async () => {
+  const { server, openSection } = await createAdminFixture();
+  server.handle('put', '/admin/conversations/{id}/archiving', ({ body: { enabled } }) => {
+    const items = [{ ...dealTeam, archived: enabled }];
+    server.handle('get', '/admin/conversations', () => ({ items, nextCursor: null, totalCount: 1 }));
+    return { archived: enabled, archivedSince: null, archiveFolderId: null };
+  });
+  await openSection('Archiving');
+
+  fireEvent(await screen.findByLabelText('Archive Deal team'), 'valueChange', true);
+  await pressButton('Turn archiving on');
+
+  expect(await screen.findByRole('switch', { name: 'Archive Deal team', checked: true })).toBeOnTheScreen();
+});
+
+describe("the organisation's settings", () => {
+  it('save pasted coordinates as the map area', async () => {
+    const { server, openSection } = await createAdminFixture();
+    server.handle('patch', '/admin/organisation', ({ body }) => buildOrganisation(body));
+    await openSection('Organisation');
+    await fillField('Default map area', ' 47.3769, 8.5417 ');
+
+    await pressButton('Save');
+
+    await screen.findByText('Changes saved');
+    expect(server.getRequests('patch', '/admin/organisation').map(({ body }) => body)).toEqual([
+      { defaultMapArea: { lat: 47.3769, lng: 8.5417, zoom: 15 } },
+    ]);
+  });
+
+  it('are not discarded by another section without a question', async () => {
+    const { openSection } = await createAdminFixture();
+    await openSection('Organisation');
+    await fillField('Organisation name', 'Halden Group');
+
+    await pressByRole('tab', 'Groups');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
