@@ -14,6 +14,7 @@ const KEY_PURPOSES = [
   'mail',
   'map-tile',
   'one-time-code',
+  'plugin-credentials',
   'redis-channel',
   'throttle',
   'web-push',

@@ -5,6 +5,7 @@ import { errorCodeSchema } from '../errors/errors.schemas.js';
 import { meetingServerEvents } from '../meetings/meetings.schemas.js';
 import { messagingClientEvents, messagingServerEvents } from '../messaging-events.schemas.js';
 import { organisationSchema } from '../organisation/organisation.schemas.js';
+import { pluginServerEvents } from '../plugins/plugins.schemas.js';
 import { presenceClientEvents, presenceServerEvents } from '../presence/presence.schemas.js';
 import { userSchema } from '../users/users.schemas.js';
 
@@ -26,6 +27,7 @@ export const serverEventsSchema = z
     ...archiveServerEvents,
     ...callServerEvents,
     ...meetingServerEvents,
+    ...pluginServerEvents,
   })
   .meta({ id: 'ServerEvents' });
 export type ServerEvents = z.infer<typeof serverEventsSchema>;

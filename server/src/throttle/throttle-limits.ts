@@ -40,6 +40,11 @@ export function getMeetingCodeLimit(userId: string): ThrottleLimit {
   return { key: `meeting-code:${userId}`, maxAttemptCount: 10, windowMs: 10 * MINUTE_MS };
 }
 
+/** Credentials that a drive or mail server rejected. */
+export function getPluginSignInLimit(userId: string): ThrottleLimit {
+  return { key: `plugin-sign-in:${userId}`, maxAttemptCount: 10, windowMs: PASSWORD_WINDOW_MS };
+}
+
 export function getPasswordChangeLimit(userId: string): ThrottleLimit {
   return { key: `password-change:${userId}`, maxAttemptCount: 10, windowMs: PASSWORD_WINDOW_MS };
 }
