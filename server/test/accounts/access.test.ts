@@ -8,7 +8,17 @@ import { clientEventsSchema } from '../../src/realtime/realtime-events.schemas.j
 import type { HttpMethod, RestClient, TestMember } from '../support/test-member.js';
 import { useTestServer } from '../support/test-server.js';
 
-const PUBLIC_PATHS = ['/health', '/org', '/auth/login', '/auth/resend', '/auth/verify', '/auth/set-password'];
+const PUBLIC_PATHS = [
+  '/health',
+  '/org',
+  '/auth/login',
+  '/auth/resend',
+  '/auth/verify',
+  '/auth/set-password',
+  '/archive/public-key',
+];
+/** The token of a signed link takes the place of the access token. */
+const SIGNED_LINK_PATHS = ['/files/{id}/{variant}', '/archive/download', '/maps/tiles/{zoom}/{x}/{y}'];
 
 const server = useTestServer();
 
@@ -19,7 +29,8 @@ const routes = Object.entries(paths).flatMap(([path, operations]) =>
 const clientEventNames = clientEventsSchema.keyof().options;
 
 async function getErrorCode(client: RestClient, { method, path }: (typeof routes)[number]) {
-  return (await client.request(method, path.replaceAll(/\{\w+\}/g, randomUUID()))).body.code;
+  const url = path.replace('{variant}', 'content').replaceAll(/\{\w+\}/g, randomUUID());
+  return (await client.request(method, url)).body.code;
 }
 
 let auditor: TestMember;
@@ -31,7 +42,7 @@ beforeAll(async () => {
 });
 
 describe('without a token', () => {
-  it.each(routes.filter(({ path }) => !PUBLIC_PATHS.includes(path)))(
+  it.each(routes.filter(({ path }) => ![...PUBLIC_PATHS, ...SIGNED_LINK_PATHS].includes(path)))(
     '$method $path is refused',
     async (route) => {
       expect(await getErrorCode(server.api, route)).toBe('token_invalid');
@@ -49,7 +60,9 @@ describe('an auditor-only account', () => {
   const writeRoutes = routes.filter(({ method, path }) => method !== 'get' && !path.startsWith('/auth/'));
 
   it.each(writeRoutes)('cannot $method $path', async (route) => {
-    expect(await getErrorCode(auditor, route)).toBe('read_only');
+    const expectedCode = SIGNED_LINK_PATHS.includes(route.path) ? 'link_invalid' : 'read_only';
+
+    expect(await getErrorCode(auditor, route)).toBe(expectedCode);
   });
 
   it.each(clientEventNames)('cannot emit %s', async (name) => {
