@@ -12,7 +12,16 @@ export const personSchema = z
 export type Person = z.infer<typeof personSchema>;
 
 const actionSchema = z
-  .enum(['sent', 'edited', 'reaction_added', 'reaction_removed', 'forwarded', 'deletion_rejected'])
+  .enum([
+    'sent',
+    'edited',
+    'reaction_added',
+    'reaction_removed',
+    'forwarded',
+    'deletion_rejected',
+    'sent_by_mail',
+    'saved_to_drive',
+  ])
   .meta({ id: 'ArchiveAction' });
 export type ArchiveAction = z.infer<typeof actionSchema>;
 
@@ -20,6 +29,15 @@ const archivedAttachmentSchema = z
   .object({ id: uuidSchema, fileName: z.string(), mime: z.string(), sizeBytes: z.int(), sha256: z.string() })
   .meta({ id: 'ArchivedAttachment' });
 export type ArchivedAttachment = z.infer<typeof archivedAttachmentSchema>;
+
+const exportDestinationSchema = z
+  .object({
+    pluginName: z.string(),
+    accountLabel: z.string(),
+    targets: z.array(z.string()).describe("A mail's recipients, or the URL of the file on the drive"),
+  })
+  .meta({ id: 'ArchiveExportDestination' });
+export type ExportDestination = z.infer<typeof exportDestinationSchema>;
 
 const detailsSchema = z
   .object({
@@ -30,6 +48,7 @@ const detailsSchema = z
     previousBody: z.string(),
     emoji: z.string(),
     destinationId: uuidSchema.describe('The conversation that the message was forwarded to'),
+    destination: exportDestinationSchema,
     systemEvent: messageSchema.shape.systemEvent.unwrap(),
     people: z
       .array(personSchema)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { parse as parseUuid, v7 as createUuidV7 } from 'uuid';
+import type { ExportDestination } from '../archive/entry.schemas.js';
 import type { ConversationType } from '../conversations/conversations.schemas.js';
 import type { Mention, Message, MessageEventName, SystemEvent } from '../messages/messages.schemas.js';
 import { DeliveryProgress } from './delivery-progress.js';
@@ -34,12 +35,14 @@ export interface MessageChange {
   originSocketId?: string;
 }
 
+export type ExportAction = 'sent_by_mail' | 'saved_to_drive';
+
 /** Something done with a message that changes nothing in its conversation, so that only the archive keeps it. */
 interface ArchivedAction {
-  action: 'forwarded' | 'deletion_rejected';
+  action: 'forwarded' | 'deletion_rejected' | ExportAction;
   actorId: string;
   message: StoredMessage;
-  details?: { destinationId: string };
+  details?: { destinationId: string } | { destination: ExportDestination };
 }
 
 /** `randomUUID` draws on Node's entropy cache; by default `uuid` calls OpenSSL for every id. */
@@ -173,6 +176,16 @@ export class LockedConversation {
   /** Records that `message` of this conversation was copied into the conversation `destinationId`. */
   recordForward(actorId: string, message: StoredMessage, destinationId: string): void {
     this.archivedActions.push({ action: 'forwarded', actorId, message, details: { destinationId } });
+  }
+
+  /** Records that `message` is about to leave Sotto. The caller sends it only after the commit. */
+  recordExport(
+    action: ExportAction,
+    actorId: string,
+    message: StoredMessage,
+    destination: ExportDestination,
+  ): void {
+    this.archivedActions.push({ action, actorId, message, details: { destination } });
   }
 
   /** `automatic` is true when the organisation's setting caused it, not `actorId`. */

@@ -48,12 +48,15 @@ function describeDetails({
   location,
   systemEvent,
   people,
+  destination,
 }: EntryDetails): (string | null | undefined)[] {
   return [
     emoji,
     location?.placeLabel,
     location && `Latitude ${location.lat}, longitude ${location.lng}`,
     ...(systemEvent ? describeParameters(systemEvent) : []),
+    destination &&
+      `To ${destination.targets.join(', ')} through ${destination.pluginName} (${destination.accountLabel})`,
     people && `Members: ${people.map(formatPerson).join(', ')}`,
   ];
 }

@@ -75,6 +75,11 @@ async function verifyFileHashes(files: ZipFiles, hashesByPath: ReadonlyMap<strin
   }
 }
 
+/** `readline` would also split at U+2028, which a message can contain. */
+async function* readEntries(file: FileEntry): AsyncGenerator<StoredEntry> {
+  yield* Readable.from(file.createReadable()).compose(split(JSON.parse));
+}
+
 /** Where a filter skipped entries, the one before `entry` is known only by `previousHash`. */
 function getClaimedPredecessor({ folderId, entryNumber, previousHash }: StoredEntry): ChainHead {
   return { folderId, entryNumber: entryNumber - 1, hash: previousHash };
@@ -126,8 +131,7 @@ export async function verifyExport(zipPath: string, publicKey: KeyObject): Promi
     const hashesByPath = new Map(manifest.files.map(({ path, sha256 }) => [path, sha256]));
     await verifyFileHashes(files, hashesByPath);
     for (const folder of manifest.folders) {
-      const jsonLines = getFile(files, `${folder.directory}/${ENTRIES_FILE_NAME}`).createReadable();
-      const entries = Readable.from(jsonLines).compose(split(JSON.parse));
+      const entries = readEntries(getFile(files, `${folder.directory}/${ENTRIES_FILE_NAME}`));
       await verifyFolder(folder, entries, hashesByPath, isFiltered(manifest));
     }
     return manifest;

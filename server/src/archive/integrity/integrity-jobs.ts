@@ -47,10 +47,10 @@ export class IntegrityJobs implements OnModuleInit {
   async signCheckpoints(): Promise<void> {
     const failures: Failure[] = [];
     for (const folder of await this.folders.findChangedFolders()) {
-      const check = await this.integrity.checkNewEntries(folder);
+      const isSigned = await this.integrity.signNewEntries(folder);
       await this.folders.markVisited(folder.id, folder.entryCount);
-      if (folder.lastCheck?.isValid !== false) {
-        failures.push(...getFailures(check));
+      if (!isSigned && folder.lastCheck?.isValid !== false) {
+        failures.push(...getFailures(await this.integrity.checkFolder(folder.id)));
       }
     }
     await this.reportFailures(failures);

@@ -59,15 +59,11 @@ export class IntegrityService {
     return check;
   }
 
-  /** Verifies only the entries after the latest checkpoint, and signs the new head if they extend it. */
-  async checkNewEntries(folder: CheckedFolder): Promise<FolderCheck> {
+  /** Signs the entries after the latest checkpoint. Returns false, and signs nothing, unless they extend it. */
+  async signNewEntries(folder: CheckedFolder): Promise<boolean> {
     const latest = await this.checkpoints.findLatestCheckpoint(folder.id);
     const chain = await this.verifyAndSign(folder, latest, latest ?? createEmptyHead(folder.id));
-    const check = this.describeCheck(folder, chain);
-    if (!check.result.isValid) {
-      await this.folders.updateLastCheck(folder.id, check.result);
-    }
-    return check;
+    return chain.failure === null;
   }
 
   /** Returns the folders that have checkpoints but are no longer in the database. */

@@ -12,6 +12,7 @@ export interface DayState {
   isSelected?: boolean;
   /** Between the two selected ends of a range. */
   isInRange?: boolean;
+  isDisabled?: boolean;
   hasDot?: boolean;
   /** Replaces the date as the accessible name. */
   label?: string;
@@ -30,7 +31,7 @@ export function CalendarDay({ date, state, onPress }: CalendarDayProps): ReactEl
   const getDayState = use(DayStateContext);
   if (date === undefined) return null;
 
-  const { isSelected = false, isInRange = false, hasDot = false, label } = getDayState(date.dateString);
+  const { isSelected, isInRange, isDisabled, hasDot, label } = getDayState(date.dateString);
   const unselectedClassName = isInRange
     ? 'bg-accent-tint hover:bg-accent-tint'
     : 'bg-accent/0 hover:bg-accent/10';
@@ -38,11 +39,13 @@ export function CalendarDay({ date, state, onPress }: CalendarDayProps): ReactEl
     <Pressable
       role="button"
       aria-label={label ?? dateFormat.formatDate(parseISO(date.dateString))}
+      disabled={isDisabled}
       onPress={() => onPress?.(date)}
       className={clsx(
         'h-11 w-11 items-center justify-center rounded-full border active:opacity-60',
         isSelected ? 'bg-primary hover:bg-primary' : unselectedClassName,
         state === 'today' ? 'border-accent' : 'border-accent/0',
+        isDisabled && 'opacity-30',
       )}
     >
       <AppText

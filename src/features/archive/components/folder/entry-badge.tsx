@@ -12,6 +12,8 @@ const ACTION_TONES: Record<ArchiveAction, Tone> = {
   reaction_added: 'foreground-muted',
   reaction_removed: 'foreground-muted',
   forwarded: 'warning',
+  sent_by_mail: 'warning',
+  saved_to_drive: 'warning',
   deletion_rejected: 'danger',
 };
 

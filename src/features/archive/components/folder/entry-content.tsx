@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { SystemEventText } from '@/domains/messaging/components/system-event-text';
 import { useSession } from '@/domains/session/session.provider';
 import { DocumentCard } from '@/features/attachments/components/document-card';
-import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
+import type { ArchiveEntry, SystemEvent } from '@/infrastructure/api/api.generated';
 import { splitByRanges } from '@/infrastructure/text/text-range.utils';
 
 import { EditDifference } from './edit-difference';
@@ -56,30 +56,52 @@ function MessageContent({ entry }: { entry: ArchiveEntry }): ReactElement {
   );
 }
 
-export function EntryContent({ entry }: { entry: ArchiveEntry }): ReactElement {
+function SystemContent({ entry, event }: { entry: ArchiveEntry; event: SystemEvent }): ReactElement {
   const { t } = useTranslation();
-  const { systemEvent, people = [], previousBody, emoji } = entry.details;
-
-  if (previousBody !== undefined)
-    return <EditDifference previousText={previousBody} text={entry.body ?? ''} />;
-  if (systemEvent !== undefined) {
-    const names = people.map(({ name }) => name).join(t('ui.listSeparator'));
-    return (
-      <AppText selectable variant="secondary" color="foreground-muted">
-        <SystemEventText actorId={entry.senderId} event={systemEvent} />
-        {systemEvent.type === 'archiving_enabled' && `\n${t('archive.entry.members', { names })}`}
-      </AppText>
-    );
-  }
-  if (entry.action === 'sent') return <MessageContent entry={entry} />;
-
-  const { target } = entry;
+  const { people = [] } = entry.details;
+  const actor = { id: entry.senderId, name: entry.senderName };
+  const recordedNames = Object.fromEntries([actor, ...people].map(({ id, name }) => [id, name]));
+  const names = people.map(({ name }) => name).join(t('ui.listSeparator'));
   return (
-    <AppText variant="secondary" color="foreground-muted" numberOfLines={emoji === undefined ? 3 : 1}>
-      {emoji !== undefined && `${emoji}  `}
-      {target === null
-        ? t('archive.entry.unarchivedMessage')
-        : [target.senderName, target.text].filter(Boolean).join(': ')}
+    <AppText selectable variant="secondary" color="foreground-muted">
+      <SystemEventText actorId={actor.id} event={event} recordedNames={recordedNames} />
+      {event.type === 'archiving_enabled' && `\n${t('archive.entry.members', { names })}`}
     </AppText>
   );
+}
+
+/** Quotes the message that was reacted to, passed on or nearly deleted. */
+function ActionContent({ entry: { details, target } }: { entry: ArchiveEntry }): ReactElement {
+  const { t } = useTranslation();
+  const { emoji, destination } = details;
+  return (
+    <>
+      {destination !== undefined && (
+        <AppText selectable variant="secondary">
+          {t('archive.entry.destination', {
+            ...destination,
+            targets: destination.targets.join(t('ui.listSeparator')),
+          })}
+        </AppText>
+      )}
+      <AppText
+        variant="secondary"
+        color="foreground-muted"
+        numberOfLines={emoji === undefined || target === null ? 3 : 1}
+      >
+        {emoji !== undefined && `${emoji}  `}
+        {target === null
+          ? t('archive.entry.unarchivedMessage')
+          : [target.senderName, target.text].filter(Boolean).join(': ')}
+      </AppText>
+    </>
+  );
+}
+
+export function EntryContent({ entry }: { entry: ArchiveEntry }): ReactElement {
+  const { systemEvent, previousBody } = entry.details;
+  if (previousBody !== undefined)
+    return <EditDifference previousText={previousBody} text={entry.body ?? ''} />;
+  if (systemEvent !== undefined) return <SystemContent entry={entry} event={systemEvent} />;
+  return entry.action === 'sent' ? <MessageContent entry={entry} /> : <ActionContent entry={entry} />;
 }

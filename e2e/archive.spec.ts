@@ -1,0 +1,133 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
+
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import {
+  createNumberedBodies,
+  expectDeliveryState,
+  getBubble,
+  getButton,
+  getComposer,
+  openMessageActions,
+  sendText,
+} from './support/messaging.actions';
+import type { TestOrganisation } from './support/test-organisation';
+
+/** Creates an auditor and an archived group, in which Anna Berg has sent `bodies`. */
+async function createArchivedGroup(organisation: TestOrganisation, title: string, bodies: string[] = []) {
+  const { admin } = organisation;
+  const [anna, auditor] = await Promise.all([
+    organisation.createMember('Anna Berg'),
+    organisation.createMember('Ruth Keller', { roles: ['auditor'] }),
+  ]);
+  const { id } = await anna.api.post('/conversations', {
+    body: { type: 'group', title, memberIds: [admin.user.id] },
+  });
+  const { archiveFolderId } = await admin.api.put('/admin/conversations/{id}/archiving', {
+    path: { id },
+    body: { enabled: true },
+  });
+  const socket = await organisation.connectSocket(anna);
+  await Promise.all(
+    bodies.map((body) =>
+      socket.emit('message:send', { conversationId: id, clientId: randomUUID(), kind: 'text', body }),
+    ),
+  );
+  socket.close();
+  return { anna, auditor, chatPath: `chats/${id}`, folderPath: `archive/${archiveFolderId}` };
+}
+
+async function downloadFile(page: Page, buttonName: string) {
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);
+  return download.path();
+}
+
+test('a message in an archived group cannot be deleted and appears in the archive', async ({
+  organisation,
+  openApp,
+}) => {
+  const { anna, chatPath, folderPath } = await createArchivedGroup(organisation, 'Project Birch');
+  const memberPage = await openApp({ email: anna.user.email, path: chatPath });
+  await expect(memberPage.getByRole('log').getByText('Amara Okafor turned on archiving')).toBeVisible();
+
+  await sendText(memberPage, 'Draft ready');
+  await expectDeliveryState(getBubble(memberPage, 'Draft ready'), /Sent|Delivered/);
+  await openMessageActions(getBubble(memberPage, 'Draft ready'));
+
+  await expect(memberPage.getByText('Messages in an archived chat can’t be deleted.')).toBeVisible();
+  await expect(getButton(memberPage, /Delete/)).toHaveCount(0);
+  const adminPage = await openApp({ email: organisation.admin.user.email, path: folderPath });
+  await expect(getBubble(adminPage, 'Draft ready')).toContainText('Anna Berg');
+});
+
+test('an auditor lands in Archive, passes the integrity check and cannot write', async ({
+  organisation,
+  openApp,
+}) => {
+  const { anna, auditor } = await createArchivedGroup(organisation, 'Project Cedar', ['Signed']);
+  const page = await openApp({ email: auditor.user.email });
+
+  await getButton(page, /Project Cedar/).click();
+  await getButton(page, 'Run check').click();
+  const response = await page.request.post(`${organisation.server.url}/conversations`, {
+    headers: { Authorization: `Bearer ${auditor.accessToken}` },
+    data: { type: 'direct', memberIds: [anna.user.id] },
+  });
+
+  await expect(page.getByText('Integrity check passed')).toBeVisible();
+  await expect(getBubble(page, 'Signed')).toBeVisible();
+  await expect(getComposer(page)).toHaveCount(0);
+  expect(response.status()).toBe(403);
+});
+
+test('a long folder opens at its newest entry and scrolls back to its first', async ({
+  organisation,
+  openApp,
+}) => {
+  const { auditor, folderPath } = await createArchivedGroup(
+    organisation,
+    'Project Dune',
+    createNumberedBodies(130),
+  );
+  const page = await openApp({ email: auditor.user.email, path: folderPath });
+  await expect(getBubble(page, 'Item 130.')).toBeInViewport();
+
+  await getBubble(page, 'Item 130.').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -3000);
+    await expect(getBubble(page, 'turned on archiving')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+});
+
+test('verify-export accepts a downloaded export with the downloaded key', async ({
+  organisation,
+  openApp,
+}) => {
+  const { auditor } = await createArchivedGroup(organisation, 'Project Elm', ['Signed']);
+  const page = await openApp({ email: auditor.user.email });
+  await getButton(page, 'Verification key').click();
+  const keyPath = await downloadFile(page, 'Download key');
+  await page.keyboard.press('Escape');
+  await getButton(page, /Project Elm/).click();
+  await getButton(page, 'Export this folder').click();
+  const zipPath = await downloadFile(page, 'Export');
+  await expect(page.getByText('Export complete')).toBeVisible();
+
+  const { stdout } = await promisify(execFile)('npm', [
+    'run',
+    'verify-export',
+    '--prefix',
+    'server',
+    '--',
+    '--public-key',
+    keyPath,
+    zipPath,
+  ]);
+
+  expect(stdout).toContain('The export is intact.');
+  expect(stdout).toContain('Project Elm: 2 of 2 entries');
+});

@@ -1,0 +1,92 @@
+import { Uint8ArrayReader, ZipReader } from '@zip.js/zip.js';
+import { beforeAll } from 'vitest';
+import type { Entry, EntryListQuery } from '../../src/archive/entry.schemas.js';
+import type { Folder } from '../../src/archive/folder.schemas.js';
+import type { IntegrityResult } from '../../src/archive/integrity/integrity.schemas.js';
+import { sendFile } from '../attachments/file-transfers.js';
+import { createGroup, type Participant } from '../messaging/participants.js';
+import type { TestMember } from '../support/test-member.js';
+import type { TestServer } from '../support/test-server.js';
+
+export const DOCUMENT_BYTES = Buffer.from('%PDF-1.7 signed');
+
+export function sendDocument(sender: Participant, fileName = 'SPA v7.pdf') {
+  return sendFile(sender, { fileName, content: DOCUMENT_BYTES });
+}
+
+export async function readZip(bytes: Uint8Array) {
+  const files = new Map<string, Buffer>();
+  for (const entry of await new ZipReader(new Uint8ArrayReader(new Uint8Array(bytes))).getEntries()) {
+    if (!entry.directory) {
+      files.set(entry.filename, Buffer.from(await entry.arrayBuffer()));
+    }
+  }
+  return files;
+}
+
+/** An admin who archives conversations, and an auditor-only account that reads them. */
+class ArchiveFixture {
+  admin!: TestMember;
+  auditor!: TestMember;
+
+  constructor(private readonly server: TestServer) {}
+
+  /** Returns the folder's id. */
+  async setArchiving({ conversationId }: Participant, enabled: boolean): Promise<string> {
+    const response = await this.admin
+      .put(`/admin/conversations/${conversationId}/archiving`, { enabled })
+      .expect(200);
+    return response.body.archiveFolderId;
+  }
+
+  /** The folder starts with one entry, which records that archiving was turned on. */
+  async createArchivedGroup() {
+    const group = await createGroup(this.server);
+    return { ...group, folderId: await this.setArchiving(group.owner, true) };
+  }
+
+  async getFolder(folderId: string): Promise<Folder> {
+    return (await this.auditor.get(`/archive/folders/${folderId}`).expect(200)).body;
+  }
+
+  async getEntries(folderId: string, query: Partial<EntryListQuery> = {}): Promise<Entry[]> {
+    return (await this.auditor.get(`/archive/folders/${folderId}/entries`).query(query).expect(200)).body
+      .items;
+  }
+
+  async getLastEntry(folderId: string) {
+    return (await this.getEntries(folderId)).at(-1);
+  }
+
+  async checkIntegrity(folderId: string): Promise<IntegrityResult> {
+    return (await this.auditor.get(`/archive/folders/${folderId}/integrity`).expect(200)).body;
+  }
+
+  /** `scopePath` is `folders/ID` or `participants/ID`. */
+  async downloadExport(scopePath: string, query: Record<string, string>) {
+    const response = await fetch(
+      `${this.server.url}/archive/${scopePath}/export?${new URLSearchParams(query).toString()}`,
+      {
+        headers: { Authorization: `Bearer ${this.auditor.accessToken}` },
+      },
+    );
+    return { headers: response.headers, bytes: Buffer.from(await response.arrayBuffer()) };
+  }
+
+  /** Runs `statement` as the database's superuser can: with triggers and foreign keys off. */
+  runAsSuperuser(statement: string, values: unknown[]) {
+    return this.server.database.runTransaction(async (transaction) => {
+      await transaction.query('SET LOCAL session_replication_role = replica');
+      await transaction.query(statement, values);
+    });
+  }
+}
+
+export function useArchiveFixture(server: TestServer) {
+  const fixture = new ArchiveFixture(server);
+  beforeAll(async () => {
+    fixture.admin = await server.createAdmin({ displayName: 'Amara' });
+    fixture.auditor = await server.createMember({ displayName: 'Ruth', roles: ['auditor'] });
+  });
+  return fixture;
+}

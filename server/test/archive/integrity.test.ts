@@ -1,0 +1,237 @@
+import { createHash } from 'node:crypto';
+import { appendFile, readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
+import { CheckpointStore } from '../../src/archive/integrity/checkpoint-store.js';
+import { computeEntryHash, createEmptyHead } from '../../src/archive/integrity/entry-hash.js';
+import { IntegrityJobs } from '../../src/archive/integrity/integrity-jobs.js';
+import { listStoredPaths } from '../attachments/file-transfers.js';
+import { useTestServer } from '../support/test-server.js';
+import { sendDocument, useArchiveFixture } from './archive-fixture.js';
+
+const server = useTestServer();
+const archive = useArchiveFixture(server);
+
+const signCheckpoints = () => server.app.get(IntegrityJobs).signCheckpoints();
+const runDailyCheck = () => server.app.get(IntegrityJobs).checkArchive();
+const findLatestCheckpoint = (folderId: string) =>
+  server.app.get(CheckpointStore).findLatestCheckpoint(folderId);
+const getCheckpointPath = (folderId: string) =>
+  join(server.storageDirectory, 'archive-checkpoints', `${folderId}.jsonl`);
+
+/** Returns a folder of six entries, with checkpoints at entries 3 and 6. */
+async function createSignedFolder() {
+  const group = await archive.createArchivedGroup();
+  await group.alice.sendNumbers(2, 3);
+  await signCheckpoints();
+  await group.alice.sendNumbers(4, 6);
+  await signCheckpoints();
+  return group;
+}
+
+function changeBody(folderId: string, entryNumber: number) {
+  return archive.runAsSuperuser(
+    "UPDATE archive_entries SET body = 'Forged' WHERE folder_id = $1 AND entry_number = $2",
+    [folderId, entryNumber],
+  );
+}
+
+/** Makes the hashes and the folder's head agree with the rows, so that the database alone shows no change. */
+async function recomputeChain(folderId: string) {
+  let head = createEmptyHead(folderId);
+  for (const entry of await archive.getEntries(folderId)) {
+    const previousHash = head.hash;
+    head = { ...entry, hash: computeEntryHash({ ...entry, previousHash }) };
+    await archive.runAsSuperuser(
+      "UPDATE archive_entries SET previous_hash = decode($2, 'hex'), hash = decode($3, 'hex') WHERE id = $1",
+      [entry.id, previousHash, head.hash],
+    );
+  }
+  await archive.runAsSuperuser(
+    "UPDATE archive_folders SET entry_count = $2, head_hash = decode($3, 'hex') WHERE id = $1",
+    [folderId, head.entryNumber, head.hash],
+  );
+}
+
+describe('an untouched folder', () => {
+  it('passes the check', async () => {
+    const { folderId } = await createSignedFolder();
+
+    expect(await archive.checkIntegrity(folderId)).toMatchObject({
+      isValid: true,
+      entryCount: 6,
+      failedEntryNumber: null,
+    });
+  });
+
+  it('passes while senders, checks and checkpoints run at once', async () => {
+    const { alice, folderId } = await createSignedFolder();
+
+    const results = await Promise.all(
+      ['a', 'b', 'c', 'd'].map(async (body) => {
+        await alice.editMessage(await alice.sendText(body), 'Edited');
+        const [result] = await Promise.all([archive.checkIntegrity(folderId), signCheckpoints()]);
+        return result.isValid;
+      }),
+    );
+
+    expect(results).toEqual([true, true, true, true]);
+  });
+
+  it('passes after a crash left half a checkpoint', async () => {
+    const { alice, folderId } = await createSignedFolder();
+    await appendFile(getCheckpointPath(folderId), '\n{"folderId":"');
+    await alice.sendText('7');
+
+    expect((await archive.checkIntegrity(folderId)).isValid).toBe(true);
+    expect((await findLatestCheckpoint(folderId))?.entryNumber).toBe(7);
+  });
+});
+
+describe('the database', () => {
+  it.each([
+    "UPDATE archive_entries SET body = ''",
+    'DELETE FROM archive_entries',
+    'TRUNCATE archive_entries',
+  ])('rejects %s', async (statement) => {
+    await expect(server.database.query(statement)).rejects.toThrow('is not allowed');
+  });
+});
+
+describe('the check detects that a superuser', () => {
+  it('changed an entry', async () => {
+    const { folderId } = await createSignedFolder();
+
+    await changeBody(folderId, 5);
+
+    expect(await archive.checkIntegrity(folderId)).toMatchObject({
+      isValid: false,
+      failedEntryNumber: 5,
+      failureReason: 'entry_changed',
+    });
+  });
+
+  it('deleted an entry', async () => {
+    const { folderId } = await createSignedFolder();
+
+    await archive.runAsSuperuser('DELETE FROM archive_entries WHERE folder_id = $1 AND entry_number = 2', [
+      folderId,
+    ]);
+
+    expect(await archive.checkIntegrity(folderId)).toMatchObject({
+      failedEntryNumber: 2,
+      failureReason: 'entry_missing',
+    });
+  });
+
+  it('cut off the tail', async () => {
+    const { folderId } = await createSignedFolder();
+
+    await archive.runAsSuperuser('DELETE FROM archive_entries WHERE folder_id = $1 AND entry_number > 4', [
+      folderId,
+    ]);
+    await recomputeChain(folderId);
+
+    expect(await archive.checkIntegrity(folderId)).toMatchObject({
+      failedEntryNumber: 5,
+      failureReason: 'entry_missing',
+    });
+  });
+
+  it('recomputed the whole chain', async () => {
+    const { folderId } = await createSignedFolder();
+
+    await changeBody(folderId, 4);
+    await recomputeChain(folderId);
+
+    expect(await archive.checkIntegrity(folderId)).toMatchObject({
+      failedEntryNumber: 4,
+      failureReason: 'checkpoint_mismatch',
+    });
+  });
+
+  it('dropped a whole folder', async () => {
+    const { folderId } = await createSignedFolder();
+
+    await archive.runAsSuperuser('DELETE FROM archive_entries WHERE folder_id = $1', [folderId]);
+    await archive.runAsSuperuser('DELETE FROM archive_folders WHERE id = $1', [folderId]);
+
+    const { body: overview } = await archive.auditor.get('/archive/overview');
+    expect(overview.failedFolders).toContainEqual({
+      id: folderId,
+      name: 'Atlas',
+      failedEntryNumber: 1,
+      isMissing: true,
+    });
+    expect(await archive.checkIntegrity(folderId)).toMatchObject({ isValid: false, failedEntryNumber: 1 });
+  });
+
+  it('appended a checkpoint without the signing key', async () => {
+    const { folderId } = await createSignedFolder();
+    const forged = { ...(await findLatestCheckpoint(folderId)), entryNumber: 7 };
+
+    await appendFile(getCheckpointPath(folderId), `\n${JSON.stringify(forged)}`);
+
+    expect((await archive.checkIntegrity(folderId)).failureReason).toBe('checkpoint_forged');
+  });
+});
+
+describe('the checkpoint job', () => {
+  it('does not sign a chain that no longer extends the previous checkpoint', async () => {
+    const { alice, folderId } = await createSignedFolder();
+    await changeBody(folderId, 2);
+    await recomputeChain(folderId);
+    await alice.sendText('7');
+
+    await signCheckpoints();
+
+    expect((await findLatestCheckpoint(folderId))?.entryNumber).toBe(6);
+    expect((await archive.getFolder(folderId)).lastCheck?.failureReason).toBe('checkpoint_mismatch');
+  });
+});
+
+describe('the daily check', () => {
+  it.each(['admin', 'auditor'] as const)('mails a failure to an %s', async (role) => {
+    const { user } = await server.createMember({ roles: [role] });
+    const { owner, folderId } = await createSignedFolder();
+    await owner.patch(owner.conversationPath, { title: `For ${role}` });
+    await changeBody(folderId, 2);
+
+    await runDailyCheck();
+
+    await expect
+      .poll(
+        () =>
+          server.mailer
+            .getMails(user.email)
+            .map(({ text }) => text)
+            .join(),
+        { timeout: 10_000 },
+      )
+      .toContain(`For ${role} (#2)`);
+  });
+
+  it('finds a lost file, and a later check on request still reports it', async () => {
+    const { alice, folderId } = await archive.createArchivedGroup();
+    const [path] = await listStoredPaths(server, (await sendDocument(alice)).attachmentId);
+    await rm(String(path));
+
+    await runDailyCheck();
+
+    expect(await archive.checkIntegrity(folderId)).toMatchObject({
+      failedEntryNumber: 2,
+      failureReason: 'attachment_changed',
+    });
+  });
+});
+
+describe('the example in docs/archive.md', () => {
+  it('has the encoding and hash that the server computes', async () => {
+    const manual = await readFile(new URL('../../../docs/archive.md', import.meta.url), 'utf8');
+    const entry = JSON.parse(String(/^\{"version".*$/m.exec(manual)?.[0]));
+    const encoding = String(/^\["sotto-archive-entry",1,.*$/m.exec(manual)?.[0]);
+
+    expect(computeEntryHash(entry)).toBe(entry.hash);
+    expect(createHash('sha256').update(encoding).digest('hex')).toBe(entry.hash);
+  });
+});

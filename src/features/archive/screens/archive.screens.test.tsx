@@ -1,0 +1,204 @@
+import { buildApiError, buildUser } from '@test/account.builders';
+import {
+  buildArchiveEntry,
+  buildArchiveFolder,
+  buildArchiveOverview,
+  buildIntegrityResult,
+} from '@test/archive.builders';
+import { createFakeDependencies } from '@test/fake-dependencies';
+import { renderSignedInApp } from '@test/render-app';
+import { startStubServer, type StubServer } from '@test/stub-server';
+import { fillField, pressButton, pressByRole } from '@test/user-actions';
+import { waitUntil } from '@test/wait-until';
+import { screen } from '@testing-library/react-native';
+
+import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
+
+const LINK = { url: 'https://chat.halden.example/signed', expiresAt: '2027-01-08T09:15:00.000Z' };
+
+let server: StubServer;
+let dependencies: ReturnType<typeof createFakeDependencies>;
+
+function stubEntries(items: ArchiveEntry[]) {
+  server.handle('get', '/archive/folders/{id}/entries', () => ({ items, nextCursor: null }));
+}
+
+function getLastEntryQuery() {
+  return server.getRequests('get', '/archive/folders/{id}/entries').at(-1)?.query;
+}
+
+function openArchive() {
+  return renderSignedInApp(server, { user: buildUser({ roles: ['auditor'] }), dependencies });
+}
+
+async function openFolder() {
+  await openArchive();
+  await pressButton(/Project Atlas/);
+  await screen.findByText('Archive folder · read-only');
+}
+
+beforeEach(async () => {
+  dependencies = createFakeDependencies();
+  server = await startStubServer();
+  server.handle('get', '/archive/overview', () => buildArchiveOverview());
+  server.handle('get', '/archive/folders', () => ({ items: [buildArchiveFolder()], nextCursor: null }));
+  server.handle('get', '/archive/folders/{id}', () => buildArchiveFolder());
+  stubEntries([buildArchiveEntry()]);
+});
+
+describe('the folder tree', () => {
+  it('warns of a folder that was removed from the database', async () => {
+    const failedFolders = [
+      { id: 'folder-2', name: 'Credit Committee', failedEntryNumber: 1, isMissing: true },
+    ];
+    server.handle('get', '/archive/overview', () => buildArchiveOverview({ failedFolders }));
+
+    await openArchive();
+
+    expect(
+      await screen.findByRole('alert', { name: /“Credit Committee” has been removed/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens a search result among its neighbours', async () => {
+    server.handle('get', '/archive/entries', () => ({ items: [buildArchiveEntry()], nextCursor: null }));
+    await openArchive();
+    await fillField('Search all folders', 'accept');
+
+    await pressButton(/We can accept 12%/);
+
+    expect(await screen.findByRole('button', { name: /^Entry 1282/ })).toBeOnTheScreen();
+    expect(getLastEntryQuery()).toMatchObject({ fromEntryNumber: '1280', order: 'ascending' });
+  });
+});
+
+describe('a folder', () => {
+  it('shows what an edit changed', async () => {
+    const target = { entryNumber: 1281, senderName: 'Jonas Weber', text: 'We can accept 15%' };
+    stubEntries([buildArchiveEntry({ action: 'edited', details: { previousBody: target.text }, target })]);
+
+    await openFolder();
+
+    expect(await screen.findByText('We can accept 15% 12%')).toBeOnTheScreen();
+    expect(screen.getByText('Edit of #1281')).toBeOnTheScreen();
+  });
+
+  it('names the entry at which the integrity check failed', async () => {
+    const lastCheck = buildIntegrityResult({
+      isValid: false,
+      failedEntryNumber: 7,
+      failureReason: 'entry_changed',
+    });
+    await openFolder();
+    server.handle('get', '/archive/folders/{id}/integrity', () => lastCheck);
+    server.handle('get', '/archive/folders/{id}', () => buildArchiveFolder({ lastCheck }));
+
+    await pressButton('Run check');
+
+    expect(await screen.findByText('Integrity check failed at entry 7')).toBeOnTheScreen();
+  });
+
+  it('lists the periods when archiving was off', async () => {
+    const gaps = [{ from: '2026-11-02T12:00:00.000Z', until: '2026-11-09T12:00:00.000Z' }];
+    server.handle('get', '/archive/folders/{id}', () => buildArchiveFolder({ gaps }));
+    await openFolder();
+
+    await pressButton(/1 period without archiving/);
+
+    expect(await screen.findByText(/off from 2 Nov 2026.* to 9 Nov 2026/)).toBeOnTheScreen();
+  });
+
+  it('filters by sender', async () => {
+    const items = [{ id: 'user-noah', name: 'Noah Fischer', email: 'noah@halden.example' }];
+    server.handle('get', '/archive/participants', () => ({ items, nextCursor: null }));
+    await openFolder();
+    await screen.findByText('We can accept 12%');
+    stubEntries([]);
+
+    await pressButton('Any sender');
+    await pressButton(/Noah Fischer/);
+
+    expect(await screen.findByText('No entries match')).toBeOnTheScreen();
+    expect(getLastEntryQuery()?.senderId).toBe('user-noah');
+  });
+
+  it('loads its entries again after a failure', async () => {
+    server.reject('get', '/archive/folders/{id}/entries', buildApiError('internal_error'));
+    await openFolder();
+    await screen.findByText('This didn’t load');
+    stubEntries([buildArchiveEntry()]);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('We can accept 12%')).toBeOnTheScreen();
+  });
+
+  it('opens an attachment', async () => {
+    const attachment = {
+      id: 'file-1',
+      fileName: 'SPA.pdf',
+      mime: 'application/pdf',
+      sizeBytes: 900,
+      sha256: '',
+    };
+    stubEntries([buildArchiveEntry({ kind: 'document', body: null, details: { attachment } })]);
+    server.handle('get', '/archive/folders/{id}/entries/{entryNumber}/attachment-link', () => LINK);
+    await openFolder();
+
+    await pressButton(/SPA\.pdf/);
+
+    await waitUntil(() => dependencies.fileStore.saveDownload.mock.calls.length > 0);
+    expect(dependencies.fileStore.saveDownload.mock.calls[0]?.[0]).toMatchObject({
+      url: LINK.url,
+      fileName: 'SPA.pdf',
+    });
+  });
+});
+
+describe('an export', () => {
+  async function startExport() {
+    server.handle('get', '/archive/export-summary', () => ({
+      folderCount: 1,
+      entryCount: 3,
+      attachmentBytes: 0,
+      files: [{ format: 'csv' as const, fileName: 'Project Atlas.csv', mime: 'text/csv' }],
+    }));
+    server.handle('get', '/archive/export-link', () => LINK);
+    await pressButton('Export this folder');
+    await screen.findByText('3 entries');
+    await pressByRole('radio', /CSV/);
+    await pressButton('Export');
+    await waitUntil(() => dependencies.fileStore.saveDownload.mock.calls.length > 0);
+    return server.getRequests('get', '/archive/export-link')[0]!.query;
+  }
+
+  it("requests the chosen format with the folder's filter", async () => {
+    await openFolder();
+    await fillField('Search this folder', 'accept');
+
+    expect(await startExport()).toMatchObject({
+      scope: 'folder',
+      id: 'folder-1',
+      format: 'csv',
+      query: 'accept',
+    });
+  });
+
+  it('shows its progress', async () => {
+    await openFolder();
+    const { exportId = '' } = await startExport();
+
+    server.realtime.publish('archive:export-progress', { exportId, percent: 40 });
+
+    expect(await screen.findByText('40% exported')).toBeOnTheScreen();
+  });
+
+  it('says when it did not finish', async () => {
+    await openFolder();
+    const { exportId = '' } = await startExport();
+
+    server.realtime.publish('archive:export-ended', { exportId, isComplete: false });
+
+    expect(await screen.findByRole('alert', { name: /The export didn’t finish/ })).toBeOnTheScreen();
+  });
+});
