@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSessionState, useSignInState } from '@/domains/session/session.provider';
@@ -9,7 +9,8 @@ import { AppLockProvider } from '@/features/settings/app-lock.provider';
 import { useTheme } from '@/theme/theme.provider';
 
 import { getAuthScreens } from './auth.routes';
-import { getSignedInLinking, signedOutLinking } from './linking.config';
+import { getSignedInLinking } from './linking.config';
+import { PendingLink } from './pending-link';
 import { RootStack } from './root-stack';
 import { SignedInNavigator } from './signed-in.navigator';
 
@@ -17,12 +18,14 @@ export function RootNavigator(): ReactElement | null {
   const { colorScheme, colors } = useTheme();
   const sessionState = useSessionState();
   const signInState = useSignInState();
+  const [pendingLink] = useState(() => new PendingLink());
   usePushSignOut();
   if (sessionState.status === 'restoring') return null;
 
   // A mailed link also opens in a browser where someone is signed in.
   const showsAuthScreens = sessionState.status === 'signedOut' || signInState.passwordToken !== null;
   const isMember = sessionState.status === 'signedIn' && hasMemberRole(sessionState.session.user);
+  const signedInLinking = getSignedInLinking(isMember);
   const navigationTheme: Theme = {
     ...DefaultTheme,
     dark: colorScheme === 'dark',
@@ -32,9 +35,13 @@ export function RootNavigator(): ReactElement | null {
     <NavigationContainer
       key={showsAuthScreens ? 'signedOut' : 'signedIn'}
       theme={navigationTheme}
-      linking={showsAuthScreens ? signedOutLinking : getSignedInLinking(isMember)}
+      linking={showsAuthScreens ? pendingLink.signedOutLinking : signedInLinking}
+      initialState={showsAuthScreens ? undefined : pendingLink.getTargetState(signedInLinking)}
       documentTitle={{ enabled: false }}
-      onReady={hideSplashScreen}
+      onReady={() => {
+        pendingLink.handleNavigatorReady(showsAuthScreens);
+        hideSplashScreen();
+      }}
     >
       {showsAuthScreens ? (
         <RootStack.Navigator screenOptions={{ headerShown: false }}>

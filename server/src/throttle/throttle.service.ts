@@ -41,10 +41,6 @@ export class ThrottleService implements OnModuleInit {
     }
   }
 
-  refundAttempt(limits: ThrottleLimit[]): Promise<void> {
-    return this.decrementAttemptCounts(limits);
-  }
-
   /** Reverts `consumeAttempt`, so that only wrong guesses count. */
   async decrementAttemptCounts(limits: ThrottleLimit[]): Promise<void> {
     for (const limit of limits) {

@@ -6,6 +6,7 @@ import { useRequiredContext } from '@/infrastructure/use-required-context.hook';
 
 import { PresenceService } from './presence.service';
 import { UserService } from './user.service';
+import { hasMemberRole } from './user.utils';
 
 interface Directory {
   users: UserService;
@@ -18,7 +19,7 @@ const DirectoryContext = createContext<Directory | null>(null);
 export function DirectoryProvider({ children }: PropsWithChildren): ReactNode {
   const { user, api, realtime, cache } = useSession();
   const { appActivity } = useDependencies();
-  const isMember = user.roles.includes('member');
+  const isMember = hasMemberRole(user);
   const directory = useMemo(() => {
     const dependencies = { api, realtime, cache, appActivity };
     return { users: new UserService(dependencies), presence: new PresenceService(dependencies) };

@@ -2,6 +2,7 @@ import { throttle } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand';
 
+import { isRetryableError } from '@/infrastructure/api/api.errors';
 import type { Presence, PresenceEntry } from '@/infrastructure/api/api.generated';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { Observable, Unsubscribe } from '@/infrastructure/observable.types';
@@ -11,6 +12,7 @@ import { ReferenceCounter } from './reference.counter';
 
 const MAX_SUBSCRIPTION_COUNT = 300;
 const SUBSCRIBE_INTERVAL_MS = 200;
+const RETRY_INTERVAL_MS = 5000;
 
 interface PresenceState {
   presences: Record<string, Presence>;
@@ -26,6 +28,9 @@ export class PresenceService {
     SUBSCRIBE_INTERVAL_MS,
     { edges: ['trailing'] },
   );
+  private readonly scheduleRetry = throttle(this.scheduleSubscription, RETRY_INTERVAL_MS, {
+    edges: ['trailing'],
+  });
   private readonly watchers = new ReferenceCounter(this.scheduleSubscription);
   private subscribedIds: string[] = [];
 
@@ -43,6 +48,7 @@ export class PresenceService {
         this.store.setState({ presences: {} });
         this.scheduleSubscription();
       }),
+      this.scheduleRetry.cancel,
     ];
   }
 
@@ -70,8 +76,15 @@ export class PresenceService {
     const userIds = this.watchers.getIds().slice(-MAX_SUBSCRIPTION_COUNT).sort();
     if (isEqual(userIds, this.subscribedIds)) return;
     this.subscribedIds = userIds;
-    const { items } = await this.dependencies.realtime.emit('presence:subscribe', { userIds });
-    this.store.setState({ presences: indexByUserId(items) });
+    const { realtime } = this.dependencies;
+    try {
+      const { items } = await realtime.emit('presence:subscribe', { userIds });
+      this.store.setState({ presences: indexByUserId(items) });
+    } catch (error) {
+      this.subscribedIds = [];
+      if (isRetryableError(error) && realtime.status.getState() === 'connected') this.scheduleRetry();
+      throw error;
+    }
   }
 }
 

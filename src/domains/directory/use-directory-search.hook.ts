@@ -8,11 +8,12 @@ import { matchesQuery } from '@/infrastructure/text/text-match.utils';
 
 import { useDirectory } from './directory.provider';
 import { type PagedSearchState, usePagedSearch } from './use-paged-search.hook';
+import { hasMemberRole } from './user.utils';
 
 const STALE_TIME_MS = 30_000;
 
-function isActiveMember({ active, roles }: User): boolean {
-  return active && roles.includes('member');
+function isActiveMember(user: User): boolean {
+  return user.active && hasMemberRole(user);
 }
 
 function searchKnownUsers(users: User[], query: string): User[] {

@@ -3,14 +3,16 @@ import { useEffect, useMemo, useState } from 'react';
 
 const DEBOUNCE_DELAY_MS = 200;
 
-interface PagedSearchOptions<Item> {
+interface PagedSearchOptions<Item, Extra> {
   queryKey: QueryKey;
   query: string;
   staleTimeMs: number;
+  /** How long the results of an earlier query stay in memory. */
+  gcTimeMs?: number;
   fetchPage: (
     query: string,
     cursor: string | undefined,
-  ) => Promise<{ items: Item[]; nextCursor: string | null }>;
+  ) => Promise<{ items: Item[]; nextCursor: string | null } & Extra>;
 }
 
 export interface PagedSearchState {
@@ -22,12 +24,17 @@ export interface PagedSearchState {
 }
 
 /** Runs a cursor-paged search once `query` has stopped changing. */
-export function usePagedSearch<Item>({
+export function usePagedSearch<Item, Extra = unknown>({
   queryKey,
   query,
   staleTimeMs,
+  gcTimeMs,
   fetchPage,
-}: PagedSearchOptions<Item>): PagedSearchState & { items: Item[] } {
+}: PagedSearchOptions<Item, Extra>): PagedSearchState & {
+  items: Item[];
+  firstPage: Extra | undefined;
+  hasMore: boolean;
+} {
   const trimmedQuery = query.trim();
   const [debouncedQuery, setDebouncedQuery] = useState(trimmedQuery);
 
@@ -44,6 +51,7 @@ export function usePagedSearch<Item>({
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
     staleTime: staleTimeMs,
+    gcTime: gcTimeMs,
     // Someone is waiting for the result, so a failure is shown at once.
     retry: false,
   });
@@ -53,5 +61,5 @@ export function usePagedSearch<Item>({
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   };
   const isLoading = items.length === 0 && (isFetching || debouncedQuery !== trimmedQuery);
-  return { items, isLoading, error, loadMore, refetch };
+  return { items, firstPage: data?.pages[0], hasMore: hasNextPage, isLoading, error, loadMore, refetch };
 }

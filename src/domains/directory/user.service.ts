@@ -3,6 +3,7 @@ import { throttle } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand';
 
+import { MAX_IDS_PER_REQUEST } from '@/infrastructure/api/api.constants';
 import { isRetryableError } from '@/infrastructure/api/api.errors';
 import type { User, UserList } from '@/infrastructure/api/api.generated';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
@@ -13,7 +14,6 @@ import { ReferenceCounter } from './reference.counter';
 
 const CACHE_KEY = 'users';
 const MAX_CACHED_USER_COUNT = 800;
-const MAX_IDS_PER_REQUEST = 100;
 const BATCH_INTERVAL_MS = 10;
 const RETRY_INTERVAL_MS = 5000;
 const SAVE_INTERVAL_MS = 2000;

@@ -58,11 +58,16 @@ export class MessagingClient {
       }),
       appActivity.state.subscribe((state, previousState) => {
         if (state === 'background') this.saveChanges();
-        if (previousState === 'background') void this.resumeSync();
+        if (previousState === 'background') this.handleForeground();
       }),
     ];
     void this.resumeSync();
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  private handleForeground(): void {
+    this.drafts.restoreDrafts().catch(logBackgroundError);
+    void this.resumeSync();
   }
 
   private async resumeSync(): Promise<void> {
@@ -71,7 +76,7 @@ export class MessagingClient {
   }
 
   private async restoreState(): Promise<void> {
-    // Drafts come first: a composer mounts as soon as its conversation is known, and reads its draft once.
+    // Drafts come first, since a composer mounts as soon as its conversation is known.
     await this.drafts.restoreDrafts().catch(logBackgroundError);
     await this.history.restoreList().catch(logBackgroundError);
     await this.receipts.restorePendingReads().catch(logBackgroundError);

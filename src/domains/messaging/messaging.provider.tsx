@@ -11,11 +11,20 @@ export const MessagingContext = createContext<MessagingClient | null>(null);
 /** Mounted inside a signed-in session, and only for an account with the member role. */
 export function MessagingProvider({ children }: PropsWithChildren): ReactNode {
   const { user, api, realtime, cache, queryClient } = useSession();
-  const { appActivity, createUuid } = useDependencies();
+  const { appActivity, createUuid, fileStore } = useDependencies();
   const client = useMemo(
     () =>
-      new MessagingClient({ userId: user.id, api, realtime, cache, queryClient, appActivity, createUuid }),
-    [user.id, api, realtime, cache, queryClient, appActivity, createUuid],
+      new MessagingClient({
+        userId: user.id,
+        api,
+        realtime,
+        cache,
+        queryClient,
+        appActivity,
+        createUuid,
+        fileStore,
+      }),
+    [user.id, api, realtime, cache, queryClient, appActivity, createUuid, fileStore],
   );
 
   useEffect(() => client.start(), [client]);

@@ -22,6 +22,8 @@ export interface MessagingState {
   /** Where the conversation list came from; null until the cache or the server has supplied one. */
   listSource: 'cache' | 'server' | null;
   syncError: Error | null;
+  /** The server's time minus this device's, as of the latest sync. */
+  serverClockOffsetMs: number;
   /** The summaries to refetch. The count reveals an invalidation that occurs during the refetch. */
   invalidationCounts: Record<string, number>;
   /** Advances on each change that has no revision (removal, mute, read), to reject the responses in flight. */
@@ -45,6 +47,7 @@ export function createMessagingStore(): MessagingStore {
     conversations: {},
     listSource: null,
     syncError: null,
+    serverClockOffsetMs: 0,
     invalidationCounts: {},
     epochs: {},
     timelines: {},

@@ -11,3 +11,11 @@ export function incrementCounts(counts: Record<string, number>, ...keys: string[
   for (const key of keys) incremented[key] = (counts[key] ?? 0) + 1;
   return incremented;
 }
+
+/** Returns the keys that were added, removed or given another value. */
+export function getChangedKeys<Value>(
+  current: Record<string, Value>,
+  previous: Record<string, Value>,
+): string[] {
+  return Object.keys({ ...previous, ...current }).filter((key) => current[key] !== previous[key]);
+}

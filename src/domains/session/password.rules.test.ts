@@ -1,4 +1,4 @@
-import { findPasswordProblem } from './password.rules';
+import { findPasswordErrorCode } from './password.rules';
 
 it.each([
   [11, 'tooShort'],
@@ -6,5 +6,5 @@ it.each([
   [256, null],
   [257, 'tooLong'],
 ])('judges a password of %i code points as %s', (length, expected) => {
-  expect(findPasswordProblem('🔑'.repeat(length))).toBe(expected);
+  expect(findPasswordErrorCode('🔑'.repeat(length))).toBe(expected);
 });

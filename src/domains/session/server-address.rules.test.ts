@@ -24,8 +24,8 @@ it.each([
   ['http://192.168.1.20:3000', 'insecure'],
   ['http://localhost.halden.example', 'insecure'],
   ['http://127.0.0.1.halden.example', 'insecure'],
-])('rejects %j as %s', (address, problem) => {
-  expect(() => parseServerAddress(address)).toThrow(`The server address is ${problem}`);
+])('rejects %j as %s', (address, errorCode) => {
+  expect(() => parseServerAddress(address)).toThrow(`The server address is ${errorCode}`);
 });
 
 it('accepts plain HTTP for the trusted origin', () => {

@@ -20,7 +20,7 @@ export class SessionConnection {
   readonly queryClient = createQueryClient();
 
   constructor(
-    private readonly dependencies: AppDependencies,
+    dependencies: AppDependencies,
     readonly credentials: Credentials,
     readonly cache: DeviceCache,
     private readonly listeners: SessionListeners,
@@ -36,11 +36,13 @@ export class SessionConnection {
     this.realtime.subscribe('user:changed', (user) => {
       if (user.id === this.credentials.userId) this.listeners.onProfileChanged({ user });
     });
+    this.realtime.subscribe('organisation:changed', (organisation) =>
+      this.listeners.onProfileChanged({ organisation }),
+    );
     this.realtime.status.subscribe((status) => {
       if (status === 'connected') this.refreshServerData().catch(logBackgroundError);
     });
     this.realtime.open();
-    this.dependencies.pushGateway?.register(this.credentials.deviceId).catch(logBackgroundError);
   }
 
   close(): Promise<void> {

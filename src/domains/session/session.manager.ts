@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
+import { hasMemberRole } from '@/domains/directory/user.utils';
 import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { Observable, Unsubscribe } from '@/infrastructure/observable.types';
@@ -57,26 +58,27 @@ export class SessionManager {
   }
 
   private async applyStoredRecord(): Promise<void> {
-    const { credentials, end } = await this.repository.loadRecord();
+    const { credentials, sessionEnd } = await this.repository.loadRecord();
     if (this.connection) {
       if (this.connection.credentials.accessToken === credentials?.accessToken) return;
-      await this.closeSession(end);
+      await this.closeSession(sessionEnd);
     }
 
-    const account = credentials && (await this.repository.loadAccount(credentials.userId));
+    const account = credentials && (await this.repository.loadAccount(credentials));
     if (credentials && account) {
       this.openSession(credentials, account.profile, account.cache);
     } else {
-      // Completes a sign-out that was interrupted, or that this tab's last writes overtook.
-      await this.repository.deleteAccountData(end);
-      await this.closeSession(end);
+      // Completes a sign-out that was interrupted, or that ended before this tab's last writes.
+      await this.repository.deleteAccountData(sessionEnd);
+      await this.closeSession(sessionEnd);
     }
   }
 
   private openSession(credentials: Credentials, profile: Profile, cache: DeviceCache): Session {
     const connection: SessionConnection = new SessionConnection(this.dependencies, credentials, cache, {
       onSessionEnded: (reason) => {
-        this.endSession(connection, { reason, userId: credentials.userId }).catch(logBackgroundError);
+        const { serverUrl, userId } = credentials;
+        this.endSession(connection, { reason, serverUrl, userId }).catch(logBackgroundError);
       },
       onProfileChanged: (changes) => this.updateProfile(connection, changes),
     });
@@ -104,7 +106,13 @@ export class SessionManager {
     if (profile === currentProfile) return;
 
     this.store.setState({ status: 'signedIn', session: { ...state.session, ...profile } }, true);
-    connection.cache.set(PROFILE_CACHE_KEY, profile).catch(logBackgroundError);
+    this.transitions.enqueue(() => this.saveProfile(connection, profile)).catch(logBackgroundError);
+  }
+
+  private async saveProfile(connection: SessionConnection, profile: Profile): Promise<void> {
+    if (connection !== this.connection) return;
+    await connection.cache.set(PROFILE_CACHE_KEY, profile);
+    if (!hasMemberRole(profile.user)) await this.repository.deleteMemberData(connection.credentials);
   }
 
   /** Does not wait for the server, so that the device is also cleared while offline. */
@@ -113,18 +121,22 @@ export class SessionManager {
     return this.endSession(connection);
   }
 
-  private endSession(connection: SessionConnection, end?: SessionEnd): Promise<void> {
+  private endSession(connection: SessionConnection, sessionEnd?: SessionEnd): Promise<void> {
     return this.transitions.enqueue(async () => {
       // A late 401 of an earlier session must not end the current one.
       if (connection !== this.connection) return;
-      await this.closeSession(end);
-      await this.repository.deleteSession(end);
+      // Nor the one that another browser tab has begun since.
+      const { credentials } = await this.repository.loadRecord();
+      if (credentials?.accessToken !== connection.credentials.accessToken) return this.applyStoredRecord();
+
+      await this.closeSession(sessionEnd);
+      await this.repository.deleteSession(sessionEnd);
     });
   }
 
-  private async closeSession(end?: SessionEnd): Promise<void> {
+  private async closeSession(sessionEnd?: SessionEnd): Promise<void> {
     await this.closeConnection();
-    this.store.setState({ status: 'signedOut', endReason: end?.reason ?? null }, true);
+    this.store.setState({ status: 'signedOut', endReason: sessionEnd?.reason ?? null }, true);
   }
 
   private async closeConnection(): Promise<void> {

@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { CloseSheetContext } from './sheet.context';
+import { useIsAppInactive } from './use-is-app-inactive.hook';
 import type { SheetTransition } from './use-sheet-transition.hook';
 
 interface SheetModalProps extends SheetTransition {
@@ -27,6 +28,8 @@ export function SheetModal({
 }: SheetModalProps): ReactElement {
   const { t } = useTranslation();
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  // On iOS, the app switcher protection blurs the root view but not a modal above it.
+  const isHidden = useIsAppInactive() && Platform.OS === 'ios';
 
   return (
     <Modal
@@ -39,7 +42,7 @@ export function SheetModal({
     >
       <CloseSheetContext value={closeSheet}>
         {/* On Android a modal is a separate window, which the app's gesture root does not cover. */}
-        <GestureHandlerRootView>
+        <GestureHandlerRootView style={{ flex: 1, opacity: isHidden ? 0 : 1 }}>
           <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
             <Pressable
               role="button"

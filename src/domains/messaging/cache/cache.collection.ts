@@ -1,5 +1,7 @@
 import type { DeviceCache } from '@/infrastructure/storage/device.cache';
 
+import { getChangedKeys } from '../record.utils';
+
 /** Values of one type, each under its own cache key, so that two browser tabs never overwrite each other's. */
 export class CacheCollection<Value> {
   constructor(
@@ -35,9 +37,8 @@ export class CacheCollection<Value> {
 
   /** Writes the values that differ between the two records and removes those that `current` lacks. */
   async saveChanges(current: Record<string, Value>, previous: Record<string, Value>): Promise<void> {
-    const changedIds = Object.keys({ ...previous, ...current }).filter((id) => current[id] !== previous[id]);
     await Promise.all(
-      changedIds.map((id) => {
+      getChangedKeys(current, previous).map((id) => {
         const value = current[id];
         return value === undefined ? this.remove(id) : this.set(id, value);
       }),

@@ -83,6 +83,39 @@ it('erases the messages of a group after removal from it', async () => {
   expect([...device.storage.values.values()].join()).not.toContain('Confidential');
 });
 
+describe('deleted text', () => {
+  async function setUpStoredMessage(earlierMessageCount: number) {
+    const chat = await setUpOpenChat(earlierMessageCount);
+    const message = chat.backend.sendText(PEER_ID, chat.chatId, 'Confidential');
+    await advanceTime(PRELOAD_DELAY_MS + SAVE_INTERVAL_MS);
+    const getStoredText = () => [...chat.device.storage.values.values()].join();
+    expect(getStoredText()).toContain('Confidential');
+    return { ...chat, message, getStoredText };
+  }
+
+  it('is erased after a jump into the history', async () => {
+    const { backend, device, chatId, message, getStoredText } = await setUpStoredMessage(300);
+    await device.client.timelines.loadAround(chatId, 10);
+
+    backend.deleteMessage(PEER_ID, message.id);
+    await advanceTime(PRELOAD_DELAY_MS + SAVE_INTERVAL_MS);
+
+    expect(getStoredText()).not.toContain('Confidential');
+  });
+
+  it('is erased from a conversation that is not preloaded', async () => {
+    const { backend, device, message, getStoredText } = await setUpStoredMessage(0);
+    await device.terminate();
+    backend.deleteMessage(PEER_ID, message.id);
+    range(10).forEach(() => backend.createGroup(PEER_ID, 'Group', [USER_ID]));
+
+    await device.restart();
+    await advanceTime(PRELOAD_DELAY_MS + SAVE_INTERVAL_MS);
+
+    expect(getStoredText()).not.toContain('Confidential');
+  });
+});
+
 it('stays within about 2 MB', async () => {
   const { backend, device } = await setUpChat();
   const groupIds = range(100).map(() => backend.createGroup(PEER_ID, 'Group', [USER_ID]));

@@ -7,6 +7,7 @@ import type { DeviceCache } from '@/infrastructure/storage/device.cache';
 
 import { CoalescingQueue } from '../coalescing.queue';
 import { invalidateConversations } from '../conversations/conversation.reducers';
+import { getLatestRevision } from '../conversations/conversation.rules';
 import { sortByActivity } from '../conversations/conversation-list.rules';
 import type { MessagingState, MessagingStore } from '../messaging.store';
 import { keepNewest, type Timeline } from '../timeline/timeline.rules';
@@ -46,6 +47,8 @@ function countFittingValues(values: unknown[], maxSizeBytes: number): number {
 export class HistoryCache {
   private readonly timelines: CacheCollection<CachedTimeline>;
   private readonly queue = new CoalescingQueue();
+  /** The revision through which `updateTimeline` has updated each stored timeline. */
+  private readonly updatedRevisions = new Map<string, number>();
   private readonly savedValues = new WeakSet<object>();
   private readonly scheduleSave = throttle(() => void this.saveChanges(), SAVE_INTERVAL_MS, {
     edges: ['trailing'],
@@ -82,6 +85,26 @@ export class HistoryCache {
   async readTimeline({ id, membership }: Conversation): Promise<Timeline | null> {
     const cached = await this.timelines.get(id).catch(logBackgroundError);
     return cached?.joinedSequence === membership.joinedSequence ? cached.timeline : null;
+  }
+
+  getTimelineIds(): Promise<string[]> {
+    return this.timelines.getIds();
+  }
+
+  /** Replaces the stored timeline with the result of `update`, or removes it when that is null. */
+  async updateTimeline(
+    conversation: Conversation,
+    update: (stored: Timeline) => Promise<Timeline | null>,
+  ): Promise<void> {
+    const { id } = conversation;
+    const revision = getLatestRevision(conversation);
+    if (this.updatedRevisions.get(id) === revision) return;
+
+    const stored = await this.readTimeline(conversation);
+    const updated = stored && (await update(stored));
+    if (!updated || !(id in this.store.getState().conversations)) await this.timelines.remove(id);
+    else if (updated !== stored) await this.saveTimeline(conversation, updated);
+    this.updatedRevisions.set(id, revision);
   }
 
   saveChanges(): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 
+import { refreshDraftQuote } from '../drafts/draft.rules';
 import type { MessagingState } from '../messaging.store';
 import { incrementCounts, omitKeys } from '../record.utils';
 import { setTimeline } from '../timeline/timeline.reducers';
@@ -60,7 +61,7 @@ function applyMessageToSummary(state: MessagingState, message: Message): Messagi
 /** Applies a message from a live event, an acknowledgement or a response, whether or not it arrives in order. */
 export function receiveMessage(state: MessagingState, message: Message): MessagingState {
   const { conversationId, revision } = message;
-  const nextState = applyMessageToSummary(state, message);
+  const nextState = refreshDraftQuote(applyMessageToSummary(state, message), message);
   const timeline = state.timelines[conversationId];
   if (!timeline) return nextState;
   const changes = { messages: [message], afterRevision: revision - 1, throughRevision: revision };

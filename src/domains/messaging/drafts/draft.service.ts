@@ -1,4 +1,5 @@
 import { throttle } from 'es-toolkit/function';
+import { pick } from 'es-toolkit/object';
 
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { Unsubscribe } from '@/infrastructure/observable.types';
@@ -7,7 +8,8 @@ import type { DeviceCache } from '@/infrastructure/storage/device.cache';
 import { CacheCollection } from '../cache/cache.collection';
 import { CoalescingQueue } from '../coalescing.queue';
 import type { Draft, MessagingStore } from '../messaging.store';
-import { omitKeys } from '../record.utils';
+import { getChangedKeys, omitKeys } from '../record.utils';
+import { hasDraftContent } from './draft.rules';
 
 const SAVE_INTERVAL_MS = 500;
 
@@ -33,23 +35,29 @@ export class DraftService {
     return [unsubscribe, this.scheduleSave.cancel];
   }
 
-  async restoreDrafts(): Promise<void> {
-    this.savedDrafts = await this.storedDrafts.getAll();
-    this.store.setState(({ drafts }) => ({ drafts: { ...this.savedDrafts, ...drafts } }));
+  /** Loads the stored drafts, which another browser tab may have changed. Unsaved changes take precedence. */
+  restoreDrafts(): Promise<void> {
+    return this.queue.enqueue(async () => {
+      const storedDrafts = await this.storedDrafts.getAll();
+      const { drafts } = this.store.getState();
+      const unsavedIds = getChangedKeys(drafts, this.savedDrafts);
+      this.savedDrafts = storedDrafts;
+      this.store.setState({
+        drafts: { ...omitKeys(storedDrafts, ...unsavedIds), ...pick(drafts, unsavedIds) },
+      });
+    });
   }
 
-  /** A draft with neither text nor a quote is removed, like null. */
-  saveDraft(conversationId: string, draft: Draft | null): void {
-    const hasContent = draft !== null && (draft.body.trim() !== '' || draft.quote !== null);
-    this.store.setState(({ drafts }) => ({
-      drafts: hasContent ? { ...drafts, [conversationId]: draft } : omitKeys(drafts, conversationId),
-    }));
+  /** A draft with neither text nor a quote is kept in memory only. */
+  saveDraft(conversationId: string, draft: Draft): void {
+    this.store.setState(({ drafts }) => ({ drafts: { ...drafts, [conversationId]: draft } }));
   }
 
   saveChanges(): Promise<void> {
     return this.queue
       .enqueueOnce('save', async () => {
-        const { drafts } = this.store.getState();
+        const entries = Object.entries(this.store.getState().drafts);
+        const drafts = Object.fromEntries(entries.filter(([, draft]) => hasDraftContent(draft)));
         await this.storedDrafts.saveChanges(drafts, this.savedDrafts);
         this.savedDrafts = drafts;
       })

@@ -14,6 +14,8 @@ export function useMessageSearch(
     queryKey: [...messagingQueryKeys.search, conversationId],
     query,
     staleTimeMs: 0,
+    // A repeated query would otherwise show messages that were deleted in between.
+    gcTimeMs: 0,
     fetchPage: async (debouncedQuery, cursor) =>
       debouncedQuery === ''
         ? { items: [], nextCursor: null }

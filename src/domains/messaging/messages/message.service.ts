@@ -14,9 +14,17 @@ export class MessageService {
   ) {}
 
   start(): Unsubscribe[] {
-    return (['message:new', 'message:edited', 'message:deleted'] as const).map((event) =>
+    const unsubscribe = this.store.subscribe((state, previous) => {
+      const hasRemoval =
+        state.conversations !== previous.conversations &&
+        Object.keys(previous.conversations).some((id) => !(id in state.conversations));
+      // An invalidated summary can mean a missed deletion.
+      if (hasRemoval || state.invalidationCounts !== previous.invalidationCounts) this.invalidateSearch();
+    });
+    const eventSubscriptions = (['message:new', 'message:edited', 'message:deleted'] as const).map((event) =>
       this.dependencies.realtime.subscribe(event, (message) => this.storeMessage(message)),
     );
+    return [unsubscribe, ...eventSubscriptions];
   }
 
   async editMessage(id: string, body: string, mentions: Mention[]): Promise<void> {
@@ -43,8 +51,11 @@ export class MessageService {
 
   private storeMessage(message: Message): void {
     this.store.setState((state) => receiveMessage(state, message));
-    // Search results hold their own copy of the deleted text.
-    if (message.deletedAt)
-      void this.dependencies.queryClient.invalidateQueries({ queryKey: messagingQueryKeys.search });
+    if (message.deletedAt) this.invalidateSearch();
+  }
+
+  /** Search results hold their own copy of each message's text. */
+  private invalidateSearch(): void {
+    void this.dependencies.queryClient.invalidateQueries({ queryKey: messagingQueryKeys.search });
   }
 }

@@ -271,3 +271,13 @@ describe('membership changes and stale responses', () => {
     expect(device.getState().conversations[group.id]).toBeDefined();
   });
 });
+
+it('measures the offset of the server clock', async () => {
+  const { device } = await setUpChat();
+  const serverTime = new Date(Date.now() - 180_000).toISOString();
+  device.network.host.handle('get', '/sync', () => ({ items: [], serverTime }));
+
+  await device.client.sync.synchronise();
+
+  expect(device.getState().serverClockOffsetMs).toBe(-180_000);
+});

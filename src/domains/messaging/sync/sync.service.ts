@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 
+import { MAX_IDS_PER_REQUEST } from '@/infrastructure/api/api.constants';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { Unsubscribe } from '@/infrastructure/observable.types';
 
@@ -10,7 +11,6 @@ import { getRetryDelayMs } from '../retry.rules';
 import { receiveRefetch, receiveSyncEntries } from './sync.reducers';
 
 const MEAN_SYNC_INTERVAL_MS = 60_000;
-const MAX_IDS_PER_REQUEST = 100;
 
 /** Keeps the conversation summaries equal to the server's, whichever events were missed. */
 export class SyncService {
@@ -48,7 +48,8 @@ export class SyncService {
 
   private async fetchChanges(): Promise<void> {
     const requestState = this.store.getState();
-    const { items } = await this.dependencies.api.get('/sync');
+    const { items, serverTime } = await this.dependencies.api.get('/sync');
+    this.store.setState({ serverClockOffsetMs: Date.parse(serverTime) - Date.now() });
     this.store.setState((state) => receiveSyncEntries(state, requestState, items));
     await this.refetchInvalidated();
     this.store.setState({ listSource: 'server', syncError: null });

@@ -2,6 +2,7 @@ import type { Conversation, Message, MessagePage } from '@/infrastructure/api/ap
 import type { ApiRequest } from '@/infrastructure/api/api.types';
 
 import { getLatestRevision, hasUnreadBefore } from '../conversations/conversation.rules';
+import { refreshDraftQuote } from '../drafts/draft.rules';
 import type { MessagingStore } from '../messaging.store';
 import type { MessagingDependencies } from '../messaging.types';
 import { removeTimeline, setTimeline } from './timeline.reducers';
@@ -55,12 +56,20 @@ export class TimelineLoader {
   async catchUp(): Promise<void> {
     const timeline = this.getTimeline();
     if (!timeline) return;
-    const missedCount = getLatestRevision(this.conversation) - timeline.throughRevision;
+    const missedCount = this.countMissedRevisions(timeline);
     if (missedCount <= 0) return;
     if (missedCount > MAX_CATCH_UP_REVISION_COUNT) return this.loadInitialPage();
 
     const changes = await this.fetchChanges(timeline.throughRevision);
     this.updateTimeline((current) => current && applyChanges(current, changes));
+  }
+
+  /** Catches up a timeline that is not in memory. Resolves with null when it is too far behind. */
+  async catchUpStored(stored: Timeline): Promise<Timeline | null> {
+    const missedCount = this.countMissedRevisions(stored);
+    if (missedCount <= 0) return stored;
+    if (missedCount > MAX_CATCH_UP_REVISION_COUNT) return null;
+    return applyChanges(stored, await this.fetchChanges(stored.throughRevision));
   }
 
   async loadBefore(sequence: number): Promise<void> {
@@ -82,6 +91,10 @@ export class TimelineLoader {
   async findFirstSequence(fromTimestamp: string): Promise<number | null> {
     const { items } = await this.fetchPage({ fromTimestamp, limit: 1 });
     return items.at(0)?.sequence ?? null;
+  }
+
+  private countMissedRevisions({ throughRevision }: Timeline): number {
+    return getLatestRevision(this.conversation) - throughRevision;
   }
 
   private async loadInitialPage(): Promise<void> {
@@ -126,9 +139,14 @@ export class TimelineLoader {
     return { messages: [...messagesById.values()], afterRevision, throughRevision };
   }
 
-  private fetchPage(query: PageQuery): Promise<MessagePage> {
+  private async fetchPage(query: PageQuery): Promise<MessagePage> {
     const path = { id: this.conversation.id };
-    return this.api.get('/conversations/{id}/messages', { path, query: { limit: PAGE_SIZE, ...query } });
+    const page = await this.api.get('/conversations/{id}/messages', {
+      path,
+      query: { limit: PAGE_SIZE, ...query },
+    });
+    this.store.setState((state) => page.items.reduce(refreshDraftQuote, state));
+    return page;
   }
 
   /** Does nothing once the membership under which the operation started has ended. */

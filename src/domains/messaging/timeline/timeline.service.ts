@@ -40,7 +40,10 @@ export class TimelineService {
 
   /** Loads the most recently active conversations, so that they open at once and can be read offline. */
   readonly schedulePreload = throttle(
-    () => void this.preloadRecent().catch(logBackgroundError),
+    () =>
+      void this.preloadRecent()
+        .then(() => this.catchUpStored())
+        .catch(logBackgroundError),
     PRELOAD_DELAY_MS,
     { edges: ['trailing'] },
   );
@@ -61,7 +64,11 @@ export class TimelineService {
         if (hasChanged) void this.refreshTimeline(id);
       }
     });
-    return [unsubscribe, this.schedulePreload.cancel];
+    return [
+      unsubscribe,
+      this.dependencies.realtime.subscribe('message:deleted', () => this.schedulePreload()),
+      this.schedulePreload.cancel,
+    ];
   }
 
   /** Keeps the timeline loaded until the returned function is called. */
@@ -125,6 +132,17 @@ export class TimelineService {
       if (id in this.store.getState().conversations)
         await this.runOperation(id, (loader) => this.loadAndCatchUp(loader));
       this.store.setState(evictClosedTimelines);
+    }
+  }
+
+  /** Erases deleted text from the stored timelines that no timeline in memory overwrites. */
+  private async catchUpStored(): Promise<void> {
+    for (const id of await this.history.getTimelineIds()) {
+      const { conversations, timelines } = this.store.getState();
+      if (!(id in conversations) || timelines[id]?.hasNewer === false) continue;
+      await this.runOperation(id, (loader) =>
+        this.history.updateTimeline(loader.conversation, (stored) => loader.catchUpStored(stored)),
+      );
     }
   }
 

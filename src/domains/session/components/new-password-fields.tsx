@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NEXT_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/components/form/field-presets';
 import { FormField } from '@/components/form/form-field';
 
-import { findPasswordProblem, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../password.rules';
+import { findPasswordErrorCode, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../password.rules';
 
 const LENGTH_LIMITS = { minLength: MIN_PASSWORD_LENGTH, maxLength: MAX_PASSWORD_LENGTH };
 
@@ -20,8 +20,8 @@ export function NewPasswordFields({ onSubmit }: { onSubmit: () => void }): React
   const { control, setFocus } = useFormContext<NewPasswordValues>();
 
   function validatePassword(password: string): string | true {
-    const problem = findPasswordProblem(password);
-    return problem === null || t(`auth.newPassword.${problem}`, LENGTH_LIMITS);
+    const errorCode = findPasswordErrorCode(password);
+    return errorCode === null || t(`auth.newPassword.${errorCode}`, LENGTH_LIMITS);
   }
 
   return (

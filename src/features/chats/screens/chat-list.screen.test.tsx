@@ -30,7 +30,7 @@ it('loads the list again after a failure', async () => {
   await fixture.openChats();
   await screen.findByText('The server ran into a problem. Please try again.');
   const retryButton = screen.getByLabelText('Retry');
-  fixture.server.handle('get', '/sync', () => ({ items: [] }));
+  fixture.server.handle('get', '/sync', () => ({ items: [], serverTime: new Date().toISOString() }));
 
   await userEvent.press(retryButton);
 

@@ -1,28 +1,22 @@
-import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
+import type { Dispatch, SetStateAction } from 'react';
 
-import { useDraft } from '@/domains/messaging/hooks/use-draft.hook';
 import { useMessagingState } from '@/domains/messaging/hooks/use-messaging-state.hook';
-import { createQuote } from '@/domains/messaging/message.rules';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
-import type { Draft } from '@/domains/messaging/messaging.store';
+import type { Draft, MessagingState } from '@/domains/messaging/messaging.store';
 
 export const EMPTY_DRAFT: Draft = { body: '', mentions: [], quote: null };
 
-/** A conversation's draft as state. Every change is saved, and its quote follows edits and deletion. */
+/** A conversation's draft in the messaging store, with the interface of `useState`. */
 export function useDraftState(conversationId: string): [Draft, Dispatch<SetStateAction<Draft>>] {
-  const { drafts } = useMessaging();
-  const [draft, setDraft] = useState(useDraft(conversationId) ?? EMPTY_DRAFT);
-  const { quote } = draft;
-  const revisedMessage = useMessagingState(
-    ({ timelines }) =>
-      quote &&
-      timelines[conversationId]?.messages.find(
-        ({ id, revision }) => id === quote.id && revision > quote.revision,
-      ),
-  );
-  if (revisedMessage) setDraft({ ...draft, quote: createQuote(revisedMessage) });
+  const { drafts, store } = useMessaging();
+  const selectDraft = (state: MessagingState): Draft => state.drafts[conversationId] ?? EMPTY_DRAFT;
 
-  useEffect(() => drafts.saveDraft(conversationId, draft), [conversationId, draft, drafts]);
+  function setDraft(update: SetStateAction<Draft>): void {
+    drafts.saveDraft(
+      conversationId,
+      typeof update === 'function' ? update(selectDraft(store.getState())) : update,
+    );
+  }
 
-  return [draft, setDraft];
+  return [useMessagingState(selectDraft), setDraft];
 }

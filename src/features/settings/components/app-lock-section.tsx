@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 
 import { ListGroup } from '@/components/ui/list-group';
 import { SectionLabel } from '@/components/ui/section-label';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { useToast } from '@/components/ui/toast.provider';
-
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
+
 import type { AppLockService } from '../services/app-lock.service';
-import { SwitchRow } from './switch-row';
 
 export function AppLockSection({ appLock }: { appLock: AppLockService }): ReactElement {
   const { t } = useTranslation();

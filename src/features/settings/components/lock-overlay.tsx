@@ -1,25 +1,36 @@
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Modal, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Logo } from '@/components/ui/logo';
+import type { ConfirmOptions } from '@/components/ui/sheet/confirm-sheet';
+import { useSession } from '@/domains/session/session.provider';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
-import { logBackgroundError } from '@/infrastructure/logging/error.logger';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
+import { createSignOutConfirmation } from '../hooks/use-sign-out.hook';
 import type { AppLockService } from '../services/app-lock.service';
 
 export function LockOverlay({ appLock }: { appLock: AppLockService }): ReactElement {
   const { t } = useTranslation();
+  const { cache, signOut } = useSession();
   const isForeground = useStore(useDependencies().appActivity.state, (state) => state !== 'background');
   const hasPrompted = useRef(false);
-  const unlockApp = useCallback(() => {
-    appLock.unlockApp(t('settings.appLock.unlockPrompt')).catch(logBackgroundError);
-  }, [appLock, t]);
+  const [isScreenLockMissing, setIsScreenLockMissing] = useState(false);
+  // Shown inline, because the overlay covers sheets and toasts.
+  const [confirmation, setConfirmation] = useState<ConfirmOptions | null>(null);
+
+  const { run: unlockApp } = useAction(async () => {
+    const result = await appLock.unlockApp(t('settings.appLock.unlockPrompt'));
+    setIsScreenLockMissing(result === 'noScreenLock');
+  });
+  const requestSignOut = useAction(async () => setConfirmation(await createSignOutConfirmation(t, cache)));
+  const confirmSignOut = useAction(() => signOut());
 
   useEffect(() => {
     // Prompts once only: cancelling Android's passcode screen is itself a return to the foreground.
@@ -29,24 +40,47 @@ export function LockOverlay({ appLock }: { appLock: AppLockService }): ReactElem
     unlockApp();
   }, [isForeground, unlockApp]);
 
+  const description = t(
+    isScreenLockMissing ? 'settings.appLock.noScreenLock' : 'settings.appLock.lockedDescription',
+  );
+
   return (
     <TopLayer>
       <StatusBar style="light" />
-      <View className="flex-1 items-center justify-center gap-2 bg-brand p-8">
+      <ScrollView
+        className="bg-brand"
+        contentContainerClassName="grow items-center justify-center gap-2 px-8 py-16"
+      >
         <Logo size={96} />
         <AppText role="heading" variant="title" color="on-primary" className="text-center">
-          {t('settings.appLock.lockedTitle')}
+          {confirmation?.title ?? t('settings.appLock.lockedTitle')}
         </AppText>
-        <AppText color="on-primary-muted" className="pb-6 text-center">
-          {t('settings.appLock.lockedDescription')}
+        <AppText aria-live="polite" color="on-primary-muted" className="pb-6 text-center">
+          {confirmation?.message ?? description}
         </AppText>
-        <Button
-          label={t('settings.appLock.unlock')}
-          icon="finger-print"
-          variant="tonal"
-          onPress={unlockApp}
-        />
-      </View>
+        <View className="w-full max-w-xs gap-3">
+          {confirmation ? (
+            <>
+              <Button
+                label={confirmation.confirmLabel}
+                variant="danger"
+                onPress={() => confirmSignOut.run()}
+              />
+              <Button label={t('common.cancel')} variant="tonal" onPress={() => setConfirmation(null)} />
+            </>
+          ) : (
+            <>
+              <Button
+                label={t('settings.appLock.unlock')}
+                icon="finger-print"
+                variant="tonal"
+                onPress={() => unlockApp()}
+              />
+              <Button label={t('settings.signOut.label')} onPress={() => requestSignOut.run()} />
+            </>
+          )}
+        </View>
+      </ScrollView>
     </TopLayer>
   );
 }

@@ -6,6 +6,8 @@ import { startStubServer, type StubServer } from '@test/stub-server';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { LOCK_GRACE_PERIOD_MS } from '../services/app-lock.service';
+
 const phone = buildDevice({ name: 'iPhone 17', isCurrent: true });
 const browser = buildDevice({ platform: 'web', name: 'Windows' });
 let server: StubServer;
@@ -102,8 +104,32 @@ describe('app lock', () => {
     await turnOnSwitch('App lock');
     deviceSecurity.authenticateUser.mockResolvedValueOnce(false);
     await act(async () => appActivity.state.setState('background'));
-    await act(async () => appActivity.state.setState('active'));
+    const returnTimeMs = Date.now() + LOCK_GRACE_PERIOD_MS;
+    await act(async () => {
+      const getTime = jest.spyOn(Date, 'now').mockReturnValue(returnTimeMs);
+      appActivity.state.setState('active');
+      getTime.mockRestore();
+    });
+    return { deviceSecurity };
   }
+
+  it('says why it cannot unlock after the screen lock was removed', async () => {
+    const { deviceSecurity } = await returnToLockedApp();
+    deviceSecurity.hasScreenLock.mockResolvedValue(false);
+
+    await pressButton('Unlock');
+
+    expect(await screen.findByText(/Set up a screen lock/)).toBeOnTheScreen();
+  });
+
+  it('signs out without unlocking', async () => {
+    await returnToLockedApp();
+
+    await pressButton('Sign out');
+    await pressButton('Sign out now');
+
+    await waitFor(() => expect(server.getRequests('post', '/auth/logout')).toHaveLength(1));
+  });
 
   it('hides the content while authentication fails', async () => {
     await returnToLockedApp();

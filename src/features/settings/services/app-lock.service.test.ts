@@ -3,7 +3,7 @@ import { waitUntil } from '@test/wait-until';
 
 import { DeviceCache } from '@/infrastructure/storage/device.cache';
 
-import { AppLockService } from './app-lock.service';
+import { AppLockService, LOCK_GRACE_PERIOD_MS } from './app-lock.service';
 
 async function startAppLock(dependencies = createFakeDependencies()) {
   const { deviceSecurity, appActivity, keyValueStorage } = dependencies;
@@ -37,11 +37,42 @@ it('is locked at launch once enabled', async () => {
   expect(relaunchedAppLock.state.getState().status).toBe('locked');
 });
 
-it('reports the content as in the background while locked', async () => {
+async function returnFromBackground(durationMs: number, clockChangeMs = 0) {
   const { appLock, dependencies } = await startEnabledAppLock();
+  jest.useFakeTimers();
+  dependencies.appActivity.state.setState('background');
+  jest.advanceTimersByTime(durationMs);
+  jest.setSystemTime(Date.now() + clockChangeMs);
+  dependencies.appActivity.state.setState('active');
+  return { appLock, dependencies };
+}
+
+it.each([
+  ['unlocked', LOCK_GRACE_PERIOD_MS - 1],
+  ['locked', LOCK_GRACE_PERIOD_MS],
+])('is %s after %i ms in the background', async (expected, durationMs) => {
+  const { appLock } = await returnFromBackground(durationMs);
+
+  expect(appLock.state.getState().status).toBe(expected);
+});
+
+it('stays locked when the clock is set back', async () => {
+  const { appLock } = await returnFromBackground(LOCK_GRACE_PERIOD_MS, -LOCK_GRACE_PERIOD_MS);
+
+  expect(appLock.state.getState().status).toBe('locked');
+});
+
+it('starts no grace period while locked', async () => {
+  const { appLock, dependencies } = await returnFromBackground(LOCK_GRACE_PERIOD_MS);
 
   dependencies.appActivity.state.setState('background');
   dependencies.appActivity.state.setState('active');
+
+  expect(appLock.state.getState().status).toBe('locked');
+});
+
+it('reports the content as in the background while locked', async () => {
+  const { appLock } = await returnFromBackground(LOCK_GRACE_PERIOD_MS);
 
   expect(appLock.contentActivity.getState()).toBe('background');
 });

@@ -7,6 +7,10 @@ import type { Observable, Unsubscribe } from '@/infrastructure/observable.types'
 import type { DeviceCache } from '@/infrastructure/storage/device.cache';
 
 const PREFERENCES_CACHE_KEY = 'session:app-lock';
+/** Android moves the app to the background while a file or photo picker is open. */
+export const LOCK_GRACE_PERIOD_MS = 30_000;
+
+type AuthenticationResult = 'authenticated' | 'cancelled' | 'noScreenLock';
 
 interface AppLockPreferences {
   isLockEnabled: boolean;
@@ -18,7 +22,19 @@ interface AppLockState {
   preferences: AppLockPreferences;
 }
 
-/** Locks the app at launch and whenever it enters the background, once the user has enabled that. */
+/** The user can set the wall clock back, and the monotonic clock stops while the phone sleeps. */
+function startGracePeriod(): () => boolean {
+  const wallClockStartMs = Date.now();
+  const monotonicStartMs = performance.now();
+  return () =>
+    Math.abs(Date.now() - wallClockStartMs) < LOCK_GRACE_PERIOD_MS &&
+    performance.now() - monotonicStartMs < LOCK_GRACE_PERIOD_MS;
+}
+
+/**
+ * Locks the app at launch and whenever it enters the background, once the user has enabled that. A return
+ * within LOCK_GRACE_PERIOD_MS unlocks it without authentication.
+ */
 export class AppLockService {
   private readonly store = createStore<AppLockState>(() => ({
     status: 'loading',
@@ -31,6 +47,8 @@ export class AppLockService {
   readonly contentActivity: Observable<AppActivityState> = this.contentActivityStore;
 
   private isAuthenticating = false;
+  /** Set only while the app is in the background and was unlocked before. */
+  private isWithinGracePeriod: (() => boolean) | null = null;
 
   constructor(
     private readonly deviceSecurity: DeviceSecurity,
@@ -49,28 +67,25 @@ export class AppLockService {
     };
   }
 
-  /** Shows the system's prompt, unless it is already open, and resolves with whether the user passed it. */
-  async unlockApp(promptMessage: string): Promise<boolean> {
-    if (this.isAuthenticating) return false;
+  /** Shows the system's prompt, unless it is already open. */
+  async unlockApp(promptMessage: string): Promise<AuthenticationResult> {
+    if (this.isAuthenticating) return 'cancelled';
     this.isAuthenticating = true;
     try {
-      const isAuthenticated = await this.deviceSecurity.authenticateUser(promptMessage);
-      if (isAuthenticated) this.store.setState({ status: 'unlocked' });
-      return isAuthenticated;
+      if (!(await this.deviceSecurity.hasScreenLock())) return 'noScreenLock';
+      if (!(await this.deviceSecurity.authenticateUser(promptMessage))) return 'cancelled';
+      this.store.setState({ status: 'unlocked' });
+      return 'authenticated';
     } finally {
       this.isAuthenticating = false;
     }
   }
 
   /** Both enabling and disabling need the phone's owner to authenticate. */
-  async setLockEnabled(
-    isLockEnabled: boolean,
-    promptMessage: string,
-  ): Promise<'changed' | 'cancelled' | 'noScreenLock'> {
-    if (!(await this.deviceSecurity.hasScreenLock())) return 'noScreenLock';
-    if (!(await this.unlockApp(promptMessage))) return 'cancelled';
-    await this.savePreferences({ isLockEnabled });
-    return 'changed';
+  async setLockEnabled(isLockEnabled: boolean, promptMessage: string): Promise<AuthenticationResult> {
+    const result = await this.unlockApp(promptMessage);
+    if (result === 'authenticated') await this.savePreferences({ isLockEnabled });
+    return result;
   }
 
   setHiddenInAppSwitcher(isHiddenInAppSwitcher: boolean): Promise<void> {
@@ -100,8 +115,14 @@ export class AppLockService {
   }
 
   private handleActivity(activity: AppActivityState): void {
-    if (activity === 'background' && this.store.getState().preferences.isLockEnabled)
+    const { status, preferences } = this.store.getState();
+    if (activity !== 'background') {
+      if (this.isWithinGracePeriod?.()) this.store.setState({ status: 'unlocked' });
+      this.isWithinGracePeriod = null;
+    } else if (preferences.isLockEnabled && status === 'unlocked') {
+      this.isWithinGracePeriod = startGracePeriod();
       this.store.setState({ status: 'locked' });
+    }
     this.publishContentActivity();
   }
 

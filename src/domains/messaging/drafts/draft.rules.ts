@@ -1,0 +1,19 @@
+import type { Message } from '@/infrastructure/api/api.generated';
+
+import { createQuote } from '../message.rules';
+import type { Draft, MessagingState } from '../messaging.store';
+
+export function hasDraftContent({ body, quote }: Draft): boolean {
+  return body.trim() !== '' || quote !== null;
+}
+
+/** Applies an edit or deletion of `message` to the draft that quotes it. */
+export function refreshDraftQuote(state: MessagingState, message: Message): MessagingState {
+  const { id, conversationId, revision } = message;
+  const draft = state.drafts[conversationId];
+  if (draft?.quote?.id !== id || draft.quote.revision >= revision) return state;
+  return {
+    ...state,
+    drafts: { ...state.drafts, [conversationId]: { ...draft, quote: createQuote(message) } },
+  };
+}
