@@ -22,7 +22,7 @@ const KEY_PURPOSES = [
 
 type KeyPurpose = (typeof KEY_PURPOSES)[number];
 
-/** One random key per purpose. MASTER_KEY only wraps these keys, so rotating it re-encrypts no data. */
+/** One random key per purpose. MASTER_KEY only wraps these keys and encrypts no data itself. */
 @Injectable()
 export class KeyStore implements OnModuleInit {
   private readonly keys = new Map<string, Buffer>();
