@@ -1,0 +1,119 @@
+import type { IncomingMessage } from 'node:http';
+import getRawBody from 'raw-body';
+import { parseXML, prepareFileFromProps } from 'webdav';
+import { ApiError } from '../../errors/api-error.js';
+import type { ProviderConnection } from '../provider-connection.js';
+import { hasErrorCode, mapStreamErrors, toProviderError } from '../provider-errors.js';
+import type { FileContent } from '../remote-file.js';
+import { getRootUrl, splitUrlPath, type DrivePath } from './drive-path.js';
+import { assertItemCount, type DriveItem, type DriveProvider } from './drive-provider.js';
+import { sendHttpRequest, type HttpRequest } from './http-request.js';
+
+const MAX_LISTING_SIZE_BYTES = 16 * 1024 * 1024;
+const PROPFIND_BODY = Buffer.from(
+  '<?xml version="1.0" encoding="utf-8"?><d:propfind xmlns:d="DAV:">' +
+    '<d:prop><d:resourcetype/><d:getcontentlength/><d:getlastmodified/></d:prop></d:propfind>',
+);
+
+interface Resource extends DriveItem {
+  segmentCount: number;
+}
+
+async function parseResources(response: IncomingMessage, baseUrl: URL): Promise<Resource[]> {
+  try {
+    const { multistatus } = await parseXML(
+      await getRawBody(response, { encoding: true, limit: MAX_LISTING_SIZE_BYTES }),
+    );
+    return multistatus.response.flatMap(({ href, propstat }) => {
+      if (!propstat) {
+        return [];
+      }
+      const segments = splitUrlPath(new URL(href, baseUrl));
+      const { type, size, lastmod } = prepareFileFromProps(propstat.prop, href);
+      return {
+        name: segments.at(-1) ?? '',
+        segmentCount: segments.length,
+        isDirectory: type === 'directory',
+        sizeBytes: size || 0,
+        modifiedAt: Date.parse(lastmod) ? new Date(lastmod) : null,
+      };
+    });
+  } catch (error) {
+    if (error instanceof Error && 'type' in error && error.type === 'entity.too.large') {
+      throw new ApiError(
+        'plugin_directory_too_large',
+        `listing exceeds limit of ${MAX_LISTING_SIZE_BYTES} bytes`,
+      );
+    }
+    throw toProviderError(error);
+  }
+}
+
+/** Uses only the parser of the `webdav` package, because its client follows redirects to any host. */
+export class WebDavDrive implements DriveProvider {
+  constructor(private readonly connection: ProviderConnection) {}
+
+  async checkConnection(): Promise<void> {
+    try {
+      await this.findResources(this.getDirectoryUrl([]), 0);
+    } catch (error) {
+      if (this.connection.credentials || !hasErrorCode(error, 'plugin_credentials_rejected')) {
+        throw error;
+      }
+    }
+  }
+
+  async listDirectory(path: DrivePath): Promise<DriveItem[]> {
+    const resources = await this.findResources(this.getDirectoryUrl(path), 1);
+    assertItemCount(resources.length - 1);
+    // The answer includes the directory itself, under a path that a proxy may have rewritten.
+    const ownSegmentCount = Math.min(...resources.map((resource) => resource.segmentCount));
+    return resources.filter((resource) => resource.segmentCount > ownSegmentCount);
+  }
+
+  async readFile(path: DrivePath): Promise<FileContent> {
+    const url = this.getUrl(path);
+    // A chunked GET response does not state the size.
+    const [resource] = await this.findResources(url, 0);
+    if (!resource || resource.isDirectory) {
+      throw new ApiError('plugin_item_missing', 'path is not a file');
+    }
+    const content = mapStreamErrors(() => this.sendRequest(url, { method: 'GET' }), toProviderError);
+    return { sizeBytes: resource.sizeBytes, content };
+  }
+
+  async createFile(path: DrivePath, { sizeBytes, content }: FileContent, mime: string): Promise<void> {
+    const headers = { 'Content-Length': sizeBytes, 'Content-Type': mime, 'If-None-Match': '*' };
+    const response = await this.sendRequest(this.getUrl(path), { method: 'PUT', headers, body: content });
+    response.resume();
+  }
+
+  private getUrl(path: DrivePath): URL {
+    return new URL([getRootUrl(this.connection), ...path.map(encodeURIComponent)].join('/'));
+  }
+
+  private getDirectoryUrl(path: DrivePath): URL {
+    return this.getUrl([...path, '']);
+  }
+
+  private async findResources(url: URL, depth: 0 | 1): Promise<Resource[]> {
+    const headers = {
+      Depth: depth,
+      'Content-Length': PROPFIND_BODY.length,
+      'Content-Type': 'application/xml',
+    };
+    return parseResources(
+      await this.sendRequest(url, { method: 'PROPFIND', headers, body: [PROPFIND_BODY] }),
+      url,
+    );
+  }
+
+  private sendRequest(url: URL, request: HttpRequest): Promise<IncomingMessage> {
+    const { credentials, signal } = this.connection;
+    const headers = { ...request.headers };
+    if (credentials) {
+      headers.Authorization = `Basic ${Buffer.from(`${credentials.username}:${credentials.password}`).toString('base64')}`;
+    }
+    return sendHttpRequest(url, { ...request, headers, signal });
+  }
+}

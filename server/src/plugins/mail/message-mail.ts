@@ -1,0 +1,58 @@
+import MailComposer from 'nodemailer/lib/mail-composer';
+import type { Readable } from 'node:stream';
+import type { StoredMessage } from '../../conversation-store/stored-message.js';
+import type { User } from '../../users/users.schemas.js';
+import type { SendMailRequest } from '../transfers/transfers.schemas.js';
+
+interface MessageMail extends SendMailRequest {
+  sender: User;
+  senderAddress: string;
+  message: StoredMessage;
+  authorName: string;
+  /** The content of the message's attachment, if it has one. */
+  content: Readable | null;
+}
+
+/** The text has no words of its own, since the recipients' language is unknown. */
+function renderText({ note, message, authorName, sender }: MessageMail): string {
+  const { body, placeLabel, lat, lng, attachment, createdAt } = message;
+  const sentAt = new Date(createdAt).toLocaleString(sender.language, {
+    dateStyle: 'medium',
+    timeStyle: 'long',
+    timeZone: 'UTC',
+  });
+  const coordinates = lat === null || lng === null ? null : `${lat}, ${lng}`;
+  const quote = [attachment?.fileName, placeLabel, coordinates, body]
+    .filter(Boolean)
+    .join('\n')
+    .replace(/^/gm, '> ');
+  return [note, `${authorName}, ${sentAt}:\n${quote}`].filter(Boolean).join('\n\n');
+}
+
+/** Returns the source of a mail that quotes a chat message and attaches its file. */
+export function composeMessageMail(mail: MessageMail): Promise<Buffer> {
+  const {
+    message: { attachment },
+    content,
+  } = mail;
+  return new MailComposer({
+    from: { name: mail.sender.displayName, address: mail.senderAddress },
+    to: mail.recipients,
+    subject: mail.subject,
+    text: renderText(mail),
+    newline: 'windows',
+    attachments:
+      attachment && content
+        ? [
+            {
+              filename: attachment.fileName,
+              contentType: attachment.mime,
+              contentDisposition: 'attachment',
+              content,
+            },
+          ]
+        : [],
+  })
+    .compile()
+    .build();
+}

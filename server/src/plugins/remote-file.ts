@@ -1,0 +1,15 @@
+import { lookup } from 'mime-types';
+import type { RemoteFile } from './remote-file.schemas.js';
+
+const PLAYABLE_VIDEO_MIMES = ['video/mp4', 'video/quicktime', 'video/webm'];
+
+export interface FileContent {
+  sizeBytes: number;
+  content: AsyncIterable<Buffer>;
+}
+
+/** The bytes are attached unchanged, so a picture is a document: a photo is resized and loses its metadata. */
+export function describeFile(fileName: string, sizeBytes: number): Omit<RemoteFile, 'remoteSource'> {
+  const mime = lookup(fileName) || 'application/octet-stream';
+  return { kind: PLAYABLE_VIDEO_MIMES.includes(mime) ? 'video' : 'document', fileName, mime, sizeBytes };
+}

@@ -1,0 +1,135 @@
+import { Injectable, Logger } from '@nestjs/common';
+import sanitizeFileName from 'sanitize-filename';
+import { FileStorage } from '../../attachments/storage/file-storage.js';
+import { ConversationWriter } from '../../conversation-store/conversation-writer.js';
+import type { ExportAction } from '../../conversation-store/locked-conversation.js';
+import { MessagesRepository } from '../../conversation-store/messages.repository.js';
+import { createMessageNotFoundError, type StoredMessage } from '../../conversation-store/stored-message.js';
+import { Database } from '../../database/database.js';
+import { ApiError } from '../../errors/api-error.js';
+import { toApiError } from '../../errors/to-api-error.js';
+import { UsersRepository } from '../../users/users.repository.js';
+import { emailSchema } from '../../users/users.schemas.js';
+import { findAvailableName } from '../drives/drive-listing.js';
+import { getRootUrl, splitPath } from '../drives/drive-path.js';
+import { composeMessageMail } from '../mail/message-mail.js';
+import { hasErrorCode, mapStreamErrors } from '../provider-errors.js';
+import { createDriveProvider, createMailProvider } from '../providers.js';
+import type { TransferAttempt } from './transfer-attempt.js';
+import type { SaveToDriveRequest, SendMailRequest, TransferResult } from './transfers.schemas.js';
+
+const MAX_MAIL_ATTACHMENT_SIZE_BYTES = 25 * 1024 * 1024;
+const MAX_NAME_ATTEMPT_COUNT = 3;
+const CHUNK_SIZE_BYTES = 64 * 1024;
+
+function* splitIntoChunks(content: Buffer): Generator<Buffer> {
+  for (let offset = 0; offset < content.length; offset += CHUNK_SIZE_BYTES) {
+    yield content.subarray(offset, offset + CHUNK_SIZE_BYTES);
+  }
+}
+
+/** Sends a message or its file out of Sotto. An archive's entry commits before the first byte leaves. */
+@Injectable()
+export class MessageExportService {
+  private readonly logger = new Logger(MessageExportService.name);
+
+  constructor(
+    private readonly database: Database,
+    private readonly fileStorage: FileStorage,
+    private readonly messages: MessagesRepository,
+    private readonly users: UsersRepository,
+    private readonly writer: ConversationWriter,
+  ) {}
+
+  async saveToDrive(attempt: TransferAttempt, request: SaveToDriveRequest): Promise<TransferResult> {
+    const message = await this.getMessage(attempt.userId, request.messageId);
+    if (!message.attachment) {
+      throw new ApiError('validation_failed', `message ${message.id} has no attachment`);
+    }
+    const { storageKey, sizeBytes, mime } = message.attachment;
+    const preferredName = sanitizeFileName(message.attachment.fileName, { replacement: '_' });
+    const directory = splitPath(request.directoryPath);
+    const drive = await createDriveProvider(request.provider, attempt.connection);
+    // Not every server honours the precondition of `createFile`, so the name is chosen from a listing.
+    const takenNames = (await drive.listDirectory(directory)).map((item) => item.name);
+
+    for (let attemptCount = 1; ; attemptCount += 1) {
+      const fileName = findAvailableName(preferredName, takenNames);
+      const path = [...directory, fileName];
+      await this.recordExport(attempt, 'saved_to_drive', message, [
+        [getRootUrl(attempt.connection), ...path].join('/'),
+      ]);
+      const content = mapStreamErrors(() => this.fileStorage.readFile(storageKey), toApiError);
+      try {
+        await drive.createFile(path, { sizeBytes, content: attempt.trackContent(content, sizeBytes) }, mime);
+        return { fileName };
+      } catch (error) {
+        if (!hasErrorCode(error, 'plugin_name_taken') || attemptCount === MAX_NAME_ATTEMPT_COUNT) {
+          throw error;
+        }
+        takenNames.push(fileName);
+      }
+    }
+  }
+
+  async sendMail(attempt: TransferAttempt, request: SendMailRequest): Promise<TransferResult> {
+    const message = await this.getMessage(attempt.userId, request.messageId);
+    const { attachment } = message;
+    if (attachment && attachment.sizeBytes > MAX_MAIL_ATTACHMENT_SIZE_BYTES) {
+      throw new ApiError(
+        'payload_too_large',
+        `sizeBytes ${attachment.sizeBytes} exceeds limit ${MAX_MAIL_ATTACHMENT_SIZE_BYTES}`,
+      );
+    }
+    const provider = await createMailProvider(attempt.connection);
+    // A wrong password or a server that is down then leaves no archive entry.
+    await provider.checkConnection();
+
+    const sender = await this.users.getById(attempt.userId);
+    const senderAddress = emailSchema.catch(sender.email).parse(attempt.account.credentials.username);
+    const source = await composeMessageMail({
+      ...request,
+      sender,
+      senderAddress,
+      message,
+      authorName: (await this.users.getById(message.senderId)).displayName,
+      content: attachment && (await this.fileStorage.readFile(attachment.storageKey)),
+    });
+    await this.recordExport(attempt, 'sent_by_mail', message, request.recipients);
+    const rejectedRecipients = await provider.sendMail(
+      { from: senderAddress, to: request.recipients },
+      attempt.trackContent(splitIntoChunks(source), source.length),
+    );
+    // The mail has left, so reporting a failure now would only make the member send it again.
+    await provider.storeSentMail(source).catch((error: unknown) => {
+      this.logger.warn(`sent mail of attempt ${attempt.id} was not stored: ${String(error)}`);
+    });
+    return { rejectedRecipients };
+  }
+
+  private async getMessage(userId: string, messageId: string): Promise<StoredMessage> {
+    const message = await this.messages.getReadableMessage(this.database, userId, messageId);
+    if (message.deletedAt || message.kind === 'system') {
+      throw createMessageNotFoundError(messageId);
+    }
+    return message;
+  }
+
+  private recordExport(
+    { userId, account }: TransferAttempt,
+    action: ExportAction,
+    message: StoredMessage,
+    targets: string[],
+  ): Promise<void> {
+    const destination = {
+      pluginName: account.pluginName,
+      accountLabel: account.credentials.username,
+      targets,
+    };
+    return this.writer.changeConversation(message.conversationId, (conversation) => {
+      const member = conversation.getActiveMember(userId);
+      conversation.recordExport(action, member.userId, message, destination);
+      return Promise.resolve();
+    });
+  }
+}

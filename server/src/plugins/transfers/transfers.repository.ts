@@ -1,0 +1,82 @@
+import { Injectable } from '@nestjs/common';
+import { Clock, SECOND_MS } from '../../common/clock.js';
+import { Database } from '../../database/database.js';
+import type { TransferStatus } from './transfers.schemas.js';
+
+/** An attempt that has not reported for this long has lost its node. */
+const LEASE_MS = 30 * SECOND_MS;
+const IS_ACTIVE = "plugin_transfers.state IN ('running', 'cancelling')";
+
+@Injectable()
+export class TransfersRepository {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+  ) {}
+
+  /** Returns the new attempt's id, or null when the transfer is active or completed. */
+  async claimTransfer(userId: string, id: string): Promise<string | null> {
+    const row = await this.database.queryOptional<{ attemptId: string }>(
+      `INSERT INTO plugin_transfers (user_id, id, updated_at) VALUES ($1, $2, $3)
+       ON CONFLICT (user_id, id) DO UPDATE
+         SET attempt_id = DEFAULT, state = DEFAULT, progress = DEFAULT, error_code = NULL, updated_at = $3
+         WHERE plugin_transfers.state IN ('failed', 'cancelled') OR (${IS_ACTIVE} AND plugin_transfers.updated_at < $4)
+       RETURNING attempt_id AS "attemptId"`,
+      [userId, id, this.clock.now(), this.clock.getOffsetTime(-LEASE_MS)],
+    );
+    return row?.attemptId ?? null;
+  }
+
+  /** A transfer whose lease has expired is reported as failed. */
+  async findStatus(userId: string, id: string): Promise<TransferStatus | null> {
+    const row = await this.database.queryOptional<TransferStatus & { isExpired: boolean }>(
+      `SELECT state, progress, result, error_code AS "errorCode", ${IS_ACTIVE} AND updated_at < $3 AS "isExpired"
+       FROM plugin_transfers WHERE user_id = $1 AND id = $2`,
+      [userId, id, this.clock.getOffsetTime(-LEASE_MS)],
+    );
+    if (!row) {
+      return null;
+    }
+    const { isExpired, ...status } = row;
+    return isExpired ? { ...status, state: 'failed', errorCode: 'service_unavailable' } : status;
+  }
+
+  async countOtherActiveTransfers(userId: string, id: string): Promise<number> {
+    const { count } = await this.database.queryOne<{ count: number }>(
+      `SELECT count(*) FROM plugin_transfers WHERE user_id = $1 AND id <> $2 AND ${IS_ACTIVE} AND updated_at >= $3`,
+      [userId, id, this.clock.getOffsetTime(-LEASE_MS)],
+    );
+    return count;
+  }
+
+  /** Returns false when the attempt must stop: it is being cancelled, or another has replaced it. */
+  async renewLease(attemptId: string, progress: number): Promise<boolean> {
+    const row = await this.database.queryOptional<Pick<TransferStatus, 'state'>>(
+      'UPDATE plugin_transfers SET progress = $2, updated_at = $3 WHERE attempt_id = $1 RETURNING state',
+      [attemptId, progress, this.clock.now()],
+    );
+    return row?.state === 'running';
+  }
+
+  async finishAttempt(
+    attemptId: string,
+    { state, progress, result, errorCode }: TransferStatus,
+  ): Promise<void> {
+    await this.database.query(
+      `UPDATE plugin_transfers SET state = $2, progress = $3, result = $4, error_code = $5, updated_at = $6
+       WHERE attempt_id = $1`,
+      [attemptId, state, progress, result, errorCode, this.clock.now()],
+    );
+  }
+
+  async requestCancellation(userId: string, id: string): Promise<void> {
+    await this.database.query(
+      "UPDATE plugin_transfers SET state = 'cancelling' WHERE user_id = $1 AND id = $2 AND state = 'running'",
+      [userId, id],
+    );
+  }
+
+  async deleteUpdatedBefore(time: Date): Promise<void> {
+    await this.database.query('DELETE FROM plugin_transfers WHERE updated_at < $1', [time]);
+  }
+}
