@@ -15,6 +15,7 @@ import { MeetingsModule } from './meetings/meetings.module.js';
 import { MessagingModule } from './messaging.module.js';
 import { OrganisationModule } from './organisation/organisation.module.js';
 import { PasswordsModule } from './passwords/passwords.module.js';
+import { PluginsModule } from './plugins/plugins.module.js';
 import { PresenceModule } from './presence/presence.module.js';
 import { PushModule } from './push/push.module.js';
 import { UsersModule } from './users/users.module.js';
@@ -29,6 +30,7 @@ import { UsersModule } from './users/users.module.js';
     UsersModule,
     AdminModule,
     ArchiveModule,
+    PluginsModule,
     PresenceModule,
     MessagingModule,
     CallsModule,
