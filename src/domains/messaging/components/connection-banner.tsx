@@ -29,7 +29,7 @@ function ReconnectingBanner(): ReactElement | null {
   );
 }
 
-export function ConnectionBanner(): ReactElement | null {
+export function ConnectionBanner({ offlineMessage }: { offlineMessage?: string }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useStore(useDependencies().connectivity.isOnline);
   const status = useStore(useSession().realtime.status);
@@ -41,7 +41,7 @@ export function ConnectionBanner(): ReactElement | null {
       shape="banner"
       tone="warning"
       icon="cloud-offline-outline"
-      message={t('chats.connection.offline')}
+      message={offlineMessage ?? t('chats.connection.offline')}
     />
   );
 }
