@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { AppText } from './app-text';
@@ -21,8 +21,19 @@ export function ChipGroup<Value extends string>({
   selectedValue,
   onSelect,
 }: ChipGroupProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [selectedCentre, setSelectedCentre] = useState(0);
+
+  useEffect(() => {
+    if (viewportWidth === 0) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCentre - viewportWidth / 2), animated: false });
+  }, [selectedCentre, viewportWidth]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -37,6 +48,9 @@ export function ChipGroup<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onSelect(value)}
+              onLayout={({ nativeEvent: { layout } }) => {
+                if (isSelected) setSelectedCentre(layout.x + layout.width / 2);
+              }}
               className="min-h-11 justify-center rounded-full hover:opacity-80 active:opacity-60"
             >
               <View
