@@ -52,6 +52,7 @@ export type RootStackParamList = PageParamList & {
   Language: undefined;
   Notifications: undefined;
   Appearance: undefined;
+  LinkedAccounts: undefined;
   Security: undefined;
   ChangePassword: undefined;
 };

@@ -18,6 +18,7 @@ import meetings from './meetings.json';
 import navigation from './navigation.json';
 import notifications from './notifications.json';
 import permissions from './permissions.json';
+import plugins from './plugins.json';
 import settings from './settings.json';
 import ui from './ui.json';
 import voice from './voice.json';
@@ -43,6 +44,7 @@ export const translation = {
   navigation,
   notifications,
   permissions,
+  plugins,
   settings,
   ui,
   voice,
