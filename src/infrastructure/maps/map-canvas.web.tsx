@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ErrorState } from '@/components/ui/error-state';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/spinner';
 
 import { OUTLINE_MAX_ZOOM } from './map-geometry';
@@ -27,8 +28,17 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
 
   if (leaflet === undefined) {
     return (
-      <View className="flex-1 justify-center bg-surface">
-        {isError ? <ErrorState message={t('errors.network')} onRetry={() => void refetch()} /> : <Spinner />}
+      <View className="flex-1 items-center justify-center gap-1 bg-surface px-16">
+        {isError ? (
+          <>
+            <AppText role="alert" variant="secondary" color="foreground-muted" className="text-center">
+              {t('location.map.loadFailed')}
+            </AppText>
+            <Button variant="plain" size="compact" label={t('common.retry')} onPress={() => void refetch()} />
+          </>
+        ) : (
+          <Spinner />
+        )}
       </View>
     );
   }

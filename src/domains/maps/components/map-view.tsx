@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,7 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
-import { MAX_ZOOM, MIN_ZOOM } from '@/infrastructure/maps/map-geometry';
+import { MAX_ZOOM, MIN_ZOOM, OUTLINE_MAX_ZOOM } from '@/infrastructure/maps/map-geometry';
 import type { MapCanvasProps } from '@/infrastructure/maps/maps.types';
 import { hasStreetMap } from '@/infrastructure/maps/tile.rules';
 import { mapColors, shadows } from '@/theme/tokens';
@@ -14,7 +15,7 @@ import { useTileSource } from '../use-tile-source.hook';
 import { MapCaption } from './map-caption';
 
 interface MapViewProps extends Pick<MapCanvasProps, 'area' | 'onAreaChange' | 'pin' | 'onPinChange'> {
-  /** Icon buttons below the zoom buttons. */
+  /** Icon buttons opposite the zoom buttons. */
   controls?: ReactNode;
 }
 
@@ -23,7 +24,7 @@ export function MapView({ controls, ...canvasProps }: MapViewProps): ReactElemen
   const { t } = useTranslation();
   const { MapCanvas } = useDependencies().maps;
   const tileSource = useTileSource();
-  const { area, onAreaChange } = canvasProps;
+  const { area, onAreaChange, pin } = canvasProps;
   const zoom = Math.round(area.zoom);
 
   return (
@@ -35,7 +36,7 @@ export function MapView({ controls, ...canvasProps }: MapViewProps): ReactElemen
           labels={{ map: t('location.map.label'), pin: t('location.map.pin') }}
         />
       )}
-      {tileSource !== undefined && !hasStreetMap(tileSource, area) && (
+      {tileSource !== undefined && !hasStreetMap(tileSource, zoom > OUTLINE_MAX_ZOOM ? area : pin) && (
         <View className="pointer-events-none absolute inset-x-3 top-3 items-center">
           <View className="rounded-lg bg-surface-elevated px-3 py-1.5" style={{ boxShadow: shadows.raised }}>
             <AppText variant="caption" weight="medium" color="foreground-muted">
@@ -44,31 +45,32 @@ export function MapView({ controls, ...canvasProps }: MapViewProps): ReactElemen
           </View>
         </View>
       )}
-      <View className="absolute bottom-7 end-3 gap-2">
-        <ControlGroup>
-          <IconButton
-            icon="add"
-            label={t('location.map.zoomIn')}
-            isDisabled={zoom >= MAX_ZOOM}
-            onPress={() => onAreaChange({ ...area, zoom: zoom + 1 })}
-          />
-          <IconButton
-            icon="remove"
-            label={t('location.map.zoomOut')}
-            isDisabled={zoom <= MIN_ZOOM}
-            onPress={() => onAreaChange({ ...area, zoom: zoom - 1 })}
-          />
-        </ControlGroup>
-        {controls !== undefined && <ControlGroup>{controls}</ControlGroup>}
-      </View>
+      <ControlGroup className="start-3">
+        <IconButton
+          icon="add"
+          label={t('location.map.zoomIn')}
+          isDisabled={zoom >= MAX_ZOOM}
+          onPress={() => onAreaChange({ ...area, zoom: zoom + 1 })}
+        />
+        <IconButton
+          icon="remove"
+          label={t('location.map.zoomOut')}
+          isDisabled={zoom <= MIN_ZOOM}
+          onPress={() => onAreaChange({ ...area, zoom: zoom - 1 })}
+        />
+      </ControlGroup>
+      {controls !== undefined && <ControlGroup className="end-3">{controls}</ControlGroup>}
       {tileSource && zoom >= tileSource.minZoom && <MapCaption text={tileSource.attribution} />}
     </View>
   );
 }
 
-function ControlGroup({ children }: PropsWithChildren): ReactElement {
+function ControlGroup({ className, children }: PropsWithChildren<{ className: string }>): ReactElement {
   return (
-    <View className="rounded-full bg-surface-elevated" style={{ boxShadow: shadows.floating }}>
+    <View
+      className={clsx('absolute bottom-7 rounded-full bg-surface-elevated', className)}
+      style={{ boxShadow: shadows.floating }}
+    >
       {children}
     </View>
   );

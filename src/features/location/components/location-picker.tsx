@@ -40,6 +40,7 @@ export function LocationPicker({ conversationId, tileSource }: LocationPickerPro
   const { area, pin, isLocating } = placement;
   const [label, setLabel] = useState('');
   const [isSent, setIsSent] = useState(false);
+  const [isNoticeDismissed, setIsNoticeDismissed] = useState(false);
   const placeLabel = label.trim() || undefined;
   const sendAction = useAction(async () => {
     await outbox.enqueueMessage({ conversationId, kind: 'location', ...roundCoordinates(pin), placeLabel });
@@ -59,8 +60,12 @@ export function LocationPicker({ conversationId, tileSource }: LocationPickerPro
 
   return (
     <>
-      {placement.isPermissionDenied && (
-        <PermissionNotice shape="banner" message={t('location.picker.denied')} />
+      {placement.isPermissionDenied && !isNoticeDismissed && (
+        <PermissionNotice
+          shape="banner"
+          message={t('location.picker.denied')}
+          onDismiss={() => setIsNoticeDismissed(true)}
+        />
       )}
       {placement.hasLocatingFailed && (
         <InlineAlert shape="banner" tone="warning" message={t('location.picker.unavailable')} />
@@ -73,7 +78,7 @@ export function LocationPicker({ conversationId, tileSource }: LocationPickerPro
         controls={
           <>
             <IconButton
-              icon="locate"
+              icon="location-outline"
               iconSize={22}
               label={t('location.picker.centerPin')}
               onPress={() => placement.movePin({ lat: area.lat, lng: area.lng })}
@@ -82,7 +87,10 @@ export function LocationPicker({ conversationId, tileSource }: LocationPickerPro
               icon="navigate"
               iconSize={20}
               label={t('location.picker.locate')}
-              onPress={placement.locateDevice}
+              onPress={() => {
+                setIsNoticeDismissed(false);
+                placement.locateDevice();
+              }}
             />
           </>
         }

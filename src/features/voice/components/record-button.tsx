@@ -5,6 +5,7 @@ import { type GestureResponderEvent, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
+import { Spinner } from '@/components/ui/spinner';
 import { playGestureHaptic } from '@/infrastructure/feedback/haptics';
 import { MOTION_DURATION_MS, shadows } from '@/theme/tokens';
 
@@ -15,22 +16,24 @@ const HELD_SCALE = 1.35;
 
 export type HoldOutcome = 'tapped' | 'released' | 'cancelled' | 'locked' | 'interrupted';
 
+export type RecordButtonMode = 'record' | 'held' | 'send' | 'busy';
+
 interface RecordButtonProps {
-  isRecording: boolean;
+  mode: RecordButtonMode;
   onHoldStart: () => void;
   onHoldEnd: (outcome: HoldOutcome) => void;
-  /** Activation by a keyboard, a switch or a screen reader, none of which can hold. */
+  /** A press in `send` mode, or activation by a keyboard or a screen reader, which cannot hold. */
   onActivate: () => void;
 }
 
-/** Records while held. Sliding towards the message field cancels, and sliding up locks. */
-export function RecordButton({
-  isRecording,
-  onHoldStart,
-  onHoldEnd,
-  onActivate,
-}: RecordButtonProps): ReactElement {
+/**
+ * Records while held. Sliding towards the message field cancels, and sliding up locks. It is the same element
+ * in every mode, so that it keeps the touch and the keyboard focus.
+ */
+export function RecordButton({ mode, onHoldStart, onHoldEnd, onActivate }: RecordButtonProps): ReactElement {
   const { t } = useTranslation();
+  const isHeld = mode === 'held';
+  const canHold = isHeld || mode === 'record';
   const cancelDirectionSign = useLocale().direction === 'rtl' ? 1 : -1;
   const holdRef = useRef<{ pageX: number; pageY: number; startTimeMs: number }>(null);
   const releaseTimeMsRef = useRef(0);
@@ -39,7 +42,7 @@ export function RecordButton({
     transform: [
       { translateX: offset.get().x },
       { translateY: offset.get().y },
-      { scale: withTiming(isRecording ? HELD_SCALE : 1, { duration: MOTION_DURATION_MS }) },
+      { scale: withTiming(isHeld ? HELD_SCALE : 1, { duration: MOTION_DURATION_MS }) },
     ],
   }));
 
@@ -53,6 +56,8 @@ export function RecordButton({
     if (holdRef.current === null) return;
     holdRef.current = null;
     offset.set({ x: 0, y: 0 });
+    // The time limit or an interruption can end the recording before the finger lifts.
+    if (!canHold) return;
     if (outcome === 'cancelled' || outcome === 'locked') playGestureHaptic();
     onHoldEnd(outcome);
   }
@@ -83,14 +88,14 @@ export function RecordButton({
     <View
       testID="record-gesture"
       className="touch-none select-none items-center"
-      onStartShouldSetResponderCapture={() => true}
+      onStartShouldSetResponderCapture={() => canHold}
       onResponderTerminationRequest={() => false}
       onResponderGrant={startHold}
       onResponderMove={handleMove}
       onResponderRelease={handleRelease}
       onResponderTerminate={() => endHold('interrupted')}
     >
-      {isRecording && (
+      {isHeld && (
         <View
           className="pointer-events-none absolute bottom-[72px] w-10 items-center gap-1 rounded-full bg-surface-elevated py-3"
           style={{ boxShadow: shadows.floating }}
@@ -102,12 +107,17 @@ export function RecordButton({
       <Animated.View style={buttonStyle}>
         <Pressable
           role="button"
-          aria-label={t('voice.record')}
+          aria-label={canHold ? t('voice.record') : t('voice.send')}
+          aria-busy={mode === 'busy'}
           onPress={handlePress}
           onAccessibilityTap={onActivate}
-          className="h-11 w-11 items-center justify-center rounded-full bg-primary hover:bg-primary/90"
+          className="h-11 w-11 items-center justify-center rounded-full bg-primary hover:bg-primary/90 active:opacity-80"
         >
-          <Icon name="mic" color="on-primary" />
+          {mode === 'busy' ? (
+            <Spinner color="on-primary" />
+          ) : (
+            <Icon name={canHold ? 'mic' : 'arrow-up'} color="on-primary" />
+          )}
         </Pressable>
       </Animated.View>
     </View>

@@ -6,14 +6,13 @@ import { useStore } from 'zustand';
 
 import { useConfirmation } from '@/components/ui/confirm.provider';
 import { IconButton } from '@/components/ui/icon-button';
-import { Spinner } from '@/components/ui/spinner';
 import { hasHoverPointer } from '@/infrastructure/feedback/pointer';
 
 import { useCallGuard } from '../hooks/use-call-guard.hook';
 import type { SendVoiceNote, VoiceRecorder } from '../services/voice.recorder';
 import { useVoice } from '../voice.provider';
 import { DraftPlayer } from './draft-player';
-import { type HoldOutcome, RecordButton } from './record-button';
+import { type HoldOutcome, RecordButton, type RecordButtonMode } from './record-button';
 import { RecorderNotice } from './recorder-notice';
 import { RecordingStatus } from './recording-status';
 
@@ -70,35 +69,10 @@ export function VoiceRecorderRow({
     }
   }
 
-  function renderMainButton(): ReactNode {
-    if (phase === 'processing') {
-      return (
-        <View className="h-11 w-11 justify-center rounded-full bg-primary">
-          <Spinner color="on-primary" />
-        </View>
-      );
-    }
-    if (isHandsFree) {
-      return (
-        <IconButton
-          variant="primary"
-          icon="arrow-up"
-          iconSize={22}
-          label={t('voice.send')}
-          onPress={() => void recorder.sendRecording(onSend)}
-        />
-      );
-    }
-    return (
-      (canRecord || phase !== 'idle') && (
-        <RecordButton
-          isRecording={phase === 'recording'}
-          onHoldStart={() => startRecording({ isLocked: false })}
-          onHoldEnd={(outcome) => void endHold(outcome)}
-          onActivate={() => startRecording({ isLocked: true })}
-        />
-      )
-    );
+  function getButtonMode(): RecordButtonMode {
+    if (phase === 'processing') return 'busy';
+    if (isHandsFree) return 'send';
+    return phase === 'recording' ? 'held' : 'record';
   }
 
   return (
@@ -129,7 +103,16 @@ export function VoiceRecorderRow({
             </View>
           )}
         </View>
-        {renderMainButton()}
+        {(canRecord || phase !== 'idle') && (
+          <RecordButton
+            mode={getButtonMode()}
+            onHoldStart={() => startRecording({ isLocked: false })}
+            onHoldEnd={(outcome) => void endHold(outcome)}
+            onActivate={() =>
+              isOpen ? void recorder.sendRecording(onSend) : startRecording({ isLocked: true })
+            }
+          />
+        )}
       </View>
     </>
   );

@@ -73,8 +73,9 @@ export function LeafletMap({
   useEffect(() => {
     // An area that this map reported can return after the user has moved on.
     if (isEqual(area, shownAreaRef.current)) return;
+    const isZoomOnly = area.lat === shownAreaRef.current?.lat && area.lng === shownAreaRef.current.lng;
     shownAreaRef.current = area;
-    mapRef.current?.setView(area, area.zoom);
+    mapRef.current?.setView(area, area.zoom, { animate: isZoomOnly });
   }, [area]);
 
   useEffect(() => {
