@@ -4,6 +4,9 @@ import { type Language, selectLanguage } from '@/infrastructure/i18n/language.ca
 
 import { parseCoordinates } from './coordinate-input.rules';
 
+/** Two pixels of the 256-pixel world at zoom 0. */
+const MOVE_TOLERANCE_DEGREES = (2 * 360) / 256;
+
 export interface OrganisationValues {
   name: string;
   defaultLanguage: Language;
@@ -33,4 +36,13 @@ export function toOrganisationRequest({
 }: OrganisationValues): UpdateOrganisationRequest {
   const defaultMapArea = { ...mapArea, ...parseCoordinates(mapCentre), zoom: Math.round(mapArea.zoom) };
   return { ...fields, defaultMapArea };
+}
+
+/** A map also reports its area, rounded to pixels, after a layout. That is not an edit. */
+export function hasMapMoved(previousArea: MapArea, area: MapArea): boolean {
+  const distanceDegrees = Math.hypot(area.lat - previousArea.lat, area.lng - previousArea.lng);
+  return (
+    Math.round(area.zoom) !== Math.round(previousArea.zoom) ||
+    distanceDegrees > MOVE_TOLERANCE_DEGREES / 2 ** area.zoom
+  );
 }

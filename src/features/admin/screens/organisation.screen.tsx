@@ -50,9 +50,23 @@ export function OrganisationScreen(): ReactElement {
   });
 
   return (
-    <AdminPage section="organisation" subtitle={t('admin.organisation.subtitle')} hasUnsavedInput={isDirty}>
+    <AdminPage
+      section="organisation"
+      subtitle={t('admin.organisation.subtitle')}
+      hasUnsavedInput={isDirty}
+      actions={
+        <Button
+          label={t('common.save')}
+          size="compact"
+          isDisabled={!isDirty}
+          isLoading={save.isPending}
+          onPress={createSubmitHandler(form, save)}
+        />
+      }
+    >
       <FormScrollView>
         <View className="w-full max-w-[800px] gap-5 p-4 large:px-8">
+          {save.error !== null && <InlineAlert message={getErrorMessage(t, save.error)} />}
           <View className="gap-5 large:flex-row">
             <View className="large:flex-1">
               <FormField
@@ -79,14 +93,6 @@ export function OrganisationScreen(): ReactElement {
             </View>
           </View>
           <MapAreaField form={form} />
-          {save.error !== null && <InlineAlert message={getErrorMessage(t, save.error)} />}
-          <Button
-            label={t('common.save')}
-            isDisabled={!isDirty}
-            isLoading={save.isPending}
-            onPress={createSubmitHandler(form, save)}
-            className="medium:min-w-40 medium:self-start"
-          />
         </View>
       </FormScrollView>
     </AdminPage>

@@ -10,13 +10,14 @@ import { formatCoordinates } from '@/domains/maps/coordinates.rules';
 import type { MapArea } from '@/infrastructure/api/api.generated';
 
 import { parseCoordinates } from '../../rules/coordinate-input.rules';
-import type { OrganisationValues } from '../../rules/organisation-form.rules';
+import { hasMapMoved, type OrganisationValues } from '../../rules/organisation-form.rules';
 
 export function MapAreaField({ form }: { form: UseFormReturn<OrganisationValues> }): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'mapArea' });
 
   function applyMapArea(area: MapArea): void {
+    if (!hasMapMoved(field.value, area)) return;
     field.onChange(area);
     form.setValue('mapCentre', formatCoordinates(area), { shouldDirty: true, shouldValidate: true });
   }
