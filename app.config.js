@@ -34,6 +34,8 @@ module.exports = ({ projectRoot }) => {
     android: {
       package: APP_IDENTIFIER,
       allowBackup: false,
+      // Only the push relay needs it.
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
         monochromeImage: getAssetPath('adaptive-icon.png'),
