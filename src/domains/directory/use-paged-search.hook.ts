@@ -1,5 +1,7 @@
 import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+
+import { useDebouncedValue } from '@/infrastructure/use-debounced-value.hook';
 
 const DEBOUNCE_DELAY_MS = 200;
 
@@ -36,13 +38,7 @@ export function usePagedSearch<Item, Extra = unknown>({
   hasMore: boolean;
 } {
   const trimmedQuery = query.trim();
-  const [debouncedQuery, setDebouncedQuery] = useState(trimmedQuery);
-
-  useEffect(() => {
-    if (trimmedQuery === debouncedQuery) return undefined;
-    const timer = setTimeout(() => setDebouncedQuery(trimmedQuery), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [trimmedQuery, debouncedQuery]);
+  const debouncedQuery = useDebouncedValue(trimmedQuery, DEBOUNCE_DELAY_MS);
 
   const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [...queryKey, debouncedQuery],

@@ -24,7 +24,14 @@ export function listConversations(
 ): Conversation[] {
   const startedIds = new Set([...draftConversationIds, ...outbox.map((entry) => entry.conversationId)]);
   const visible = Object.values(conversations).filter(
-    ({ id, type, lastMessage }) => type === 'group' || lastMessage !== null || startedIds.has(id),
+    (conversation) =>
+      conversation.type === 'group' || hasActivity(conversation) || startedIds.has(conversation.id),
   );
   return sortByActivity(visible, outbox);
+}
+
+/** Where every new chat is archived, merely opening one leaves a notice in it. */
+function hasActivity({ lastMessage }: Conversation): boolean {
+  const event = lastMessage?.systemEvent;
+  return lastMessage !== null && !(event?.type === 'archiving_enabled' && event.automatic);
 }
