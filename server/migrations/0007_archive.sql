@@ -65,7 +65,7 @@ CREATE TABLE archive_entries (
 );
 
 CREATE INDEX archive_entries_time_idx ON archive_entries (folder_id, recorded_at);
-CREATE INDEX archive_entries_message_id_idx ON archive_entries (message_id) WHERE action = 'sent';
+CREATE INDEX archive_entries_message_id_idx ON archive_entries (message_id) WHERE action IN ('sent', 'edited');
 CREATE INDEX archive_entries_attachment_id_idx ON archive_entries (attachment_id) WHERE attachment_id IS NOT NULL;
 CREATE INDEX archive_entries_search_idx ON archive_entries USING gin (search_vector);
 CREATE INDEX archive_entries_gap_idx ON archive_entries (folder_id, entry_number) WHERE details ? 'offSince';

@@ -9,6 +9,7 @@ const BATCH_SIZE = 1000;
 export interface EntrySelection extends EntryFilter {
   /** Undefined selects from every folder. */
   folderId?: string;
+  fromEntryNumber?: number;
   throughEntryNumber?: number;
   hasAttachment?: true;
 }
@@ -36,9 +37,10 @@ const LISTED_COLUMNS = `id, ${STORED_COLUMNS},
   (SELECT json_build_object('entryNumber', entry_number, 'senderName', sender_name,
      'text', coalesce(body, details #>> '{attachment,fileName}', details #>> '{location,placeLabel}'))
    FROM archive_entries target
-   WHERE action = 'sent' AND message_id = CASE archive_entries.action
-     WHEN 'sent' THEN (archive_entries.details ->> 'replyToId')::uuid ELSE archive_entries.message_id END
-   LIMIT 1) AS target`;
+   WHERE action IN ('sent', 'edited') AND entry_number < archive_entries.entry_number
+     AND message_id = CASE archive_entries.action
+       WHEN 'sent' THEN (archive_entries.details ->> 'replyToId')::uuid ELSE archive_entries.message_id END
+   ORDER BY entry_number DESC LIMIT 1) AS target`;
 
 /** Takes `getSelectionValues` as $1 to $8. */
 const SELECTION = `($1::uuid IS NULL OR folder_id = $1) AND entry_number >= $2

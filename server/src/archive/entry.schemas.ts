@@ -87,7 +87,7 @@ const entrySchema = storedEntrySchema
     target: z
       .object({ entryNumber: z.int(), senderName: z.string(), text: z.string().nullable() })
       .nullable()
-      .describe('The entry of the message that this one replies to or acts on, if that was archived'),
+      .describe('The latest earlier send or edit of the message that this entry replies to or acts on'),
     highlights: z.array(textRangeSchema),
   })
   .meta({ id: 'ArchiveEntry' });
@@ -106,13 +106,13 @@ export const entryFilterSchema = z
     until: timestampSchema.describe('Exclusive'),
     senderId: uuidSchema,
     query: searchQuerySchema,
-    fromEntryNumber: entryNumberSchema,
   })
   .partial();
 export type EntryFilter = z.infer<typeof entryFilterSchema>;
 
 export const entryListQuerySchema = pageQuerySchema.extend({
   ...entryFilterSchema.shape,
+  fromEntryNumber: entryNumberSchema.optional(),
   order: z.enum(['ascending', 'descending']).default('ascending'),
 });
 export type EntryListQuery = z.infer<typeof entryListQuerySchema>;

@@ -52,7 +52,10 @@ describe('a name and a body that look like formulas', () => {
 
 describe('an export', () => {
   it('states its time zone and every period when archiving was off', async () => {
-    const { alice, folderId } = await archive.createArchivedGroup();
+    const { alice } = await createDirectChat(server);
+    await alice.sendText('Before');
+    server.clock.advanceMinutes(1);
+    const folderId = await archive.setArchiving(alice, true);
     await archive.setArchiving(alice, false);
 
     const { entries, notices } = await exportRows(`folders/${folderId}`, { timeZone: 'Asia/Tokyo' });

@@ -80,7 +80,6 @@ function describeFilter({ filter, timeZone }: ExportHeader): string {
   const conditions = [
     filter.from && `from ${formatZonedTime(filter.from, timeZone)}`,
     filter.until && `before ${formatZonedTime(filter.until, timeZone)}`,
-    filter.fromEntryNumber && `from entry ${filter.fromEntryNumber}`,
     filter.senderName && `sent by ${filter.senderName}`,
     filter.query && `matching "${filter.query}"`,
   ].filter(Boolean);

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { Injectable, Logger } from '@nestjs/common';
 import { FileStorage } from '../../attachments/storage/file-storage.js';
 import { Clock } from '../../common/clock.js';
@@ -91,7 +92,10 @@ export class IntegrityService {
     const signedEntryCount = latest?.entryNumber ?? 0;
     const chain = await verifyChain({
       start,
-      batches: this.entries.readBatches({ folderId: folder.id, fromEntryNumber: start.entryNumber + 1 }),
+      // The stream reads ahead, so the database prepares a batch while the previous one is hashed.
+      batches: Readable.from(
+        this.entries.readBatches({ folderId: folder.id, fromEntryNumber: start.entryNumber + 1 }),
+      ),
       checkpoints,
       minEntryCount: Math.max(folder.entryCount, signedEntryCount),
     });

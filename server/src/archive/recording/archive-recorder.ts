@@ -105,8 +105,9 @@ export class ArchiveRecorder {
     }
     const previousChangeAt = await this.repository.updateArchiving(transaction, conversation, folderId);
     const start = drafts.find((draft) => draft.details?.systemEvent?.type === 'archiving_enabled');
-    // Nothing was missed in a conversation that had no message yet.
-    if (start && conversation.initialState.revision > 0) {
+    const isEmptyPeriod =
+      conversation.initialState.revision === 0 || previousChangeAt.getTime() === conversation.now.getTime();
+    if (start && !isEmptyPeriod) {
       start.details = { ...start.details, offSince: previousChangeAt.toISOString() };
     }
   }

@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 
 import type { ArchiveEntry, ArchiveGap } from '@/infrastructure/api/api.generated';
 
@@ -12,7 +13,9 @@ export type EntryListRow = { key: string } & (
 export function buildEntryRows(entries: ArchiveEntry[]): EntryListRow[] {
   const rows: EntryListRow[] = [];
   let previous: ArchiveEntry | undefined;
-  for (const entry of [...entries].sort((first, second) => first.entryNumber - second.entryNumber)) {
+  // The page that starts at entry 1 can overlap the page after it.
+  const distinctEntries = uniqBy(entries, (entry) => entry.id);
+  for (const entry of sortBy(distinctEntries, ['entryNumber'])) {
     const { id, recordedAt, details } = entry;
     if (details.offSince !== undefined) {
       rows.push({ key: `gap:${id}`, type: 'gap', gap: { from: details.offSince, until: recordedAt } });

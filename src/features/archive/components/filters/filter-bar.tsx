@@ -25,9 +25,8 @@ export function FilterBar({
 }: FilterBarProps): ReactElement {
   const { t } = useTranslation();
   const [isPickingSender, setIsPickingSender] = useState(false);
-  const { query = '', dayRange, sender, fromEntryNumber } = filter;
-  // A jump to an entry must not go on hiding the entries before it once the filter changes.
-  const updateFilter = (update: EntryFilter): void => onChange({ query, dayRange, sender, ...update });
+  const { query = '', dayRange, sender } = filter;
+  const updateFilter = (update: EntryFilter): void => onChange({ ...filter, ...update });
 
   return (
     <View className="shrink flex-row flex-wrap gap-x-2">
@@ -37,13 +36,6 @@ export function FilterBar({
         onPress={() => setIsPickingSender(true)}
         onClear={sender && (() => updateFilter({ sender: undefined }))}
       />
-      {fromEntryNumber !== undefined && (
-        <FilterChip
-          label={t('archive.filters.fromEntry', { entryNumber: fromEntryNumber })}
-          onPress={() => updateFilter({})}
-          onClear={() => updateFilter({})}
-        />
-      )}
       {hasQueryChip && query.trim() !== '' && (
         <FilterChip
           icon="search"

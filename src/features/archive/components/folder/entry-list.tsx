@@ -7,19 +7,17 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { SectionLabel } from '@/components/ui/section-label';
-import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
-import { useSession } from '@/domains/session/session.provider';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 import { View } from 'react-native';
 
+import { useFolderEntries } from '../../hooks/use-folder-entries.hook';
 import { useGapText } from '../../hooks/use-gap-text.hook';
-import { type EntryFilter, toFilterParameters } from '../../rules/entry-filter.rules';
+import type { EntryFilter } from '../../rules/entry-filter.rules';
 import { buildEntryRows, type EntryListRow } from '../../rules/entry-rows.rules';
 import { PageError } from '../page-error';
 import { type EntryActions, EntryRow } from './entry-row';
 
-const PAGE_SIZE = 100;
 const ESTIMATED_ROW_HEIGHT_PX = 72;
 
 /** A day's heading moves up when earlier entries of that day load, so it cannot anchor the viewport. */
@@ -35,7 +33,6 @@ interface EntryListProps extends EntryActions {
   onClearFilter: () => void;
 }
 
-/** Opens at the newest entry, or at the start of what the filter's date or entry number selects. */
 export function EntryList({
   folderId,
   filter,
@@ -44,27 +41,18 @@ export function EntryList({
   ...entryActions
 }: EntryListProps): ReactElement {
   const { t } = useTranslation();
-  const { api } = useSession();
   const { dateLocale } = useLanguage();
   const getGapText = useGapText();
-  const { query = '', ...parameters } = toFilterParameters(filter);
-  const opensAtEnd = parameters.from === undefined && parameters.fromEntryNumber === undefined;
-  const order = opensAtEnd ? 'descending' : 'ascending';
-  const entries = usePagedSearch({
-    queryKey: ['archive', 'entries', folderId, parameters],
-    query,
-    staleTimeMs: 0,
-    fetchPage: (debouncedQuery, cursor) =>
-      api.get('/archive/folders/{id}/entries', {
-        path: { id: folderId },
-        query: { ...parameters, query: debouncedQuery, order, cursor, limit: PAGE_SIZE },
-      }),
-  });
-  const rows = useMemo(() => buildEntryRows(entries.items), [entries.items]);
+  const entries = useFolderEntries(folderId, filter, markedEntryNumber);
+  const { rows } = entries;
   const dayRowIndices = useMemo(
-    () => rows.flatMap((row, index) => (row.type === 'day' ? index : [])),
+    () => rows?.flatMap((row, index) => (row.type === 'day' ? index : [])),
     [rows],
   );
+
+  function isMarked(row: EntryListRow): boolean {
+    return row.type === 'entry' && row.entry.entryNumber === markedEntryNumber;
+  }
 
   function renderRow(row: EntryListRow): ReactElement {
     switch (row.type) {
@@ -79,17 +67,11 @@ export function EntryList({
           <InlineAlert tone="warning" shape="banner" icon="pause-circle" message={getGapText(row.gap)} />
         );
       case 'entry':
-        return (
-          <EntryRow
-            entry={row.entry}
-            isMarked={row.entry.entryNumber === markedEntryNumber}
-            {...entryActions}
-          />
-        );
+        return <EntryRow entry={row.entry} isMarked={isMarked(row)} {...entryActions} />;
     }
   }
 
-  if (entries.isLoading || (rows.length === 0 && entries.error !== null)) {
+  if (rows === undefined) {
     return (
       <View className="flex-1 overflow-hidden">
         <QueryFallback query={entries} />
@@ -107,24 +89,23 @@ export function EntryList({
       />
     );
   }
+  const markedIndex = rows.findIndex(isMarked);
   return (
     <>
       <PageError list={entries} />
       <LegendList
-        // Another search is another list, which starts at its own initial position.
-        key={`${query}:${entries.items[0]?.id}`}
         data={rows}
-        extraData={markedEntryNumber}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={({ item }) => renderRow(item)}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
         recycleItems={false}
         stickyHeaderIndices={dayRowIndices}
-        initialScrollAtEnd={opensAtEnd}
+        initialScrollAtEnd={entries.opensAtEnd}
+        initialScrollIndex={markedIndex === -1 ? undefined : { index: markedIndex, viewPosition: 0.5 }}
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
-        onStartReached={opensAtEnd ? () => entries.loadMore() : undefined}
-        onEndReached={opensAtEnd ? undefined : () => entries.loadMore()}
+        onStartReached={entries.loadEarlier}
+        onEndReached={entries.loadLater}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}

@@ -10,15 +10,19 @@ import { SearchField } from '@/components/ui/search-field';
 import { useSession } from '@/domains/session/session.provider';
 import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
+import { useDebouncedValue } from '@/infrastructure/use-debounced-value.hook';
 
 import type { FolderSelection } from '../../archive.types';
-import { createContextFilter, type EntryFilter } from '../../rules/entry-filter.rules';
+import type { EntryFilter } from '../../rules/entry-filter.rules';
 import { ExportSheet } from '../export/export-sheet';
 import { FilterBar } from '../filters/filter-bar';
 import { CoverageBar } from './coverage-bar';
 import { EntryList } from './entry-list';
 import { EntrySheet } from './entry-sheet';
 import { IntegrityCard } from './integrity-card';
+
+/** Longer than elsewhere, because each search is written to the audit log. */
+const SEARCH_DELAY_MS = 400;
 
 interface FolderViewProps {
   selection: FolderSelection;
@@ -30,9 +34,9 @@ export function FolderView({ selection: { folderId, entryNumber }, onBack }: Fol
   const { api } = useSession();
   // A parameter from a URL is a string.
   const [markedEntryNumber, setMarkedEntryNumber] = useState(Number(entryNumber) || undefined);
-  const [filter, setFilter] = useState<EntryFilter>(
-    markedEntryNumber ? createContextFilter(markedEntryNumber) : {},
-  );
+  const [filter, setFilter] = useState<EntryFilter>({});
+  const debouncedQuery = useDebouncedValue(filter.query?.trim() ?? '', SEARCH_DELAY_MS);
+  const appliedFilter = { ...filter, query: filter.query ? debouncedQuery : '' };
   const [inspectedEntry, setInspectedEntry] = useState<ArchiveEntry | null>(null);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const folderQuery = useQuery({
@@ -44,7 +48,12 @@ export function FolderView({ selection: { folderId, entryNumber }, onBack }: Fol
 
   function showEntry(shownEntryNumber: number): void {
     setMarkedEntryNumber(shownEntryNumber);
-    setFilter(createContextFilter(shownEntryNumber));
+    setFilter({});
+  }
+
+  function changeFilter(nextFilter: EntryFilter): void {
+    setMarkedEntryNumber(undefined);
+    setFilter(nextFilter);
   }
 
   if (folder === undefined) {
@@ -82,21 +91,21 @@ export function FolderView({ selection: { folderId, entryNumber }, onBack }: Fol
         <View className="gap-x-2 gap-y-1 large:flex-row large:items-start large:pb-2">
           <SearchField
             value={filter.query ?? ''}
-            onChangeText={(query) => setFilter({ ...filter, query, fromEntryNumber: undefined })}
+            onChangeText={(query) => changeFilter({ ...filter, query })}
             placeholder={t('archive.searchFolder')}
             className="large:min-w-48 large:flex-1"
           />
-          <FilterBar folderId={folderId} filter={filter} onChange={setFilter} />
+          <FilterBar folderId={folderId} filter={filter} onChange={changeFilter} />
         </View>
       </View>
       <EntryList
-        key={JSON.stringify({ ...filter, query: undefined })}
+        key={JSON.stringify([appliedFilter, markedEntryNumber])}
         folderId={folderId}
-        filter={filter}
+        filter={appliedFilter}
         markedEntryNumber={markedEntryNumber}
         onInspectEntry={setInspectedEntry}
         onShowEntry={showEntry}
-        onClearFilter={() => setFilter({})}
+        onClearFilter={() => changeFilter({})}
       />
       <CoverageBar gaps={folder.gaps} />
       {inspectedEntry !== null && (

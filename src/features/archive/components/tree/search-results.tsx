@@ -6,6 +6,7 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { useSession } from '@/domains/session/session.provider';
+import type { ArchiveEntry, ArchiveFolder } from '@/infrastructure/api/api.generated';
 
 import { PageError } from '../page-error';
 import { FolderRow } from './folder-row';
@@ -13,6 +14,9 @@ import { MatchRow } from './match-row';
 import type { SelectionProps } from './tree.types';
 
 const ESTIMATED_ROW_HEIGHT_PX = 96;
+
+/** A string is a heading. */
+type ResultRow = string | ArchiveFolder | ArchiveEntry;
 
 /** The folders whose names match `query`, then the matching entries of all folders, newest first. */
 export function SearchResults({
@@ -50,34 +54,31 @@ export function SearchResults({
       />
     );
   }
+
+  const rows: ResultRow[] = [
+    ...(folders.items.length > 0 ? [t('archive.folders'), ...folders.items] : []),
+    ...(entries.items.length > 0 ? [t('archive.entries'), ...entries.items] : []),
+  ];
+
+  function renderRow(row: ResultRow): ReactElement {
+    if (typeof row === 'string') return <SectionLabel label={row} />;
+    const isEntry = 'entryNumber' in row;
+    const target = isEntry ? { folderId: row.folderId, entryNumber: row.entryNumber } : { folderId: row.id };
+    const rowProps = {
+      isSelected: target.folderId === selection?.folderId && target.entryNumber === selection.entryNumber,
+      onPress: (): void => onSelect(target),
+    };
+    return isEntry ? <MatchRow entry={row} {...rowProps} /> : <FolderRow folder={row} {...rowProps} />;
+  }
+
   return (
     <LegendList
-      data={entries.items}
+      data={rows}
       extraData={selection}
-      keyExtractor={(entry) => String(entry.id)}
-      renderItem={({ item }) => (
-        <MatchRow
-          entry={item}
-          isSelected={item.folderId === selection?.folderId && item.entryNumber === selection.entryNumber}
-          onPress={() => onSelect({ folderId: item.folderId, entryNumber: item.entryNumber })}
-        />
-      )}
+      keyExtractor={(row) => (typeof row === 'string' ? row : String(row.id))}
+      renderItem={({ item }) => renderRow(item)}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
       recycleItems
-      ListHeaderComponent={
-        <>
-          {folders.items.length > 0 && <SectionLabel label={t('archive.folders')} />}
-          {folders.items.map((folder) => (
-            <FolderRow
-              key={folder.id}
-              folder={folder}
-              isSelected={folder.id === selection?.folderId && selection.entryNumber === undefined}
-              onPress={() => onSelect({ folderId: folder.id })}
-            />
-          ))}
-          {entries.items.length > 0 && <SectionLabel label={t('archive.entries')} />}
-        </>
-      }
       ListFooterComponent={<PageError list={search} />}
       onEndReached={() => entries.loadMore()}
       keyboardDismissMode="on-drag"
