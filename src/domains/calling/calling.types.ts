@@ -1,12 +1,15 @@
-import type { Session } from '@/domains/session/session.types';
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/infrastructure/api/api.client';
 import type { CallEndReason } from '@/infrastructure/api/api.generated';
 import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
 import type { AudioSessionOptions } from '@/infrastructure/media/media.types';
+import type { RealtimeConnection } from '@/infrastructure/realtime/realtime.connection';
 
-export interface CallingDependencies
-  extends
-    Pick<Session, 'api' | 'realtime' | 'queryClient'>,
-    Pick<AppDependencies, 'callMedia' | 'permissions'> {
+export interface CallingDependencies extends Pick<AppDependencies, 'callMedia' | 'permissions'> {
+  api: Pick<ApiClient, 'get' | 'post'>;
+  realtime: Pick<RealtimeConnection, 'status' | 'emit' | 'subscribe'>;
+  queryClient: QueryClient;
   userId: string;
   getNotificationText: () => AudioSessionOptions['notification'];
 }

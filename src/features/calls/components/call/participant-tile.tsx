@@ -16,6 +16,8 @@ import { AudioStateIcon } from './audio-state-icon';
 const MAX_AVATAR_SIZE_PX = 112;
 const AVATAR_TILE_RATIO = 0.4;
 const MAX_COMPACT_SIDE_PX = 130;
+/** Filling a wider tile with a phone's upright video would leave only part of the face. */
+const MAX_CROPPED_WIDTH_PX = 700;
 
 interface ParticipantTileProps {
   tile: Tile;
@@ -44,7 +46,7 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
     return (
       <VideoView
         stream={tile.videoStream}
-        fit={isScreen ? 'contain' : 'cover'}
+        fit={isScreen || size.width > MAX_CROPPED_WIDTH_PX ? 'contain' : 'cover'}
         isMirrored={tile.isMirrored}
         isFloating={isFloating}
       />

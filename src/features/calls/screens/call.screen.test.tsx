@@ -1,0 +1,130 @@
+import { CallBackend } from '@test/calling/call.backend';
+import { buildCall, buildParticipant, buildRingingParticipant } from '@test/calling/call.builders';
+import {
+  createMessagingFixture,
+  elena,
+  jonas,
+  mei,
+  type MessagingFixture,
+} from '@test/messaging/screen.actions';
+import { pressButton } from '@test/user-actions';
+import { waitUntil } from '@test/wait-until';
+import { screen, within } from '@testing-library/react-native';
+
+import type { Call } from '@/infrastructure/api/api.generated';
+
+let fixture: MessagingFixture;
+
+beforeEach(async () => {
+  fixture = await createMessagingFixture();
+});
+
+async function openChatWithJonas() {
+  const conversationId = fixture.backend.createDirectChat(elena.id, jonas.id);
+  fixture.backend.sendText(jonas.id, conversationId, 'Call me');
+  await fixture.openConversation(/Jonas Weber/);
+  const participants = [buildParticipant(elena.id), buildRingingParticipant(jonas.id, elena.id)];
+  return new CallBackend(fixture.server, elena.id, buildCall(participants, { conversationId }));
+}
+
+/** Jonas and Mei are in a call that rings Elena. */
+function createGroupCallBackend(overrides: Partial<Call>) {
+  const participants = [
+    buildParticipant(jonas.id, { generation: 2 }),
+    buildParticipant(mei.id, { generation: 4 }),
+    buildRingingParticipant(elena.id, jonas.id),
+  ];
+  const call = buildCall(participants, { kind: 'video', state: 'connected', title: 'Atlas', ...overrides });
+  return new CallBackend(fixture.server, elena.id, call);
+}
+
+async function answerGroupCall(overrides: Partial<Call> = {}) {
+  await fixture.openChats();
+  const callBackend = createGroupCallBackend(overrides);
+  callBackend.ring();
+  await pressButton('Answer');
+  await screen.findByText(/^Connected/);
+  return callBackend;
+}
+
+it('rings for an incoming call until it is declined', async () => {
+  await fixture.openChats();
+  createGroupCallBackend({}).ring();
+  await screen.findByText('Jonas Weber is calling');
+  expect(fixture.dependencies.callMedia.getPlaybacks()).toEqual(['ringtone']);
+
+  await pressButton('Decline');
+
+  await waitUntil(() => fixture.server.getRequests('post', '/calls/{id}/decline').length === 1);
+  expect(fixture.dependencies.callMedia.getPlaybacks()).toEqual([]);
+});
+
+it('keeps a minimised call running above the chat', async () => {
+  await openChatWithJonas();
+  await pressButton('Voice call');
+  await screen.findByText('Ringing…');
+
+  await pressButton('Minimise call');
+
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Return to call')).toHaveTextContent(/Jonas Weber.*Ringing…/);
+});
+
+it('says why a call ended', async () => {
+  const callBackend = await openChatWithJonas();
+  await pressButton('Video call');
+  await screen.findByText('Ringing…');
+
+  callBackend.endCall('no_answer');
+
+  expect(await screen.findByText('No answer')).toBeOnTheScreen();
+});
+
+it('links to the settings when the microphone is denied', async () => {
+  fixture.dependencies.permissions.setAllowed('microphone', false);
+  await openChatWithJonas();
+
+  await pressButton('Voice call');
+
+  expect(await screen.findByText('Calls need the microphone')).toBeOnTheScreen();
+  expect(screen.getAllByText('Open settings')).not.toHaveLength(0);
+});
+
+it('joins a running group call from its conversation', async () => {
+  const conversationId = fixture.backend.createGroup(elena.id, 'Atlas', [jonas.id, mei.id]);
+  await fixture.openConversation(/Atlas/);
+  createGroupCallBackend({ conversationId }).updateParticipant(elena.id, {
+    state: 'missed',
+    ringTimeoutMs: null,
+  });
+
+  await pressButton('Join');
+
+  expect(await screen.findByText(/^Connected/)).toBeOnTheScreen();
+});
+
+it('marks the tile of the active speaker', async () => {
+  await answerGroupCall();
+
+  fixture.dependencies.callMedia.getOpenConnections()[1]!.remoteAudioLevel = 0.3;
+
+  expect(
+    await within(await screen.findByLabelText('Mei Tanaka')).findByLabelText('Speaking'),
+  ).toBeOnTheScreen();
+});
+
+it('turns the speaker of a video call off', async () => {
+  await answerGroupCall();
+
+  await pressButton('Turn speaker off');
+
+  expect(fixture.dependencies.callMedia.setSpeakerOn).toHaveBeenCalledWith(false);
+});
+
+it('flips to the rear camera', async () => {
+  await answerGroupCall();
+
+  await pressButton('Flip camera');
+
+  expect(fixture.dependencies.callMedia.getCaptures()).toEqual(['microphone', 'camera:environment']);
+});

@@ -1,0 +1,72 @@
+import type { Call, CallEndReason, CallParticipant } from '@/infrastructure/api/api.generated';
+
+import { buildApiError } from '../account.builders';
+import type { BackendHost } from '../messaging/mount-backend';
+
+/** Plays the server and the other participants of one call, towards one device of `userId`. */
+export class CallBackend {
+  constructor(
+    private readonly host: BackendHost,
+    userId: string,
+    public call: Call,
+  ) {
+    host.handle('get', '/calls/running', () => ({ items: [], nextCursor: null }));
+    host.handle('post', '/calls', () => this.updateParticipant(userId, { state: 'joined' }));
+    host.handle('post', '/calls/{id}/answer', () => this.answer(userId));
+    host.handle('post', '/calls/{id}/decline', () => this.endCall('declined'));
+    host.handle('post', '/calls/{id}/leave', () => this.endCall('completed'));
+    host.realtime.handle('call:connect', ({ media }) => {
+      if (this.call.endedAt !== null) throw buildApiError('not_found');
+      const generation = this.call.revision + 1;
+      return {
+        ok: true,
+        call: this.updateParticipant(userId, { generation, media }),
+        generation,
+        iceServers: [],
+      };
+    });
+    host.realtime.handle('call:signal', ({ callId, senderGeneration, recipientGeneration, message }) => {
+      if (message.type === 'offer') {
+        host.realtime.publish('call:signal', {
+          callId,
+          senderGeneration: recipientGeneration,
+          recipientGeneration: senderGeneration,
+          message: { type: 'answer', sdp: 'answer-sdp' },
+        });
+      }
+      return { ok: true };
+    });
+  }
+
+  ring() {
+    this.host.realtime.publish('call:ring', this.call);
+  }
+
+  answer(userId: string) {
+    this.call = { ...this.call, state: 'connected' };
+    return this.updateParticipant(userId, { state: 'joined', ringTimeoutMs: null });
+  }
+
+  updateParticipant(userId: string, changes: Partial<CallParticipant>) {
+    const participants = this.call.participants.map((participant) =>
+      participant.userId === userId ? { ...participant, ...changes } : participant,
+    );
+    this.call = { ...this.call, participants, revision: this.call.revision + 1 };
+    this.host.realtime.publish('call:updated', this.call);
+    return this.call;
+  }
+
+  endCall(endReason: CallEndReason) {
+    const { participants, revision, startedAt } = this.call;
+    this.call = {
+      ...this.call,
+      state: 'ended',
+      endReason,
+      endedAt: startedAt,
+      revision: revision + 1,
+      participants: participants.map((participant) => ({ ...participant, state: 'left', generation: null })),
+    };
+    this.host.realtime.publish('call:ended', this.call);
+    return this.call;
+  }
+}
