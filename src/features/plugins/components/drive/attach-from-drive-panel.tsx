@@ -1,0 +1,78 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { useCloseSheet } from '@/components/ui/sheet/sheet.context';
+import { SidePanel } from '@/components/ui/side-panel';
+import type { DriveEntry, DriveProviderId, RemoteFile } from '@/infrastructure/api/api.generated';
+import { formatFileSize } from '@/infrastructure/files/file-format.utils';
+
+import { usePluginName } from '../../hooks/use-plugins.hook';
+import { DirectoryView } from './directory-view';
+
+interface DrivePickerProps {
+  provider: DriveProviderId;
+  /** Returns the caption field and its send button, which calls `onSubmit`. */
+  renderCaptionRow: (onSubmit: () => void) => ReactNode;
+  onSend: (files: RemoteFile[]) => void;
+}
+
+/** The selection is kept across directories. */
+function DrivePicker({ provider, renderCaptionRow, onSend }: DrivePickerProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const closePanel = useCloseSheet();
+  const [path, setPath] = useState('');
+  const [entries, setEntries] = useState<DriveEntry[]>([]);
+  const files = entries.flatMap(({ file }) => file ?? []);
+  const totalSizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+
+  return (
+    <>
+      <DirectoryView
+        key={path}
+        provider={provider}
+        path={path}
+        onOpenDirectory={setPath}
+        selection={{ entries, onChange: setEntries }}
+      />
+      {files.length > 0 && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View className="border-t border-divider bg-background pb-1">
+            <View className="-mb-2 flex-row items-center ps-4">
+              <AppText aria-live="polite" variant="secondary" weight="medium" className="flex-1">
+                {t('plugins.drive.selection', {
+                  count: files.length,
+                  size: formatFileSize(totalSizeBytes, i18n.language),
+                })}
+              </AppText>
+              <Button
+                label={t('plugins.drive.clearSelection')}
+                variant="plain"
+                size="compact"
+                onPress={() => setEntries([])}
+              />
+            </View>
+            {renderCaptionRow(() => closePanel(() => onSend(files)))}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+export function AttachFromDrivePanel({
+  onClosed,
+  ...pickerProps
+}: DrivePickerProps & { onClosed: () => void }): ReactElement {
+  const getPluginName = usePluginName();
+  return (
+    <SidePanel title={getPluginName(pickerProps.provider)} onClosed={onClosed}>
+      <DrivePicker {...pickerProps} />
+    </SidePanel>
+  );
+}

@@ -1,0 +1,56 @@
+import { clsx } from 'clsx';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { SidePanel } from '@/components/ui/side-panel';
+import { useMessaging } from '@/domains/messaging/messaging.provider';
+import type { MailSummary } from '@/infrastructure/api/api.generated';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
+
+import { usePluginName } from '../../hooks/use-plugins.hook';
+import { MailReader, type SharedFile } from './mail-reader';
+import { MailboxBrowser } from './mailbox-browser';
+
+interface ShareMailPanelProps {
+  conversationId: string;
+  onClosed: () => void;
+}
+
+export function ShareMailPanel({ conversationId, onClosed }: ShareMailPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { outbox } = useMessaging();
+  const getPluginName = usePluginName();
+  const [openedMail, setOpenedMail] = useState<MailSummary | null>(null);
+  const shareFile = useAction((sharedFile: SharedFile) =>
+    outbox.enqueueFile({ conversationId, ...sharedFile }),
+  );
+
+  function openMail(mail: MailSummary): void {
+    Keyboard.dismiss();
+    setOpenedMail(mail);
+  }
+
+  return (
+    <SidePanel title={getPluginName('mail')} onClosed={onClosed}>
+      {/* The list stays mounted, so that going back keeps its search and position. */}
+      <View className={clsx('flex-1', openedMail !== null && 'hidden')}>
+        <MailboxBrowser onOpenMail={openMail} />
+      </View>
+      {openedMail !== null && (
+        <>
+          <Button
+            icon="chevron-back"
+            label={t('plugins.mail.back')}
+            variant="plain"
+            size="compact"
+            onPress={() => setOpenedMail(null)}
+            className="-ms-1 my-1 self-start"
+          />
+          <MailReader summary={openedMail} onShare={shareFile.run} />
+        </>
+      )}
+    </SidePanel>
+  );
+}

@@ -1,0 +1,82 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { type ReactElement, useTransition } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { SearchField } from '@/components/ui/search-field';
+import { ListSkeleton } from '@/components/ui/skeleton';
+import type { PagedSearchState } from '@/domains/directory/use-paged-search.hook';
+import type { ProviderId } from '@/infrastructure/api/api.generated';
+
+import { ProviderFailure } from './provider-failure';
+
+const ESTIMATED_ROW_HEIGHT_PX = 64;
+
+interface ProviderListProps<Item> {
+  provider: ProviderId;
+  list: PagedSearchState & { items: Item[] };
+  search: { value: string; onChangeText: (value: string) => void; placeholder: string };
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** Shown when there is no item even without a query. */
+  emptyState: ReactElement;
+}
+
+/** A searchable, paged list of a provider's files or mails, with all of its states. */
+export function ProviderList<Item>({
+  provider,
+  list,
+  search,
+  getKey,
+  renderItem,
+  emptyState,
+}: ProviderListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const [isRefreshing, startRefresh] = useTransition();
+  const query = search.value.trim();
+
+  function refreshList(): void {
+    startRefresh(async () => {
+      await list.refetch();
+    });
+  }
+
+  function renderContent(): ReactElement {
+    if (list.isLoading || (list.error !== null && isRefreshing)) return <ListSkeleton />;
+    if (list.error !== null)
+      return <ProviderFailure provider={provider} error={list.error} onRetry={refreshList} />;
+    if (list.items.length === 0 && query === '') return emptyState;
+    if (list.items.length === 0)
+      return (
+        <EmptyState
+          icon="search"
+          title={t('plugins.noMatch.title', { query })}
+          description={t('plugins.noMatch.description')}
+        />
+      );
+    return (
+      <LegendList
+        data={list.items}
+        extraData={renderItem}
+        keyExtractor={getKey}
+        renderItem={({ item }) => renderItem(item)}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+        recycleItems
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      />
+    );
+  }
+
+  return (
+    <>
+      {(list.error === null || query !== '') && <SearchField {...search} className="mx-4 mb-2 mt-1" />}
+      {renderContent()}
+    </>
+  );
+}
