@@ -8,7 +8,7 @@ import { useRequiredContext } from '@/infrastructure/use-required-context.hook';
 export type ThreadSheet =
   | { type: 'actions'; message: Message; anchor?: AnchorPoint }
   | { type: 'unsentActions'; entry: OutboxEntry; anchor?: AnchorPoint }
-  | { type: 'forward' | 'media' | 'receipts' | 'reactions'; message: Message }
+  | { type: 'forward' | 'media' | 'receipts' | 'reactions' | 'saveToDrive' | 'sendByMail'; message: Message }
   | { type: 'calendar'; date: string };
 
 /** What a row can ask of its thread. The value keeps its identity, so that it re-renders no bubble. */
