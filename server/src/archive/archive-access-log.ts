@@ -42,7 +42,7 @@ export class ArchiveAccessLog {
       scope: request.scope,
       subject: { id: request.id, name },
       format: request.format,
-      filter: await this.describeFilter(request),
+      filter: { ...(await this.describeFilter(request)), query: request.query },
     });
   }
 

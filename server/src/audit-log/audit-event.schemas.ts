@@ -17,7 +17,7 @@ const memberValuesSchema = userSchema
 const organisationValuesSchema = organisationSettingsSchema.partial().meta({ id: 'AuditOrganisationValues' });
 
 const archiveFilterSchema = z
-  .object({ from: timestampSchema, until: timestampSchema, sender: subjectSchema })
+  .object({ from: timestampSchema, until: timestampSchema, sender: subjectSchema, query: z.string() })
   .partial()
   .meta({ id: 'AuditArchiveFilter' });
 

@@ -2,13 +2,21 @@ import type { IconName } from '@/components/ui/icon';
 import type { Role } from '@/infrastructure/api/api.generated';
 
 /** Each is the last segment of its URL. */
-export const ADMIN_SECTIONS = ['members', 'groups', 'archiving', 'organisation', 'audit-log'] as const;
+export const ADMIN_SECTIONS = [
+  'members',
+  'groups',
+  'archiving',
+  'plugins',
+  'organisation',
+  'audit-log',
+] as const;
 export type AdminSection = (typeof ADMIN_SECTIONS)[number];
 
 export const SECTION_ICONS: Record<AdminSection, IconName> = {
   members: 'people',
   groups: 'chatbubbles',
   archiving: 'lock-closed',
+  plugins: 'extension-puzzle',
   organisation: 'business',
   'audit-log': 'receipt',
 };

@@ -9,6 +9,7 @@ import {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 20;
+const MAX_HEADER_SEARCH_LENGTH = 64 * 1024;
 /** Bounds the work for a file of blank rows. */
 const MAX_RECORD_COUNT = 3 * MAX_IMPORT_ROW_COUNT;
 const REQUIRED_COLUMNS: ImportColumn[] = ['displayName', 'email', 'extension'];
@@ -131,7 +132,7 @@ export function readMemberTable(bytes: Uint8Array): MemberTable {
     return createRejectedTable({ code: 'not_utf8' });
   }
   const text = new TextDecoder().decode(bytes).normalize();
-  const header = findHeader(text);
+  const header = findHeader(text.slice(0, MAX_HEADER_SEARCH_LENGTH));
   if (!header) {
     return createRejectedTable({ code: 'no_rows' });
   }

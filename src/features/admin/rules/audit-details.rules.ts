@@ -50,13 +50,14 @@ function describeChanges(t: TFunction, oldValues: AuditValues, newValues: AuditV
 }
 
 function describeFilter(t: TFunction, dateFormat: DateFormat, filter: AuditArchiveFilter = {}): string[] {
-  const { from, until, sender } = filter;
+  const { from, until, sender, query } = filter;
   const formatTimestamp = (timestamp: string): string =>
     `${dateFormat.formatDate(timestamp)} ${dateFormat.formatTime(timestamp)}`;
   return [
     from && t('auditLog.filter.from', { time: formatTimestamp(from) }),
     until && t('auditLog.filter.until', { time: formatTimestamp(until) }),
     sender && t('auditLog.filter.sender', { name: sender.name }),
+    query && t('auditLog.filter.query', { query }),
   ].filter((line) => line !== undefined);
 }
 

@@ -1,6 +1,8 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
 
+import { AdminPluginsScreen } from '@/features/plugins/screens/admin-plugins.screen';
+
 import { ADMIN_SECTIONS, type AdminSection } from '../admin.constants';
 import { ArchivingScreen } from './archiving.screen';
 import { AuditLogScreen } from './audit-log.screen';
@@ -12,6 +14,7 @@ const SECTION_SCREENS: Record<AdminSection, ComponentType> = {
   members: MembersScreen,
   groups: GroupsScreen,
   archiving: ArchivingScreen,
+  plugins: AdminPluginsScreen,
   organisation: OrganisationScreen,
   'audit-log': AuditLogScreen,
 };

@@ -9,6 +9,7 @@ import { TitleHeader } from '@/components/ui/title-header';
 import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSession } from '@/domains/session/session.provider';
 import { NotificationsRow } from '@/features/notifications/components/notifications-row';
+import { LinkedAccountsRow } from '@/features/plugins/components/links/linked-accounts-row';
 import { LANGUAGES } from '@/infrastructure/i18n/language.catalog';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
@@ -57,6 +58,7 @@ export function SettingsScreen(): ReactElement {
             value={t(`settings.appearance.${appearance}`)}
             {...getLinkProps('Appearance')}
           />
+          {isMember && <LinkedAccountsRow />}
           <ListRow icon="key" label={t('settings.security.title')} {...getLinkProps('Security')} />
         </ListGroup>
         <RolePages />
