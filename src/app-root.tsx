@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from '@/components/ui/confirm.provider';
 import { ToastProvider } from '@/components/ui/toast.provider';
 import { SessionProvider, useSessionState, useSignInState } from '@/domains/session/session.provider';
+import { usePushSignOut } from '@/features/notifications/hooks/use-push-sign-out.hook';
 import { AppearanceProvider } from '@/features/settings/appearance.provider';
 import { DependenciesContext } from '@/infrastructure/dependencies/dependencies.context';
 import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
@@ -33,6 +34,7 @@ export function AppRoot({ dependencies }: { dependencies: AppDependencies }): Re
 function InterfaceProviders({ children }: PropsWithChildren): ReactElement {
   const sessionState = useSessionState();
   const { server } = useSignInState();
+  usePushSignOut();
   const session = sessionState.status === 'signedIn' ? sessionState.session : undefined;
 
   return (

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 
 import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSessionState, useSignInState } from '@/domains/session/session.provider';
-import { usePushSignOut } from '@/features/notifications/hooks/use-push-sign-out.hook';
 import { AppLockProvider } from '@/features/settings/app-lock.provider';
 import { useTheme } from '@/theme/theme.provider';
 
@@ -19,7 +18,6 @@ export function RootNavigator(): ReactElement | null {
   const sessionState = useSessionState();
   const signInState = useSignInState();
   const [pendingLink] = useState(() => new PendingLink());
-  usePushSignOut();
   if (sessionState.status === 'restoring') return null;
 
   // A mailed link also opens in a browser where someone is signed in.
