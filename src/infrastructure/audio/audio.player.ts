@@ -9,7 +9,11 @@ import { preventScreenLock } from './screen-lock';
 const PROGRESS_INTERVAL_MS = 100;
 
 function startPlayback({ uri, positionMs, rate, onProgress, onEnd }: PlaybackOptions): Playback {
-  const player = createAudioPlayer(uri, { updateInterval: PROGRESS_INTERVAL_MS });
+  // By default iOS deactivates the audio session 100 ms after a pause, which would cut off a recording or call.
+  const player = createAudioPlayer(uri, {
+    updateInterval: PROGRESS_INTERVAL_MS,
+    keepAudioSessionActive: true,
+  });
   const subscription = player.addListener('playbackStatusUpdate', handleStatus);
   const allowScreenLock = preventScreenLock(player.id);
   let hasStarted = false;

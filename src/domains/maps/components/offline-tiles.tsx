@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { useSession } from '@/domains/session/session.provider';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { MapPlatform } from '@/infrastructure/maps/maps.types';
 import { findOfflineTiles } from '@/infrastructure/maps/tile.rules';
-import { useStore } from 'zustand';
 
 import { useTileSource } from '../use-tile-source.hook';
 
