@@ -1,12 +1,6 @@
 import type { Conversation, Message, PushTopic } from '@/infrastructure/api/api.generated';
 
-export const PUSH_TOPICS = [
-  'directMessages',
-  'groupMessages',
-  'mentions',
-  'calls',
-  'meetings',
-] as const satisfies PushTopic[];
+export const PUSH_TOPICS: PushTopic[] = ['directMessages', 'groupMessages', 'mentions', 'calls', 'meetings'];
 
 export const PREVIEW_LEVELS = ['full', 'nameOnly', 'none'] as const;
 

@@ -1,0 +1,189 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildCall, buildParticipant, buildRingingParticipant } from '@test/calling/call.builders';
+import {
+  createMessagingFixture,
+  elena,
+  findThread,
+  jonas,
+  mei,
+  type MessagingFixture,
+} from '@test/messaging/screen.actions';
+import { renderSignedInApp, restartApp } from '@test/render-app';
+import { pressButton, pressByRole } from '@test/user-actions';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+const MISSED_CALL = { kind: 'missedCall', callId: randomUUID(), callerId: jonas.id } as const;
+
+let fixture: MessagingFixture;
+let chatId: string;
+
+beforeEach(async () => {
+  fixture = await createMessagingFixture();
+  chatId = fixture.backend.createDirectChat(elena.id, jonas.id);
+  const participants = [buildParticipant(elena.id), buildRingingParticipant(jonas.id, elena.id)];
+  fixture.server.handle('post', '/calls', ({ body }) => buildCall(participants, { kind: body.kind }));
+  fixture.server.handle('post', '/calls/{id}/leave', () => buildCall(participants, { state: 'ended' }));
+});
+
+function getDisplayedMessages() {
+  return [...fixture.dependencies.pushGateway.displayedMessages.values()];
+}
+
+function expectDisplayedMessages(expected: object[]) {
+  return waitFor(() => expect(getDisplayedMessages()).toMatchObject(expected));
+}
+
+async function openSettings(rowName: RegExp) {
+  await fixture.openChats();
+  await pressByRole('tab', 'Settings');
+  await pressButton(rowName);
+}
+
+async function setSwitch(name: string, isOn: boolean) {
+  await fireEventAsync(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+}
+
+describe('a message', () => {
+  it('notifies only outside the open chat', async () => {
+    const groupId = fixture.backend.createGroup(mei.id, 'Project Atlas', [elena.id]);
+    fixture.backend.sendText(elena.id, chatId, 'Any news?');
+    await fixture.openConversation(/Jonas Weber/);
+    const showNotification = jest.spyOn(fixture.dependencies.pushGateway, 'showNotification');
+
+    fixture.backend.sendText(jonas.id, chatId, 'Draft ready');
+    fixture.backend.sendText(mei.id, groupId, 'Signed');
+
+    await findThread();
+    await waitFor(() =>
+      expect(showNotification.mock.calls).toMatchObject([
+        [{ title: 'Project Atlas', body: 'Mei Tanaka: Signed' }],
+      ]),
+    );
+  });
+
+  it.each([
+    ['read on another device', (id: string) => fixture.backend.markRead(elena.id, id)],
+    ['deleted', (id: string) => fixture.backend.deleteMessage(jonas.id, id)],
+  ])('loses its notification when it is %s', async (_description, changeMessage) => {
+    await fixture.openChats();
+    const message = fixture.backend.sendText(jonas.id, chatId, 'Draft ready');
+    await expectDisplayedMessages([{ title: 'Jonas Weber', body: 'Draft ready' }]);
+
+    changeMessage(message.id);
+
+    await expectDisplayedMessages([]);
+  });
+
+  it('shows neither name nor text once the member hides them', async () => {
+    await openSettings(/^Notifications/);
+    await pressByRole('radio', 'No name or message');
+
+    fixture.backend.sendText(jonas.id, chatId, 'Draft ready');
+
+    await expectDisplayedMessages([{ title: 'Sotto', body: 'New message' }]);
+  });
+
+  it('loses its notification at sign-out', async () => {
+    await openSettings(/^Sign out/);
+    fixture.backend.sendText(jonas.id, chatId, 'Draft ready');
+    await expectDisplayedMessages([{ body: 'Draft ready' }]);
+
+    await pressButton('Sign out now');
+
+    await expectDisplayedMessages([]);
+  });
+});
+
+describe('a missed call', () => {
+  it('raises a notification with "Call back" and "Video call" in the background', async () => {
+    await fixture.openChats();
+    await act(async () => fixture.dependencies.appActivity.state.setState('background'));
+
+    fixture.server.realtime.publish('call:ring-ended', {
+      outcome: 'missed',
+      callerId: jonas.id,
+      call: buildCall([buildParticipant(jonas.id)], { state: 'missed' }),
+    });
+
+    await expectDisplayedMessages([
+      {
+        title: 'Jonas Weber',
+        body: 'Missed voice call',
+        buttons: [{ title: 'Call back' }, { title: 'Video call' }],
+      },
+    ]);
+  });
+
+  it.each([
+    ['callBack', 'voice'],
+    ['videoCall', 'video'],
+  ] as const)('is returned by %s at a cold start with the socket closed', async (type, kind) => {
+    const { server, dependencies } = fixture;
+    server.realtime.refuseConnections('service_unavailable');
+    dependencies.pushGateway.emitAction({ type, notification: MISSED_CALL });
+
+    await renderSignedInApp(server, { user: elena, dependencies });
+
+    expect(await screen.findByRole('button', { name: 'End call' })).toBeOnTheScreen();
+    expect(server.getRequests('post', '/calls')).toMatchObject([{ body: { kind, userId: jonas.id } }]);
+  });
+
+  it('is returned only after the app is unlocked', async () => {
+    const { dependencies, server } = fixture;
+    await openSettings(/^Security/);
+    await setSwitch('App lock', true);
+    dependencies.deviceSecurity.authenticateUser.mockResolvedValueOnce(false);
+    server.realtime.refuseConnections('service_unavailable');
+    await restartApp(dependencies);
+    await act(async () =>
+      dependencies.pushGateway.emitAction({ type: 'callBack', notification: MISSED_CALL }),
+    );
+    expect(dependencies.callMedia.openMicrophone).not.toHaveBeenCalled();
+
+    await pressButton('Unlock');
+
+    expect(await screen.findByRole('button', { name: 'End call' })).toBeOnTheScreen();
+  });
+});
+
+describe('registration', () => {
+  it('that is refused shows a banner in Chats, which opens the settings', async () => {
+    fixture.dependencies.pushGateway.permission = 'denied';
+    await fixture.openChats();
+
+    await pressByRole('link', /Notifications are off/);
+
+    expect(fixture.dependencies.permissions.openSettings).toHaveBeenCalled();
+  });
+
+  it('that is allowed later removes the banner', async () => {
+    const { appActivity, pushGateway } = fixture.dependencies;
+    pushGateway.permission = 'denied';
+    await fixture.openChats();
+    await screen.findByText('Notifications are off');
+
+    await act(async () => appActivity.state.setState('background'));
+    pushGateway.permission = 'granted';
+    await act(async () => appActivity.state.setState('active'));
+
+    await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+  });
+
+  it('gives the relay the topics that the member keeps on', async () => {
+    const { server } = fixture;
+    server.handle('get', '/push/config', () => ({ hasRelay: true, webPushPublicKey: null }));
+    server.handle('put', '/push/registration', () => undefined);
+    await openSettings(/^Notifications/);
+
+    await setSwitch('Group messages', false);
+
+    await waitFor(() =>
+      expect(server.getRequests('put', '/push/registration').at(-1)?.body).toEqual({
+        pushEndpoint: expect.stringMatching(/^fake-token-/),
+        topics: ['directMessages', 'mentions', 'calls', 'meetings'],
+        hasSound: true,
+      }),
+    );
+  });
+});
