@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSessionState, useSignInState } from '@/domains/session/session.provider';
@@ -13,11 +13,13 @@ import { PendingLink } from './pending-link';
 import { RootStack } from './root-stack';
 import { SignedInNavigator } from './signed-in.navigator';
 
+// Outside the component, which remounts when a session begins.
+const pendingLink = new PendingLink();
+
 export function RootNavigator(): ReactElement | null {
   const { colorScheme, colors } = useTheme();
   const sessionState = useSessionState();
   const signInState = useSignInState();
-  const [pendingLink] = useState(() => new PendingLink());
   if (sessionState.status === 'restoring') return null;
 
   // A mailed link also opens in a browser where someone is signed in.

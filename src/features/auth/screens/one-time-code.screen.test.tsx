@@ -32,14 +32,14 @@ it('opens Chats once the code is complete', async () => {
 
   await fillField('One-time code', '042817');
 
-  expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+  expect(await screen.findByText(/No conversations yet/)).toBeOnTheScreen();
 });
 
 it.each([' 042 817\n', '042-817', '０４２８１７'])('reads the pasted text %j as its digits', async (text) => {
   const server = await openCodeScreen();
 
   await fillField('One-time code', text);
-  await screen.findByRole('heading', { name: 'Chats' });
+  await screen.findByText(/No conversations yet/);
 
   expect(server.getRequests('post', '/auth/verify')).toMatchObject([
     { body: { oneTimeCode: '042817', platform: Platform.OS } },
@@ -83,7 +83,7 @@ it('verifies against the new challenge after a resend', async () => {
   await screen.findByText('A new code is on its way.');
 
   await fillField('One-time code', '042817');
-  await screen.findByRole('heading', { name: 'Chats' });
+  await screen.findByText(/No conversations yet/);
 
   expect(server.getRequests('post', '/auth/verify')[0]?.body.challengeId).toBe('second-challenge');
 });

@@ -69,5 +69,5 @@ it('returns to the open session when cancelled', async () => {
 
   await pressButton('Cancel');
 
-  expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+  expect(await screen.findByText(/No conversations yet/)).toBeOnTheScreen();
 });

@@ -1,14 +1,15 @@
 import { buildApiError } from '@test/account.builders';
-import { fillField, pressButton, pressByRole } from '@test/user-actions';
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import {
   createMessagingFixture,
-  type MessagingFixture,
   elena,
   findThread,
   jonas,
   mei,
+  type MessagingFixture,
 } from '@test/messaging/screen.actions';
+import { fillField, pressButton, pressByRole } from '@test/user-actions';
+import { waitUntil } from '@test/wait-until';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 let fixture: MessagingFixture;
 
@@ -60,6 +61,7 @@ describe('with conversations', () => {
     });
     await fixture.openChats();
     await screen.findByText('Jonas Weber');
+    await waitUntil(() => fixture.server.realtime.getPayloads('message:delivered').length >= 2);
   });
 
   function getTitles() {

@@ -1,7 +1,7 @@
 import { buildApiError } from '@test/account.builders';
+import { createMessagingFixture, elena, jonas, type MessagingFixture } from '@test/messaging/screen.actions';
 import { pressButton } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
-import { createMessagingFixture, type MessagingFixture, elena, jonas } from '@test/messaging/screen.actions';
 
 let fixture: MessagingFixture;
 

@@ -1,12 +1,12 @@
 import { buildApiError } from '@test/account.builders';
+import {
+  confirmQuestion,
+  createMessagingFixture,
+  jonas,
+  type MessagingFixture,
+} from '@test/messaging/screen.actions';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
-import {
-  createMessagingFixture,
-  type MessagingFixture,
-  confirmQuestion,
-  jonas,
-} from '@test/messaging/screen.actions';
 
 let fixture: MessagingFixture;
 

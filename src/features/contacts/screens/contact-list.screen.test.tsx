@@ -1,8 +1,8 @@
 import { buildApiError } from '@test/account.builders';
+import { createMessagingFixture, jonas, type MessagingFixture } from '@test/messaging/screen.actions';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
 import { screen, within } from '@testing-library/react-native';
-import { createMessagingFixture, type MessagingFixture, jonas } from '@test/messaging/screen.actions';
 
 let fixture: MessagingFixture;
 

@@ -1,13 +1,13 @@
-import { pressButton, pressByRole } from '@test/user-actions';
-import { screen, userEvent } from '@testing-library/react-native';
 import {
   createMessagingFixture,
-  type MessagingFixture,
   elena,
   findThread,
   jonas,
   mei,
+  type MessagingFixture,
 } from '@test/messaging/screen.actions';
+import { pressButton, pressByRole } from '@test/user-actions';
+import { screen, userEvent } from '@testing-library/react-native';
 
 let fixture: MessagingFixture;
 

@@ -1,15 +1,15 @@
 import { buildApiError } from '@test/account.builders';
-import { fillField, pressButton, pressByRole } from '@test/user-actions';
-import { screen, waitFor } from '@testing-library/react-native';
 import {
-  createMessagingFixture,
-  type MessagingFixture,
   confirmQuestion,
+  createMessagingFixture,
   elena,
   inactiveNoah,
   jonas,
   mei,
+  type MessagingFixture,
 } from '@test/messaging/screen.actions';
+import { fillField, pressButton, pressByRole } from '@test/user-actions';
+import { screen, waitFor } from '@testing-library/react-native';
 
 let fixture: MessagingFixture;
 let groupId: string;

@@ -1,18 +1,18 @@
 import { buildApiError } from '@test/account.builders';
-import { pressButton } from '@test/user-actions';
-import { waitUntil } from '@test/wait-until';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { mountBackend } from '@test/messaging/mount-backend';
 import {
-  createMessagingFixture,
-  type MessagingFixture,
   confirmQuestion,
+  createMessagingFixture,
   elena,
   findThread,
   inactiveNoah,
   jonas,
+  type MessagingFixture,
   sendText,
 } from '@test/messaging/screen.actions';
-import { mountBackend } from '@test/messaging/mount-backend';
+import { pressButton } from '@test/user-actions';
+import { waitUntil } from '@test/wait-until';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import * as messageTextRules from '../rules/message-text.rules';
 

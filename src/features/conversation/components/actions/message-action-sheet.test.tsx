@@ -1,19 +1,19 @@
 import { buildApiError } from '@test/account.builders';
-import { fillField, pressButton, pressByRole } from '@test/user-actions';
-import { waitUntil } from '@test/wait-until';
-import { screen, waitFor } from '@testing-library/react-native';
 import {
-  createMessagingFixture,
-  type MessagingFixture,
   confirmQuestion,
+  createMessagingFixture,
   elena,
   findThread,
   jonas,
   mei,
+  type MessagingFixture,
   openMessageActions,
   selectMessageAction,
   sendText,
 } from '@test/messaging/screen.actions';
+import { fillField, pressButton, pressByRole } from '@test/user-actions';
+import { waitUntil } from '@test/wait-until';
+import { screen, waitFor } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
 import { setStringAsync } from 'expo-clipboard';
 
