@@ -40,7 +40,7 @@ export async function createMessagingFixture() {
   async function openConversation(title: RegExp) {
     await openChats();
     await pressButton(title);
-    await screen.findByLabelText('Search this chat');
+    await screen.findByHintText(/ info$/);
   }
 
   async function setOnline(isOnline: boolean) {
