@@ -25,10 +25,10 @@ export class CallBackend {
         iceServers: [],
       };
     });
-    host.realtime.handle('call:signal', ({ callId, senderGeneration, recipientGeneration, message }) => {
+    host.realtime.handle('call:signal', ({ senderGeneration, recipientGeneration, message, ...signal }) => {
       if (message.type === 'offer') {
         host.realtime.publish('call:signal', {
-          callId,
+          ...signal,
           senderGeneration: recipientGeneration,
           recipientGeneration: senderGeneration,
           message: { type: 'answer', sdp: 'answer-sdp' },

@@ -38,7 +38,12 @@ const signalMessageSchema = z
   .meta({ id: 'SignalMessage' });
 
 export const signalSchema = callReferenceSchema
-  .extend({ senderGeneration: z.int32(), recipientGeneration: z.int32(), message: signalMessageSchema })
+  .extend({
+    senderGeneration: z.int32(),
+    recipientGeneration: z.int32(),
+    attemptNumber: z.int32().describe('Counts the offers between the two generations'),
+    message: signalMessageSchema,
+  })
   .meta({ id: 'CallSignal', description: 'A generation names one connection of one participant' });
 export type Signal = z.infer<typeof signalSchema>;
 

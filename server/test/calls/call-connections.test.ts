@@ -24,6 +24,7 @@ async function createSignallingCall() {
     callId: call.id,
     senderGeneration: benGeneration,
     recipientGeneration: annaGeneration,
+    attemptNumber: 1,
     message: OFFER,
   };
   return { ...parties, signal };

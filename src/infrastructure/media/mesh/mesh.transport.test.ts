@@ -4,7 +4,7 @@ import { createFakeCallMedia } from '@test/calling/fake-call-media';
 import type { CallSignal } from '@/infrastructure/api/api.generated';
 
 import { MeshTransport } from './mesh.transport';
-import { LINK_TIMEOUT_MS } from './peer.link';
+import { FIRST_ATTEMPT_TIMEOUT_MS } from './peer.link';
 
 const OWN_GENERATION = 5;
 
@@ -36,6 +36,7 @@ async function createTransport(peerGenerations: number[]) {
       callId: CALL_ID,
       senderGeneration,
       recipientGeneration,
+      attemptNumber: 1,
       message: { type: 'offer', sdp: 'offer-sdp' },
     });
     await jest.advanceTimersByTimeAsync(0);
@@ -55,10 +56,26 @@ it('offers only to the peers that connected earlier', async () => {
 it('offers again when a link does not connect', async () => {
   const { callMedia, getSentSignals } = await createTransport([2]);
 
-  await jest.advanceTimersByTimeAsync(LINK_TIMEOUT_MS);
+  await jest.advanceTimersByTimeAsync(FIRST_ATTEMPT_TIMEOUT_MS);
 
   expect(getSentSignals()).toEqual(['offer to 2', 'offer to 2']);
   expect(callMedia.getOpenConnections()).toHaveLength(1);
+});
+
+it('ignores a late answer to an offer that it has replaced', async () => {
+  const { transport, callMedia } = await createTransport([2]);
+  await jest.advanceTimersByTimeAsync(FIRST_ATTEMPT_TIMEOUT_MS);
+
+  transport.handleSignal({
+    callId: CALL_ID,
+    senderGeneration: 2,
+    recipientGeneration: OWN_GENERATION,
+    attemptNumber: 1,
+    message: { type: 'answer', sdp: 'answer-sdp' },
+  });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(callMedia.getOpenConnections()[0]?.connectionState).toBe('new');
 });
 
 it('keeps the link of an offer that arrived before the call listed its sender', async () => {

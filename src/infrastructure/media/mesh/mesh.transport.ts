@@ -32,7 +32,7 @@ export class MeshTransport implements MediaTransport {
     this.call = options.call;
     this.localTracks = options.localTracks;
     for (const { generation } of options.call.participants) {
-      if (generation !== null) this.offerLink(generation);
+      if (generation !== null) this.offerLink(generation, 1);
     }
   }
 
@@ -54,11 +54,11 @@ export class MeshTransport implements MediaTransport {
     this.publishRemoteMedia();
   }
 
-  handleSignal({ senderGeneration, recipientGeneration, message }: CallSignal): void {
+  handleSignal({ senderGeneration, recipientGeneration, attemptNumber, message }: CallSignal): void {
     if (recipientGeneration !== this.options.generation) return;
-    const link =
-      message.type === 'offer' ? this.replaceLink(senderGeneration) : this.links.get(senderGeneration);
-    link?.handleMessage(message);
+    if (message.type === 'offer') this.replaceLink(senderGeneration, attemptNumber);
+    const link = this.links.get(senderGeneration);
+    if (link?.attemptNumber === attemptNumber) link.handleMessage(message);
   }
 
   async readAudioLevels(): Promise<ReadonlyMap<string, number>> {
@@ -77,24 +77,25 @@ export class MeshTransport implements MediaTransport {
   }
 
   /** Does nothing unless this device is the pair's offerer. */
-  private offerLink(peerGeneration: number): void {
-    if (peerGeneration < this.options.generation) this.replaceLink(peerGeneration).sendOffer();
+  private offerLink(peerGeneration: number, attemptNumber: number): void {
+    if (peerGeneration < this.options.generation) this.replaceLink(peerGeneration, attemptNumber).sendOffer();
   }
 
-  private replaceLink(recipientGeneration: number): PeerLink {
+  private replaceLink(recipientGeneration: number, attemptNumber: number): PeerLink {
     const { callMedia, iceServers, generation: senderGeneration, sendSignal } = this.options;
     this.links.get(recipientGeneration)?.close();
     const link = new PeerLink({
       callMedia,
       iceServers,
+      attemptNumber,
       getOutgoingMedia: () => ({
         ...this.localTracks,
         videoEncoding: getVideoEncoding(this.links.size, this.localTracks.isScreen),
       }),
       sendMessage: (message) =>
-        sendSignal({ callId: this.call.id, senderGeneration, recipientGeneration, message }),
+        sendSignal({ callId: this.call.id, senderGeneration, recipientGeneration, attemptNumber, message }),
       onChange: () => this.publishRemoteMedia(),
-      onTimeout: () => this.offerLink(recipientGeneration),
+      onTimeout: () => this.offerLink(recipientGeneration, attemptNumber + 1),
     });
     this.links.set(recipientGeneration, link);
     this.updateOutgoingMedia();

@@ -6,15 +6,19 @@ import type { CallMedia, LocalTracks, RemoteMedia } from '../media.types';
 import type { PeerConnection, SessionDescription, Stream, Track } from '../webrtc.types';
 import type { VideoEncoding } from './video-encoding.rules';
 
-export const LINK_TIMEOUT_MS = 10_000;
+export const FIRST_ATTEMPT_TIMEOUT_MS = 10_000;
+/** Longer, so that a slow network or device does not start over for ever. */
+const RETRY_TIMEOUT_MS = 20_000;
 
 export interface PeerLinkOptions {
   callMedia: CallMedia;
   iceServers: IceServer[];
+  /** Starts at 1 and rises each time a link to the same peer is replaced. */
+  attemptNumber: number;
   getOutgoingMedia: () => LocalTracks & { videoEncoding: VideoEncoding };
   sendMessage: (message: SignalMessage) => Promise<unknown>;
   onChange: () => void;
-  /** Called when the link has not been connected for LINK_TIMEOUT_MS. */
+  /** Called when the link has stayed unconnected for its timeout. */
   onTimeout: () => void;
 }
 
@@ -23,6 +27,8 @@ export interface PeerLinkOptions {
  * camera on or sharing the screen only replaces a track and needs no renegotiation.
  */
 export class PeerLink {
+  readonly attemptNumber: number;
+
   private readonly connection: PeerConnection;
   private readonly operations = new SerialQueue();
   /** The server relays concurrent messages in any order, so each waits for the previous acknowledgement. */
@@ -33,6 +39,7 @@ export class PeerLink {
   private isClosed = false;
 
   constructor(private readonly options: PeerLinkOptions) {
+    this.attemptNumber = options.attemptNumber;
     this.connection = options.callMedia.createPeerConnection(options.iceServers);
     this.connection.addEventListener('icecandidate', ({ candidate }) => {
       if (!candidate?.candidate) return;
@@ -130,7 +137,8 @@ export class PeerLink {
       clearTimeout(this.timeoutTimer);
       this.timeoutTimer = undefined;
     } else {
-      this.timeoutTimer ??= setTimeout(this.options.onTimeout, LINK_TIMEOUT_MS);
+      const timeoutMs = this.attemptNumber === 1 ? FIRST_ATTEMPT_TIMEOUT_MS : RETRY_TIMEOUT_MS;
+      this.timeoutTimer ??= setTimeout(this.options.onTimeout, timeoutMs);
     }
   }
 
