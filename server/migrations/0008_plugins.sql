@@ -32,6 +32,14 @@ CREATE TABLE plugin_transfers (
   PRIMARY KEY (user_id, id)
 );
 
+-- Keeps two simultaneous saves from choosing the same file on a drive.
+CREATE TABLE plugin_file_reservations (
+  url_hash bytea PRIMARY KEY,
+  attempt_id uuid NOT NULL REFERENCES plugin_transfers (attempt_id) ON UPDATE CASCADE ON DELETE CASCADE
+);
+
+CREATE INDEX plugin_file_reservations_attempt_id_idx ON plugin_file_reservations (attempt_id);
+
 -- Down Migration
 
-DROP TABLE plugin_transfers, plugin_links, plugins;
+DROP TABLE plugin_file_reservations, plugin_transfers, plugin_links, plugins;

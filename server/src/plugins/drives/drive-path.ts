@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { ApiError } from '../../errors/api-error.js';
 import type { ProviderConnection } from '../provider-connection.js';
 
@@ -19,8 +20,9 @@ export function splitPath(path: string): DrivePath {
   return path.split('/').filter(Boolean);
 }
 
+/** Unlike `decodeURIComponent`, `unescape` accepts a percent sign that starts no escape. */
 export function splitUrlPath({ pathname }: URL): string[] {
-  return splitPath(pathname).map(decodeURIComponent);
+  return splitPath(pathname).map((segment) => unescape(segment));
 }
 
 /** Returns the member's root: the address, with their username in place of `{username}`. */

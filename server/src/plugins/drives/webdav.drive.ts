@@ -28,7 +28,8 @@ async function parseResources(response: IncomingMessage, baseUrl: URL): Promise<
       if (!propstat) {
         return [];
       }
-      const segments = splitUrlPath(new URL(href, baseUrl));
+      // Some servers leave these two characters of a name unescaped.
+      const segments = splitUrlPath(new URL(href.replace(/[#?]/g, encodeURIComponent), baseUrl));
       const { type, size, lastmod } = prepareFileFromProps(propstat.prop, href);
       return {
         name: segments.at(-1) ?? '',

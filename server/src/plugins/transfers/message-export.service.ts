@@ -12,19 +12,36 @@ import { UsersRepository } from '../../users/users.repository.js';
 import { emailSchema } from '../../users/users.schemas.js';
 import { findAvailableName } from '../drives/drive-listing.js';
 import { getRootUrl, splitPath } from '../drives/drive-path.js';
+import type { DriveProvider } from '../drives/drive-provider.js';
 import { composeMessageMail } from '../mail/message-mail.js';
 import { hasErrorCode, mapStreamErrors } from '../provider-errors.js';
 import { createDriveProvider, createMailProvider } from '../providers.js';
 import type { TransferAttempt } from './transfer-attempt.js';
+import { TransfersRepository } from './transfers.repository.js';
 import type { SaveToDriveRequest, SendMailRequest, TransferResult } from './transfers.schemas.js';
 
 const MAX_MAIL_ATTACHMENT_SIZE_BYTES = 25 * 1024 * 1024;
-const MAX_NAME_ATTEMPT_COUNT = 3;
+const MAX_NAME_COUNT = 10;
 const CHUNK_SIZE_BYTES = 64 * 1024;
 
 function* splitIntoChunks(content: Buffer): Generator<Buffer> {
   for (let offset = 0; offset < content.length; offset += CHUNK_SIZE_BYTES) {
     yield content.subarray(offset, offset + CHUNK_SIZE_BYTES);
+  }
+}
+
+async function createFileIfAbsent(
+  drive: DriveProvider,
+  ...parameters: Parameters<DriveProvider['createFile']>
+): Promise<boolean> {
+  try {
+    await drive.createFile(...parameters);
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, 'plugin_name_taken')) {
+      return false;
+    }
+    throw error;
   }
 }
 
@@ -37,6 +54,7 @@ export class MessageExportService {
     private readonly database: Database,
     private readonly fileStorage: FileStorage,
     private readonly messages: MessagesRepository,
+    private readonly transfers: TransfersRepository,
     private readonly users: UsersRepository,
     private readonly writer: ConversationWriter,
   ) {}
@@ -53,23 +71,21 @@ export class MessageExportService {
     // Not every server honours the precondition of `createFile`, so the name is chosen from a listing.
     const takenNames = (await drive.listDirectory(directory)).map((item) => item.name);
 
-    for (let attemptCount = 1; ; attemptCount += 1) {
+    for (let nameCount = 0; nameCount < MAX_NAME_COUNT; nameCount += 1) {
       const fileName = findAvailableName(preferredName, takenNames);
+      takenNames.push(fileName);
       const path = [...directory, fileName];
-      await this.recordExport(attempt, 'saved_to_drive', message, [
-        [getRootUrl(attempt.connection), ...path].join('/'),
-      ]);
-      const content = mapStreamErrors(() => this.fileStorage.readFile(storageKey), toApiError);
-      try {
-        await drive.createFile(path, { sizeBytes, content: attempt.trackContent(content, sizeBytes) }, mime);
-        return { fileName };
-      } catch (error) {
-        if (!hasErrorCode(error, 'plugin_name_taken') || attemptCount === MAX_NAME_ATTEMPT_COUNT) {
-          throw error;
+      const url = [getRootUrl(attempt.connection), ...path].join('/');
+      if (await this.transfers.reserveFile(attempt.id, url)) {
+        await this.recordExport(attempt, 'saved_to_drive', message, [url]);
+        const plaintext = mapStreamErrors(() => this.fileStorage.readFile(storageKey), toApiError);
+        const content = attempt.trackContent(plaintext, sizeBytes);
+        if (await createFileIfAbsent(drive, path, { sizeBytes, content }, mime)) {
+          return { fileName };
         }
-        takenNames.push(fileName);
       }
     }
+    throw new ApiError('plugin_name_taken', `all of ${MAX_NAME_COUNT} unlisted names were taken`);
   }
 
   async sendMail(attempt: TransferAttempt, request: SendMailRequest): Promise<TransferResult> {

@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { Clock, SECOND_MS } from '../../common/clock.js';
+import { Clock, MINUTE_MS, SECOND_MS } from '../../common/clock.js';
 import { Database } from '../../database/database.js';
 import type { TransferStatus } from './transfers.schemas.js';
 
 /** An attempt that has not reported for this long has lost its node. */
 const LEASE_MS = 30 * SECOND_MS;
+/** A completed save keeps its reservation until every listing from before its file existed has timed out. */
+const RESERVATION_MS = 2 * MINUTE_MS;
 const IS_ACTIVE = "plugin_transfers.state IN ('running', 'cancelling')";
 
 @Injectable()
@@ -67,6 +69,19 @@ export class TransfersRepository {
        WHERE attempt_id = $1`,
       [attemptId, state, progress, result, errorCode, this.clock.now()],
     );
+  }
+
+  /** Returns false when another transfer is writing `url` or has just written it. */
+  async reserveFile(attemptId: string, url: string): Promise<boolean> {
+    const row = await this.database.queryOptional(
+      `INSERT INTO plugin_file_reservations AS reservation (attempt_id, url_hash) VALUES ($1, sha256($2))
+       ON CONFLICT (url_hash) DO UPDATE SET attempt_id = $1
+         WHERE reservation.attempt_id = $1 OR NOT EXISTS (SELECT FROM plugin_transfers
+           WHERE attempt_id = reservation.attempt_id AND state NOT IN ('failed', 'cancelled') AND updated_at >= $3)
+       RETURNING attempt_id`,
+      [attemptId, Buffer.from(url.normalize().toLowerCase()), this.clock.getOffsetTime(-RESERVATION_MS)],
+    );
+    return row !== null;
   }
 
   async requestCancellation(userId: string, id: string): Promise<void> {

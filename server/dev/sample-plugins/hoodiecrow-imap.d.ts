@@ -1,0 +1,14 @@
+declare module 'hoodiecrow-imap' {
+  import type { Server } from 'node:net';
+
+  export interface ImapServer {
+    server: Server;
+    appendMessage(mailbox: string, flags: string[], receivedAt: Date, source: string): void;
+  }
+
+  export default function createImapServer(options: {
+    plugins: string[];
+    users: Record<string, { password: string }>;
+    storage: object;
+  }): ImapServer;
+}

@@ -1,0 +1,278 @@
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { startWebDavServer } from '../../dev/sample-plugins/local-drives.js';
+import { startMailServer } from '../../dev/sample-plugins/local-mail-server.js';
+import { LOOPBACK_HOST } from '../../dev/sample-plugins/local-server.js';
+import type { PluginAddress, ProviderId } from '../../src/plugins/plugins.schemas.js';
+import { findFreePort } from '../support/free-port.js';
+import { useTestServer } from '../support/test-server.js';
+import { listNames } from './drive-contract.js';
+import {
+  createConnectedChat,
+  createMultistatus,
+  CREDENTIALS,
+  enablePlugin,
+  putLink,
+  startHttpServer,
+  useTemporaryDirectory,
+} from './plugin-actions.js';
+
+const ENTRIES_PATH = '/plugins/drives/drive_a/entries';
+const ADMIN_PATH = '/admin/plugins/drive_a';
+const DRIVE_PROVIDERS = ['drive_a', 'drive_b'] as const;
+
+const server = useTestServer();
+const drive = await startWebDavServer(useTemporaryDirectory(), CREDENTIALS);
+afterAll(() => drive.stop());
+
+async function testConnection(provider: ProviderId, address: PluginAddress) {
+  const admin = await server.createAdmin();
+  return admin.post(`/admin/plugins/${provider}/connection-test`, { address });
+}
+
+describe('a link', () => {
+  it('shows its account label and no address or password', async () => {
+    const { alice } = await createConnectedChat(server, drive);
+
+    const { body } = await alice.get('/plugins');
+
+    const link = {
+      id: expect.any(String),
+      userId: alice.id,
+      provider: 'drive_a',
+      accountLabel: CREDENTIALS.username,
+      connectedAt: expect.any(String),
+    };
+    expect(body.items).toEqual([{ provider: 'drive_a', name: 'Bank server', link }]);
+  });
+
+  it('stores the password encrypted', async () => {
+    const { alice } = await createConnectedChat(server, drive);
+
+    const row = await server.database.queryOne(
+      'SELECT encrypted_password FROM plugin_links WHERE user_id = $1',
+      [alice.id],
+    );
+
+    expect(row.encrypted_password.includes(CREDENTIALS.password)).toBe(false);
+  });
+
+  it('serves no other member', async () => {
+    const { bob } = await createConnectedChat(server, drive);
+
+    expect((await bob.get(ENTRIES_PATH)).body.code).toBe('plugin_not_connected');
+  });
+
+  it('ends when the member disconnects', async () => {
+    const { alice } = await createConnectedChat(server, drive);
+
+    await alice.delete('/plugins/links/drive_a').expect(204);
+
+    expect((await alice.get(ENTRIES_PATH)).body.code).toBe('plugin_not_connected');
+  });
+
+  it('survives a failed attempt to replace it', async () => {
+    const { alice } = await createConnectedChat(server, drive);
+
+    await putLink(alice, { ...drive, credentials: { ...CREDENTIALS, password: 'wrong' } }).expect(424);
+
+    expect((await alice.get(ENTRIES_PATH)).status).toBe(200);
+  });
+
+  it('reports an expired password without a 401', async () => {
+    const { alice } = await createConnectedChat(server, drive);
+    drive.credentials.password = 'changed';
+    onTestFinished(() => void Object.assign(drive.credentials, CREDENTIALS));
+
+    const response = await alice.get(ENTRIES_PATH);
+
+    expect([response.status, response.body.code]).toEqual([424, 'plugin_credentials_rejected']);
+  });
+
+  it('is throttled after ten wrong passwords', async () => {
+    const { bob } = await createConnectedChat(server, drive);
+    for (let attemptCount = 0; attemptCount < 10; attemptCount += 1) {
+      await putLink(bob, { ...drive, credentials: { ...CREDENTIALS, password: 'wrong' } }).expect(424);
+    }
+
+    expect((await putLink(bob, drive)).body.code).toBe('rate_limited');
+  });
+});
+
+describe('the root of a drive', () => {
+  it.each(['..', 'Deals/../..', '/../other', '.. ', '..\\other', 'a\nb'])(
+    'is not left by the path %j',
+    async (path) => {
+      const member = await server.createMember();
+
+      const { body } = await member.get(ENTRIES_PATH).query({ path });
+
+      expect(body).toMatchObject({ code: 'validation_failed', field: 'path' });
+    },
+  );
+
+  it('has the username in place of {username}', async () => {
+    await drive.writeFile(`homes/${CREDENTIALS.username}/Own.pdf`, 'a');
+
+    const { alice } = await createConnectedChat(server, {
+      ...drive,
+      address: { url: `${drive.address.url}/homes/{username}` },
+    });
+
+    expect(await listNames(alice, drive, {})).toEqual(['Own.pdf']);
+  });
+
+  it('is not left by the username', async () => {
+    const url = await startHttpServer((_request, response) => response.end(createMultistatus(0)));
+    const member = await enablePlugin(server, { ...drive, address: { url: `${url}/homes/{username}` } });
+
+    const { body } = await putLink(member, { ...drive, credentials: { ...CREDENTIALS, username: '..' } });
+
+    expect(body.code).toBe('plugin_credentials_rejected');
+  });
+});
+
+describe('an update of a plug-in', () => {
+  it('is forbidden to a member', async () => {
+    const member = await server.createMember();
+
+    expect((await member.patch(ADMIN_PATH, { address: drive.address })).status).toBe(403);
+  });
+
+  it('disables it at once, and tells the members', async () => {
+    const { admin, alice } = await createConnectedChat(server, drive);
+
+    await admin.patch(ADMIN_PATH, { enabled: false });
+
+    expect((await alice.get(ENTRIES_PATH)).body.code).toBe('plugin_disabled');
+    expect(await alice.socket.waitForEvent('organisation:changed')).toMatchObject({ pluginsEnabled: [] });
+  });
+
+  it('keeps the links when the same address is spelled differently', async () => {
+    const { admin, alice } = await createConnectedChat(server, drive);
+
+    await admin
+      .patch(ADMIN_PATH, { name: 'Renamed', address: { url: ` ${drive.address.url.toUpperCase()}/ ` } })
+      .expect(204);
+
+    expect((await alice.get(ENTRIES_PATH)).status).toBe(200);
+  });
+
+  it('discards the credentials instead of sending them to a new address', async () => {
+    const { admin, alice } = await createConnectedChat(server, drive);
+    const handleRequest = vi.fn();
+
+    await admin.patch(ADMIN_PATH, { address: { url: await startHttpServer(handleRequest) } });
+
+    expect((await alice.get(ENTRIES_PATH)).body.code).toBe('plugin_not_connected');
+    expect(handleRequest).not.toHaveBeenCalled();
+  });
+
+  it('discards credentials that were being checked against the old address', async () => {
+    const admin = await server.createAdmin();
+    const url = await startHttpServer((_request, response) => {
+      void admin.patch(ADMIN_PATH, { address: drive.address }).then(() => response.end(createMultistatus(0)));
+    });
+    await enablePlugin(server, { ...drive, address: { url } });
+
+    await putLink(admin, drive);
+
+    expect((await admin.get(ENTRIES_PATH)).body.code).toBe('plugin_not_connected');
+  });
+
+  it('is recorded in the audit log', async () => {
+    const admin = await enablePlugin(server, drive);
+
+    await admin.patch(ADMIN_PATH, { enabled: false });
+
+    const { body } = await admin.get('/audit-log').expect(200);
+    expect(body.items[0].event).toMatchObject({
+      type: 'plugin_updated',
+      change: 'disabled',
+      urls: [drive.address.url],
+    });
+  });
+});
+
+describe('a connection', () => {
+  it.each(DRIVE_PROVIDERS)('of %s follows no redirect to another origin', async (provider) => {
+    const handleRequest = vi.fn();
+    const location = await startHttpServer(handleRequest);
+    const url = await startHttpServer((_request, response) => response.writeHead(307, { location }).end());
+
+    const { body } = await testConnection(provider, { url: `${url}/files` });
+
+    expect(body.code).toBe('plugin_redirected');
+    expect(handleRequest).not.toHaveBeenCalled();
+  });
+
+  it('follows a redirect within the origin', async () => {
+    const url = await startHttpServer((request, response) =>
+      request.url === '/dav/'
+        ? response.end(createMultistatus(0))
+        : response.writeHead(301, { location: '/dav/' }).end(),
+    );
+
+    expect((await testConnection('drive_a', { url })).status).toBe(204);
+  });
+
+  it.each(DRIVE_PROVIDERS)('of %s reports a server that speaks another protocol', async (provider) => {
+    const url = await startHttpServer((_request, response) =>
+      response.end('<html><body>Welcome</body></html>'),
+    );
+
+    expect((await testConnection(provider, { url: `${url}/files` })).body.code).toBe('plugin_bad_response');
+  });
+
+  it.each(DRIVE_PROVIDERS)('of %s reports a server that drops it', async (provider) => {
+    const url = await startHttpServer((request) => request.socket.destroy());
+
+    expect((await testConnection(provider, { url: `${url}/files` })).body.code).toBe('plugin_unreachable');
+  });
+
+  it.each(DRIVE_PROVIDERS)('of %s is closed at the timeout', async (provider) => {
+    const timeout = new AbortController();
+    vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeout.signal);
+    const handleClose = vi.fn();
+    const url = await startHttpServer((_request, response) => {
+      response.on('close', handleClose);
+      timeout.abort();
+    });
+
+    expect((await testConnection(provider, { url: `${url}/files` })).body.code).toBe('plugin_timeout');
+    await expect.poll(() => handleClose).toHaveBeenCalled();
+  });
+
+  it.each([
+    ['drive_a', 'https'],
+    ['drive_b', 'https'],
+    ['mail', 'imaps'],
+  ] as const)('of %s rejects an untrusted certificate', async (provider, scheme) => {
+    // smtp-server brings a self-signed certificate, and the handshake precedes any protocol.
+    const tlsServer = new SMTPServer({ secure: true }).on('error', vi.fn());
+    const port = await findFreePort();
+    await once(tlsServer.listen(port, LOOPBACK_HOST), 'listening');
+    onTestFinished(() => new Promise<void>((resolve) => tlsServer.close(resolve)));
+    const host = `${LOOPBACK_HOST}:${port}`;
+
+    const { body } = await testConnection(provider, {
+      url: `${scheme}://${host}/files`,
+      smtpUrl: `smtps://${host}`,
+    });
+
+    expect(body.code).toBe('plugin_tls_failed');
+  });
+
+  it('names the SMTP address when only that server is down', async () => {
+    const mailServer = await startMailServer(CREDENTIALS);
+    onTestFinished(() => mailServer.stop());
+
+    const { body } = await testConnection('mail', {
+      ...mailServer.address,
+      smtpUrl: `127.0.0.1:${await findFreePort()}`,
+    });
+
+    expect(body).toMatchObject({ code: 'plugin_unreachable', field: 'address.smtpUrl' });
+  });
+});
