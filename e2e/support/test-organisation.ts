@@ -5,7 +5,9 @@ import type { CreateUserRequest, User, VerifyRequest } from '@/infrastructure/ap
 import { AppActivityTracker } from '@/infrastructure/app-activity/app-activity.tracker';
 import { RealtimeConnection } from '@/infrastructure/realtime/realtime.connection';
 
+import { SAMPLE_MEMBER_EMAIL } from './capture-screen';
 import { ProductionServer } from './production-server';
+import { SamplePlugins } from './sample-plugins';
 
 export const ORGANISATION_NAME = 'Halden Capital';
 /** The sample firm's password, which every account created here also gets. */
@@ -34,15 +36,21 @@ export class TestOrganisation {
   admin!: TestMember;
 
   private readonly connections: RealtimeConnection[] = [];
+  private readonly samplePlugins = new SamplePlugins();
   private nextExtension = 5000;
 
   async start({ hasSampleData }: { hasSampleData: boolean }) {
     await this.server.start(hasSampleData ? ['seed'] : BOOTSTRAP_COMMAND);
     if (!hasSampleData) await this.acceptInvitation(ADMIN.email);
     this.admin = await this.signIn(ADMIN.email);
+    if (hasSampleData) {
+      await this.samplePlugins.start();
+      await this.samplePlugins.connectMember(this.admin.api, (await this.signIn(SAMPLE_MEMBER_EMAIL)).api);
+    }
   }
 
-  stop() {
+  async stop() {
+    await this.samplePlugins.stop();
     this.connections.forEach((connection) => connection.close());
     return this.server.stop();
   }

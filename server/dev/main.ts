@@ -8,6 +8,7 @@ import { WEB_APP_PATH } from '../src/http/web-app.router.js';
 import { loadDevConfig } from './dev-config.js';
 import { Mailbox, MAILBOX_PATH } from './mailbox.js';
 import { SAMPLE_PASSWORD, SAMPLE_PEOPLE } from './sample-people.js';
+import { startSamplePlugins } from './sample-plugins.js';
 import { seedDatabase } from './seed.js';
 
 /** Expo's dev server, on whichever port it took, by loopback or by a private address. */
@@ -56,5 +57,6 @@ await runCommand(async () => {
   app.use(WEB_APP_PATH, redirectToExpo);
   app.enableShutdownHooks(['SIGINT', 'SIGTERM']);
   await startApplication(app);
+  await startSamplePlugins(app);
   printInstructions(config.port);
 });
