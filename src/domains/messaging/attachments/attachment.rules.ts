@@ -1,4 +1,9 @@
-import type { Attachment, AttachmentKind } from '@/infrastructure/api/api.generated';
+import type {
+  Attachment,
+  AttachmentKind,
+  RemoteFile,
+  RemoteSource,
+} from '@/infrastructure/api/api.generated';
 import type { LocalFile } from '@/infrastructure/files/files.types';
 
 export const MEGABYTE_BYTES = 1024 * 1024;
@@ -15,6 +20,9 @@ export interface OutgoingFile extends LocalFile, Partial<MediaDetails> {
   posterUri?: string;
 }
 
+/** The app uploads an `OutgoingFile`; the server fetches a `RemoteFile` from a drive or mailbox. */
+export type AttachableFile = OutgoingFile | RemoteFile;
+
 /** The file of a message or an outbox entry. It has no `id` until it is uploaded. */
 export interface MessageFile
   extends
@@ -23,6 +31,7 @@ export interface MessageFile
     Partial<Pick<Attachment, 'id' | 'thumbhash'>> {
   localUri?: string;
   localThumbnailUri?: string;
+  remoteSource?: RemoteSource;
 }
 
 export function isVisualMedia({ kind }: { kind: string }): boolean {

@@ -81,6 +81,7 @@ export class OutboxRepository {
 
   /** In a browser only this tab has the file, so no other tab or later run may adopt its upload. */
   private isStorable(entry: OutboxEntry): boolean {
+    if (entry.attachment?.remoteSource) return true;
     return !needsUpload(entry) || this.dependencies.fileStore.pendingFiles.isPersistent;
   }
 

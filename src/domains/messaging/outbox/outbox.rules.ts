@@ -6,7 +6,7 @@ import type {
   SendMessagePayload,
 } from '@/infrastructure/api/api.generated';
 
-import type { MessageFile, OutgoingFile } from '../attachments/attachment.rules';
+import type { AttachableFile, MessageFile } from '../attachments/attachment.rules';
 import type { MessagingState } from '../messaging.store';
 
 const PENDING_TIMEOUT_MS = 24 * 60 * 60 * 1000;
@@ -60,7 +60,8 @@ export function createForward(message: Message, conversationId: string): Outgoin
   return { conversationId, kind, body: body ?? '', attachment, lat, lng, placeLabel, forwardedFromId: id };
 }
 
-export function createMessageFile(file: OutgoingFile): MessageFile {
+export function createMessageFile(file: AttachableFile): MessageFile {
+  if ('remoteSource' in file) return { ...file, durationMs: null, width: null, height: null, waveform: null };
   const { kind, fileName, mime, sizeBytes } = file;
   const { durationMs = null, width = null, height = null, waveform = null } = file;
   return { kind, fileName, mime, sizeBytes, durationMs, width, height, waveform };

@@ -188,6 +188,7 @@ describe('failure', () => {
     jest.setSystemTime(Date.now() + 2 * DAY_MS);
 
     await device.client.outbox.retryMessage(clientId);
+    await flushPromises();
 
     expect(getSentBodies(backend, chatId)).toEqual(['Rejected']);
   });

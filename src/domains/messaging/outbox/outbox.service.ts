@@ -2,7 +2,7 @@ import type { Message } from '@/infrastructure/api/api.generated';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { Unsubscribe } from '@/infrastructure/observable.types';
 
-import type { OutgoingFile } from '../attachments/attachment.rules';
+import type { AttachableFile } from '../attachments/attachment.rules';
 import { createQuote } from '../message.rules';
 import type { MessagingState, MessagingStore } from '../messaging.store';
 import type { MessagingDependencies } from '../messaging.types';
@@ -24,7 +24,7 @@ interface OutgoingFileMessage extends Pick<
   OutgoingMessage,
   'conversationId' | 'body' | 'mentions' | 'quote'
 > {
-  file: OutgoingFile;
+  file: AttachableFile;
 }
 
 export class OutboxService {
@@ -71,7 +71,7 @@ export class OutboxService {
   async enqueueFile({ file, ...message }: OutgoingFileMessage): Promise<void> {
     const clientId = this.dependencies.createUuid();
     try {
-      await this.uploader.addLocalFiles(clientId, file);
+      if ('uri' in file) await this.uploader.addLocalFiles(clientId, file);
       await this.repository.addEntry(
         createEntry(clientId, { ...message, kind: file.kind, attachment: createMessageFile(file) }),
       );

@@ -43,7 +43,7 @@ it("uploads a video's poster before its content", async () => {
   ]);
 });
 
-it('lets a text and a voice note pass a running upload, but not a file of the same kind', async () => {
+it('lets a text and a voice note pass a running upload, but not another file', async () => {
   const { device, chatId, fileStore, sendFile, getSentLabels } = await setUpUploads();
   const finishUpload = fileStore.pauseNextUpload();
   await sendFile({ fileName: 'First.pdf' });

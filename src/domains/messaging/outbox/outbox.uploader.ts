@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { runTransfer } from '@/domains/plugins/transfer.service';
 import { splitFileName } from '@/infrastructure/files/file-format.utils';
 
 import type { MessageFile, OutgoingFile } from '../attachments/attachment.rules';
@@ -53,33 +54,60 @@ export class OutboxUploader implements OutboxStage {
     this.abortControllers.forEach((controller) => controller.abort());
   }
 
-  /** A queue for each kind keeps photos in order, while a long video delays no voice note. */
+  /** Files keep their order, but a voice note does not wait for a long upload. */
   getQueueKey(entry: OutboxEntry): string | null {
-    return entry.state === 'pending' && needsUpload(entry) ? `${entry.conversationId}:${entry.kind}` : null;
+    if (entry.state !== 'pending' || !needsUpload(entry)) return null;
+    return `${entry.conversationId}:${entry.kind === 'voice' ? 'voice' : 'files'}`;
   }
 
   async processEntry({ clientId, conversationId, attachment }: OutboxEntry): Promise<void> {
+    const { api, fileStore } = this.dependencies;
+    if (attachment?.remoteSource) {
+      const request = { type: 'attach', conversationId, remoteSource: attachment.remoteSource } as const;
+      return this.runUpload(clientId, attachment, async (signal, onProgress) => {
+        const result = await runTransfer(api, { id: clientId, request, signal, onProgress });
+        return result?.attachmentId;
+      });
+    }
+
     const file = attachment && this.locateFile(clientId, attachment);
     // A phone that runs short of space empties its cache directory.
     if (attachment === null || file?.localUri === undefined)
       return this.repository.updateEntry(clientId, { state: 'failed', errorCode: 'not_found' });
 
-    const { api, fileStore } = this.dependencies;
-    const controller = new AbortController();
-    const { signal } = controller;
-    this.abortControllers.set(clientId, controller);
-    try {
+    const { localUri } = file;
+    return this.runUpload(clientId, attachment, async (signal, onProgress) => {
       const upload = await api.post('/attachments', { body: { conversationId, ...attachment }, signal });
       if (upload.thumbnailUploadUrl !== null && file.localThumbnailUri !== undefined)
         await fileStore.uploadFile(file.localThumbnailUri, api.resolveUrl(upload.thumbnailUploadUrl), {
           signal,
         });
-      await fileStore.uploadFile(file.localUri, api.resolveUrl(upload.uploadUrl), {
+      await fileStore.uploadFile(localUri, api.resolveUrl(upload.uploadUrl), {
         signal,
-        onProgress: ({ transferredBytes }) =>
-          this.progress.setState({ [clientId]: transferredBytes / file.sizeBytes }),
+        onProgress: ({ transferredBytes }) => onProgress(transferredBytes / file.sizeBytes),
       });
-      await this.repository.updateEntry(clientId, { attachment: { ...attachment, id: upload.id } });
+      return upload.id;
+    });
+  }
+
+  /** `createAttachment` resolves with the attachment's id, or with undefined when it was cancelled. */
+  private async runUpload(
+    clientId: string,
+    attachment: MessageFile,
+    createAttachment: (
+      signal: AbortSignal,
+      onProgress: (fraction: number) => void,
+    ) => Promise<string | undefined>,
+  ): Promise<void> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    this.abortControllers.set(clientId, controller);
+    try {
+      const id = await createAttachment(signal, (fraction) =>
+        this.progress.setState({ [clientId]: fraction }),
+      );
+      if (id !== undefined)
+        await this.repository.updateEntry(clientId, { attachment: { ...attachment, id } });
     } catch (error) {
       if (!signal.aborted) throw error;
     } finally {

@@ -34,6 +34,7 @@ export function MediaGrid({ messages, onEndReached }: FileListProps): ReactEleme
       />
       {openMessageId !== null && (
         <MediaViewer
+          key={openMessageId}
           messages={messages}
           initialMessageId={openMessageId}
           onClose={() => setOpenMessageId(null)}

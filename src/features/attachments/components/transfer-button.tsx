@@ -11,6 +11,7 @@ import { useTheme } from '@/theme/theme.provider';
 const CENTER_PX = 22;
 const RADIUS_PX = 18;
 const CIRCUMFERENCE_PX = 2 * Math.PI * RADIUS_PX;
+const RING_PROPS = { cx: CENTER_PX, cy: CENTER_PX, r: RADIUS_PX, fill: 'none', strokeWidth: 2.5 };
 /** Shows a transfer that is waiting as a dot. */
 const MIN_VISIBLE_FRACTION = 0.02;
 
@@ -41,13 +42,10 @@ export function TransferButton({ fraction, cancelLabel, onCancel }: Transfer): R
         aria-valuenow={Math.round(fraction * 100)}
       >
         <Svg width={2 * CENTER_PX} height={2 * CENTER_PX}>
+          <Circle {...RING_PROPS} stroke={colors['on-primary']} strokeOpacity={0.3} />
           <Circle
-            cx={CENTER_PX}
-            cy={CENTER_PX}
-            r={RADIUS_PX}
-            fill="none"
+            {...RING_PROPS}
             stroke={colors['on-primary']}
-            strokeWidth={2.5}
             strokeLinecap="round"
             strokeDasharray={[Math.max(fraction, MIN_VISIBLE_FRACTION) * CIRCUMFERENCE_PX, CIRCUMFERENCE_PX]}
             transform={`rotate(-90 ${CENTER_PX} ${CENTER_PX})`}

@@ -26,6 +26,7 @@ it('gives a HEIC photo JPEG bytes, type and extension', async () => {
 it('offers a photo that cannot be decoded as a document', async () => {
   const dependencies = createFakeFileDependencies();
   dependencies.mediaProcessor.convertToJpeg.mockRejectedValueOnce(new Error('unsupported format'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
   expect(await prepareMedia(heicPhoto, dependencies)).toEqual({ ...heicPhoto, kind: 'document' });
 });

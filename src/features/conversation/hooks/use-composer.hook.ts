@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { OutgoingFile } from '@/domains/messaging/attachments/attachment.rules';
+import type { AttachableFile } from '@/domains/messaging/attachments/attachment.rules';
 import { adjustMentions, type MentionText, trimBody } from '@/domains/messaging/mention.rules';
 import { createQuote, MAX_MESSAGE_LENGTH } from '@/domains/messaging/message.rules';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
@@ -33,7 +33,7 @@ export interface ComposerState {
   cancelContext: () => void;
   submitText: () => void;
   /** Sends one message for each file. The first takes the draft as its caption and quote. */
-  sendFiles: (files: OutgoingFile[]) => Promise<void>;
+  sendFiles: (files: AttachableFile[]) => Promise<void>;
 }
 
 export function useComposer(conversationId: string, onSent: () => void): ComposerState {
@@ -46,7 +46,7 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
   const remainingLength = MAX_MESSAGE_LENGTH - countCodePoints(trimmedText.body);
 
   /** Restores `sentDraft` when the outbox cannot store it. */
-  async function enqueueDraft(sentDraft: Draft, file?: OutgoingFile): Promise<void> {
+  async function enqueueDraft(sentDraft: Draft, file?: AttachableFile): Promise<void> {
     const message = { conversationId, ...trimBody(sentDraft), quote: sentDraft.quote };
     try {
       await (file ? outbox.enqueueFile({ ...message, file }) : outbox.enqueueMessage(message));
@@ -94,7 +94,7 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
     sendText.run(draft);
   }
 
-  async function sendFiles(files: OutgoingFile[]): Promise<void> {
+  async function sendFiles(files: AttachableFile[]): Promise<void> {
     setDraft(EMPTY_DRAFT);
     for (const [index, file] of files.entries()) await enqueueDraft(index === 0 ? draft : EMPTY_DRAFT, file);
   }

@@ -8,7 +8,11 @@ import { type AnchorPoint, getAnchorPoint } from '@/components/ui/sheet/popover-
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { SheetAction } from '@/components/ui/sheet/sheet-action';
 import { Spinner } from '@/components/ui/spinner';
-import type { OutgoingFile } from '@/domains/messaging/attachments/attachment.rules';
+import type { AttachableFile, OutgoingFile } from '@/domains/messaging/attachments/attachment.rules';
+import { AttachActions } from '@/features/plugins/components/attach-actions';
+import { AttachFromDrivePanel } from '@/features/plugins/components/drive/attach-from-drive-panel';
+import { ShareMailPanel } from '@/features/plugins/components/mail/share-mail-panel';
+import type { ProviderId } from '@/infrastructure/api/api.generated';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
@@ -22,7 +26,7 @@ interface AttachButtonProps {
   /** Returns the preview's caption field and its send button, which calls `onSubmit`. */
   renderCaptionRow: (onSubmit: () => void) => ReactNode;
   /** Takes ownership of the files. */
-  onSend: (files: OutgoingFile[]) => void;
+  onSend: (files: AttachableFile[]) => void;
 }
 
 /** The attach menu and everything that it leads to, up to the preview of the chosen files. */
@@ -33,6 +37,7 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
   const { selection, isPreparing, selectFiles, discardFiles, clearSelection } = useFileSelection();
   const [menu, setMenu] = useState<{ anchor?: AnchorPoint } | null>(null);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [openProvider, setOpenProvider] = useState<ProviderId | null>(null);
 
   const pickFiles = useAction(async (source: 'media' | 'document') => {
     const files = await (source === 'media'
@@ -84,7 +89,19 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
             label={t('attachments.kinds.location')}
             onSelect={() => navigation.navigate('LocationPicker', { conversationId })}
           />
+          <AttachActions onSelect={setOpenProvider} />
         </Sheet>
+      )}
+      {openProvider === 'mail' && (
+        <ShareMailPanel conversationId={conversationId} onClosed={() => setOpenProvider(null)} />
+      )}
+      {openProvider !== null && openProvider !== 'mail' && (
+        <AttachFromDrivePanel
+          provider={openProvider}
+          renderCaptionRow={renderCaptionRow}
+          onSend={onSend}
+          onClosed={() => setOpenProvider(null)}
+        />
       )}
       {isCameraOpen && (
         <CameraCapture

@@ -41,7 +41,11 @@ export function SelectedFile({ file, onRemove }: SelectedFileProps): ReactElemen
   }
   return (
     <View className={clsx('p-1', onRemove ? 'h-40 w-1/2' : 'h-80 w-full')}>
-      <View role="img" aria-label={file.fileName} className="flex-1 overflow-hidden rounded-md bg-surface">
+      <View
+        role="img"
+        aria-label={file.fileName}
+        className="flex-1 overflow-hidden rounded-md border border-divider bg-surface"
+      >
         <AttachmentImage url={imageUri} contentFit={onRemove ? 'cover' : 'contain'} />
         {file.kind === 'video' && <VideoBadge durationMs={file.durationMs ?? null} />}
       </View>

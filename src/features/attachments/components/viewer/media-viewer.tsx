@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { useUser } from '@/domains/directory/use-user.hook';
 import { useUserName } from '@/domains/directory/use-user-name.hook';
+import { SaveToDriveButton } from '@/features/plugins/components/drive/save-to-drive-button';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 
 import type { FileMessage } from '../../file-message.rules';
@@ -46,7 +47,12 @@ export function MediaViewer({ messages, initialMessageId, onClose }: MediaViewer
         day: dateFormat.formatDay(createdAt),
         time: dateFormat.formatTime(createdAt),
       })}
-      actions={fileExport.transfer ? <TransferButton {...fileExport.transfer} /> : exportButtons}
+      actions={
+        <>
+          <SaveToDriveButton message={message} />
+          {fileExport.transfer ? <TransferButton {...fileExport.transfer} /> : exportButtons}
+        </>
+      }
       onClose={onClose}
     >
       {fileExport.hasFailed && (

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { TimelineMediaViewer } from '@/features/attachments/components/viewer/timeline-media-viewer';
+import { SaveToDrivePanel } from '@/features/plugins/components/drive/save-to-drive-panel';
+import { SendMailPanel } from '@/features/plugins/components/mail/send-mail-panel';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 
 import type { ThreadSheet } from '../../thread.context';
@@ -35,6 +37,10 @@ export function ActiveSheet({ sheet, conversation, onSelectDay, onClosed }: Acti
       return <ForwardSheet message={sheet.message} onClosed={onClosed} />;
     case 'media':
       return <TimelineMediaViewer key={sheet.message.id} message={sheet.message} onClose={onClosed} />;
+    case 'saveToDrive':
+      return <SaveToDrivePanel message={sheet.message} onClosed={onClosed} />;
+    case 'sendByMail':
+      return <SendMailPanel message={sheet.message} onClosed={onClosed} />;
     case 'receipts':
       return <ReceiptSheet messageId={sheet.message.id} onClosed={onClosed} />;
     case 'reactions':

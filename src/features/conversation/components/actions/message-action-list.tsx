@@ -11,6 +11,7 @@ import { canDeleteMessage, canEditMessage } from '@/domains/messaging/message.ru
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
 import { useFileExport } from '@/features/attachments/hooks/use-file-export.hook';
+import { useExportActions } from '@/features/plugins/hooks/use-export-actions.hook';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useCopyText } from '@/infrastructure/feedback/use-copy-text.hook';
@@ -28,6 +29,7 @@ export function MessageActionList({ message, conversation }: MessageActionListPr
   const { messages, store } = useMessaging();
   const showToast = useToast();
   const fileExport = useFileExport(message.attachment);
+  const exportActions = useExportActions(message);
   const requestConfirmation = useConfirmation();
   const copyText = useCopyText();
   const ownUserId = useSession().user.id;
@@ -76,6 +78,9 @@ export function MessageActionList({ message, conversation }: MessageActionListPr
             run();
           }}
         />
+      ))}
+      {exportActions.map(({ type, icon, label }) => (
+        <SheetAction key={type} icon={icon} label={label} onSelect={() => openSheet({ type, message })} />
       ))}
       {message.reactions.length > 0 && (
         <SheetAction
