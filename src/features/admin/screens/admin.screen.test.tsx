@@ -3,6 +3,8 @@ import { createAdminFixture, dealTeam, invitedMei, jonas } from '@test/admin.fix
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { AuditEntry } from '@/infrastructure/api/api.generated';
+
 describe('access by role', () => {
   it('offers a plain member no Admin row', async () => {
     const { launchApp } = await createAdminFixture();
@@ -39,7 +41,7 @@ describe('access by role', () => {
             oldValues: { roles: ['member'] },
             newValues: { roles: ['member', 'admin'] },
           },
-        },
+        } satisfies AuditEntry,
       ],
     }));
     await launchApp({ roles: ['auditor'] });
