@@ -24,6 +24,8 @@ export type EventListener = <Event extends keyof ServerEvents>(
  */
 export class MessagingBackend {
   readonly attachments: Attachment[] = [];
+  /** Added to the device's time in the `serverTime` of `GET /sync`. */
+  clockOffsetMs = 0;
   private readonly conversations = new Map<string, StoredConversation>();
   private readonly subscriptions: { userId: string; listener: EventListener }[] = [];
 

@@ -46,7 +46,7 @@ function mountConversationRoutes(host: BackendHost, backend: MessagingBackend, u
   const getConversation = (id: string) => backend.getConversation(userId, id);
 
   host.handle('get', '/sync', () => ({
-    serverTime: new Date().toISOString(),
+    serverTime: new Date(Date.now() + backend.clockOffsetMs).toISOString(),
     items: backend
       .listConversations(userId)
       .map(({ membership, revision, deliveredSequence, readSequence }) => ({

@@ -3,7 +3,7 @@ import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { assert, describe, expect, it } from 'vitest';
 import { AttachmentsService } from '../../src/attachments/attachments.service.js';
 import {
   ENCRYPTED_SEGMENT_SIZE_BYTES,
@@ -34,11 +34,13 @@ async function storeFile(fields: Parameters<typeof sendFile>[1]) {
   const { alice, bob } = await createDirectChat(server);
   const { attachmentId, attachment } = await sendFile(alice, fields);
   const paths = await listStoredPaths(server, attachmentId);
+  const [path] = paths;
+  assert(attachment && path);
   return {
     reader: bob,
-    attachment: attachment!,
+    attachment,
     paths,
-    path: paths[0]!,
+    path,
     url: await getLinkUrl(bob, attachmentId),
   };
 }
@@ -270,8 +272,9 @@ describe('a thumbnail', () => {
   it('of a video comes from its poster', async () => {
     const { alice } = await createDirectChat(server);
     const { id, uploadUrl, thumbnailUploadUrl } = await registerFile(alice, { kind: 'video' });
+    assert(thumbnailUploadUrl);
 
-    await putContent(resolveLink(alice, thumbnailUploadUrl!), await createImage(1600, 900).toBuffer());
+    await putContent(resolveLink(alice, thumbnailUploadUrl), await createImage(1600, 900).toBuffer());
     await putContent(uploadUrl);
 
     expect(await sharp(await downloadFile(alice, id, 'thumbnail')).metadata()).toMatchObject({

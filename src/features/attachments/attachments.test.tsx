@@ -90,3 +90,12 @@ it("lists the conversation's documents from its info screen", async () => {
 
   expect(await screen.findByLabelText('Show SPA redline v7.pdf in the chat')).toBeOnTheScreen();
 });
+
+it('deletes the stored files when the session ends', async () => {
+  const { server, fileStore } = await openGroup();
+  fileStore.deleteFiles.mockClear();
+
+  server.realtime.publish('session:ended', { code: 'token_invalid', message: 'access token was revoked' });
+
+  await waitFor(() => expect(fileStore.deleteFiles).toHaveBeenCalledWith({ keepsPendingFiles: false }));
+});

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { DeliveryIcon } from '@/domains/messaging/components/delivery-icon';
 import { MessageSummary } from '@/domains/messaging/components/message-summary';
-import { useTypingLabel } from '@/domains/messaging/hooks/use-typing-label.hook';
 import { useDraft } from '@/domains/messaging/hooks/use-draft.hook';
+import { useTypingLabel } from '@/domains/messaging/hooks/use-typing-label.hook';
 import type { OutboxEntry } from '@/domains/messaging/outbox/outbox.rules';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser } from '@/domains/directory/use-user.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { DeliveryIcon } from '@/domains/messaging/components/delivery-icon';
-import { SystemEventText } from '@/domains/messaging/components/system-event-text';
 import { MessageSummary } from '@/domains/messaging/components/message-summary';
+import { SystemEventText } from '@/domains/messaging/components/system-event-text';
 import { getDeliveryState } from '@/domains/messaging/message.rules';
 import { useSession } from '@/domains/session/session.provider';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { SheetList } from '@/components/ui/sheet/sheet-list';
 import { useToast } from '@/components/ui/toast.provider';
+import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { useRecipientSearch } from '@/domains/messaging/hooks/use-recipient-search.hook';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import { createForward } from '@/domains/messaging/outbox/outbox.rules';

@@ -54,6 +54,13 @@ describe('the actions offered', () => {
     expect(await listRestrictedActions()).toEqual(['Read by']);
   });
 
+  it('include editing and deletion when only the device clock is past the 15 minutes', async () => {
+    fixture.backend.clockOffsetMs = -16 * 60 * 1000;
+    await openChatWithMessage(elena.id, { createdAt: subMinutes(Date.now(), 16).toISOString() });
+
+    expect(await listRestrictedActions()).toEqual(['Edit', 'Read by', 'Delete for everyone']);
+  });
+
   it('exclude editing for a forwarded message', async () => {
     await openChatWithMessage(elena.id, { forwarded: true });
 

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { UserAvatar } from '@/domains/directory/components/user-avatar';
 import { useUser } from '@/domains/directory/use-user.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import type { DeliveryState, Message } from '@/infrastructure/api/api.generated';
 
 import type { ClusterPosition } from '../../rules/thread-rows.rules';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser } from '@/domains/directory/use-user.hook';
-import { MessageSummary } from '@/domains/messaging/components/message-summary';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useAttachmentUrl } from '@/domains/messaging/attachments/use-attachment-url.hook';
+import { MessageSummary } from '@/domains/messaging/components/message-summary';
 import { AttachmentImage } from '@/features/attachments/components/attachment-image';
 import type { Attachment, Quote } from '@/infrastructure/api/api.generated';
 

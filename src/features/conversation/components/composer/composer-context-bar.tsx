@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser } from '@/domains/directory/use-user.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { MessageSummary } from '@/domains/messaging/components/message-summary';
 
 import type { ComposerState } from '../../hooks/use-composer.hook';

@@ -1,14 +1,14 @@
-import { fillField, pressButton } from '@test/user-actions';
-import { screen } from '@testing-library/react-native';
 import {
   createMessagingFixture,
-  type MessagingFixture,
   elena,
   findThread,
   inactiveNoah,
   jonas,
+  type MessagingFixture,
   sendText,
 } from '@test/messaging/screen.actions';
+import { fillField, pressButton } from '@test/user-actions';
+import { screen } from '@testing-library/react-native';
 
 let fixture: MessagingFixture;
 let groupId: string;

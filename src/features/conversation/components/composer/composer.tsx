@@ -11,8 +11,8 @@ import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 import { type ComposerState, useComposer } from '../../hooks/use-composer.hook';
 import { useMentionSuggestions } from '../../hooks/use-mention-suggestions.hook';
-import { ComposerContextBar } from './composer-context-bar';
 import { CaptionRow } from './caption-row';
+import { ComposerContextBar } from './composer-context-bar';
 import { ComposerField } from './composer-field';
 import type { KeyCommands } from './composer-input.types';
 import { LengthCounter } from './length-counter';

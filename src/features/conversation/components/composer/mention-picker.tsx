@@ -4,8 +4,8 @@ import { ScrollView } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { PressableRow } from '@/components/ui/pressable-row';
-import { formatJobDescription } from '@/domains/directory/user.utils';
 import { UserAvatar } from '@/domains/directory/components/user-avatar';
+import { formatJobDescription } from '@/domains/directory/user.utils';
 import type { User } from '@/infrastructure/api/api.generated';
 
 interface MentionPickerProps {
