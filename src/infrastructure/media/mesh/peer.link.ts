@@ -18,7 +18,7 @@ export interface PeerLinkOptions {
   getOutgoingMedia: () => LocalTracks & { videoEncoding: VideoEncoding };
   sendMessage: (message: SignalMessage) => Promise<unknown>;
   onChange: () => void;
-  /** Called when the link has stayed unconnected for its timeout. */
+  /** Called when the link is unconnected and has made no progress for its timeout. */
   onTimeout: () => void;
 }
 
@@ -30,12 +30,13 @@ export class PeerLink {
   readonly attemptNumber: number;
 
   private readonly connection: PeerConnection;
-  private readonly operations = new SerialQueue();
-  /** The server relays concurrent messages in any order, so each waits for the previous acknowledgement. */
-  private readonly outgoingMessages = new SerialQueue();
+  private readonly negotiation = new SerialQueue();
+  private readonly senderUpdates = new SerialQueue();
   private readonly cleanups: (() => void)[] = [];
+  private descriptionDelivery: Promise<unknown> = Promise.resolve();
   private videoStream: Stream | null = null;
   private timeoutTimer: ReturnType<typeof setTimeout> | undefined;
+  private hasLocalDescription = false;
   private isClosed = false;
 
   constructor(private readonly options: PeerLinkOptions) {
@@ -44,14 +45,16 @@ export class PeerLink {
     this.connection.addEventListener('icecandidate', ({ candidate }) => {
       if (!candidate?.candidate) return;
       const sdpMLineIndex = candidate.sdpMLineIndex ?? 0;
-      this.sendMessage({ type: 'candidate', candidate: candidate.candidate, sdpMLineIndex });
+      const message = { type: 'candidate', candidate: candidate.candidate, sdpMLineIndex } as const;
+      // The server relays concurrent messages in any order, and the peer needs the description first.
+      void this.descriptionDelivery.then(() => this.runOperation(() => options.sendMessage(message)));
     });
     this.connection.addEventListener('track', ({ track }) => track && this.receiveTrack(track));
     this.connection.addEventListener('connectionstatechange', () => {
-      this.updateTimeout();
+      if (this.connection.connectionState !== 'failed') this.restartTimeout();
       options.onChange();
     });
-    this.updateTimeout();
+    this.restartTimeout();
   }
 
   getRemoteMedia(): RemoteMedia {
@@ -59,7 +62,7 @@ export class PeerLink {
   }
 
   sendOffer(): void {
-    this.enqueue(this.operations, async () => {
+    this.enqueue(this.negotiation, async () => {
       this.connection.addTransceiver('audio', { direction: 'sendrecv' });
       this.connection.addTransceiver('video', { direction: 'sendrecv' });
       await this.sendDescription('offer', await this.connection.createOffer());
@@ -67,7 +70,8 @@ export class PeerLink {
   }
 
   handleMessage(message: SignalMessage): void {
-    this.enqueue(this.operations, async () => {
+    this.restartTimeout();
+    this.enqueue(this.negotiation, async () => {
       if (message.type === 'candidate') {
         const { candidate, sdpMLineIndex } = message;
         await this.connection.addIceCandidate({ candidate, sdpMLineIndex });
@@ -82,7 +86,7 @@ export class PeerLink {
   }
 
   updateOutgoingMedia(): void {
-    this.enqueue(this.operations, () => this.applyOutgoingMedia());
+    if (this.hasLocalDescription) this.enqueue(this.senderUpdates, () => this.applyOutgoingMedia());
   }
 
   async readAudioLevels(): Promise<{ localLevel: number; remoteLevel: number }> {
@@ -98,7 +102,7 @@ export class PeerLink {
 
   close(): void {
     this.isClosed = true;
-    this.updateTimeout();
+    this.restartTimeout();
     this.cleanups.forEach((cleanUp) => cleanUp());
     this.connection.close();
   }
@@ -107,10 +111,10 @@ export class PeerLink {
     type: SessionDescription['type'],
     { sdp = '' }: { sdp?: string },
   ): Promise<void> {
-    // Sent first, because setting it starts the candidates, which the peer can add only after it.
-    this.sendMessage({ type, sdp });
+    this.descriptionDelivery = this.runOperation(() => this.options.sendMessage({ type, sdp }));
     await this.connection.setLocalDescription({ type, sdp });
-    await this.applyOutgoingMedia();
+    this.hasLocalDescription = true;
+    this.updateOutgoingMedia();
   }
 
   private async applyOutgoingMedia(): Promise<void> {
@@ -132,28 +136,23 @@ export class PeerLink {
     onChange();
   }
 
-  private updateTimeout(): void {
-    if (this.isClosed || this.getRemoteMedia().isConnected) {
-      clearTimeout(this.timeoutTimer);
-      this.timeoutTimer = undefined;
-    } else {
-      const timeoutMs = this.attemptNumber === 1 ? FIRST_ATTEMPT_TIMEOUT_MS : RETRY_TIMEOUT_MS;
-      this.timeoutTimer ??= setTimeout(this.options.onTimeout, timeoutMs);
-    }
+  private restartTimeout(): void {
+    clearTimeout(this.timeoutTimer);
+    if (this.isClosed || this.getRemoteMedia().isConnected) return;
+    const timeoutMs = this.attemptNumber === 1 ? FIRST_ATTEMPT_TIMEOUT_MS : RETRY_TIMEOUT_MS;
+    this.timeoutTimer = setTimeout(this.options.onTimeout, timeoutMs);
   }
 
-  private sendMessage(message: SignalMessage): void {
-    this.enqueue(this.outgoingMessages, () => this.options.sendMessage(message));
-  }
-
-  /** A failed negotiation is only logged, because the link then times out and is replaced. */
   private enqueue(queue: SerialQueue, operation: () => Promise<unknown>): void {
-    queue
-      .enqueue(async () => {
-        if (!this.isClosed) await operation();
-      })
-      .catch((error: unknown) => {
-        if (!this.isClosed) logBackgroundError(error);
-      });
+    void queue.enqueue(() => this.runOperation(operation));
+  }
+
+  /** A failure is only logged, because a link that does not connect times out and is replaced. */
+  private async runOperation(operation: () => Promise<unknown>): Promise<void> {
+    try {
+      if (!this.isClosed) await operation();
+    } catch (error) {
+      if (!this.isClosed) logBackgroundError(error);
+    }
   }
 }

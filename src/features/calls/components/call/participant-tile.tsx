@@ -41,15 +41,19 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
         <Icon name="desktop-outline" size={avatarSize} color="highlight" label={t('calls.sending.screen')} />
       );
     }
-    if (tile.videoStream === null)
-      return <Avatar id={tile.userId} name={user?.displayName ?? ''} size={avatarSize} isOnDark />;
+    // The avatar stays below the video, which is transparent until its first frame.
     return (
-      <VideoView
-        stream={tile.videoStream}
-        fit={isScreen || size.width > MAX_CROPPED_WIDTH_PX ? 'contain' : 'cover'}
-        isMirrored={tile.isMirrored}
-        isFloating={isFloating}
-      />
+      <>
+        <Avatar id={tile.userId} name={user?.displayName ?? ''} size={avatarSize} isOnDark />
+        {tile.videoStream !== null && (
+          <VideoView
+            stream={tile.videoStream}
+            fit={isScreen || size.width > MAX_CROPPED_WIDTH_PX ? 'contain' : 'cover'}
+            isMirrored={tile.isMirrored}
+            isFloating={isFloating}
+          />
+        )}
+      </>
     );
   }
 

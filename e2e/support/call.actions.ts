@@ -1,0 +1,91 @@
+import { expect, type Page } from '@playwright/test';
+
+import { CHROMIUM_ARGUMENTS, findChromium } from './chromium';
+import { getButton } from './messaging.actions';
+
+declare global {
+  interface Window {
+    observedMedia: { connections: RTCPeerConnection[]; capturedTracks: MediaStreamTrack[] };
+  }
+}
+
+/** A synthetic camera and microphone. The low frame rate keeps a mesh of four browsers cheap. */
+export const CALL_TEST_OPTIONS = {
+  permissions: ['microphone', 'camera'],
+  contextOptions: { reducedMotion: 'reduce' as const },
+  launchOptions: {
+    executablePath: findChromium(),
+    args: [
+      ...CHROMIUM_ARGUMENTS,
+      '--use-fake-device-for-media-stream=fps=4',
+      '--allow-loopback-in-peer-connection',
+    ],
+  },
+};
+
+/** Records the peer connections and captures that `page` creates from now on, and makes its camera small. */
+export async function observeMedia(page: Page) {
+  await page.evaluate(() => {
+    window.observedMedia = { connections: [], capturedTracks: [] };
+    window.RTCPeerConnection = class extends RTCPeerConnection {
+      constructor(configuration?: RTCConfiguration) {
+        super(configuration);
+        window.observedMedia.connections.push(this);
+      }
+    };
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      const stream = await getUserMedia(
+        constraints?.video ? { video: { width: 320, height: 240 } } : constraints,
+      );
+      window.observedMedia.capturedTracks.push(...stream.getTracks());
+      return stream;
+    };
+  });
+}
+
+/** Counts the open connections on which `getStats` shows decoded video, and audio that is not silence. */
+function countReceivedStreams(page: Page) {
+  return page.evaluate(async () => {
+    const counts = { video: 0, audio: 0 };
+    for (const connection of window.observedMedia.connections) {
+      if (connection.connectionState !== 'connected') continue;
+      (await connection.getStats()).forEach((stats) => {
+        if (stats.type === 'inbound-rtp' && stats.framesDecoded > 1) counts.video += 1;
+        if (stats.type === 'inbound-rtp' && stats.totalAudioEnergy > 0) counts.audio += 1;
+      });
+    }
+    return counts;
+  });
+}
+
+export async function expectReceivedStreams(page: Page, expectedCounts: { video: number; audio: number }) {
+  await expect.poll(() => countReceivedStreams(page), { timeout: 30_000 }).toEqual(expectedCounts);
+}
+
+export async function expectMediaReleased(page: Page) {
+  const getStates = () =>
+    page.evaluate(() => {
+      const { capturedTracks, connections } = window.observedMedia;
+      return [
+        ...new Set([
+          ...capturedTracks.map((track) => track.readyState),
+          ...connections.map((connection) => connection.connectionState),
+        ]),
+      ];
+    });
+  await expect.poll(getStates).toEqual(['ended', 'closed']);
+}
+
+export function getTiles(page: Page, name?: string) {
+  return page.getByRole('group', { name });
+}
+
+export async function expectConnected(page: Page) {
+  await expect(page.getByText(/^Connected/)).toBeVisible({ timeout: 20_000 });
+}
+
+export async function answerCall(page: Page) {
+  await getButton(page, 'Answer').click();
+  await expectConnected(page);
+}
