@@ -43,11 +43,11 @@ export function createCalendarEvent(
     class: ICalEventClass.PRIVATE,
     status: isCancellation ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     organizer: { name: host.displayName, email: host.email },
-    attendees: attendees.map(({ displayName, email }) => ({
+    attendees: attendees.map(({ id, displayName, email }) => ({
       name: displayName,
       email,
-      status: ICalAttendeeStatus.NEEDSACTION,
-      rsvp: !isCancellation,
+      status: id === host.id ? ICalAttendeeStatus.ACCEPTED : ICalAttendeeStatus.NEEDSACTION,
+      rsvp: id !== host.id && !isCancellation,
     })),
     alarms: isCancellation ? [] : [{ type: ICalAlarmType.display, trigger: REMINDER_LEAD_MS / SECOND_MS }],
   });

@@ -40,7 +40,7 @@ export class MeetingMailService {
     recipientIds: string[],
   ): Promise<void> {
     const host = await this.getHost(transaction, meeting);
-    const attendees = await this.users.findByIds(meeting.inviteeIds, transaction);
+    const attendees = await this.users.findByIds(getParticipantIds(meeting), transaction);
     const joinUrl = this.getJoinUrl(meeting);
     await this.queueMails(transaction, await this.users.findByIds(recipientIds, transaction), {
       type,

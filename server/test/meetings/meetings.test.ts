@@ -113,7 +113,7 @@ describe('joining by code', () => {
 
   it.each([' ', '-', '\u00A0', ' – '])('accepts groups separated by %j', async (separator) => {
     const { invitee, meeting } = await createMeeting(server);
-    const code = ` ${meeting.code.match(/\d{3}/g)!.join(separator)}\n`;
+    const code = ` ${meeting.code.replace(/\d{3}(?=\d)/g, (group) => group + separator)}\n`;
 
     expect((await invitee.post('/meetings/join', { code })).body.meetingId).toBe(meeting.id);
   });

@@ -5,9 +5,9 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import type { PushMessage } from '../../src/push/push.schemas.js';
 
-export interface RelayNotification {
+interface RelayNotification {
   notif_id: string;
-  tokens: string[];
+  tokens: [string];
   data: { body: PushMessage['notification'] };
 }
 
@@ -57,7 +57,7 @@ export class LocalPushService {
   readonly requestedPaths: string[] = [];
   private readonly subscriptions = new Map<string, BrowserSubscription>();
   private readonly httpServer = createServer((request, response) => {
-    const path = request.url!;
+    const path = request.url ?? '/';
     this.requestedPaths.push(path);
     void buffer(request).then((body) => {
       if (path === '/api/push') {
@@ -98,7 +98,7 @@ export class LocalPushService {
   private receiveRelayBatch(notifications: RelayNotification[]) {
     this.relayBatches.push(notifications);
     const logs = notifications.flatMap(({ notif_id, tokens }) => {
-      const error = this.relayErrors.get(tokens[0]!)?.shift();
+      const error = this.relayErrors.get(tokens[0])?.shift();
       return error
         ? [{ notif_id, type: 'failed-push', platform: 'ios', token: '****', message: '', error }]
         : [];

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { JobQueue } from '../../src/jobs/job-queue.js';
 import { isAllowedPushUrl } from '../../src/push/web-push.sender.js';
 import { createDirectChat, createGroup } from '../messaging/participants.js';
 import { getStoredEndpoint, usePushFixture } from './push-fixture.js';
@@ -172,4 +173,16 @@ describe('the relay', () => {
 
     expect(await getStoredEndpoint(device)).toBeNull();
   });
+});
+
+it('queues nothing on a server without Web Push or a relay', async () => {
+  const node = await server.startNode({ pushRelayUrl: null, webPushHosts: [] });
+  const { alice, bob } = await createDirectChat(node);
+  await addBrowser(bob);
+  const addJob = vi.spyOn(node.app.get(JobQueue), 'addJob');
+
+  await alice.sendText('Pay 100');
+  await node.stop();
+
+  expect(addJob).not.toHaveBeenCalled();
 });

@@ -84,6 +84,16 @@ describe('a message', () => {
     await expectDisplayedMessages([{ title: 'Sotto', body: 'New message' }]);
   });
 
+  it('opens its chat when its notification starts the app', async () => {
+    const { sequence } = fixture.backend.sendText(jonas.id, chatId, 'Draft ready');
+    const notification = { kind: 'message', conversationId: chatId, sequence } as const;
+    fixture.dependencies.pushGateway.emitAction({ type: 'open', notification });
+
+    await renderSignedInApp(fixture.server, { user: elena, dependencies: fixture.dependencies });
+
+    expect((await findThread()).getByText(/Draft ready/)).toBeOnTheScreen();
+  });
+
   it('loses its notification at sign-out', async () => {
     await openSettings(/^Sign out/);
     fixture.backend.sendText(jonas.id, chatId, 'Draft ready');

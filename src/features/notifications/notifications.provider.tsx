@@ -9,9 +9,9 @@ import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 
 import { useNotificationActions } from './hooks/use-notification-actions.hook';
 import { NotificationSettingsContext } from './notification-settings.context';
+import { getPushLabels } from './rules/notification-content.rules';
 import { NotificationSettingsService } from './services/notification-settings.service';
 import { SocketNotifier } from './services/socket.notifier';
-import { getPushLabels } from './rules/notification-content.rules';
 
 /** Mounted inside MessagingProvider and CallingProvider. */
 export function NotificationsProvider({ children }: PropsWithChildren): ReactNode {

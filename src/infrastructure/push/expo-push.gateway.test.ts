@@ -3,8 +3,19 @@ import * as ExpoNotifications from 'expo-notifications';
 import { ExpoPushGateway } from './expo-push.gateway';
 import type { PushLabels } from './push.types';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  AndroidNotificationVisibility: {},
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 const Notifications = jest.mocked(ExpoNotifications);
 
 const MISSED_CALL = { kind: 'missedCall', callId: 'call', callerId: 'caller' };

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailHeader } from '@/components/ui/detail-header';
 import { Screen } from '@/components/ui/screen';
+import { useSession } from '@/domains/session/session.provider';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
-import { useSession } from '@/domains/session/session.provider';
 import { MeetingFallback } from '../components/meeting-fallback';
 import { MeetingForm } from '../components/meeting-form';
 import { useMeeting } from '../hooks/use-meetings.hook';

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { DetailHeader } from '@/components/ui/detail-header';
-import { Screen } from '@/components/ui/screen';
-import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
-
 import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+
 import { createSubmitHandler } from '@/components/form/create-submit-handler';
 import { FormField } from '@/components/form/form-field';
 import { FormScrollView } from '@/components/form/form-scroll-view';
 import { Button } from '@/components/ui/button';
+import { DetailHeader } from '@/components/ui/detail-header';
+import { Screen } from '@/components/ui/screen';
 import { useSession } from '@/domains/session/session.provider';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
+
 import { meetingQueryKeys } from '../hooks/use-meetings.hook';
 import { formatMeetingCode, MEETING_CODE_LENGTH, parseMeetingCode } from '../rules/meeting-code.rules';
 

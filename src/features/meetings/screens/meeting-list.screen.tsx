@@ -1,16 +1,16 @@
+import { LegendList } from '@legendapp/list/react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailHeader } from '@/components/ui/detail-header';
-import { Screen } from '@/components/ui/screen';
-import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
-
-import { LegendList } from '@legendapp/list/react-native';
 import { Button } from '@/components/ui/button';
+import { DetailHeader } from '@/components/ui/detail-header';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
+import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
+
 import { MeetingRow } from '../components/meeting-row';
 import { useUpcomingMeetings } from '../hooks/use-meetings.hook';
 

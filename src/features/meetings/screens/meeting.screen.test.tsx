@@ -1,4 +1,3 @@
-import NativePicker from '@react-native-community/datetimepicker';
 import { buildApiError } from '@test/account.builders';
 import { CallBackend } from '@test/calling/call.backend';
 import { buildCall, buildParticipant } from '@test/calling/call.builders';
@@ -45,9 +44,9 @@ async function openFromCalls(buttonName: string | RegExp) {
 
 async function pickStart(fieldName: RegExp, value: Date) {
   await pressButton(fieldName);
-  await fireEventAsync(screen.UNSAFE_getByType(NativePicker), 'valueChange', {}, value);
+  await fireEventAsync(screen.getByTestId('date-time-picker'), 'valueChange', {}, value);
   if (Platform.OS === 'ios') await pressButton('Done');
-  await waitFor(() => expect(screen.UNSAFE_queryByType(NativePicker)).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('date-time-picker')).toBeNull());
 }
 
 describe('scheduling', () => {

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DetailHeader } from '@/components/ui/detail-header';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
+import { useSession } from '@/domains/session/session.provider';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { useSession } from '@/domains/session/session.provider';
 import { MeetingDetails } from '../components/meeting-details';
 import { isRefused, MeetingFallback } from '../components/meeting-fallback';
 import { useMeeting } from '../hooks/use-meetings.hook';

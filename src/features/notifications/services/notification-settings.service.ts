@@ -115,6 +115,8 @@ export class NotificationSettingsService {
     if (isEqual({ ...options, labels }, this.registeredInputs)) return;
 
     const config = await api.get('/push/config');
+    // Stays false if the push service or the server rejects the registration.
+    this.store.setState((state) => ({ hasRemoteDelivery: state.hasRemoteDelivery ?? false }));
     const pushEndpoint = await pushGateway.register(deviceId, { labels, config });
     if (pushEndpoint === null) {
       this.store.setState({ permission: 'denied' });

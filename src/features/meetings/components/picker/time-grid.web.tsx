@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import { range } from 'es-toolkit/math';
 import { lightFormat, parse } from 'date-fns';
+import { range } from 'es-toolkit/math';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
