@@ -95,7 +95,8 @@ it('deletes the stored files when the session ends', async () => {
   const { server, fileStore } = await openGroup();
   fileStore.deleteFiles.mockClear();
 
-  server.realtime.publish('session:ended', { code: 'token_invalid', message: 'access token was revoked' });
+  server.realtime.publish('session:ended', { code: 'token_invalid' });
+  await screen.findByText('Continue');
 
   await waitFor(() => expect(fileStore.deleteFiles).toHaveBeenCalledWith({ keepsPendingFiles: false }));
 });
