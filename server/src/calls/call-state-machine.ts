@@ -176,7 +176,7 @@ export class CallStateMachine {
   }
 
   /** A connected group call or meeting stays open for its last participant, so that others can still join. */
-  private endIfAbandoned(reason: CallEndReason, time: Date = this.now): void {
+  private endIfAbandoned(reason: CallEndReason, time = this.now): void {
     const joinedCount = this.roster.countParticipants('joined');
     const isJoinable = this.call.title !== null && this.call.state === 'connected';
     const expectsOthers = isJoinable || this.roster.countParticipants('ringing') > 0;

@@ -10,7 +10,7 @@ import { getNextStatus } from './call.rules';
 import type { CallingDependencies, CallStatus, LocalEndReason } from './calling.types';
 import type { LocalMedia } from './local-media';
 
-export const RECONNECT_TIMEOUT_MS = 30_000;
+const RECONNECT_TIMEOUT_MS = 30_000;
 
 export interface ActiveCallState extends CallConnectionState {
   status: CallStatus;

@@ -12,7 +12,7 @@ import { findEndReason, findLoudestId, findParticipant, getJoinedParticipants } 
 import type { CallingDependencies, LocalEndReason } from './calling.types';
 import type { LocalMedia, LocalMediaState } from './local-media';
 
-export const HEARTBEAT_INTERVAL_MS = 5000;
+const HEARTBEAT_INTERVAL_MS = 5000;
 const AUDIO_LEVEL_INTERVAL_MS = 500;
 
 export interface CallConnectionState {

@@ -37,6 +37,7 @@ export function findEndReason(call: Call, userId: string): LocalEndReason | null
     case 'disconnected':
       return 'connection_lost';
     default:
+      // A host who ended the meeting needs no explanation.
       return call.endReason === null || call.hostId === userId ? 'completed' : call.endReason;
   }
 }

@@ -29,7 +29,11 @@ export function CallLayer({ children }: PropsWithChildren): ReactElement {
   return (
     <View className="flex-1">
       {activeCall !== null && isMinimised && <MinimisedCallBar activeCall={activeCall} />}
-      <View aria-hidden={isCovered} className={isCovered ? 'invisible flex-1' : 'visible flex-1'}>
+      <View
+        collapsable={false}
+        aria-hidden={isCovered}
+        className={isCovered ? 'invisible flex-1' : 'visible flex-1'}
+      >
         <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
       </View>
       {renderCallScreen()}

@@ -1,4 +1,4 @@
-import { type UseInfiniteQueryResult, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { callingQueryKeys } from '@/domains/calling/calling.query-keys';
 import { useSession } from '@/domains/session/session.provider';

@@ -32,6 +32,7 @@ export function CallBackdrop({ hasGradient, onBack, children }: CallBackdropProp
   return (
     // A browser's focus ring has the accent colour, which is too dark here in the light theme.
     <View className="absolute inset-0 bg-call-background web:[--color-accent:var(--color-highlight)]">
+      <StatusBar style="light" />
       {hasGradient && (
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Defs>

@@ -23,6 +23,7 @@ interface CallPortraitProps {
 export function CallPortrait({ subject, isPulsing = false, children }: CallPortraitProps): ReactElement {
   const avatarSize = Math.min(MAX_AVATAR_SIZE_PX, useWindowDimensions().height * AVATAR_WINDOW_HEIGHT_RATIO);
   const haloWidth = avatarSize * HALO_AVATAR_RATIO;
+  const borderRadius = subject.avatar.shape === 'circle' ? '50%' : '38%';
   const haloScale = useSharedValue(1);
   const haloStyle = useAnimatedStyle(() => ({ transform: [{ scale: haloScale.get() }] }));
 
@@ -39,8 +40,8 @@ export function CallPortrait({ subject, isPulsing = false, children }: CallPortr
     >
       <View style={{ padding: haloWidth, marginBottom: haloWidth / 2 }}>
         <Animated.View style={[StyleSheet.absoluteFill, haloStyle]}>
-          <View className="flex-1 rounded-full bg-on-primary/5" style={{ padding: haloWidth / 2 }}>
-            <View className="flex-1 rounded-full bg-on-primary/10" />
+          <View className="flex-1 bg-on-primary/5" style={{ borderRadius, padding: haloWidth / 2 }}>
+            <View className="flex-1 bg-on-primary/10" style={{ borderRadius }} />
           </View>
         </Animated.View>
         <Avatar {...subject.avatar} size={avatarSize} isOnDark />
