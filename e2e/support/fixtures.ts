@@ -14,6 +14,8 @@ export interface WorkerOptions {
   hasSampleData: boolean;
   /** Tests share their worker's organisation. `test.use` with a key of its own gives a file a new one. */
   organisationKey: string;
+  /** Environment variables of the server, besides the required ones. */
+  serverSettings: Record<string, string>;
 }
 
 interface OpenAppOptions extends BrowserContextOptions {
@@ -21,6 +23,8 @@ interface OpenAppOptions extends BrowserContextOptions {
   email?: string;
   /** Relative to /app/. */
   path?: string;
+  /** The URL of a node other than the organisation's first. */
+  nodeUrl?: string;
 }
 
 interface TestFixtures {
@@ -31,10 +35,15 @@ interface TestFixtures {
 export const test = baseTest.extend<TestFixtures, WorkerOptions & { organisation: TestOrganisation }>({
   hasSampleData: [false, { scope: 'worker', option: true }],
   organisationKey: ['shared', { scope: 'worker', option: true }],
+  // Overrides a developer's .env, so that calls use the mesh.
+  serverSettings: [
+    { JANUS_URL: '', JANUS_API_SECRET: '' },
+    { scope: 'worker', option: true },
+  ],
 
   organisation: [
-    async ({ hasSampleData }, provideFixture) => {
-      const organisation = new TestOrganisation();
+    async ({ hasSampleData, serverSettings }, provideFixture) => {
+      const organisation = new TestOrganisation(serverSettings);
       try {
         await organisation.start({ hasSampleData });
         await provideFixture(organisation);
@@ -46,11 +55,11 @@ export const test = baseTest.extend<TestFixtures, WorkerOptions & { organisation
   ],
 
   openApp: async ({ browser, organisation }, provideFixture) => {
-    const serverUrl = organisation.server.url;
     const contexts: BrowserContext[] = [];
     const problems: string[] = [];
 
-    await provideFixture(async ({ email, path = '', ...contextOptions } = {}) => {
+    await provideFixture(async ({ email, path = '', nodeUrl, ...contextOptions } = {}) => {
+      const serverUrl = nodeUrl ?? organisation.server.url;
       const member = email ? await organisation.signIn(email, { platform: 'web' }) : undefined;
       const storageState = member && (await createSignedInStorageState(serverUrl, member));
       const context = await browser.newContext({

@@ -22,14 +22,34 @@ export class ProductionServer {
   url = '';
 
   private readonly teardowns: (() => Promise<unknown>)[] = [];
+  private environment = process.env;
+
+  /** `settings` are environment variables besides the required ones. */
+  constructor(private readonly settings: Record<string, string>) {}
 
   /** Runs the server's npm script in `setupCommand` on the empty database, then starts the server. */
   async start(setupCommand: string[]) {
-    const options = { cwd: SERVER_DIRECTORY, env: await this.createEnvironment() };
+    this.environment = await this.createEnvironment();
+    const options = { cwd: SERVER_DIRECTORY, env: this.environment };
     await promisify(execFile)('npm', ['run', ...setupCommand], options);
+    await this.startProcess(this.url);
+  }
 
+  /** Starts another node of the same organisation and returns its URL. */
+  async startNode() {
+    const url = `http://127.0.0.1:${await getPort({ host: '127.0.0.1' })}`;
+    await this.startProcess(url);
+    return url;
+  }
+
+  async stop() {
+    for (const teardown of this.teardowns.reverse()) await teardown();
+  }
+
+  private async startProcess(url: string) {
     const serverProcess = spawn(process.execPath, ['dist/main.js'], {
-      ...options,
+      cwd: SERVER_DIRECTORY,
+      env: { ...this.environment, PORT: new URL(url).port, PUBLIC_URL: url },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     const exit = once(serverProcess, 'exit');
@@ -37,12 +57,8 @@ export class ProductionServer {
       serverProcess.kill();
       return exit;
     });
-    const api = new ApiClient({ serverUrl: this.url });
+    const api = new ApiClient({ serverUrl: url });
     await expect(() => api.get('/health')).toPass({ intervals: [100], timeout: 30_000 });
-  }
-
-  async stop() {
-    for (const teardown of this.teardowns.reverse()) await teardown();
   }
 
   private async createEnvironment() {

@@ -32,12 +32,16 @@ export interface TestMember {
 
 /** Arranges accounts on a production server, through its public API and its mails only. */
 export class TestOrganisation {
-  readonly server = new ProductionServer();
+  readonly server: ProductionServer;
   admin!: TestMember;
 
   private readonly connections: RealtimeConnection[] = [];
   private readonly samplePlugins = new SamplePlugins();
   private nextExtension = 5000;
+
+  constructor(serverSettings: Record<string, string>) {
+    this.server = new ProductionServer(serverSettings);
+  }
 
   async start({ hasSampleData }: { hasSampleData: boolean }) {
     await this.server.start(hasSampleData ? ['seed'] : BOOTSTRAP_COMMAND);
@@ -87,9 +91,9 @@ export class TestOrganisation {
   }
 
   /** Opens a socket for `member`, who is online until it closes. */
-  async connectSocket({ accessToken }: TestMember) {
+  async connectSocket({ accessToken }: TestMember, serverUrl = this.server.url) {
     const connection: RealtimeConnection = new RealtimeConnection({
-      serverUrl: this.server.url,
+      serverUrl,
       accessToken,
       connectivity: { isOnline: createStore(() => true), networkType: createStore(() => 'unknown') },
       appActivity: new AppActivityTracker(),

@@ -17,6 +17,11 @@ export class Mailbox implements Mailer {
     return Promise.resolve();
   }
 
+  /** The mailbox is in this process, so it always accepts mail. */
+  verifyConnection(): Promise<void> {
+    return Promise.resolve();
+  }
+
   /** Serves the mails, newest first, as a page or as JSON. Other computers get 404. */
   createRouter(): Router {
     return Router().get(MAILBOX_PATH, (request, response, next) => {

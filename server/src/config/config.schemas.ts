@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { isLoopbackHost } from '../common/network.js';
 
 const MASTER_KEY_SIZE_BYTES = 32;
+const TLS_PROTOCOLS = ['https:', 'rediss:', 'wss:'];
 
 function createCommaSeparatedSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
   return z
@@ -27,14 +28,9 @@ function isDatabaseConnectionSecure(databaseUrl: string): boolean {
   return isSameHost || sslmode === 'verify-full';
 }
 
-function isRedisConnectionSecure(redisUrl: string): boolean {
-  const { protocol, hostname } = new URL(redisUrl);
-  return protocol === 'rediss:' || isLoopbackHost(hostname);
-}
-
-function isRelayConnectionSecure(relayUrl: string): boolean {
-  const { protocol, hostname } = new URL(relayUrl);
-  return protocol === 'https:' || isLoopbackHost(hostname);
+function isConnectionSecure(url: string): boolean {
+  const { protocol, hostname } = new URL(url);
+  return TLS_PROTOCOLS.includes(protocol) || isLoopbackHost(hostname);
 }
 
 const originSchema = createUrlSchema('https', 'http')
@@ -60,7 +56,7 @@ export const environmentSchema = z.object({
   SMTP_URL: createUrlSchema('smtps', 'smtp'),
   MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
   REDIS_URL: createUrlSchema('rediss', 'redis')
-    .refine(isRedisConnectionSecure, 'must use rediss:// unless Redis is on this host')
+    .refine(isConnectionSecure, 'must use rediss:// unless Redis is on this host')
     .optional(),
   TURN_URLS: createCommaSeparatedSchema(
     z
@@ -71,6 +67,10 @@ export const environmentSchema = z.object({
       ),
   ),
   TURN_SECRET: z.string().optional(),
+  JANUS_URL: createUrlSchema('wss', 'ws')
+    .refine(isConnectionSecure, 'must use wss:// unless Janus is on this host')
+    .optional(),
+  JANUS_API_SECRET: z.string().optional(),
   TLS_CERTIFICATE_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TLS_PROXY_ADDRESSES: createCommaSeparatedSchema(
@@ -79,7 +79,7 @@ export const environmentSchema = z.object({
   ALLOWED_ORIGINS: createCommaSeparatedSchema(originSchema),
   WEB_DIRECTORY: z.string().optional(),
   PUSH_RELAY_URL: createUrlSchema('https', 'http')
-    .refine(isRelayConnectionSecure, 'must use https:// unless the relay is on this host')
+    .refine(isConnectionSecure, 'must use https:// unless the relay is on this host')
     .refine((url) => new URL(url).username === '', 'must not contain credentials')
     .optional(),
   APP_IDENTIFIER: z.string().default('app.sotto.messenger'),

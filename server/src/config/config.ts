@@ -23,6 +23,7 @@ export abstract class Config {
   abstract readonly mailFrom: string;
   abstract readonly redisUrl: string | null;
   abstract readonly turn: { urls: string[]; secret: string } | null;
+  abstract readonly janus: { url: string; apiSecret: string } | null;
   abstract readonly tls: { certificateFile: string; keyFile: string } | null;
   abstract readonly tlsProxyAddresses: string[];
   /** Browser origins that may call the API, besides `publicUrl`. */
@@ -65,6 +66,16 @@ function getTurnSettings({ TURN_URLS, TURN_SECRET }: Environment): Config['turn'
   }
   if (TURN_URLS.length > 0 || TURN_SECRET) {
     throw new OperatorError('TURN_URLS and TURN_SECRET must be set together.');
+  }
+  return null;
+}
+
+function getJanusSettings({ JANUS_URL, JANUS_API_SECRET }: Environment): Config['janus'] {
+  if (JANUS_URL && JANUS_API_SECRET) {
+    return { url: JANUS_URL, apiSecret: JANUS_API_SECRET };
+  }
+  if (JANUS_URL || JANUS_API_SECRET) {
+    throw new OperatorError('JANUS_URL and JANUS_API_SECRET must be set together.');
   }
   return null;
 }
@@ -114,6 +125,7 @@ export function loadConfig(variables: NodeJS.ProcessEnv): Config {
     mailFrom: environment.MAIL_FROM,
     redisUrl: environment.REDIS_URL ?? null,
     turn: getTurnSettings(environment),
+    janus: getJanusSettings(environment),
     tls,
     tlsProxyAddresses: environment.TLS_PROXY_ADDRESSES,
     allowedOrigins: environment.ALLOWED_ORIGINS,

@@ -38,6 +38,7 @@ export const STATUS_BY_ERROR_CODE = {
   extension_unavailable: 409,
   member_busy: 409,
   call_full: 409,
+  conference_full: 409,
   call_not_ringing: 409,
   plugin_disabled: 409,
   plugin_not_connected: 409,

@@ -21,6 +21,10 @@ export class TestMailer implements Mailer {
     return Promise.resolve();
   }
 
+  verifyConnection() {
+    return Promise.resolve();
+  }
+
   getMails(email: string) {
     return this.log.items.filter((mail) => mail.to === email);
   }

@@ -25,6 +25,7 @@ const TEST_CONFIG: Partial<Config> = {
   listenHost: '127.0.0.1',
   publicUrl: 'http://localhost:3000',
   redisUrl: null,
+  janus: null,
   tls: null,
   tlsProxyAddresses: [],
   allowedOrigins: [],

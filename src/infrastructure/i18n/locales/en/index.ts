@@ -9,6 +9,7 @@ import calendar from './calendar.json';
 import calls from './calls.json';
 import chats from './chats.json';
 import common from './common.json';
+import conferences from './conferences.json';
 import contacts from './contacts.json';
 import conversation from './conversation.json';
 import errors from './errors.json';
@@ -19,6 +20,7 @@ import navigation from './navigation.json';
 import notifications from './notifications.json';
 import permissions from './permissions.json';
 import plugins from './plugins.json';
+import services from './services.json';
 import settings from './settings.json';
 import ui from './ui.json';
 import voice from './voice.json';
@@ -35,6 +37,7 @@ export const translation = {
   calls,
   chats,
   common,
+  conferences,
   contacts,
   conversation,
   errors,
@@ -45,6 +48,7 @@ export const translation = {
   notifications,
   permissions,
   plugins,
+  services,
   settings,
   ui,
   voice,
