@@ -9,5 +9,6 @@ import type { AppDependencies } from '@/infrastructure/dependencies/dependencies
 export function registerApp(dependencies: AppDependencies): void {
   // RootNavigator hides the splash screen once the first screen is ready.
   void preventAutoHideAsync();
+  dependencies.fileStore.deleteTemporaryFiles?.();
   registerRootComponent(() => <AppRoot dependencies={dependencies} />);
 }
