@@ -5,10 +5,9 @@ import { conversationSchema } from '../conversations/conversations.schemas.js';
 import { personSchema, searchQuerySchema } from './entry.schemas.js';
 import { integrityResultSchema } from './integrity/integrity.schemas.js';
 
-export const gapSchema = z
+const gapSchema = z
   .object({ from: timestampSchema, until: timestampSchema.nullable() })
   .meta({ id: 'ArchiveGap', description: 'A period when archiving was off. `until` is null while it is.' });
-export type Gap = z.infer<typeof gapSchema>;
 
 export const folderSchema = z
   .object({

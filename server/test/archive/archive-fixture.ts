@@ -3,7 +3,7 @@ import { beforeAll } from 'vitest';
 import type { Entry, EntryListQuery } from '../../src/archive/entry.schemas.js';
 import type { Folder } from '../../src/archive/folder.schemas.js';
 import type { IntegrityResult } from '../../src/archive/integrity/integrity.schemas.js';
-import { sendFile } from '../attachments/file-transfers.js';
+import { readBody, sendFile } from '../attachments/file-transfers.js';
 import { createGroup, type Participant } from '../messaging/participants.js';
 import type { TestMember } from '../support/test-member.js';
 import type { TestServer } from '../support/test-server.js';
@@ -63,14 +63,13 @@ class ArchiveFixture {
   }
 
   /** `scopePath` is `folders/ID` or `participants/ID`. */
+  startExport(scopePath: string, query: Record<string, string>) {
+    const url = `${this.server.url}/archive/${scopePath}/export?${new URLSearchParams(query).toString()}`;
+    return fetch(url, { headers: { Authorization: `Bearer ${this.auditor.accessToken}` } });
+  }
+
   async downloadExport(scopePath: string, query: Record<string, string>) {
-    const response = await fetch(
-      `${this.server.url}/archive/${scopePath}/export?${new URLSearchParams(query).toString()}`,
-      {
-        headers: { Authorization: `Bearer ${this.auditor.accessToken}` },
-      },
-    );
-    return { headers: response.headers, bytes: Buffer.from(await response.arrayBuffer()) };
+    return readBody(await this.startExport(scopePath, query));
   }
 
   /** Runs `statement` as the database's superuser can: with triggers and foreign keys off. */

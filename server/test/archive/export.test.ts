@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { parse as parseCsv } from 'csv-parse/sync';
 import { simpleParser } from 'mailparser';
 import { describe, expect, it } from 'vitest';
 import type { RsmfManifest } from '../../src/archive/export/rsmf-manifest.js';
+import { listStoredPaths, sendFile } from '../attachments/file-transfers.js';
 import { createDirectChat } from '../messaging/participants.js';
 import type { TestMember } from '../support/test-member.js';
 import { useTestServer } from '../support/test-server.js';
@@ -13,7 +15,7 @@ const server = useTestServer();
 const archive = useArchiveFixture(server);
 
 async function exportRows(scopePath: string, query: Record<string, string> = {}) {
-  const { bytes } = await archive.downloadExport(scopePath, { format: 'csv', ...query });
+  const bytes = await archive.downloadExport(scopePath, { format: 'csv', ...query });
   const rows = parseCsv<Record<string, string>>(bytes, { bom: true, columns: true });
   return {
     entries: rows.filter((row) => row.Event !== 'Notice'),
@@ -43,7 +45,7 @@ describe('a name and a body that look like formulas', () => {
   });
 
   it('are unchanged in a ZIP export', async () => {
-    const { bytes } = await archive.downloadExport(await createFolder(), { format: 'zip' });
+    const bytes = await archive.downloadExport(await createFolder(), { format: 'zip' });
 
     const [, line] = String((await readZip(bytes)).get('1-Atlas/entries.jsonl')).split('\n');
     expect(JSON.parse(String(line))).toMatchObject({ senderName: '=1+1', body: '-5, "net"' });
@@ -115,6 +117,29 @@ describe('an export', () => {
   });
 });
 
+describe.each(['zip', 'rsmf'])('an export as %s', (format) => {
+  it('fails instead of omitting a file that cannot be read', async () => {
+    const { alice, folderId } = await archive.createArchivedGroup();
+    const [path] = await listStoredPaths(server, (await sendDocument(alice)).attachmentId);
+    await rm(String(path));
+
+    await expect(archive.downloadExport(`folders/${folderId}`, { format })).rejects.toThrow(TypeError);
+  });
+
+  it('ends when the client cancels the download', async () => {
+    const { alice, folderId } = await archive.createArchivedGroup();
+    await sendFile(alice, { content: Buffer.alloc(24 * 1024 * 1024) });
+    const socket = await archive.auditor.connect();
+    const exportId = randomUUID();
+    const response = await archive.startExport(`folders/${folderId}`, { format, exportId });
+
+    await response.body?.cancel();
+
+    const ending = await socket.waitForEvent('archive:export-ended', (event) => event.exportId === exportId);
+    expect(ending.isComplete).toBe(false);
+  });
+});
+
 describe('an export link', () => {
   async function createLinkPath(auditor: TestMember) {
     const { folderId } = await archive.createArchivedGroup();
@@ -156,7 +181,7 @@ describe('an export link', () => {
 
 describe('an RSMF export', () => {
   async function exportRsmf(folderId: string) {
-    return parseRsmf((await archive.downloadExport(`folders/${folderId}`, { format: 'rsmf' })).bytes);
+    return parseRsmf(await archive.downloadExport(`folders/${folderId}`, { format: 'rsmf' }));
   }
 
   it('is a message that carries rsmf.zip', async () => {
@@ -208,7 +233,7 @@ describe('an RSMF export', () => {
     const { alice, folderId } = await archive.createArchivedGroup();
     await seedEntries(server.database, alice.conversationId, alice.id, 10_000);
 
-    const { bytes } = await archive.downloadExport(`folders/${folderId}`, { format: 'rsmf' });
+    const bytes = await archive.downloadExport(`folders/${folderId}`, { format: 'rsmf' });
 
     const files = await readZip(bytes);
     const parts = await Promise.all([...files.values()].map(parseRsmf));

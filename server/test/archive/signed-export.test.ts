@@ -17,8 +17,8 @@ let publicKey: KeyObject;
 let group: Awaited<ReturnType<typeof archive.createArchivedGroup>>;
 let zipBytes: Buffer;
 
-async function exportZip(folderId: string, query: Record<string, string> = {}) {
-  return (await archive.downloadExport(`folders/${folderId}`, { format: 'zip', ...query })).bytes;
+function exportZip(folderId: string, query: Record<string, string> = {}) {
+  return archive.downloadExport(`folders/${folderId}`, { format: 'zip', ...query });
 }
 
 async function verifyBytes(bytes: Buffer, key = publicKey) {

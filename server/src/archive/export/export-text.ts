@@ -26,6 +26,11 @@ export function formatZonedTime(timestamp: string, timeZone: string): string {
   return new TZDate(Date.parse(timestamp), timeZone).toISOString();
 }
 
+/** "2027-01-08 09:14:03 +01:00" */
+export function formatReadableTime(timestamp: string, timeZone: string): string {
+  return formatZonedTime(timestamp, timeZone).replace('T', ' ').replace(/\.\d+/, ' ');
+}
+
 export function formatPerson({ name, email }: { name: string; email: string }): string {
   return `${name} <${email}>`;
 }
@@ -39,8 +44,8 @@ function formatIdentifier(identifier: string): string {
 /** Lists the parameters of any system event, so that a new type needs no change here. */
 function describeParameters(event: SystemEvent): string[] {
   return Object.entries(event)
-    .filter(([name]) => name !== 'type' && !/Ids?$/.test(name))
-    .map(([name, value]) => `${formatIdentifier(name)}: ${String(value)}`);
+    .filter(([name, value]) => value !== false && name !== 'type' && !/Ids?$/.test(name))
+    .map(([name, value]) => formatIdentifier(name) + (value === true ? '' : `: ${String(value)}`));
 }
 
 function describeDetails({
@@ -78,8 +83,8 @@ export function getEntryText({ body, details }: StoredEntry): string {
 
 function describeFilter({ filter, timeZone }: ExportHeader): string {
   const conditions = [
-    filter.from && `from ${formatZonedTime(filter.from, timeZone)}`,
-    filter.until && `before ${formatZonedTime(filter.until, timeZone)}`,
+    filter.from && `from ${formatReadableTime(filter.from, timeZone)}`,
+    filter.until && `before ${formatReadableTime(filter.until, timeZone)}`,
     filter.senderName && `sent by ${filter.senderName}`,
     filter.query && `matching "${filter.query}"`,
   ].filter(Boolean);
@@ -90,7 +95,7 @@ function describeFilter({ filter, timeZone }: ExportHeader): string {
 
 /** Returns the sentences that every format states about a folder. */
 export function getFolderNotices(header: ExportHeader, { folder, integrity }: FolderSource): string[] {
-  const formatTime = (timestamp: string): string => formatZonedTime(timestamp, header.timeZone);
+  const formatTime = (timestamp: string): string => formatReadableTime(timestamp, header.timeZone);
   return [
     `Exported from the archive of ${header.organisation} by ${formatPerson(header.exportedBy)} at ${formatTime(header.exportedAt)}.`,
     `Times are in the time zone ${header.timeZone}.`,

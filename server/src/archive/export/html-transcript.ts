@@ -4,7 +4,7 @@ import type { StoredEntry } from '../entry.schemas.js';
 import type { ExportHeader, FolderSource } from './export-source.js';
 import {
   formatPerson,
-  formatZonedTime,
+  formatReadableTime,
   getEntryText,
   getEventLabel,
   getFolderNotices,
@@ -35,7 +35,7 @@ function renderEntry(entry: StoredEntry, timeZone: string): string {
   const isSend = action === 'sent';
   const isPlainText = isSend && kind === 'text' && !details.forwarded;
   const targetId = isSend ? details.replyToId : messageId;
-  const time = formatZonedTime(entry.recordedAt, timeZone).replace('T', ' ').replace(/\.\d+/, ' ');
+  const time = formatReadableTime(entry.recordedAt, timeZone);
   return [
     isSend ? `<article id="${escapeHtml(messageId)}">` : '<article>',
     `<header><b dir="auto">${escapeHtml(entry.senderName)}</b><small>${escapeHtml(entry.senderEmail)}</small>`,

@@ -76,8 +76,8 @@ async function verifyFileHashes(files: ZipFiles, hashesByPath: ReadonlyMap<strin
 }
 
 /** `readline` would also split at U+2028, which a message can contain. */
-async function* readEntries(file: FileEntry): AsyncGenerator<StoredEntry> {
-  yield* Readable.from(file.createReadable()).compose(split(JSON.parse));
+function readEntries(file: FileEntry): AsyncIterable<StoredEntry> {
+  return Readable.from(file.createReadable()).compose(split(JSON.parse));
 }
 
 /** Where a filter skipped entries, the one before `entry` is known only by `previousHash`. */
@@ -87,7 +87,7 @@ function getClaimedPredecessor({ folderId, entryNumber, previousHash }: StoredEn
 
 async function verifyFolder(
   folder: Manifest['folders'][number],
-  entries: AsyncIterable<StoredEntry>,
+  entriesFile: FileEntry,
   hashesByPath: ReadonlyMap<string, string>,
   allowsSkips: boolean,
 ): Promise<void> {
@@ -97,7 +97,7 @@ async function verifyFolder(
     throw createFailure(folder.integrity.failedEntryNumber);
   }
   let head = createEmptyHead(folder.id);
-  for await (const entry of entries) {
+  for await (const entry of readEntries(entriesFile)) {
     const followsSkip = allowsSkips && entry.entryNumber > head.entryNumber + 1;
     const failure = findLinkFailure(followsSkip ? getClaimedPredecessor(entry) : head, entry);
     const changedFile = getEntryFiles([entry]).find(
@@ -131,8 +131,8 @@ export async function verifyExport(zipPath: string, publicKey: KeyObject): Promi
     const hashesByPath = new Map(manifest.files.map(({ path, sha256 }) => [path, sha256]));
     await verifyFileHashes(files, hashesByPath);
     for (const folder of manifest.folders) {
-      const entries = readEntries(getFile(files, `${folder.directory}/${ENTRIES_FILE_NAME}`));
-      await verifyFolder(folder, entries, hashesByPath, isFiltered(manifest));
+      const entriesFile = getFile(files, `${folder.directory}/${ENTRIES_FILE_NAME}`);
+      await verifyFolder(folder, entriesFile, hashesByPath, isFiltered(manifest));
     }
     return manifest;
   } finally {

@@ -17,7 +17,7 @@ export interface ZipFile {
 
 type ZipFiles = AsyncIterable<ZipFile> | Iterable<ZipFile>;
 
-async function* encodeContent(content: Content): AsyncGenerator<Uint8Array> {
+async function* encodeContent(content: Content): AsyncGenerator<Uint8Array, void> {
   for await (const chunk of content) {
     yield typeof chunk === 'string' ? Buffer.from(chunk) : chunk;
   }
@@ -52,7 +52,7 @@ export function createZipStream(files: ZipFiles): Readable {
   const { readable, writable } = new TransformStream();
   const stream = Readable.fromWeb(readable);
   writeFiles(files, writable).catch((cause: unknown) =>
-    stream.destroy(new Error('writing the ZIP failed', { cause })),
+    stream.destroy(new Error(`writing the ZIP failed: ${String(cause)}`, { cause })),
   );
   return stream;
 }

@@ -53,6 +53,7 @@ export function useFolderEntries(
       // Each request is in the audit log, so every opening makes one and returning to the window makes none.
       gcTime: 0,
       staleTime: Infinity,
+      retry: false,
     });
   const rows = useMemo(() => data && buildEntryRows(data.pages.flatMap((page) => page.items)), [data]);
 

@@ -10,7 +10,7 @@ import { renderSignedInApp } from '@test/render-app';
 import { startStubServer, type StubServer } from '@test/stub-server';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
 
@@ -23,18 +23,23 @@ function stubEntries(items: ArchiveEntry[]) {
   server.handle('get', '/archive/folders/{id}/entries', () => ({ items, nextCursor: null }));
 }
 
-function getLastEntryQuery() {
-  return server.getRequests('get', '/archive/folders/{id}/entries').at(-1)?.query;
+function getEntryQueries() {
+  return server.getRequests('get', '/archive/folders/{id}/entries').map(({ query }) => query);
 }
 
 function openArchive() {
   return renderSignedInApp(server, { user: buildUser({ roles: ['auditor'] }), dependencies });
 }
 
+/** The list is invisible and ignores presses until it has scrolled to its initial position. */
+function waitForEntries() {
+  return waitFor(() => expect(screen.getByLabelText(/^Entry 1282/)).toBeVisible());
+}
+
 async function openFolder() {
   await openArchive();
   await pressButton(/Project Atlas/);
-  await screen.findByText('Archive folder · read-only');
+  await waitForEntries();
 }
 
 beforeEach(async () => {
@@ -67,8 +72,8 @@ describe('the folder tree', () => {
 
     await pressButton(/We can accept 12%/);
 
-    expect(await screen.findByRole('button', { name: /^Entry 1282/ })).toBeOnTheScreen();
-    expect(getLastEntryQuery()).toMatchObject({ fromEntryNumber: '1232', order: 'ascending' });
+    await waitForEntries();
+    expect(getEntryQueries()[0]).toMatchObject({ fromEntryNumber: '1232', order: 'ascending' });
   });
 });
 
@@ -112,19 +117,19 @@ describe('a folder', () => {
     const items = [{ id: 'user-noah', name: 'Noah Fischer', email: 'noah@halden.example' }];
     server.handle('get', '/archive/participants', () => ({ items, nextCursor: null }));
     await openFolder();
-    await screen.findByText('We can accept 12%');
     stubEntries([]);
 
     await pressButton('Any sender');
     await pressButton(/Noah Fischer/);
 
     expect(await screen.findByText('No entries match')).toBeOnTheScreen();
-    expect(getLastEntryQuery()?.senderId).toBe('user-noah');
+    expect(getEntryQueries().at(-1)?.senderId).toBe('user-noah');
   });
 
   it('loads its entries again after a failure', async () => {
     server.reject('get', '/archive/folders/{id}/entries', buildApiError('internal_error'));
-    await openFolder();
+    await openArchive();
+    await pressButton(/Project Atlas/);
     await screen.findByText('This didn’t load');
     stubEntries([buildArchiveEntry()]);
 

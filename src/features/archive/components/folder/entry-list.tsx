@@ -2,6 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import { format } from 'date-fns';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,12 +10,11 @@ import { InlineAlert } from '@/components/ui/inline-alert';
 import { SectionLabel } from '@/components/ui/section-label';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
-import { View } from 'react-native';
 
 import { useFolderEntries } from '../../hooks/use-folder-entries.hook';
 import { useGapText } from '../../hooks/use-gap-text.hook';
 import type { EntryFilter } from '../../rules/entry-filter.rules';
-import { buildEntryRows, type EntryListRow } from '../../rules/entry-rows.rules';
+import type { EntryListRow } from '../../rules/entry-rows.rules';
 import { PageError } from '../page-error';
 import { type EntryActions, EntryRow } from './entry-row';
 

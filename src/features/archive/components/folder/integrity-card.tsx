@@ -62,6 +62,7 @@ export function IntegrityCard({ folder }: { folder: ArchiveFolder }): ReactEleme
   }
 
   const { tone, icon, title, details } = getContent(folder);
+  const actionLabel = t(folder.lastCheck === null ? 'archive.integrity.run' : 'archive.integrity.runAgain');
   return (
     <View
       className={clsx(
@@ -82,18 +83,24 @@ export function IntegrityCard({ folder }: { folder: ArchiveFolder }): ReactEleme
       </View>
       <Pressable
         role="button"
+        aria-label={actionLabel}
         disabled={check.isRunning}
         onPress={() => check.run()}
-        className="min-h-11 max-w-[35%] justify-center rounded-sm px-2 hover:opacity-80 active:opacity-60"
+        className="min-h-11 min-w-11 max-w-[35%] items-center justify-center rounded-sm px-2 hover:opacity-80 active:opacity-60"
       >
-        <AppText
-          variant="secondary"
-          weight="semibold"
-          color={check.isRunning ? 'foreground-muted' : tone}
-          className="text-center"
-        >
-          {t(folder.lastCheck === null ? 'archive.integrity.run' : 'archive.integrity.runAgain')}
-        </AppText>
+        {/* A failure needs the width for its explanation. */}
+        {tone === 'danger' ? (
+          <Icon name="refresh" color={tone} />
+        ) : (
+          <AppText
+            variant="secondary"
+            weight="semibold"
+            color={check.isRunning ? 'foreground-muted' : tone}
+            className="text-center"
+          >
+            {actionLabel}
+          </AppText>
+        )}
       </Pressable>
     </View>
   );

@@ -73,6 +73,7 @@ export function SearchResults({
 
   return (
     <LegendList
+      key={query}
       data={rows}
       extraData={selection}
       keyExtractor={(row) => (typeof row === 'string' ? row : String(row.id))}
