@@ -1,4 +1,4 @@
-import type { Page, Worker } from '@playwright/test';
+import { expect, type Page, type Worker } from '@playwright/test';
 
 import type { PushMessage } from '@/infrastructure/api/api.generated';
 
@@ -53,6 +53,8 @@ export async function pressNotificationWithoutTab(
   buttonTitle: string,
   openTab: () => Promise<unknown>,
 ) {
+  // The worker lists a tab for a moment after it has left the app.
+  await expect.poll(() => worker.evaluate(async () => (await self.clients.matchAll()).length)).toBe(0);
   await worker.evaluate(() => {
     const tabOpened = new Promise((resolve) => self.addEventListener('tabopened', resolve));
     self.clients.openWindow = () => tabOpened.then(async () => (await self.clients.matchAll())[0]);

@@ -41,7 +41,7 @@ async function openSettings(rowName: RegExp) {
 }
 
 async function setSwitch(name: string, isOn: boolean) {
-  await fireEventAsync(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+  await fireEventAsync(await screen.findByLabelText(name), 'valueChange', isOn);
 }
 
 describe('a message', () => {
