@@ -22,6 +22,14 @@ const screenshotProjects = Object.entries({ phone: PHONE, desktop: DESKTOP }).fl
     })),
 );
 
+/** These run in a network namespace, where one worker owns the ports of Janus and coturn. */
+const MEDIA_SERVER_PROJECT = {
+  workers: 1,
+  timeout: 240_000,
+  expect: { timeout: 45_000 },
+  use: { ...PHONE, trace: 'off' as const },
+};
+
 export default defineConfig<object, WorkerOptions>({
   testDir: 'e2e',
   forbidOnly: true,
@@ -37,5 +45,10 @@ export default defineConfig<object, WorkerOptions>({
     trace: 'retain-on-failure',
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
-  projects: [{ name: 'e2e', testMatch: '*.spec.ts', use: PHONE }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts', use: PHONE },
+    { name: 'interop', testMatch: '*.interop.ts', ...MEDIA_SERVER_PROJECT },
+    { name: 'bench', testMatch: '*.bench.ts', ...MEDIA_SERVER_PROJECT },
+    ...screenshotProjects,
+  ],
 });

@@ -33,6 +33,8 @@ describe('loadConfig', () => {
     [{ DATABASE_URL: 'postgres://db.bank.example/sotto' }, 'sslmode=verify-full'],
     [{ DATABASE_URL: 'postgres://localhost/sotto?host=db.bank.example' }, 'sslmode=verify-full'],
     [{ REDIS_URL: 'redis://redis.bank.example' }, 'must use rediss://'],
+    [{ JANUS_URL: 'ws://janus.bank.example', JANUS_API_SECRET: 'secret' }, 'must use wss://'],
+    [{ JANUS_URL: 'ws://127.0.0.1:8188' }, 'must be set together'],
     [{ WEB_DIRECTORY: import.meta.dirname }, 'has no index.html'],
   ])('rejects %j', (overrides, expectedMessage) => {
     expect(() => loadSettings(overrides)).toThrow(expectedMessage);
