@@ -15,4 +15,6 @@ export interface Mail {
 /** Delivers one mail, and rejects when it was not accepted. */
 export abstract class Mailer {
   abstract sendMail(mail: Mail): Promise<void>;
+  /** Rejects unless mail can be handed over now. It sends none. */
+  abstract verifyConnection(): Promise<void>;
 }

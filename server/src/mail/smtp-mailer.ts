@@ -36,4 +36,8 @@ export class SmtpMailer implements Mailer {
   async sendMail(mail: Mail): Promise<void> {
     await this.transporter.sendMail(mail);
   }
+
+  async verifyConnection(): Promise<void> {
+    await this.transporter.verify();
+  }
 }
