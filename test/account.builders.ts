@@ -14,7 +14,6 @@ export function buildOrganisation(overrides: Partial<Organisation> = {}): Organi
     defaultLanguage: 'en',
     pluginsEnabled: [],
     defaultMapArea: { lat: 37.7664, lng: -122.4481, zoom: 15 },
-    archiveNewConversations: false,
     ...overrides,
   };
 }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AuditLogModule } from '../audit-log/audit-log.module.js';
 import { DevicesModule } from '../devices/devices.module.js';
 import { MailModule } from '../mail/mail.module.js';
 import { ThrottleModule } from '../throttle/throttle.module.js';
@@ -9,7 +10,7 @@ import { PasswordsController } from './passwords.controller.js';
 import { PasswordsService } from './passwords.service.js';
 
 @Module({
-  imports: [DevicesModule, MailModule, ThrottleModule, UsersModule],
+  imports: [AuditLogModule, DevicesModule, MailModule, ThrottleModule, UsersModule],
   controllers: [PasswordsController],
   providers: [PasswordLinksService, PasswordsService, PasswordTokensRepository],
   exports: [PasswordLinksService],

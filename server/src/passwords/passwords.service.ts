@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../access/caller.js';
+import { AuditLogService } from '../audit-log/audit-log.service.js';
 import { countCodePoints } from '../common/common.schemas.js';
 import { Database, type Transaction } from '../database/database.js';
 import { DevicesService } from '../devices/devices.service.js';
@@ -36,6 +37,7 @@ function createCurrentPasswordError(): ApiError {
 export class PasswordsService {
   constructor(
     private readonly accountsRepository: AccountsRepository,
+    private readonly auditLogService: AuditLogService,
     private readonly database: Database,
     private readonly devicesService: DevicesService,
     private readonly passwordLinks: PasswordLinksService,
@@ -52,6 +54,7 @@ export class PasswordsService {
       // A concurrent request may have used the token before the lock was granted.
       await this.passwordLinks.getTokenUserId(token, transaction);
       await this.replacePassword(transaction, userId, passwordHash);
+      await this.auditLogService.recordEvent(transaction, { userId, ipAddress }, { type: 'password_set' });
       return user.email;
     });
     await this.throttle.resetAttempts([...getAccountLimits(email, ipAddress), getOneTimeCodeLimit(userId)]);

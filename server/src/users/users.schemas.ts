@@ -11,12 +11,14 @@ import { presenceSchema } from '../presence/presence.schemas.js';
 
 export const MAX_EMAIL_LENGTH = 254;
 const MAX_NAME_LENGTH = 100;
+/** Excludes white space, and includes the characters that change the direction of text. */
+const CONTROL_CHARACTER_PATTERN = /(?!\s)[\p{Cc}\p{Bidi_Control}]/gu;
 
-/** A single line. Pasted line breaks, tabs and repeated spaces become one space. */
+/** A single line without control characters. Pasted line breaks, tabs and repeated spaces become one space. */
 function createNameSchema(minLength: number): z.ZodString {
-  return createTextSchema({ minLength, maxLength: MAX_NAME_LENGTH, trim: true }).overwrite((text) =>
-    text.replace(/\s+/g, ' '),
-  );
+  return createTextSchema({ minLength, maxLength: MAX_NAME_LENGTH, trim: true })
+    .overwrite((text) => text.replace(CONTROL_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim())
+    .min(minLength, 'must not be only control characters');
 }
 
 export const nameSchema = createNameSchema(1);

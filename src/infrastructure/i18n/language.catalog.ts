@@ -25,9 +25,13 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
 };
 
 /** Returns the first supported language of `languageTags`. A regional tag such as `de-AT` selects `de`. */
-export function selectLanguage(languageTags: readonly (string | null | undefined)[]): Language {
+export function findLanguage(languageTags: readonly (string | null | undefined)[]): Language | undefined {
   const candidates = languageTags.flatMap((tag) => (tag ? [tag, tag.split('-')[0]] : []));
-  return candidates.find(isLanguage) ?? FALLBACK_LANGUAGE;
+  return candidates.find(isLanguage);
+}
+
+export function selectLanguage(languageTags: readonly (string | null | undefined)[]): Language {
+  return findLanguage(languageTags) ?? FALLBACK_LANGUAGE;
 }
 
 function isLanguage(code: string | undefined): code is Language {
