@@ -65,6 +65,10 @@ export const userSchema = z
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
 
+export function isActiveMember({ active, roles }: User): boolean {
+  return active && roles.includes('member');
+}
+
 export const userListSchema = createListSchema(userSchema).meta({ id: 'UserList' });
 export type UserList = z.infer<typeof userListSchema>;
 
