@@ -96,7 +96,7 @@ test('a host mutes a guest, removes them, and ends the meeting for all', async (
 
   await getButton(hostPage, 'Remove Ben Carter').click();
   await getButton(hostPage, 'Remove from meeting').click();
-  await expect(guestPage.getByText('The host removed you from the meeting')).toBeVisible();
+  await expect(guestPage.getByText('You were removed from the call')).toBeVisible();
 
   await getButton(hostPage, 'End call').click();
   await getButton(hostPage, 'End meeting for all').click();

@@ -2,6 +2,7 @@ const { AndroidConfig, withAndroidManifest, withInfoPlist, withPlugins } = requi
 
 const SERVICE_NAME = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
 const ANDROID_PERMISSIONS = [
+  'android.permission.BLUETOOTH_CONNECT',
   'android.permission.FOREGROUND_SERVICE_MICROPHONE',
   'android.permission.VIBRATE',
 ];

@@ -27,6 +27,8 @@ CREATE TABLE call_participants (
   user_id uuid NOT NULL REFERENCES users,
   -- Who rang this participant. NULL for one who started the call or joined it without being rung.
   inviter_id uuid REFERENCES users,
+  -- Whether the user entered as a member of the call's conversation. Losing that membership removes them.
+  is_member boolean NOT NULL DEFAULT false,
   state text NOT NULL CHECK (
     state IN ('ringing', 'joined', 'left', 'disconnected', 'removed', 'declined', 'missed', 'busy')
   ),

@@ -15,6 +15,7 @@ export class CallBackend {
     host.handle('post', '/calls/{id}/answer', () => this.answer(userId));
     host.handle('post', '/calls/{id}/decline', () => this.endCall('declined'));
     host.handle('post', '/calls/{id}/leave', () => this.endCall('completed'));
+    host.realtime.handle('call:heartbeat', () => ({ ok: true, revision: this.call.revision }));
     host.realtime.handle('call:connect', ({ media }) => {
       if (this.call.endedAt !== null) throw buildApiError('not_found');
       const generation = this.call.revision + 1;

@@ -25,18 +25,18 @@ export class CallHistoryRepository {
     return this.database.query<HistoryRow>(
       `SELECT calls.id, memberships.conversation_id AS "conversationId", meeting_id AS "meetingId", kind,
          calls.title, initiator_id AS "initiatorId", calls.state, end_reason AS "endReason",
-         own.created_at AS "startedAt", ended_at AS "endedAt", own.state AS "participantState",
-         own.left_at AS "leftAt",
-         CASE WHEN own.joined_at IS NOT NULL AND connected_at IS NOT NULL
-           THEN greatest(own.joined_at, connected_at) END AS "connectedAt",
-         COALESCE(own.inviter_id, (array_remove(direct_member_ids, $1))[1]) AS "peerId"
-       FROM call_participants own
-       JOIN calls ON calls.id = own.call_id
+         participant.created_at AS "startedAt", ended_at AS "endedAt", participant.state AS "participantState",
+         participant.left_at AS "leftAt",
+         CASE WHEN participant.joined_at IS NOT NULL AND connected_at IS NOT NULL
+           THEN greatest(participant.joined_at, connected_at) END AS "connectedAt",
+         COALESCE(participant.inviter_id, (array_remove(direct_member_ids, $1))[1]) AS "peerId"
+       FROM call_participants participant
+       JOIN calls ON calls.id = participant.call_id
        LEFT JOIN memberships ON memberships.conversation_id = calls.conversation_id AND memberships.user_id = $1
        LEFT JOIN conversations ON conversations.id = memberships.conversation_id
-       WHERE own.user_id = $1 AND own.state NOT IN ('ringing', 'joined')
-         AND ($2::timestamptz IS NULL OR (own.created_at, own.call_id) < ($2, $3::uuid))
-       ORDER BY own.created_at DESC, own.call_id DESC
+       WHERE participant.user_id = $1 AND participant.state NOT IN ('ringing', 'joined')
+         AND ($2::timestamptz IS NULL OR (participant.created_at, participant.call_id) < ($2, $3::uuid))
+       ORDER BY participant.created_at DESC, participant.call_id DESC
        LIMIT $4`,
       [userId, before?.[0], before?.[1], limit],
     );

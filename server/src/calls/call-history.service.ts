@@ -1,13 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { z } from 'zod';
-import { timestampSchema, uuidSchema } from '../common/common.schemas.js';
-import { createPage, decodeCursor } from '../common/pagination.js';
+import { createPage, decodeCursor, timeSortKeySchema } from '../common/pagination.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { CallHistoryRepository, type HistoryRow } from './call-history.repository.js';
 import type { HistoryEntry, HistoryList, MissedCalls } from './calls.schemas.js';
 import { getDurationSeconds } from './stored-call.js';
-
-const sortKeySchema = z.tuple([timestampSchema, uuidSchema]);
 
 function getOutcome(row: HistoryRow, direction: HistoryEntry['direction']): HistoryEntry['outcome'] {
   if (row.connectedAt) {
@@ -48,7 +44,7 @@ export class CallHistoryService {
   ) {}
 
   async listHistory(userId: string, cursor: string | undefined, limit: number): Promise<HistoryList> {
-    const rows = await this.repository.findRows(userId, decodeCursor(cursor, sortKeySchema), limit + 1);
+    const rows = await this.repository.findRows(userId, decodeCursor(cursor, timeSortKeySchema), limit + 1);
     const entries = rows.map((row) => toHistoryEntry(row, userId));
     return createPage(entries, limit, (entry) => [entry.startedAt, entry.id]);
   }

@@ -4,7 +4,7 @@ import { Clock } from '../common/clock.js';
 import { Config } from '../config/config.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { CallParticipantsRepository } from './call-participants.repository.js';
-import type { ConnectResult, MediaPayload, Signal } from './call-socket.schemas.js';
+import type { ConnectResult, HeartbeatResult, MediaPayload, Signal } from './call-socket.schemas.js';
 import { LEASE_DURATION_MS } from './call-state-machine.js';
 import { CallWriter } from './call-writer.js';
 import { createIceServers } from './ice-servers.js';
@@ -34,11 +34,13 @@ export class CallSignallingService {
     await this.writer.changeCall(callId, (machine) => machine.setMedia(caller, media));
   }
 
-  async renewLease(socketId: string, callId: string): Promise<void> {
+  async renewLease(socketId: string, callId: string): Promise<HeartbeatResult> {
     const expiresAt = this.clock.getOffsetTime(LEASE_DURATION_MS);
-    if (!(await this.participants.renewLease(callId, socketId, expiresAt))) {
+    const revision = await this.participants.renewLease(callId, socketId, expiresAt);
+    if (revision === null) {
       throw createCallNotFoundError(callId);
     }
+    return { ok: true, revision };
   }
 
   /** A signal for a generation that has ended is dropped: the sender's next `call:updated` tells it why. */

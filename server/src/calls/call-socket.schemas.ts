@@ -26,6 +26,11 @@ const connectResultSchema = acknowledgementSchema.extend({
 });
 export type ConnectResult = z.infer<typeof connectResultSchema>;
 
+const heartbeatResultSchema = acknowledgementSchema.extend({
+  revision: z.int().describe("The call's revision, which reveals a lost event"),
+});
+export type HeartbeatResult = z.infer<typeof heartbeatResultSchema>;
+
 const signalMessageSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.enum(['offer', 'answer']), sdp: z.string().max(MAX_SDP_LENGTH) }),
@@ -54,7 +59,7 @@ export const callClientEvents = {
   'call:invite': z.object({ payload: invitePayloadSchema, result: acknowledgementSchema }),
   'call:connect': z.object({ payload: mediaPayloadSchema, result: connectResultSchema }),
   'call:media': z.object({ payload: mediaPayloadSchema, result: acknowledgementSchema }),
-  'call:heartbeat': z.object({ payload: callReferenceSchema, result: acknowledgementSchema }),
+  'call:heartbeat': z.object({ payload: callReferenceSchema, result: heartbeatResultSchema }),
   'call:signal': z.object({ payload: signalSchema, result: acknowledgementSchema }),
 };
 

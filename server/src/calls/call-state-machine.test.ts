@@ -140,13 +140,14 @@ describe('a group call', () => {
     expect(machine.call.state).toBe('ended');
   });
 
-  it('refuses a ninth participant', () => {
+  it('refuses a ninth participant and stops ringing them', () => {
     const machine = startGroupCall();
     for (let index = 2; index <= 8; index += 1) {
       machine.join(getDevice(`member-${index}`));
     }
 
-    expectRefusal(() => machine.answer(ben), 'call_full');
+    expect(machine.roster.countParticipants('ringing')).toBe(0);
+    expectRefusal(() => machine.join(ben), 'call_full');
     expectRefusal(() => machine.invite(anna, 'dora', false), 'call_full');
   });
 
@@ -156,6 +157,17 @@ describe('a group call', () => {
 });
 
 describe('a meeting', () => {
+  it('counts an absent host against the limit', () => {
+    const { machine } = startMeeting();
+    machine.leave(anna);
+    for (let index = 2; index <= 7; index += 1) {
+      machine.join(getDevice(`guest-${index}`));
+    }
+
+    expectRefusal(() => machine.join(cleo), 'call_full');
+    expect(() => machine.join(anna)).not.toThrow();
+  });
+
   it('lets only the host remove and end for all', () => {
     const { machine } = startMeeting();
 

@@ -53,11 +53,16 @@ export class CallStateMachine {
       throw new ApiError('removed_from_call', `user ${device.userId} was removed from call ${this.call.id}`);
     }
     if (state !== 'joined') {
-      this.assertCapacity();
+      this.assertCapacity(device.userId);
     }
     this.roster.markJoined(device, this.getDeadline(INITIAL_LEASE_DURATION_MS));
     if (this.call.state === 'ringing' && this.roster.countParticipants('joined') > 1) {
       this.markConnected();
+    }
+    for (const participant of this.call.participants) {
+      if (participant.state === 'ringing' && !this.hasCapacity(participant.userId)) {
+        this.roster.finishParticipant(participant, 'missed');
+      }
     }
   }
 
@@ -77,6 +82,17 @@ export class CallStateMachine {
     if (participant.state === 'ringing') {
       this.roster.finishParticipant(participant, 'declined');
       this.endIfAbandoned('declined');
+    }
+  }
+
+  /** For a user who has entered another call. */
+  withdraw(userId: string): void {
+    const participant = this.roster.getParticipant(userId);
+    if (participant.state === 'ringing') {
+      this.roster.finishParticipant(participant, 'busy');
+      this.endIfAbandoned('busy');
+    } else {
+      this.leaveOnAnyDevice(userId);
     }
   }
 
@@ -104,7 +120,7 @@ export class CallStateMachine {
     if (participant?.state === 'removed') {
       this.assertHost(inviter);
     }
-    this.assertCapacity();
+    this.assertCapacity(userId);
     if (isBusy) {
       throw new ApiError('member_busy', `user ${userId} is in another call`);
     }
@@ -139,6 +155,13 @@ export class CallStateMachine {
     this.roster.finishParticipant(this.getHostedParticipant(host, participantId), 'removed');
   }
 
+  removeFormerMember(participant: StoredParticipant): void {
+    if (isActiveParticipant(participant)) {
+      this.roster.finishParticipant(participant, 'removed');
+      this.endIfAbandoned('completed');
+    }
+  }
+
   endForAll(host: CallDevice): void {
     this.assertHost(host);
     this.end('ended_by_host', this.now);
@@ -163,9 +186,17 @@ export class CallStateMachine {
     }
   }
 
-  private assertCapacity(): void {
+  /** An absent host counts against the limit, so that the guests cannot lock them out. */
+  private hasCapacity(userId: string): boolean {
+    const { hostId, maxParticipantCount } = this.call;
+    const isHostAbsent = hostId !== null && this.roster.findParticipant(hostId)?.state !== 'joined';
+    const reservedCount = isHostAbsent && userId !== hostId ? 1 : 0;
+    return this.roster.countParticipants('joined') + reservedCount < maxParticipantCount;
+  }
+
+  private assertCapacity(userId: string): void {
     const { id, maxParticipantCount } = this.call;
-    if (this.roster.countParticipants('joined') >= maxParticipantCount) {
+    if (!this.hasCapacity(userId)) {
       throw new ApiError('call_full', `call ${id} is at its limit of ${maxParticipantCount} participants`);
     }
   }

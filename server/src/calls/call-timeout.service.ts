@@ -41,10 +41,17 @@ export class CallTimeoutService implements OnModuleInit, OnModuleDestroy {
   private async expireParticipants(callId: string): Promise<void> {
     await this.writer.changeCall(callId, async (machine, transaction) => {
       const overdue = await this.participants.findOverdueParticipants(transaction, machine.now, callId);
-      machine.call.participants
-        .filter((participant) => overdue.some(({ id }) => id === participant.id))
-        .sort((left, right) => Number(left.expiresAt) - Number(right.expiresAt))
-        .forEach((participant) => machine.expireParticipant(participant));
+      const participantsByDeadline = machine.call.participants.toSorted(
+        (left, right) => Number(left.expiresAt) - Number(right.expiresAt),
+      );
+      for (const participant of participantsByDeadline) {
+        const match = overdue.find(({ id }) => id === participant.id);
+        if (match?.hasLostMembership) {
+          machine.removeFormerMember(participant);
+        } else if (match) {
+          machine.expireParticipant(participant);
+        }
+      }
     });
   }
 }

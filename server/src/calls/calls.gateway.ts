@@ -12,6 +12,7 @@ import {
   signalSchema,
   type CallReference,
   type ConnectResult,
+  type HeartbeatResult,
   type InvitePayload,
   type MediaPayload,
   type Signal,
@@ -54,12 +55,11 @@ export class CallsGateway {
   }
 
   @SubscribeMessage('call:heartbeat')
-  async renewLease(
+  renewLease(
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: callReferenceSchema }) payload: CallReference,
-  ): Promise<Acknowledgement> {
-    await this.signalling.renewLease(socket.id, payload.callId);
-    return { ok: true };
+  ): Promise<HeartbeatResult> {
+    return this.signalling.renewLease(socket.id, payload.callId);
   }
 
   @SubscribeMessage('call:signal')

@@ -59,8 +59,11 @@ export class CallsRepository {
     );
     await transaction.query(
       `INSERT INTO call_participants (id, call_id, user_id, inviter_id, state, device_id, socket_id, generation,
-         media, expires_at, created_at, joined_at, left_at)
-       SELECT * FROM json_to_recordset($1) AS participant (id uuid, "callId" uuid, "userId" uuid,
+         media, expires_at, created_at, joined_at, left_at, is_member)
+       SELECT *, EXISTS (
+         SELECT FROM calls JOIN memberships USING (conversation_id) WHERE calls.id = "callId" AND user_id = "userId"
+       )
+       FROM json_to_recordset($1) AS participant (id uuid, "callId" uuid, "userId" uuid,
          "inviterId" uuid, state text, "deviceId" uuid, "socketId" text, generation integer, media jsonb,
          "expiresAt" timestamptz, "createdAt" timestamptz, "joinedAt" timestamptz, "leftAt" timestamptz)
        ON CONFLICT (id) DO UPDATE SET inviter_id = excluded.inviter_id, state = excluded.state,

@@ -7,7 +7,7 @@ import { ConversationManagementService } from '../conversations/conversation-man
 import { Database, type Queryable } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
 import { UsersRepository } from '../users/users.repository.js';
-import type { User } from '../users/users.schemas.js';
+import { isActiveMember, type User } from '../users/users.schemas.js';
 import { CallParticipantsRepository } from './call-participants.repository.js';
 import { CallStateMachine } from './call-state-machine.js';
 import { CallWriter } from './call-writer.js';
@@ -122,7 +122,7 @@ export class CallsService {
   async inviteUser(caller: Caller, callId: string, userId: string): Promise<void> {
     await this.writer.changeCall(callId, async (machine, transaction) => {
       const [user] = await this.users.findByIds([userId], transaction);
-      if (!user?.active || !user.roles.includes('member')) {
+      if (!user || !isActiveMember(user)) {
         throw new ApiError('member_unavailable', `user ${userId} is not an active member`);
       }
       const busyUserIds = await this.findBusyUserIds(transaction, [userId]);
@@ -186,9 +186,9 @@ export class CallsService {
   /** A user is in one call at a time, on any device. */
   private async leaveOtherCalls(userId: string, currentCall: Call): Promise<void> {
     const participations = await this.participants.findActiveParticipations(this.database, [userId]);
-    for (const { callId, state } of participations) {
-      if (state === 'joined' && callId !== currentCall.id && !currentCall.endedAt) {
-        await this.writer.changeCall(callId, (machine) => machine.leaveOnAnyDevice(userId));
+    for (const { callId } of participations) {
+      if (callId !== currentCall.id && !currentCall.endedAt) {
+        await this.writer.changeCall(callId, (machine) => machine.withdraw(userId));
       }
     }
   }

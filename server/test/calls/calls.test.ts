@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { CallEvents } from '../../src/calls/call-events.js';
+import { CallTimeoutService } from '../../src/calls/call-timeout.service.js';
 import { CallsService, MAX_RUNG_GROUP_SIZE } from '../../src/calls/calls.service.js';
 import { useTestServer } from '../support/test-server.js';
 import { CallParty, createConnectedCall, createParty, createRingingCall } from './call-party.js';
@@ -147,6 +148,24 @@ describe('a group call', () => {
     expect(await ben.startCall({ conversationId })).toMatchObject({ id: call.id, state: 'connected' });
   });
 
+  it('removes a member who leaves the group, but not an invited guest', async () => {
+    const [anna, ben, guest] = await Promise.all([
+      createParty(server),
+      createParty(server),
+      createParty(server),
+    ]);
+    const conversationId = await createGroup(anna, [ben]);
+    const call = await anna.startCall({ conversationId });
+    await ben.postAction(call, 'answer');
+    await anna.socket.emitOk('call:invite', { callId: call.id, userId: guest.id });
+
+    await anna.api.delete(`/conversations/${conversationId}/members/${ben.id}`);
+    await server.app.get(CallTimeoutService).expireOverdueCalls();
+
+    const { participants } = await anna.getCall(call);
+    expect(participants.map(({ state }) => state)).toEqual(['joined', 'removed', 'ringing']);
+  });
+
   it('is announced to a large group without ringing', async () => {
     const [anna, ben] = await Promise.all([createParty(server), createParty(server)]);
     const others = await Promise.all(
@@ -230,4 +249,12 @@ it('takes a user out of their call when they start another', async () => {
   await anna.startCall({ userId: (await server.createMember()).id });
 
   expect(await ben.socket.waitForEvent('call:ended')).toMatchObject({ endReason: 'completed' });
+});
+
+it('ends a ringing call as busy when its callee starts another', async () => {
+  const { anna, ben } = await createRingingCall(server);
+
+  await ben.startCall({ userId: (await server.createMember()).id });
+
+  expect(await anna.socket.waitForEvent('call:ended')).toMatchObject({ endReason: 'busy' });
 });

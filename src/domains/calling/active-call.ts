@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Call } from '@/infrastructure/api/api.generated';
-import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { AudioRouting, AudioSession, StopPlayback } from '@/infrastructure/media/media.types';
 import type { Observable } from '@/infrastructure/observable.types';
 
@@ -36,8 +35,9 @@ export class ActiveCall {
     private readonly dependencies: CallingDependencies,
     call: Call,
     readonly localMedia: LocalMedia,
+    private readonly requestLeave: () => void,
   ) {
-    const hasVideo = localMedia.state.getState().videoSource !== 'none';
+    const hasVideo = call.meetingId !== null || localMedia.state.getState().videoSource !== 'none';
     const notification = dependencies.getNotificationText();
     this.callId = call.id;
     this.audioSession = dependencies.callMedia.audio.startSession({ hasVideo, notification });
@@ -64,7 +64,7 @@ export class ActiveCall {
     this.store.setState({ isSpeakerOn });
   }
 
-  /** Ends at once on this device. If the server cannot be told, the lease expires there. */
+  /** Ends at once on this device, without waiting for the server. */
   hangUp(): void {
     if (this.store.getState().status !== 'ended') this.leave('completed');
   }
@@ -80,7 +80,7 @@ export class ActiveCall {
 
   private leave(reason: LocalEndReason): void {
     this.end(reason);
-    this.dependencies.api.post('/calls/{id}/leave', { path: { id: this.callId } }).catch(logBackgroundError);
+    this.requestLeave();
   }
 
   private applyConnectionState(connectionState: CallConnectionState): void {

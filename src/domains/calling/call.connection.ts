@@ -68,16 +68,16 @@ export class CallConnection {
       }),
       realtime.status.subscribe(() => {
         this.setGeneration(null);
-        this.keepConnected();
+        this.renewConnection();
       }),
       this.localMedia.state.subscribe((state, previous) => this.handleMediaChange(state, previous)),
     ];
     this.timers = [
-      setInterval(() => this.keepConnected(), HEARTBEAT_INTERVAL_MS),
+      setInterval(() => this.renewConnection(), HEARTBEAT_INTERVAL_MS),
       setInterval(() => void this.updateActiveSpeaker().catch(logBackgroundError), AUDIO_LEVEL_INTERVAL_MS),
     ];
     this.applyCall(this.store.getState().call);
-    this.keepConnected();
+    this.renewConnection();
   }
 
   close(): void {
@@ -88,12 +88,20 @@ export class CallConnection {
   }
 
   /** Renews the lease, or connects when there is no current generation. */
-  private keepConnected(): void {
+  private renewConnection(): void {
     const { realtime } = this.dependencies;
     if (this.isClosed || this.isConnecting || realtime.status.getState() !== 'connected') return;
-    this.watchRequest(
-      this.generation === null ? this.connect() : realtime.emit('call:heartbeat', { callId: this.callId }),
-    );
+    this.handleRequestFailure(this.generation === null ? this.connect() : this.sendHeartbeat());
+  }
+
+  /** Fetches the call after a lost event, which could otherwise leave media flowing to someone who has left. */
+  private async sendHeartbeat(): Promise<void> {
+    const { revision } = await this.dependencies.realtime.emit('call:heartbeat', { callId: this.callId });
+    if (revision > this.store.getState().call.revision) this.applyCall(await this.fetchCall());
+  }
+
+  private fetchCall(): Promise<Call> {
+    return this.dependencies.api.get('/calls/{id}', { path: { id: this.callId } });
   }
 
   private async connect(): Promise<void> {
@@ -123,7 +131,7 @@ export class CallConnection {
   }
 
   /** After any failure the server's view of this device is unknown, so the next heartbeat connects again. */
-  private watchRequest(request: Promise<unknown>): void {
+  private handleRequestFailure(request: Promise<unknown>): void {
     request.catch((error: unknown) => {
       if (this.isClosed) return;
       this.setGeneration(null);
@@ -134,9 +142,7 @@ export class CallConnection {
 
   /** The server no longer has this device in the call, and the event that said why was lost. */
   private async fetchEndReason(): Promise<void> {
-    const { api, userId } = this.dependencies;
-    const call = await api.get('/calls/{id}', { path: { id: this.callId } });
-    this.onEnded(findEndReason(call, userId) ?? 'moved');
+    this.onEnded(findEndReason(await this.fetchCall(), this.dependencies.userId) ?? 'moved');
   }
 
   private applyCall(call: Call): void {
@@ -181,7 +187,7 @@ export class CallConnection {
     const isChanged =
       media.isMicrophoneOn !== previous.isMicrophoneOn || media.videoSource !== previous.videoSource;
     if (!isChanged || this.generation === null) return;
-    this.watchRequest(
+    this.handleRequestFailure(
       this.mediaReports.enqueue(() =>
         this.dependencies.realtime.emit('call:media', { callId: this.callId, media }),
       ),

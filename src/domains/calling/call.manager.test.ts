@@ -60,6 +60,19 @@ describe('entering a call', () => {
     expect(media.getOpenConnections()[0]?.getSentTracks()).toEqual([media.getTrack('microphone'), null]);
   });
 
+  it('connects nothing when the user declines directly after answering', async () => {
+    const device = await createRingingDevice();
+    device.network.host.handle('post', '/calls/{id}/decline', () => device.backend.call);
+
+    await Promise.all([
+      device.calls.answerCall(CALL_ID, { isCameraOn: true }),
+      device.calls.declineCall(CALL_ID),
+    ]);
+
+    expect(device.network.getCalls('call:connect')).toEqual([]);
+    expectMediaReleased(device);
+  });
+
   it('keeps the current call when the user starts another', async () => {
     const { calls, getCallState } = await createConnectedDevice();
 
@@ -104,6 +117,26 @@ describe('a dropped connection', () => {
     await flushPromises();
 
     expect(backend.call.participants[1]?.media.isMicrophoneOn).toBe(false);
+  });
+
+  it('reports a hang-up that happened while offline', async () => {
+    const { network, backend, getActiveCall } = await createConnectedDevice();
+    network.setOnline(false);
+    getActiveCall().hangUp();
+
+    network.setOnline(true);
+    await flushPromises();
+
+    expect(backend.call.state).toBe('ended');
+  });
+
+  it('closes the link to a removed participant after a lost event', async () => {
+    const { network, backend, media } = await createConnectedDevice({ title: 'Atlas' });
+    network.dropEventsOf(() => backend.updateParticipant(PEER_ID, { state: 'removed', generation: null }));
+
+    await advanceTime(5000);
+
+    expect(media.getOpenConnections()).toEqual([]);
   });
 
   it('learns why the call ended while offline', async () => {
@@ -162,6 +195,15 @@ describe('the camera and microphone', () => {
 
     expectMediaReleased(device);
   });
+});
+
+it('does not report the camera as off while flipping it', async () => {
+  const { network, getActiveCall } = await createConnectedDevice();
+
+  await getActiveCall().localMedia.flipCamera();
+  await flushPromises();
+
+  expect(network.getCalls('call:media')).toEqual([]);
 });
 
 it('disables the microphone when the host mutes it', async () => {

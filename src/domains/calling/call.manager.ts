@@ -1,10 +1,12 @@
 import { createStore } from 'zustand';
 
+import { NetworkError } from '@/infrastructure/api/api.errors';
 import type { Call, StartCallRequest } from '@/infrastructure/api/api.generated';
+import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { Observable, Unsubscribe } from '@/infrastructure/observable.types';
 
 import { ActiveCall } from './active-call';
-import { isOrdinaryEnd } from './call.rules';
+import { isNormalEndReason } from './call.rules';
 import type { CallingDependencies, LocalEndReason, MediaChoice } from './calling.types';
 import { LocalMedia } from './local-media';
 import type { RunningCallsService } from './running-calls.service';
@@ -37,7 +39,10 @@ export class CallManager {
   readonly state: Observable<CallManagerState> = this.store;
 
   private endNoticeTimer: ReturnType<typeof setTimeout> | undefined;
-  private isStopped = false;
+  /** Set when the user declines, or the session ends, while a call is being prepared. */
+  private isJoinCancelled = false;
+  /** The call that this device has left without the server's confirmation. */
+  private pendingLeaveCallId: string | null = null;
 
   constructor(
     private readonly dependencies: CallingDependencies,
@@ -46,9 +51,13 @@ export class CallManager {
 
   /** The returned function hangs up, for the end of the session. */
   start(): Unsubscribe {
-    this.isStopped = false;
+    const unsubscribe = this.dependencies.realtime.status.subscribe((status) => {
+      if (status === 'connected' && this.pendingLeaveCallId !== null)
+        this.requestLeave(this.pendingLeaveCallId);
+    });
     return () => {
-      this.isStopped = true;
+      unsubscribe();
+      this.isJoinCancelled = true;
       this.store.getState().activeCall?.hangUp();
       clearTimeout(this.endNoticeTimer);
     };
@@ -73,6 +82,7 @@ export class CallManager {
   }
 
   async declineCall(id: string): Promise<void> {
+    this.isJoinCancelled = true;
     this.runningCalls.stopRinging(id);
     await this.dependencies.api.post('/calls/{id}/decline', { path: { id } });
   }
@@ -82,7 +92,7 @@ export class CallManager {
     // By joining `call`, the server has taken this device out of any other.
     this.store.getState().activeCall?.end('completed');
     const hasJoined = await this.joinCall(choice, async () => call);
-    if (!hasJoined) await this.dependencies.api.post('/calls/{id}/leave', { path: { id: call.id } });
+    if (!hasJoined) this.requestLeave(call.id);
   }
 
   setMinimised(isMinimised: boolean): void {
@@ -104,6 +114,8 @@ export class CallManager {
     if (phase === 'inCall') this.store.setState({ refusal: 'alreadyInCall' });
     if (phase !== 'idle') return false;
 
+    this.isJoinCancelled = false;
+    this.pendingLeaveCallId = null;
     this.store.setState({ phase: 'preparing' });
     const localMedia = await this.openMicrophone();
     if (!(localMedia instanceof LocalMedia)) {
@@ -113,7 +125,12 @@ export class CallManager {
     try {
       localMedia.setMicrophoneOn(choice.isMicrophoneOn);
       await localMedia.setCameraOn(choice.isCameraOn);
-      this.activateCall(await requestCall(), localMedia);
+      // A request without a response may have started the ringing. Repeating it returns the same call.
+      const call = await requestCall().catch((error: unknown) => {
+        if (error instanceof NetworkError) return requestCall();
+        throw error;
+      });
+      this.activateCall(call, localMedia);
       return true;
     } catch (error) {
       localMedia.release();
@@ -134,20 +151,27 @@ export class CallManager {
 
   private activateCall(call: Call, localMedia: LocalMedia): void {
     clearTimeout(this.endNoticeTimer);
-    const activeCall = new ActiveCall(this.dependencies, call, localMedia);
+    const activeCall = new ActiveCall(this.dependencies, call, localMedia, () => this.requestLeave(call.id));
     activeCall.state.subscribe(({ endReason }, previous) => {
       if (endReason !== null && previous.endReason === null) this.handleEnd(endReason);
     });
     this.store.setState({ activeCall, phase: 'inCall', isMinimised: false });
     this.runningCalls.applyCall(call);
-    activeCall.start();
-    if (this.isStopped) activeCall.hangUp();
+    if (this.isJoinCancelled) activeCall.hangUp();
+    else activeCall.start();
+  }
+
+  private requestLeave(id: string): void {
+    this.pendingLeaveCallId = id;
+    this.dependencies.api.post('/calls/{id}/leave', { path: { id } }).then(() => {
+      if (this.pendingLeaveCallId === id) this.pendingLeaveCallId = null;
+    }, logBackgroundError);
   }
 
   /** An ordinary end closes by itself. Any other stays on the call screen, where the user can call again. */
   private handleEnd(reason: LocalEndReason): void {
     this.store.setState({ phase: 'idle' });
-    if (isOrdinaryEnd(reason) || this.store.getState().isMinimised) {
+    if (isNormalEndReason(reason) || this.store.getState().isMinimised) {
       this.endNoticeTimer = setTimeout(() => this.dismissEndedCall(), END_NOTICE_DURATION_MS);
     }
   }

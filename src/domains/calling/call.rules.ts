@@ -43,19 +43,19 @@ export function findEndReason(call: Call, userId: string): LocalEndReason | null
 }
 
 /** An end that the user expects, so its notice closes by itself. */
-export function isOrdinaryEnd(reason: LocalEndReason): boolean {
+export function isNormalEndReason(reason: LocalEndReason): boolean {
   return reason === 'completed' || reason === 'moved';
 }
 
-interface ConnectionFacts {
+interface ConnectionFlags {
   isSignallingConnected: boolean;
   hasConnectedPeer: boolean;
 }
 
-export function getNextStatus(status: CallStatus, call: Call, facts: ConnectionFacts): CallStatus {
-  if (!facts.isSignallingConnected) return status === 'connecting' ? 'connecting' : 'reconnecting';
+export function getNextStatus(status: CallStatus, call: Call, flags: ConnectionFlags): CallStatus {
+  if (!flags.isSignallingConnected) return status === 'connecting' ? 'connecting' : 'reconnecting';
   if (call.state === 'ringing') return 'ringing';
-  if (facts.hasConnectedPeer || getJoinedParticipants(call).length < 2) return 'connected';
+  if (flags.hasConnectedPeer || getJoinedParticipants(call).length < 2) return 'connected';
   if (status === 'ringing' || status === 'connecting') return 'connecting';
   // In a group, another person's lost connection shows on their tile and must not end this device's call.
   return isDirectCall(call) ? 'reconnecting' : 'connected';

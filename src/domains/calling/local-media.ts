@@ -104,30 +104,33 @@ export class LocalMedia {
     const { callMedia, permissions } = this.dependencies;
     try {
       if (!(await permissions.requestPermission('camera'))) {
-        this.store.setState({ notice: 'cameraDenied' });
+        this.closeVideo('cameraDenied');
         return;
       }
-      // Most phones cannot run both cameras at once.
-      this.closeVideo();
+      // Most phones cannot run both cameras at once. `videoSource` stays, so the others' layout does not jump.
+      this.replaceVideoStream({ videoStream: null });
       const stream = await callMedia.openCamera(cameraFacing);
       this.store.setState({ cameraFacing });
       this.setVideo('camera', stream, () => this.closeVideo('cameraUnavailable'));
     } catch {
-      this.store.setState({ notice: 'cameraUnavailable' });
+      this.closeVideo('cameraUnavailable');
     }
   }
 
   /** `onEnded` runs when the capture ends outside the app, as when a camera is unplugged. */
   private setVideo(videoSource: VideoSource, videoStream: Stream, onEnded: () => void): void {
-    this.closeVideo();
     videoStream.getTracks()[0]?.addEventListener('ended', onEnded);
-    this.store.setState({ videoSource, videoStream });
+    this.replaceVideoStream({ videoSource, videoStream, notice: null });
     if (this.isReleased) this.closeVideo();
   }
 
   private closeVideo(notice: MediaNotice | null = null): void {
+    this.replaceVideoStream({ videoSource: 'none', videoStream: null, notice });
+  }
+
+  private replaceVideoStream(changes: Partial<LocalMediaState> & Pick<LocalMediaState, 'videoStream'>): void {
     const { videoStream } = this.store.getState();
-    this.store.setState({ videoSource: 'none', videoStream: null, notice });
+    this.store.setState(changes);
     if (videoStream !== null) this.dependencies.callMedia.closeCapture(videoStream);
   }
 

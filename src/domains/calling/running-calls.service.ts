@@ -28,7 +28,7 @@ export class RunningCallsService {
 
   start(): Unsubscribe {
     const { realtime } = this.dependencies;
-    const catchUp = (): void => {
+    const synchroniseCalls = (): void => {
       if (realtime.status.getState() !== 'connected') return;
       this.refreshHistory();
       this.fetchCalls().catch(logBackgroundError);
@@ -38,9 +38,9 @@ export class RunningCallsService {
       realtime.subscribe('call:updated', (call) => this.applyCall(call)),
       realtime.subscribe('call:ended', (call) => this.applyCall(call)),
       realtime.subscribe('call:history-changed', () => this.refreshHistory()),
-      realtime.status.subscribe(catchUp),
+      realtime.status.subscribe(synchroniseCalls),
     ];
-    catchUp();
+    synchroniseCalls();
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       this.ringTimers.forEach((timer) => clearTimeout(timer));

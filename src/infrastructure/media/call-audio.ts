@@ -39,7 +39,13 @@ export const callAudio: CallAudio = {
     return {
       routing: {
         type: 'speaker',
-        setSpeakerOn: (isOn) => speakerControl.setForceSpeakerphoneOn(isOn || speakerOffValue),
+        setSpeakerOn(isOn) {
+          speakerControl.setForceSpeakerphoneOn(isOn || speakerOffValue);
+          // Android ties the sensor to the earpiece by itself.
+          if (Platform.OS !== 'ios') return;
+          if (isOn) InCallManager.stopProximitySensor();
+          else InCallManager.startProximitySensor();
+        },
       },
       stop() {
         stopForegroundService?.();

@@ -1,3 +1,4 @@
+import { PermissionsAndroid, Platform } from 'react-native';
 import { mediaDevices, MediaStream, type MediaStreamTrack, RTCPeerConnection } from 'react-native-webrtc';
 
 import { callAudio } from './call-audio';
@@ -5,8 +6,16 @@ import { CAMERA_CONSTRAINTS } from './media.constants';
 import type { CallMedia } from './media.types';
 import { VideoView } from './video-view';
 
+const ANDROID_12_API_LEVEL = 31;
+
 export const callMedia: CallMedia = {
-  openMicrophone: () => mediaDevices.getUserMedia({ audio: true }),
+  async openMicrophone() {
+    // Without it a Bluetooth headset is not used. The call works either way.
+    if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
+      await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+    }
+    return mediaDevices.getUserMedia({ audio: true });
+  },
   openCamera: (facingMode) => mediaDevices.getUserMedia({ video: { ...CAMERA_CONSTRAINTS, facingMode } }),
   canFlipCamera: true,
   closeCapture(stream) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { ActiveCall } from '@/domains/calling/active-call';
-import { isDirectCall, isOrdinaryEnd } from '@/domains/calling/call.rules';
+import { isDirectCall, isNormalEndReason } from '@/domains/calling/call.rules';
 import { useCalling } from '@/domains/calling/calling.provider';
 import { useSession } from '@/domains/session/session.provider';
 
@@ -39,7 +39,7 @@ export function CallScreen({ activeCall }: { activeCall: ActiveCall }): ReactEle
     return (
       <CallBackdrop hasGradient onBack={() => calls.dismissEndedCall()}>
         <CallSummary activeCall={activeCall} subject={subject} />
-        <CallActionRow>{!isOrdinaryEnd(endReason) && <EndedCallActions target={target} />}</CallActionRow>
+        <CallActionRow>{!isNormalEndReason(endReason) && <EndedCallActions target={target} />}</CallActionRow>
       </CallBackdrop>
     );
   }
@@ -47,16 +47,16 @@ export function CallScreen({ activeCall }: { activeCall: ActiveCall }): ReactEle
   const layout = getStageLayout(call.kind, tiles);
   const peerTile = tiles.find((tile) => !tile.isOwn);
   const isOneToOne = isDirectCall(call) && layout.type === 'pair';
-  const showsPortrait = peerTile === undefined || (isOneToOne && peerTile.videoStream === null);
+  const isPortraitVisible = peerTile === undefined || (isOneToOne && peerTile.videoStream === null);
   const title = isOneToOne ? subject.title : (call.title ?? t('calls.conferenceCall'));
   const canEndForAll = call.hostId === userId && peerTile !== undefined;
   const closeSheet = (): void => setSheet(null);
 
   return (
-    <CallBackdrop hasGradient={showsPortrait} onBack={() => calls.setMinimised(true)}>
+    <CallBackdrop hasGradient={isPortraitVisible} onBack={() => calls.setMinimised(true)}>
       <CallHeader
         activeCall={activeCall}
-        title={showsPortrait ? undefined : title}
+        title={isPortraitVisible ? undefined : title}
         participantCount={tiles.length}
         onShowParticipants={() => setSheet('participants')}
       />
@@ -65,7 +65,9 @@ export function CallScreen({ activeCall }: { activeCall: ActiveCall }): ReactEle
         layout={layout}
         tiles={tiles}
         portrait={
-          showsPortrait ? <CallSummary activeCall={activeCall} subject={subject} peerTile={peerTile} /> : null
+          isPortraitVisible ? (
+            <CallSummary activeCall={activeCall} subject={subject} peerTile={peerTile} />
+          ) : null
         }
       />
       <CallControls

@@ -62,7 +62,7 @@ export class PeerLink {
   }
 
   sendOffer(): void {
-    this.enqueue(this.negotiation, async () => {
+    this.enqueueOperation(this.negotiation, async () => {
       this.connection.addTransceiver('audio', { direction: 'sendrecv' });
       this.connection.addTransceiver('video', { direction: 'sendrecv' });
       await this.sendDescription('offer', await this.connection.createOffer());
@@ -71,7 +71,7 @@ export class PeerLink {
 
   handleMessage(message: SignalMessage): void {
     this.restartTimeout();
-    this.enqueue(this.negotiation, async () => {
+    this.enqueueOperation(this.negotiation, async () => {
       if (message.type === 'candidate') {
         const { candidate, sdpMLineIndex } = message;
         await this.connection.addIceCandidate({ candidate, sdpMLineIndex });
@@ -86,7 +86,7 @@ export class PeerLink {
   }
 
   updateOutgoingMedia(): void {
-    if (this.hasLocalDescription) this.enqueue(this.senderUpdates, () => this.applyOutgoingMedia());
+    if (this.hasLocalDescription) this.enqueueOperation(this.senderUpdates, () => this.applyOutgoingMedia());
   }
 
   async readAudioLevels(): Promise<{ localLevel: number; remoteLevel: number }> {
@@ -143,7 +143,7 @@ export class PeerLink {
     this.timeoutTimer = setTimeout(this.options.onTimeout, timeoutMs);
   }
 
-  private enqueue(queue: SerialQueue, operation: () => Promise<unknown>): void {
+  private enqueueOperation(queue: SerialQueue, operation: () => Promise<unknown>): void {
     void queue.enqueue(() => this.runOperation(operation));
   }
 

@@ -62,7 +62,9 @@ function PairLayout({
           tiles.filter((tile) => !tile.isOwn),
           area,
         )}
-      {ownTile?.videoStream && <FloatingSelfView tile={ownTile} area={area} />}
+      {ownTile !== undefined && ownTile.videoSource !== 'none' && (
+        <FloatingSelfView tile={ownTile} area={area} />
+      )}
     </>
   );
 }
