@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ModalSuspensionContext } from './modal-suspension.context';
 import { useIsAppInactive } from './sheet/use-is-app-inactive.hook';
 
 interface ModalWindowProps {
@@ -23,8 +24,10 @@ export function ModalWindow({
 }: ModalWindowProps): ReactElement {
   // On iOS, the app switcher protection blurs the root view but not a modal above it.
   const isHidden = useIsAppInactive() && Platform.OS === 'ios';
+  const isSuspended = use(ModalSuspensionContext);
   return (
     <Modal
+      visible={!isSuspended}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
