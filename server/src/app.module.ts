@@ -18,6 +18,7 @@ import { PasswordsModule } from './passwords/passwords.module.js';
 import { PluginsModule } from './plugins/plugins.module.js';
 import { PresenceModule } from './presence/presence.module.js';
 import { PushModule } from './push/push.module.js';
+import { ServiceStatusModule } from './service-status/service-status.module.js';
 import { UsersModule } from './users/users.module.js';
 
 @Module({
@@ -37,6 +38,7 @@ import { UsersModule } from './users/users.module.js';
     MeetingsModule,
     PushModule,
     MapsModule,
+    ServiceStatusModule,
   ],
   controllers: [HealthController],
   providers: [

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { archiveServerEvents } from '../archive/export/export.schemas.js';
 import { callClientEvents, callServerEvents } from '../calls/call-socket.schemas.js';
+import { conferenceClientEvents, conferenceServerEvents } from '../conferences/conferences.schemas.js';
 import { errorCodeSchema } from '../errors/errors.schemas.js';
 import { meetingServerEvents } from '../meetings/meetings.schemas.js';
 import { messagingClientEvents, messagingServerEvents } from '../messaging-events.schemas.js';
@@ -11,7 +12,12 @@ import { userSchema } from '../users/users.schemas.js';
 
 /** Every client event, with its payload and its successful acknowledgement. */
 export const clientEventsSchema = z
-  .object({ ...presenceClientEvents, ...messagingClientEvents, ...callClientEvents })
+  .object({
+    ...presenceClientEvents,
+    ...messagingClientEvents,
+    ...callClientEvents,
+    ...conferenceClientEvents,
+  })
   .meta({ id: 'ClientEvents' });
 export type ClientEvents = z.input<typeof clientEventsSchema>;
 export type ClientEventName = keyof ClientEvents;
@@ -26,6 +32,7 @@ export const serverEventsSchema = z
     ...messagingServerEvents,
     ...archiveServerEvents,
     ...callServerEvents,
+    ...conferenceServerEvents,
     ...meetingServerEvents,
     ...pluginServerEvents,
   })
