@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { ModalSuspensionContext } from '@/components/ui/modal-suspension.context';
 import { useCalling } from '@/domains/calling/calling.provider';
 import { useIncomingCall } from '@/domains/calling/hooks/use-incoming-call.hook';
 import { useIsCallScreenOpen } from '@/domains/calling/hooks/use-is-call-screen-open.hook';
@@ -34,7 +35,9 @@ export function CallLayer({ children }: PropsWithChildren): ReactElement {
         aria-hidden={isCovered}
         className={isCovered ? 'invisible flex-1' : 'visible flex-1'}
       >
-        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={contentInsets}>
+          <ModalSuspensionContext value={isCovered}>{children}</ModalSuspensionContext>
+        </SafeAreaInsetsContext>
       </View>
       {renderCallScreen()}
       {refusal !== null && <CallRefusalSheet refusal={refusal} />}

@@ -59,6 +59,20 @@ it('rings for an incoming call until it is declined', async () => {
   expect(fixture.dependencies.callMedia.getPlaybacks()).toEqual([]);
 });
 
+it('hides an open sheet until the incoming call has ended', async () => {
+  await fixture.openChats();
+  await pressButton('New');
+  await screen.findByText('New group');
+  const callBackend = createGroupCallBackend({});
+
+  callBackend.ring();
+  await screen.findByText('Jonas Weber is calling');
+  expect(screen.queryByText('New group', { includeHiddenElements: true })).toBeNull();
+
+  callBackend.endCall('cancelled');
+  expect(await screen.findByText('New group')).toBeOnTheScreen();
+});
+
 it('keeps a minimised call running above the chat', async () => {
   await openChatWithJonas();
   await pressButton('Voice call');
