@@ -11,6 +11,8 @@ CREATE TABLE meetings (
   end_at timestamptz NOT NULL CHECK (end_at > start_at),
   time_zone text NOT NULL,
   invitee_ids uuid[] NOT NULL,
+  -- Former invitees. They still have the code, which no longer works for them.
+  removed_user_ids uuid[] NOT NULL DEFAULT '{}',
   -- The iCalendar SEQUENCE.
   revision integer NOT NULL DEFAULT 0,
   reminded_at timestamptz,

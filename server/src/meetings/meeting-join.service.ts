@@ -32,7 +32,7 @@ export class MeetingJoinService {
   private async getOpenMeeting({ userId }: Caller, code: string): Promise<Meeting> {
     const limits = [getMeetingCodeLimit(userId)];
     await this.throttle.consumeAttempt(limits);
-    const meeting = await this.repository.findByCode(code);
+    const meeting = await this.repository.findByCode(code, userId);
     if (!meeting) {
       throw new ApiError('unknown_meeting_code', `no meeting has code ${code}`, { field: 'code' });
     }

@@ -43,10 +43,11 @@ export class MeetingsRepository {
     return row && toMeeting(row);
   }
 
-  async findByCode(code: string): Promise<Meeting | null> {
+  /** Returns null for a meeting from which `userId` was removed. */
+  async findByCode(code: string, userId: string): Promise<Meeting | null> {
     const row = await this.database.queryOptional<MeetingRow>(
-      `SELECT ${MEETING_COLUMNS} FROM meetings WHERE code = $1`,
-      [code],
+      `SELECT ${MEETING_COLUMNS} FROM meetings WHERE code = $1 AND $2 <> ALL (removed_user_ids)`,
+      [code, userId],
     );
     return row && toMeeting(row);
   }
@@ -98,6 +99,7 @@ export class MeetingsRepository {
   async updateMeeting(transaction: Queryable, id: string, fields: MeetingFields): Promise<Meeting> {
     const row = await transaction.queryOne<MeetingRow>(
       `UPDATE meetings SET (title, start_at, end_at, time_zone, invitee_ids) = ($1, $2, $3, $4, $5),
+         removed_user_ids = ARRAY(SELECT unnest(removed_user_ids || invitee_ids) EXCEPT SELECT unnest($5::uuid[])),
          revision = revision + 1, reminded_at = CASE WHEN start_at = $2 THEN reminded_at END
        WHERE id = $6 RETURNING ${MEETING_COLUMNS}`,
       [...getFieldValues(fields), id],

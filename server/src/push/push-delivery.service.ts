@@ -66,18 +66,13 @@ export class PushDeliveryService implements OnModuleInit {
     await this.queueDeliveries(
       transaction,
       deviceIds.map((deviceId) => ({ deviceId, notification })),
-      topic === 'calls' ? CALL_PRIORITY : DEFAULT_PRIORITY,
     );
   }
 
-  async queueDeliveries(
-    transaction: Queryable,
-    deliveries: PushDelivery[],
-    priority: number = DEFAULT_PRIORITY,
-  ): Promise<void> {
+  async queueDeliveries(transaction: Queryable, deliveries: PushDelivery[]): Promise<void> {
     for (let offset = 0; offset < deliveries.length; offset += MAX_BATCH_SIZE) {
       const job = { deliveries: deliveries.slice(offset, offset + MAX_BATCH_SIZE), attemptNumber: 1 };
-      await this.jobQueue.addJob(transaction, SEND_PUSH_TASK, job, priority);
+      await this.jobQueue.addJob(transaction, SEND_PUSH_TASK, job, getPriority(job.deliveries));
     }
   }
 
@@ -95,7 +90,13 @@ export class PushDeliveryService implements OnModuleInit {
     const retryJob = { deliveries: failures.flat(), attemptNumber: attemptNumber + 1 };
     if (retryJob.deliveries.length > 0 && attemptNumber < MAX_ATTEMPT_COUNT) {
       const runAt = this.clock.getOffsetTime(2 ** attemptNumber * SECOND_MS);
-      await this.jobQueue.addJob(this.database, SEND_PUSH_TASK, retryJob, DEFAULT_PRIORITY, runAt);
+      await this.jobQueue.addJob(
+        this.database,
+        SEND_PUSH_TASK,
+        retryJob,
+        getPriority(retryJob.deliveries),
+        runAt,
+      );
     }
   }
 
@@ -115,6 +116,10 @@ export class PushDeliveryService implements OnModuleInit {
       .filter((_delivery, index) => outcomes[index] === 'failed')
       .map(({ deviceId, notification }) => ({ deviceId, notification }));
   }
+}
+
+function getPriority(deliveries: PushDelivery[]): number {
+  return deliveries.some(({ notification }) => 'callId' in notification) ? CALL_PRIORITY : DEFAULT_PRIORITY;
 }
 
 function createPushRequest(delivery: AddressedDelivery): PushRequest {

@@ -86,6 +86,7 @@ export class PushRepository {
   /**
    * Returns those of `deliveries` that are still due: the device was seen after `sessionCutoff`, belongs to
    * an active member and is not in use, a message is unread, and an incoming call still rings.
+   * A phone always gets calls, because it still counts as in use for a while after it loses its connection.
    */
   findDueDeliveries(deliveries: PushDelivery[], sessionCutoff: Date): Promise<AddressedDelivery[]> {
     return this.database.query(
@@ -94,9 +95,9 @@ export class PushRepository {
        FROM json_to_recordset($1) AS deliveries ("deviceId" uuid, notification jsonb)
        JOIN devices ON devices.id = "deviceId" AND push_endpoint IS NOT NULL AND last_seen_at > $2
        JOIN users ON users.id = devices.user_id AND is_active_member
-       WHERE NOT EXISTS (
+       WHERE ((notification ? 'callId' AND platform <> 'web') OR NOT EXISTS (
            SELECT FROM presence_leases
-           WHERE user_id = users.id AND device_id = devices.id AND presence = 'online')
+           WHERE user_id = users.id AND device_id = devices.id AND presence = 'online'))
          AND NOT EXISTS (
            SELECT FROM memberships
            WHERE user_id = users.id AND conversation_id = (notification->>'conversationId')::uuid

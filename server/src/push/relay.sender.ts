@@ -29,14 +29,14 @@ const relayResponseSchema = z.object({
 function getAndroidFields({ message, timeToLiveSeconds }: PushRequest): object {
   return {
     platform: GORUSH_PLATFORM_ANDROID,
-    android: { ttl: `${timeToLiveSeconds}s` },
+    android: { ttl: `${timeToLiveSeconds}s`, priority: 'high' },
     data: {
       title: message.title,
       message: message.body,
       tag: message.tag,
       channelId: message.channel,
       categoryId: message.notification.kind,
-      body: message.notification,
+      body: JSON.stringify(message.notification),
     },
   };
 }
@@ -82,7 +82,6 @@ export class RelaySender implements PushSender {
     const notifications = requests.map((request, index) => ({
       notif_id: String(index),
       tokens: [request.pushEndpoint],
-      priority: 'high',
       ...(request.platform === 'ios' ? this.getIosFields(request) : getAndroidFields(request)),
     }));
     const response = await postToPushService(new URL('/api/push', this.config.pushRelayUrl ?? undefined), {
@@ -99,6 +98,7 @@ export class RelaySender implements PushSender {
     return {
       platform: GORUSH_PLATFORM_IOS,
       topic: this.config.appIdentifier,
+      priority: 'high',
       push_type: 'alert',
       expiration: Math.floor(this.clock.now().getTime() / SECOND_MS) + timeToLiveSeconds,
       collapse_id: message.tag,

@@ -145,6 +145,25 @@ describe('joining by code', () => {
     expect((await invitee.post('/meetings/join', { code: meeting.code })).status).toBe(201);
   });
 
+  it('refuses the code to a removed invitee', async () => {
+    const { host, invitee, meeting, path } = await createMeeting(server);
+
+    await host.patch(path, { inviteeIds: [] }).expect(200);
+
+    expect((await invitee.post('/meetings/join', { code: meeting.code })).body.code).toBe(
+      'unknown_meeting_code',
+    );
+  });
+
+  it('accepts the code from a removed invitee who is invited again', async () => {
+    const { host, invitee, meeting, path } = await createMeeting(server);
+    await host.patch(path, { inviteeIds: [] }).expect(200);
+
+    await host.patch(path, { inviteeIds: [invitee.id] }).expect(200);
+
+    expect((await invitee.post('/meetings/join', { code: meeting.code })).status).toBe(201);
+  });
+
   it('refuses the code of a cancelled meeting', async () => {
     const { host, invitee, meeting, path } = await createMeeting(server);
 

@@ -8,7 +8,6 @@ import type { PushMessage } from '../../src/push/push.schemas.js';
 interface RelayNotification {
   notif_id: string;
   tokens: [string];
-  data: { body: PushMessage['notification'] };
 }
 
 /** A browser's push subscription, which decrypts its messages as RFC 8291 specifies. */

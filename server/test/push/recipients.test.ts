@@ -7,7 +7,7 @@ import { createDirectChat, createGroup } from '../messaging/participants.js';
 import { completeJobs } from '../support/jobs.js';
 import { usePushFixture } from './push-fixture.js';
 
-const { server, addBrowser, deliverPending } = await usePushFixture();
+const { server, pushService, addBrowser, addPhone, deliverPending } = await usePushFixture();
 
 async function createChatWithBrowser() {
   const { alice, bob } = await createDirectChat(server);
@@ -145,6 +145,18 @@ describe('a call', () => {
         { action: 'videoCall', title: 'Video call' },
       ],
     });
+  });
+
+  it('reaches a phone whose socket still counts as online', async () => {
+    const { alice, bob } = await createDirectChat(server);
+    const { device, token } = await addPhone(bob, 'ios');
+    await (await device.connect()).emitOk('presence:set', { presence: 'online' });
+    await server.app.get(PresenceLeasesService).renewLeases();
+
+    await alice.post('/calls', { kind: 'voice', userId: bob.id }).expect(201);
+
+    const notification = await vi.waitUntil(() => pushService.getRelayNotifications(token)[0], 10_000);
+    expect(notification).toMatchObject({ category: 'incomingCall' });
   });
 
   it('that is answered on another device replaces its ring silently', async () => {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { describe, expect, it, vi } from 'vitest';
 import { JobQueue } from '../../src/jobs/job-queue.js';
 import { isAllowedPushUrl } from '../../src/push/web-push.sender.js';
@@ -129,15 +130,14 @@ describe('the relay', () => {
         notif_id: '0',
         tokens: [token],
         platform: 2,
-        priority: 'high',
-        android: { ttl: '86400s' },
+        android: { ttl: '86400s', priority: 'high' },
         data: {
           title: 'Sotto',
           message: 'New message',
           tag: body.conversationId,
           channelId: 'messages',
           categoryId: 'message',
-          body,
+          body: expect.toSatisfy((json) => isDeepStrictEqual(JSON.parse(json), body)),
         },
       },
     ]);

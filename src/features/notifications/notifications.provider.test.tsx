@@ -105,6 +105,19 @@ describe('a message', () => {
   });
 });
 
+it('removes the notification of a call that stops ringing without an event', async () => {
+  const { appActivity, pushGateway } = fixture.dependencies;
+  const showNotification = jest.spyOn(pushGateway, 'showNotification');
+  await fixture.openChats();
+  await act(async () => appActivity.state.setState('background'));
+  const callee = { ...buildRingingParticipant(elena.id, jonas.id), ringTimeoutMs: 1 };
+
+  fixture.server.realtime.publish('call:ring', buildCall([buildParticipant(jonas.id), callee]));
+
+  await waitFor(() => expect(showNotification.mock.calls).toMatchObject([[{ body: 'Incoming voice call' }]]));
+  await expectDisplayedMessages([]);
+});
+
 describe('a missed call', () => {
   it('raises a notification with "Call back" and "Video call" in the background', async () => {
     await fixture.openChats();

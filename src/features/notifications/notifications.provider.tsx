@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCalling } from '@/domains/calling/calling.provider';
 import { useDirectory } from '@/domains/directory/directory.provider';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
@@ -20,6 +21,7 @@ export function NotificationsProvider({ children }: PropsWithChildren): ReactNod
   const { appActivity, device, pushGateway } = useDependencies();
   const { users } = useDirectory();
   const messaging = useMessaging();
+  const { runningCalls } = useCalling();
   const settings = useMemo(
     () =>
       new NotificationSettingsService({ api, cache, deviceId, realtime, appActivity, device, pushGateway }),
@@ -38,11 +40,12 @@ export function NotificationsProvider({ children }: PropsWithChildren): ReactNod
         device,
         pushGateway,
         messaging,
+        runningCalls,
         users,
         settings,
         t,
       }).start(),
-    [user.id, api, realtime, appActivity, device, pushGateway, messaging, users, settings, t],
+    [user.id, api, realtime, appActivity, device, pushGateway, messaging, runningCalls, users, settings, t],
   );
 
   useEffect(

@@ -48,9 +48,10 @@ export class BrowserPushGateway implements PushGateway {
   }
 
   async unregister(): Promise<void> {
+    const registration = await navigator.serviceWorker.getRegistration();
+    if (!registration) return;
     await sendWorkerCommand({ type: 'dismiss' });
-    const { pushManager } = await getWorkerRegistration();
-    await (await pushManager.getSubscription())?.unsubscribe();
+    await (await registration.pushManager.getSubscription())?.unsubscribe();
   }
 
   showNotification(message: PushMessage): Promise<void> {

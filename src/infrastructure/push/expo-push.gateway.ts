@@ -42,7 +42,8 @@ export class ExpoPushGateway implements PushGateway {
   constructor() {
     Notifications.setNotificationHandler({
       handleNotification: async (notification) => {
-        const isShown = getPushNotification(notification).kind !== 'ringEnded';
+        // This runs only in the foreground, where the app rings by itself.
+        const isShown = !['incomingCall', 'ringEnded'].includes(getPushNotification(notification).kind);
         return {
           shouldShowBanner: isShown,
           shouldShowList: isShown,

@@ -23,7 +23,11 @@ import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook'
 
 import { useMeetingFormat } from '../hooks/use-meeting-format.hook';
 import { meetingQueryKeys } from '../hooks/use-meetings.hook';
-import { findStartProblem, getDurationOptions, MAX_TITLE_LENGTH } from '../rules/meeting-schedule.rules';
+import {
+  findStartValidationError,
+  getDurationOptions,
+  MAX_TITLE_LENGTH,
+} from '../rules/meeting-schedule.rules';
 import { InviteeField } from './invitee-field';
 import { StartField } from './start-field';
 
@@ -64,8 +68,8 @@ export function MeetingForm({ mode, initialValues, onSubmit }: MeetingFormProps)
   function validateStart(startAt: string): string | true {
     // A meeting that has begun can still get another title or more invitees.
     if (mode === 'edit' && startAt === initialValues.startAt) return true;
-    const problem = findStartProblem(new Date(startAt), new Date());
-    return problem === null || t(`meetings.form.${problem}`);
+    const validationError = findStartValidationError(new Date(startAt), new Date());
+    return validationError === null || t(`meetings.form.${validationError}`);
   }
 
   return (

@@ -5,11 +5,11 @@ import { useDependencies } from '@/infrastructure/dependencies/dependencies.cont
 
 export const MAX_MICROPHONE_LEVEL = 8;
 const SILENCE_DECIBELS = -60;
-const LOUD_DECIBELS = -15;
+const MAX_LEVEL_DECIBELS = -15;
 
 function getLevel(samples: Float32Array): number {
   const power = samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length;
-  const fraction = (10 * Math.log10(power) - SILENCE_DECIBELS) / (LOUD_DECIBELS - SILENCE_DECIBELS);
+  const fraction = (10 * Math.log10(power) - SILENCE_DECIBELS) / (MAX_LEVEL_DECIBELS - SILENCE_DECIBELS);
   return Math.round(clamp(fraction, 0, 1) * MAX_MICROPHONE_LEVEL);
 }
 

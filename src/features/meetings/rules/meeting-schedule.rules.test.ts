@@ -1,11 +1,13 @@
 import { buildMeeting } from '@test/meeting.builders';
 import { setTimeZone } from '@test/messaging/time-zone';
+import { enGB } from 'date-fns/locale/en-GB';
 
 import {
   combineDayAndTime,
-  findStartProblem,
+  findStartValidationError,
   getDefaultStart,
   getMeetingStatus,
+  parseTime,
 } from './meeting-schedule.rules';
 
 it.each([
@@ -28,8 +30,8 @@ it.each([
   ['2027-01-08T09:30', 'inPast'],
   ['2027-01-08T10:00', null],
   ['2029-02-01T10:00', 'tooLate'],
-])('at 10:10 finds for the start %s the problem %s', (start, expected) => {
-  expect(findStartProblem(new Date(start), new Date('2027-01-08T10:10'))).toBe(expected);
+])('at 10:10 finds for the start %s the error %s', (start, expected) => {
+  expect(findStartValidationError(new Date(start), new Date('2027-01-08T10:10'))).toBe(expected);
 });
 
 it.each([
@@ -40,4 +42,16 @@ it.each([
   const meeting = buildMeeting({ startAt: '2027-01-08T10:00Z', hasRunningCall });
 
   expect(getMeetingStatus(meeting, Date.parse(`2027-01-08T${time}Z`))).toBe(expected);
+});
+
+it.each([
+  [' 9:05 ', '09:05'],
+  ['14.30', '14:30'],
+  ['130', '01:30'],
+  ['14', '14:00'],
+  ['2:30 pm', '14:30'],
+  ['25:00', undefined],
+  ['', undefined],
+])('reads the time %j as %s', (text, expected) => {
+  expect(parseTime(text, enGB)?.toTimeString().slice(0, 5)).toBe(expected);
 });

@@ -1,4 +1,13 @@
-import { addMinutes, addYears, roundToNearestMinutes, set, startOfMinute } from 'date-fns';
+import {
+  addMinutes,
+  addYears,
+  isValid,
+  type Locale,
+  parse,
+  roundToNearestMinutes,
+  set,
+  startOfMinute,
+} from 'date-fns';
 
 import type { Meeting } from '@/infrastructure/api/api.generated';
 
@@ -11,6 +20,10 @@ const DURATION_OPTIONS_MINUTES = [15, 30, 45, 60, 90, 120, 180, 240, 480];
 const MAX_START_AGE_MINUTES = 15;
 /** The server accepts a code for this long after the scheduled end. */
 const CODE_GRACE_PERIOD_MINUTES = 60;
+/** The locale's own pattern first. */
+const TIME_PATTERNS = ['p', 'H:mm', 'H.mm', 'H', 'HHmm', 'h:mm a', 'h:mma', 'h a', 'ha'];
+/** A day without a clock change in any time zone. */
+export const REFERENCE_DAY = new Date(2024, 0, 15);
 
 export type MeetingTime = Pick<Meeting, 'startAt' | 'durationMin'>;
 export type MeetingStatus = 'scheduled' | 'running' | 'ended' | 'cancelled';
@@ -33,7 +46,13 @@ export function combineDayAndTime(day: Date, time: Date): Date {
   return set(day, { hours: time.getHours(), minutes: time.getMinutes(), seconds: 0, milliseconds: 0 });
 }
 
-export function findStartProblem(start: Date, now: Date): 'inPast' | 'tooLate' | null {
+/** Returns the typed time on REFERENCE_DAY, or undefined when `text` is not a time. */
+export function parseTime(text: string, locale: Locale): Date | undefined {
+  const paddedText = text.trim().replace(/^\d{3}$/, '0$&');
+  return TIME_PATTERNS.map((pattern) => parse(paddedText, pattern, REFERENCE_DAY, { locale })).find(isValid);
+}
+
+export function findStartValidationError(start: Date, now: Date): 'inPast' | 'tooLate' | null {
   if (start < addMinutes(now, -MAX_START_AGE_MINUTES)) return 'inPast';
   return start > addYears(now, 2) ? 'tooLate' : null;
 }

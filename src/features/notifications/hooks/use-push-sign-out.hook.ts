@@ -1,18 +1,20 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { useSessionState } from '@/domains/session/session.provider';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 
-/** When the session ends, clears the notifications and the endpoint. That stops push after an offline sign-out too. */
+/**
+ * While signed out, clears the notifications and the endpoint. After an offline sign-out the server still has
+ * the endpoint, and invalidating it needs the network, so this repeats when the network returns.
+ */
 export function usePushSignOut(): void {
-  const { pushGateway } = useDependencies();
+  const { connectivity, pushGateway } = useDependencies();
   const { status } = useSessionState();
-  const previousStatusRef = useRef(status);
+  const isOnline = useStore(connectivity.isOnline);
 
   useEffect(() => {
-    const hasSignedOut = previousStatusRef.current === 'signedIn' && status === 'signedOut';
-    previousStatusRef.current = status;
-    if (hasSignedOut) pushGateway.unregister().catch(logBackgroundError);
-  }, [pushGateway, status]);
+    if (status === 'signedOut') pushGateway.unregister().catch(logBackgroundError);
+  }, [pushGateway, status, isOnline]);
 }

@@ -103,8 +103,8 @@ export class NotificationSettingsService {
   private async restorePreferences(): Promise<void> {
     const { preferences } = this.store.getState();
     const stored = await this.dependencies.cache.get<NotificationPreferences>(CACHE_KEY);
-    const wasChangedMeanwhile = this.store.getState().preferences !== preferences;
-    if (!wasChangedMeanwhile) this.store.setState({ preferences: { ...preferences, ...stored } });
+    const hasConcurrentUpdate = this.store.getState().preferences !== preferences;
+    if (!hasConcurrentUpdate) this.store.setState({ preferences: { ...preferences, ...stored } });
   }
 
   private async registerDevice(): Promise<void> {

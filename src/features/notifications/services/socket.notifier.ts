@@ -1,5 +1,8 @@
+import { difference } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 
+import { findParticipant } from '@/domains/calling/call.rules';
+import type { RunningCallsService, RunningCallsState } from '@/domains/calling/running-calls.service';
 import type { UserService } from '@/domains/directory/user.service';
 import { getMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
 import type { MessagingClient } from '@/domains/messaging/messaging.client';
@@ -19,6 +22,7 @@ interface NotifierDependencies
   extends Pick<Session, 'api' | 'realtime'>, Pick<AppDependencies, 'appActivity' | 'device' | 'pushGateway'> {
   userId: string;
   messaging: MessagingClient;
+  runningCalls: RunningCallsService;
   users: UserService;
   settings: NotificationSettingsService;
   t: TFunction;
@@ -30,32 +34,34 @@ export class SocketNotifier {
   private readonly queue = new SerialQueue();
   /** By conversation id. */
   private readonly displayedMessageIds = new Map<string, string>();
+  /** The calls whose notification has become that of a missed call. */
+  private readonly missedCallIds = new Set<string>();
+  private isStopped = false;
 
   constructor(private readonly dependencies: NotifierDependencies) {}
 
   start(): Unsubscribe {
-    const { realtime, messaging, userId } = this.dependencies;
+    const { realtime, messaging, runningCalls } = this.dependencies;
     const subscriptions = [
       realtime.subscribe('message:new', (message) => this.enqueueTask(() => this.notifyMessage(message))),
       realtime.subscribe('message:deleted', (message) =>
-        this.enqueueTask(() => this.withdrawMessage(message)),
+        this.enqueueTask(() => this.dismissDeletedMessage(message)),
       ),
       messaging.store.subscribe((state, previous) => this.dismissReadConversations(state, previous)),
-      realtime.subscribe('call:ring', (call) => {
-        const callerId = call.participants.find((participant) => participant.userId === userId)?.inviterId;
-        // An app in use shows the incoming call itself.
-        if (callerId && !this.isAppInUse())
-          this.enqueueTask(() => this.notifyCall('incomingCall', call, callerId));
-      }),
+      runningCalls.state.subscribe((state, previous) => this.handleRingingChange(state, previous)),
       realtime.subscribe('call:ring-ended', ({ outcome, call, callerId }) => {
-        if (outcome === 'missed') this.enqueueTask(() => this.notifyCall('missedCall', call, callerId));
-        else this.scheduleDismissal(call.id);
+        if (outcome !== 'missed') return;
+        this.missedCallIds.add(call.id);
+        this.enqueueTask(() => this.notifyCall('missedCall', call, callerId));
       }),
       realtime.subscribe('meeting:reminder', ({ meetingId }) =>
         this.enqueueTask(() => this.notifyMeeting(meetingId)),
       ),
     ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return () => {
+      this.isStopped = true;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    };
   }
 
   private async notifyMessage(message: Message): Promise<void> {
@@ -79,9 +85,26 @@ export class SocketNotifier {
     });
   }
 
-  private async withdrawMessage({ id, conversationId }: Message): Promise<void> {
+  private async dismissDeletedMessage({ id, conversationId }: Message): Promise<void> {
     if (this.displayedMessageIds.get(conversationId) !== id) return;
     await this.dependencies.pushGateway.dismissNotification(conversationId);
+  }
+
+  private handleRingingChange(
+    { calls, ringingCallIds }: RunningCallsState,
+    previous: RunningCallsState,
+  ): void {
+    for (const callId of difference(previous.ringingCallIds, ringingCallIds)) {
+      if (!this.missedCallIds.has(callId)) this.scheduleDismissal(callId);
+    }
+    for (const callId of difference(ringingCallIds, previous.ringingCallIds)) {
+      this.missedCallIds.delete(callId);
+      const call = calls.get(callId);
+      const callerId = call && findParticipant(call, this.dependencies.userId)?.inviterId;
+      // An app in use shows the incoming call itself.
+      if (callerId && !this.isAppInUse())
+        this.enqueueTask(() => this.notifyCall('incomingCall', call, callerId));
+    }
   }
 
   private async notifyCall(kind: 'incomingCall' | 'missedCall', call: Call, callerId: string): Promise<void> {
@@ -118,9 +141,11 @@ export class SocketNotifier {
   private getTopics(): PushTopic[] {
     const { device, settings } = this.dependencies;
     const { permission, preferences, hasRemoteDelivery } = settings.state.getState();
-    // The relay notifies a phone that is not in use. Unlike a service worker, a phone would alert twice.
-    const isLeftToRelay = hasRemoteDelivery && device.platform !== 'web' && !this.isAppInUse();
-    return permission === 'granted' && !isLeftToRelay ? getEnabledTopics(preferences) : [];
+    const topics = permission === 'granted' ? getEnabledTopics(preferences) : [];
+    if (!hasRemoteDelivery || device.platform === 'web') return topics;
+    // The relay delivers every call, and everything else to a phone that is not in use. Unlike a service
+    // worker, a phone would alert for both copies.
+    return this.isAppInUse() ? topics.filter((topic) => topic !== 'calls') : [];
   }
 
   private isAppInUse(): boolean {
@@ -133,9 +158,11 @@ export class SocketNotifier {
     return users.state.getState().users.get(id)?.displayName ?? t('common.appName');
   }
 
-  private showContent(content: NotificationContent): Promise<void> {
+  private async showContent(content: NotificationContent): Promise<void> {
+    // The session can end while a task loads a name.
+    if (this.isStopped) return;
     const { pushGateway, settings, t } = this.dependencies;
-    return pushGateway.showNotification(createPushMessage(t, content, settings.state.getState().preferences));
+    await pushGateway.showNotification(createPushMessage(t, content, settings.state.getState().preferences));
   }
 
   private scheduleDismissal(tag: string): void {

@@ -1,5 +1,5 @@
 import NativePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { Sheet } from '@/components/ui/sheet/sheet';
@@ -22,19 +22,19 @@ export function DateTimePicker({
   const { dateLocale } = useLanguage();
   const today = useToday();
   const pickerProps = { mode, value, minimumDate: mode === 'date' ? new Date(today) : undefined };
+  // Created once: the library resets an open dialog to `value` whenever a handler changes.
+  const [androidDialog] = useState(() => (
+    <NativePicker
+      {...pickerProps}
+      onValueChange={(_event, date) => {
+        onClosed();
+        onChange(date);
+      }}
+      onDismiss={onClosed}
+    />
+  ));
 
-  if (Platform.OS === 'android') {
-    return (
-      <NativePicker
-        {...pickerProps}
-        onValueChange={(_event, date) => {
-          onClosed();
-          onChange(date);
-        }}
-        onDismiss={onClosed}
-      />
-    );
-  }
+  if (Platform.OS === 'android') return androidDialog;
   return (
     <Sheet title={title} onClosed={onClosed}>
       <View className="items-center">
