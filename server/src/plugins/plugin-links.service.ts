@@ -1,6 +1,6 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
-import { Clock } from '../common/clock.js';
+import { Clock, MINUTE_MS } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
 import { decryptBytes, encryptBytes } from '../keys/encryption.js';
@@ -9,14 +9,19 @@ import { OrganisationRepository } from '../organisation/organisation.repository.
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { getPluginSignInLimit } from '../throttle/throttle-limits.js';
 import { ThrottleService } from '../throttle/throttle.service.js';
+import { UserEvents } from '../users/user-events.js';
 import { PluginsRepository, type StoredPlugin } from './plugins.repository.js';
 import type { Credentials, PluginAddress, PluginLink, PluginList, ProviderId } from './plugins.schemas.js';
 import { runWithTimeout } from './provider-connection.js';
 import { hasErrorCode } from './provider-errors.js';
 import { checkConnection } from './providers.js';
 
+/** Repeating rejected credentials sooner could lock the member's account at the provider. */
+const REJECTION_BACKOFF_MS = 15 * MINUTE_MS;
+
 /** A member's account at a provider. */
 export interface LinkedAccount {
+  linkId: string;
   pluginName: string;
   address: PluginAddress;
   credentials: Credentials;
@@ -44,18 +49,29 @@ export class PluginLinksService {
     private readonly publisher: RealtimePublisher,
     private readonly repository: PluginsRepository,
     private readonly throttleService: ThrottleService,
+    private readonly userEvents: UserEvents,
   ) {}
 
+  onModuleInit(): void {
+    this.userEvents.onAvailabilityChanged(async ({ userId, isActiveMember }) => {
+      if (!isActiveMember) {
+        await this.repository.deleteUserLinks(userId);
+      }
+    });
+  }
+
+  /** Includes a disabled plug-in that the member is linked to, so that they can still disconnect. */
   async listPlugins(userId: string): Promise<PluginList> {
     const plugins = await this.repository.findPlugins();
     const links = await this.repository.findLinks(userId);
     const items = plugins
-      .filter((plugin) => plugin.enabled)
-      .map(({ provider, name }) => ({
+      .map(({ provider, name, enabled }) => ({
         provider,
         name,
+        enabled,
         link: links.find((link) => link.provider === provider) ?? null,
-      }));
+      }))
+      .filter(({ enabled, link }) => enabled || link !== null);
     return { items, nextCursor: null };
   }
 
@@ -101,13 +117,28 @@ export class PluginLinksService {
     if (plugin.accountLabel === null) {
       throw new ApiError('plugin_not_connected', `user ${userId} has no link to provider ${provider}`);
     }
-    const { name: pluginName, address, accountLabel: username } = plugin;
+    if (plugin.rejectedAt && this.clock.getElapsedMs(plugin.rejectedAt) < REJECTION_BACKOFF_MS) {
+      throw new ApiError('plugin_credentials_rejected', `provider ${provider} has rejected the credentials`);
+    }
+    const { linkId, name: pluginName, address, accountLabel: username } = plugin;
     const password = decryptBytes(
       this.keyStore.getKey('plugin-credentials'),
       plugin.encryptedPassword,
       getEncryptionContext(userId, address),
     );
-    return { pluginName, address, credentials: { username, password: password.toString() } };
+    return { linkId, pluginName, address, credentials: { username, password: password.toString() } };
+  }
+
+  /** Awaits an `operation` on `account`, and suspends the account if the provider rejects its credentials. */
+  async trackRejection<Result>({ linkId }: LinkedAccount, operation: Promise<Result>): Promise<Result> {
+    try {
+      return await operation;
+    } catch (error) {
+      if (hasErrorCode(error, 'plugin_credentials_rejected')) {
+        await this.repository.setRejectedAt(linkId, this.clock.now());
+      }
+      throw error;
+    }
   }
 
   /** Throttled, because the provider sees every member's guesses come from this server's address. */

@@ -10,11 +10,14 @@ export interface StoredPlugin {
 }
 
 interface StoredCredentials {
+  linkId: string;
   accountLabel: string;
   encryptedPassword: Buffer;
+  rejectedAt: Date | null;
 }
 
 type LinkRow = Omit<PluginLink, 'connectedAt'> & { connectedAt: Date };
+type NewLink = Omit<LinkRow, 'id'> & Pick<StoredCredentials, 'encryptedPassword'>;
 type PluginWithCredentials = StoredPlugin & (StoredCredentials | Record<keyof StoredCredentials, null>);
 
 const PLUGIN_COLUMNS = `plugins.provider, plugins.name, address,
@@ -44,7 +47,8 @@ export class PluginsRepository {
   /** One statement, so that the credentials are those that were stored for this address. */
   findPluginWithCredentials(userId: string, provider: ProviderId): Promise<PluginWithCredentials | null> {
     return this.database.queryOptional(
-      `SELECT ${PLUGIN_COLUMNS}, account_label AS "accountLabel", encrypted_password AS "encryptedPassword"
+      `SELECT ${PLUGIN_COLUMNS}, account_label AS "accountLabel", encrypted_password AS "encryptedPassword",
+         plugin_links.id AS "linkId", rejected_at AS "rejectedAt"
        FROM plugins LEFT JOIN plugin_links ON plugin_links.provider = plugins.provider
          AND user_id = (SELECT id FROM users WHERE id = $1 AND active)
        WHERE plugins.provider = $2`,
@@ -75,14 +79,12 @@ export class PluginsRepository {
     return rows.map(toLink);
   }
 
-  async upsertLink(
-    transaction: Queryable,
-    link: Omit<LinkRow, 'id'> & StoredCredentials,
-  ): Promise<PluginLink> {
+  async upsertLink(transaction: Queryable, link: NewLink): Promise<PluginLink> {
     const row = await transaction.queryOne<LinkRow>(
       `INSERT INTO plugin_links (user_id, provider, account_label, encrypted_password, connected_at)
        VALUES ($1, $2, $3, $4, $5)
-       ON CONFLICT (user_id, provider) DO UPDATE SET account_label = $3, encrypted_password = $4, connected_at = $5
+       ON CONFLICT (user_id, provider) DO UPDATE
+         SET id = DEFAULT, account_label = $3, encrypted_password = $4, connected_at = $5, rejected_at = NULL
        RETURNING ${LINK_COLUMNS}`,
       [link.userId, link.provider, link.accountLabel, link.encryptedPassword, link.connectedAt],
     );
@@ -94,6 +96,14 @@ export class PluginsRepository {
       userId,
       provider,
     ]);
+  }
+
+  async deleteUserLinks(userId: string): Promise<void> {
+    await this.database.query('DELETE FROM plugin_links WHERE user_id = $1', [userId]);
+  }
+
+  async setRejectedAt(linkId: string, rejectedAt: Date): Promise<void> {
+    await this.database.query('UPDATE plugin_links SET rejected_at = $2 WHERE id = $1', [linkId, rejectedAt]);
   }
 
   /** Returns the number of deleted links. */

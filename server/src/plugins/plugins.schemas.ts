@@ -53,7 +53,12 @@ export const pluginLinkSchema = z
 export type PluginLink = z.infer<typeof pluginLinkSchema>;
 
 const pluginSchema = z
-  .object({ provider: providerIdSchema, name: z.string(), link: pluginLinkSchema.nullable() })
+  .object({
+    provider: providerIdSchema,
+    name: z.string(),
+    enabled: z.boolean(),
+    link: pluginLinkSchema.nullable(),
+  })
   .meta({ id: 'Plugin' });
 
 export const pluginListSchema = createListSchema(pluginSchema).meta({ id: 'PluginList' });

@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { getRange } from '../messaging/participants.js';
 import { defineDriveTests, listNames } from '../plugins/drive-contract.js';
 import { createConnectedChat, putLink, useTemporaryDirectory } from '../plugins/plugin-actions.js';
@@ -9,7 +9,7 @@ const server = useTestServer();
 const directory = useTemporaryDirectory();
 
 describe.each(['webdav', 's3'] as const)('rclone serve %s', async (protocol) => {
-  const drive = await startRclone(protocol, directory);
+  const drive = await startRclone(protocol, directory, 0);
   afterAll(() => drive.stop());
 
   defineDriveTests(server, drive);
@@ -26,11 +26,14 @@ describe.each(['webdav', 's3'] as const)('rclone serve %s', async (protocol) => 
   });
 
   it('pages through a directory of 2,500 files', async () => {
-    const { alice } = await createConnectedChat(server, drive);
     const names = getRange(1, 2500).map((number) => `Beleg 契約 ${number}.pdf`);
     for (const name of names) {
       await drive.writeFile(`Großer Ordner/${name}`, name);
     }
+    // Without its cache, rclone rereads the directory for each of its files.
+    const cachingDrive = await startRclone(protocol, directory, 300);
+    onTestFinished(() => cachingDrive.stop());
+    const { alice } = await createConnectedChat(server, cachingDrive);
 
     expect(await listNames(alice, drive, { path: 'Großer Ordner', limit: 200 })).toEqual(names);
   });

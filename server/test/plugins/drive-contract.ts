@@ -105,6 +105,12 @@ export function defineDriveTests(server: TestServer, drive: LocalDrive) {
     expect(status).toMatchObject({ state: 'failed', errorCode: 'plugin_item_missing' });
   });
 
+  it('reports a directory that has vanished', async () => {
+    const { body } = await alice.get(`/plugins/drives/${provider}/entries`).query({ path: 'Vanished' });
+
+    expect(body.code).toBe('plugin_item_missing');
+  });
+
   it('saves an attachment', async () => {
     const content = randomBytes(3_000_000);
 

@@ -1,22 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { once } from 'node:events';
+import { PassThrough } from 'node:stream';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startWebDavServer } from '../../dev/sample-plugins/local-drives.js';
 import { startMailServer } from '../../dev/sample-plugins/local-mail-server.js';
-import type { LocalServer } from '../../dev/sample-plugins/local-server.js';
+import { listenOnLoopback, type LocalServer } from '../../dev/sample-plugins/local-server.js';
 import { ArchiveRecorder } from '../../src/archive/recording/archive-recorder.js';
 import { ApiError } from '../../src/errors/api-error.js';
+import { WebDavDrive } from '../../src/plugins/drives/webdav.drive.js';
+import { MailProvider } from '../../src/plugins/mail/mail-provider.js';
 import type { SendMailRequest } from '../../src/plugins/transfers/transfers.schemas.js';
-import { sendFile } from '../attachments/file-transfers.js';
+import { DEFAULT_CONTENT, sendFile } from '../attachments/file-transfers.js';
 import { createDirectChat } from '../messaging/participants.js';
 import { useTestServer } from '../support/test-server.js';
 import { listNames } from './drive-contract.js';
 import {
   createConnectedChat,
-  createMultistatus,
   CREDENTIALS,
   runTransfer,
-  startHttpServer,
+  startTransfer,
   useTemporaryDirectory,
+  waitForTransfer,
 } from './plugin-actions.js';
 
 const server = useTestServer();
@@ -109,6 +114,51 @@ describe('sending by mail', () => {
     expect(status.errorCode).toBe('mail_rejected');
   });
 
+  it('delivers nothing when it is stopped halfway', async () => {
+    const provider = new MailProvider({ ...mailServer, signal: new AbortController().signal });
+    const content = new PassThrough();
+    const sending = provider.sendMail({ from: CREDENTIALS.username, to: ['jk@counsel.example'] }, content);
+    content.write('Subject: Atlas\r\n\r\n'.padEnd(1_000_000, 'Text\r\n'));
+    await once(content, 'drain');
+
+    content.destroy();
+
+    await expect(sending).rejects.toThrow(ApiError);
+    expect(receivedMails).toEqual([]);
+  });
+
+  it('is cancelled while the server checks the recipient', async () => {
+    const checkRecipient = vi.fn();
+    const smtpServer = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      onRcptTo: checkRecipient,
+    });
+    const { host, stop } = await listenOnLoopback(smtpServer.server, 0);
+    onTestFinished(stop);
+    const { alice } = await createConnectedChat(server, {
+      ...mailServer,
+      address: { ...mailServer.address, smtpUrl: host },
+    });
+    const id = await startTransfer(alice, createMailRequest(await alice.sendText('Text')));
+    await expect.poll(() => checkRecipient).toHaveBeenCalled();
+
+    await alice.delete(`/plugins/transfers/${id}`);
+
+    expect((await waitForTransfer(alice, id)).state).toBe('cancelled');
+  });
+
+  it('keeps the content of a file with a multipart type', async () => {
+    const { alice } = await createConnectedChat(server, mailServer);
+
+    await runTransfer(
+      alice,
+      createMailRequest(await sendFile(alice, { fileName: 'Page.mhtml', mime: 'multipart/related' })),
+    );
+
+    expect(receivedMails[0]?.attachments).toMatchObject([{ content: DEFAULT_CONTENT }]);
+  });
+
   it('refuses a file above 25 MB', async () => {
     const { alice } = await createConnectedChat(server, mailServer);
     const message = await sendFile(alice, { content: Buffer.alloc(25 * 1024 * 1024 + 1) });
@@ -126,11 +176,9 @@ describe('sending by mail', () => {
 
 describe('saving to a drive', () => {
   it('takes the next name when another file gets the first one after the listing', async () => {
-    const url = await startHttpServer((request, response) => {
-      const isRefused = request.url === '/Memo.pdf' && request.headers['if-none-match'] === '*';
-      request.resume().on('end', () => response.writeHead(isRefused ? 412 : 200).end(createMultistatus(0)));
-    });
-    const { alice } = await createConnectedChat(server, { ...drive, address: { url } });
+    const { alice } = await createConnectedChat(server, drive);
+    vi.spyOn(WebDavDrive.prototype, 'listDirectory').mockResolvedValueOnce([]);
+    await drive.writeFile('Memo.pdf', 'original');
 
     const { result } = await runTransfer(
       alice,
@@ -138,6 +186,35 @@ describe('saving to a drive', () => {
     );
 
     expect(result).toEqual({ fileName: 'Memo (2).pdf' });
+  });
+
+  it('leaves no partial file when it is stopped halfway', async () => {
+    const provider = new WebDavDrive({ ...drive, signal: new AbortController().signal });
+    await drive.writeFile('Stopped/Other.pdf', 'other');
+    const content = new PassThrough();
+    const saving = provider.createFile(
+      ['Stopped', 'Memo.pdf'],
+      { sizeBytes: 1000, content },
+      'application/pdf',
+    );
+    content.write('first part');
+    await expect.poll(() => provider.listDirectory(['Stopped'])).toHaveLength(2);
+
+    content.destroy();
+
+    await expect(saving).rejects.toThrow(ApiError);
+    expect(await provider.listDirectory(['Stopped'])).toMatchObject([{ name: 'Other.pdf' }]);
+  });
+
+  it('shortens a long name but keeps its extension', async () => {
+    const { alice } = await createConnectedChat(server, drive);
+
+    const { result } = await runTransfer(
+      alice,
+      createSaveRequest(await sendFile(alice, { fileName: `${'契'.repeat(90)}.pdf` })),
+    );
+
+    expect(result).toEqual({ fileName: `${'契'.repeat(76)}.pdf` });
   });
 
   it('keeps a file named ".." inside the directory', async () => {

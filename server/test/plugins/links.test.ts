@@ -44,7 +44,7 @@ describe('a link', () => {
       accountLabel: CREDENTIALS.username,
       connectedAt: expect.any(String),
     };
-    expect(body.items).toEqual([{ provider: 'drive_a', name: 'Bank server', link }]);
+    expect(body.items).toEqual([{ provider: 'drive_a', name: 'Bank server', enabled: true, link }]);
   });
 
   it('stores the password encrypted', async () => {
@@ -88,6 +88,38 @@ describe('a link', () => {
     const response = await alice.get(ENTRIES_PATH);
 
     expect([response.status, response.body.code]).toEqual([424, 'plugin_credentials_rejected']);
+  });
+
+  it('does not repeat a rejected password for 15 minutes', async () => {
+    const { alice } = await createConnectedChat(server, drive);
+    drive.credentials.password = 'changed';
+    await alice.get(ENTRIES_PATH);
+    drive.credentials.password = CREDENTIALS.password;
+
+    const earlyResponse = await alice.get(ENTRIES_PATH);
+    server.clock.advanceMinutes(15);
+    const lateResponse = await alice.get(ENTRIES_PATH);
+
+    expect([earlyResponse.status, lateResponse.status]).toEqual([424, 200]);
+  });
+
+  it('is deleted when its member is deactivated', async () => {
+    const { alice } = await createConnectedChat(server, drive);
+
+    await server.updateUser(alice.id, { active: false });
+
+    expect(await server.database.query('SELECT FROM plugin_links WHERE user_id = $1', [alice.id])).toEqual(
+      [],
+    );
+  });
+
+  it('stays listed for its member while the plug-in is disabled', async () => {
+    const { admin, alice, bob } = await createConnectedChat(server, drive);
+
+    await admin.patch(ADMIN_PATH, { enabled: false });
+
+    expect((await alice.get('/plugins')).body.items).toMatchObject([{ enabled: false }]);
+    expect((await bob.get('/plugins')).body.items).toEqual([]);
   });
 
   it('is throttled after ten wrong passwords', async () => {

@@ -28,7 +28,9 @@ afterAll(() => otherNode.stop());
 async function connectSlowDrive(provider: DriveProviderId = 'drive_a', sizeBytes = 2 * HALF_CONTENT.length) {
   const responses: ServerResponse[] = [];
   const url = await startHttpServer(({ method, url: path }, response) => {
-    if (method === 'PROPFIND') {
+    if (method === 'DELETE') {
+      response.end();
+    } else if (method === 'PROPFIND') {
       response.end(createMultistatus(sizeBytes));
     } else if (path?.includes('list-type')) {
       response.end('<ListBucketResult><Name>files</Name></ListBucketResult>');
@@ -135,7 +137,7 @@ describe('a transfer', () => {
   it('is taken over once the node that claimed it has stopped reporting', async () => {
     const { alice, transferFirstHalf, responses } = await connectSlowDrive();
     const id = randomUUID();
-    await server.app.get(TransfersRepository).claimTransfer(alice.id, id);
+    await server.app.get(TransfersRepository).claimTransfer(server.database, alice.id, id);
     server.clock.advanceMinutes(1);
 
     expect((await getTransferStatus(alice, id)).errorCode).toBe('service_unavailable');
@@ -159,6 +161,16 @@ describe('a transfer', () => {
     await admin.patch('/admin/plugins/drive_a', { enabled: false });
 
     expect((await waitForTransfer(alice, id)).errorCode).toBe('plugin_disabled');
+  });
+
+  it('is refused beyond eight simultaneous ones of a member', async () => {
+    const { alice, request } = await connectSlowDrive();
+
+    const responses = await Promise.all(
+      Array.from({ length: 12 }, () => alice.put(`/plugins/transfers/${randomUUID()}`, request)),
+    );
+
+    expect(responses.filter(({ body }) => body.code === 'rate_limited')).toHaveLength(4);
   });
 
   it('cannot be cancelled by another member', async () => {

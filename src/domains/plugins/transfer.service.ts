@@ -1,8 +1,9 @@
 import type { ApiClient } from '@/infrastructure/api/api.client';
-import { ApiError } from '@/infrastructure/api/api.errors';
+import { ApiError, isRetryableError } from '@/infrastructure/api/api.errors';
 import type { TransferRequest, TransferResult } from '@/infrastructure/api/api.generated';
 
 const POLL_INTERVAL_MS = 300;
+const OUTAGE_TIMEOUT_MS = 30_000;
 
 interface TransferOptions {
   /** The server performs a transfer once for each `id`, so a failed call can be repeated with it. */
@@ -20,12 +21,19 @@ export async function runTransfer(
 ): Promise<TransferResult | null> {
   const path = { id };
   let status = await api.put('/plugins/transfers/{id}', { path, body: request });
+  let lastAnswerMs = Date.now();
   while (status.state === 'running' || status.state === 'cancelling') {
     onProgress(status.progress);
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-    status = await (signal.aborted
-      ? api.delete('/plugins/transfers/{id}', { path })
-      : api.get('/plugins/transfers/{id}', { path }));
+    try {
+      status = await (signal.aborted
+        ? api.delete('/plugins/transfers/{id}', { path })
+        : api.get('/plugins/transfers/{id}', { path }));
+      lastAnswerMs = Date.now();
+    } catch (error) {
+      // The server continues meanwhile, so a short outage is not the transfer's failure.
+      if (!isRetryableError(error) || Date.now() - lastAnswerMs > OUTAGE_TIMEOUT_MS) throw error;
+    }
   }
   if (status.errorCode !== null)
     throw new ApiError({ code: status.errorCode, message: `transfer ${id} failed` });

@@ -1,9 +1,13 @@
-import { posix } from 'node:path';
+import sanitizeFileName from 'sanitize-filename';
 import { z } from 'zod';
 import { createPage, decodeCursor, type Page } from '../../common/pagination.js';
 import { isValidSegment } from './drive-path.js';
 import type { DriveItem } from './drive-provider.js';
 import type { DriveEntryQuery } from './drives.schemas.js';
+
+/** Leaves room for a copy number and an extension within a name's 255 bytes. */
+const MAX_STEM_SIZE_BYTES = 230;
+const EXTENSION_PATTERN = /\.\w{1,15}$/;
 
 const sortKeySchema = z.object({ isDirectory: z.boolean(), name: z.string() });
 type SortKey = z.infer<typeof sortKeySchema>;
@@ -44,13 +48,20 @@ export function selectPage(
   return createPage(matches, limit, ({ isDirectory, name }) => ({ isDirectory, name }));
 }
 
-/** Returns `fileName`, or "name (2).pdf" and so on. Many drives ignore case and Unicode normalisation. */
+/** Returns a valid name, numbered as in "name (2).pdf" if taken. Many drives ignore case and normalisation. */
 export function findAvailableName(fileName: string, takenNames: string[]): string {
   const foldedNames = new Set(takenNames.map(foldName));
-  const { name, ext } = posix.parse(fileName);
-  let candidate = fileName;
-  for (let copyNumber = 2; foldedNames.has(foldName(candidate)); copyNumber += 1) {
-    candidate = `${name} (${copyNumber})${ext}`;
+  const extension = EXTENSION_PATTERN.exec(fileName)?.[0] ?? '';
+  const fullStem = fileName.slice(0, fileName.length - extension.length);
+  const stem = fullStem.slice(
+    0,
+    new TextEncoder().encodeInto(fullStem, new Uint8Array(MAX_STEM_SIZE_BYTES)).read,
+  );
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const suffix = copyNumber === 1 ? '' : ` (${copyNumber})`;
+    const candidate = sanitizeFileName(stem, { replacement: '_' }) + suffix + extension;
+    if (!foldedNames.has(foldName(candidate))) {
+      return candidate;
+    }
   }
-  return candidate;
 }

@@ -39,13 +39,14 @@ export class DrivesService {
   ): Promise<DriveEntryList> {
     const account = await this.linksService.getAccount(userId, provider);
     const directory = splitPath(path);
-    const cacheKey = JSON.stringify([userId, account.address.url, account.credentials.username, directory]);
+    const cacheKey = JSON.stringify([account.linkId, directory]);
     let items = pageQuery.cursor || pageQuery.query ? this.listings.get(cacheKey) : undefined;
     if (!items) {
-      items = await runWithTimeout(async (signal) => {
+      const listing = runWithTimeout(async (signal) => {
         const drive = await createDriveProvider(provider, { ...account, signal });
         return sortItems(await drive.listDirectory(directory));
       });
+      items = await this.linksService.trackRejection(account, listing);
       this.listings.set(cacheKey, items);
     }
     const page = selectPage(items, pageQuery);

@@ -92,10 +92,11 @@ export class S3Drive implements DriveProvider {
         throw new ApiError('plugin_bad_response', 'provider answered without a bucket listing');
       }
     } catch (error) {
-      const isKeyUnknown =
-        error instanceof S3ServiceException && UNKNOWN_KEY_ERROR_NAMES.includes(error.name);
-      if (this.connection.credentials || !isKeyUnknown) {
+      if (!(error instanceof S3ServiceException && UNKNOWN_KEY_ERROR_NAMES.includes(error.name))) {
         throwS3Error(error);
+      }
+      if (this.connection.credentials) {
+        throw new ApiError('plugin_credentials_rejected', `provider answered with ${error.name}`);
       }
     }
   }
@@ -114,6 +115,13 @@ export class S3Drive implements DriveProvider {
       }
     } catch (error) {
       throwS3Error(error);
+    }
+    if (items.length === 0 && path.length > 0) {
+      // An empty directory need not have a marker object, so only its parent shows whether it exists.
+      const siblings = await this.listDirectory(path.slice(0, -1));
+      if (!siblings.some(({ name, isDirectory }) => isDirectory && name === path.at(-1))) {
+        throw new ApiError('plugin_item_missing', 'no key has the prefix of path');
+      }
     }
     return items;
   }

@@ -1,8 +1,10 @@
+import { Logger } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import getRawBody from 'raw-body';
 import { parseXML, prepareFileFromProps } from 'webdav';
 import { ApiError } from '../../errors/api-error.js';
-import type { ProviderConnection } from '../provider-connection.js';
+import { runWithTimeout, type ProviderConnection } from '../provider-connection.js';
 import { hasErrorCode, mapStreamErrors, toProviderError } from '../provider-errors.js';
 import type { FileContent } from '../remote-file.js';
 import { getRootUrl, splitUrlPath, type DrivePath } from './drive-path.js';
@@ -14,6 +16,8 @@ const PROPFIND_BODY = Buffer.from(
   '<?xml version="1.0" encoding="utf-8"?><d:propfind xmlns:d="DAV:">' +
     '<d:prop><d:resourcetype/><d:getcontentlength/><d:getlastmodified/></d:prop></d:propfind>',
 );
+
+const logger = new Logger('WebDavDrive');
 
 interface Resource extends DriveItem {
   segmentCount: number;
@@ -83,10 +87,27 @@ export class WebDavDrive implements DriveProvider {
     return { sizeBytes: resource.sizeBytes, content };
   }
 
+  /** Some servers ignore If-None-Match or keep a broken upload, so only a complete file is moved to `path`. */
   async createFile(path: DrivePath, { sizeBytes, content }: FileContent, mime: string): Promise<void> {
-    const headers = { 'Content-Length': sizeBytes, 'Content-Type': mime, 'If-None-Match': '*' };
-    const response = await this.sendRequest(this.getUrl(path), { method: 'PUT', headers, body: content });
-    response.resume();
+    const temporaryUrl = this.getUrl(path.with(-1, `sotto-${randomUUID()}.tmp`));
+    const headers = { 'Content-Length': sizeBytes, 'Content-Type': mime };
+    try {
+      await this.sendRequest(temporaryUrl, { method: 'PUT', headers, body: content });
+      await this.sendFinalRequest(temporaryUrl, {
+        method: 'MOVE',
+        headers: { Destination: this.getUrl(path).href, Overwrite: 'F' },
+      });
+    } catch (error) {
+      await this.sendFinalRequest(temporaryUrl, { method: 'DELETE' }).catch((deleteError: unknown) => {
+        logger.debug(`temporary file was not deleted: ${String(deleteError)}`);
+      });
+      throw error;
+    }
+  }
+
+  /** Runs even when the operation has been cancelled. */
+  private async sendFinalRequest(url: URL, request: HttpRequest): Promise<void> {
+    await runWithTimeout((signal) => this.sendRequest(url, { ...request, signal }));
   }
 
   private getUrl(path: DrivePath): URL {
@@ -115,6 +136,6 @@ export class WebDavDrive implements DriveProvider {
     if (credentials) {
       headers.Authorization = `Basic ${Buffer.from(`${credentials.username}:${credentials.password}`).toString('base64')}`;
     }
-    return sendHttpRequest(url, { ...request, headers, signal });
+    return sendHttpRequest(url, { signal, ...request, headers });
   }
 }

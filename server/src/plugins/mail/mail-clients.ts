@@ -1,4 +1,5 @@
 import { ImapFlow } from 'imapflow';
+import { Socket } from 'node:net';
 import { createTransport, type Mail, type SMTPSentMessageInfo } from 'nodemailer';
 import { MINUTE_MS, SECOND_MS } from '../../common/clock.js';
 import { isLoopbackHost } from '../../common/network.js';
@@ -35,9 +36,19 @@ export function createImapClient({ address, credentials, signal }: ProviderConne
   return client;
 }
 
-export function createSmtpTransport({ address, credentials }: ProviderConnection): Mail<SMTPSentMessageInfo> {
+/** The transport serves one call. After the connection's signal aborts, it can send nothing more. */
+export function createSmtpTransport({
+  address,
+  credentials,
+  signal,
+}: ProviderConnection): Mail<SMTPSentMessageInfo> {
+  signal.throwIfAborted();
+  const socket = new Socket();
+  // A half-close still lets the server confirm a mail whose last byte has left.
+  signal.addEventListener('abort', () => socket.end());
   return createTransport({
     ...TIMEOUTS,
+    socket,
     url: getSmtpTransportUrl(address.smtpUrl ?? ''),
     auth: credentials ? { user: credentials.username, pass: credentials.password } : undefined,
   });

@@ -37,6 +37,7 @@ const convertHtmlToText = compile({
   limits: { maxDepth: 100 },
   selectors: [
     { selector: 'img', format: 'skip' },
+    { selector: 'ul', options: { itemPrefix: '• ' } },
     { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
     ...['td', 'th'].map((selector) => ({
       selector,

@@ -34,6 +34,9 @@ export class MailboxService {
     callback: (provider: MailProvider) => Promise<Result>,
   ): Promise<Result> {
     const account = await this.linksService.getAccount(userId, 'mail');
-    return runWithTimeout(async (signal) => callback(await createMailProvider({ ...account, signal })));
+    return this.linksService.trackRejection(
+      account,
+      runWithTimeout(async (signal) => callback(await createMailProvider({ ...account, signal }))),
+    );
   }
 }

@@ -46,7 +46,10 @@ export function composeMessageMail(mail: MessageMail): Promise<Buffer> {
         ? [
             {
               filename: attachment.fileName,
-              contentType: attachment.mime,
+              // nodemailer treats a multipart type as a container, which would lose the content.
+              contentType: attachment.mime.startsWith('multipart/')
+                ? 'application/octet-stream'
+                : attachment.mime,
               contentDisposition: 'attachment',
               content,
             },

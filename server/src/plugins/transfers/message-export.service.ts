@@ -1,5 +1,4 @@
 import { Injectable, Logger } from '@nestjs/common';
-import sanitizeFileName from 'sanitize-filename';
 import { FileStorage } from '../../attachments/storage/file-storage.js';
 import { ConversationWriter } from '../../conversation-store/conversation-writer.js';
 import type { ExportAction } from '../../conversation-store/locked-conversation.js';
@@ -21,6 +20,8 @@ import { TransfersRepository } from './transfers.repository.js';
 import type { SaveToDriveRequest, SendMailRequest, TransferResult } from './transfers.schemas.js';
 
 const MAX_MAIL_ATTACHMENT_SIZE_BYTES = 25 * 1024 * 1024;
+/** For all mails on this node. IMAP's APPEND needs each one in memory. */
+const MAX_BUFFERED_SIZE_BYTES = 4 * MAX_MAIL_ATTACHMENT_SIZE_BYTES;
 const MAX_NAME_COUNT = 10;
 const CHUNK_SIZE_BYTES = 64 * 1024;
 
@@ -49,6 +50,7 @@ async function createFileIfAbsent(
 @Injectable()
 export class MessageExportService {
   private readonly logger = new Logger(MessageExportService.name);
+  private bufferedSizeBytes = 0;
 
   constructor(
     private readonly database: Database,
@@ -64,11 +66,10 @@ export class MessageExportService {
     if (!message.attachment) {
       throw new ApiError('validation_failed', `message ${message.id} has no attachment`);
     }
-    const { storageKey, sizeBytes, mime } = message.attachment;
-    const preferredName = sanitizeFileName(message.attachment.fileName, { replacement: '_' });
+    const { fileName: preferredName, storageKey, sizeBytes, mime } = message.attachment;
     const directory = splitPath(request.directoryPath);
     const drive = await createDriveProvider(request.provider, attempt.connection);
-    // Not every server honours the precondition of `createFile`, so the name is chosen from a listing.
+    // Some S3 servers ignore the precondition of `createFile`, so the name is chosen from a listing.
     const takenNames = (await drive.listDirectory(directory)).map((item) => item.name);
 
     for (let nameCount = 0; nameCount < MAX_NAME_COUNT; nameCount += 1) {
@@ -90,13 +91,30 @@ export class MessageExportService {
 
   async sendMail(attempt: TransferAttempt, request: SendMailRequest): Promise<TransferResult> {
     const message = await this.getMessage(attempt.userId, request.messageId);
-    const { attachment } = message;
-    if (attachment && attachment.sizeBytes > MAX_MAIL_ATTACHMENT_SIZE_BYTES) {
+    const sizeBytes = message.attachment?.sizeBytes ?? 0;
+    if (sizeBytes > MAX_MAIL_ATTACHMENT_SIZE_BYTES) {
       throw new ApiError(
         'payload_too_large',
-        `sizeBytes ${attachment.sizeBytes} exceeds limit ${MAX_MAIL_ATTACHMENT_SIZE_BYTES}`,
+        `sizeBytes ${sizeBytes} exceeds limit ${MAX_MAIL_ATTACHMENT_SIZE_BYTES}`,
       );
     }
+    if (this.bufferedSizeBytes + sizeBytes > MAX_BUFFERED_SIZE_BYTES) {
+      throw new ApiError('service_unavailable', `mails in progress hold ${this.bufferedSizeBytes} bytes`);
+    }
+    this.bufferedSizeBytes += sizeBytes;
+    try {
+      return await this.submitMail(attempt, request, message);
+    } finally {
+      this.bufferedSizeBytes -= sizeBytes;
+    }
+  }
+
+  private async submitMail(
+    attempt: TransferAttempt,
+    request: SendMailRequest,
+    message: StoredMessage,
+  ): Promise<TransferResult> {
+    const { attachment } = message;
     const provider = await createMailProvider(attempt.connection);
     // A wrong password or a server that is down then leaves no archive entry.
     await provider.checkConnection();

@@ -60,7 +60,9 @@ export class TransferRunner implements BeforeApplicationShutdown {
       this.checkAttempt(attempt),
     );
     heartbeat.start();
-    const status = await runOperation(attempt, operation);
+    const status = await runOperation(attempt, () =>
+      this.linksService.trackRejection(attempt.account, operation()),
+    );
     await heartbeat.stop();
     await this.repository.finishAttempt(attempt.id, status);
   }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Clock, MINUTE_MS, SECOND_MS } from '../../common/clock.js';
-import { Database } from '../../database/database.js';
+import { Database, type Queryable } from '../../database/database.js';
 import type { TransferStatus } from './transfers.schemas.js';
 
 /** An attempt that has not reported for this long has lost its node. */
@@ -17,8 +17,8 @@ export class TransfersRepository {
   ) {}
 
   /** Returns the new attempt's id, or null when the transfer is active or completed. */
-  async claimTransfer(userId: string, id: string): Promise<string | null> {
-    const row = await this.database.queryOptional<{ attemptId: string }>(
+  async claimTransfer(transaction: Queryable, userId: string, id: string): Promise<string | null> {
+    const row = await transaction.queryOptional<{ attemptId: string }>(
       `INSERT INTO plugin_transfers (user_id, id, updated_at) VALUES ($1, $2, $3)
        ON CONFLICT (user_id, id) DO UPDATE
          SET attempt_id = DEFAULT, state = DEFAULT, progress = DEFAULT, error_code = NULL, updated_at = $3
@@ -43,8 +43,12 @@ export class TransfersRepository {
     return isExpired ? { ...status, state: 'failed', errorCode: 'service_unavailable' } : status;
   }
 
-  async countOtherActiveTransfers(userId: string, id: string): Promise<number> {
-    const { count } = await this.database.queryOne<{ count: number }>(
+  async lockUser(transaction: Queryable, userId: string): Promise<void> {
+    await transaction.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  }
+
+  async countOtherActiveTransfers(transaction: Queryable, userId: string, id: string): Promise<number> {
+    const { count } = await transaction.queryOne<{ count: number }>(
       `SELECT count(*) FROM plugin_transfers WHERE user_id = $1 AND id <> $2 AND ${IS_ACTIVE} AND updated_at >= $3`,
       [userId, id, this.clock.getOffsetTime(-LEASE_MS)],
     );

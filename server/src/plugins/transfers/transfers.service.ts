@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock, DAY_MS, SECOND_MS } from '../../common/clock.js';
+import { Database } from '../../database/database.js';
 import { ApiError, createRateLimitError } from '../../errors/api-error.js';
 import { HOURLY_SCHEDULE, JobQueue } from '../../jobs/job-queue.js';
 import { PluginLinksService } from '../plugin-links.service.js';
@@ -27,6 +28,7 @@ function getProviderId(request: TransferRequest): ProviderId {
 export class TransfersService implements OnModuleInit {
   constructor(
     private readonly clock: Clock,
+    private readonly database: Database,
     private readonly exportService: MessageExportService,
     private readonly importService: FileImportService,
     private readonly jobQueue: JobQueue,
@@ -45,10 +47,16 @@ export class TransfersService implements OnModuleInit {
   async startTransfer(userId: string, id: string, request: TransferRequest): Promise<TransferStatus> {
     const provider = getProviderId(request);
     const account = await this.linksService.getAccount(userId, provider);
-    if ((await this.repository.countOtherActiveTransfers(userId, id)) >= MAX_ACTIVE_TRANSFER_COUNT) {
-      throw createRateLimitError(RETRY_DELAY_MS);
-    }
-    const attemptId = await this.repository.claimTransfer(userId, id);
+    const attemptId = await this.database.runTransaction(async (transaction) => {
+      await this.repository.lockUser(transaction, userId);
+      if (
+        (await this.repository.countOtherActiveTransfers(transaction, userId, id)) >=
+        MAX_ACTIVE_TRANSFER_COUNT
+      ) {
+        throw createRateLimitError(RETRY_DELAY_MS);
+      }
+      return this.repository.claimTransfer(transaction, userId, id);
+    });
     if (attemptId !== null) {
       const attempt = new TransferAttempt(attemptId, userId, provider, account, this.clock);
       this.runner.startAttempt(attempt, () => this.performRequest(attempt, request));

@@ -22,7 +22,11 @@ const PROTOCOLS = {
 } as const;
 
 /** Runs `rclone serve` on loopback. For S3, the served directory's child `files` is the bucket. */
-export async function startRclone(protocol: keyof typeof PROTOCOLS, directory: string): Promise<LocalDrive> {
+export async function startRclone(
+  protocol: keyof typeof PROTOCOLS,
+  directory: string,
+  cacheTimeSeconds: number,
+): Promise<LocalDrive> {
   const { provider, credentials, args } = PROTOCOLS[protocol];
   const servedDirectory = join(directory, protocol);
   const rootDirectory = join(servedDirectory, 'files');
@@ -30,14 +34,13 @@ export async function startRclone(protocol: keyof typeof PROTOCOLS, directory: s
   const host = `127.0.0.1:${await findFreePort()}`;
   const rclone = new SupervisedProcess({
     command: 'rclone',
-    // The tests write past rclone's cache. With no cache at all, it rereads a directory for each of its files.
     args: [
       'serve',
       protocol,
       servedDirectory,
       `--addr=${host}`,
       '--config=',
-      '--dir-cache-time=1ms',
+      `--dir-cache-time=${cacheTimeSeconds}s`,
       ...args,
     ],
     readyText: host,

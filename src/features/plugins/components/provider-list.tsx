@@ -2,19 +2,23 @@ import { LegendList } from '@legendapp/list/react-native';
 import { type ReactElement, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { InlineAlert } from '@/components/ui/inline-alert';
 import { SearchField } from '@/components/ui/search-field';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import type { PagedSearchState } from '@/domains/directory/use-paged-search.hook';
 import type { ProviderId } from '@/infrastructure/api/api.generated';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 
+import { findBlockingError } from '../rules/list-error.rules';
 import { ProviderFailure } from './provider-failure';
 
 const ESTIMATED_ROW_HEIGHT_PX = 64;
 
 interface ProviderListProps<Item> {
   provider: ProviderId;
-  list: PagedSearchState & { items: Item[] };
+  list: PagedSearchState & { items: Item[]; hasMore: boolean };
   search: { value: string; onChangeText: (value: string) => void; placeholder: string };
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
@@ -33,6 +37,7 @@ export function ProviderList<Item>({
 }: ProviderListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const [isRefreshing, startRefresh] = useTransition();
+  const blockingError = findBlockingError(list);
   const query = search.value.trim();
 
   function refreshList(): void {
@@ -42,9 +47,9 @@ export function ProviderList<Item>({
   }
 
   function renderContent(): ReactElement {
-    if (list.isLoading || (list.error !== null && isRefreshing)) return <ListSkeleton />;
-    if (list.error !== null)
-      return <ProviderFailure provider={provider} error={list.error} onRetry={refreshList} />;
+    if (list.isLoading || (blockingError !== null && isRefreshing)) return <ListSkeleton />;
+    if (blockingError !== null)
+      return <ProviderFailure provider={provider} error={blockingError} onRetry={refreshList} />;
     if (list.items.length === 0 && query === '') return emptyState;
     if (list.items.length === 0)
       return (
@@ -75,8 +80,23 @@ export function ProviderList<Item>({
 
   return (
     <>
-      {(list.error === null || query !== '') && <SearchField {...search} className="mx-4 mb-2 mt-1" />}
+      {(blockingError === null || query !== '') && <SearchField {...search} className="mx-4 mb-2 mt-1" />}
       {renderContent()}
+      {list.error !== null && blockingError === null && (
+        <InlineAlert
+          shape="banner"
+          tone="warning"
+          message={getErrorMessage(t, list.error)}
+          action={
+            <Button
+              label={t('common.retry')}
+              variant="plain"
+              size="compact"
+              onPress={list.hasMore ? list.loadMore : refreshList}
+            />
+          }
+        />
+      )}
     </>
   );
 }

@@ -7,7 +7,7 @@ import type { DriveEntry, DriveProviderId } from '@/infrastructure/api/api.gener
 import { CONTENT_CACHE_TIMES, pluginQueryKeys } from '../plugins.constants';
 
 interface DriveDirectory {
-  list: PagedSearchState & { items: DriveEntry[] };
+  list: PagedSearchState & { items: DriveEntry[]; hasMore: boolean };
   filterText: string;
   setFilterText: (text: string) => void;
 }

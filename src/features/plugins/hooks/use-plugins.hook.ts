@@ -19,7 +19,7 @@ export function useEnabledProviders(): ProviderId[] {
   return PROVIDER_IDS.filter((provider) => pluginsEnabled.includes(provider));
 }
 
-/** Returns the enabled plug-ins, each with the member's link. */
+/** Returns the plug-ins that are enabled or that the member is still linked to. */
 export function usePlugins(): UseQueryResult<Plugin[]> {
   const { api, queryClient, realtime } = useSession();
   const providers = useEnabledProviders();

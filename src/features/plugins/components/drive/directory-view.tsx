@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import type { DriveEntry, DriveProviderId } from '@/infrastructure/api/api.generated';
 
 import { useDriveDirectory } from '../../hooks/use-drive-directory.hook';
+import { findBlockingError } from '../../rules/list-error.rules';
 import { ProviderList } from '../provider-list';
 import { Breadcrumbs } from './breadcrumbs';
 import { DirectoryRow } from './directory-row';
@@ -31,6 +32,7 @@ export function DirectoryView({
 }: DirectoryViewProps): ReactElement {
   const { t } = useTranslation();
   const { list, filterText, setFilterText } = useDriveDirectory(provider, path);
+  const hasFailed = findBlockingError(list) !== null;
 
   function renderEntry(entry: DriveEntry): ReactElement {
     if (entry.file === null)
@@ -40,7 +42,7 @@ export function DirectoryView({
 
   return (
     <>
-      {(list.error === null || path !== '') && <Breadcrumbs path={path} onOpenDirectory={onOpenDirectory} />}
+      {(!hasFailed || path !== '') && <Breadcrumbs path={path} onOpenDirectory={onOpenDirectory} />}
       <View className="flex-1">
         <ProviderList
           provider={provider}
@@ -57,7 +59,7 @@ export function DirectoryView({
           }
         />
       </View>
-      {list.error === null && footer}
+      {!hasFailed && footer}
     </>
   );
 }

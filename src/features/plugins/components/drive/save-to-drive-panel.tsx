@@ -32,7 +32,7 @@ function DestinationPicker({
   if (plugins.data === undefined) return <QueryFallback query={plugins} />;
 
   const drives = plugins.data.flatMap(({ provider, ...plugin }) =>
-    provider === 'mail' ? [] : { ...plugin, provider },
+    provider === 'mail' || !plugin.enabled ? [] : { ...plugin, provider },
   );
   const drive =
     drives.find(({ provider }) => provider === destination.provider) ??

@@ -27,7 +27,7 @@ export function LinkedAccountCard({ plugin }: { plugin: Plugin }): ReactElement 
   const { api, queryClient } = useSession();
   const requestConfirmation = useConfirmation();
   const [isConnecting, setIsConnecting] = useState(false);
-  const { provider, name, link } = plugin;
+  const { provider, name, enabled, link } = plugin;
 
   const disconnectAccount = useAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -51,7 +51,8 @@ export function LinkedAccountCard({ plugin }: { plugin: Plugin }): ReactElement 
               <AppText role="heading" weight="semibold" className="shrink">
                 {name}
               </AppText>
-              {link !== null && (
+              {!enabled && <StatusBadge tone="foreground-muted" label={t('plugins.turnedOff')} />}
+              {enabled && link !== null && (
                 <StatusBadge tone="success" icon="checkmark-circle" label={t('plugins.connected')} />
               )}
             </View>
@@ -61,12 +62,14 @@ export function LinkedAccountCard({ plugin }: { plugin: Plugin }): ReactElement 
             </AppText>
           </View>
         </View>
-        <ListRow
-          icon={link === null ? 'link' : 'key'}
-          label={t(link === null ? 'plugins.connect.submit' : 'plugins.connect.update')}
-          hasChevron
-          onPress={() => setIsConnecting(true)}
-        />
+        {enabled && (
+          <ListRow
+            icon={link === null ? 'link' : 'key'}
+            label={t(link === null ? 'plugins.connect.submit' : 'plugins.connect.update')}
+            hasChevron
+            onPress={() => setIsConnecting(true)}
+          />
+        )}
         {link !== null && (
           <ListRow
             icon="unlink"

@@ -14,6 +14,8 @@ CREATE TABLE plugin_links (
   account_label text NOT NULL,
   encrypted_password bytea NOT NULL,
   connected_at timestamptz NOT NULL,
+  -- When the provider last rejected the stored credentials.
+  rejected_at timestamptz,
   UNIQUE (user_id, provider)
 );
 
