@@ -9,6 +9,10 @@ test('new meeting', async ({ openApp }) => {
   const page = await openApp({ email: SAMPLE_MEMBER_EMAIL, path: 'meetings/new' });
   await page.getByLabel('Title').fill('Atlas closing call');
   await captureScreen(page, 'meeting-new');
+
+  await getButton(page, /^Start time/).click();
+  await page.getByLabel('Exact time').click();
+  await captureScreen(page, 'meeting-time');
 });
 
 test('meeting details and device check', async ({ openApp }) => {

@@ -6,10 +6,10 @@ import { WEB_APP_PATH } from '../http/web-app.router.js';
 import { MailService } from '../mail/mail.service.js';
 import type { MailTemplate, MeetingDetails } from '../mail/mail-template.js';
 import { UsersRepository } from '../users/users.repository.js';
-import type { User } from '../users/users.schemas.js';
+import { isActiveMember, type User } from '../users/users.schemas.js';
 import { createCalendarEvent } from './meeting-calendar.js';
 import { formatMeetingCode } from './meeting-code.js';
-import { getEndTime, getParticipantIds, isActiveMember } from './meeting-rules.js';
+import { getEndTime, getParticipantIds } from './meeting-rules.js';
 import type { Meeting } from './meetings.schemas.js';
 
 function getMeetingDetails(meeting: Meeting, host: User): MeetingDetails {

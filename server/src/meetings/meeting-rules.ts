@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/clock.js';
 import { ApiError } from '../errors/api-error.js';
-import type { User } from '../users/users.schemas.js';
 import type { Meeting } from './meetings.schemas.js';
 
 export const REMINDER_LEAD_MS = 10 * MINUTE_MS;
@@ -16,10 +15,6 @@ export function getEndTime({ startAt, durationMin }: Pick<Meeting, 'startAt' | '
 
 export function getParticipantIds({ hostId, inviteeIds }: Meeting): string[] {
   return [hostId, ...inviteeIds];
-}
-
-export function isActiveMember({ active, roles }: User): boolean {
-  return active && roles.includes('member');
 }
 
 export function assertValidStart(startAt: string, now: Date): void {

@@ -1,17 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { z } from 'zod';
 import type { Caller } from '../access/caller.js';
 import { Clock } from '../common/clock.js';
-import { timestampSchema, uuidSchema } from '../common/common.schemas.js';
-import { createPage, decodeCursor } from '../common/pagination.js';
+import { createPage, decodeCursor, timeSortKeySchema } from '../common/pagination.js';
 import { Database, type Queryable, type Transaction } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { UsersRepository } from '../users/users.repository.js';
+import { isActiveMember } from '../users/users.schemas.js';
 import { generateMeetingCode } from './meeting-code.js';
 import { MeetingMailService } from './meeting-mail.service.js';
 import { MeetingReminderService } from './meeting-reminder.service.js';
-import { assertMeetingOpen, assertValidStart, getParticipantIds, isActiveMember } from './meeting-rules.js';
+import { assertMeetingOpen, assertValidStart, getParticipantIds } from './meeting-rules.js';
 import { MeetingsRepository } from './meetings.repository.js';
 import type {
   Meeting,
@@ -20,8 +19,6 @@ import type {
   MeetingListQuery,
   UpdateMeetingRequest,
 } from './meetings.schemas.js';
-
-const sortKeySchema = z.tuple([timestampSchema, uuidSchema]);
 
 /** Returns the distinct `ids` that are not in `excludedIds`. */
 function excludeIds(ids: string[], excludedIds: string[]): string[] {
@@ -48,7 +45,7 @@ export class MeetingsService {
   ) {}
 
   async listUpcomingMeetings(userId: string, { cursor, limit }: MeetingListQuery): Promise<MeetingList> {
-    const after = decodeCursor(cursor, sortKeySchema);
+    const after = decodeCursor(cursor, timeSortKeySchema);
     const meetings = await this.repository.findUpcoming(userId, this.clock.now(), after, limit + 1);
     return createPage(meetings, limit, ({ startAt, id }) => [startAt, id]);
   }

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { z } from 'zod';
+import { RING_TIMEOUT_MS } from '../calls/call-state-machine.js';
 import { Clock, DAY_MS, MINUTE_MS, SECOND_MS } from '../common/clock.js';
 import { uuidSchema } from '../common/common.schemas.js';
 import { Database, type Queryable } from '../database/database.js';
@@ -24,7 +25,7 @@ const DEFAULT_PRIORITY = 1;
 const TIME_TO_LIVE_MS: Record<PushNotification['kind'], number> = {
   message: DAY_MS,
   mention: DAY_MS,
-  incomingCall: 45 * SECOND_MS,
+  incomingCall: RING_TIMEOUT_MS,
   missedCall: DAY_MS,
   ringEnded: MINUTE_MS,
   meetingReminder: 30 * MINUTE_MS,
