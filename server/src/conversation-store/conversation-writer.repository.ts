@@ -87,11 +87,20 @@ export class ConversationWriterRepository {
     // Unlike DO NOTHING, DO UPDATE returns the row that a concurrent transaction has just committed.
     const { id } = await transaction.queryOne<{ id: string }>(
       `INSERT INTO conversations
-         (org_id, created_by, type, title, owner_id, direct_member_ids, created_at, last_message_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $7)
+         (org_id, created_by, type, title, owner_id, direct_member_ids, created_at, last_message_at, title_search_vector)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $7, array_to_tsvector($8))
        ON CONFLICT (direct_member_ids) DO UPDATE SET type = excluded.type
        RETURNING id`,
-      [orgId, createdBy, type, title, ownerId, directMemberIds?.toSorted(), createdAt],
+      [
+        orgId,
+        createdBy,
+        type,
+        title,
+        ownerId,
+        directMemberIds?.toSorted(),
+        createdAt,
+        getIndexTokens(title ?? ''),
+      ],
     );
     return id;
   }
