@@ -87,6 +87,7 @@ export class OutboxRepository {
 
   private async storeEntry(entry: OutboxEntry): Promise<void> {
     if (this.isStorable(entry)) await this.storedEntries.set(entry.clientId, entry);
+    else await this.storedEntries.remove(entry.clientId);
   }
 
   /** A key that remains causes only a resend, which the server de-duplicates. */

@@ -71,6 +71,11 @@ export function needsUpload({ attachment }: OutboxEntry): boolean {
   return attachment !== null && attachment.id === undefined;
 }
 
+/** Returns whether a failed entry's upload may be gone: the server deletes one that stays unsent for two days. */
+export function mayHaveExpiredUpload({ errorCode }: OutboxEntry): boolean {
+  return errorCode === null || errorCode === 'not_found';
+}
+
 export function isUnsent(entry: OutboxEntry): boolean {
   return entry.confirmedSequence === null;
 }

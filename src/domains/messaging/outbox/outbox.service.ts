@@ -13,6 +13,7 @@ import {
   getNextTimestamp,
   isEntryObsolete,
   isUnsent,
+  mayHaveExpiredUpload,
   type OutboxEntry,
   type OutgoingMessage,
 } from './outbox.rules';
@@ -82,9 +83,19 @@ export class OutboxService {
   }
 
   /** Moves a failed entry to the end of the sending order. It keeps its `clientId`, in case the server has it. */
-  retryMessage(clientId: string): Promise<void> {
-    const createdAt = getNextTimestamp(this.store.getState().outbox, Date.now());
-    return this.repository.updateEntry(clientId, { state: 'pending', errorCode: null, createdAt });
+  async retryMessage(clientId: string): Promise<void> {
+    const { outbox } = this.store.getState();
+    const entry = outbox.find((candidate) => candidate.clientId === clientId);
+    if (entry?.state !== 'failed') return;
+    const { attachment } = entry;
+    const repeatsUpload =
+      attachment !== null && mayHaveExpiredUpload(entry) && this.uploader.canUpload(clientId, attachment);
+    await this.repository.updateEntry(clientId, {
+      state: 'pending',
+      errorCode: null,
+      createdAt: getNextTimestamp(outbox, Date.now()),
+      attachment: repeatsUpload ? { ...attachment, id: undefined } : attachment,
+    });
   }
 
   /** Keeps the message from being sent until the returned function is called. */

@@ -1,8 +1,10 @@
 import { buildApiError } from '@test/account.builders';
 import { buildLocalFile } from '@test/fake-files';
 import { advanceTime, flushPromises, PEER_ID, setUpOpenChat, startDevice } from '@test/messaging/test-device';
+import { addDays } from 'date-fns/addDays';
 
 import { NetworkError } from '@/infrastructure/api/api.errors';
+import type { ErrorCode } from '@/infrastructure/api/api.generated';
 
 import type { OutgoingFile } from '../attachments/attachment.rules';
 
@@ -18,9 +20,15 @@ async function setUpUploads() {
     return clientId;
   }
 
+  function rejectNextSend(code: ErrorCode) {
+    jest.spyOn(backend, 'sendMessage').mockImplementationOnce(() => {
+      throw buildApiError(code);
+    });
+  }
+
   const getSentLabels = () =>
     backend.listMessages(PEER_ID, chatId).map(({ attachment, body }) => attachment?.fileName ?? body);
-  return { ...chat, fileStore: device.dependencies.fileStore, sendFile, getSentLabels };
+  return { ...chat, fileStore: device.dependencies.fileStore, sendFile, rejectNextSend, getSentLabels };
 }
 
 it('sends a file after uploading it, then removes the local copy', async () => {
@@ -91,6 +99,71 @@ it('keeps the file of a refused upload for a retry', async () => {
   await flushPromises();
 
   expect(getSentLabels()).toEqual(['Term sheet.pdf']);
+});
+
+it('asks for a new link once when the upload link has expired', async () => {
+  const { fileStore, sendFile, getSentLabels } = await setUpUploads();
+  fileStore.uploadFile.mockRejectedValueOnce(buildApiError('link_invalid'));
+
+  await sendFile();
+
+  expect(new Set(fileStore.uploadFile.mock.calls.map(([, url]) => url)).size).toBe(2);
+  expect(getSentLabels()).toEqual(['Term sheet.pdf']);
+});
+
+it('fails an entry whose second upload link is refused too', async () => {
+  const { device, fileStore, sendFile } = await setUpUploads();
+  fileStore.uploadFile.mockRejectedValue(buildApiError('link_invalid'));
+
+  await sendFile();
+
+  expect(fileStore.uploadFile).toHaveBeenCalledTimes(2);
+  expect(device.getState().outbox).toMatchObject([{ state: 'failed' }]);
+});
+
+describe('a retry of an uploaded file', () => {
+  it.each([
+    ['repeats the upload', 'not_found', 2],
+    ['reuses the upload', 'member_unavailable', 1],
+  ] as const)('%s after %s', async (_description, code, expectedUploadCount) => {
+    const { device, fileStore, sendFile, rejectNextSend, getSentLabels } = await setUpUploads();
+    rejectNextSend(code);
+    const clientId = await sendFile();
+
+    await device.client.outbox.retryMessage(clientId);
+    await flushPromises();
+
+    expect(fileStore.uploadFile).toHaveBeenCalledTimes(expectedUploadCount);
+    expect(getSentLabels()).toEqual(['Term sheet.pdf']);
+  });
+
+  it('repeats the upload after a timeout', async () => {
+    const { device, fileStore, sendFile, rejectNextSend, getSentLabels } = await setUpUploads();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    rejectNextSend('service_unavailable');
+    const clientId = await sendFile();
+    jest.setSystemTime(addDays(Date.now(), 3));
+    await advanceTime(2000);
+
+    await device.client.outbox.retryMessage(clientId);
+    await flushPromises();
+
+    expect(fileStore.uploadFile).toHaveBeenCalledTimes(2);
+    expect(getSentLabels()).toEqual(['Term sheet.pdf']);
+  });
+
+  it('stays one entry when a browser reloads the outbox during the upload', async () => {
+    const { device, fileStore, sendFile, rejectNextSend } = await setUpUploads();
+    fileStore.pendingFiles.isPersistent = false;
+    rejectNextSend('not_found');
+    const clientId = await sendFile();
+    fileStore.pauseNextUpload();
+    await device.client.outbox.retryMessage(clientId);
+
+    await device.client.outbox.flushEntries();
+
+    expect(device.getState().outbox).toMatchObject([{ clientId, state: 'pending' }]);
+  });
 });
 
 it('sends a pending file after a restart', async () => {

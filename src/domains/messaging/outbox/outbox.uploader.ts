@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { runTransfer } from '@/domains/plugins/transfer.service';
+import { hasErrorCode } from '@/infrastructure/api/api.errors';
 import { splitFileName } from '@/infrastructure/files/file-format.utils';
 
 import type { MessageFile, OutgoingFile } from '../attachments/attachment.rules';
@@ -9,6 +10,12 @@ import { omitKeys } from '../record.utils';
 import type { OutboxRepository } from './outbox.repository';
 import { needsUpload, type OutboxEntry } from './outbox.rules';
 import type { OutboxStage } from './outbox.scheduler';
+
+/** Resolves with the attachment's id, or with undefined when it was cancelled. */
+type CreateAttachment = (
+  signal: AbortSignal,
+  onProgress: (fraction: number) => void,
+) => Promise<string | undefined>;
 
 /** The content keeps its extension, from which the iOS players take a local file's format. */
 function getFileKeys(clientId: string, fileName: string): { content: string; poster: string } {
@@ -50,6 +57,11 @@ export class OutboxUploader implements OutboxStage {
     return { ...file, localUri, localThumbnailUri };
   }
 
+  /** Returns false for a forward, and in a browser tab that does not have the file. */
+  canUpload(clientId: string, file: MessageFile): boolean {
+    return file.remoteSource !== undefined || this.locateFile(clientId, file).localUri !== undefined;
+  }
+
   abortUploads(): void {
     this.abortControllers.forEach((controller) => controller.abort());
   }
@@ -76,7 +88,7 @@ export class OutboxUploader implements OutboxStage {
       return this.repository.updateEntry(clientId, { state: 'failed', errorCode: 'not_found' });
 
     const { localUri } = file;
-    return this.runUpload(clientId, attachment, async (signal, onProgress) => {
+    const uploadLocalFile: CreateAttachment = async (signal, onProgress) => {
       const upload = await api.post('/attachments', { body: { conversationId, ...attachment }, signal });
       if (upload.thumbnailUploadUrl !== null && file.localThumbnailUri !== undefined)
         await fileStore.uploadFile(file.localThumbnailUri, api.resolveUrl(upload.thumbnailUploadUrl), {
@@ -87,17 +99,20 @@ export class OutboxUploader implements OutboxStage {
         onProgress: ({ transferredBytes }) => onProgress(transferredBytes / file.sizeBytes),
       });
       return upload.id;
-    });
+    };
+    return this.runUpload(clientId, attachment, (signal, onProgress) =>
+      uploadLocalFile(signal, onProgress).catch((error: unknown) => {
+        // The links expire while the app is suspended, or while iOS waits for a connection.
+        if (!hasErrorCode(error, 'link_invalid')) throw error;
+        return uploadLocalFile(signal, onProgress);
+      }),
+    );
   }
 
-  /** `createAttachment` resolves with the attachment's id, or with undefined when it was cancelled. */
   private async runUpload(
     clientId: string,
     attachment: MessageFile,
-    createAttachment: (
-      signal: AbortSignal,
-      onProgress: (fraction: number) => void,
-    ) => Promise<string | undefined>,
+    createAttachment: CreateAttachment,
   ): Promise<void> {
     const controller = new AbortController();
     const { signal } = controller;
