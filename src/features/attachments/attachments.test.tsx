@@ -56,6 +56,14 @@ it('shows the progress of an upload and removes its bubble when it is cancelled'
   expect(fileStore.getPendingUris()).toEqual([]);
 });
 
+it('shows the name of a video that has no poster', async () => {
+  const { backend, groupId } = await openGroup();
+
+  backend.sendFile(jonas.id, groupId, { kind: 'video', fileName: 'Site tour.mp4', thumbhash: null });
+
+  expect(await screen.findByText('Site tour.mp4')).toBeOnTheScreen();
+});
+
 it('opens a received document through a signed link', async () => {
   const { fileStore } = await openGroup();
 
@@ -66,6 +74,62 @@ it('opens a received document through a signed link', async () => {
     action: 'open',
     fileName: 'SPA redline v7.pdf',
     url: expect.stringContaining('/files/attachment-1/content?token='),
+  });
+});
+
+it('shows a spinner while the picker exports a video', async () => {
+  const { filePicker } = await openGroup();
+  filePicker.pickMedia.mockReturnValueOnce(new Promise(() => {}));
+
+  await selectAttachOption('Photo or video');
+
+  expect(await screen.findByLabelText(/^Loading/)).toBeOnTheScreen();
+});
+
+it('names the chosen files that keep their location tags', async () => {
+  const { filePicker, mediaProcessor } = await openGroup();
+  mediaProcessor.convertToJpeg.mockRejectedValueOnce(new Error('image cannot be decoded'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  filePicker.pickMedia.mockResolvedValueOnce([
+    buildLocalFile({ fileName: 'a.heic', mime: 'image/heic' }),
+    buildLocalFile({ fileName: 'b.png', mime: 'image/png' }),
+    buildLocalFile({ fileName: 'c.mp4', mime: 'video/mp4' }),
+  ]);
+
+  await selectAttachOption('Photo or video');
+
+  expect(await screen.findByText('a.heic, c.mp4 can reveal where they were taken.')).toBeOnTheScreen();
+});
+
+describe("a download from the message's actions", () => {
+  async function startDownload() {
+    const { fileStore } = await openGroup();
+    fileStore.saveDownload.mockImplementationOnce(
+      (_download, { signal, onProgress }) =>
+        new Promise((_resolve, reject) => {
+          signal.addEventListener('abort', reject);
+          onProgress?.({ transferredBytes: 1, totalBytes: 4 });
+        }),
+    );
+    await userEvent.press(screen.getByLabelText('Message actions'));
+    await userEvent.press(await screen.findByText('Share'));
+    await waitUntil(() => fileStore.saveDownload.mock.calls.length > 0);
+    return fileStore.saveDownload.mock.lastCall![1].signal;
+  }
+
+  it('shows its progress', async () => {
+    await startDownload();
+
+    expect(screen.getByLabelText('Progress')).toHaveAccessibilityValue({ now: 25 });
+  });
+
+  it.each(['Cancel download', 'Dismiss'])('ends with its sheet on "%s"', async (label) => {
+    const signal = await startDownload();
+
+    await userEvent.press(screen.getByLabelText(label, { includeHiddenElements: true }));
+
+    await waitUntil(() => screen.queryByText('Forward') === null);
+    expect(signal.aborted).toBe(true);
   });
 });
 

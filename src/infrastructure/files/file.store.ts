@@ -1,46 +1,26 @@
-import { attempt } from 'es-toolkit/util';
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
-import { startActivityAsync } from 'expo-intent-launcher';
-import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { type Directory, File, Paths } from 'expo-file-system';
 
-import { logBackgroundError } from '@/infrastructure/logging/error.logger';
-
-import { BINARY_MIME } from './file-format.utils';
-import type { Download, FileStore, PendingFileStore } from './files.types';
+import { createCacheDirectory, deleteCacheEntries, TEMPORARY_DIRECTORY_NAME } from './cache-directory';
+import { exportFile } from './file.exporter';
+import { BINARY_MIME, getLocalFileName } from './file-format.utils';
+import type { FileStore, PendingFileStore } from './files.types';
 import { assertUploadAccepted, rethrowTransferError } from './upload-response.rules';
 
 const PENDING_DIRECTORY_NAME = 'outbox';
-const FLAG_GRANT_READ_URI_PERMISSION = 1;
+/** The app's own, and those that Expo's modules write their results to. */
+const TEMPORARY_DIRECTORY_NAMES = [
+  TEMPORARY_DIRECTORY_NAME,
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+];
 
-/** The cache directory survives a restart and, unlike the document directory, is in no backup. */
-function createCacheDirectory(...names: string[]): Directory {
-  const directory = new Directory(Paths.cache, ...names);
-  directory.create({ idempotent: true, intermediates: true });
-  return directory;
-}
+/** Kept until the next download ends, because the receiving app can read it after `exportFile` has resolved. */
+let lastDownloadDirectory: Directory | null = null;
 
-function deleteIfPresent(file: File): void {
-  if (file.exists) file.delete();
-}
-
-function rethrowUnlessCancelled(error: unknown): null {
-  if (error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED') return null;
-  throw error;
-}
-
-async function exportFile(file: File, { action, mime }: Download): Promise<void> {
-  const shareFile = (): Promise<void> => shareAsync(file.uri, { mimeType: mime });
-  if (Platform.OS === 'ios' || action === 'share') return shareFile();
-  if (action === 'save') {
-    const directory = await Directory.pickDirectoryAsync().catch(rethrowUnlessCancelled);
-    if (directory) await file.copy(directory);
-    return;
-  }
-  const intent = { data: file.contentUri, type: mime, flags: FLAG_GRANT_READ_URI_PERMISSION };
-  // The intent fails when no installed app can show the type.
-  await startActivityAsync('android.intent.action.VIEW', intent).catch(shareFile);
+function deleteIfPresent(entry: File | Directory | null): void {
+  if (entry?.exists) entry.delete();
 }
 
 /** Keyed by name, because iOS moves the app's directories when it updates the app. */
@@ -74,24 +54,26 @@ export const fileStore: FileStore = {
 
   async saveDownload(download, { signal, onProgress }) {
     // A directory for each download lets the file keep its name.
-    const directory = createCacheDirectory('downloads', randomUUID());
-    const file = await File.downloadFileAsync(download.url, new File(directory, download.fileName), {
-      signal,
-      onProgress: ({ bytesWritten, totalBytes }) =>
-        onProgress?.({ transferredBytes: bytesWritten, totalBytes: totalBytes > 0 ? totalBytes : null }),
-    }).catch(() => {
-      directory.delete();
-      return rethrowTransferError();
-    });
-    await exportFile(file, download);
+    const directory = createCacheDirectory(TEMPORARY_DIRECTORY_NAME, randomUUID());
+    const file = new File(directory, getLocalFileName(download.fileName));
+    try {
+      await File.downloadFileAsync(download.url, file, {
+        signal,
+        onProgress: ({ bytesWritten, totalBytes }) =>
+          onProgress?.({ transferredBytes: bytesWritten, totalBytes: totalBytes > 0 ? totalBytes : null }),
+      }).catch(rethrowTransferError);
+      await exportFile(file, download);
+    } catch (error) {
+      deleteIfPresent(directory);
+      throw error;
+    }
+    deleteIfPresent(lastDownloadDirectory);
+    lastDownloadDirectory = directory;
   },
 
+  deleteTemporaryFiles: () => deleteCacheEntries((name) => TEMPORARY_DIRECTORY_NAMES.includes(name)),
+
   async deleteFiles({ keepsPendingFiles }) {
-    for (const entry of Paths.cache.list()) {
-      if (keepsPendingFiles && entry.name === PENDING_DIRECTORY_NAME) continue;
-      // The system keeps entries here that the app may not delete.
-      const [error] = attempt(() => entry.delete());
-      if (error) logBackgroundError(error);
-    }
+    deleteCacheEntries((name) => !keepsPendingFiles || name !== PENDING_DIRECTORY_NAME);
   },
 };

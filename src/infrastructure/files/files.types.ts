@@ -51,6 +51,8 @@ export interface FileStore {
   /** Rejects with ApiError or NetworkError. */
   uploadFile(uri: string, url: string, options: TransferOptions): Promise<void>;
   saveDownload(download: Download, options: TransferOptions): Promise<void>;
+  /** Deletes the picked, captured and downloaded files of earlier runs. Absent in a browser, which keeps none. */
+  deleteTemporaryFiles?(): void;
   /** Deletes every file that the app has stored. */
   deleteFiles(options: { keepsPendingFiles: boolean }): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
@@ -8,10 +8,13 @@ import type { Download, TransferProgress } from './files.types';
 interface DownloadRequest extends Pick<Download, 'fileName' | 'mime'>, Partial<Pick<Download, 'action'>> {
   /** Returns a new signed link. */
   getUrl: () => Promise<string>;
+  /** Called when the download has succeeded, failed or been cancelled. */
+  onEnd?: () => void;
 }
 
 export interface DownloadState {
   start: (request: DownloadRequest) => void;
+  /** Keeps its identity across renders. */
   cancel: () => void;
   /** Null while no download is running. */
   progress: TransferProgress | null;
@@ -26,7 +29,7 @@ export function useDownload(): DownloadState {
   const [progress, setProgress] = useState<TransferProgress | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
-  const download = useAction(async ({ getUrl, fileName, mime, action = 'share' }: DownloadRequest) => {
+  const download = useAction(async ({ getUrl, fileName, mime, action = 'share', onEnd }: DownloadRequest) => {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     setProgress({ transferredBytes: 0, totalBytes: null });
@@ -41,8 +44,11 @@ export function useDownload(): DownloadState {
       throw error;
     } finally {
       setProgress(null);
+      onEnd?.();
     }
   });
 
-  return { start: download.run, cancel: () => abortControllerRef.current?.abort(), progress, hasFailed };
+  const cancel = useCallback(() => abortControllerRef.current?.abort(), []);
+
+  return { start: download.run, cancel, progress, hasFailed };
 }

@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type {
   Attachment,
   AttachmentKind,
@@ -10,6 +12,8 @@ export const MEGABYTE_BYTES = 1024 * 1024;
 
 /** A resized photo and a ten-minute voice note stay far below the server's limits for their kinds. */
 export const MAX_SIZE_MEGABYTES = { video: 200, document: 100 } as const;
+
+export type RefusalReason = keyof typeof MAX_SIZE_MEGABYTES | 'empty';
 
 type MediaDetails = Pick<Attachment, 'durationMs' | 'width' | 'height' | 'waveform'>;
 
@@ -36,4 +40,19 @@ export interface MessageFile
 
 export function isVisualMedia({ kind }: { kind: string }): boolean {
   return kind === 'image' || kind === 'video';
+}
+
+/** Returns undefined for a file that can be attached. */
+export function findRefusalReason({
+  kind,
+  sizeBytes,
+}: Pick<Attachment, 'kind' | 'sizeBytes'>): RefusalReason | undefined {
+  if (sizeBytes === 0) return 'empty';
+  const limitedKind = kind === 'video' ? kind : 'document';
+  return sizeBytes > MAX_SIZE_MEGABYTES[limitedKind] * MEGABYTE_BYTES ? limitedKind : undefined;
+}
+
+export function getRefusalMessage(t: TFunction, reason: RefusalReason): string {
+  if (reason === 'empty') return t('attachments.refusal.empty');
+  return t(`attachments.refusal.${reason}`, { limit: MAX_SIZE_MEGABYTES[reason] });
 }

@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
+import { ModalWindow } from '@/components/ui/modal-window';
 
 interface FullScreenModalProps {
   title: string;
@@ -27,37 +27,28 @@ export function FullScreenModal({
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalWindow title={title} isOpaque onDismiss={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView>
-        <View
-          className="flex-1 bg-scrim"
-          style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
-        >
-          <View className="min-h-14 flex-row items-center gap-1 px-2">
-            <IconButton icon="close" iconColor="on-primary" label={t('common.close')} onPress={onClose} />
-            <View className="flex-1">
-              <AppText role="heading" weight="semibold" color="on-primary" numberOfLines={1}>
-                {title}
+      <View
+        className="flex-1"
+        style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+      >
+        <View className="min-h-14 flex-row items-center gap-1 px-2">
+          <IconButton icon="close" iconColor="on-primary" label={t('common.close')} onPress={onClose} />
+          <View className="flex-1">
+            <AppText role="heading" weight="semibold" color="on-primary" numberOfLines={1}>
+              {title}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="caption" color="on-primary-muted" numberOfLines={1}>
+                {subtitle}
               </AppText>
-              {subtitle !== undefined && (
-                <AppText variant="caption" color="on-primary-muted" numberOfLines={1}>
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
-            {actions}
+            )}
           </View>
-          {children}
+          {actions}
         </View>
-      </GestureHandlerRootView>
-    </Modal>
+        {children}
+      </View>
+    </ModalWindow>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import type { MessageFile } from '@/domains/messaging/attachments/attachment.rules';
 import { useAttachmentUrl } from '@/domains/messaging/attachments/use-attachment-url.hook';
@@ -22,6 +23,7 @@ export function MediaThumbnail({ file, onPress }: MediaThumbnailProps): ReactEle
     isEnabled: Boolean(file.thumbhash),
   });
   const isVideo = file.kind === 'video';
+  const hasThumbnail = Boolean(file.thumbhash) || file.localThumbnailUri !== undefined;
   return (
     <Pressable
       role="button"
@@ -33,6 +35,16 @@ export function MediaThumbnail({ file, onPress }: MediaThumbnailProps): ReactEle
       {!isVideo && <Icon name="image-outline" size={32} />}
       <AttachmentImage url={url} thumbhash={file.thumbhash} onError={handleLoadError} />
       {isVideo && <VideoBadge durationMs={file.durationMs} />}
+      {isVideo && !hasThumbnail && (
+        <AppText
+          variant="caption"
+          weight="medium"
+          numberOfLines={2}
+          className="absolute end-2 start-11 top-1.5"
+        >
+          {file.fileName}
+        </AppText>
+      )}
     </Pressable>
   );
 }

@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { type CameraOutput, type Recorder, usePhotoOutput, useVideoOutput } from 'react-native-vision-camera';
 
 import { MAX_SIZE_MEGABYTES, MEGABYTE_BYTES } from '@/domains/messaging/attachments/attachment.rules';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
+import { createTemporaryPath } from '@/infrastructure/files/cache-directory';
 import type { LocalFile } from '@/infrastructure/files/files.types';
+import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 
 /** About five minutes fit the size limit. */
 const VIDEO_BITS_PER_SECOND = 5_000_000;
@@ -46,7 +48,17 @@ export function useCameraCapture({ mode, usesFlash, hasAudio, onCaptured }: Capt
     targetBitRate: VIDEO_BITS_PER_SECOND,
   });
   const recorderRef = useRef<Recorder>(null);
+  const isMountedRef = useRef(false);
   const [recordedMs, setRecordedMs] = useState<number | null>(null);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      // `cancelRecording` calls neither callback of `startRecording`, so `recordVideo` would never settle.
+      if (recorderRef.current?.isRecording) recorderRef.current.stopRecording().catch(logBackgroundError);
+    };
+  }, []);
 
   async function takePhoto(): Promise<string> {
     const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: usesFlash ? 'on' : 'off' }, {});
@@ -56,7 +68,11 @@ export function useCameraCapture({ mode, usesFlash, hasAudio, onCaptured }: Capt
   async function recordVideo(): Promise<string> {
     // iPhones default to HEVC, which not every browser plays.
     if (Platform.OS === 'ios') await videoOutput.setOutputSettings({ codec: 'h264' });
-    const recorder = await videoOutput.createRecorder({ maxFileSize: MAX_RECORDING_SIZE_BYTES });
+    const recorder = await videoOutput.createRecorder({
+      // The default on iOS is outside the cache directory, where sign-out would not delete it.
+      filePath: createTemporaryPath(FORMATS.video.extension),
+      maxFileSize: MAX_RECORDING_SIZE_BYTES,
+    });
     recorderRef.current = recorder;
     const timer = setInterval(() => setRecordedMs(recorder.recordedDuration * 1000), TIMER_INTERVAL_MS);
     try {
@@ -76,7 +92,10 @@ export function useCameraCapture({ mode, usesFlash, hasAudio, onCaptured }: Capt
     return { uri, fileName, mime, sizeBytes: await fileStore.getSize(uri) };
   }
 
-  const capture = useMutation({ mutationFn: captureFile });
+  const capture = useMutation({
+    mutationFn: captureFile,
+    onSuccess: (file) => (isMountedRef.current ? onCaptured(file) : fileStore.releaseFile(file.uri)),
+  });
   const recordingStop = useMutation({ mutationFn: async () => recorderRef.current?.stopRecording() });
 
   return {
@@ -84,8 +103,7 @@ export function useCameraCapture({ mode, usesFlash, hasAudio, onCaptured }: Capt
     recordedMs,
     isCapturing: capture.isPending,
     hasFailed: capture.isError || recordingStop.isError,
-    // A callback given to `mutate` does not run after the camera has been closed.
-    startCapture: () => capture.mutate(undefined, { onSuccess: (file) => onCaptured(file) }),
+    startCapture: () => capture.mutate(),
     stopRecording: () => recordingStop.mutate(),
   };
 }

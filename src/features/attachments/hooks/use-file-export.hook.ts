@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -20,11 +21,12 @@ interface FileExportState {
   hasFailed: boolean;
 }
 
-/** The ways to take an attachment out of the app. */
-export function useFileExport(attachment: Attachment | null): FileExportState {
+/** The ways to take an attachment out of the app. Unmounting cancels a running download. */
+export function useFileExport(attachment: Attachment | null, onEnd?: () => void): FileExportState {
   const { t } = useTranslation();
   const { api } = useSession();
   const download = useDownload();
+  useEffect(() => download.cancel, [download.cancel]);
   const actions =
     attachment === null
       ? []
@@ -32,7 +34,12 @@ export function useFileExport(attachment: Attachment | null): FileExportState {
           icon,
           label: t(labelKey),
           run: () =>
-            download.start({ ...attachment, action, getUrl: () => fetchAttachmentUrl(api, attachment.id) }),
+            download.start({
+              ...attachment,
+              action,
+              onEnd,
+              getUrl: () => fetchAttachmentUrl(api, attachment.id),
+            }),
         }));
   return { actions, transfer: describeDownload(t, download), hasFailed: download.hasFailed };
 }

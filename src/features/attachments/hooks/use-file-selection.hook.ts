@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/toast.provider';
-import { MAX_SIZE_MEGABYTES, type OutgoingFile } from '@/domains/messaging/attachments/attachment.rules';
+import { getRefusalMessage, type OutgoingFile } from '@/domains/messaging/attachments/attachment.rules';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import type { LocalFile } from '@/infrastructure/files/files.types';
@@ -41,10 +41,7 @@ export function useFileSelection(): FileSelectionState {
   const [selection, setSelection] = useState<FileSelection | null>(null);
 
   function describeRefusal({ fileName, reason }: RefusedFile, includesName: boolean): string {
-    const text =
-      reason === 'empty'
-        ? t('attachments.refusal.empty')
-        : t(`attachments.refusal.${reason}`, { limit: MAX_SIZE_MEGABYTES[reason] });
+    const text = getRefusalMessage(t, reason);
     return includesName ? t('attachments.refusal.withName', { fileName, reason: text }) : text;
   }
 

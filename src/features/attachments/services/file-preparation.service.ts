@@ -1,8 +1,9 @@
 import {
-  MAX_SIZE_MEGABYTES,
-  MEGABYTE_BYTES,
+  findRefusalReason,
   type OutgoingFile,
+  type RefusalReason,
 } from '@/domains/messaging/attachments/attachment.rules';
+import type { AttachmentKind } from '@/infrastructure/api/api.generated';
 import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
 import { splitFileName } from '@/infrastructure/files/file-format.utils';
 import type { JpegOptions, LocalFile } from '@/infrastructure/files/files.types';
@@ -16,14 +17,14 @@ const PHOTO_MIME_PATTERN = /^image\/(avif|bmp|heic|heif|jpeg|png|webp)$/;
 type PreparationDependencies = Pick<AppDependencies, 'fileStore' | 'mediaProcessor'>;
 
 export interface RefusedFile extends LocalFile {
-  reason: keyof typeof MAX_SIZE_MEGABYTES | 'empty';
+  reason: RefusalReason;
 }
 
 export type PreparedFile = OutgoingFile | RefusedFile;
 
-function findRefusal(file: LocalFile, kind: keyof typeof MAX_SIZE_MEGABYTES): RefusedFile | null {
-  if (file.sizeBytes === 0) return { ...file, reason: 'empty' };
-  return file.sizeBytes > MAX_SIZE_MEGABYTES[kind] * MEGABYTE_BYTES ? { ...file, reason: kind } : null;
+function findRefusal(file: LocalFile, kind: AttachmentKind): RefusedFile | undefined {
+  const reason = findRefusalReason({ ...file, kind });
+  return reason && { ...file, reason };
 }
 
 async function preparePhoto(
@@ -74,4 +75,9 @@ export async function prepareMedia(
     logBackgroundError(error);
     return prepareDocument(file);
   });
+}
+
+/** Returns whether `file` is a video or an unconverted picture, which is sent with any GPS tags that it has. */
+export function keepsMetadata({ kind, mime }: OutgoingFile): boolean {
+  return kind === 'video' || (kind === 'document' && mime.startsWith('image/'));
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, Keyboard, View } from 'react-native';
+import { type GestureResponderEvent, Keyboard, Platform, ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { type AnchorPoint, getAnchorPoint } from '@/components/ui/sheet/popover-panel';
@@ -46,6 +46,9 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
     selectFiles({ source, files });
   });
 
+  // A phone's picker copies and transcodes after it has closed. A browser's returns the focus to the button.
+  const isBusy = isPreparing || (pickFiles.isRunning && Platform.OS !== 'web');
+
   function openMenu(event: GestureResponderEvent): void {
     Keyboard.dismiss();
     setMenu({ anchor: getAnchorPoint(event) });
@@ -58,7 +61,7 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
 
   return (
     <>
-      {isPreparing ? (
+      {isBusy ? (
         <View className="h-11 w-11 items-center justify-center rounded-full bg-accent-tint">
           <Spinner />
         </View>
@@ -67,29 +70,31 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
       )}
       {menu !== null && (
         <Sheet title={t('attachments.attach')} anchor={menu.anchor} onClosed={() => setMenu(null)}>
-          <SheetAction
-            icon="images-outline"
-            label={t('attachments.photoOrVideo')}
-            onSelect={() => pickFiles.run('media')}
-          />
-          {IS_CAMERA_OFFERED && (
+          <ScrollView className="grow-0">
             <SheetAction
-              icon="camera-outline"
-              label={t('attachments.camera.title')}
-              onSelect={() => setIsCameraOpen(true)}
+              icon="images-outline"
+              label={t('attachments.photoOrVideo')}
+              onSelect={() => pickFiles.run('media')}
             />
-          )}
-          <SheetAction
-            icon="document-text-outline"
-            label={t('attachments.kinds.document')}
-            onSelect={() => pickFiles.run('document')}
-          />
-          <SheetAction
-            icon="location-outline"
-            label={t('attachments.kinds.location')}
-            onSelect={() => navigation.navigate('LocationPicker', { conversationId })}
-          />
-          <AttachActions onSelect={setOpenProvider} />
+            {IS_CAMERA_OFFERED && (
+              <SheetAction
+                icon="camera-outline"
+                label={t('attachments.camera.title')}
+                onSelect={() => setIsCameraOpen(true)}
+              />
+            )}
+            <SheetAction
+              icon="document-text-outline"
+              label={t('attachments.kinds.document')}
+              onSelect={() => pickFiles.run('document')}
+            />
+            <SheetAction
+              icon="location-outline"
+              label={t('attachments.kinds.location')}
+              onSelect={() => navigation.navigate('LocationPicker', { conversationId })}
+            />
+            <AttachActions onSelect={setOpenProvider} />
+          </ScrollView>
         </Sheet>
       )}
       {openProvider === 'mail' && (

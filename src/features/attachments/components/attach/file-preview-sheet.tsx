@@ -8,6 +8,7 @@ import { SheetAction } from '@/components/ui/sheet/sheet-action';
 import type { OutgoingFile } from '@/domains/messaging/attachments/attachment.rules';
 
 import type { FileSelection } from '../../hooks/use-file-selection.hook';
+import { keepsMetadata } from '../../services/file-preparation.service';
 import { SelectedFile } from './selected-file';
 
 interface FilePreviewSheetProps {
@@ -26,12 +27,26 @@ export function FilePreviewSheet({
 }: FilePreviewSheetProps): ReactElement {
   const { t } = useTranslation();
   const { source, files, refusals } = selection;
+  const namesWithMetadata =
+    source === 'media' ? files.filter(keepsMetadata).map((file) => file.fileName) : [];
   return (
     <Sheet title={t('attachments.preview.title', { count: files.length })} onClosed={() => onDiscard(files)}>
       <ScrollView keyboardShouldPersistTaps="handled" className="max-h-[420px] shrink grow-0">
         {refusals.length > 0 && (
           <View className="px-4 py-1">
             <InlineAlert message={refusals.join('\n')} />
+          </View>
+        )}
+        {namesWithMetadata.length > 0 && (
+          <View className="px-4 py-1">
+            <InlineAlert
+              tone="warning"
+              icon="location-outline"
+              message={t('attachments.preview.metadata', {
+                count: namesWithMetadata.length,
+                fileNames: namesWithMetadata.join(', '),
+              })}
+            />
           </View>
         )}
         <View className="flex-row flex-wrap px-3">

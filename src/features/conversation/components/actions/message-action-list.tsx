@@ -6,11 +6,10 @@ import { AppText } from '@/components/ui/app-text';
 import { useConfirmation } from '@/components/ui/confirm.provider';
 import { Icon } from '@/components/ui/icon';
 import { SheetAction } from '@/components/ui/sheet/sheet-action';
-import { useToast } from '@/components/ui/toast.provider';
 import { canDeleteMessage, canEditMessage } from '@/domains/messaging/message.rules';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
-import { useFileExport } from '@/features/attachments/hooks/use-file-export.hook';
+import { FileExportActions } from '@/features/attachments/components/file-export-actions';
 import { useExportActions } from '@/features/plugins/hooks/use-export-actions.hook';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
@@ -27,8 +26,6 @@ export function MessageActionList({ message, conversation }: MessageActionListPr
   const { t } = useTranslation();
   const { openSheet, startEdit, startReply } = useThreadActions();
   const { messages, store } = useMessaging();
-  const showToast = useToast();
-  const fileExport = useFileExport(message.attachment);
   const exportActions = useExportActions(message);
   const requestConfirmation = useConfirmation();
   const copyText = useCopyText();
@@ -68,17 +65,7 @@ export function MessageActionList({ message, conversation }: MessageActionListPr
         label={t('conversation.actions.forward')}
         onSelect={() => openSheet({ type: 'forward', message })}
       />
-      {fileExport.actions.map(({ icon, label, run }) => (
-        <SheetAction
-          key={label}
-          icon={icon}
-          label={label}
-          onSelect={() => {
-            showToast(t('attachments.downloading', { fileName: message.attachment?.fileName }));
-            run();
-          }}
-        />
-      ))}
+      {message.attachment !== null && <FileExportActions attachment={message.attachment} />}
       {exportActions.map(({ type, icon, label }) => (
         <SheetAction key={type} icon={icon} label={label} onSelect={() => openSheet({ type, message })} />
       ))}
