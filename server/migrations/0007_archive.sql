@@ -23,7 +23,7 @@ CREATE TABLE archive_folders (
   head_hash bytea NOT NULL DEFAULT decode(repeat('00', 32), 'hex'),
   last_entry_at timestamptz NOT NULL,
   -- The entry_count that the checkpoint job last saw. It selects that job's work and proves nothing.
-  visited_entry_count integer NOT NULL DEFAULT 0,
+  processed_entry_count integer NOT NULL DEFAULT 0,
   last_check jsonb
 ) WITH (fillfactor = 50);
 
@@ -68,7 +68,8 @@ CREATE INDEX archive_entries_time_idx ON archive_entries (folder_id, recorded_at
 CREATE INDEX archive_entries_message_id_idx ON archive_entries (message_id) WHERE action IN ('sent', 'edited');
 CREATE INDEX archive_entries_attachment_id_idx ON archive_entries (attachment_id) WHERE attachment_id IS NOT NULL;
 CREATE INDEX archive_entries_search_idx ON archive_entries USING gin (search_vector);
-CREATE INDEX archive_entries_gap_idx ON archive_entries (folder_id, entry_number) WHERE details ? 'offSince';
+CREATE INDEX archive_entries_gap_idx ON archive_entries (folder_id, entry_number)
+  WHERE details #>> '{systemEvent,type}' = 'archiving_disabled';
 
 CREATE FUNCTION reject_archive_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

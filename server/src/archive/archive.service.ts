@@ -62,7 +62,7 @@ export class ArchiveService {
       decodeCursor(cursor, folderSortKeySchema),
       limit + 1,
     );
-    await this.accessLog.recordRead(actor, null);
+    await this.accessLog.recordRead(actor, null, { query: filter.query });
     return createPage(folders, limit, ({ type, name, id }) => [type === 'direct', name, id]);
   }
 

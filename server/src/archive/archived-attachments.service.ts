@@ -1,12 +1,14 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Caller } from '../access/caller.js';
 import { AttachmentLinksService } from '../attachments/attachment-links.service.js';
+import { AttachmentsRepository } from '../attachments/attachments.repository.js';
 import type { AttachmentLink } from '../attachments/attachments.schemas.js';
 import type { UserActor } from '../audit-log/audit-actor.js';
 import { ApiError } from '../errors/api-error.js';
 import { ArchiveAccessLog } from './archive-access-log.js';
 import { canReadArchive } from './archive-roles.js';
 import { EntriesRepository } from './entries.repository.js';
+import { getEntryFiles, isSameFile } from './entry-file.js';
 
 const READ_POLICY = 'archive';
 
@@ -14,6 +16,7 @@ const READ_POLICY = 'archive';
 export class ArchivedAttachmentsService implements OnModuleInit {
   constructor(
     private readonly accessLog: ArchiveAccessLog,
+    private readonly attachments: AttachmentsRepository,
     private readonly entries: EntriesRepository,
     private readonly links: AttachmentLinksService,
   ) {}
@@ -31,10 +34,11 @@ export class ArchivedAttachmentsService implements OnModuleInit {
   ): Promise<AttachmentLink> {
     const selection = { folderId, fromEntryNumber: entryNumber, throughEntryNumber: entryNumber };
     const [entry] = await this.entries.findFolderEntries(selection, 'ascending', null, 1);
-    if (!entry?.details.attachment) {
-      throw new ApiError('not_found', `entry ${entryNumber} of folder ${folderId} has no attachment`);
+    const [file] = getEntryFiles(entry ? [entry] : []);
+    if (!entry || !file || !isSameFile(file, await this.attachments.findStoredAttachment(file.id))) {
+      throw new ApiError('not_found', `entry ${entryNumber} of folder ${folderId} has no intact attachment`);
     }
-    const { id, fileName } = entry.details.attachment;
+    const { id, fileName } = file;
     await this.accessLog.recordAttachment(actor, { id: folderId, name: entry.folderName }, fileName);
     return this.links.createReadLink(caller, id, 'content', READ_POLICY);
   }

@@ -37,7 +37,8 @@ const LISTED_COLUMNS = `id, ${STORED_COLUMNS},
   (SELECT json_build_object('entryNumber', entry_number, 'senderName', sender_name,
      'text', coalesce(body, details #>> '{attachment,fileName}', details #>> '{location,placeLabel}'))
    FROM archive_entries target
-   WHERE action IN ('sent', 'edited') AND entry_number < archive_entries.entry_number
+   WHERE action IN ('sent', 'edited') AND folder_id = archive_entries.folder_id
+     AND entry_number BETWEEN 1 AND archive_entries.entry_number - 1
      AND message_id = CASE archive_entries.action
        WHEN 'sent' THEN (archive_entries.details ->> 'replyToId')::uuid ELSE archive_entries.message_id END
    ORDER BY entry_number DESC LIMIT 1) AS target`;
@@ -89,16 +90,37 @@ export class EntriesRepository {
     );
   }
 
+  findBatch(selection: EntrySelection & { folderId: string }): Promise<StoredEntry[]> {
+    return this.database.query(
+      `SELECT ${STORED_COLUMNS} FROM archive_entries
+       WHERE ${SELECTION} ORDER BY entry_number ${formatOpaqueLimit('$9')}`,
+      [...getSelectionValues(selection), BATCH_SIZE],
+    );
+  }
+
+  async findEntryNumbers(selection: EntrySelection): Promise<Set<number>> {
+    const { numbers } = await this.database.queryOne<{ numbers: number[] }>(
+      `SELECT ARRAY(SELECT entry_number FROM archive_entries WHERE ${SELECTION}) AS numbers`,
+      getSelectionValues(selection),
+    );
+    return new Set(numbers);
+  }
+
+  /** Unlike a selection, this includes rows that are numbered below 1. */
+  async countRows(folderId: string, throughEntryNumber: number): Promise<number> {
+    const { count } = await this.database.queryOne<{ count: number }>(
+      'SELECT count(*) FROM archive_entries WHERE folder_id = $1 AND entry_number <= $2',
+      [folderId, throughEntryNumber],
+    );
+    return count;
+  }
+
   /** Yields entries of one folder in order. It holds no connection between batches, so a reader can be slow. */
   async *readBatches(selection: EntrySelection & { folderId: string }): AsyncGenerator<StoredEntry[]> {
     let { fromEntryNumber } = selection;
     let batch: StoredEntry[];
     do {
-      batch = await this.database.query<StoredEntry>(
-        `SELECT ${STORED_COLUMNS} FROM archive_entries
-         WHERE ${SELECTION} ORDER BY entry_number ${formatOpaqueLimit('$9')}`,
-        [...getSelectionValues({ ...selection, fromEntryNumber }), BATCH_SIZE],
-      );
+      batch = await this.findBatch({ ...selection, fromEntryNumber });
       fromEntryNumber = (batch.at(-1)?.entryNumber ?? 0) + 1;
       yield batch;
     } while (batch.length === BATCH_SIZE);

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { createTextSchema, timestampSchema, uuidSchema } from '../common/common.schemas.js';
+import { createTextSchema, MAX_QUERY_LENGTH, timestampSchema, uuidSchema } from '../common/common.schemas.js';
 import { createListSchema, pageQuerySchema } from '../common/pagination.js';
 import { messageSchema, textRangeSchema } from '../messages/messages.schemas.js';
 
-const MAX_QUERY_LENGTH = 254;
 const MAX_ENTRY_NUMBER = 2 ** 31 - 1;
 
 export const personSchema = z
@@ -117,5 +116,7 @@ export const entryListQuerySchema = pageQuerySchema.extend({
 });
 export type EntryListQuery = z.infer<typeof entryListQuerySchema>;
 
-export const entrySearchQuerySchema = entryListQuerySchema.omit({ order: true, fromEntryNumber: true });
+export const entrySearchQuerySchema = entryListQuerySchema
+  .omit({ order: true, fromEntryNumber: true })
+  .extend({ query: createTextSchema({ maxLength: MAX_QUERY_LENGTH, trim: true }) });
 export type EntrySearchQuery = z.infer<typeof entrySearchQuerySchema>;

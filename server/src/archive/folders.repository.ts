@@ -12,23 +12,30 @@ interface FolderRow extends Omit<Folder, 'createdAt' | 'lastEntryAt'> {
   lastEntryAt: Date;
 }
 
-/** `gaps` lists those that have ended. The entry that ends one records its start. */
+/** Only hashed values decide a gap: entry 1 states the first, and each later one lasts until the next entry. */
+const SELECT_GAPS = `SELECT json_build_object('from', started_at, 'until', ended_at) FROM (
+    SELECT 0 AS entry_number, details -> 'offSince' AS started_at, recorded_at AS ended_at FROM archive_entries
+    WHERE folder_id = archive_folders.id AND entry_number = 1 AND details ? 'offSince'
+    UNION ALL
+    SELECT entry_number, to_jsonb(recorded_at), (SELECT min(recorded_at) FROM archive_entries
+      WHERE folder_id = disabling.folder_id AND entry_number = disabling.entry_number + 1)
+    FROM archive_entries disabling
+    WHERE folder_id = archive_folders.id AND entry_number >= 1
+      AND details #>> '{systemEvent,type}' = 'archiving_disabled'
+  ) gaps ORDER BY entry_number`;
+
 const SELECT_FOLDERS = `SELECT id, conversation_id AS "conversationId", type, name, created_at AS "createdAt",
     (SELECT archived FROM conversations WHERE id = conversation_id) AS "isRecording",
     entry_count AS "entryCount", last_entry_at AS "lastEntryAt", last_check AS "lastCheck",
-    ARRAY(SELECT json_build_object('from', details -> 'offSince', 'until', recorded_at) FROM archive_entries
-      WHERE folder_id = archive_folders.id AND details ? 'offSince' ORDER BY entry_number) AS gaps
+    ARRAY(${SELECT_GAPS}) AS gaps
   FROM archive_folders`;
 
 function toFolder(row: FolderRow): Folder {
-  const lastEntryAt = row.lastEntryAt.toISOString();
-  const endedGaps = row.gaps.map(({ from, until }) => ({
-    from,
+  const gaps = row.gaps.map(({ from, until }) => ({
+    from: new Date(from).toISOString(),
     until: until && new Date(until).toISOString(),
   }));
-  // While archiving is off, the last entry is the one that turned it off.
-  const gaps = row.isRecording ? endedGaps : [...endedGaps, { from: lastEntryAt, until: null }];
-  return { ...row, createdAt: row.createdAt.toISOString(), lastEntryAt, gaps };
+  return { ...row, createdAt: row.createdAt.toISOString(), lastEntryAt: row.lastEntryAt.toISOString(), gaps };
 }
 
 export function createFolderNotFoundError(folderId: string): ApiError {
@@ -83,11 +90,11 @@ export class FoldersRepository {
     return rows.map((row) => row.id);
   }
 
-  /** Returns the folders that have grown since `markVisited`. */
+  /** Returns the folders that have grown since `updateProcessedEntryCount`. */
   findChangedFolders(): Promise<Pick<Folder, 'id' | 'name' | 'entryCount' | 'lastCheck'>[]> {
     return this.database.query(
       `SELECT id, name, entry_count AS "entryCount", last_check AS "lastCheck"
-       FROM archive_folders WHERE entry_count <> visited_entry_count`,
+       FROM archive_folders WHERE entry_count <> processed_entry_count`,
     );
   }
 
@@ -106,8 +113,8 @@ export class FoldersRepository {
     );
   }
 
-  async markVisited(id: string, entryCount: number): Promise<void> {
-    await this.database.query('UPDATE archive_folders SET visited_entry_count = $2 WHERE id = $1', [
+  async updateProcessedEntryCount(id: string, entryCount: number): Promise<void> {
+    await this.database.query('UPDATE archive_folders SET processed_entry_count = $2 WHERE id = $1', [
       id,
       entryCount,
     ]);

@@ -41,7 +41,7 @@ export class FilesController {
     // A client reads the reason for a refusal only after it has sent the rest, so that is discarded.
     await this.attachmentsService
       .storeUpload(attachmentId, variant, request.iterator({ destroyOnReturn: false }))
-      .catch(rethrowUnlessDisconnect)
+      .catch((error: unknown) => rethrowUnlessDisconnect(error, request))
       .finally(() => request.resume());
   }
 
@@ -58,6 +58,6 @@ export class FilesController {
     await this.linksService.authorizeLink({ method: 'GET', attachmentId, variant }, token);
     await this.downloadService
       .sendFile(attachmentId, variant, request, response)
-      .catch(rethrowUnlessDisconnect);
+      .catch((error: unknown) => rethrowUnlessDisconnect(error, request));
   }
 }

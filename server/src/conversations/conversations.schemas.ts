@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { createTextSchema, idListSchema, timestampSchema, uuidSchema } from '../common/common.schemas.js';
+import { idListSchema, timestampSchema, uuidSchema } from '../common/common.schemas.js';
 import { createListSchema, pageQuerySchema } from '../common/pagination.js';
 import { messageSchema } from '../messages/messages.schemas.js';
 import { watermarksSchema } from '../receipts/receipts.schemas.js';
-import { userSchema } from '../users/users.schemas.js';
+import { nameSchema, userSchema } from '../users/users.schemas.js';
 
 export const MAX_UNREAD_COUNT = 1000;
-const MAX_TITLE_LENGTH = 100;
 
 const conversationTypeSchema = z.enum(['direct', 'group']).meta({ id: 'ConversationType' });
 export type ConversationType = z.infer<typeof conversationTypeSchema>;
@@ -66,12 +65,10 @@ export type ConversationMember = z.infer<typeof conversationMemberSchema>;
 export const memberListSchema = createListSchema(conversationMemberSchema).meta({ id: 'MemberList' });
 export type MemberList = z.infer<typeof memberListSchema>;
 
-const titleSchema = createTextSchema({ maxLength: MAX_TITLE_LENGTH, trim: true });
-
 export const createConversationRequestSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('direct'), memberIds: z.array(uuidSchema).length(1) }),
-    z.object({ type: z.literal('group'), memberIds: z.array(uuidSchema).min(1), title: titleSchema }),
+    z.object({ type: z.literal('group'), memberIds: z.array(uuidSchema).min(1), title: nameSchema }),
   ])
   .meta({
     id: 'CreateConversationRequest',
@@ -79,7 +76,7 @@ export const createConversationRequestSchema = z
   });
 export type CreateConversationRequest = z.infer<typeof createConversationRequestSchema>;
 
-export const renameGroupRequestSchema = z.object({ title: titleSchema }).meta({ id: 'RenameGroupRequest' });
+export const renameGroupRequestSchema = z.object({ title: nameSchema }).meta({ id: 'RenameGroupRequest' });
 export type RenameGroupRequest = z.infer<typeof renameGroupRequestSchema>;
 
 export const addMembersRequestSchema = z

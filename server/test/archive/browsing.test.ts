@@ -111,6 +111,24 @@ describe('search', () => {
     ]);
   });
 
+  it.each([{}, { query: ' ' }])('refuses the search %j across folders', async (query) => {
+    const response = await archive.auditor.get('/archive/entries').query(query);
+
+    expect(response.body).toMatchObject({ code: 'validation_failed', field: 'query' });
+  });
+
+  it('is logged when it only counts the matches for an export', async () => {
+    const { folderId } = await archive.createArchivedGroup();
+
+    await archive.auditor
+      .get('/archive/export-summary')
+      .query({ scope: 'folder', id: folderId, query: 'merger' });
+
+    expect(await getItems('/audit-log', { limit: 1 })).toMatchObject([
+      { event: { type: 'archive_searched', query: 'merger' } },
+    ]);
+  });
+
   it('finds nothing for a query of punctuation', async () => {
     const { folderId } = await archive.createArchivedGroup();
 

@@ -2,16 +2,26 @@ import { createHash } from 'node:crypto';
 import { appendFile, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { EntriesRepository } from '../../src/archive/entries.repository.js';
+import { readVerifiedEntries } from '../../src/archive/export/read-verified-entries.js';
 import { CheckpointStore } from '../../src/archive/integrity/checkpoint-store.js';
 import { computeEntryHash, createEmptyHead } from '../../src/archive/integrity/entry-hash.js';
 import { IntegrityJobs } from '../../src/archive/integrity/integrity-jobs.js';
+import { IntegrityService } from '../../src/archive/integrity/integrity.service.js';
 import { listStoredPaths } from '../attachments/file-transfers.js';
 import { useTestServer } from '../support/test-server.js';
 import { sendDocument, useArchiveFixture } from './archive-fixture.js';
 
+const MAIL_POLL_OPTIONS = { timeout: 10_000 };
+
 const server = useTestServer();
 const archive = useArchiveFixture(server);
 
+const getMailTexts = (email: string) =>
+  server.mailer
+    .getMails(email)
+    .map(({ text }) => text)
+    .join();
 const signCheckpoints = () => server.app.get(IntegrityJobs).signCheckpoints();
 const runDailyCheck = () => server.app.get(IntegrityJobs).checkArchive();
 const findLatestCheckpoint = (folderId: string) =>
@@ -166,6 +176,18 @@ describe('the check detects that a superuser', () => {
     expect(await archive.checkIntegrity(folderId)).toMatchObject({ isValid: false, failedEntryNumber: 1 });
   });
 
+  it('inserted a row outside the chain', async () => {
+    const { folderId } = await createSignedFolder();
+    const { folderId: otherFolderId } = await archive.createArchivedGroup();
+
+    await archive.runAsSuperuser(
+      'UPDATE archive_entries SET folder_id = $1, entry_number = 0 WHERE folder_id = $2',
+      [folderId, otherFolderId],
+    );
+
+    expect((await archive.checkIntegrity(folderId)).isValid).toBe(false);
+  });
+
   it('appended a checkpoint without the signing key', async () => {
     const { folderId } = await createSignedFolder();
     const forged = { ...(await findLatestCheckpoint(folderId)), entryNumber: 7 };
@@ -174,6 +196,37 @@ describe('the check detects that a superuser', () => {
 
     expect((await archive.checkIntegrity(folderId)).failureReason).toBe('checkpoint_forged');
   });
+});
+
+describe('a period without archiving', () => {
+  it('stays listed when the unhashed rows are changed', async () => {
+    const { alice, folderId } = await archive.createArchivedGroup();
+    await archive.setArchiving(alice, false);
+
+    await archive.runAsSuperuser('UPDATE conversations SET archived = true WHERE id = $1', [
+      alice.conversationId,
+    ]);
+
+    expect((await archive.getFolder(folderId)).gaps).toEqual([
+      { from: server.clock.now().toISOString(), until: null },
+    ]);
+  });
+});
+
+describe('reading for an export', () => {
+  it.each([{}, { query: '5' }])(
+    'fails with filter %j when the chain is recomputed after the check',
+    async (filter) => {
+      const { folderId } = await createSignedFolder();
+      const { batchHeads = [] } = await server.app.get(IntegrityService).checkFolder(folderId);
+
+      await changeBody(folderId, 5);
+      await recomputeChain(folderId);
+
+      const batches = readVerifiedEntries(server.app.get(EntriesRepository), filter, batchHeads);
+      await expect(batches.next()).rejects.toThrow('changed during an export');
+    },
+  );
 });
 
 describe('the checkpoint job', () => {
@@ -199,16 +252,30 @@ describe('the daily check', () => {
 
     await runDailyCheck();
 
-    await expect
-      .poll(
-        () =>
-          server.mailer
-            .getMails(user.email)
-            .map(({ text }) => text)
-            .join(),
-        { timeout: 10_000 },
-      )
-      .toContain(`For ${role} (#2)`);
+    await expect.poll(() => getMailTexts(user.email), MAIL_POLL_OPTIONS).toContain(`For ${role} (#2)`);
+  });
+
+  it('finds a file whose row was changed, which then no longer opens', async () => {
+    const { alice, folderId } = await archive.createArchivedGroup();
+    const { attachmentId } = await sendDocument(alice);
+    await archive.runAsSuperuser('UPDATE attachments SET size_bytes = 4 WHERE id = $1', [attachmentId]);
+
+    await runDailyCheck();
+
+    expect((await archive.getFolder(folderId)).lastCheck?.failureReason).toBe('attachment_changed');
+    await archive.auditor.get(`/archive/folders/${folderId}/entries/2/attachment-link`).expect(404);
+  });
+
+  it('mails a folder that cannot be checked', async () => {
+    const { user } = await server.createMember({ roles: ['auditor'] });
+    const { folderId } = await createSignedFolder();
+    await archive.runAsSuperuser("UPDATE archive_folders SET last_entry_at = 'infinity' WHERE id = $1", [
+      folderId,
+    ]);
+
+    await runDailyCheck();
+
+    await expect.poll(() => getMailTexts(user.email), MAIL_POLL_OPTIONS).toContain(`${folderId} (#?)`);
   });
 
   it('finds a lost file, and a later check on request still reports it', async () => {

@@ -18,6 +18,8 @@ const ACTION_LABELS: Record<Exclude<ArchiveAction, 'sent'>, string> = {
   reaction_added: 'Reaction added',
   reaction_removed: 'Reaction removed',
   forwarded: 'Forwarded to another conversation',
+  sent_by_mail: 'Sent by email',
+  saved_to_drive: 'Saved to a drive',
   deletion_rejected: 'Deletion attempt refused',
 };
 
@@ -54,6 +56,7 @@ function describeDetails({
   systemEvent,
   people,
   destination,
+  destinationId,
 }: EntryDetails): (string | null | undefined)[] {
   return [
     emoji,
@@ -62,6 +65,7 @@ function describeDetails({
     ...(systemEvent ? describeParameters(systemEvent) : []),
     destination &&
       `To ${destination.targets.join(', ')} through ${destination.pluginName} (${destination.accountLabel})`,
+    destinationId && `To conversation ${destinationId}`,
     people && `Members: ${people.map(formatPerson).join(', ')}`,
   ];
 }
@@ -93,6 +97,12 @@ function describeFilter({ filter, timeZone }: ExportHeader): string {
     : 'No filter was applied.';
 }
 
+export function describeMissingFolders({ missingFolderCount }: ExportHeader): string[] {
+  return missingFolderCount > 0
+    ? [`This export may be incomplete. Folders removed from the archive: ${missingFolderCount}.`]
+    : [];
+}
+
 /** Returns the sentences that every format states about a folder. */
 export function getFolderNotices(header: ExportHeader, { folder, integrity }: FolderSource): string[] {
   const formatTime = (timestamp: string): string => formatReadableTime(timestamp, header.timeZone);
@@ -103,6 +113,7 @@ export function getFolderNotices(header: ExportHeader, { folder, integrity }: Fo
     integrity.failedEntryNumber === null
       ? 'Integrity check passed.'
       : `Integrity check failed at entry ${integrity.failedEntryNumber}.`,
+    ...describeMissingFolders(header),
     ...folder.gaps.map(({ from, until }) =>
       until === null
         ? `Archiving has been off since ${formatTime(from)}.`

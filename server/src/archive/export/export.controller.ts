@@ -68,9 +68,10 @@ export class ExportController {
   @AllowRoles(...ARCHIVE_ROLES)
   @ApiOkResponse({ standardSchema: exportSummarySchema })
   summarizeExport(
+    @CurrentActor() actor: UserActor,
     @Query({ schema: exportSelectionSchema }) selection: ExportSelection,
   ): Promise<ExportSummary> {
-    return this.exports.summarizeExport(selection);
+    return this.exports.summarizeExport(actor, selection);
   }
 
   @Get('export-link')
@@ -98,6 +99,6 @@ export class ExportController {
   private sendExport(response: Response, actor: UserActor, request: ExportRequest): Promise<void> {
     return this.exports
       .writeExport(actor, request, ({ fileName, mime }) => response.attachment(fileName).type(mime))
-      .catch(rethrowUnlessDisconnect);
+      .catch((error: unknown) => rethrowUnlessDisconnect(error, response.req));
   }
 }

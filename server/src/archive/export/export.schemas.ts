@@ -39,6 +39,7 @@ export type ExportFile = z.infer<typeof exportFileSchema>;
 export const exportSummarySchema = z
   .object({
     folderCount: z.int(),
+    hasFailedCheck: z.boolean(),
     entryCount: z.int(),
     attachmentBytes: z.int(),
     files: z.array(exportFileSchema),
@@ -55,6 +56,8 @@ export const manifestSchema = z.object({
   timeZone: z.string(),
   scope: z.object({ type: exportScopeSchema, id: uuidSchema, name: z.string() }),
   filter: entryFilterSchema.extend({ senderName: z.string().optional() }),
+  /** Dropped folders, whose participants are no longer known. Always 0 for the export of one folder. */
+  missingFolderCount: z.int(),
   folders: z.array(
     folderSchema.pick({ id: true, conversationId: true, type: true, name: true, gaps: true }).extend({
       directory: z.string(),

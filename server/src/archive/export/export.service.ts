@@ -8,8 +8,8 @@ import { Clock } from '../../common/clock.js';
 import { OrganisationService } from '../../organisation/organisation.service.js';
 import { RealtimePublisher } from '../../realtime/realtime.publisher.js';
 import { ArchiveAccessLog } from '../archive-access-log.js';
-import { EntriesRepository, type SelectionSize } from '../entries.repository.js';
-import { entryFilterSchema, type EntryFilter } from '../entry.schemas.js';
+import { EntriesRepository, type EntrySelection, type SelectionSize } from '../entries.repository.js';
+import { entryFilterSchema, type EntryFilter, type StoredEntry } from '../entry.schemas.js';
 import type { Folder } from '../folder.schemas.js';
 import { FoldersRepository } from '../folders.repository.js';
 import { ArchiveSigner } from '../integrity/archive-signer.js';
@@ -27,6 +27,7 @@ import {
   type ExportSummary,
 } from './export.schemas.js';
 import { toFileStem } from './file-names.js';
+import { readVerifiedEntries } from './read-verified-entries.js';
 import { rsmfFormat } from './rsmf-format.js';
 import { zipFormat } from './zip-format.js';
 
@@ -59,14 +60,17 @@ export class ExportService {
     private readonly signer: ArchiveSigner,
   ) {}
 
-  async summarizeExport({ scope, id, ...filter }: ExportSelection): Promise<ExportSummary> {
+  /** The count of a filter's matches discloses content, so this is logged like a search. */
+  async summarizeExport(actor: UserActor, { scope, id, ...filter }: ExportSelection): Promise<ExportSummary> {
     const { name, folders } = await this.resolveScope({ scope, id });
+    await this.accessLog.recordRead(actor, scope === 'folder' ? { id, name } : null, filter);
     const sizes: SelectionSize[] = [];
     for (const folder of folders) {
       sizes.push(await this.entries.measureSelection({ ...filter, folderId: folder.id }));
     }
     const files = exportFormatSchema.options.map((format) => describeFile(format, name, sizes));
-    return { folderCount: folders.length, ...sumSizes(sizes), files };
+    const hasFailedCheck = folders.some(({ lastCheck }) => lastCheck?.isValid === false);
+    return { folderCount: folders.length, hasFailedCheck, ...sumSizes(sizes), files };
   }
 
   /** A failure after the first byte destroys the output, so that a partial file never looks complete. */
@@ -98,7 +102,7 @@ export class ExportService {
     const header = await this.createHeader(actor, request, name);
     const sources: FolderSource[] = [];
     for (const folder of folders) {
-      sources.push(await this.openFolder(folder, header.filter));
+      sources.push(await this.openFolder(folder.id, header.filter));
     }
     const format = FORMATS[request.format];
     const progress = new ExportProgress(format, sumSizes(sources), onPercentChanged);
@@ -125,6 +129,7 @@ export class ExportService {
 
   private async createHeader(actor: UserActor, request: ExportRequest, name: string): Promise<ExportHeader> {
     const sender = request.senderId ? await this.people.getPerson(request.senderId) : undefined;
+    const missingFolders = request.scope === 'participant' ? await this.integrity.findMissingFolders() : [];
     return {
       organisation: (await this.organisation.getOrganisation()).name,
       exportedAt: this.clock.now().toISOString(),
@@ -132,21 +137,27 @@ export class ExportService {
       timeZone: request.timeZone,
       scope: { type: request.scope, id: request.id, name },
       filter: { ...entryFilterSchema.parse(request), senderName: sender?.name },
+      missingFolderCount: missingFolders.length,
     };
   }
 
   /** Checks the folder first, so that the server never signs altered entries as intact. */
-  private async openFolder(folder: Folder, filter: EntryFilter): Promise<FolderSource> {
-    const { result, head } = await this.integrity.checkFolder(folder.id);
-    const selection = { ...filter, folderId: folder.id, throughEntryNumber: result.entryCount };
+  private async openFolder(folderId: string, filter: EntryFilter): Promise<FolderSource> {
+    const { result, head, batchHeads } = await this.integrity.checkFolder(folderId);
+    const range = { folderId, throughEntryNumber: result.entryCount };
+    // A folder that failed is exported as it is, with the failure stated.
+    const readSelection = (selection: EntrySelection): AsyncIterable<StoredEntry[]> =>
+      result.isValid && batchHeads
+        ? readVerifiedEntries(this.entries, selection, batchHeads)
+        : this.entries.readBatches({ ...selection, ...range });
     return {
-      folder,
-      members: await this.people.findFolderMembers(folder.id),
+      folder: await this.folders.getFolder(folderId),
+      members: await this.people.findFolderMembers(folderId),
       integrity: result,
       headHash: head.hash,
-      ...(await this.entries.measureSelection(selection)),
-      readEntries: () => this.entries.readBatches(selection),
-      readEntriesWithFiles: () => this.entries.readBatches({ ...selection, hasAttachment: true }),
+      ...(await this.entries.measureSelection({ ...filter, ...range })),
+      readEntries: () => readSelection(filter),
+      readEntriesWithFiles: () => readSelection({ ...filter, hasAttachment: true }),
     };
   }
 }

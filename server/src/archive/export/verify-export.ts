@@ -96,20 +96,27 @@ async function verifyFolder(
   if (folder.integrity.failedEntryNumber !== null) {
     throw createFailure(folder.integrity.failedEntryNumber);
   }
+  let entryCount = 0;
   let head = createEmptyHead(folder.id);
   for await (const entry of readEntries(entriesFile)) {
     const followsSkip = allowsSkips && entry.entryNumber > head.entryNumber + 1;
-    const failure = findLinkFailure(followsSkip ? getClaimedPredecessor(entry) : head, entry);
+    const linkFailure = findLinkFailure(followsSkip ? getClaimedPredecessor(entry) : head, entry);
     const changedFile = getEntryFiles([entry]).find(
       (file) =>
         hashesByPath.get(`${folder.directory}/${ATTACHMENTS_DIRECTORY}/${getExportedFileName(file)}`) !==
         file.sha256,
     );
-    const fault = failure ?? changedFile;
-    if (fault) {
-      throw createFailure(fault.entryNumber);
+    const failure = linkFailure ?? changedFile;
+    if (failure) {
+      throw createFailure(failure.entryNumber);
     }
     head = entry;
+    entryCount += 1;
+  }
+  if (entryCount !== folder.exportedEntryCount) {
+    throw new OperatorError(
+      `${folder.name}: has ${entryCount} of ${folder.exportedEntryCount} exported entries.`,
+    );
   }
   if (!allowsSkips && head.hash !== folder.headHash) {
     throw new OperatorError(`${folder.name}: the last entry is not the one that the server checked.`);

@@ -1,8 +1,9 @@
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { isDatabaseUnavailable } from '../../database/database-errors.js';
 import { Database } from '../../database/database.js';
 import { JobQueue } from '../../jobs/job-queue.js';
 import { MailService } from '../../mail/mail.service.js';
-import type { FailedFolder } from '../folder.schemas.js';
+import type { Folder } from '../folder.schemas.js';
 import { FoldersRepository } from '../folders.repository.js';
 import { PeopleRepository } from '../people.repository.js';
 import { IntegrityService, type FolderCheck } from './integrity.service.js';
@@ -11,7 +12,11 @@ const CHECKPOINT_SCHEDULE = '* * * * *';
 const DAILY_CHECK_SCHEDULE = '40 2 * * *';
 const MAX_LISTED_FAILURE_COUNT = 20;
 
-type Failure = Pick<FailedFolder, 'name' | 'failedEntryNumber'>;
+interface Failure {
+  name: string;
+  /** Null when the check could not run. */
+  failedEntryNumber: number | null;
+}
 
 function getFailures({ folder, result: { failedEntryNumber } }: FolderCheck): Failure[] {
   return failedEntryNumber === null ? [] : [{ name: folder.name, failedEntryNumber }];
@@ -20,7 +25,7 @@ function getFailures({ folder, result: { failedEntryNumber } }: FolderCheck): Fa
 function formatFailures(failures: Failure[]): string {
   const listed = failures
     .slice(0, MAX_LISTED_FAILURE_COUNT)
-    .map(({ name, failedEntryNumber }) => `${name} (#${failedEntryNumber})`);
+    .map(({ name, failedEntryNumber }) => `${name} (#${failedEntryNumber ?? '?'})`);
   const omittedCount = failures.length - listed.length;
   return (omittedCount > 0 ? [...listed, `+${omittedCount}`] : listed).join('; ');
 }
@@ -43,15 +48,10 @@ export class IntegrityJobs implements OnModuleInit {
     this.jobQueue.scheduleTask('check_archive', DAILY_CHECK_SCHEDULE, () => this.checkArchive());
   }
 
-  /** Reports only new failures, so that a broken folder does not cause a mail every minute. */
   async signCheckpoints(): Promise<void> {
     const failures: Failure[] = [];
     for (const folder of await this.folders.findChangedFolders()) {
-      const isSigned = await this.integrity.signNewEntries(folder);
-      await this.folders.markVisited(folder.id, folder.entryCount);
-      if (!isSigned && folder.lastCheck?.isValid !== false) {
-        failures.push(...getFailures(await this.integrity.checkFolder(folder.id)));
-      }
+      failures.push(...(await this.runIsolated(folder.name, () => this.signFolder(folder))));
     }
     await this.reportFailures(failures);
   }
@@ -59,9 +59,35 @@ export class IntegrityJobs implements OnModuleInit {
   async checkArchive(): Promise<void> {
     const failures: Failure[] = await this.integrity.findMissingFolders();
     for (const folderId of await this.folders.findFolderIds()) {
-      failures.push(...getFailures(await this.integrity.checkFolder(folderId, { includesFiles: true })));
+      const checkFolder = async (): Promise<Failure[]> =>
+        getFailures(await this.integrity.checkFolder(folderId, { includesFiles: true }));
+      failures.push(...(await this.runIsolated(folderId, checkFolder)));
     }
     await this.reportFailures(failures);
+  }
+
+  /** Returns only a new failure, so that a broken folder does not cause a mail every minute. */
+  private async signFolder(
+    folder: Pick<Folder, 'id' | 'name' | 'entryCount' | 'lastCheck'>,
+  ): Promise<Failure[]> {
+    const isSigned = await this.integrity
+      .signNewEntries(folder)
+      .finally(() => this.folders.updateProcessedEntryCount(folder.id, folder.entryCount));
+    const isNewFailure = !isSigned && folder.lastCheck?.isValid !== false;
+    return isNewFailure ? getFailures(await this.integrity.checkFolder(folder.id)) : [];
+  }
+
+  /** Reports a folder that cannot be checked, so that it neither passes nor stops the check of the others. */
+  private async runIsolated(name: string, checkFolder: () => Promise<Failure[]>): Promise<Failure[]> {
+    try {
+      return await checkFolder();
+    } catch (error) {
+      if (isDatabaseUnavailable(error)) {
+        throw error;
+      }
+      this.logger.warn(`an archive folder could not be checked: ${String(error)}`);
+      return [{ name, failedEntryNumber: null }];
+    }
   }
 
   private async reportFailures(failures: Failure[]): Promise<void> {

@@ -1,9 +1,10 @@
 import { Readable } from 'node:stream';
 import { Injectable, Logger } from '@nestjs/common';
+import { AttachmentsRepository } from '../../attachments/attachments.repository.js';
 import { FileStorage } from '../../attachments/storage/file-storage.js';
 import { Clock } from '../../common/clock.js';
 import { EntriesRepository } from '../entries.repository.js';
-import { getEntryFiles, type EntryFile } from '../entry-file.js';
+import { getEntryFiles, isSameFile, type EntryFile } from '../entry-file.js';
 import type { FailedFolder, Folder } from '../folder.schemas.js';
 import { createFolderNotFoundError, FoldersRepository } from '../folders.repository.js';
 import { CheckpointStore, type Checkpoint } from './checkpoint-store.js';
@@ -13,10 +14,14 @@ import { verifyChain, type ChainResult } from './verify-chain.js';
 
 type CheckedFolder = Pick<Folder, 'id' | 'name' | 'entryCount'>;
 
-export interface FolderCheck {
+export interface FolderCheck extends Omit<ChainResult, 'failure'> {
   folder: CheckedFolder;
   result: IntegrityResult;
-  head: ChainHead;
+}
+
+/** An I/O error other than a missing file says nothing about the file's content. */
+function isStorageFault(error: unknown): boolean {
+  return error instanceof Error && 'syscall' in error && 'code' in error && error.code !== 'ENOENT';
 }
 
 @Injectable()
@@ -24,6 +29,7 @@ export class IntegrityService {
   private readonly logger = new Logger(IntegrityService.name);
 
   constructor(
+    private readonly attachments: AttachmentsRepository,
     private readonly checkpoints: CheckpointStore,
     private readonly clock: Clock,
     private readonly entries: EntriesRepository,
@@ -51,6 +57,13 @@ export class IntegrityService {
       createEmptyHead(folderId),
       checkpoints,
     ).finally(() => checkpoints.return(undefined));
+    // A row with a duplicate number, or one below 1, is outside the chain, so reading the chain can miss it.
+    if (
+      !chain.failure &&
+      (await this.entries.countRows(folderId, chain.head.entryNumber)) !== chain.head.entryNumber
+    ) {
+      chain.failure = { entryNumber: 1, reason: 'checkpoint_mismatch' };
+    }
     // A check without the files must not clear a failure that the files caused.
     if (!chain.failure && (includesFiles || storedFolder.lastCheck?.failureReason === 'attachment_changed')) {
       chain.failure = await this.findChangedFile(folderId);
@@ -121,16 +134,23 @@ export class IntegrityService {
     return null;
   }
 
-  private async isFileIntact({ storageKey, sha256 }: EntryFile): Promise<boolean> {
+  private async isFileIntact(file: EntryFile): Promise<boolean> {
+    const { id, storageKey, sha256 } = file;
+    if (!isSameFile(file, await this.attachments.findStoredAttachment(id))) {
+      return false;
+    }
     try {
       return (await this.fileStorage.computeSha256(storageKey)) === sha256;
     } catch (error) {
+      if (isStorageFault(error)) {
+        throw error;
+      }
       this.logger.warn(`file with storageKey ${storageKey} is unreadable: ${String(error)}`);
       return false;
     }
   }
 
-  private describeCheck(folder: CheckedFolder, { head, failure }: ChainResult): FolderCheck {
+  private describeCheck(folder: CheckedFolder, { head, failure, batchHeads }: ChainResult): FolderCheck {
     const result = {
       isValid: failure === null,
       entryCount: Math.max(head.entryNumber, folder.entryCount),
@@ -138,6 +158,6 @@ export class IntegrityService {
       failureReason: failure?.reason ?? null,
       checkedAt: this.clock.now().toISOString(),
     };
-    return { folder, result, head };
+    return { folder, result, head, batchHeads };
   }
 }

@@ -6,12 +6,14 @@ export interface ChainResult {
   /** The last entry that was read without a failure. */
   head: ChainHead;
   failure: IntegrityFailure | null;
+  /** The head after each batch, once all have been read. */
+  batchHeads?: ChainHead[];
 }
 
 interface ChainSource {
   /** The trusted head from which `batches` continue. */
   start: ChainHead;
-  batches: AsyncIterable<StoredEntry[]>;
+  batches: AsyncIterable<StoredEntry[]> | StoredEntry[][];
   /** Heads after `start` that the chain must pass through, ascending. */
   checkpoints?: AsyncIterator<ChainHead, undefined>;
   /** The chain is known to have had this many entries. */
@@ -35,6 +37,7 @@ export async function verifyChain({
   checkpoints,
   minEntryCount,
 }: ChainSource): Promise<ChainResult> {
+  const batchHeads: ChainHead[] = [];
   let head = start;
   let lastMatchedNumber = start.entryNumber;
   let checkpoint = (await checkpoints?.next())?.value;
@@ -54,10 +57,12 @@ export async function verifyChain({
       }
       head = entry;
     }
+    batchHeads.push(head);
   }
   const isTruncated = head.entryNumber < minEntryCount;
   return {
     head,
+    batchHeads,
     failure: isTruncated ? { entryNumber: head.entryNumber + 1, reason: 'entry_missing' } : null,
   };
 }

@@ -95,7 +95,10 @@ export class ArchiveRecorderRepository {
       `WITH updated AS (
          UPDATE conversations SET archived = $2, archive_folder_id = $3, archiving_changed_at = $4 WHERE id = $1
        )
-       SELECT coalesce(archiving_changed_at, created_at) AS changed_at FROM conversations WHERE id = $1`,
+       SELECT coalesce(
+         (SELECT recorded_at FROM archive_entries WHERE folder_id = $3 ORDER BY entry_number DESC LIMIT 1),
+         created_at
+       ) AS changed_at FROM conversations WHERE id = $1`,
       [conversation.id, conversation.archivingChange === 'enabled', folderId, conversation.now],
     );
     return row.changed_at;

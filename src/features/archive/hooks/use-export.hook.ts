@@ -6,12 +6,14 @@ import { useDependencies } from '@/infrastructure/dependencies/dependencies.cont
 import { useDownload } from '@/infrastructure/files/use-download.hook';
 
 import type { ExportSelection } from '../archive.types';
-import { getTimeZone } from '../rules/entry-filter.rules';
+import { getTimeZone } from '@/infrastructure/dates/time-zone';
 
 interface ExportRun {
   exportId?: string;
   status: 'idle' | 'running' | 'complete' | 'failed';
   percent: number;
+  /** True once the app itself has received bytes, which it never does in a browser. */
+  hasReceivedBytes?: boolean;
 }
 
 export interface ExportState extends ExportRun {
@@ -28,6 +30,12 @@ export function useExport(): ExportState {
   const { createUuid } = useDependencies();
   const download = useDownload();
   const [run, setRun] = useState(IDLE_RUN);
+  // A download that the app performs completes the run by itself, in case the socket missed the last event.
+  if (run.status === 'running') {
+    if (!run.hasReceivedBytes && download.progress?.transferredBytes)
+      setRun({ ...run, hasReceivedBytes: true });
+    if (run.hasReceivedBytes && download.progress === null) setRun({ ...run, status: 'complete' });
+  }
 
   useEffect(() => {
     const updateRun = (exportId: string, update: Partial<ExportRun>): void =>

@@ -9,10 +9,6 @@ export interface EntryFilter {
   sender?: ArchivePerson;
 }
 
-export function getTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
-
 export function toFilterParameters({
   query,
   dayRange,

@@ -164,6 +164,7 @@ describe('an export', () => {
   async function startExport() {
     server.handle('get', '/archive/export-summary', () => ({
       folderCount: 1,
+      hasFailedCheck: false,
       entryCount: 3,
       attachmentBytes: 0,
       files: [{ format: 'csv' as const, fileName: 'Project Atlas.csv', mime: 'text/csv' }],

@@ -17,7 +17,7 @@ import type { ExportSelection } from '../../archive.types';
 import { useExport } from '../../hooks/use-export.hook';
 import { type EntryFilter, toFilterParameters } from '../../rules/entry-filter.rules';
 import { FilterBar } from '../filters/filter-bar';
-import { PageError } from '../page-error';
+import { PageError } from '@/infrastructure/feedback/page-error';
 import { ExportStatus } from './export-status';
 
 const FORMAT_OPTIONS: { format: ExportFormat; icon: IconName }[] = [
@@ -100,6 +100,9 @@ export function ExportSheet({
       </ScrollView>
       <PageError list={summary} />
       <View className="gap-2 px-4 py-2">
+        {summary.data?.hasFailedCheck && (
+          <InlineAlert tone="warning" message={t('archive.export.failedCheck')} />
+        )}
         {exportState.status === 'failed' && <InlineAlert message={t('archive.export.failed')} />}
         <Button
           icon="download-outline"

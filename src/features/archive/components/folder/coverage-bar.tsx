@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/sheet/sheet';
 import type { ArchiveGap } from '@/infrastructure/api/api.generated';
 
 import { useGapText } from '../../hooks/use-gap-text.hook';
-import { getTimeZone } from '../../rules/entry-filter.rules';
+import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 
 /** States the time zone and the periods when archiving was off, whatever the filter hides. */
 export function CoverageBar({ gaps }: { gaps: ArchiveGap[] }): ReactElement {
@@ -23,7 +23,7 @@ export function CoverageBar({ gaps }: { gaps: ArchiveGap[] }): ReactElement {
       <PressableRow onPress={hasGaps ? () => setIsOpen(true) : undefined} className="min-h-11 py-1.5">
         <Icon name="time-outline" size={16} />
         <AppText variant="caption" color="foreground-muted" className="flex-1">
-          {`${t('archive.timeZone', { timeZone: getTimeZone().replaceAll('_', ' ') })} · `}
+          {`${t('archive.timeZone', { timeZone: getTimeZoneLabel() })} · `}
           <AppText
             variant="caption"
             weight={hasGaps ? 'semibold' : 'regular'}

@@ -16,7 +16,7 @@ const COORDINATE_DIGIT_COUNT = 5;
 
 function MessageContent({ entry }: { entry: ArchiveEntry }): ReactElement {
   const { api } = useSession();
-  const { attachment, location: place } = entry.details;
+  const { attachment, location: archivedLocation } = entry.details;
 
   async function fetchAttachmentUrl(): Promise<string> {
     const path = { id: entry.folderId, entryNumber: entry.entryNumber };
@@ -30,12 +30,14 @@ function MessageContent({ entry }: { entry: ArchiveEntry }): ReactElement {
           <DocumentCard file={attachment} getUrl={fetchAttachmentUrl} />
         </View>
       )}
-      {place !== undefined && (
+      {archivedLocation !== undefined && (
         <View className="flex-row items-center gap-1">
           <Icon name="location" size={16} color="accent" />
           <AppText selectable variant="secondary" className="flex-1">
-            {place.placeLabel !== null && `${place.placeLabel} · `}
-            {[place.lat, place.lng].map((degrees) => degrees.toFixed(COORDINATE_DIGIT_COUNT)).join(', ')}
+            {archivedLocation.placeLabel !== null && `${archivedLocation.placeLabel} · `}
+            {[archivedLocation.lat, archivedLocation.lng]
+              .map((degrees) => degrees.toFixed(COORDINATE_DIGIT_COUNT))
+              .join(', ')}
           </AppText>
         </View>
       )}

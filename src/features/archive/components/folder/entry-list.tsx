@@ -15,7 +15,7 @@ import { useFolderEntries } from '../../hooks/use-folder-entries.hook';
 import { useGapText } from '../../hooks/use-gap-text.hook';
 import type { EntryFilter } from '../../rules/entry-filter.rules';
 import type { EntryListRow } from '../../rules/entry-rows.rules';
-import { PageError } from '../page-error';
+import { PageError } from '@/infrastructure/feedback/page-error';
 import { type EntryActions, EntryRow } from './entry-row';
 
 const ESTIMATED_ROW_HEIGHT_PX = 72;

@@ -11,7 +11,7 @@ import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 import { useArchiveOverview } from '../../hooks/use-archive-overview.hook';
-import { PageError } from '../page-error';
+import { PageError } from '@/infrastructure/feedback/page-error';
 import { BranchRow } from './branch-row';
 import { FailureAlerts } from './failure-alerts';
 import { FolderRow } from './folder-row';

@@ -16,8 +16,10 @@ interface MatchRowProps {
 
 export function MatchRow({ entry, isSelected, onPress }: MatchRowProps): ReactElement {
   const dateFormat = useDateFormat();
-  const { attachment, location, emoji } = entry.details;
-  const text = [entry.body, attachment?.fileName, location?.placeLabel, emoji].filter(Boolean).join(' · ');
+  const { attachment, location, emoji, previousBody } = entry.details;
+  const text = [entry.body, previousBody, attachment?.fileName, location?.placeLabel, emoji]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <PressableRow isSelected={isSelected} onPress={onPress} className="py-2">
       <View className="self-start pt-0.5">

@@ -2,13 +2,15 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/app-text';
+import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 import { SectionLabel } from '@/components/ui/section-label';
 import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { useSession } from '@/domains/session/session.provider';
 import type { ArchiveEntry, ArchiveFolder } from '@/infrastructure/api/api.generated';
 
-import { PageError } from '../page-error';
+import { PageError } from '@/infrastructure/feedback/page-error';
 import { FolderRow } from './folder-row';
 import { MatchRow } from './match-row';
 import type { SelectionProps } from './tree.types';
@@ -30,7 +32,8 @@ export function SearchResults({
     queryKey: ['archive', 'folder-search'],
     query,
     staleTimeMs: 0,
-    fetchPage: (debouncedQuery) => api.get('/archive/folders', { query: { query: debouncedQuery } }),
+    fetchPage: (debouncedQuery, cursor) =>
+      api.get('/archive/folders', { query: { query: debouncedQuery, cursor } }),
   });
   const entries = usePagedSearch({
     queryKey: ['archive', 'entry-search'],
@@ -57,7 +60,7 @@ export function SearchResults({
 
   const rows: ResultRow[] = [
     ...(folders.items.length > 0 ? [t('archive.folders'), ...folders.items] : []),
-    ...(entries.items.length > 0 ? [t('archive.entries'), ...entries.items] : []),
+    ...(entries.items.length > 0 && !folders.hasMore ? [t('archive.entries'), ...entries.items] : []),
   ];
 
   function renderRow(row: ResultRow): ReactElement {
@@ -80,8 +83,13 @@ export function SearchResults({
       renderItem={({ item }) => renderRow(item)}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
       recycleItems
+      ListHeaderComponent={
+        <AppText variant="caption" color="foreground-muted" className="px-4">
+          {t('archive.searchScope', { timeZone: getTimeZoneLabel() })}
+        </AppText>
+      }
       ListFooterComponent={<PageError list={search} />}
-      onEndReached={() => entries.loadMore()}
+      onEndReached={() => (folders.hasMore ? folders : entries).loadMore()}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
