@@ -37,6 +37,7 @@ export class FakeAudioRecorder implements AudioRecorder {
 
 /** A test reports progress and the end through the callbacks in `activePlaybacks`. */
 export class FakeAudioPlayer implements AudioPlayer {
+  readonly releaseAudioSession = jest.fn(async () => {});
   activePlaybacks: PlaybackOptions[] = [];
 
   startPlayback(options: PlaybackOptions) {

@@ -32,9 +32,7 @@ export function VoiceProvider({ children }: PropsWithChildren): ReactNode {
     () => navigationContainer?.addListener('state', () => client.interruptAudio()),
     [navigationContainer, client],
   );
-  useEffect(() => {
-    if (hasCall) client.interruptAudio();
-  }, [hasCall, client]);
+  useEffect(() => client.setHasCall(hasCall), [hasCall, client]);
   useEffect(() => () => client.interruptAudio(), [client]);
 
   return <VoiceContext value={client}>{children}</VoiceContext>;

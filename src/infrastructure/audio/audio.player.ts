@@ -1,5 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
-import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioStatus, createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 
@@ -61,4 +62,9 @@ function startPlayback({ uri, positionMs, rate, onProgress, onEnd }: PlaybackOpt
   };
 }
 
-export const audioPlayer: AudioPlayer = { startPlayback };
+async function releaseAudioSession(): Promise<void> {
+  // On Android, this call would disable every later playback.
+  if (Platform.OS === 'ios') await setIsAudioActiveAsync(false);
+}
+
+export const audioPlayer: AudioPlayer = { startPlayback, releaseAudioSession };

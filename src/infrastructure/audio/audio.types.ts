@@ -43,4 +43,6 @@ export interface Playback {
 
 export interface AudioPlayer {
   startPlayback(options: PlaybackOptions): Playback;
+  /** Lets the apps that a playback or recording interrupted resume. Absent in a browser, which does that itself. */
+  releaseAudioSession?(): Promise<void>;
 }

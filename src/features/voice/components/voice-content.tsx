@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/app-text';
 import type { MessageFile } from '@/domains/messaging/attachments/attachment.rules';
 import { fetchAttachmentUrl } from '@/domains/messaging/attachments/attachment-link.service';
 import { useSession } from '@/domains/session/session.provider';
+import { type Transfer, TransferButton } from '@/features/attachments/components/transfer-button';
 import { formatDuration } from '@/infrastructure/dates/format-duration';
 
 import { type NotePlayback, useNotePlayback, usePauseOnRemoval } from '../hooks/use-note-playback.hook';
@@ -18,6 +19,7 @@ import { SeekBar } from './seek-bar';
 
 interface VoiceContentProps {
   file: MessageFile;
+  upload?: Transfer;
   isOwn: boolean;
   /** The time and the delivery state. */
   footer: ReactNode;
@@ -35,7 +37,7 @@ function describeProgress(
 }
 
 /** The content of a voice note's bubble. */
-export function VoiceContent({ file, isOwn, footer }: VoiceContentProps): ReactElement {
+export function VoiceContent({ file, upload, isOwn, footer }: VoiceContentProps): ReactElement {
   const { t } = useTranslation();
   const { api } = useSession();
   const id = file.localUri ?? file.id ?? '';
@@ -56,7 +58,7 @@ export function VoiceContent({ file, isOwn, footer }: VoiceContentProps): ReactE
           durationMs={durationMs}
           isOnPrimary={isOwn}
         />
-        <RateButton isOwn={isOwn} />
+        {upload ? <TransferButton {...upload} /> : <RateButton isOwn={isOwn} />}
       </View>
       <View className="flex-row gap-2 ps-[53px]">
         <AppText

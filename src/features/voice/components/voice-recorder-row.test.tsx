@@ -6,7 +6,7 @@ import {
   type MessagingFixture,
 } from '@test/messaging/screen.actions';
 import { pressButton, pressByRole } from '@test/user-actions';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 let fixture: MessagingFixture;
 let conversationId: string;
@@ -37,6 +37,17 @@ it('records without holding for a screen reader', async () => {
     kind: 'voice',
     attachment: { durationMs: 5000 },
   });
+});
+
+it("cancels a note's upload from its bubble", async () => {
+  const { fileStore } = fixture.dependencies;
+  fileStore.pauseNextUpload();
+  await fireEventAsync(screen.getByLabelText('Record voice message'), 'accessibilityTap');
+  await pressButton('Send voice message');
+
+  await pressButton('Cancel upload');
+
+  await waitFor(() => expect(fileStore.getPendingUris()).toEqual([]));
 });
 
 it('shows a hint after a short tap', async () => {

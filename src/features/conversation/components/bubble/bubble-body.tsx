@@ -35,7 +35,8 @@ export function BubbleBody({ content, isOwn, footer, upload, onOpenMedia }: Bubb
   if (lat !== null && lng !== null)
     return <LocationContent lat={lat} lng={lng} placeLabel={placeLabel} isOwn={isOwn} footer={plainFooter} />;
   if (file === null) return text;
-  if (file.kind === 'voice') return <VoiceContent file={file} isOwn={isOwn} footer={plainFooter} />;
+  if (file.kind === 'voice')
+    return <VoiceContent file={file} upload={upload} isOwn={isOwn} footer={plainFooter} />;
   if (isVisualMedia(file)) {
     return (
       <>
