@@ -67,7 +67,7 @@ export function NativeMap({
             shouldReplaceMapContent
             zIndex={2}
           />
-          {/* The server's tiles. They are not stored, so the phone keeps no record of the places viewed. */}
+          {/* The server's tiles. Without tileCachePath, they are not added to the stored tiles. */}
           <UrlTile {...tileLayerProps} minimumZ={tileSource.minZoom} zIndex={3} />
           <MapBackground area={area} size={size} tileSource={tileSource} />
           <Marker
