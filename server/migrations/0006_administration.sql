@@ -7,6 +7,8 @@ ALTER TABLE organisations
 
 ALTER TABLE users ADD COLUMN email_changed_at timestamptz;
 
+ALTER TABLE conversations ADD COLUMN title_search_vector tsvector NOT NULL DEFAULT '';
+
 -- Imported accounts whose invitation has not been mailed yet.
 CREATE TABLE pending_invitations (
   user_id uuid PRIMARY KEY REFERENCES users
@@ -43,5 +45,6 @@ CREATE TRIGGER audit_entries_insert_only BEFORE UPDATE OR DELETE OR TRUNCATE ON 
 
 DROP TABLE audit_entries, pending_invitations;
 DROP FUNCTION reject_audit_entry_change;
+ALTER TABLE conversations DROP COLUMN title_search_vector;
 ALTER TABLE users DROP COLUMN email_changed_at;
 ALTER TABLE organisations DROP COLUMN archive_new_conversations, DROP COLUMN default_map_area;

@@ -80,6 +80,14 @@ export class AdminUsersRepository {
     return queryable.query('SELECT email, extension FROM users');
   }
 
+  async hasMembership(transaction: Queryable, userId: string): Promise<boolean> {
+    const { exists } = await transaction.queryOne<{ exists: boolean }>(
+      'SELECT EXISTS (SELECT FROM memberships WHERE user_id = $1)',
+      [userId],
+    );
+    return exists;
+  }
+
   async findEmailChangeTime(transaction: Queryable, userId: string): Promise<Date | null> {
     const row = await transaction.queryOne<{ email_changed_at: Date | null }>(
       'SELECT email_changed_at FROM users WHERE id = $1',

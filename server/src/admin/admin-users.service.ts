@@ -17,20 +17,16 @@ import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { AccountsRepository, type Account } from '../users/accounts.repository.js';
 import { UserEvents } from '../users/user-events.js';
 import { UsersRepository } from '../users/users.repository.js';
-import type { User } from '../users/users.schemas.js';
+import { isActiveMember, type User } from '../users/users.schemas.js';
 import { AdminUsersRepository } from './admin-users.repository.js';
 import type { CreateUserRequest, UpdateUserRequest } from './admin-users.schemas.js';
 import { InvitationsService } from './invitations.service.js';
 
 /**
- * A reset link and the one-time codes all go to the account's address, so an admin who changes it could sign in
+ * Password links and one-time codes all go to the account's address, so an admin who changes it could sign in
  * as the member. During this delay the member, who is notified and signed out, can object.
  */
-const RESET_DELAY_AFTER_EMAIL_CHANGE_MS = DAY_MS;
-
-function isActiveMember(user: User): boolean {
-  return user.active && user.roles.includes('member');
-}
+const LINK_DELAY_AFTER_EMAIL_CHANGE_MS = DAY_MS;
 
 function rethrowAsConflict(error: unknown): never {
   if (isUniqueViolation(error, 'users_email_key')) {
@@ -115,7 +111,7 @@ export class AdminUsersService {
       if (account.user.roles.includes('admin') && !(await this.usersRepository.hasActiveAdmin(transaction))) {
         throw new ApiError('last_admin', `user ${userId} is the last active admin`);
       }
-      await this.updateAccess(transaction, account, updatedUser);
+      await this.updateAccess(transaction, actor, account, updatedUser);
       transaction.afterCommit(() => this.publisher.publishToEveryone('user:changed', updatedUser));
       return { previousUser: account.user, user: updatedUser };
     });
@@ -131,21 +127,17 @@ export class AdminUsersService {
   /** Mails a reset link, or a new invitation when the user has not set a password yet. */
   async issuePasswordReset(actor: AuditActor, userId: string): Promise<void> {
     await this.database.runTransaction(async (transaction) => {
-      const { user, passwordHash } = await this.accountsRepository.lockAccount(transaction, userId);
-      if (!user.active) {
+      const account = await this.accountsRepository.lockAccount(transaction, userId);
+      if (!account.user.active) {
         throw new ApiError('member_unavailable', `user ${userId} is deactivated`);
       }
-      if (passwordHash === null) {
-        await this.invitationsService.mailInvitation(transaction, user);
-      } else {
-        await this.assertResetDelayElapsed(transaction, userId);
-        await this.passwordLinks.mailLink(transaction, user, 'passwordReset');
+      if (await this.isLinkDelayed(transaction, userId)) {
+        throw new ApiError(
+          'email_recently_changed',
+          `email of user ${userId} changed less than 24 hours ago`,
+        );
       }
-      await this.auditLogService.recordEvent(transaction, actor, {
-        type: passwordHash === null ? 'invitation_sent' : 'password_reset_issued',
-        member: toMemberSubject(user),
-        email: user.email,
-      });
+      await this.mailPasswordLink(transaction, actor, account);
     });
   }
 
@@ -160,31 +152,55 @@ export class AdminUsersService {
     });
   }
 
-  private async assertResetDelayElapsed(transaction: Queryable, userId: string): Promise<void> {
+  private async isLinkDelayed(transaction: Queryable, userId: string): Promise<boolean> {
     const changedAt = await this.adminUsersRepository.findEmailChangeTime(transaction, userId);
-    if (changedAt && this.clock.getElapsedMs(changedAt) < RESET_DELAY_AFTER_EMAIL_CHANGE_MS) {
-      throw new ApiError(
-        'email_recently_changed',
-        `email of user ${userId} changed at ${changedAt.toISOString()}, less than 24 hours ago`,
-      );
+    return changedAt !== null && this.clock.getElapsedMs(changedAt) < LINK_DELAY_AFTER_EMAIL_CHANGE_MS;
+  }
+
+  private async mailPasswordLink(
+    transaction: Queryable,
+    actor: AuditActor,
+    { user, passwordHash }: Account,
+  ): Promise<void> {
+    if (passwordHash === null) {
+      await this.invitationsService.mailInvitation(transaction, user);
+    } else {
+      await this.passwordLinks.mailLink(transaction, user, 'passwordReset');
+    }
+    await this.auditLogService.recordEvent(transaction, actor, {
+      type: passwordHash === null ? 'invitation_sent' : 'password_reset_issued',
+      member: toMemberSubject(user),
+      email: user.email,
+    });
+  }
+
+  /** Notifies the old address and delays links, unless the account has neither a password nor a conversation. */
+  private async handleEmailChange(
+    transaction: Queryable,
+    { user, passwordHash }: Account,
+    newEmail: string,
+  ): Promise<void> {
+    await this.mailService.queueMail(transaction, user, { type: 'emailChanged', newEmail });
+    if (passwordHash !== null || (await this.adminUsersRepository.hasMembership(transaction, user.id))) {
+      await this.adminUsersRepository.updateEmailChangeTime(transaction, user.id, this.clock.now());
+      await this.invitationsService.cancelPendingInvitation(transaction, user.id);
     }
   }
 
   /** Withdraws the sessions, codes and links that a change of `active` or `email` invalidates. */
-  private async updateAccess(transaction: Transaction, previous: Account, user: User): Promise<void> {
+  private async updateAccess(
+    transaction: Transaction,
+    actor: AuditActor,
+    previous: Account,
+    user: User,
+  ): Promise<void> {
     const hasEmailChanged = previous.user.email !== user.email;
     if (!hasEmailChanged && previous.user.active === user.active) {
       return;
     }
     await this.accountsRepository.deleteMailedSecrets(transaction, user.id);
-    if (hasEmailChanged && previous.passwordHash !== null) {
-      await this.adminUsersRepository.updateEmailChangeTime(transaction, user.id, this.clock.now());
-    }
     if (hasEmailChanged) {
-      await this.mailService.queueMail(transaction, previous.user, {
-        type: 'emailChanged',
-        newEmail: user.email,
-      });
+      await this.handleEmailChange(transaction, previous, user.email);
     }
     if (!user.active) {
       await this.devicesService.disconnectDeactivatedUser(transaction, user.id);
@@ -192,8 +208,8 @@ export class AdminUsersService {
     }
     // After a reactivation this keeps the earlier tokens from working again.
     await this.devicesService.revokeUserDevices(transaction, user.id);
-    if (previous.passwordHash === null) {
-      await this.invitationsService.mailInvitation(transaction, user);
+    if (previous.passwordHash === null && !(await this.isLinkDelayed(transaction, user.id))) {
+      await this.mailPasswordLink(transaction, actor, { ...previous, user });
     }
   }
 }

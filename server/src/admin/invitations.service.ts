@@ -28,8 +28,12 @@ export class InvitationsService implements OnModuleInit {
 
   /** Cancels a pending invitation, whose later link would replace this one. */
   async mailInvitation(transaction: Queryable, user: User): Promise<void> {
-    await this.repository.deletePendingInvitation(transaction, user.id);
+    await this.cancelPendingInvitation(transaction, user.id);
     await this.passwordLinks.mailLink(transaction, user, 'invitation');
+  }
+
+  async cancelPendingInvitation(transaction: Queryable, userId: string): Promise<void> {
+    await this.repository.deletePendingInvitation(transaction, userId);
   }
 
   /** The first batch is mailed when `transaction` commits. A link's validity starts when it is mailed. */

@@ -1,11 +1,11 @@
-import { Body, Controller, Patch } from '@nestjs/common';
+import { Body, Controller, Get, Patch } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { AllowRoles } from '../access/access.decorators.js';
 import { CurrentActor, type UserActor } from '../audit-log/audit-actor.js';
 import {
-  organisationSchema,
+  organisationSettingsSchema,
   updateOrganisationRequestSchema,
-  type Organisation,
+  type OrganisationSettings,
   type UpdateOrganisationRequest,
 } from '../organisation/organisation.schemas.js';
 import { OrganisationSettingsService } from './organisation-settings.service.js';
@@ -15,12 +15,18 @@ import { OrganisationSettingsService } from './organisation-settings.service.js'
 export class OrganisationSettingsController {
   constructor(private readonly settingsService: OrganisationSettingsService) {}
 
+  @Get()
+  @ApiOkResponse({ standardSchema: organisationSettingsSchema })
+  getOrganisationSettings(): Promise<OrganisationSettings> {
+    return this.settingsService.getSettings();
+  }
+
   @Patch()
-  @ApiOkResponse({ standardSchema: organisationSchema })
+  @ApiOkResponse({ standardSchema: organisationSettingsSchema })
   updateOrganisation(
     @CurrentActor() actor: UserActor,
     @Body({ schema: updateOrganisationRequestSchema }) request: UpdateOrganisationRequest,
-  ): Promise<Organisation> {
+  ): Promise<OrganisationSettings> {
     return this.settingsService.updateSettings(actor, request);
   }
 }

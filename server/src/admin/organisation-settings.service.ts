@@ -4,7 +4,10 @@ import { AuditLogService } from '../audit-log/audit-log.service.js';
 import { findChangedValues } from '../audit-log/audit-values.js';
 import { Database } from '../database/database.js';
 import { OrganisationRepository } from '../organisation/organisation.repository.js';
-import type { Organisation, UpdateOrganisationRequest } from '../organisation/organisation.schemas.js';
+import type {
+  OrganisationSettings,
+  UpdateOrganisationRequest,
+} from '../organisation/organisation.schemas.js';
 import { OrganisationService } from '../organisation/organisation.service.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 
@@ -18,22 +21,27 @@ export class OrganisationSettingsService {
     private readonly repository: OrganisationRepository,
   ) {}
 
-  updateSettings(actor: AuditActor, request: UpdateOrganisationRequest): Promise<Organisation> {
+  getSettings(): Promise<OrganisationSettings> {
+    return this.repository.getSettings(this.database);
+  }
+
+  updateSettings(actor: AuditActor, request: UpdateOrganisationRequest): Promise<OrganisationSettings> {
     return this.database.runTransaction(async (transaction) => {
       await this.repository.lockOrganisation(transaction);
-      const current = await this.organisationService.getOrganisation(transaction);
+      const current = await this.repository.getSettings(transaction);
       const changes = findChangedValues(current, request);
       if (!changes) {
         return current;
       }
-      const organisation = { ...current, ...request };
-      await this.repository.updateSettings(transaction, organisation);
+      const settings = { ...current, ...request };
+      await this.repository.updateSettings(transaction, settings);
       await this.auditLogService.recordEvent(transaction, actor, {
         type: 'organisation_updated',
         ...changes,
       });
+      const organisation = await this.organisationService.getOrganisation(transaction);
       transaction.afterCommit(() => this.publisher.publishToEveryone('organisation:changed', organisation));
-      return organisation;
+      return settings;
     });
   }
 }

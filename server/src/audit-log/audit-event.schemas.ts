@@ -48,6 +48,7 @@ export const auditEventSchema = z
     }),
     z.object({ type: z.literal('invitation_sent'), member: subjectSchema, email: z.string() }),
     z.object({ type: z.literal('password_reset_issued'), member: subjectSchema, email: z.string() }),
+    z.object({ type: z.literal('password_set') }),
     z.object({ type: z.literal('devices_signed_out'), member: subjectSchema }),
     z.object({ type: z.literal('members_imported'), memberCount: z.int() }),
 
@@ -111,6 +112,7 @@ export const CATEGORY_BY_EVENT_TYPE: Record<AuditEvent['type'], AuditCategory> =
   member_updated: 'member',
   invitation_sent: 'member',
   password_reset_issued: 'member',
+  password_set: 'member',
   devices_signed_out: 'member',
   members_imported: 'member',
   group_created: 'group',

@@ -5,11 +5,17 @@ import type { AuditEntry, AuditLogQuery } from './audit-log.schemas.js';
 
 interface AuditFilter extends Pick<AuditLogQuery, 'category' | 'from' | 'until' | 'limit'> {
   terms: string[];
+  /** Matches exactly, or in the IPv4-mapped form that a dual-stack listener reports. */
+  ipAddress: string | null;
   beforeId: number | null;
 }
 
 interface AuditEntryRow extends Omit<AuditEntry, 'createdAt'> {
   createdAt: Date;
+}
+
+interface IndexedEvent extends Pick<AuditEntry, 'category' | 'event'> {
+  searchTokens: string[];
 }
 
 @Injectable()
@@ -22,21 +28,23 @@ export class AuditLogRepository {
     ]);
   }
 
-  async insertEntry(
+  async insertEntries(
     queryable: Queryable,
-    { createdAt, actor, ipAddress, category, event }: Omit<AuditEntryRow, 'id'>,
-    searchTokens: string[],
+    { createdAt, actor, ipAddress }: Pick<AuditEntryRow, 'createdAt' | 'actor' | 'ipAddress'>,
+    events: IndexedEvent[],
   ): Promise<void> {
     await queryable.query(
       `INSERT INTO audit_entries
          (created_at, actor_id, actor_name, actor_email, ip_address, category, event, search_vector)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, array_to_tsvector($8))`,
-      [createdAt, actor?.id, actor?.name, actor?.email, ipAddress, category, event, searchTokens],
+       SELECT $1, $2, $3, $4, $5, category, event, array_to_tsvector("searchTokens")
+       FROM json_to_recordset($6) AS events (category text, event jsonb, "searchTokens" text[])`,
+      [createdAt, actor?.id, actor?.name, actor?.email, ipAddress, JSON.stringify(events)],
     );
   }
 
   /** Returns the newest entries first. */
-  async findEntries({ terms, category, from, until, beforeId, limit }: AuditFilter): Promise<AuditEntry[]> {
+  async findEntries(filter: AuditFilter): Promise<AuditEntry[]> {
+    const { terms, category, from, until, beforeId, ipAddress, limit } = filter;
     const rows = await this.database.query<AuditEntryRow>(
       `SELECT id, created_at AS "createdAt", ip_address AS "ipAddress", category, event,
          CASE WHEN actor_id IS NOT NULL
@@ -48,9 +56,18 @@ export class AuditLogRepository {
          AND ($3::timestamptz IS NULL OR created_at >= $3)
          AND ($4::timestamptz IS NULL OR created_at < $4)
          AND ($5::bigint IS NULL OR id < $5)
+         AND ($6::text IS NULL OR ip_address IN ($6, '::ffff:' || $6))
        ORDER BY id DESC
-       LIMIT $6`,
-      [terms.length > 0 ? formatTsQuery(terms) : null, category, from, until, beforeId, limit],
+       LIMIT $7`,
+      [
+        terms.length > 0 ? formatTsQuery(terms) : null,
+        category,
+        from && new Date(from),
+        until && new Date(until),
+        beforeId,
+        ipAddress,
+        limit,
+      ],
     );
     return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
   }

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { isIP } from 'node:net';
 import { z } from 'zod';
 import { Clock } from '../common/clock.js';
 import { createPage, decodeCursor } from '../common/pagination.js';
@@ -30,22 +31,25 @@ export class AuditLogService {
   ) {}
 
   /** Pass the transaction of the change as `queryable`, so that neither commits without the other. */
-  async recordEvent(
+  recordEvent(queryable: Queryable, actor: AuditActor, event: AuditEvent): Promise<void> {
+    return this.recordEvents(queryable, actor, [event]);
+  }
+
+  /** Records `events` in their order, in one statement. */
+  async recordEvents(
     queryable: Queryable,
     { userId, ipAddress }: AuditActor,
-    event: AuditEvent,
+    events: AuditEvent[],
   ): Promise<void> {
-    const entry = {
-      createdAt: this.clock.now(),
-      actor: await this.repository.findActor(queryable, userId),
-      ipAddress,
-      category: CATEGORY_BY_EVENT_TYPE[event.type],
-      event,
-    };
-    await this.repository.insertEntry(
+    const actor = await this.repository.findActor(queryable, userId);
+    await this.repository.insertEntries(
       queryable,
-      entry,
-      getIndexTokens(collectSearchableText(entry).join(' ')),
+      { createdAt: this.clock.now(), actor, ipAddress },
+      events.map((event) => ({
+        category: CATEGORY_BY_EVENT_TYPE[event.type],
+        event,
+        searchTokens: getIndexTokens(collectSearchableText({ actor, ipAddress, event }).join(' ')),
+      })),
     );
   }
 
@@ -53,6 +57,7 @@ export class AuditLogService {
     const entries = await this.repository.findEntries({
       ...filter,
       terms: getQueryTerms(query),
+      ipAddress: isIP(query) ? query.toLowerCase() : null,
       beforeId: decodeCursor(cursor, z.int()),
       limit: limit + 1,
     });

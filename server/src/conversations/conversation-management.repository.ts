@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/database.js';
+import { getIndexTokens } from '../search/search-tokenizer.js';
 
 @Injectable()
 export class ConversationManagementRepository {
@@ -35,7 +36,10 @@ export class ConversationManagementRepository {
   }
 
   async updateTitle(transaction: Queryable, conversationId: string, title: string): Promise<void> {
-    await transaction.query('UPDATE conversations SET title = $2 WHERE id = $1', [conversationId, title]);
+    await transaction.query(
+      'UPDATE conversations SET title = $2, title_search_vector = array_to_tsvector($3) WHERE id = $1',
+      [conversationId, title, getIndexTokens(title)],
+    );
   }
 
   async updateOwner(transaction: Queryable, conversationId: string, ownerId: string): Promise<void> {

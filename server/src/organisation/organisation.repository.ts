@@ -4,15 +4,21 @@ import type { Organisation, OrganisationSettings } from './organisation.schemas.
 
 export type NewOrganisation = Pick<Organisation, 'name' | 'defaultLanguage'>;
 
+const PUBLIC_SETTING_COLUMNS = `name, default_language AS "defaultLanguage", default_map_area AS "defaultMapArea"`;
+
 @Injectable()
 export class OrganisationRepository {
   constructor(private readonly database: Database) {}
 
   findOrganisation(queryable: Queryable = this.database): Promise<Omit<Organisation, 'serverUrl'> | null> {
     return queryable.queryOptional(
-      `SELECT id, name, default_language AS "defaultLanguage", plugins_enabled AS "pluginsEnabled",
-         default_map_area AS "defaultMapArea", archive_new_conversations AS "archiveNewConversations"
-       FROM organisations`,
+      `SELECT id, ${PUBLIC_SETTING_COLUMNS}, plugins_enabled AS "pluginsEnabled" FROM organisations`,
+    );
+  }
+
+  getSettings(queryable: Queryable): Promise<OrganisationSettings> {
+    return queryable.queryOne(
+      `SELECT ${PUBLIC_SETTING_COLUMNS}, archive_new_conversations AS "archiveNewConversations" FROM organisations`,
     );
   }
 

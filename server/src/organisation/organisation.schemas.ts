@@ -14,15 +14,19 @@ const mapAreaSchema = z
   .meta({ id: 'MapArea' });
 
 /** The fields that an admin can change. */
-export const organisationSettingsSchema = z.object({
-  name: nameSchema,
-  defaultLanguage: languageSchema,
-  defaultMapArea: mapAreaSchema,
-  archiveNewConversations: z.boolean(),
-});
+export const organisationSettingsSchema = z
+  .object({
+    name: nameSchema,
+    defaultLanguage: languageSchema,
+    defaultMapArea: mapAreaSchema,
+    archiveNewConversations: z.boolean(),
+  })
+  .meta({ id: 'OrganisationSettings' });
 export type OrganisationSettings = z.infer<typeof organisationSettingsSchema>;
 
+/** Readable without sign-in. */
 export const organisationSchema = organisationSettingsSchema
+  .omit({ archiveNewConversations: true })
   .extend({ id: uuidSchema, serverUrl: z.string(), pluginsEnabled: z.array(z.string()) })
   .meta({ id: 'Organisation' });
 export type Organisation = z.infer<typeof organisationSchema>;

@@ -50,11 +50,20 @@ describe('POST /admin/users', () => {
   });
 
   it.each([
+    ['\u0007 Ada\u001b \u007f Berg\u009b', 'Ada Berg'],
+    ['\u202eAda\tBerg\u2069', 'Ada Berg'],
+    ['علی\u200cرضا', 'علی\u200cرضا'],
+  ])('removes only the control characters from the name %j', async (displayName, expected) => {
+    expect((await postUser({ displayName })).body.displayName).toBe(expected);
+  });
+
+  it.each([
     ['email', 'not an address'],
     ['email', 'a@bank.example, b@bank.example'],
     ['displayName', '  '],
     ['displayName', 'A\0'],
     ['displayName', '\ud83d'],
+    ['displayName', '\u0007'],
     ['extension', undefined],
     ['extension', '12'],
     ['extension', '1234567'],

@@ -43,6 +43,10 @@ describe("an admin's change to a group", () => {
     expect(group).toMatchObject({ ownerId: owner.id, members: [{ id: colleague.id }, { id: owner.id }] });
   });
 
+  it('removes control characters from the title', async () => {
+    expect((await createGroup('Deal\u0007\nteam\u202e')).group.name).toBe('Deal team');
+  });
+
   it.each([
     ['group_renamed', 'group_renamed', (path: string) => admin.patch(path, { title: 'Atlas' })],
     [
@@ -131,6 +135,23 @@ describe('GET /admin/conversations', () => {
       items: [{ type: 'direct', name: 'Ben Carter, Zoë Janssen', archived: false }],
       totalCount: 1,
     });
+  });
+
+  it('folds letters that Unicode does not decompose, in names and titles', async () => {
+    const member = await server.createMember({ displayName: 'Søren Strauß' });
+    await member.post('/conversations', { type: 'direct', memberIds: [colleague.id] });
+    await createGroup('Farewell, Søren Strauß');
+
+    const { body } = await admin.get('/admin/conversations?query=soren+strauss');
+
+    expect(body.items).toMatchObject([{ type: 'group' }, { type: 'direct' }]);
+  });
+
+  it('finds a renamed group by its new title', async () => {
+    const { group, path } = await createGroup();
+    await admin.patch(path, { title: 'Łódź office' }).expect(204);
+
+    expect((await admin.get('/admin/conversations?query=lodz')).body.items).toMatchObject([{ id: group.id }]);
   });
 
   it('continues by name after the cursor', async () => {

@@ -47,12 +47,13 @@ describe('a small file', () => {
     expect(responses.map(({ body }) => body.createdCount).sort()).toEqual([0, 1]);
   });
 
-  it('names an imported admin in the audit log', async () => {
-    await postRows('import', ['Mia,mia@bank.example,104', 'Max,max@bank.example,105,Admin']).expect(200);
+  it('names every account in the audit log, with admins next to the summary', async () => {
+    await postRows('import', ['Max,max@bank.example,105,Admin', 'Mia,mia@bank.example,104']).expect(200);
 
-    expect((await admin.get('/audit-log?limit=2')).body.items).toMatchObject([
-      { event: { type: 'member_created', email: 'max@bank.example', roles: ['admin'] } },
+    expect((await admin.get('/audit-log?limit=3')).body.items).toMatchObject([
       { event: { type: 'members_imported', memberCount: 2 } },
+      { event: { type: 'member_created', email: 'max@bank.example', roles: ['admin'] } },
+      { event: { type: 'member_created', email: 'mia@bank.example', roles: ['member'] } },
     ]);
   });
 
@@ -102,6 +103,12 @@ describe('a file of 3,000 rows', () => {
     it('keeps the extension 007', async () => {
       expect((await findAccounts('007 branch')).items).toMatchObject([
         { extension: '007', status: 'invited' },
+      ]);
+    });
+
+    it('has an audit entry that is found by address', async () => {
+      expect((await admin.get('/audit-log?query=clerk2999@branch.example')).body.items).toMatchObject([
+        { event: { type: 'member_created', member: { name: 'Clerk 2999' } } },
       ]);
     });
 

@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { AuditLogService } from '../../src/audit-log/audit-log.service.js';
 import { createMemberWithPassword, startSignIn, submitPassword } from '../support/sign-in.js';
 import type { TestMember } from '../support/test-member.js';
 import { useTestServer } from '../support/test-server.js';
@@ -56,7 +57,7 @@ it('signs a member out on all devices', async () => {
   await phone.get('/auth/me').expect(401);
 });
 
-describe('a password reset after an e-mail change', () => {
+describe('a password link after an e-mail change', () => {
   async function changeEmail({ id }: TestMember) {
     await admin.patch(`/admin/users/${id}`, { email: `${id}@other.example` }).expect(200);
     return `/admin/users/${id}/password-reset`;
@@ -76,8 +77,57 @@ describe('a password reset after an e-mail change', () => {
     await admin.post(resetPath).expect(204);
   });
 
-  it('does not delay the invitation of an account without a password', async () => {
+  it('is not delayed for an account without a password or a conversation', async () => {
     await admin.post(await changeEmail(await server.createMember())).expect(204);
+  });
+
+  describe('for an invited member of a conversation', () => {
+    async function createInvitedMember() {
+      const member = await server.createMember();
+      await admin.post('/conversations', { type: 'direct', memberIds: [member.id] }).expect(201);
+      return member;
+    }
+
+    function findLinkTokens({ id }: TestMember) {
+      return server.database.query('SELECT user_id FROM password_tokens WHERE user_id = $1', [id]);
+    }
+
+    it('is not created by the change', async () => {
+      const member = await createInvitedMember();
+
+      await changeEmail(member);
+
+      expect(await findLinkTokens(member)).toEqual([]);
+    });
+
+    it('is not created by a reactivation', async () => {
+      const member = await createInvitedMember();
+      await server.updateUser(member.id, { active: false });
+      await changeEmail(member);
+
+      await server.updateUser(member.id, { active: true });
+
+      expect(await findLinkTokens(member)).toEqual([]);
+    });
+
+    it('is no longer pending from an import', async () => {
+      const member = await createInvitedMember();
+      await server.database.query('INSERT INTO pending_invitations VALUES ($1)', [member.id]);
+
+      await changeEmail(member);
+
+      expect(await server.database.query('SELECT user_id FROM pending_invitations')).toEqual([]);
+    });
+
+    it.each([
+      [24 * 60 - 1, 409],
+      [24 * 60, 204],
+    ])('requested after %i minutes gives %i', async (elapsedMinutes, status) => {
+      const resetPath = await changeEmail(await createInvitedMember());
+      server.clock.advanceMinutes(elapsedMinutes);
+
+      await admin.post(resetPath).expect(status);
+    });
   });
 });
 
@@ -90,6 +140,18 @@ describe("the organisation's settings", () => {
 
     expect(await socket.waitForEvent('organisation:changed')).toMatchObject(settings);
     expect((await server.api.get('/org')).body).toMatchObject(settings);
+  });
+
+  it('include archiveNewConversations only for an admin', async () => {
+    const member = await server.createMember();
+    const socket = await member.connect();
+
+    await admin.patch('/admin/organisation', { archiveNewConversations: true }).expect(200);
+
+    expect((await admin.get('/admin/organisation')).body.archiveNewConversations).toBe(true);
+    expect((await server.api.get('/org')).body).not.toHaveProperty('archiveNewConversations');
+    expect(await socket.waitForEvent('organisation:changed')).not.toHaveProperty('archiveNewConversations');
+    await member.get('/admin/organisation').expect(403);
   });
 
   it('reject a latitude beyond the pole', async () => {
@@ -141,7 +203,7 @@ describe('the audit log', () => {
   });
 
   it('records who changed which values of a member', async () => {
-    const { id, user } = await server.createMember({ title: 'Analyst' });
+    const { id, user } = await createMemberWithPassword(server, { title: 'Analyst' });
 
     await admin.patch(`/admin/users/${id}`, {
       title: 'Analyst',
@@ -169,6 +231,31 @@ describe('the audit log', () => {
     expect(await getLatestEntry()).toMatchObject({ actor: { id: admin.id }, event: { type } });
   });
 
+  it('records the invitation that an activation mails', async () => {
+    const { id, user } = await server.createMember({ active: false });
+
+    await admin.patch(`/admin/users/${id}`, { active: true }).expect(200);
+
+    expect(await getLatestEntry()).toMatchObject({
+      actor: { id: admin.id },
+      event: { type: 'invitation_sent', email: user.email },
+    });
+  });
+
+  it('records a password that is set from a link', async () => {
+    const { id, user } = await server.createMember();
+    await admin.post(`/admin/users/${id}/password-reset`).expect(204);
+    const token = await server.mailer.waitForLinkToken(user.email);
+
+    await server.api.post('/auth/set-password', { token, password: 'a long enough password' }).expect(200);
+
+    expect(await getLatestEntry()).toMatchObject({
+      actor: { id },
+      ipAddress: '127.0.0.1',
+      event: { type: 'password_set' },
+    });
+  });
+
   it('records nothing for a refused change', async () => {
     const member = await server.createMember();
     const previousEntry = await getLatestEntry();
@@ -187,6 +274,26 @@ describe('the audit log', () => {
       { event: { type: 'devices_signed_out', member: { name: 'Zoë Janssen' } } },
     ]);
   });
+
+  it('finds only the entries of the IP address in the query', async () => {
+    for (const ipAddress of ['10.0.0.1', '::ffff:10.0.0.1', '10.0.0.12', '10.200.0.9']) {
+      await server.app
+        .get(AuditLogService)
+        .recordEvent(server.database, { userId: admin.id, ipAddress }, { type: 'password_set' });
+    }
+
+    expect(await getEntries({ query: ' 10.0.0.1 ' })).toMatchObject([
+      { ipAddress: '::ffff:10.0.0.1' },
+      { ipAddress: '10.0.0.1' },
+    ]);
+  });
+
+  it.each([{ from: '0000-01-01T00:00:00Z' }, { until: '9999-01-01T00:00:00+23:00' }])(
+    'accepts %j, which PostgreSQL cannot parse',
+    async (period) => {
+      expect(await getEntries({ ...period, limit: 1 })).toEqual([await getLatestEntry()]);
+    },
+  );
 
   it('filters by period', async () => {
     const times: string[] = [];

@@ -1,22 +1,22 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../../database/database.js';
+import { formatTsQuery } from '../../search/search-tokenizer.js';
 import type { AdminConversation, AdminConversationQuery } from './admin-conversations.schemas.js';
 
 interface ConversationFilter extends Pick<AdminConversationQuery, 'type' | 'archiving'> {
-  /** Each must occur in the name, ignoring case and Latin accents. */
-  words: string[];
+  terms: string[];
 }
 
 interface ConversationRow extends Omit<AdminConversation, 'createdAt'> {
   createdAt: Date;
 }
 
+/** A group is searched by its title, and a direct chat by the accounts of its two members. */
 const NAMED_CONVERSATIONS = `(
-  SELECT conversations.id, type, archived, conversations.created_at, coalesce(
-    conversations.title,
-    least(first.display_name, second.display_name) || ', ' || greatest(first.display_name, second.display_name)
-  ) AS name
+  SELECT conversations.id, type, archived, conversations.created_at, name,
+    coalesce(first.search_vector || second.search_vector, title_search_vector) AS search_vector
   FROM conversations
+    JOIN conversation_names ON conversation_id = conversations.id
     LEFT JOIN users AS first ON first.id = direct_member_ids[1]
     LEFT JOIN users AS second ON second.id = direct_member_ids[2]
 ) AS named`;
@@ -28,15 +28,13 @@ const CONVERSATION_COLUMNS = `named.id, type, name, archived, named.created_at A
 const JOIN_OWNER = `LEFT JOIN users AS owner
   ON owner.id = (SELECT user_id FROM conversation_owners WHERE conversation_id = named.id)`;
 
-function foldSqlText(expression: string): string {
-  return `regexp_replace(normalize(lower(${expression} COLLATE "und-x-icu"), NFKD), '[\\u0300-\\u036f]', '', 'g')`;
-}
-
 const MATCHES_FILTER = `($1::text IS NULL OR type = $1)
   AND ($2::text IS NULL OR archived = ($2 = 'on'))
-  AND NOT EXISTS (
-    SELECT FROM unnest($3::text[]) AS word WHERE strpos(${foldSqlText('name')}, ${foldSqlText('word')}) = 0
-  )`;
+  AND ($3::tsquery IS NULL OR search_vector @@ $3)`;
+
+function getFilterValues({ type, archiving, terms }: ConversationFilter): unknown[] {
+  return [type, archiving, terms.length > 0 ? formatTsQuery(terms) : null];
+}
 
 function toConversation(row: ConversationRow): AdminConversation {
   return { ...row, createdAt: row.createdAt.toISOString() };
@@ -48,27 +46,27 @@ export class AdminConversationsRepository {
 
   /** Returns the groups by name, then the direct chats by name. */
   async findConversations(
-    { type, archiving, words }: ConversationFilter,
+    filter: ConversationFilter,
     after: [isDirect: boolean, name: string, id: string] | null,
     limit: number,
   ): Promise<AdminConversation[]> {
     const rows = await this.database.query<ConversationRow>(
       `SELECT ${CONVERSATION_COLUMNS} FROM (
-         SELECT * FROM ${NAMED_CONVERSATIONS}
+         SELECT id, type, name, archived, created_at FROM ${NAMED_CONVERSATIONS}
          WHERE ${MATCHES_FILTER} AND ($4::boolean IS NULL OR (type = 'direct', name, id) > ($4, $5, $6::uuid))
          ORDER BY type = 'direct', name, id
          LIMIT $7
        ) AS named ${JOIN_OWNER}
        ORDER BY type = 'direct', name, named.id`,
-      [type, archiving, words, after?.[0], after?.[1], after?.[2], limit],
+      [...getFilterValues(filter), after?.[0], after?.[1], after?.[2], limit],
     );
     return rows.map(toConversation);
   }
 
-  async countConversations({ type, archiving, words }: ConversationFilter): Promise<number> {
+  async countConversations(filter: ConversationFilter): Promise<number> {
     const { count } = await this.database.queryOne<{ count: number }>(
       `SELECT count(*) FROM ${NAMED_CONVERSATIONS} WHERE ${MATCHES_FILTER}`,
-      [type, archiving, words],
+      getFilterValues(filter),
     );
     return count;
   }

@@ -5,6 +5,7 @@ import { createPage, decodeCursor } from '../../common/pagination.js';
 import { createConversationNotFoundError } from '../../conversation-store/member.js';
 import { MembersRepository } from '../../conversation-store/members.repository.js';
 import { Database } from '../../database/database.js';
+import { getQueryTerms } from '../../search/search-tokenizer.js';
 import { AdminConversationsRepository } from './admin-conversations.repository.js';
 import type {
   AdminConversationList,
@@ -35,7 +36,7 @@ export class AdminConversationsService {
     limit,
     ...options
   }: AdminConversationQuery): Promise<AdminConversationList> {
-    const filter = { ...options, words: query.match(/\S+/g) ?? [] };
+    const filter = { ...options, terms: getQueryTerms(query) };
     const after = decodeCursor(cursor, sortKeySchema);
     const conversations = await this.repository.findConversations(filter, after, limit + 1);
     return {

@@ -14,6 +14,10 @@ import { MAX_LISTED_ROW_COUNT, type ImportPreview, type ImportResult } from './m
 import { parseMemberRow } from './member-row.js';
 import { readMemberTable } from './member-table.js';
 
+function isPrivileged({ roles }: User): boolean {
+  return roles.some((role) => role !== 'member');
+}
+
 @Injectable()
 export class MemberImportService {
   constructor(
@@ -68,14 +72,12 @@ export class MemberImportService {
     });
   }
 
-  /** An admin or auditor gets an entry of their own, so that a large import cannot hide one. */
+  /** Admins and auditors are recorded next to the summary, so that a large import cannot hide one. */
   private async recordImport(transaction: Queryable, actor: AuditActor, users: User[]): Promise<void> {
-    await this.auditLogService.recordEvent(transaction, actor, {
-      type: 'members_imported',
-      memberCount: users.length,
-    });
-    for (const user of users.filter(({ roles }) => roles.some((role) => role !== 'member'))) {
-      await this.auditLogService.recordEvent(transaction, actor, toMemberCreatedEvent(user));
-    }
+    await this.auditLogService.recordEvents(transaction, actor, [
+      ...users.filter((user) => !isPrivileged(user)).map(toMemberCreatedEvent),
+      ...users.filter(isPrivileged).map(toMemberCreatedEvent),
+      { type: 'members_imported', memberCount: users.length },
+    ]);
   }
 }
