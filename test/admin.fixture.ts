@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { Dimensions } from 'react-native';
 
-import type { AdminGroup, AdminUser, Role } from '@/infrastructure/api/api.generated';
+import type { AdminGroup, AdminUser, OrganisationSettings, Role } from '@/infrastructure/api/api.generated';
 
-import { buildUser } from './account.builders';
+import { buildOrganisation, buildUser } from './account.builders';
 import { createFakeDependencies } from './fake-dependencies';
 import { renderSignedInApp } from './render-app';
 import { startStubServer } from './stub-server';
@@ -61,6 +61,12 @@ export async function createAdminFixture(accounts = [jonas, invitedMei]) {
     nextCursor: null,
     totalCount: 1,
   }));
+  let settings: OrganisationSettings = { ...buildOrganisation(), archiveNewConversations: false };
+  server.handle('get', '/admin/organisation', () => settings);
+  server.handle('patch', '/admin/organisation', ({ body }) => {
+    settings = { ...settings, ...body };
+    return settings;
+  });
   server.handle('get', '/admin/groups/{id}', () => dealTeam);
   server.handle('get', '/audit-log', () => ({ items: [], nextCursor: null }));
 

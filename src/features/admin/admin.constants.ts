@@ -7,6 +7,7 @@ export const ADMIN_SECTIONS = [
   'groups',
   'archiving',
   'plugins',
+  'services',
   'organisation',
   'audit-log',
 ] as const;
@@ -17,6 +18,7 @@ export const SECTION_ICONS: Record<AdminSection, IconName> = {
   groups: 'chatbubbles',
   archiving: 'lock-closed',
   plugins: 'extension-puzzle',
+  services: 'pulse',
   organisation: 'business',
   'audit-log': 'receipt',
 };
@@ -27,3 +29,6 @@ export const ROLES: Role[] = ['member', 'admin', 'auditor'];
 export const ADMIN_QUERY_KEY = ['admin'];
 
 export const MAX_NAME_LENGTH = 100;
+
+/** Includes the upload of up to 5 MB from a phone. */
+export const IMPORT_TIMEOUT_MS = 120_000;

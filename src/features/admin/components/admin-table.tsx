@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { InlineAlert } from '@/components/ui/inline-alert';
 import { PagedTable } from '@/components/ui/table/paged-table';
 import type { PagedTableProps } from '@/components/ui/table/table.types';
+import { PageError } from '@/infrastructure/feedback/page-error';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
-import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 
 import type { AdminList } from '../hooks/use-admin-lists.hook';
 
@@ -36,22 +33,7 @@ export function AdminTable<Item extends { id: string | number }>({
 
   return (
     <>
-      {list.error !== null && list.items.length > 0 && (
-        <View className="px-4 py-1 large:px-8">
-          <InlineAlert
-            tone="warning"
-            message={getErrorMessage(t, list.error)}
-            action={
-              <Button
-                label={t('common.retry')}
-                variant="plain"
-                size="compact"
-                onPress={() => void list.refetch()}
-              />
-            }
-          />
-        </View>
-      )}
+      {list.items.length > 0 && <PageError list={list} />}
       <PagedTable
         key={list.filterKey}
         items={list.items}

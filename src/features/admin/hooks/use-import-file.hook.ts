@@ -8,6 +8,7 @@ import { useDependencies } from '@/infrastructure/dependencies/dependencies.cont
 import type { LocalFile } from '@/infrastructure/files/files.types';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 
+import { IMPORT_TIMEOUT_MS } from '../admin.constants';
 import { describeFileError, MAX_IMPORT_SIZE_BYTES } from '../rules/import-message.rules';
 
 export interface PreviewedFile {
@@ -39,7 +40,10 @@ export function useImportFile(): ImportFile {
     mutationFn: async ({ uri, fileName, sizeBytes }: LocalFile): Promise<FileChoice> => {
       if (sizeBytes > MAX_IMPORT_SIZE_BYTES) return { errorMessage: t('admin.import.fileTooLarge') };
       const csvBytes = await fileStore.readBytes(uri);
-      const preview = await api.post('/admin/users/import-preview', { csvBytes });
+      const preview = await api.post('/admin/users/import-preview', {
+        csvBytes,
+        timeoutMs: IMPORT_TIMEOUT_MS,
+      });
       if (preview.fileError) return { errorMessage: describeFileError(t, preview.fileError) };
       return { file: { fileName, csvBytes, preview } };
     },

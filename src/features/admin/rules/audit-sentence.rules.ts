@@ -49,8 +49,9 @@ export function getAuditSentence(t: TFunction, entry: AuditEntry): string {
         actor,
         name: event.conversation.name,
       });
+    case 'password_set':
     case 'organisation_updated':
-      return t('auditLog.events.organisation_updated', { actor });
+      return t(`auditLog.events.${event.type}`, { actor });
     case 'plugin_updated':
       return t(`auditLog.pluginUpdated.${event.change}`, { actor, name: event.name });
     case 'archive_viewed':

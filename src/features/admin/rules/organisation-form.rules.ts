@@ -1,5 +1,10 @@
 import { formatCoordinates } from '@/domains/maps/coordinates.rules';
-import type { MapArea, Organisation, UpdateOrganisationRequest } from '@/infrastructure/api/api.generated';
+import type {
+  MapArea,
+  Organisation,
+  OrganisationSettings,
+  UpdateOrganisationRequest,
+} from '@/infrastructure/api/api.generated';
 import { type Language, selectLanguage } from '@/infrastructure/i18n/language.catalog';
 
 import { parseCoordinates } from './coordinate-input.rules';
@@ -20,7 +25,7 @@ export function toOrganisationValues({
   name,
   defaultLanguage,
   defaultMapArea,
-}: Organisation): OrganisationValues {
+}: Organisation | OrganisationSettings): OrganisationValues {
   return {
     name,
     defaultLanguage: selectLanguage([defaultLanguage]),

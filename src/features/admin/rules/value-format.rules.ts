@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Role } from '@/infrastructure/api/api.generated';
-import { LANGUAGE_CODES, LANGUAGES, selectLanguage } from '@/infrastructure/i18n/language.catalog';
+import { findLanguage, LANGUAGE_CODES, LANGUAGES } from '@/infrastructure/i18n/language.catalog';
 
 export const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((code) => ({
   value: code,
@@ -13,5 +13,6 @@ export function formatRoles(t: TFunction, roles: Role[]): string {
 }
 
 export function formatLanguage(languageTag: string): string {
-  return LANGUAGES[selectLanguage([languageTag])].nativeName;
+  const language = findLanguage([languageTag]);
+  return language === undefined ? languageTag : LANGUAGES[language].nativeName;
 }

@@ -1,4 +1,3 @@
-import { buildOrganisation } from '@test/account.builders';
 import { createAdminFixture, dealTeam, invitedMei, jonas } from '@test/admin.fixture';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -87,10 +86,19 @@ it('turns archiving on after a confirmation', async () => {
   expect(await screen.findByRole('switch', { name: 'Archive Deal team', checked: true })).toBeOnTheScreen();
 });
 
+it('turns archiving on for every new conversation', async () => {
+  const name = 'Archive every new conversation';
+  const { openSection } = await createAdminFixture();
+  await openSection('Archiving');
+
+  fireEvent(await screen.findByRole('switch', { name, disabled: false }), 'valueChange', true);
+
+  expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
+});
+
 describe("the organisation's settings", () => {
   it('save pasted coordinates as the map area', async () => {
     const { server, openSection } = await createAdminFixture();
-    server.handle('patch', '/admin/organisation', ({ body }) => buildOrganisation(body));
     await openSection('Organisation');
     await fillField('Default map area', ' 47.3769, 8.5417 ');
 

@@ -9,12 +9,14 @@ import { AuditLogScreen } from './audit-log.screen';
 import { GroupsScreen } from './groups.screen';
 import { MembersScreen } from './members.screen';
 import { OrganisationScreen } from './organisation.screen';
+import { ServicesScreen } from './services.screen';
 
 const SECTION_SCREENS: Record<AdminSection, ComponentType> = {
   members: MembersScreen,
   groups: GroupsScreen,
   archiving: ArchivingScreen,
   plugins: AdminPluginsScreen,
+  services: ServicesScreen,
   organisation: OrganisationScreen,
   'audit-log': AuditLogScreen,
 };

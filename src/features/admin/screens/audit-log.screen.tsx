@@ -8,6 +8,7 @@ import { TableText } from '@/components/ui/table/table-text';
 import type { AuditCategory, AuditEntry } from '@/infrastructure/api/api.generated';
 import { DateRangeFilter } from '@/infrastructure/dates/date-range-filter';
 import { type DayRange, toTimeBounds } from '@/infrastructure/dates/day-range.rules';
+import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
 import { AdminPage } from '../components/admin-page';
@@ -31,7 +32,6 @@ export function AuditLogScreen(): ReactElement {
   const [category, setCategory] = useState<AuditCategory>();
   const [dayRange, setDayRange] = useState<DayRange>();
   const entries = useAuditEntries({ query, category, ...(dayRange && toTimeBounds(dayRange)) });
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const formatTimestamp = ({ createdAt }: AuditEntry): string =>
     format(createdAt, 'PPpp', { locale: dateLocale });
 
@@ -61,7 +61,7 @@ export function AuditLogScreen(): ReactElement {
   return (
     <AdminPage
       section="audit-log"
-      subtitle={t('auditLog.subtitle', { timeZone: timeZone.replaceAll('_', ' ') })}
+      subtitle={t('auditLog.subtitle', { timeZone: getTimeZoneLabel() })}
       search={{ value: query, onChangeText: setQuery, placeholder: t('auditLog.search') }}
       filters={
         <>

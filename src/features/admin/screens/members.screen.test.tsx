@@ -98,6 +98,22 @@ describe('the editor', () => {
 
     expect(await screen.findByText(`Link sent to ${invitedMei.email}`)).toBeOnTheScreen();
   });
+
+  it('keeps the refusal of a reset visible after a later toast', async () => {
+    const { server } = await openMembers();
+    server.reject('post', '/admin/users/{id}/password-reset', buildApiError('email_recently_changed'));
+    server.handle('delete', '/admin/users/{id}/devices', () => undefined);
+    await pressButton(/Jonas Weber/);
+    await pressButton('Reset password');
+    await pressButton('Send link');
+    await screen.findByText(/To protect the member/);
+
+    await pressButton(/Sign out all devices/);
+    await pressButton('Sign out everywhere');
+
+    await screen.findByText('Jonas Weber is signed out everywhere');
+    expect(screen.getByRole('alert', { name: /To protect the member/ })).toBeOnTheScreen();
+  });
 });
 
 describe('the import', () => {

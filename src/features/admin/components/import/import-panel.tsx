@@ -7,6 +7,7 @@ import { SidePanel } from '@/components/ui/side-panel';
 import { useToast } from '@/components/ui/toast.provider';
 import { useSession } from '@/domains/session/session.provider';
 
+import { IMPORT_TIMEOUT_MS } from '../../admin.constants';
 import { useImportFile } from '../../hooks/use-import-file.hook';
 import { PanelSubmit } from '../panel-submit';
 import { ImportInstructions } from './import-instructions';
@@ -25,7 +26,9 @@ export function ImportPanel({ onClosed }: { onClosed: () => void }): ReactElemen
       {canImport && (
         <PanelSubmit
           label={t('admin.import.confirm', { count: file.preview.newCount })}
-          applyChange={() => api.post('/admin/users/import', { csvBytes: file.csvBytes })}
+          applyChange={() =>
+            api.post('/admin/users/import', { csvBytes: file.csvBytes, timeoutMs: IMPORT_TIMEOUT_MS })
+          }
           onSaved={({ createdCount }) =>
             showToast(t('admin.import.done', { count: createdCount }), 'success')
           }
