@@ -1,4 +1,9 @@
-import type { Call, CallEndReason, CallParticipant } from '@/infrastructure/api/api.generated';
+import type {
+  Call,
+  CallEndReason,
+  CallMediaState,
+  CallParticipant,
+} from '@/infrastructure/api/api.generated';
 
 import { buildApiError } from '../account.builders';
 import type { BackendHost } from '../messaging/mount-backend';
@@ -19,13 +24,12 @@ export class CallBackend {
     host.realtime.handle('call:connect', ({ media }) => {
       if (this.call.endedAt !== null) throw buildApiError('not_found');
       const generation = this.call.revision + 1;
-      return {
-        ok: true,
-        call: this.updateParticipant(userId, { generation, media }),
-        generation,
-        iceServers: [],
-      };
+      const result = this.setMedia(userId, media, { generation });
+      return { ...result, call: this.call, generation, iceServers: [] };
     });
+    host.realtime.handle('call:media', ({ media }) => this.setMedia(userId, media));
+    host.realtime.handle('conference:join', () => ({ ok: true, sdp: 'answer-sdp' }));
+    host.realtime.handle('conference:publish', () => ({ ok: true, sdp: 'answer-sdp' }));
     host.realtime.handle('call:signal', ({ senderGeneration, recipientGeneration, message, ...signal }) => {
       if (message.type === 'offer') {
         host.realtime.publish('call:signal', {
@@ -69,5 +73,14 @@ export class CallBackend {
     };
     this.host.realtime.publish('call:ended', this.call);
     return this.call;
+  }
+
+  private setMedia(userId: string, media: CallMediaState, changes: Partial<CallParticipant> = {}) {
+    const otherSenders = this.call.participants.filter(
+      (participant) => participant.userId !== userId && participant.media.videoSource !== 'none',
+    );
+    const videoSource = otherSenders.length < this.call.maxVideoCount ? media.videoSource : 'none';
+    this.updateParticipant(userId, { ...changes, media: { ...media, videoSource } });
+    return { ok: true, isVideoRefused: videoSource !== media.videoSource } as const;
   }
 }

@@ -40,7 +40,9 @@ export function buildCall(participants: CallParticipant[], overrides: Partial<Ca
     startedAt: STARTED_AT,
     connectedAt: null,
     endedAt: null,
+    transport: 'mesh',
     maxParticipantCount: 8,
+    maxVideoCount: 16,
     participants,
     ...overrides,
   };

@@ -53,7 +53,9 @@ export class FakePeerConnection extends EventEmitter implements PeerConnection {
   }
 
   addTransceiver(_kind: string, { direction }: { direction: string }) {
-    this.transceivers.push({ direction, sender: new FakeSender() });
+    const transceiver = { direction, sender: new FakeSender() };
+    this.transceivers.push(transceiver);
+    return transceiver;
   }
 
   getTransceivers() {
@@ -61,7 +63,9 @@ export class FakePeerConnection extends EventEmitter implements PeerConnection {
   }
 
   getSentTracks() {
-    return this.transceivers.map(({ direction, sender }) => (direction === 'sendrecv' ? sender.track : null));
+    return this.transceivers.map(({ direction, sender }) =>
+      direction.startsWith('send') ? sender.track : null,
+    );
   }
 
   async createOffer() {
@@ -75,7 +79,7 @@ export class FakePeerConnection extends EventEmitter implements PeerConnection {
   async setRemoteDescription({ type }: SessionDescription) {
     for (const kind of ['audio', 'video']) {
       if (type === 'offer') this.addTransceiver(kind, { direction: 'recvonly' });
-      this.emit('track', { track: new FakeTrack(kind) });
+      this.emit('track', { track: new FakeTrack(kind), transceiver: { mid: kind } });
     }
     this.setConnectionState('connected');
   }

@@ -12,10 +12,10 @@ export class CallHostService {
     private readonly writer: CallWriter,
   ) {}
 
-  /** The server cannot reach mesh media, so the participant's app mutes itself and reports the new state. */
+  /** The participant's app mutes itself and says why. They can unmute. */
   muteParticipant(host: Caller, callId: string, participantId: string): Promise<Call> {
     return this.writer.changeCall(callId, (machine, transaction) => {
-      const { userId } = machine.getHostedParticipant(host, participantId);
+      const { userId } = machine.muteParticipant(host, participantId);
       transaction.afterCommit(() =>
         this.publisher.publishToUsers([userId], 'call:muted-by-host', { callId }),
       );

@@ -30,6 +30,12 @@ export class CallRoster {
     return this.call.participants.filter((participant) => participant.state === state).length;
   }
 
+  countOtherVideos(participant: StoredParticipant): number {
+    return this.call.participants.filter(
+      (other) => other !== participant && other.state === 'joined' && other.media.videoSource !== 'none',
+    ).length;
+  }
+
   findParticipant(userId: string): StoredParticipant | undefined {
     return this.call.participants.find((participant) => participant.userId === userId);
   }
@@ -70,6 +76,8 @@ export class CallRoster {
       state: 'joined',
       deviceId,
       expiresAt,
+      // Someone who returns must be granted video again.
+      media: { ...participant.media, videoSource: 'none' },
       joinedAt: participant.joinedAt ?? this.now,
       leftAt: null,
     });

@@ -5,6 +5,13 @@ import { callSchema, mediaStateSchema } from './calls.schemas.js';
 const MAX_SDP_LENGTH = 64 * 1024;
 const MAX_CANDIDATE_LENGTH = 1024;
 
+export const sdpSchema = z.string().max(MAX_SDP_LENGTH);
+
+export const iceCandidateSchema = z.object({
+  candidate: z.string().max(MAX_CANDIDATE_LENGTH),
+  sdpMLineIndex: z.int().min(0),
+});
+
 export const callReferenceSchema = z.object({ callId: uuidSchema });
 export type CallReference = z.infer<typeof callReferenceSchema>;
 
@@ -19,7 +26,12 @@ const iceServerSchema = z
   .meta({ id: 'IceServer' });
 export type IceServer = z.infer<typeof iceServerSchema>;
 
-const connectResultSchema = acknowledgementSchema.extend({
+const mediaResultSchema = acknowledgementSchema.extend({
+  isVideoRefused: z.boolean().describe('The call has `maxVideoCount` videos, so this participant has none'),
+});
+export type MediaResult = z.infer<typeof mediaResultSchema>;
+
+const connectResultSchema = mediaResultSchema.extend({
   call: callSchema,
   generation: z.int(),
   iceServers: z.array(iceServerSchema),
@@ -33,12 +45,8 @@ export type HeartbeatResult = z.infer<typeof heartbeatResultSchema>;
 
 const signalMessageSchema = z
   .discriminatedUnion('type', [
-    z.object({ type: z.enum(['offer', 'answer']), sdp: z.string().max(MAX_SDP_LENGTH) }),
-    z.object({
-      type: z.literal('candidate'),
-      candidate: z.string().max(MAX_CANDIDATE_LENGTH),
-      sdpMLineIndex: z.int().min(0),
-    }),
+    z.object({ type: z.enum(['offer', 'answer']), sdp: sdpSchema }),
+    z.object({ type: z.literal('candidate'), ...iceCandidateSchema.shape }),
   ])
   .meta({ id: 'SignalMessage' });
 
@@ -58,7 +66,7 @@ export type RingOutcome = z.infer<typeof ringOutcomeSchema>;
 export const callClientEvents = {
   'call:invite': z.object({ payload: invitePayloadSchema, result: acknowledgementSchema }),
   'call:connect': z.object({ payload: mediaPayloadSchema, result: connectResultSchema }),
-  'call:media': z.object({ payload: mediaPayloadSchema, result: acknowledgementSchema }),
+  'call:media': z.object({ payload: mediaPayloadSchema, result: mediaResultSchema }),
   'call:heartbeat': z.object({ payload: callReferenceSchema, result: heartbeatResultSchema }),
   'call:signal': z.object({ payload: signalSchema, result: acknowledgementSchema }),
 };

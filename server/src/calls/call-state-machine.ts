@@ -1,8 +1,14 @@
 import { SECOND_MS } from '../common/clock.js';
+import { MAX_VIDEO_COUNT } from '../conferences/conference-limits.js';
 import { ApiError } from '../errors/api-error.js';
 import { CallRoster, type CallDevice } from './call-roster.js';
 import type { CallEndReason, CallState, MediaState } from './calls.schemas.js';
-import { isActiveParticipant, type StoredCall, type StoredParticipant } from './stored-call.js';
+import {
+  isActiveParticipant,
+  MAX_PARTICIPANT_COUNTS,
+  type StoredCall,
+  type StoredParticipant,
+} from './stored-call.js';
 
 export const RING_TIMEOUT_MS = 45 * SECOND_MS;
 /** The app's 30 s of reconnecting, plus the 5 s between its heartbeats. */
@@ -44,6 +50,11 @@ export class CallStateMachine {
       }
     }
     this.endIfAbandoned('busy');
+  }
+
+  /** It is stored with the join or invitation that follows it. A conference never returns to the mesh. */
+  moveToConference(): void {
+    this.call.transport = 'conference';
   }
 
   /** Joining on a second device moves the participant there. */
@@ -136,9 +147,14 @@ export class CallStateMachine {
     this.setMedia(device, media);
   }
 
+  /** Leaves the participant without video while MAX_VIDEO_COUNT others send theirs. */
   setMedia(device: CallDevice, media: MediaState): void {
-    const expiresAt = this.getDeadline(LEASE_DURATION_MS);
-    this.roster.updateParticipant(this.roster.getJoinedParticipant(device), { media, expiresAt });
+    const participant = this.roster.getJoinedParticipant(device);
+    const canSendVideo = this.roster.countOtherVideos(participant) < MAX_VIDEO_COUNT;
+    this.roster.updateParticipant(participant, {
+      media: canSendVideo ? media : { ...media, videoSource: 'none' },
+      expiresAt: this.getDeadline(LEASE_DURATION_MS),
+    });
   }
 
   /** Returns the participant on whom `host` may act. */
@@ -147,6 +163,15 @@ export class CallStateMachine {
     const participant = this.call.participants.find(({ id }) => id === participantId);
     if (!participant || !isActiveParticipant(participant) || participant.userId === host.userId) {
       throw new ApiError('not_found', `call ${this.call.id} has no other participant ${participantId}`);
+    }
+    return participant;
+  }
+
+  /** A conference's mixer obeys the stored state. In a mesh, only the participant's app can mute and report it. */
+  muteParticipant(host: CallDevice, participantId: string): StoredParticipant {
+    const participant = this.getHostedParticipant(host, participantId);
+    if (this.call.transport === 'conference') {
+      this.roster.updateParticipant(participant, { media: { ...participant.media, isMicrophoneOn: false } });
     }
     return participant;
   }
@@ -188,16 +213,18 @@ export class CallStateMachine {
 
   /** An absent host counts against the limit, so that the guests cannot lock them out. */
   private hasCapacity(userId: string): boolean {
-    const { hostId, maxParticipantCount } = this.call;
+    const { hostId, transport } = this.call;
     const isHostAbsent = hostId !== null && this.roster.findParticipant(hostId)?.state !== 'joined';
     const reservedCount = isHostAbsent && userId !== hostId ? 1 : 0;
-    return this.roster.countParticipants('joined') + reservedCount < maxParticipantCount;
+    return this.roster.countParticipants('joined') + reservedCount < MAX_PARTICIPANT_COUNTS[transport];
   }
 
   private assertCapacity(userId: string): void {
-    const { id, maxParticipantCount } = this.call;
+    const { id, transport } = this.call;
+    const maxParticipantCount = MAX_PARTICIPANT_COUNTS[transport];
     if (!this.hasCapacity(userId)) {
-      throw new ApiError('call_full', `call ${id} is at its limit of ${maxParticipantCount} participants`);
+      const code = transport === 'conference' ? 'conference_full' : 'call_full';
+      throw new ApiError(code, `call ${id} is at its limit of ${maxParticipantCount} participants`);
     }
   }
 

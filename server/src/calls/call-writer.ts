@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
+import { ConferenceSessionsService } from '../conferences/conference-sessions.service.js';
 import { ConversationWriter } from '../conversation-store/conversation-writer.js';
 import type { LockedConversation } from '../conversation-store/locked-conversation.js';
 import { getActiveUserIds } from '../conversation-store/member.js';
@@ -43,6 +44,7 @@ export class CallWriter {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly publisher: RealtimePublisher,
+    private readonly conferenceSessions: ConferenceSessionsService,
     private readonly conversationWriter: ConversationWriter,
     private readonly callEvents: CallEvents,
     private readonly repository: CallsRepository,
@@ -144,6 +146,9 @@ export class CallWriter {
 
   private async notifyListeners({ call: storedCall, roster, now }: CallStateMachine): Promise<Call> {
     const call = toCall(storedCall, now);
+    if (call.transport === 'conference') {
+      await this.conferenceSessions.reconcileSessions();
+    }
     for (const change of roster.ringChanges) {
       await this.callEvents.emitRingChanged({ ...change, call });
     }

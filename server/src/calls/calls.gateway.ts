@@ -15,6 +15,7 @@ import {
   type HeartbeatResult,
   type InvitePayload,
   type MediaPayload,
+  type MediaResult,
   type Signal,
 } from './call-socket.schemas.js';
 import { CallsService } from './calls.service.js';
@@ -46,12 +47,11 @@ export class CallsGateway {
   }
 
   @SubscribeMessage('call:media')
-  async setMedia(
+  setMedia(
     @CurrentCaller() caller: Caller,
     @MessageBody({ schema: mediaPayloadSchema }) payload: MediaPayload,
-  ): Promise<Acknowledgement> {
-    await this.signalling.setMedia(caller, payload);
-    return { ok: true };
+  ): Promise<MediaResult> {
+    return this.signalling.setMedia(caller, payload);
   }
 
   @SubscribeMessage('call:heartbeat')

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ConferencesModule } from '../conferences/conferences.module.js';
 import { ConversationStoreModule } from '../conversation-store/conversation-store.module.js';
 import { ConversationsModule } from '../conversations/conversations.module.js';
 import { UsersModule } from '../users/users.module.js';
@@ -18,7 +19,7 @@ import { CallsRepository } from './calls.repository.js';
 import { CallsService } from './calls.service.js';
 
 @Module({
-  imports: [ConversationStoreModule, ConversationsModule, UsersModule],
+  imports: [ConferencesModule, ConversationStoreModule, ConversationsModule, UsersModule],
   // The history comes first, so that GET /calls/:id does not match /calls/missed.
   controllers: [CallHistoryController, CallsController, CallHostController],
   providers: [

@@ -2,13 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
 import { toUser, USER_COLUMNS, type UserRow } from '../users/user-row.js';
 import type { User } from '../users/users.schemas.js';
-import { MAX_MESH_PARTICIPANT_COUNT, type StoredCall, type StoredParticipant } from './stored-call.js';
+import type { StoredCall, StoredParticipant } from './stored-call.js';
 
-type CallRow = Omit<StoredCall, 'participants' | 'maxParticipantCount'>;
+type CallRow = Omit<StoredCall, 'participants'>;
 
 const CALL_COLUMNS = `id, conversation_id AS "conversationId", meeting_id AS "meetingId", kind, title,
   initiator_id AS "initiatorId", host_id AS "hostId", room_id AS "roomId", state, end_reason AS "endReason",
-  revision, started_at AS "startedAt", connected_at AS "connectedAt", ended_at AS "endedAt"`;
+  transport, revision, started_at AS "startedAt", connected_at AS "connectedAt", ended_at AS "endedAt"`;
 
 const PARTICIPANT_COLUMNS = `id, call_id AS "callId", user_id AS "userId", inviter_id AS "inviterId", state,
   device_id AS "deviceId", socket_id AS "socketId", generation, media, expires_at AS "expiresAt",
@@ -49,12 +49,14 @@ export class CallsRepository {
   async saveCall(transaction: Queryable, call: StoredCall, participants: StoredParticipant[]): Promise<void> {
     await transaction.query(
       `INSERT INTO calls (id, conversation_id, meeting_id, kind, title, initiator_id, host_id, room_id, state,
-         end_reason, revision, started_at, connected_at, ended_at)
+         end_reason, revision, started_at, connected_at, ended_at, transport)
        SELECT * FROM json_to_record($1) AS call (id uuid, "conversationId" uuid, "meetingId" uuid, kind text,
          title text, "initiatorId" uuid, "hostId" uuid, "roomId" text, state text, "endReason" text,
-         revision integer, "startedAt" timestamptz, "connectedAt" timestamptz, "endedAt" timestamptz)
+         revision integer, "startedAt" timestamptz, "connectedAt" timestamptz, "endedAt" timestamptz,
+         transport text)
        ON CONFLICT (id) DO UPDATE SET state = excluded.state, end_reason = excluded.end_reason,
-         revision = excluded.revision, connected_at = excluded.connected_at, ended_at = excluded.ended_at`,
+         revision = excluded.revision, connected_at = excluded.connected_at, ended_at = excluded.ended_at,
+         transport = excluded.transport`,
       [JSON.stringify({ ...call, participants: undefined })],
     );
     await transaction.query(
@@ -97,7 +99,6 @@ export class CallsRepository {
     );
     return rows.map((row) => ({
       ...row,
-      maxParticipantCount: MAX_MESH_PARTICIPANT_COUNT,
       participants: participants.filter((participant) => participant.callId === row.id),
     }));
   }

@@ -21,6 +21,11 @@ const participantStateSchema = z
   .meta({ id: 'CallParticipantState' });
 export type ParticipantState = z.infer<typeof participantStateSchema>;
 
+const callTransportSchema = z.enum(['mesh', 'conference']).meta({
+  id: 'CallTransport',
+  description: 'Media flows between the devices, or through Janus. A mesh call can become a conference.',
+});
+
 export const mediaStateSchema = z
   .object({ isMicrophoneOn: z.boolean(), videoSource: z.enum(['none', 'camera', 'screen']) })
   .meta({ id: 'CallMediaState' });
@@ -55,6 +60,7 @@ export const callSchema = z
     initiatorId: uuidSchema,
     hostId: uuidSchema.nullable().describe("The meeting's host"),
     roomId: z.string(),
+    transport: callTransportSchema,
     state: callStateSchema,
     endReason: callEndReasonSchema.nullable(),
     revision: z.int().describe('Rises with every change, so a client can discard an older state'),
@@ -62,6 +68,7 @@ export const callSchema = z
     connectedAt: timestampSchema.nullable(),
     endedAt: timestampSchema.nullable(),
     maxParticipantCount: z.int(),
+    maxVideoCount: z.int().describe('How many participants may send video at once'),
     participants: z.array(participantSchema),
   })
   .meta({ id: 'Call' });

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../access/caller.js';
 import { Clock } from '../common/clock.js';
+import { ConferenceRoomsService } from '../conferences/conference-rooms.service.js';
 import type { LockedConversation } from '../conversation-store/locked-conversation.js';
 import { getActiveUserIds } from '../conversation-store/member.js';
 import { ConversationManagementService } from '../conversations/conversation-management.service.js';
@@ -38,6 +39,7 @@ export class CallsService {
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
+    private readonly conferenceRooms: ConferenceRoomsService,
     private readonly conversations: ConversationManagementService,
     private readonly users: UsersRepository,
     private readonly writer: CallWriter,
@@ -68,6 +70,9 @@ export class CallsService {
             createStoredCall(attributes, conversation.now),
           conversation.now,
         );
+        if (conversation.initialState.type === 'group') {
+          this.moveToConferenceIfAvailable(machine);
+        }
         machine.join(caller);
         if (machine.isNew) {
           const calleeIds = getCalleeIds(conversation, initiatorId);
@@ -95,6 +100,7 @@ export class CallsService {
       const now = this.clock.now();
       const runningCall = await this.calls.findMeetingCall(transaction, meetingId);
       const machine = new CallStateMachine(runningCall ?? createStoredCall(attributes, now), now);
+      this.moveToConferenceIfAvailable(machine);
       machine.join(caller);
       if (machine.isNew) {
         machine.start([], []);
@@ -126,6 +132,7 @@ export class CallsService {
         throw new ApiError('member_unavailable', `user ${userId} is not an active member`);
       }
       const busyUserIds = await this.findBusyUserIds(transaction, [userId]);
+      this.moveToConferenceIfAvailable(machine);
       machine.invite(caller, userId, busyUserIds.includes(userId));
     });
   }
@@ -176,6 +183,13 @@ export class CallsService {
       memberIds: [calleeId],
     });
     return id;
+  }
+
+  /** A call that starts during an outage of Janus uses the mesh until someone joins or is added after it. */
+  private moveToConferenceIfAvailable(machine: CallStateMachine): void {
+    if (this.conferenceRooms.isAvailable) {
+      machine.moveToConference();
+    }
   }
 
   private async findBusyUserIds(transaction: Queryable, userIds: string[]): Promise<string[]> {

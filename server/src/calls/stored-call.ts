@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND_MS } from '../common/clock.js';
+import { MAX_CONFERENCE_PARTICIPANT_COUNT, MAX_VIDEO_COUNT } from '../conferences/conference-limits.js';
 import { ApiError } from '../errors/api-error.js';
 import type { Call, Participant } from './calls.schemas.js';
 
-/** In a mesh each device sends its media to every other, which phones sustain up to about this size. */
-export const MAX_MESH_PARTICIPANT_COUNT = 8;
+export const MAX_PARTICIPANT_COUNTS: Record<Call['transport'], number> = {
+  // In a mesh each device sends its media to every other, which phones sustain up to about this size.
+  mesh: 8,
+  conference: MAX_CONFERENCE_PARTICIPANT_COUNT,
+};
 
 export interface StoredParticipant extends Omit<Participant, 'joinedAt' | 'leftAt' | 'ringTimeoutMs'> {
   /** Null for a joined participant whose device was signed out. */
@@ -17,7 +21,10 @@ export interface StoredParticipant extends Omit<Participant, 'joinedAt' | 'leftA
   leftAt: Date | null;
 }
 
-export interface StoredCall extends Omit<Call, 'startedAt' | 'connectedAt' | 'endedAt' | 'participants'> {
+export interface StoredCall extends Omit<
+  Call,
+  'startedAt' | 'connectedAt' | 'endedAt' | 'participants' | 'maxParticipantCount' | 'maxVideoCount'
+> {
   startedAt: Date;
   connectedAt: Date | null;
   endedAt: Date | null;
@@ -35,13 +42,13 @@ export function createStoredCall(attributes: CallAttributes, now: Date): StoredC
     ...attributes,
     id: randomUUID(),
     roomId: randomUUID(),
+    transport: 'mesh',
     state: 'ringing',
     endReason: null,
     revision: 0,
     startedAt: now,
     connectedAt: null,
     endedAt: null,
-    maxParticipantCount: MAX_MESH_PARTICIPANT_COUNT,
     participants: [],
   };
 }
@@ -81,6 +88,8 @@ export function toCall(call: StoredCall, now: Date): Call {
     startedAt: call.startedAt.toISOString(),
     connectedAt: call.connectedAt?.toISOString() ?? null,
     endedAt: call.endedAt?.toISOString() ?? null,
+    maxParticipantCount: MAX_PARTICIPANT_COUNTS[call.transport],
+    maxVideoCount: MAX_VIDEO_COUNT,
     participants: call.participants.map((participant) => toParticipant(participant, now)),
   };
 }

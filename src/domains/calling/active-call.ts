@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Call } from '@/infrastructure/api/api.generated';
+import type { VideoLayers } from '@/infrastructure/media/conference/conference.types';
 import type { AudioRouting, AudioSession, StopPlayback } from '@/infrastructure/media/media.types';
 import type { Observable } from '@/infrastructure/observable.types';
 
@@ -9,7 +10,7 @@ import { getNextStatus } from './call.rules';
 import type { CallingDependencies, CallStatus, LocalEndReason } from './calling.types';
 import type { LocalMedia } from './local-media';
 
-const RECONNECT_TIMEOUT_MS = 30_000;
+export const RECONNECT_TIMEOUT_MS = 30_000;
 
 export interface ActiveCallState extends CallConnectionState {
   status: CallStatus;
@@ -25,6 +26,8 @@ export class ActiveCall {
   readonly state: Observable<ActiveCallState>;
   readonly callId: string;
   readonly audioRouting: AudioRouting;
+  /** The tiles set this, and a conference sends each video accordingly. */
+  readonly videoLayers: StoreApi<VideoLayers>;
 
   private readonly connection: CallConnection;
   private readonly audioSession: AudioSession;
@@ -43,6 +46,7 @@ export class ActiveCall {
     this.audioSession = dependencies.callMedia.audio.startSession({ hasVideo, notification });
     this.audioRouting = this.audioSession.routing;
     this.connection = new CallConnection(dependencies, call, localMedia, (reason) => this.end(reason));
+    this.videoLayers = this.connection.videoLayers;
     this.store = createStore<ActiveCallState>(() => ({
       ...this.connection.state.getState(),
       status: 'connecting',
@@ -86,9 +90,9 @@ export class ActiveCall {
   private applyConnectionState(connectionState: CallConnectionState): void {
     const { status } = this.store.getState();
     if (status === 'ended') return;
-    const { call, isSignallingConnected, remoteMedia } = connectionState;
+    const { call, remoteMedia } = connectionState;
     const hasConnectedPeer = [...remoteMedia.values()].some((media) => media.isConnected);
-    const nextStatus = getNextStatus(status, call, { isSignallingConnected, hasConnectedPeer });
+    const nextStatus = getNextStatus(status, call, { ...connectionState, hasConnectedPeer });
     this.store.setState(connectionState);
     if (nextStatus !== status) this.enterStatus(nextStatus);
   }

@@ -3,8 +3,9 @@ import { createStore, type StoreApi } from 'zustand';
 import { hasErrorCode } from '@/infrastructure/api/api.errors';
 import type { Call, CallMediaState } from '@/infrastructure/api/api.generated';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
-import type { MediaTransport, RemoteMedia } from '@/infrastructure/media/media.types';
-import { MeshTransport } from '@/infrastructure/media/mesh/mesh.transport';
+import type { VideoLayers } from '@/infrastructure/media/conference/conference.types';
+import type { RemoteMedia } from '@/infrastructure/media/media.types';
+import { SwitchingTransport } from '@/infrastructure/media/switching.transport';
 import type { Observable, Unsubscribe } from '@/infrastructure/observable.types';
 import { SerialQueue } from '@/infrastructure/storage/serial.queue';
 
@@ -12,13 +13,15 @@ import { findEndReason, findLoudestId, findParticipant, getJoinedParticipants } 
 import type { CallingDependencies, LocalEndReason } from './calling.types';
 import type { LocalMedia, LocalMediaState } from './local-media';
 
-const HEARTBEAT_INTERVAL_MS = 5000;
+export const HEARTBEAT_INTERVAL_MS = 5000;
 const AUDIO_LEVEL_INTERVAL_MS = 500;
 
 export interface CallConnectionState {
   call: Call;
   /** True while the server knows this device's socket and connection generation. */
   isSignallingConnected: boolean;
+  /** True while the call needs the conference server and this device has no media connection to it. */
+  isAwaitingConference: boolean;
   remoteMedia: ReadonlyMap<string, RemoteMedia>;
   /** The participant who spoke last. */
   activeSpeakerId: string | null;
@@ -28,12 +31,13 @@ export interface CallConnectionState {
 export class CallConnection {
   private readonly store: StoreApi<CallConnectionState>;
   readonly state: Observable<CallConnectionState>;
+  readonly videoLayers = createStore<VideoLayers>(() => ({}));
 
   private readonly callId: string;
   private readonly mediaReports = new SerialQueue();
   private subscriptions: Unsubscribe[] = [];
   private timers: ReturnType<typeof setInterval>[] = [];
-  private transport: MediaTransport | null = null;
+  private transport: SwitchingTransport | null = null;
   /** Null from the loss of the signalling until the server grants the next generation. */
   private generation: number | null = null;
   private isConnecting = false;
@@ -49,6 +53,7 @@ export class CallConnection {
     this.store = createStore<CallConnectionState>(() => ({
       call,
       isSignallingConnected: false,
+      isAwaitingConference: false,
       remoteMedia: new Map(),
       activeSpeakerId: null,
     }));
@@ -108,7 +113,7 @@ export class CallConnection {
     const { realtime, callMedia } = this.dependencies;
     const media = this.getMediaState();
     this.isConnecting = true;
-    const { call, generation, iceServers } = await realtime
+    const { call, generation, iceServers, isVideoRefused } = await realtime
       .emit('call:connect', { callId: this.callId, media })
       .finally(() => {
         this.isConnecting = false;
@@ -117,17 +122,32 @@ export class CallConnection {
     if (this.isClosed) return;
 
     this.transport?.close();
-    this.transport = new MeshTransport({
+    if (isVideoRefused) this.localMedia.refuseVideo();
+    const transport = new SwitchingTransport({
       callMedia,
+      realtime,
       call: this.store.getState().call,
       generation,
       iceServers,
       localTracks: this.localMedia.getTracks(),
-      sendSignal: (signal) => realtime.emit('call:signal', signal),
+      videoLayers: this.videoLayers,
+      onFailed: (error) => this.handleTransportFailure(error),
     });
-    this.transport.remoteMedia.subscribe((remoteMedia) => this.store.setState({ remoteMedia }));
+    this.transport = transport;
+    transport.remoteMedia.subscribe(() => this.applyTransportState(transport));
+    this.applyTransportState(transport);
     this.setGeneration(generation);
     this.reportMediaChange(media);
+  }
+
+  private applyTransportState({ remoteMedia, isAwaitingConference }: SwitchingTransport): void {
+    this.store.setState({ remoteMedia: remoteMedia.getState(), isAwaitingConference });
+  }
+
+  /** The next heartbeat connects again, which spreads out the devices of a conference that failed together. */
+  private handleTransportFailure(error: unknown): void {
+    this.setGeneration(null);
+    logBackgroundError(error);
   }
 
   /** After any failure the server's view of this device is unknown, so the next heartbeat connects again. */
@@ -188,9 +208,10 @@ export class CallConnection {
       media.isMicrophoneOn !== previous.isMicrophoneOn || media.videoSource !== previous.videoSource;
     if (!isChanged || this.generation === null) return;
     this.handleRequestFailure(
-      this.mediaReports.enqueue(() =>
-        this.dependencies.realtime.emit('call:media', { callId: this.callId, media }),
-      ),
+      this.mediaReports.enqueue(async () => {
+        const result = await this.dependencies.realtime.emit('call:media', { callId: this.callId, media });
+        if (result.isVideoRefused) this.localMedia.refuseVideo();
+      }),
     );
   }
 

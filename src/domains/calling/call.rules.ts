@@ -13,6 +13,11 @@ export function getJoinedParticipants(call: Call): CallParticipant[] {
   return call.participants.filter(({ state }) => state === 'joined');
 }
 
+export function hasFreeVideoTile(call: Call): boolean {
+  const senders = getJoinedParticipants(call).filter(({ media }) => media.videoSource !== 'none');
+  return senders.length < call.maxVideoCount;
+}
+
 export function isActiveParticipant(participant: CallParticipant | undefined): boolean {
   return participant?.state === 'ringing' || participant?.state === 'joined';
 }
@@ -49,12 +54,16 @@ export function isNormalEndReason(reason: LocalEndReason): boolean {
 
 interface ConnectionFlags {
   isSignallingConnected: boolean;
+  isAwaitingConference: boolean;
   hasConnectedPeer: boolean;
 }
 
 export function getNextStatus(status: CallStatus, call: Call, flags: ConnectionFlags): CallStatus {
-  if (!flags.isSignallingConnected) return status === 'connecting' ? 'connecting' : 'reconnecting';
+  if (!flags.isSignallingConnected || flags.isAwaitingConference) {
+    return status === 'connecting' ? 'connecting' : 'reconnecting';
+  }
   if (call.state === 'ringing') return 'ringing';
+  if (call.transport === 'conference') return 'connected';
   if (flags.hasConnectedPeer || getJoinedParticipants(call).length < 2) return 'connected';
   if (status === 'ringing' || status === 'connecting') return 'connecting';
   // In a group, another person's lost connection shows on their tile and must not end this device's call.

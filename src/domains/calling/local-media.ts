@@ -12,13 +12,16 @@ import type { CallingDependencies } from './calling.types';
 type VideoSource = CallMediaState['videoSource'];
 
 /** Explains why the microphone or the video is off when the user did not turn it off. */
-export type MediaNotice = 'cameraDenied' | 'cameraUnavailable' | 'screenUnavailable' | 'mutedByHost';
+export type MediaNotice =
+  'cameraDenied' | 'cameraUnavailable' | 'screenUnavailable' | 'mutedByHost' | 'videoLimitReached';
 
 export interface LocalMediaState extends CallMediaState {
   microphoneStream: Stream;
   videoStream: Stream | null;
   cameraFacing: CameraFacing;
   notice: MediaNotice | null;
+  /** The video that the user asked for while the conference had no free tile. */
+  refusedVideoSource: VideoSource;
 }
 
 /** What this device captures during one call: the microphone, and the camera or the screen. */
@@ -42,6 +45,7 @@ export class LocalMedia {
       videoStream: null,
       cameraFacing: 'user',
       notice: null,
+      refusedVideoSource: 'none',
     }));
     this.state = this.store;
     this.watchMicrophone(microphoneStream);
@@ -90,6 +94,23 @@ export class LocalMedia {
     return this.setCameraOn(this.sourceBeforeSharing === 'camera');
   }
 
+  /** Ends the video because the conference has no free tile. */
+  refuseVideo(): void {
+    const { videoSource } = this.store.getState();
+    if (videoSource === 'none') return;
+    this.closeVideo('videoLimitReached');
+    this.store.setState({ refusedVideoSource: videoSource });
+  }
+
+  retryRefusedVideo(): Promise<void> {
+    const isScreen = this.store.getState().refusedVideoSource === 'screen';
+    return isScreen ? this.startScreenSharing() : this.setCameraOn(true);
+  }
+
+  discardRefusedVideo(): void {
+    this.store.setState({ refusedVideoSource: 'none', notice: null });
+  }
+
   dismissNotice(): void {
     this.store.setState({ notice: null });
   }
@@ -120,7 +141,7 @@ export class LocalMedia {
   /** `onEnded` runs when the capture ends outside the app, as when a camera is unplugged. */
   private setVideo(videoSource: VideoSource, videoStream: Stream, onEnded: () => void): void {
     videoStream.getTracks()[0]?.addEventListener('ended', onEnded);
-    this.replaceVideoStream({ videoSource, videoStream, notice: null });
+    this.replaceVideoStream({ videoSource, videoStream, notice: null, refusedVideoSource: 'none' });
     if (this.isReleased) this.closeVideo();
   }
 

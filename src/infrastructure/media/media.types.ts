@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Call, CallSignal, IceServer } from '@/infrastructure/api/api.generated';
+import type { Call, IceServer } from '@/infrastructure/api/api.generated';
 import type { Observable } from '@/infrastructure/observable.types';
 
 import type { PeerConnection, Stream, Track } from './webrtc.types';
@@ -87,7 +87,6 @@ export interface MediaTransport {
   setLocalTracks(tracks: LocalTracks): void;
   /** Receives from the participants who have connected, and stops receiving from those who have left. */
   updateCall(call: Call): void;
-  handleSignal(signal: CallSignal): void;
   /** Returns each audible participant's level from 0 to 1 by id, including this device's. */
   readAudioLevels(): Promise<ReadonlyMap<string, number>>;
   close(): void;

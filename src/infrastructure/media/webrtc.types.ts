@@ -13,7 +13,13 @@ export interface Stream {
 }
 
 interface SendParameters {
-  encodings: { maxBitrate?: number | null; scaleResolutionDownBy?: number | null }[];
+  encodings: { active?: boolean; maxBitrate?: number | null; scaleResolutionDownBy?: number | null }[];
+  degradationPreference?: string | null;
+}
+
+interface TransceiverOptions {
+  direction: 'sendrecv' | 'sendonly';
+  sendEncodings?: { rid: string; active: boolean; maxBitrate: number; scaleResolutionDownBy: number }[];
 }
 
 export interface Transceiver {
@@ -38,7 +44,7 @@ interface IceCandidate {
 export interface PeerConnectionEvents {
   connectionstatechange: unknown;
   icecandidate: { candidate: IceCandidate | null };
-  track: { track: Track | null };
+  track: { track: Track | null; transceiver: { mid: string | null } };
 }
 
 interface StatsReport {
@@ -47,7 +53,7 @@ interface StatsReport {
 
 export interface PeerConnection {
   readonly connectionState: string;
-  addTransceiver(kind: 'audio' | 'video', options: { direction: 'sendrecv' }): unknown;
+  addTransceiver(kind: 'audio' | 'video', options: TransceiverOptions): Transceiver;
   getTransceivers(): Transceiver[];
   createOffer(): Promise<{ sdp?: string }>;
   createAnswer(): Promise<{ sdp?: string }>;

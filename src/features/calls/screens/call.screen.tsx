@@ -15,6 +15,7 @@ import { CallNotices } from '../components/call/call-notices';
 import { CallStage } from '../components/call/call-stage';
 import { CallSummary } from '../components/call/call-summary';
 import { EndedCallActions } from '../components/call/ended-call-actions';
+import { OverflowBar } from '../components/call/overflow-bar';
 import { AddParticipantSheet } from '../components/sheets/add-participant-sheet';
 import { LeaveMeetingSheet } from '../components/sheets/leave-meeting-sheet';
 import { ParticipantsSheet } from '../components/sheets/participants-sheet';
@@ -70,6 +71,7 @@ export function CallScreen({ activeCall }: { activeCall: ActiveCall }): ReactEle
           ) : null
         }
       />
+      <OverflowBar layout={layout} tiles={tiles} onPress={() => setSheet('participants')} />
       <CallControls
         activeCall={activeCall}
         onAddParticipant={() => setSheet('addParticipant')}

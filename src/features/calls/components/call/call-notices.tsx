@@ -6,22 +6,34 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/icon-button';
 import { InlineAlert } from '@/components/ui/inline-alert';
 import type { ActiveCall } from '@/domains/calling/active-call';
+import { hasFreeVideoTile } from '@/domains/calling/call.rules';
 import { PermissionNotice } from '@/infrastructure/permissions/permission-notice';
+
+import { FreeTileNotice } from './free-tile-notice';
 
 /** Shows the most urgent problem of the call, if there is one. */
 export function CallNotices({ activeCall }: { activeCall: ActiveCall }): ReactElement | null {
   const { t } = useTranslation();
   const { localMedia } = activeCall;
   const isReconnecting = useStore(activeCall.state, ({ status }) => status === 'reconnecting');
-  const notice = useStore(localMedia.state, (state) => state.notice);
+  const hasFreeTile = useStore(activeCall.state, ({ call }) => hasFreeVideoTile(call));
+  const maxVideoCount = useStore(activeCall.state, ({ call }) => call.maxVideoCount);
+  const { notice, refusedVideoSource } = useStore(localMedia.state);
 
   function renderNotice(): ReactElement | null {
     if (isReconnecting)
       return (
         <InlineAlert tone="warning" icon="cloud-offline-outline" message={t('calls.notices.reconnecting')} />
       );
+    const canRetryVideo = refusedVideoSource !== 'none' && hasFreeTile;
+    if (canRetryVideo && (notice === null || notice === 'videoLimitReached')) {
+      return <FreeTileNotice localMedia={localMedia} />;
+    }
     if (notice === null) return null;
-    const message = t(`calls.notices.${notice}`);
+    const message =
+      notice === 'videoLimitReached'
+        ? t('conferences.videoLimitReached', { limit: maxVideoCount })
+        : t(`calls.notices.${notice}`);
     const dismissNotice = (): void => localMedia.dismissNotice();
     if (notice === 'cameraDenied') return <PermissionNotice message={message} onDismiss={dismissNotice} />;
     return (

@@ -43,7 +43,10 @@ function PresentationLayout({ tiles, area, presenter }: LayoutProps & { presente
     <View className={isLandscape ? 'flex-1 flex-row' : 'flex-1'} style={{ gap: TILE_GAP_PX }}>
       <ParticipantTile tile={presenter} size={screenSize} />
       <ScrollView horizontal={!isLandscape} contentContainerStyle={{ gap: TILE_GAP_PX }}>
-        {renderTiles(selectGridTiles(tiles.filter((tile) => tile !== presenter)), STRIP_TILE_SIZE)}
+        {renderTiles(
+          selectGridTiles(tiles).filter((tile) => tile !== presenter),
+          STRIP_TILE_SIZE,
+        )}
       </ScrollView>
     </View>
   );

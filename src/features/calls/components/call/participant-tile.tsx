@@ -10,6 +10,7 @@ import { useUser } from '@/domains/directory/use-user.hook';
 import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 
+import { useVideoLayer } from '../../hooks/use-video-layer.hook';
 import type { Size, Tile } from '../../rules/call-layout.rules';
 import { AudioStateIcon } from './audio-state-icon';
 
@@ -33,6 +34,7 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
   const shortSide = Math.min(size.width, size.height);
   const avatarSize = Math.min(MAX_AVATAR_SIZE_PX, shortSide * AVATAR_TILE_RATIO);
   const isScreen = tile.videoSource === 'screen';
+  useVideoLayer(tile, size);
 
   function renderPicture(): ReactElement {
     // Showing one's own screen on that screen would repeat it endlessly.

@@ -1,22 +1,27 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from '@/components/ui/confirm.provider';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { InlineAlert } from '@/components/ui/inline-alert';
+import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { useCloseSheet } from '@/components/ui/sheet/sheet.context';
 import { SheetList } from '@/components/ui/sheet/sheet-list';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { getJoinedParticipants } from '@/domains/calling/call.rules';
 import { UserRow } from '@/domains/directory/components/user-row';
-import { useUser } from '@/domains/directory/use-user.hook';
+import { useUser, useUsers } from '@/domains/directory/use-user.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { Call, CallParticipant } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { matchesQuery } from '@/infrastructure/text/text-match.utils';
+
+const MAX_ROW_COUNT_WITHOUT_SEARCH = 10;
 
 interface ParticipantRowProps {
   call: Call;
@@ -94,13 +99,27 @@ export function ParticipantsSheet({ call, onClosed }: { call: Call; onClosed: ()
     mutationFn: (participantId: string) =>
       api.post('/calls/{id}/participants/{participantId}/mute', { path: { id: call.id, participantId } }),
   });
+  const [query, setQuery] = useState('');
   const joinedParticipants = getJoinedParticipants(call);
+  const participants = [...new Set([...joinedParticipants, ...call.participants])];
+  const users = useUsers(participants.map(({ userId }) => userId));
+  const isSearchable = participants.length > MAX_ROW_COUNT_WITHOUT_SEARCH;
 
   return (
     <Sheet title={t('calls.participants.count', { count: joinedParticipants.length })} onClosed={onClosed}>
+      {isSearchable && (
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('conferences.searchParticipants')}
+          className="mx-4 mb-2"
+        />
+      )}
       {muting.isError && <InlineAlert shape="banner" message={getErrorMessage(t, muting.error)} />}
       <SheetList
-        items={[...new Set([...joinedParticipants, ...call.participants])]}
+        items={participants.filter((_, index) => matchesQuery(users[index]?.displayName ?? '', query))}
+        hasFixedHeight={isSearchable}
+        fallback={<EmptyState icon="search" title={t('conferences.noMatchingParticipant')} />}
         getKey={(participant) => participant.id}
         renderItem={(participant) => (
           <ParticipantRow

@@ -1,0 +1,68 @@
+import { UseInterceptors } from '@nestjs/common';
+import { ConnectedSocket, MessageBody, SubscribeMessage } from '@nestjs/websockets';
+import { AllowRoles } from '../access/access.decorators.js';
+import type { Acknowledgement } from '../common/common.schemas.js';
+import { RealtimeGateway } from '../realtime/realtime-gateway.decorator.js';
+import type { RealtimeSocket } from '../realtime/realtime.server.js';
+import { ConferenceSessionsService } from './conference-sessions.service.js';
+import {
+  candidatePayloadSchema,
+  descriptionPayloadSchema,
+  selectionPayloadSchema,
+  type AnswerResult,
+  type CandidatePayload,
+  type DescriptionPayload,
+  type SelectionPayload,
+} from './conferences.schemas.js';
+import { JanusErrorInterceptor } from './janus-error.interceptor.js';
+
+@RealtimeGateway()
+@AllowRoles('member')
+@UseInterceptors(JanusErrorInterceptor)
+export class ConferencesGateway {
+  constructor(private readonly sessions: ConferenceSessionsService) {}
+
+  @SubscribeMessage('conference:join')
+  async joinConference(
+    @ConnectedSocket() socket: RealtimeSocket,
+    @MessageBody({ schema: descriptionPayloadSchema }) payload: DescriptionPayload,
+  ): Promise<AnswerResult> {
+    return { ok: true, sdp: await this.sessions.openSession(socket.id, payload) };
+  }
+
+  @SubscribeMessage('conference:publish')
+  async publishVideo(
+    @ConnectedSocket() socket: RealtimeSocket,
+    @MessageBody({ schema: descriptionPayloadSchema }) payload: DescriptionPayload,
+  ): Promise<AnswerResult> {
+    const { handles } = this.sessions.getSession(socket.id, payload);
+    return { ok: true, sdp: await handles.publisher.sendOffer({ request: 'publish' }, payload.sdp) };
+  }
+
+  @SubscribeMessage('conference:select-videos')
+  async selectVideos(
+    @ConnectedSocket() socket: RealtimeSocket,
+    @MessageBody({ schema: selectionPayloadSchema }) payload: SelectionPayload,
+  ): Promise<Acknowledgement> {
+    await this.sessions.getSession(socket.id, payload).subscription.selectVideos(payload.videos);
+    return { ok: true };
+  }
+
+  @SubscribeMessage('conference:answer')
+  async acceptAnswer(
+    @ConnectedSocket() socket: RealtimeSocket,
+    @MessageBody({ schema: descriptionPayloadSchema }) payload: DescriptionPayload,
+  ): Promise<Acknowledgement> {
+    await this.sessions.getSession(socket.id, payload).subscription.acceptAnswer(payload.sdp);
+    return { ok: true };
+  }
+
+  @SubscribeMessage('conference:candidate')
+  async addCandidate(
+    @ConnectedSocket() socket: RealtimeSocket,
+    @MessageBody({ schema: candidatePayloadSchema }) payload: CandidatePayload,
+  ): Promise<Acknowledgement> {
+    await this.sessions.getSession(socket.id, payload).handles[payload.linkName].sendCandidate(payload);
+    return { ok: true };
+  }
+}

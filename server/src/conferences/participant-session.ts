@@ -1,0 +1,109 @@
+import { Logger } from '@nestjs/common';
+import { isDeepStrictEqual } from 'node:util';
+import pLimit from 'p-limit';
+import type { JanusHandle } from '../janus/janus-handle.js';
+import type { JanusSession } from '../janus/janus-session.js';
+import type { JanusMessage } from '../janus/janus.schemas.js';
+import type { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import { applyAudioEvent, INITIAL_AUDIO_STATE } from './audio-activity.js';
+import type { ConferenceConnection } from './conferences.repository.js';
+import type { LinkName } from './conferences.schemas.js';
+import { audioBridgeEventSchema, videoRoomEventSchema } from './plugin-events.schemas.js';
+import { VideoSubscription } from './video-subscription.js';
+
+const logger = new Logger('Conferences');
+
+/** One connection generation of a participant in Janus: a handle for each of the device's peer connections. */
+export class ParticipantSession {
+  readonly subscription: VideoSubscription;
+
+  /** Janus applies concurrent requests in any order. */
+  private readonly enqueueMuteChange = pLimit(1);
+  private audioState = INITIAL_AUDIO_STATE;
+  private isMuted: boolean;
+
+  private constructor(
+    readonly connection: ConferenceConnection,
+    readonly janusSession: JanusSession,
+    readonly handles: Record<LinkName, JanusHandle>,
+    private readonly publisher: RealtimePublisher,
+  ) {
+    const { callId, generation, roomId, socketId, media } = connection;
+    this.isMuted = !media.isMicrophoneOn;
+    this.subscription = new VideoSubscription(handles.subscriber, roomId, (offer) =>
+      publisher.publishToSocketId(socketId, 'conference:offer', { callId, generation, ...offer }),
+    );
+    janusSession.onEvent((event) => this.handleEvent(event));
+  }
+
+  static async create(
+    connection: ConferenceConnection,
+    janusSession: JanusSession,
+    realtimePublisher: RealtimePublisher,
+  ): Promise<ParticipantSession> {
+    const [audio, publisher, subscriber] = await Promise.all([
+      janusSession.attachPlugin('janus.plugin.audiobridge'),
+      janusSession.attachPlugin('janus.plugin.videoroom'),
+      janusSession.attachPlugin('janus.plugin.videoroom'),
+    ]);
+    return new ParticipantSession(
+      connection,
+      janusSession,
+      { audio, publisher, subscriber },
+      realtimePublisher,
+    );
+  }
+
+  /** Returns the answer to `audioSdp`. Everyone joins as a publisher, since only publishers learn of the others. */
+  async joinRooms(audioSdp: string): Promise<string> {
+    const join = { request: 'join', room: this.connection.roomId, id: String(this.connection.generation) };
+    const [answerSdp] = await Promise.all([
+      this.handles.audio.sendOffer({ ...join, muted: this.isMuted }, audioSdp),
+      this.handles.publisher.sendMessage({ ...join, ptype: 'publisher' }),
+    ]);
+    return answerSdp;
+  }
+
+  /** The mixer discards a muted participant's audio, whatever their device sends. */
+  setMuted(muted: boolean): void {
+    if (muted !== this.isMuted) {
+      this.isMuted = muted;
+      this.abortOnFailure(
+        this.enqueueMuteChange(() => this.handles.audio.sendMessage({ request: 'configure', muted })),
+      );
+    }
+  }
+
+  private handleEvent({ janus, sender, plugindata }: JanusMessage): void {
+    if (janus === 'hangup') {
+      this.janusSession.abort();
+    } else if (plugindata && sender === this.handles.audio.id) {
+      this.updateAudioState(plugindata.data);
+    } else if (plugindata && sender === this.handles.publisher.id) {
+      this.abortOnFailure(this.subscription.applyRoomEvent(videoRoomEventSchema.parse(plugindata.data)));
+    }
+  }
+
+  private updateAudioState(eventData: unknown): void {
+    const { callId, generation, socketId } = this.connection;
+    const state = applyAudioEvent(this.audioState, audioBridgeEventSchema.parse(eventData));
+    if (!isDeepStrictEqual(state, this.audioState)) {
+      this.audioState = state;
+      this.publisher.publishToSocketId(socketId, 'conference:audio-changed', {
+        callId,
+        generation,
+        ...state,
+      });
+    }
+  }
+
+  /** After a failure the state in Janus is unknown, so the device must connect again. */
+  private abortOnFailure(operation: Promise<unknown>): void {
+    operation.catch((error: unknown) => {
+      if (this.janusSession.isOpen) {
+        logger.warn(`aborting a session of call ${this.connection.callId}: ${String(error)}`);
+        this.janusSession.abort();
+      }
+    });
+  }
+}

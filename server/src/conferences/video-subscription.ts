@@ -1,0 +1,142 @@
+import pLimit from 'p-limit';
+import { ignoreJanusError } from '../janus/janus-error.js';
+import type { JanusHandle } from '../janus/janus-handle.js';
+import type { PluginRequest } from '../janus/janus.schemas.js';
+import type { OfferedVideo, SelectedVideo, VideoLayer, VideoOffer } from './conferences.schemas.js';
+import { subscriptionSchema, type VideoRoomEvent } from './plugin-events.schemas.js';
+
+const NO_SUCH_FEED_ERROR_CODE = 428;
+const SUBSTREAM_BY_LAYER: Record<VideoLayer, number> = { paused: 0, low: 0, medium: 1, high: 2 };
+/** How long a layer may be silent before Janus forwards a lower one. Its default is shorter than a stutter. */
+const LAYER_FALLBACK_MICROSECONDS = 1_000_000;
+
+/**
+ * Keeps one VideoRoom subscriber equal to the videos that its device has selected and that are published.
+ * Janus makes the offers, one at a time.
+ */
+export class VideoSubscription {
+  private readonly enqueueOperation = pLimit(1);
+  /** The mid of each publisher's video, by generation. Naming it keeps any audio of theirs in the mixer. */
+  private readonly publishedMids = new Map<number, string>();
+  /** Keyed by generation. */
+  private readonly appliedLayers = new Map<number, VideoLayer>();
+  private selectedLayers = new Map<number, VideoLayer>();
+  /** Null until the handle has joined the room, which takes at least one video. */
+  private offeredVideos: OfferedVideo[] | null = null;
+  private isAwaitingAnswer = false;
+
+  constructor(
+    private readonly handle: JanusHandle,
+    private readonly roomId: string,
+    private readonly onOffer: (offer: VideoOffer) => void,
+  ) {}
+
+  applyRoomEvent({ publishers, unpublished, leaving }: VideoRoomEvent): Promise<void> {
+    for (const { id, streams } of publishers) {
+      const video = streams.find(({ type, disabled }) => type === 'video' && !disabled);
+      if (video) {
+        this.publishedMids.set(id, video.mid);
+      }
+    }
+    const endedGeneration = unpublished ?? leaving;
+    if (endedGeneration !== undefined) {
+      this.publishedMids.delete(endedGeneration);
+    }
+    return this.enqueueOperation(() => this.updateSubscription());
+  }
+
+  selectVideos(videos: SelectedVideo[]): Promise<void> {
+    this.selectedLayers = new Map(videos.map(({ generation, layer }) => [generation, layer]));
+    return this.enqueueOperation(() => this.updateSubscription());
+  }
+
+  /** Ignores an answer that follows no offer. */
+  acceptAnswer(sdp: string): Promise<void> {
+    return this.enqueueOperation(async () => {
+      if (this.isAwaitingAnswer) {
+        await this.handle.sendMessage({ request: 'start' }, { type: 'answer', sdp });
+        this.isAwaitingAnswer = false;
+        await this.updateSubscription();
+      }
+    });
+  }
+
+  private async updateSubscription(): Promise<void> {
+    if (this.isAwaitingAnswer) {
+      return;
+    }
+    const request = this.createChangeRequest();
+    await (request ? this.requestOffer(request) : this.applyLayers());
+  }
+
+  private createChangeRequest(): PluginRequest | null {
+    const offeredVideos = this.offeredVideos ?? [];
+    const subscribe = [...this.publishedMids]
+      .filter(([generation]) => this.selectedLayers.has(generation))
+      .filter(([generation]) => !offeredVideos.some((video) => video.generation === generation))
+      .map(([generation, mid]) => ({ feed: String(generation), mid }));
+    const unsubscribe = offeredVideos
+      .filter(({ generation }) => !this.selectedLayers.has(generation) || !this.publishedMids.has(generation))
+      .map(({ mid }) => ({ sub_mid: mid }));
+
+    if (subscribe.length === 0 && unsubscribe.length === 0) {
+      return null;
+    }
+    if (this.offeredVideos === null) {
+      return {
+        request: 'join',
+        ptype: 'subscriber',
+        room: this.roomId,
+        autoupdate: false,
+        streams: subscribe,
+      };
+    }
+    // Janus rejects an empty list.
+    return {
+      request: 'update',
+      ...(subscribe.length > 0 && { subscribe }),
+      ...(unsubscribe.length > 0 && { unsubscribe }),
+    };
+  }
+
+  /** Janus makes no offer when a publisher has just left. The event that reports it causes another attempt. */
+  private async requestOffer(request: PluginRequest): Promise<void> {
+    const reply = await ignoreJanusError(NO_SUCH_FEED_ERROR_CODE, this.handle.sendMessage(request));
+    if (!reply?.jsep) {
+      return;
+    }
+    const videos = subscriptionSchema
+      .parse(reply.data)
+      .streams.flatMap(({ mid, feed_id: generation }) =>
+        generation === undefined ? [] : { mid, generation },
+      );
+    for (const generation of this.appliedLayers.keys()) {
+      if (!videos.some((video) => video.generation === generation)) {
+        this.appliedLayers.delete(generation);
+      }
+    }
+    this.offeredVideos = videos;
+    this.isAwaitingAnswer = true;
+    this.onOffer({ sdp: reply.jsep.sdp, videos });
+  }
+
+  /** `send: true` also makes Janus request the key frame without which an added video does not start. */
+  private async applyLayers(): Promise<void> {
+    const streams = [];
+    for (const { generation, mid } of this.offeredVideos ?? []) {
+      const layer = this.selectedLayers.get(generation) ?? 'paused';
+      if (layer !== this.appliedLayers.get(generation)) {
+        this.appliedLayers.set(generation, layer);
+        streams.push({
+          mid,
+          send: layer !== 'paused',
+          substream: SUBSTREAM_BY_LAYER[layer],
+          fallback: LAYER_FALLBACK_MICROSECONDS,
+        });
+      }
+    }
+    if (streams.length > 0) {
+      await this.handle.sendMessage({ request: 'configure', streams });
+    }
+  }
+}

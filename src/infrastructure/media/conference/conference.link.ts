@@ -1,0 +1,68 @@
+import type { ConferenceLinkName } from '@/infrastructure/api/api.generated';
+
+import type { PeerConnection } from '../webrtc.types';
+import type { ConferenceContext } from './conference.types';
+
+/** Leaves time for a second attempt within the 30 s for which a call reconnects. */
+export const LINK_TIMEOUT_MS = 15_000;
+
+/** One peer connection to the conference server. It fails when it stays unconnected for LINK_TIMEOUT_MS. */
+export class ConferenceLink {
+  readonly connection: PeerConnection;
+
+  private descriptionDelivery: Promise<unknown> = Promise.resolve();
+  private timeoutTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly context: ConferenceContext,
+    private readonly linkName: ConferenceLinkName,
+  ) {
+    const { callMedia, iceServers, realtime, reference, onFailed } = context;
+    this.connection = callMedia.createPeerConnection(iceServers);
+    this.connection.addEventListener('icecandidate', ({ candidate }) => {
+      if (!candidate?.candidate) return;
+      const sdpMLineIndex = candidate.sdpMLineIndex ?? 0;
+      const payload = { ...reference, linkName, candidate: candidate.candidate, sdpMLineIndex };
+      this.descriptionDelivery.then(() => realtime.emit('conference:candidate', payload)).catch(onFailed);
+    });
+    this.connection.addEventListener('connectionstatechange', () => this.restartTimeout());
+    this.restartTimeout();
+  }
+
+  get isConnected(): boolean {
+    return this.connection.connectionState === 'connected';
+  }
+
+  async sendOffer(event: 'conference:join' | 'conference:publish'): Promise<void> {
+    const { sdp = '' } = await this.connection.createOffer();
+    const delivery = this.context.realtime.emit(event, { ...this.context.reference, sdp });
+    this.descriptionDelivery = delivery;
+    const [answer] = await Promise.all([
+      delivery,
+      this.connection.setLocalDescription({ type: 'offer', sdp }),
+    ]);
+    await this.connection.setRemoteDescription({ type: 'answer', sdp: answer.sdp });
+  }
+
+  async answerOffer(offerSdp: string): Promise<void> {
+    await this.connection.setRemoteDescription({ type: 'offer', sdp: offerSdp });
+    const { sdp = '' } = await this.connection.createAnswer();
+    await this.connection.setLocalDescription({ type: 'answer', sdp });
+    await this.context.realtime.emit('conference:answer', { ...this.context.reference, sdp });
+  }
+
+  close(): void {
+    clearTimeout(this.timeoutTimer);
+    this.connection.close();
+  }
+
+  private restartTimeout(): void {
+    clearTimeout(this.timeoutTimer);
+    const { connectionState } = this.connection;
+    if (connectionState === 'connected' || connectionState === 'closed') return;
+    this.timeoutTimer = setTimeout(
+      () => this.context.onFailed(new Error(`conference link ${this.linkName} is ${connectionState}`)),
+      connectionState === 'failed' ? 0 : LINK_TIMEOUT_MS,
+    );
+  }
+}
