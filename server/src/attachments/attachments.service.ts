@@ -105,10 +105,7 @@ export class AttachmentsService {
   ): Promise<Attachment> {
     const hash = createHash('sha256');
     const storageKey = await this.writeFile(id, measureContent(content, sizeBytes, hash));
-    const thumbnail =
-      kind === 'image'
-        ? await this.storeThumbnail(id, await buffer(await this.fileStorage.readFile(storageKey)))
-        : null;
+    const thumbnail = kind === 'image' ? await this.storePhotoThumbnail(id, storageKey) : null;
     const attachment = await this.repository.setContent(
       id,
       { storageKey, sha256: hash.digest('hex') },
@@ -116,9 +113,22 @@ export class AttachmentsService {
     );
     if (!attachment) {
       await this.fileStorage.removeFile(storageKey);
+      if (thumbnail) {
+        await this.fileStorage.removeFile(thumbnail.storageKey);
+      }
       throw createAlreadyStoredError(id, 'content');
     }
     return attachment;
+  }
+
+  /** A failure also removes the photo at `storageKey`. */
+  private async storePhotoThumbnail(id: string, storageKey: string): Promise<StoredThumbnail | null> {
+    try {
+      return await this.storeThumbnail(id, await buffer(await this.fileStorage.readFile(storageKey)));
+    } catch (error) {
+      await this.fileStorage.removeFile(storageKey);
+      throw error;
+    }
   }
 
   private async storePoster(id: string, content: Content): Promise<void> {

@@ -3,7 +3,8 @@ import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
-import { assert, describe, expect, it } from 'vitest';
+import { afterEach, assert, describe, expect, it, vi } from 'vitest';
+import { AttachmentsRepository } from '../../src/attachments/attachments.repository.js';
 import { AttachmentsService } from '../../src/attachments/attachments.service.js';
 import {
   ENCRYPTED_SEGMENT_SIZE_BYTES,
@@ -29,6 +30,12 @@ import {
 
 const MEGABYTE_BYTES = 1024 * 1024;
 const server = useTestServer();
+
+afterEach(() => vi.restoreAllMocks());
+
+function createSystemError(code: string) {
+  return Object.assign(new Error(code), { code });
+}
 
 async function storeFile(fields: Parameters<typeof sendFile>[1]) {
   const { alice, bob } = await createDirectChat(server);
@@ -155,7 +162,7 @@ describe('an upload', () => {
     const { id } = await registerFile(alice, { sizeBytes: MEGABYTE_BYTES });
     async function* generateContent() {
       yield Buffer.alloc(100_000);
-      await Promise.reject(Object.assign(new Error('no space left on device'), { code: 'ENOSPC' }));
+      await Promise.reject(createSystemError('ENOSPC'));
     }
 
     const upload = server.app.get(AttachmentsService).storeUpload(id, 'content', generateContent());
@@ -164,14 +171,43 @@ describe('an upload', () => {
     expect(await listStoredPaths(server, id)).toEqual([]);
   });
 
-  it('is written once when two requests compete', async () => {
+  it('leaves no photo when the disk is full at its thumbnail', async () => {
     const { alice } = await createDirectChat(server);
-    const { id, uploadUrl } = await registerFile(alice);
+    const content = await createImage(80, 60).toBuffer();
+    const { id, uploadUrl } = await registerFile(alice, { kind: 'image', content });
+    const storage = server.app.get(FileStorage);
+    const writePhoto = storage.writeFile.bind(storage);
+    vi.spyOn(storage, 'writeFile')
+      .mockImplementationOnce(writePhoto)
+      .mockRejectedValueOnce(createSystemError('ENOSPC'));
 
-    const responses = await Promise.all([putContent(uploadUrl), putContent(uploadUrl)]);
+    const response = await putContent(uploadUrl, content);
+
+    expect(await response.json()).toMatchObject({ code: 'storage_full' });
+    expect(await listStoredPaths(server, id)).toEqual([]);
+  });
+
+  it('gets a server error when the database connection is reset', async () => {
+    const { alice } = await createDirectChat(server);
+    const { uploadUrl } = await registerFile(alice);
+    vi.spyOn(server.app.get(AttachmentsRepository), 'setContent').mockRejectedValueOnce(
+      createSystemError('ECONNRESET'),
+    );
+
+    const response = await putContent(uploadUrl);
+
+    expect(response.status).toBeGreaterThanOrEqual(500);
+  });
+
+  it('stores one photo and one thumbnail when two requests compete', async () => {
+    const { alice } = await createDirectChat(server);
+    const content = await createImage(80, 60).toBuffer();
+    const { id, uploadUrl } = await registerFile(alice, { kind: 'image', content });
+
+    const responses = await Promise.all([putContent(uploadUrl, content), putContent(uploadUrl, content)]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([204, 403]);
-    expect(await listStoredPaths(server, id)).toHaveLength(1);
+    expect(await listStoredPaths(server, id)).toHaveLength(2);
   });
 
   it('is not parsed when its content type is JSON', async () => {
