@@ -73,6 +73,7 @@ export class ProductionServer {
 
     return {
       ...process.env,
+      ...this.settings,
       DATABASE_URL: database.url,
       PORT: String(port),
       PUBLIC_URL: this.url,
