@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, DownloadTask, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -12,9 +12,13 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 
-function saveDownload(fileName: string, action: Download['action'] = 'share') {
+function saveDownload(
+  fileName: string,
+  action: Download['action'] = 'share',
+  { signal } = new AbortController(),
+) {
   const download = { url: 'https://sotto.example/files/1', fileName, mime: 'application/pdf', action };
-  return fileStore.saveDownload(download, { signal: new AbortController().signal });
+  return fileStore.saveDownload(download, { signal });
 }
 
 function listFileNames(directory: Directory = Paths.cache): string[] {
@@ -26,6 +30,14 @@ function createPickedFile(fileName: string) {
   file.create();
   return file.uri;
 }
+
+beforeEach(() => {
+  jest.spyOn(DownloadTask.prototype, 'downloadAsync').mockResolvedValue(null);
+  jest.spyOn(File, 'createDownloadTask').mockImplementation((url, file) => {
+    file.create();
+    return new DownloadTask(url, file);
+  });
+});
 
 afterEach(async () => {
   jest.restoreAllMocks();
@@ -51,14 +63,21 @@ it('keeps only the latest download', async () => {
 });
 
 it('deletes the partial file of a broken download', async () => {
-  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, file) => {
-    file.create();
-    throw new Error('connection was reset');
-  });
+  jest.mocked(DownloadTask.prototype.downloadAsync).mockRejectedValue(new Error('connection was reset'));
 
   await expect(saveDownload('Term sheet.pdf')).rejects.toThrow(NetworkError);
 
   expect(listFileNames()).toEqual([]);
+});
+
+it('ends a cancelled download whose native task never settles', async () => {
+  jest.mocked(DownloadTask.prototype.downloadAsync).mockReturnValue(new Promise(() => {}));
+  const controller = new AbortController();
+  const download = saveDownload('Term sheet.pdf', 'share', controller);
+
+  controller.abort();
+
+  await expect(download).rejects.toThrow(NetworkError);
 });
 
 it("numbers a saved file on Android when the directory has the file's name", async () => {

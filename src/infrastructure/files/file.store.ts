@@ -4,7 +4,7 @@ import { type Directory, File, Paths } from 'expo-file-system';
 import { createCacheDirectory, deleteCacheEntries, TEMPORARY_DIRECTORY_NAME } from './cache-directory';
 import { exportFile } from './file.exporter';
 import { BINARY_MIME, getLocalFileName } from './file-format.utils';
-import type { FileStore, PendingFileStore } from './files.types';
+import type { FileStore, PendingFileStore, TransferOptions } from './files.types';
 import { assertUploadAccepted, rethrowTransferError } from './upload-response.rules';
 
 const PENDING_DIRECTORY_NAME = 'outbox';
@@ -21,6 +21,22 @@ let lastDownloadDirectory: Directory | null = null;
 
 function deleteIfPresent(entry: File | Directory | null): void {
   if (entry?.exists) entry.delete();
+}
+
+/** On Android, a task waits 60 s for the next byte, while `File.downloadFileAsync` waits only 10 s. */
+function downloadFile(url: string, file: File, { signal, onProgress }: TransferOptions): Promise<unknown> {
+  const task = File.createDownloadTask(url, file, {
+    // A background session would wait for a connection instead of failing.
+    sessionType: 'foreground',
+    signal,
+    onProgress: ({ bytesWritten, totalBytes }) =>
+      onProgress?.({ transferredBytes: bytesWritten, totalBytes: totalBytes > 0 ? totalBytes : null }),
+  });
+  return new Promise((resolve, reject) => {
+    // On Android, a task that is cancelled between two reads never settles.
+    signal.addEventListener('abort', reject);
+    task.downloadAsync().then(resolve, reject);
+  });
 }
 
 /** Keyed by name, because iOS moves the app's directories when it updates the app. */
@@ -52,16 +68,12 @@ export const fileStore: FileStore = {
     assertUploadAccepted(response);
   },
 
-  async saveDownload(download, { signal, onProgress }) {
+  async saveDownload(download, options) {
     // A directory for each download lets the file keep its name.
     const directory = createCacheDirectory(TEMPORARY_DIRECTORY_NAME, randomUUID());
     const file = new File(directory, getLocalFileName(download.fileName));
     try {
-      await File.downloadFileAsync(download.url, file, {
-        signal,
-        onProgress: ({ bytesWritten, totalBytes }) =>
-          onProgress?.({ transferredBytes: bytesWritten, totalBytes: totalBytes > 0 ? totalBytes : null }),
-      }).catch(rethrowTransferError);
+      await downloadFile(download.url, file, options).catch(rethrowTransferError);
       await exportFile(file, download);
     } catch (error) {
       deleteIfPresent(directory);
