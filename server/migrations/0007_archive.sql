@@ -4,11 +4,13 @@
 ALTER TABLE conversations ADD COLUMN archiving_changed_at timestamptz;
 
 CREATE VIEW conversation_names AS
-SELECT id AS conversation_id, coalesce(
-  title,
-  (SELECT string_agg(display_name, ', ' ORDER BY display_name) FROM users WHERE id = ANY (direct_member_ids))
+SELECT conversations.id AS conversation_id, coalesce(
+  conversations.title,
+  least(first.display_name, second.display_name) || ', ' || greatest(first.display_name, second.display_name)
 ) AS name
-FROM conversations;
+FROM conversations
+  LEFT JOIN users AS first ON first.id = direct_member_ids[1]
+  LEFT JOIN users AS second ON second.id = direct_member_ids[2];
 
 -- Every append updates this row, so its pages keep free space and no updated column is indexed.
 CREATE TABLE archive_folders (

@@ -77,7 +77,7 @@ async function verifyFileHashes(files: ZipFiles, hashesByPath: ReadonlyMap<strin
 
 /** `readline` would also split at U+2028, which a message can contain. */
 function readEntries(file: FileEntry): AsyncIterable<StoredEntry> {
-  return Readable.from(file.createReadable()).compose(split(JSON.parse));
+  return Readable.from(file.createReadable()).compose<Readable>(split(JSON.parse));
 }
 
 /** Where a filter skipped entries, the one before `entry` is known only by `previousHash`. */

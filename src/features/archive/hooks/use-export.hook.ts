@@ -2,11 +2,11 @@ import { useEffect, useState } from 'react';
 
 import { useSession } from '@/domains/session/session.provider';
 import type { ExportFile } from '@/infrastructure/api/api.generated';
+import { getTimeZone } from '@/infrastructure/dates/time-zone';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useDownload } from '@/infrastructure/files/use-download.hook';
 
 import type { ExportSelection } from '../archive.types';
-import { getTimeZone } from '@/infrastructure/dates/time-zone';
 
 interface ExportRun {
   exportId?: string;

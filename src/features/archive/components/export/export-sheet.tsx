@@ -11,13 +11,13 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { useSession } from '@/domains/session/session.provider';
 import type { ExportFormat, ExportSummary } from '@/infrastructure/api/api.generated';
+import { PageError } from '@/infrastructure/feedback/page-error';
 import { formatFileSize } from '@/infrastructure/files/file-format.utils';
 
 import type { ExportSelection } from '../../archive.types';
 import { useExport } from '../../hooks/use-export.hook';
 import { type EntryFilter, toFilterParameters } from '../../rules/entry-filter.rules';
 import { FilterBar } from '../filters/filter-bar';
-import { PageError } from '@/infrastructure/feedback/page-error';
 import { ExportStatus } from './export-status';
 
 const FORMAT_OPTIONS: { format: ExportFormat; icon: IconName }[] = [

@@ -8,9 +8,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { PressableRow } from '@/components/ui/pressable-row';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import type { ArchiveGap } from '@/infrastructure/api/api.generated';
+import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 
 import { useGapText } from '../../hooks/use-gap-text.hook';
-import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 
 /** States the time zone and the periods when archiving was off, whatever the filter hides. */
 export function CoverageBar({ gaps }: { gaps: ArchiveGap[] }): ReactElement {

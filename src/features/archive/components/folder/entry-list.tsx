@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { SectionLabel } from '@/components/ui/section-label';
+import { PageError } from '@/infrastructure/feedback/page-error';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
@@ -15,7 +16,6 @@ import { useFolderEntries } from '../../hooks/use-folder-entries.hook';
 import { useGapText } from '../../hooks/use-gap-text.hook';
 import type { EntryFilter } from '../../rules/entry-filter.rules';
 import type { EntryListRow } from '../../rules/entry-rows.rules';
-import { PageError } from '@/infrastructure/feedback/page-error';
 import { type EntryActions, EntryRow } from './entry-row';
 
 const ESTIMATED_ROW_HEIGHT_PX = 72;

@@ -7,11 +7,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { ArchiveFolder, ConversationType } from '@/infrastructure/api/api.generated';
+import { PageError } from '@/infrastructure/feedback/page-error';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 import { useArchiveOverview } from '../../hooks/use-archive-overview.hook';
-import { PageError } from '@/infrastructure/feedback/page-error';
 import { BranchRow } from './branch-row';
 import { FailureAlerts } from './failure-alerts';
 import { FolderRow } from './folder-row';

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
-import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 import { SectionLabel } from '@/components/ui/section-label';
 import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { useSession } from '@/domains/session/session.provider';
 import type { ArchiveEntry, ArchiveFolder } from '@/infrastructure/api/api.generated';
-
+import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 import { PageError } from '@/infrastructure/feedback/page-error';
+
 import { FolderRow } from './folder-row';
 import { MatchRow } from './match-row';
 import type { SelectionProps } from './tree.types';
