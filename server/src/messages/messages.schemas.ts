@@ -66,6 +66,7 @@ const systemEventSchema = z
       hasVideo: z.boolean(),
       outcome: z.enum(['ended', 'missed', 'declined']),
       durationSeconds: z.int(),
+      userIds: z.array(uuidSchema).describe('Everyone who joined the call'),
     }),
   ])
   .meta({ id: 'SystemEvent', description: "The message's sender is the actor" });
