@@ -40,7 +40,7 @@ function getEncryptionContext(userId: string, { url, smtpUrl }: PluginAddress): 
 
 /** The only code that reads or writes members' credentials. */
 @Injectable()
-export class PluginLinksService {
+export class PluginLinksService implements OnModuleInit {
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
