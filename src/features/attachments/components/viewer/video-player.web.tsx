@@ -1,11 +1,17 @@
-import { type ReactElement, type SyntheticEvent, useRef } from 'react';
+import { type ReactElement, type SyntheticEvent, useEffect, useRef } from 'react';
 
 import type { VideoPlayerProps } from './video-player.types';
 
 type VideoEvent = SyntheticEvent<HTMLVideoElement>;
 
 export default function VideoPlayer({ url, onError }: VideoPlayerProps): ReactElement {
+  const videoRef = useRef<HTMLVideoElement>(null);
   const positionSecondsRef = useRef(0);
+
+  // As a prop, `src` would load before Suspense commits the element, and React drops an error from that time.
+  useEffect(() => {
+    videoRef.current?.setAttribute('src', url);
+  }, [url]);
 
   function handleError({ currentTarget: video }: VideoEvent): void {
     positionSecondsRef.current = video.currentTime;
@@ -18,7 +24,7 @@ export default function VideoPlayer({ url, onError }: VideoPlayerProps): ReactEl
 
   return (
     <video
-      src={url}
+      ref={videoRef}
       controls
       autoPlay
       playsInline
