@@ -6,7 +6,7 @@ const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.sotto.messenger';
 // Without a key, Android shows maps with Leaflet in place of react-native-maps.
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
 // Android apps ignore the certificate authorities that users or device management install.
-const { SERVER_CA_FILE } = process.env;
+const SERVER_CA_FILE = process.env.SERVER_CA_FILE;
 const FACE_ID_PERMISSION = 'Sotto uses Face ID to unlock the app.';
 
 /** Returns the configuration for the Expo project in `projectRoot`: the repository, or dev/. */

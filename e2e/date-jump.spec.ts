@@ -1,7 +1,7 @@
 import { format, isSameMonth, subMonths } from 'date-fns';
 
-import { expect, test } from './support/fixtures';
 import { SAMPLE_MEMBER_EMAIL } from './support/capture-screen';
+import { expect, test } from './support/fixtures';
 import { getBubble, getButton } from './support/messaging.actions';
 
 test.use({ hasSampleData: true });

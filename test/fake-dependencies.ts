@@ -6,13 +6,13 @@ import { createStore } from 'zustand';
 import type { AppActivityState } from '@/infrastructure/app-activity/app-activity.types';
 import type { AppDependencies } from '@/infrastructure/dependencies/dependencies.types';
 
-import { createFakeCallMedia } from './calling/fake-call-media';
 import { FakePushGateway } from '../dev/fake-push.gateway';
+import { createFakeCallMedia } from './calling/fake-call-media';
 import { FakeAudioPlayer, FakeAudioRecorder } from './fake-audio';
+import { createFakeFileDependencies } from './fake-files';
 import { createFakeMaps } from './fake-maps';
 import { FakeMicrophoneMeter } from './fake-microphone-meter';
 import { createFakePermissions } from './fake-permissions';
-import { createFakeFileDependencies } from './fake-files';
 import { fakeCacheEncryption, FakeKeyValueStorage, FakeSecretStore } from './fake-storage';
 
 export type FakeDependencies = ReturnType<typeof createFakeDependencies>;

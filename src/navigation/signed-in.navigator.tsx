@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { CallingProvider } from '@/domains/calling/calling.provider';
 import { DirectoryProvider } from '@/domains/directory/directory.provider';
-import { OfflineTiles } from '@/domains/maps/components/offline-tiles';
 import { hasMemberRole } from '@/domains/directory/user.utils';
+import { OfflineTiles } from '@/domains/maps/components/offline-tiles';
 import { MessagingProvider } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
 import { CallLayer } from '@/features/calls/components/call-layer';

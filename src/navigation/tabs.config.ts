@@ -1,7 +1,7 @@
+import { MissedCallsBadge } from '@/features/calls/components/missed-calls-badge';
 import { CallListScreen } from '@/features/calls/screens/call-list.screen';
 import { UnreadChatsBadge } from '@/features/chats/components/unread-chats-badge';
 import { ChatListScreen } from '@/features/chats/screens/chat-list.screen';
-import { MissedCallsBadge } from '@/features/calls/components/missed-calls-badge';
 import { ContactListScreen } from '@/features/contacts/screens/contact-list.screen';
 import { SettingsScreen } from '@/features/settings/screens/settings.screen';
 import type { Role } from '@/infrastructure/api/api.generated';

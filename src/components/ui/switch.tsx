@@ -9,7 +9,9 @@ export function Switch({ label, value, onChange, isDisabled }: SwitchProps): Rea
   const { colors } = useTheme();
   return (
     <NativeSwitch
+      accessible
       aria-label={label}
+      aria-checked={value}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}

@@ -1,6 +1,7 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
+import { VirtualList } from '../virtual-list';
 
 const ROW_HEIGHT_PX = 60;
 /** Half a row shows that the list scrolls. */
@@ -31,15 +32,12 @@ export function SheetList<Item>({
       {items.length === 0 ? (
         fallback
       ) : (
-        <LegendList
+        <VirtualList
           data={items}
           extraData={renderItem}
           keyExtractor={getKey}
           renderItem={({ item }) => renderItem(item)}
           estimatedItemSize={ROW_HEIGHT_PX}
-          recycleItems
-          keyboardShouldPersistTaps="handled"
-          style={{ flex: 1 }}
         />
       )}
     </View>

@@ -1,7 +1,7 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { type ReactElement, useTransition } from 'react';
 
 import { PressableRow } from '../pressable-row';
+import { VirtualList } from '../virtual-list';
 import type { PagedTableProps } from './table.types';
 
 const ESTIMATED_ROW_HEIGHT_PX = 64;
@@ -19,7 +19,7 @@ export function RowList<Item>({
 
   if (items.length === 0) return fallback;
   return (
-    <LegendList
+    <VirtualList
       data={items}
       extraData={renderListRow}
       keyExtractor={getKey}
@@ -29,7 +29,6 @@ export function RowList<Item>({
         </PressableRow>
       )}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-      recycleItems
       onEndReached={() => onLoadMore()}
       onEndReachedThreshold={1}
       refreshing={isRefreshing}
@@ -38,9 +37,6 @@ export function RowList<Item>({
           await onRefresh();
         })
       }
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      style={{ flex: 1 }}
     />
   );
 }

@@ -1,10 +1,10 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { VirtualList } from '@/components/ui/virtual-list';
 import type { User } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
@@ -38,20 +38,16 @@ export function DirectoryList({ query, renderUser }: DirectoryListProps): ReactE
     );
   }
   return (
-    <LegendList
+    <VirtualList
       data={users}
       extraData={renderUser}
       keyExtractor={(user) => user.id}
       renderItem={({ item, index, data }) => renderUser(item, data[index - 1])}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-      recycleItems
       onEndReached={() => loadMore()}
       onEndReachedThreshold={1}
       refreshing={refresh.isRunning}
       onRefresh={() => refresh.run()}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      style={{ flex: 1 }}
     />
   );
 }

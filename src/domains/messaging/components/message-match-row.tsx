@@ -4,15 +4,15 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { PressableRow } from '@/components/ui/pressable-row';
-import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { UserAvatar } from '@/domains/directory/components/user-avatar';
 import { useUser } from '@/domains/directory/use-user.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import type { MessageMatch } from '@/infrastructure/api/api.generated';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 
 import { useConversation } from '../hooks/use-conversation.hook';
-import { MatchExcerpt } from './match-excerpt';
 import { useConversationTitle } from '../hooks/use-conversation-title.hook';
+import { MatchExcerpt } from './match-excerpt';
 
 interface MessageMatchRowProps {
   match: MessageMatch;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatCallEvent } from '@/domains/calling/call-text.utils';
-import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useUser, useUsers } from '@/domains/directory/use-user.hook';
+import { useUserName } from '@/domains/directory/use-user-name.hook';
 import type { SystemEvent } from '@/infrastructure/api/api.generated';
 
 const MAX_NAMED_USER_COUNT = 4;

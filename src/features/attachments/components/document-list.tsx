@@ -1,10 +1,10 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useUser } from '@/domains/directory/use-user.hook';
 import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { fetchAttachmentUrl } from '@/domains/messaging/attachments/attachment-link.service';
@@ -46,13 +46,12 @@ function DocumentRow({ message }: { message: FileMessage }): ReactElement {
 
 export function DocumentList({ messages, onEndReached }: FileListProps): ReactElement {
   return (
-    <LegendList
+    <VirtualList
       data={messages}
       keyExtractor={(message) => message.id}
       renderItem={({ item: message }) => <DocumentRow message={message} />}
       recycleItems={false}
       onEndReached={onEndReached}
-      style={{ flex: 1 }}
     />
   );
 }

@@ -1,7 +1,7 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
 import type { FileMessage } from '../file-message.rules';
@@ -18,7 +18,7 @@ export function MediaGrid({ messages, onEndReached }: FileListProps): ReactEleme
   const [openMessageId, setOpenMessageId] = useState<string | null>(null);
   return (
     <>
-      <LegendList
+      <VirtualList
         key={columnCount}
         data={messages}
         numColumns={columnCount}
@@ -30,7 +30,6 @@ export function MediaGrid({ messages, onEndReached }: FileListProps): ReactEleme
         )}
         recycleItems={false}
         onEndReached={onEndReached}
-        style={{ flex: 1 }}
       />
       {openMessageId !== null && (
         <MediaViewer

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import type { IconName } from '@/components/ui/icon';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useConversationList } from '@/domains/messaging/hooks/use-conversation-list.hook';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
@@ -57,18 +57,14 @@ export function ChatList({ filter, onShowAll }: ChatListProps): ReactElement {
     return <EmptyState icon={EMPTY_STATE_ICONS[filter]} title={t(`chats.empty.${filter}`)} action={action} />;
   }
   return (
-    <LegendList
+    <VirtualList
       data={listedConversations}
       dataKey={filter}
       keyExtractor={(conversation) => conversation.id}
       renderItem={({ item }) => <ChatRow conversation={item} />}
       estimatedItemSize={CHAT_ROW_HEIGHT_PX}
-      recycleItems
       refreshing={refreshList.isRunning}
       onRefresh={() => refreshList.run()}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      style={{ flex: 1 }}
     />
   );
 }

@@ -1,9 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { SectionLabel } from '@/components/ui/section-label';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { UserRow } from '@/domains/directory/components/user-row';
 import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { MessageMatchRow } from '@/domains/messaging/components/message-match-row';
@@ -55,17 +55,13 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
       {messageSearch.error !== null && (
         <InlineAlert shape="banner" tone="warning" message={t('chats.search.messagesUnavailable')} />
       )}
-      <LegendList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={({ item }) => renderRow(item)}
         estimatedItemSize={CHAT_ROW_HEIGHT_PX}
-        recycleItems
         onEndReached={() => messageSearch.loadMore()}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
       />
     </>
   );

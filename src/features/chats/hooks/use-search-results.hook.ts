@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useRecipientSearch } from '@/domains/messaging/hooks/use-recipient-search.hook';
 import { useMessageSearch } from '@/domains/messaging/hooks/use-message-search.hook';
+import { useRecipientSearch } from '@/domains/messaging/hooks/use-recipient-search.hook';
 import type { Conversation, MessageMatch, User } from '@/infrastructure/api/api.generated';
 
 /** Keeps the message results within reach; Contacts lists every match. */

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { MessageMatchRow } from '@/domains/messaging/components/message-match-row';
-import { useConversationTitle } from '@/domains/messaging/hooks/use-conversation-title.hook';
 import { useConversation } from '@/domains/messaging/hooks/use-conversation.hook';
+import { useConversationTitle } from '@/domains/messaging/hooks/use-conversation-title.hook';
 import { useMessageSearch } from '@/domains/messaging/hooks/use-message-search.hook';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
@@ -33,7 +33,7 @@ export function ConversationSearchScreen({
     if (matches.length === 0)
       return <EmptySearchResult query={query} isLoading={isLoading} error={error} onRetry={refetch} />;
     return (
-      <LegendList
+      <VirtualList
         data={matches}
         keyExtractor={(match) => match.id}
         renderItem={({ item: match }) => (
@@ -43,11 +43,7 @@ export function ConversationSearchScreen({
             onPress={() => openDetail('Chats', 'Conversation', { conversationId, sequence: match.sequence })}
           />
         )}
-        recycleItems
         onEndReached={() => loadMore()}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
       />
     );
   }

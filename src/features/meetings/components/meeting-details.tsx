@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useConfirmation } from '@/components/ui/confirm.provider';
 import { ProfileHeader } from '@/components/ui/profile-header';
 import { SectionLabel } from '@/components/ui/section-label';
 import { StatusBadge } from '@/components/ui/status-badge';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { UserRow } from '@/domains/directory/components/user-row';
 import { useUsers } from '@/domains/directory/use-user.hook';
 import { useSession } from '@/domains/session/session.provider';
@@ -101,7 +101,7 @@ export function MeetingDetails({
   const participants = useUsers([meeting.hostId, ...meeting.inviteeIds]).filter((user) => user !== undefined);
   return (
     <View className="w-full max-w-content flex-1 self-center">
-      <LegendList
+      <VirtualList
         data={participants}
         keyExtractor={({ id }) => id}
         renderItem={({ item: user }) => (
@@ -114,8 +114,6 @@ export function MeetingDetails({
         ListHeaderComponent={<MeetingSummary meeting={meeting} status={status} />}
         ListFooterComponent={canManage ? <CancelMeetingRow meetingId={meeting.id} /> : null}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-        recycleItems
-        style={{ flex: 1 }}
       />
     </View>
   );

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { DetailHeader } from '@/components/ui/detail-header';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
@@ -39,18 +39,16 @@ function MeetingList(): ReactElement {
     );
   }
   return (
-    <LegendList
+    <VirtualList
       data={query.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <MeetingRow meeting={item} onPress={() => navigation.navigate('Meeting', { meetingId: item.id })} />
       )}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-      recycleItems
       onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
       refreshing={refresh.isRunning}
       onRefresh={() => refresh.run()}
-      style={{ flex: 1 }}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { type ReactElement, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { SearchField } from '@/components/ui/search-field';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { VirtualList } from '@/components/ui/virtual-list';
 import type { PagedSearchState } from '@/domains/directory/use-paged-search.hook';
 import type { ProviderId } from '@/infrastructure/api/api.generated';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
@@ -60,20 +60,16 @@ export function ProviderList<Item>({
         />
       );
     return (
-      <LegendList
+      <VirtualList
         data={list.items}
         extraData={renderItem}
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-        recycleItems
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         refreshing={isRefreshing}
         onRefresh={refreshList}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
       />
     );
   }

@@ -7,10 +7,10 @@ import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import type { Device, Platform } from '@/infrastructure/api/api.generated';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
 import { useDeviceSignOut } from '../hooks/use-devices.hook';
-import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 const ICONS: Record<Platform, IconName> = {
   ios: 'logo-apple',

@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { useSession } from '@/domains/session/session.provider';
+import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { type Language, LANGUAGE_CODES, LANGUAGES } from '@/infrastructure/i18n/language.catalog';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
@@ -14,7 +15,6 @@ import { matchesQuery } from '@/infrastructure/text/text-match.utils';
 
 import { Footnote } from '../components/footnote';
 import { SettingsPage } from '../components/settings-page';
-import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { SidePanel } from '@/components/ui/side-panel';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useSession } from '@/domains/session/session.provider';
 import type { AdminConversation } from '@/infrastructure/api/api.generated';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
@@ -35,7 +35,7 @@ export function GroupEditor({ listedGroup, onClosed }: GroupEditorProps): ReactE
       {group === undefined ? (
         <QueryFallback query={groupQuery} />
       ) : (
-        <LegendList
+        <VirtualList
           data={group.members}
           extraData={group.ownerId}
           keyExtractor={({ id }) => id}
@@ -43,10 +43,7 @@ export function GroupEditor({ listedGroup, onClosed }: GroupEditorProps): ReactE
             <GroupMemberRow user={user} isOwner={user.id === group.ownerId} onOpenMenu={setMenuTarget} />
           )}
           estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-          recycleItems
           ListHeaderComponent={<GroupSettings group={group} />}
-          keyboardShouldPersistTaps="handled"
-          style={{ flex: 1 }}
         />
       )}
       {group !== undefined && menuTarget !== null && (

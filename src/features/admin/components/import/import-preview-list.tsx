@@ -1,9 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import type { ImportPreview, ImportRowError } from '@/infrastructure/api/api.generated';
 
 import type { PreviewedFile } from '../../hooks/use-import-file.hook';
@@ -53,12 +53,11 @@ export function ImportPreviewList({ fileName, preview }: Omit<PreviewedFile, 'cs
   }
 
   return (
-    <LegendList
+    <VirtualList
       data={items}
       keyExtractor={(item) => JSON.stringify(item)}
       renderItem={({ item }) => renderItem(item)}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-      recycleItems
       ListHeaderComponent={<ImportSummary fileName={fileName} preview={preview} />}
       ListFooterComponent={
         unlistedCount > 0 ? (
@@ -67,7 +66,6 @@ export function ImportPreviewList({ fileName, preview }: Omit<PreviewedFile, 'cs
           </AppText>
         ) : null
       }
-      style={{ flex: 1 }}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { format } from 'date-fns';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { SectionLabel } from '@/components/ui/section-label';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { PageError } from '@/infrastructure/feedback/page-error';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
@@ -93,7 +93,7 @@ export function EntryList({
   return (
     <>
       <PageError list={entries} />
-      <LegendList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
@@ -106,9 +106,6 @@ export function EntryList({
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
         onStartReached={entries.loadEarlier}
         onEndReached={entries.loadLater}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
       />
     </>
   );

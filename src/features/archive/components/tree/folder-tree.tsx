@@ -1,9 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { xor } from 'es-toolkit/array';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { ArchiveFolder, ConversationType } from '@/infrastructure/api/api.generated';
@@ -70,20 +70,17 @@ export function FolderTree({ selection, onSelect }: SelectionProps): ReactElemen
   }
 
   return (
-    <LegendList
+    <VirtualList
       data={rows}
       extraData={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       renderItem={({ item }) => renderRow(item)}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-      recycleItems
       ListHeaderComponent={<FailureAlerts folders={failedFolders} />}
       ListFooterComponent={<PageError list={folders} />}
       onEndReached={() => folders.loadMore()}
       refreshing={refresh.isRunning}
       onRefresh={() => refresh.run()}
-      keyboardShouldPersistTaps="handled"
-      style={{ flex: 1 }}
     />
   );
 }

@@ -1,9 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
 import { SectionLabel } from '@/components/ui/section-label';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { useSession } from '@/domains/session/session.provider';
@@ -75,14 +75,13 @@ export function SearchResults({
   }
 
   return (
-    <LegendList
+    <VirtualList
       key={query}
       data={rows}
       extraData={selection}
       keyExtractor={(row) => (typeof row === 'string' ? row : String(row.id))}
       renderItem={({ item }) => renderRow(item)}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-      recycleItems
       ListHeaderComponent={
         <AppText variant="caption" color="foreground-muted" className="px-4">
           {t('archive.searchScope', { timeZone: getTimeZoneLabel() })}
@@ -90,9 +89,6 @@ export function SearchResults({
       }
       ListFooterComponent={<PageError list={search} />}
       onEndReached={() => (folders.hasMore ? folders : entries).loadMore()}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      style={{ flex: 1 }}
     />
   );
 }

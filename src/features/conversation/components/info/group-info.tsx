@@ -1,10 +1,10 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type AnchorPoint, getAnchorPoint } from '@/components/ui/sheet/popover-panel';
 import { StatusBadge } from '@/components/ui/status-badge';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { UserRow } from '@/domains/directory/components/user-row';
 import { useConversationMembers } from '@/domains/messaging/hooks/use-conversation-members.hook';
 import type { Conversation, User } from '@/infrastructure/api/api.generated';
@@ -21,7 +21,7 @@ export function GroupInfo({ group }: { group: Conversation }): ReactElement {
 
   return (
     <>
-      <LegendList
+      <VirtualList
         data={membersQuery.data ?? []}
         keyExtractor={({ user }) => user.id}
         renderItem={({ item: { user, role } }) => (
@@ -32,7 +32,6 @@ export function GroupInfo({ group }: { group: Conversation }): ReactElement {
           />
         )}
         estimatedItemSize={60}
-        recycleItems
         ListHeaderComponent={<GroupSummary group={group} />}
         ListEmptyComponent={
           <View className="h-72">
@@ -40,8 +39,6 @@ export function GroupInfo({ group }: { group: Conversation }): ReactElement {
           </View>
         }
         ListFooterComponent={membersQuery.data && <LeaveGroupRow group={group} members={membersQuery.data} />}
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
       />
       {menu !== null && (
         <MemberActionSheet

@@ -1,8 +1,9 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { VirtualList } from '@/components/ui/virtual-list';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 
 import { usePageLoader } from '../../hooks/use-page-loader.hook';
@@ -66,7 +67,7 @@ export function MessageList({
 
   return (
     <View role="log" aria-label={t('conversation.messages')} aria-live="off" className="flex-1">
-      <LegendList
+      <VirtualList
         ref={listRef}
         data={rows}
         extraData={highlightedSequence}
@@ -96,8 +97,6 @@ export function MessageList({
           })
         }
         keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
       />
       {!isShowingLatest && <FloatingDatePill visibleRows={viewport.rows} />}
       {!isShowingLatest && (
