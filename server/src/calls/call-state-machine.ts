@@ -157,16 +157,6 @@ export class CallStateMachine {
     });
   }
 
-  /** Returns the participant on whom `host` may act. */
-  getHostedParticipant(host: CallDevice, participantId: string): StoredParticipant {
-    this.assertHost(host);
-    const participant = this.call.participants.find(({ id }) => id === participantId);
-    if (!participant || !isActiveParticipant(participant) || participant.userId === host.userId) {
-      throw new ApiError('not_found', `call ${this.call.id} has no other participant ${participantId}`);
-    }
-    return participant;
-  }
-
   /** A conference's mixer obeys the stored state. In a mesh, only the participant's app can mute and report it. */
   muteParticipant(host: CallDevice, participantId: string): StoredParticipant {
     const participant = this.getHostedParticipant(host, participantId);
@@ -202,6 +192,16 @@ export class CallStateMachine {
       this.roster.finishParticipant(participant, 'disconnected', time);
       this.endIfAbandoned('connection_lost', time);
     }
+  }
+
+  /** Returns the participant on whom `host` may act. */
+  private getHostedParticipant(host: CallDevice, participantId: string): StoredParticipant {
+    this.assertHost(host);
+    const participant = this.call.participants.find(({ id }) => id === participantId);
+    if (!participant || !isActiveParticipant(participant) || participant.userId === host.userId) {
+      throw new ApiError('not_found', `call ${this.call.id} has no other participant ${participantId}`);
+    }
+    return participant;
   }
 
   private assertHost(device: CallDevice): void {

@@ -29,7 +29,8 @@ function appendSystemMessages(conversation: LockedConversation, { call, isNew }:
   }
   if (state !== 'ringing' && state !== 'connected') {
     const durationSeconds = getDurationSeconds(call.connectedAt, call.endedAt);
-    const event = { type: 'call_ended', callId, hasVideo, outcome: state, durationSeconds } as const;
+    const userIds = call.participants.filter(({ joinedAt }) => joinedAt !== null).map(({ userId }) => userId);
+    const event = { type: 'call_ended', callId, hasVideo, outcome: state, durationSeconds, userIds } as const;
     conversation.appendSystemMessage(initiatorId, event);
   }
 }

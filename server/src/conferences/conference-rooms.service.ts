@@ -35,8 +35,13 @@ const ROOM_PLUGINS: RoomPlugin[] = [
   {
     name: 'janus.plugin.videoroom',
     errorCodes: { noSuchRoom: 426, roomExists: 427 },
-    // A publisher stays connected with its camera off. The call's state limits who sends video.
-    roomSettings: { publishers: MAX_CONFERENCE_PARTICIPANT_COUNT, videocodec: 'vp8' },
+    roomSettings: {
+      // A publisher stays connected with its camera off. The call's state limits who sends video.
+      publishers: MAX_CONFERENCE_PARTICIPANT_COUNT,
+      videocodec: 'vp8',
+      // A key frame every 20 s bounds the wait after a request for one was lost.
+      fir_freq: 20,
+    },
   },
 ];
 

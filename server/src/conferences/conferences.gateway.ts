@@ -1,7 +1,7 @@
-import { UseInterceptors } from '@nestjs/common';
 import { ConnectedSocket, MessageBody, SubscribeMessage } from '@nestjs/websockets';
 import { AllowRoles } from '../access/access.decorators.js';
 import type { Acknowledgement } from '../common/common.schemas.js';
+import { rethrowAsApiError } from '../janus/janus-error.js';
 import { RealtimeGateway } from '../realtime/realtime-gateway.decorator.js';
 import type { RealtimeSocket } from '../realtime/realtime.server.js';
 import { ConferenceSessionsService } from './conference-sessions.service.js';
@@ -14,11 +14,9 @@ import {
   type DescriptionPayload,
   type SelectionPayload,
 } from './conferences.schemas.js';
-import { JanusErrorInterceptor } from './janus-error.interceptor.js';
 
 @RealtimeGateway()
 @AllowRoles('member')
-@UseInterceptors(JanusErrorInterceptor)
 export class ConferencesGateway {
   constructor(private readonly sessions: ConferenceSessionsService) {}
 
@@ -27,7 +25,7 @@ export class ConferencesGateway {
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: descriptionPayloadSchema }) payload: DescriptionPayload,
   ): Promise<AnswerResult> {
-    return { ok: true, sdp: await this.sessions.openSession(socket.id, payload) };
+    return { ok: true, sdp: await this.sessions.openSession(socket.id, payload).catch(rethrowAsApiError) };
   }
 
   @SubscribeMessage('conference:publish')
@@ -36,7 +34,10 @@ export class ConferencesGateway {
     @MessageBody({ schema: descriptionPayloadSchema }) payload: DescriptionPayload,
   ): Promise<AnswerResult> {
     const { handles } = this.sessions.getSession(socket.id, payload);
-    return { ok: true, sdp: await handles.publisher.sendOffer({ request: 'publish' }, payload.sdp) };
+    return {
+      ok: true,
+      sdp: await handles.publisher.sendOffer({ request: 'publish' }, payload.sdp).catch(rethrowAsApiError),
+    };
   }
 
   @SubscribeMessage('conference:select-videos')
@@ -44,7 +45,10 @@ export class ConferencesGateway {
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: selectionPayloadSchema }) payload: SelectionPayload,
   ): Promise<Acknowledgement> {
-    await this.sessions.getSession(socket.id, payload).subscription.selectVideos(payload.videos);
+    await this.sessions
+      .getSession(socket.id, payload)
+      .subscription.selectVideos(payload.videos)
+      .catch(rethrowAsApiError);
     return { ok: true };
   }
 
@@ -53,7 +57,10 @@ export class ConferencesGateway {
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: descriptionPayloadSchema }) payload: DescriptionPayload,
   ): Promise<Acknowledgement> {
-    await this.sessions.getSession(socket.id, payload).subscription.acceptAnswer(payload.sdp);
+    await this.sessions
+      .getSession(socket.id, payload)
+      .subscription.acceptAnswer(payload.sdp)
+      .catch(rethrowAsApiError);
     return { ok: true };
   }
 
@@ -62,7 +69,10 @@ export class ConferencesGateway {
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: candidatePayloadSchema }) payload: CandidatePayload,
   ): Promise<Acknowledgement> {
-    await this.sessions.getSession(socket.id, payload).handles[payload.linkName].sendCandidate(payload);
+    await this.sessions
+      .getSession(socket.id, payload)
+      .handles[payload.linkName].sendCandidate(payload)
+      .catch(rethrowAsApiError);
     return { ok: true };
   }
 }

@@ -8,7 +8,11 @@ import type { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { applyAudioEvent, INITIAL_AUDIO_STATE } from './audio-activity.js';
 import type { ConferenceConnection } from './conferences.repository.js';
 import type { LinkName } from './conferences.schemas.js';
-import { audioBridgeEventSchema, videoRoomEventSchema } from './plugin-events.schemas.js';
+import {
+  audioBridgeEventSchema,
+  subscriberEventSchema,
+  videoRoomEventSchema,
+} from './plugin-events.schemas.js';
 import { VideoSubscription } from './video-subscription.js';
 
 const logger = new Logger('Conferences');
@@ -30,9 +34,11 @@ export class ParticipantSession {
   ) {
     const { callId, generation, roomId, socketId, media } = connection;
     this.isMuted = !media.isMicrophoneOn;
-    this.subscription = new VideoSubscription(handles.subscriber, roomId, (offer) =>
-      publisher.publishToSocketId(socketId, 'conference:offer', { callId, generation, ...offer }),
-    );
+    this.subscription = new VideoSubscription(handles.subscriber, roomId, {
+      onOffer: (offer) =>
+        publisher.publishToSocketId(socketId, 'conference:offer', { callId, generation, ...offer }),
+      onFailed: (error) => this.handleFailure(error),
+    });
     janusSession.onEvent((event) => this.handleEvent(event));
   }
 
@@ -68,8 +74,8 @@ export class ParticipantSession {
   setMuted(muted: boolean): void {
     if (muted !== this.isMuted) {
       this.isMuted = muted;
-      this.abortOnFailure(
-        this.enqueueMuteChange(() => this.handles.audio.sendMessage({ request: 'configure', muted })),
+      this.enqueueMuteChange(() => this.handles.audio.sendMessage({ request: 'configure', muted })).catch(
+        (error: unknown) => this.handleFailure(error),
       );
     }
   }
@@ -80,7 +86,11 @@ export class ParticipantSession {
     } else if (plugindata && sender === this.handles.audio.id) {
       this.updateAudioState(plugindata.data);
     } else if (plugindata && sender === this.handles.publisher.id) {
-      this.abortOnFailure(this.subscription.applyRoomEvent(videoRoomEventSchema.parse(plugindata.data)));
+      this.subscription.applyRoomEvent(videoRoomEventSchema.parse(plugindata.data));
+    } else if (plugindata && sender === this.handles.subscriber.id) {
+      this.subscription.applySubscriberEvent(subscriberEventSchema.parse(plugindata.data));
+    } else if (janus === 'webrtcup' && sender === this.handles.subscriber.id) {
+      this.subscription.handleConnected();
     }
   }
 
@@ -98,12 +108,10 @@ export class ParticipantSession {
   }
 
   /** After a failure the state in Janus is unknown, so the device must connect again. */
-  private abortOnFailure(operation: Promise<unknown>): void {
-    operation.catch((error: unknown) => {
-      if (this.janusSession.isOpen) {
-        logger.warn(`aborting a session of call ${this.connection.callId}: ${String(error)}`);
-        this.janusSession.abort();
-      }
-    });
+  private handleFailure(error: unknown): void {
+    if (this.janusSession.isOpen) {
+      logger.warn(`aborting a session of call ${this.connection.callId}: ${String(error)}`);
+      this.janusSession.abort();
+    }
   }
 }

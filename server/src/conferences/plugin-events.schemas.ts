@@ -27,6 +27,10 @@ export const videoRoomEventSchema = z.object({
 });
 export type VideoRoomEvent = z.infer<typeof videoRoomEventSchema>;
 
+/** Has both fields when Janus starts to forward another layer. */
+export const subscriberEventSchema = z.object({ mid: z.string().optional(), substream: z.int().optional() });
+export type SubscriberEvent = z.infer<typeof subscriberEventSchema>;
+
 /** A stream without `feed_id` is an inactive media section, which Janus reuses for the next video. */
 export const subscriptionSchema = z.object({
   streams: z.array(z.object({ mid: z.string(), feed_id: generationSchema.optional() })),

@@ -3,12 +3,27 @@ import { ignoreJanusError } from '../janus/janus-error.js';
 import type { JanusHandle } from '../janus/janus-handle.js';
 import type { PluginRequest } from '../janus/janus.schemas.js';
 import type { OfferedVideo, SelectedVideo, VideoLayer, VideoOffer } from './conferences.schemas.js';
-import { subscriptionSchema, type VideoRoomEvent } from './plugin-events.schemas.js';
+import { subscriptionSchema, type SubscriberEvent, type VideoRoomEvent } from './plugin-events.schemas.js';
 
 const NO_SUCH_FEED_ERROR_CODE = 428;
 const SUBSTREAM_BY_LAYER: Record<VideoLayer, number> = { paused: 0, low: 0, medium: 1, high: 2 };
 /** How long a layer may be silent before Janus forwards a lower one. Its default is shorter than a stutter. */
 const LAYER_FALLBACK_MICROSECONDS = 1_000_000;
+/** Encoders ignore a request for a key frame within 300 ms of another viewer's, and Janus does not repeat it. */
+const KEY_FRAME_RETRY_DELAY_MS = 500;
+
+interface StreamSettings {
+  mid: string;
+  send: boolean;
+  substream: number;
+  fallback: number;
+}
+
+interface SubscriptionListener {
+  onOffer: (offer: VideoOffer) => void;
+  /** Gets the failures that no caller waits for. */
+  onFailed: (error: unknown) => void;
+}
 
 /**
  * Keeps one VideoRoom subscriber equal to the videos that its device has selected and that are published.
@@ -20,18 +35,21 @@ export class VideoSubscription {
   private readonly publishedMids = new Map<number, string>();
   /** Keyed by generation. */
   private readonly appliedLayers = new Map<number, VideoLayer>();
+  /** The streams for which Janus has not yet reported the requested layer, by mid. */
+  private readonly unconfirmedStreams = new Map<string, StreamSettings>();
   private selectedLayers = new Map<number, VideoLayer>();
   /** Null until the handle has joined the room, which takes at least one video. */
   private offeredVideos: OfferedVideo[] | null = null;
   private isAwaitingAnswer = false;
+  private retryTimer: NodeJS.Timeout | undefined;
 
   constructor(
     private readonly handle: JanusHandle,
     private readonly roomId: string,
-    private readonly onOffer: (offer: VideoOffer) => void,
+    private readonly listener: SubscriptionListener,
   ) {}
 
-  applyRoomEvent({ publishers, unpublished, leaving }: VideoRoomEvent): Promise<void> {
+  applyRoomEvent({ publishers, unpublished, leaving }: VideoRoomEvent): void {
     for (const { id, streams } of publishers) {
       const video = streams.find(({ type, disabled }) => type === 'video' && !disabled);
       if (video) {
@@ -42,7 +60,19 @@ export class VideoSubscription {
     if (endedGeneration !== undefined) {
       this.publishedMids.delete(endedGeneration);
     }
-    return this.enqueueOperation(() => this.updateSubscription());
+    this.enqueueOperation(() => this.updateSubscription()).catch(this.listener.onFailed);
+  }
+
+  applySubscriberEvent({ mid, substream }: SubscriberEvent): void {
+    if (mid !== undefined && this.unconfirmedStreams.get(mid)?.substream === substream) {
+      this.unconfirmedStreams.delete(mid);
+    }
+  }
+
+  /** Key frames from before the peer connection was established did not reach the device. */
+  handleConnected(): void {
+    this.appliedLayers.clear();
+    this.enqueueOperation(() => this.updateSubscription()).catch(this.listener.onFailed);
   }
 
   selectVideos(videos: SelectedVideo[]): Promise<void> {
@@ -117,26 +147,45 @@ export class VideoSubscription {
     }
     this.offeredVideos = videos;
     this.isAwaitingAnswer = true;
-    this.onOffer({ sdp: reply.jsep.sdp, videos });
+    this.listener.onOffer({ sdp: reply.jsep.sdp, videos });
   }
 
-  /** `send: true` also makes Janus request the key frame without which an added video does not start. */
   private async applyLayers(): Promise<void> {
-    const streams = [];
+    const streams: StreamSettings[] = [];
     for (const { generation, mid } of this.offeredVideos ?? []) {
       const layer = this.selectedLayers.get(generation) ?? 'paused';
       if (layer !== this.appliedLayers.get(generation)) {
-        this.appliedLayers.set(generation, layer);
-        streams.push({
+        const stream = {
           mid,
           send: layer !== 'paused',
           substream: SUBSTREAM_BY_LAYER[layer],
           fallback: LAYER_FALLBACK_MICROSECONDS,
-        });
+        };
+        this.appliedLayers.set(generation, layer);
+        this.unconfirmedStreams.set(mid, stream);
+        streams.push(stream);
       }
     }
     if (streams.length > 0) {
-      await this.handle.sendMessage({ request: 'configure', streams });
+      await this.configureStreams(streams);
+      clearTimeout(this.retryTimer);
+      this.retryTimer = setTimeout(() => {
+        this.enqueueOperation(() => this.retryUnconfirmedStreams()).catch(this.listener.onFailed);
+      }, KEY_FRAME_RETRY_DELAY_MS).unref();
     }
+  }
+
+  /** Once only, because a small camera lacks the lowest layer, which Janus then never reports. */
+  private async retryUnconfirmedStreams(): Promise<void> {
+    const streams = [...this.unconfirmedStreams.values()].filter(({ send }) => send);
+    this.unconfirmedStreams.clear();
+    if (streams.length > 0) {
+      await this.configureStreams(streams);
+    }
+  }
+
+  /** `send: true` makes Janus request a key frame, without which a video neither starts nor changes its layer. */
+  private async configureStreams(streams: StreamSettings[]): Promise<void> {
+    await this.handle.sendMessage({ request: 'configure', streams });
   }
 }

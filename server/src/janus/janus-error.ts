@@ -1,3 +1,10 @@
+import { Logger } from '@nestjs/common';
+import { ApiError } from '../errors/api-error.js';
+
+const INVALID_SDP_ERROR_CODE = 465;
+
+const logger = new Logger('Janus');
+
 /** A failed request to Janus. `code` is the core's or the plug-in's, and null when no reply arrived. */
 export class JanusError extends Error {
   override readonly name = 'JanusError';
@@ -8,6 +15,18 @@ export class JanusError extends Error {
   ) {
     super(code === null ? reason : `Janus replied with error ${code}: ${reason}`);
   }
+}
+
+/** Replaces a `JanusError` with the error that the client receives. Janus's own text is only logged. */
+export function rethrowAsApiError(error: unknown): never {
+  if (!(error instanceof JanusError)) {
+    throw error;
+  }
+  if (error.code === INVALID_SDP_ERROR_CODE) {
+    throw new ApiError('validation_failed', 'sdp is not a valid session description', { field: 'sdp' });
+  }
+  logger.warn(error.message);
+  throw new ApiError('service_unavailable', 'the conference server did not accept the request');
 }
 
 /** Resolves to null when `request` fails with `code`. */

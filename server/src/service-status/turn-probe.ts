@@ -17,7 +17,7 @@ interface TurnAddress {
   transport: 'udp' | 'tcp' | 'tls';
 }
 
-export function parseTurnUri(uri: string): TurnAddress {
+function parseTurnUri(uri: string): TurnAddress {
   const { protocol, hostname, port, searchParams } = new URL(uri.replace(':', '://'));
   const host = hostname.replace(/[[\]]/g, '');
   if (protocol === 'turns:') {
@@ -31,25 +31,25 @@ async function sendOverUdp(
   { host, port }: TurnAddress,
   request: Buffer,
   signal: AbortSignal,
-): Promise<unknown[]> {
+): Promise<unknown> {
   const socket = createSocket(isIPv6(host) ? 'udp6' : 'udp4');
   try {
     socket.connect(port, host);
     await once(socket, 'connect', { signal });
     socket.send(request);
-    return await once(socket, 'message', { signal });
+    return (await once(socket, 'message', { signal }))[0];
   } finally {
     socket.close();
   }
 }
 
-async function sendOverTcp(address: TurnAddress, request: Buffer, signal: AbortSignal): Promise<unknown[]> {
+async function sendOverTcp(address: TurnAddress, request: Buffer, signal: AbortSignal): Promise<unknown> {
   const { host, port, transport } = address;
   const servername = isIP(host) ? undefined : host;
   const socket = transport === 'tls' ? connectTls({ host, port, servername }) : connectTcp({ host, port });
   try {
     socket.write(request);
-    return await once(socket, 'data', { signal });
+    return (await once(socket, 'data', { signal }))[0];
   } finally {
     socket.destroy();
   }
@@ -61,7 +61,7 @@ export async function probeTurnServer(uri: string, signal: AbortSignal): Promise
   const transactionId = randomBytes(TRANSACTION_ID_SIZE_BYTES);
   const request = Buffer.concat([ALLOCATE_HEADER, transactionId, REQUESTED_TRANSPORT_UDP]);
   const sendRequest = address.transport === 'udp' ? sendOverUdp : sendOverTcp;
-  const [reply] = await sendRequest(address, request, signal);
+  const reply = await sendRequest(address, request, signal);
   if (!Buffer.isBuffer(reply) || !reply.includes(transactionId)) {
     throw new Error(`the reply from ${uri} is not a TURN message`);
   }

@@ -179,7 +179,7 @@ describe('the record of a call', () => {
     const { body } = await ben.api.get(`/conversations/${call.conversationId}/messages`);
     expect(body.items.map((message: Message) => message.systemEvent)).toMatchObject([
       { type: 'call_started', callId: call.id },
-      { type: 'call_ended', outcome: 'ended', durationSeconds: 20 },
+      { type: 'call_ended', outcome: 'ended', durationSeconds: 20, userIds: [anna.id, ben.id] },
     ]);
   });
 

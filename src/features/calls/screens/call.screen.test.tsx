@@ -142,3 +142,17 @@ it('flips to the rear camera', async () => {
 
   expect(fixture.dependencies.callMedia.getCaptures()).toEqual(['microphone', 'camera:environment']);
 });
+
+it('offers the camera again when a full conference has a free tile', async () => {
+  const participants = [
+    buildParticipant(jonas.id, { generation: 2, media: { isMicrophoneOn: true, videoSource: 'camera' } }),
+    buildRingingParticipant(elena.id, jonas.id),
+  ];
+  const callBackend = await answerGroupCall({ transport: 'conference', maxVideoCount: 1, participants });
+  await screen.findByText(/You’re on audio until one is free/);
+
+  callBackend.updateParticipant(jonas.id, { media: { isMicrophoneOn: true, videoSource: 'none' } });
+  await pressButton('Use it');
+
+  expect(await screen.findByLabelText('Turn camera off')).toBeOnTheScreen();
+});

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useUser } from '@/domains/directory/use-user.hook';
 import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { formatJobDescription } from '@/domains/directory/user.utils';
@@ -54,13 +54,11 @@ function RosterRow({ tile }: { tile: Tile }): ReactElement {
 /** The participants of a call without video. */
 export function AudioRoster({ tiles }: { tiles: Tile[] }): ReactElement {
   return (
-    <LegendList
+    <VirtualList
       data={tiles}
       keyExtractor={(tile) => tile.participantId}
       renderItem={({ item }) => <RosterRow tile={item} />}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-      recycleItems
-      style={{ flex: 1 }}
     />
   );
 }

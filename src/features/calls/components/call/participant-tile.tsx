@@ -32,6 +32,7 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
   const user = useUser(tile.userId);
   const name = useUserName()(user);
   const shortSide = Math.min(size.width, size.height);
+  const isCompact = shortSide <= MAX_COMPACT_SIDE_PX;
   const avatarSize = Math.min(MAX_AVATAR_SIZE_PX, shortSide * AVATAR_TILE_RATIO);
   const isScreen = tile.videoSource === 'screen';
   useVideoLayer(tile, size);
@@ -67,17 +68,17 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
       style={size}
     >
       {renderPicture()}
-      {!tile.isConnected && (
+      {!tile.isConnected && isCompact && (
+        <View className="absolute end-1.5 top-1.5">
+          <Icon name="sync" size={14} color="on-primary-muted" label={t('calls.status.connecting')} />
+        </View>
+      )}
+      {!tile.isConnected && !isCompact && (
         <AppText variant="caption" color="on-primary-muted" numberOfLines={1}>
           {t('calls.status.connecting')}
         </AppText>
       )}
-      <View
-        className={clsx(
-          'absolute bottom-0 end-0 start-0 flex-row',
-          shortSide > MAX_COMPACT_SIDE_PX ? 'p-2' : 'p-1',
-        )}
-      >
+      <View className={clsx('absolute bottom-0 end-0 start-0 flex-row', isCompact ? 'p-1' : 'p-2')}>
         <View className="shrink flex-row items-center gap-1 rounded-md bg-call-background/70 px-2 py-1">
           <AudioStateIcon tile={tile} size={13} />
           <AppText

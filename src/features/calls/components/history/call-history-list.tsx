@@ -1,9 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { SectionLabel } from '@/components/ui/section-label';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
@@ -23,12 +23,11 @@ export function CallHistoryList({ header }: { header: ReactNode }): ReactElement
   useMarkMissedCallsSeen(useIsListVisible() && history.isSuccess);
 
   return (
-    <LegendList
+    <VirtualList
       data={entries}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item }) => <CallHistoryRow entry={item} />}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-      recycleItems
       ListHeaderComponent={
         <>
           {header}
@@ -52,7 +51,6 @@ export function CallHistoryList({ header }: { header: ReactNode }): ReactElement
       onEndReachedThreshold={1}
       refreshing={refresh.isRunning}
       onRefresh={() => refresh.run()}
-      style={{ flex: 1 }}
     />
   );
 }

@@ -1,0 +1,142 @@
+import { describe, expect, it } from 'vitest';
+import type { Call } from '../../src/calls/calls.schemas.js';
+import { ConferenceRoomsService } from '../../src/conferences/conference-rooms.service.js';
+import { AUDIO_ONLY, createConnectedCall, createParty, type CallParty } from '../calls/call-party.js';
+import { useTestServer } from '../support/test-server.js';
+import { startStubJanus } from './stub-janus.js';
+
+const janus = await startStubJanus();
+const server = useTestServer({ janus: janus.settings });
+
+async function joinMeeting(party: CallParty, code: string) {
+  return (await party.api.post('/meetings/join', { code })).body as Call;
+}
+
+async function startMeeting() {
+  const host = await createParty(server);
+  const meeting = { title: 'Signing', startAt: server.clock.now().toISOString(), durationMin: 30 };
+  const code = (await host.api.post('/meetings', meeting).expect(201)).body.code as string;
+  return { host, code, call: await joinMeeting(host, code) };
+}
+
+/** The guest has a session in Janus. */
+async function startMeetingWithGuest() {
+  const { host, code } = await startMeeting();
+  const guest = await createParty(server);
+  const call = await joinMeeting(guest, code);
+  const reference = { callId: call.id, generation: (await guest.connectMedia(call)).generation };
+  await guest.socket.emitOk('conference:join', { ...reference, sdp: 'offer-sdp' });
+  const guestPath = `participants/${String(call.participants[1]?.id)}`;
+  return { host, guest, call, reference, guestPath, sessionId: janus.findSessionId(call.roomId) };
+}
+
+async function setJanusRunning(isRunning: boolean) {
+  janus.setRunning(isRunning);
+  await expect.poll(() => server.app.get(ConferenceRoomsService).isAvailable).toBe(isRunning);
+}
+
+describe('transport', () => {
+  it('starts a meeting as a conference', async () => {
+    const { call } = await startMeeting();
+
+    expect(call).toMatchObject({ transport: 'conference', maxParticipantCount: 100, maxVideoCount: 16 });
+  });
+
+  it('keeps a two-person call in the mesh until someone is added', async () => {
+    const { anna, ben, call } = await createConnectedCall(server);
+    expect((await ben.getCall(call)).transport).toBe('mesh');
+
+    await anna.socket.emitOk('call:invite', { callId: call.id, userId: (await server.createMember()).id });
+
+    expect((await ben.getCall(call)).transport).toBe('conference');
+  });
+});
+
+describe('access', () => {
+  it.each(['conference:join', 'conference:publish', 'conference:answer'] as const)(
+    "refuses %s for another participant's generation",
+    async (event) => {
+      const { host, reference } = await startMeetingWithGuest();
+
+      const result = await host.socket.emit(event, { ...reference, sdp: 'sdp' });
+
+      expect(result).toMatchObject({ error: { code: 'not_found' } });
+    },
+  );
+
+  it('opens no session for a mesh call', async () => {
+    const { anna, call, annaGeneration: generation } = await createConnectedCall(server);
+
+    const result = await anna.socket.emit('conference:join', { callId: call.id, generation, sdp: 'sdp' });
+
+    expect(result).toMatchObject({ error: { code: 'not_found' } });
+  });
+
+  it('refuses a selection of 17 videos', async () => {
+    const { guest, reference } = await startMeetingWithGuest();
+    const videos = Array.from({ length: 17 }, (_, generation) => ({ generation, layer: 'low' }));
+
+    const result = await guest.socket.emit('conference:select-videos', { ...reference, videos });
+
+    expect(result).toMatchObject({ error: { code: 'validation_failed' } });
+  });
+});
+
+describe('state in Janus', () => {
+  it("follows the host's mute and the guest's unmute", async () => {
+    const { host, guest, call, guestPath, sessionId } = await startMeetingWithGuest();
+    const getMuteChanges = () =>
+      janus.requests
+        .filter((request) => request.session_id === sessionId)
+        .flatMap(({ body }) => body?.muted ?? []);
+
+    await host.postAction(call, `${guestPath}/mute`);
+    await guest.socket.emitOk('call:media', { callId: call.id, media: AUDIO_ONLY });
+
+    await expect.poll(getMuteChanges).toEqual([false, true, false]);
+  });
+
+  it('ends the session of an earlier generation', async () => {
+    const { guest, call, sessionId } = await startMeetingWithGuest();
+    expect(janus.sessionIds).toContain(sessionId);
+
+    await guest.connectMedia(call);
+
+    await expect.poll(() => janus.sessionIds).not.toContain(sessionId);
+  });
+
+  it("destroys the room of an ended call and keeps another application's", async () => {
+    const { host, call } = await startMeetingWithGuest();
+    janus.roomIds.add('other-room');
+    expect(janus.roomIds).toContain(call.roomId);
+
+    await host.postAction(call, 'end');
+
+    await expect.poll(() => janus.roomIds).not.toContain(call.roomId);
+    expect(janus.roomIds).toContain('other-room');
+  });
+});
+
+describe('an outage of Janus', () => {
+  it('interrupts the participants, who can connect again once it is over', async () => {
+    const { guest, call, reference } = await startMeetingWithGuest();
+    const connect = () => guest.socket.emit('call:connect', { callId: call.id, media: AUDIO_ONLY });
+
+    await setJanusRunning(false);
+    expect(await guest.socket.waitForEvent('conference:interrupted')).toEqual(reference);
+    expect(await connect()).toMatchObject({ error: { code: 'service_unavailable' } });
+
+    await setJanusRunning(true);
+    expect(await connect()).toMatchObject({ ok: true });
+  });
+
+  it('leaves a new meeting in the mesh until someone joins after it', async () => {
+    await setJanusRunning(false);
+    const { call, code } = await startMeeting();
+    await setJanusRunning(true);
+
+    const laterCall = await joinMeeting(await createParty(server), code);
+
+    expect([call.transport, laterCall.transport]).toEqual(['mesh', 'conference']);
+  });
+});

@@ -1,0 +1,84 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { afterAll } from 'vitest';
+import { WebSocketServer, type WebSocket } from 'ws';
+
+const API_SECRET = 'janus-test-secret';
+
+interface StubRequest {
+  janus: string;
+  transaction: string;
+  apisecret: string;
+  session_id?: number;
+  body?: { request: string; room?: string; muted?: boolean };
+  jsep?: object;
+}
+
+/** Accepts every request of Janus's WebSocket API and records it. The interoperability tests use the real one. */
+class StubJanus {
+  readonly requests: StubRequest[] = [];
+  readonly roomIds = new Set<string | undefined>();
+  readonly sessionIds = new Set<number | undefined>();
+  private isRunning = true;
+
+  constructor(private readonly server: WebSocketServer) {
+    server.on('connection', (socket) => {
+      socket.on('message', (data: Buffer) =>
+        this.handleRequest(socket, JSON.parse(data.toString()) as StubRequest),
+      );
+    });
+  }
+
+  get settings() {
+    return { url: `ws://127.0.0.1:${(this.server.address() as AddressInfo).port}`, apiSecret: API_SECRET };
+  }
+
+  setRunning(isRunning: boolean) {
+    this.isRunning = isRunning;
+    this.server.clients.forEach((socket) => socket.terminate());
+  }
+
+  /** Returns the id of the first session that joined `roomId`. */
+  findSessionId(roomId: string) {
+    return this.requests.find(({ body }) => body?.request === 'join' && body.room === roomId)?.session_id;
+  }
+
+  private handleRequest(socket: WebSocket, request: StubRequest) {
+    if (!this.isRunning) {
+      socket.terminate();
+      return;
+    }
+    this.requests.push(request);
+    socket.send(
+      JSON.stringify({ janus: 'success', transaction: request.transaction, ...this.createReply(request) }),
+    );
+  }
+
+  private createReply({ janus, apisecret, session_id, body, jsep }: StubRequest) {
+    const id = this.requests.length;
+    if (apisecret !== API_SECRET) {
+      return { janus: 'error', error: { code: 403, reason: 'Unauthorized request' } };
+    }
+    if (janus === 'create') {
+      this.sessionIds.add(id);
+    } else if (janus === 'destroy') {
+      this.sessionIds.delete(session_id);
+    } else if (body?.request === 'create') {
+      this.roomIds.add(body.room);
+    } else if (body?.request === 'destroy') {
+      this.roomIds.delete(body.room);
+    }
+    const data = { exists: this.roomIds.has(body?.room), list: [...this.roomIds].map((room) => ({ room })) };
+    return body
+      ? { plugindata: { data }, jsep: jsep && { type: 'answer', sdp: 'answer-sdp' } }
+      : { data: { id } };
+  }
+}
+
+/** Runs the stub on loopback until the tests of the calling file end. */
+export async function startStubJanus() {
+  const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
+  await once(server, 'listening');
+  afterAll(() => server.close());
+  return new StubJanus(server);
+}
