@@ -55,7 +55,11 @@ describe.each(['a colleague', 'an admin', 'a removed member'] as const)(
         muted: true,
       };
 
-      const response = await nonMember.request(method, `${path}?month=2026-03&timeZone=UTC`, body);
+      const response = await nonMember.request(
+        method,
+        `${path}?month=2026-03&timeZone=UTC&category=media`,
+        body,
+      );
 
       expect(response.body.code).toBe('not_found');
       expect(await owner.getConversation()).toEqual(before);
