@@ -242,12 +242,12 @@ test('the 17th camera joins as audio, and takes a tile when one is free', async 
   organisation,
   openApp,
 }) => {
-  const [viewer, latecomer, ...guests] = await createGuests(organisation, 17);
+  const [viewer, excessParticipant, ...guests] = await createGuests(organisation, 17);
   const { code, path } = await createMeeting(viewer!);
   const viewerPage = await openApp({ email: viewer!.user.email, path });
-  const latecomerPage = await openApp({ email: latecomer!.user.email, path });
+  const excessParticipantPage = await openApp({ email: excessParticipant!.user.email, path });
   await installSyntheticMedia(viewerPage, { greyLevel: 1 });
-  await installSyntheticMedia(latecomerPage, { greyLevel: 4 });
+  await installSyntheticMedia(excessParticipantPage, { greyLevel: 4 });
   await joinMeeting(viewerPage);
   const participants = await Promise.all(
     guests.map(async (guest) =>
@@ -255,30 +255,30 @@ test('the 17th camera joins as audio, and takes a tile when one is free', async 
     ),
   );
 
-  await joinMeeting(latecomerPage);
-  await expect(latecomerPage.getByText('All 16 video tiles are in use')).toBeVisible();
+  await joinMeeting(excessParticipantPage);
+  await expect(excessParticipantPage.getByText('All 16 video tiles are in use')).toBeVisible();
   await expect.poll(() => isReceivingSound(viewerPage)).toBe(true);
   await expect(getTiles(viewerPage)).toHaveCount(16);
 
   await participants[0]!.setMedia(MUTED);
-  await getButton(latecomerPage, 'Use it').click();
+  await getButton(excessParticipantPage, 'Use it').click();
   await expectTilePicture(viewerPage, 'Guest 2', { greyLevel: 4 });
 });
 
 test('a conference lists 100 participants and refuses the 101st', async ({ organisation, openApp }) => {
-  const [host, latecomer, ...guests] = await createGuests(organisation, 101);
+  const [host, excessParticipant, ...guests] = await createGuests(organisation, 101);
   const { code, path } = await createMeeting(host!);
   const hostPage = await openApp({ email: host!.user.email, path });
-  const latecomerPage = await openApp({ email: latecomer!.user.email, path });
+  const excessParticipantPage = await openApp({ email: excessParticipant!.user.email, path });
   await installSyntheticMedia(hostPage);
   for (const guest of guests)
     await joinScriptedParticipant(guest, await organisation.connectSocket(guest), code, MUTED);
   await joinMeeting(hostPage);
 
-  await getButton(latecomerPage, 'Join now').click();
+  await getButton(excessParticipantPage, 'Join now').click();
 
   await expect(
-    latecomerPage.getByText('This conference is full. Up to 100 people can take part.'),
+    excessParticipantPage.getByText('This conference is full. Up to 100 people can take part.'),
   ).toBeVisible();
   await getButton(hostPage, /\+84 on audio/).click();
   await hostPage.getByRole('searchbox', { name: 'Search participants' }).fill('guest 97');

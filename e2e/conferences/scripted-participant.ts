@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { HEARTBEAT_INTERVAL_MS } from '@/domains/calling/call.connection';
 import type { CallMediaState } from '@/infrastructure/api/api.generated';
 import type { RealtimeConnection } from '@/infrastructure/realtime/realtime.connection';
 
@@ -8,8 +9,6 @@ import type { TestMember } from '../support/test-organisation';
 export const SPEAKING: CallMediaState = { isMicrophoneOn: true, videoSource: 'none' };
 export const MUTED: CallMediaState = { isMicrophoneOn: false, videoSource: 'none' };
 export const ON_CAMERA: CallMediaState = { isMicrophoneOn: true, videoSource: 'camera' };
-
-const HEARTBEAT_INTERVAL_MS = 5000;
 
 /** Joins a meeting through the public API, without the app. It ignores every event from the server. */
 export async function joinScriptedParticipant(

@@ -61,6 +61,10 @@ export class CallBackend {
     return this.call;
   }
 
+  muteParticipant(userId: string) {
+    return this.updateParticipant(userId, { hostMuteRevision: this.call.revision + 1 });
+  }
+
   endCall(endReason: CallEndReason) {
     const { participants, revision, startedAt } = this.call;
     this.call = {

@@ -15,6 +15,7 @@ export function buildParticipant(userId: string, overrides: Partial<CallParticip
     ringTimeoutMs: null,
     generation: null,
     media: { isMicrophoneOn: true, videoSource: 'none' },
+    hostMuteRevision: 0,
     ...overrides,
   };
 }

@@ -1,25 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../access/caller.js';
-import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { CallWriter } from './call-writer.js';
 import type { Call } from './calls.schemas.js';
 
 /** What the host of a meeting can do in its call. */
 @Injectable()
 export class CallHostService {
-  constructor(
-    private readonly publisher: RealtimePublisher,
-    private readonly writer: CallWriter,
-  ) {}
+  constructor(private readonly writer: CallWriter) {}
 
   /** The participant's app mutes itself and says why. They can unmute. */
   muteParticipant(host: Caller, callId: string, participantId: string): Promise<Call> {
-    return this.writer.changeCall(callId, (machine, transaction) => {
-      const { userId } = machine.muteParticipant(host, participantId);
-      transaction.afterCommit(() =>
-        this.publisher.publishToUsers([userId], 'call:muted-by-host', { callId }),
-      );
-    });
+    return this.writer.changeCall(callId, (machine) => machine.muteParticipant(host, participantId));
   }
 
   /** The removed user can return to this call only when the host invites them. */

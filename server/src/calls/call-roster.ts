@@ -118,6 +118,7 @@ export class CallRoster {
       inviterId: null,
       state: 'left',
       media: { isMicrophoneOn: true, videoSource: 'none' },
+      hostMuteRevision: 0,
       createdAt: this.now,
       joinedAt: null,
       leftAt: null,

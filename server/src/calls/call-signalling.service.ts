@@ -38,9 +38,9 @@ export class CallSignallingService {
 
   /** Connecting and reconnecting are the same: the device gets a new generation and rebuilds its media. */
   async connectParticipant(caller: Caller, socketId: string, payload: MediaPayload): Promise<ConnectResult> {
-    const { callId, media } = payload;
+    const { callId, media, appliedRevision } = payload;
     const call = await this.writer.changeCall(callId, (machine) => {
-      machine.connect(caller, socketId, media);
+      machine.connect(caller, socketId, media, appliedRevision);
       if (machine.call.transport === 'conference' && !this.conferenceRooms.isAvailable) {
         throw new ApiError('service_unavailable', `the conference server of call ${callId} is unavailable`);
       }
@@ -49,8 +49,10 @@ export class CallSignallingService {
     return { ...getMediaResult(call, caller.userId, media), call, generation: call.revision, iceServers };
   }
 
-  async setMedia(caller: Caller, { callId, media }: MediaPayload): Promise<MediaResult> {
-    const call = await this.writer.changeCall(callId, (machine) => machine.setMedia(caller, media));
+  async setMedia(caller: Caller, { callId, media, appliedRevision }: MediaPayload): Promise<MediaResult> {
+    const call = await this.writer.changeCall(callId, (machine) =>
+      machine.setMedia(caller, media, appliedRevision),
+    );
     return getMediaResult(call, caller.userId, media);
   }
 

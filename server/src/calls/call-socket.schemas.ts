@@ -18,7 +18,13 @@ export type CallReference = z.infer<typeof callReferenceSchema>;
 export const invitePayloadSchema = callReferenceSchema.extend({ userId: uuidSchema });
 export type InvitePayload = z.infer<typeof invitePayloadSchema>;
 
-export const mediaPayloadSchema = callReferenceSchema.extend({ media: mediaStateSchema });
+export const mediaPayloadSchema = callReferenceSchema.extend({
+  media: mediaStateSchema,
+  appliedRevision: z
+    .int32()
+    .optional()
+    .describe("The call's revision on the device. Unmuting needs at least its `hostMuteRevision`."),
+});
 export type MediaPayload = z.infer<typeof mediaPayloadSchema>;
 
 const iceServerSchema = z
@@ -77,6 +83,5 @@ export const callServerEvents = {
   'call:updated': callSchema,
   'call:ended': callSchema,
   'call:signal': signalSchema,
-  'call:muted-by-host': callReferenceSchema,
   'call:history-changed': z.object({}),
 };

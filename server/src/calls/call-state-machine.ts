@@ -139,31 +139,37 @@ export class CallStateMachine {
   }
 
   /** Starts a new connection generation, for which every peer builds a new connection. */
-  connect(device: CallDevice, socketId: string, media: MediaState): void {
+  connect(device: CallDevice, socketId: string, media: MediaState, appliedRevision?: number): void {
     this.roster.updateParticipant(this.roster.getJoinedParticipant(device), {
       socketId,
       generation: this.roster.nextRevision,
     });
-    this.setMedia(device, media);
+    this.setMedia(device, media, appliedRevision);
   }
 
-  /** Leaves the participant without video while MAX_VIDEO_COUNT others send theirs. */
-  setMedia(device: CallDevice, media: MediaState): void {
+  /**
+   * Leaves the participant without video while MAX_VIDEO_COUNT others send theirs, and muted while the
+   * device's `appliedRevision` precedes the host's mute.
+   */
+  setMedia(device: CallDevice, media: MediaState, appliedRevision = 0): void {
     const participant = this.roster.getJoinedParticipant(device);
     const canSendVideo = this.roster.countOtherVideos(participant) < MAX_VIDEO_COUNT;
     this.roster.updateParticipant(participant, {
-      media: canSendVideo ? media : { ...media, videoSource: 'none' },
+      media: {
+        isMicrophoneOn: media.isMicrophoneOn && appliedRevision >= participant.hostMuteRevision,
+        videoSource: canSendVideo ? media.videoSource : 'none',
+      },
       expiresAt: this.getDeadline(LEASE_DURATION_MS),
     });
   }
 
   /** A conference's mixer obeys the stored state. In a mesh, only the participant's app can mute and report it. */
-  muteParticipant(host: CallDevice, participantId: string): StoredParticipant {
+  muteParticipant(host: CallDevice, participantId: string): void {
     const participant = this.getHostedParticipant(host, participantId);
+    this.roster.updateParticipant(participant, { hostMuteRevision: this.roster.nextRevision });
     if (this.call.transport === 'conference') {
       this.roster.updateParticipant(participant, { media: { ...participant.media, isMicrophoneOn: false } });
     }
-    return participant;
   }
 
   removeParticipant(host: CallDevice, participantId: string): void {

@@ -46,6 +46,7 @@ const participantSchema = z
       .nullable()
       .describe("The call's revision at the participant's latest `call:connect`; null before the first"),
     media: mediaStateSchema,
+    hostMuteRevision: z.int().describe("The call's revision at the host's latest mute; 0 before the first"),
   })
   .meta({ id: 'CallParticipant' });
 export type Participant = z.infer<typeof participantSchema>;

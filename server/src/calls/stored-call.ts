@@ -76,6 +76,7 @@ function toParticipant(participant: StoredParticipant, now: Date): Participant {
     state,
     generation,
     media,
+    hostMuteRevision: participant.hostMuteRevision,
     joinedAt: participant.joinedAt?.toISOString() ?? null,
     leftAt: participant.leftAt?.toISOString() ?? null,
     ringTimeoutMs: state === 'ringing' && expiresAt ? Math.max(0, expiresAt.getTime() - now.getTime()) : null,

@@ -88,7 +88,7 @@ export class ConferenceRoomsService implements OnModuleInit, OnModuleDestroy {
     return this.control?.session.isOpen === true;
   }
 
-  /** Rejects with the `JanusError` that keeps Janus from carrying conferences. */
+  /** Rejects with the error that keeps Janus from carrying conferences. */
   async verifyJanus(): Promise<void> {
     const { session } = await this.openControlSession();
     session.destroy();
@@ -122,6 +122,7 @@ export class ConferenceRoomsService implements OnModuleInit, OnModuleDestroy {
   private async openControlSession(): Promise<ControlSession> {
     const session = await this.janus.createSession();
     try {
+      await session.assertSecretEnforced();
       const plugins: ControlSession['plugins'] = [];
       for (const plugin of ROOM_PLUGINS) {
         const handle = await session.attachPlugin(plugin.name);

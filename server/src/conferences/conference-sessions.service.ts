@@ -4,6 +4,7 @@ import { SECOND_MS } from '../common/clock.js';
 import { PeriodicTask } from '../common/periodic-task.js';
 import { JanusClient } from '../janus/janus-client.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import type { RealtimeSocket } from '../realtime/realtime.server.js';
 import { ConferenceRoomsService } from './conference-rooms.service.js';
 import { ConferencesRepository, type ConferenceConnection } from './conferences.repository.js';
 import type { DescriptionPayload, SessionReference } from './conferences.schemas.js';
@@ -15,6 +16,13 @@ function isSameConnection(left: ConnectionKey, right: ConnectionKey): boolean {
   return (
     left.generation === right.generation && left.callId === right.callId && left.socketId === right.socketId
   );
+}
+
+function getVideoGenerations(connections: ConferenceConnection[], callId: string): Set<number> {
+  const senders = connections.filter(
+    (stored) => stored.callId === callId && stored.media.videoSource !== 'none',
+  );
+  return new Set(senders.map(({ generation }) => generation));
 }
 
 /**
@@ -49,20 +57,26 @@ export class ConferenceSessionsService implements OnModuleInit, OnModuleDestroy 
   }
 
   /** Takes the participant into the call's rooms, and returns the answer to their audio offer. */
-  async openSession(socketId: string, { callId, generation, sdp }: DescriptionPayload): Promise<string> {
+  async openSession(
+    socket: RealtimeSocket,
+    { callId, generation, sdp }: DescriptionPayload,
+  ): Promise<string> {
     const connections = await this.repository.findConnections([callId]);
     const connection = connections.find((stored) =>
-      isSameConnection(stored, { callId, generation, socketId }),
+      isSameConnection(stored, { callId, generation, socketId: socket.id }),
     );
     if (!connection) {
       throw createCallNotFoundError(callId);
     }
     await this.rooms.createRoomsIfAbsent(connection.roomId);
     const janusSession = await this.janus.createSession(() =>
-      this.publisher.publishToSocketId(socketId, 'conference:interrupted', { callId, generation }),
+      this.publisher.publishToSocket(socket, 'conference:interrupted', { callId, generation }),
     );
     try {
-      const session = await ParticipantSession.create(connection, janusSession, this.publisher);
+      const session = await ParticipantSession.create(connection, janusSession, (event, payload) =>
+        this.publisher.publishToSocket(socket, event, payload),
+      );
+      session.subscription.setGrantedGenerations(getVideoGenerations(connections, callId));
       const answerSdp = await session.joinRooms(sdp);
       this.sessions.add(session);
       return answerSdp;
@@ -97,6 +111,7 @@ export class ConferenceSessionsService implements OnModuleInit, OnModuleDestroy 
       const connection = connections.find((stored) => isSameConnection(stored, session.connection));
       if (connection && session.janusSession.isOpen) {
         session.setMuted(!connection.media.isMicrophoneOn);
+        session.subscription.setGrantedGenerations(getVideoGenerations(connections, connection.callId));
       } else {
         session.janusSession.destroy();
         this.sessions.delete(session);

@@ -25,7 +25,7 @@ export class ConferencesGateway {
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: descriptionPayloadSchema }) payload: DescriptionPayload,
   ): Promise<AnswerResult> {
-    return { ok: true, sdp: await this.sessions.openSession(socket.id, payload).catch(rethrowAsApiError) };
+    return { ok: true, sdp: await this.sessions.openSession(socket, payload).catch(rethrowAsApiError) };
   }
 
   @SubscribeMessage('conference:publish')

@@ -5,9 +5,8 @@ import { MAX_VIDEO_COUNT } from './conference-limits.js';
 
 const generationSchema = z.int32();
 
-const sessionReferenceSchema = callReferenceSchema
-  .extend({ generation: generationSchema })
-  .meta({ id: 'ConferenceReference', description: "A device's own connection to a conference" });
+/** A device's own connection to a conference. */
+const sessionReferenceSchema = callReferenceSchema.extend({ generation: generationSchema });
 export type SessionReference = z.infer<typeof sessionReferenceSchema>;
 
 export const descriptionPayloadSchema = sessionReferenceSchema.extend({ sdp: sdpSchema });
@@ -16,7 +15,7 @@ export type DescriptionPayload = z.infer<typeof descriptionPayloadSchema>;
 const answerResultSchema = acknowledgementSchema.extend({ sdp: z.string() });
 export type AnswerResult = z.infer<typeof answerResultSchema>;
 
-const linkNameSchema = z
+export const linkNameSchema = z
   .enum(['audio', 'publisher', 'subscriber'])
   .meta({ id: 'ConferenceLinkName', description: "One of a device's peer connections to Janus" });
 export type LinkName = z.infer<typeof linkNameSchema>;
@@ -65,5 +64,7 @@ export const conferenceClientEvents = {
 export const conferenceServerEvents = {
   'conference:offer': sessionReferenceSchema.extend(videoOfferSchema.shape),
   'conference:audio-changed': sessionReferenceSchema.extend(audioStateSchema.shape),
-  'conference:interrupted': sessionReferenceSchema,
+  'conference:interrupted': sessionReferenceSchema.extend({
+    linkName: linkNameSchema.optional().describe('The connection that Janus hung up, if that is the cause'),
+  }),
 };

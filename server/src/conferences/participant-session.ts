@@ -4,10 +4,10 @@ import pLimit from 'p-limit';
 import type { JanusHandle } from '../janus/janus-handle.js';
 import type { JanusSession } from '../janus/janus-session.js';
 import type { JanusMessage } from '../janus/janus.schemas.js';
-import type { RealtimePublisher } from '../realtime/realtime.publisher.js';
+import type { ServerEventName, ServerEvents } from '../realtime/realtime-events.schemas.js';
 import { applyAudioEvent, INITIAL_AUDIO_STATE } from './audio-activity.js';
 import type { ConferenceConnection } from './conferences.repository.js';
-import type { LinkName } from './conferences.schemas.js';
+import { linkNameSchema, type LinkName } from './conferences.schemas.js';
 import {
   audioBridgeEventSchema,
   subscriberEventSchema,
@@ -16,6 +16,9 @@ import {
 import { VideoSubscription } from './video-subscription.js';
 
 const logger = new Logger('Conferences');
+
+/** Sends an event to the participant's socket. */
+type PublishEvent = <Name extends ServerEventName>(event: Name, payload: ServerEvents[Name]) => void;
 
 /** One connection generation of a participant in Janus: a handle for each of the device's peer connections. */
 export class ParticipantSession {
@@ -30,13 +33,12 @@ export class ParticipantSession {
     readonly connection: ConferenceConnection,
     readonly janusSession: JanusSession,
     readonly handles: Record<LinkName, JanusHandle>,
-    private readonly publisher: RealtimePublisher,
+    private readonly publishEvent: PublishEvent,
   ) {
-    const { callId, generation, roomId, socketId, media } = connection;
+    const { callId, generation, roomId, media } = connection;
     this.isMuted = !media.isMicrophoneOn;
     this.subscription = new VideoSubscription(handles.subscriber, roomId, {
-      onOffer: (offer) =>
-        publisher.publishToSocketId(socketId, 'conference:offer', { callId, generation, ...offer }),
+      onOffer: (offer) => publishEvent('conference:offer', { callId, generation, ...offer }),
       onFailed: (error) => this.handleFailure(error),
     });
     janusSession.onEvent((event) => this.handleEvent(event));
@@ -45,19 +47,14 @@ export class ParticipantSession {
   static async create(
     connection: ConferenceConnection,
     janusSession: JanusSession,
-    realtimePublisher: RealtimePublisher,
+    publishEvent: PublishEvent,
   ): Promise<ParticipantSession> {
     const [audio, publisher, subscriber] = await Promise.all([
       janusSession.attachPlugin('janus.plugin.audiobridge'),
       janusSession.attachPlugin('janus.plugin.videoroom'),
       janusSession.attachPlugin('janus.plugin.videoroom'),
     ]);
-    return new ParticipantSession(
-      connection,
-      janusSession,
-      { audio, publisher, subscriber },
-      realtimePublisher,
-    );
+    return new ParticipantSession(connection, janusSession, { audio, publisher, subscriber }, publishEvent);
   }
 
   /** Returns the answer to `audioSdp`. Everyone joins as a publisher, since only publishers learn of the others. */
@@ -82,7 +79,7 @@ export class ParticipantSession {
 
   private handleEvent({ janus, sender, plugindata }: JanusMessage): void {
     if (janus === 'hangup') {
-      this.janusSession.abort();
+      this.handleHangup(sender);
     } else if (plugindata && sender === this.handles.audio.id) {
       this.updateAudioState(plugindata.data);
     } else if (plugindata && sender === this.handles.publisher.id) {
@@ -94,16 +91,19 @@ export class ParticipantSession {
     }
   }
 
+  private handleHangup(handleId: number | undefined): void {
+    const { callId, generation } = this.connection;
+    const linkName = linkNameSchema.options.find((name) => this.handles[name].id === handleId);
+    this.janusSession.destroy();
+    this.publishEvent('conference:interrupted', { callId, generation, linkName });
+  }
+
   private updateAudioState(eventData: unknown): void {
-    const { callId, generation, socketId } = this.connection;
+    const { callId, generation } = this.connection;
     const state = applyAudioEvent(this.audioState, audioBridgeEventSchema.parse(eventData));
     if (!isDeepStrictEqual(state, this.audioState)) {
       this.audioState = state;
-      this.publisher.publishToSocketId(socketId, 'conference:audio-changed', {
-        callId,
-        generation,
-        ...state,
-      });
+      this.publishEvent('conference:audio-changed', { callId, generation, ...state });
     }
   }
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import pLimit from 'p-limit';
 import { ignoreJanusError } from '../janus/janus-error.js';
 import type { JanusHandle } from '../janus/janus-handle.js';
@@ -26,8 +27,8 @@ interface SubscriptionListener {
 }
 
 /**
- * Keeps one VideoRoom subscriber equal to the videos that its device has selected and that are published.
- * Janus makes the offers, one at a time.
+ * Keeps one VideoRoom subscriber equal to the videos that its device has selected and that are granted and
+ * published. Janus makes the offers, one at a time.
  */
 export class VideoSubscription {
   private readonly enqueueOperation = pLimit(1);
@@ -38,13 +39,14 @@ export class VideoSubscription {
   /** The streams for which Janus has not yet reported the requested layer, by mid. */
   private readonly unconfirmedStreams = new Map<string, StreamSettings>();
   private selectedLayers = new Map<number, VideoLayer>();
+  private grantedGenerations = new Set<number>();
   /** Null until the handle has joined the room, which takes at least one video. */
   private offeredVideos: OfferedVideo[] | null = null;
   private isAwaitingAnswer = false;
   private retryTimer: NodeJS.Timeout | undefined;
 
   constructor(
-    private readonly handle: JanusHandle,
+    private readonly handle: Pick<JanusHandle, 'sendMessage'>,
     private readonly roomId: string,
     private readonly listener: SubscriptionListener,
   ) {}
@@ -75,6 +77,14 @@ export class VideoSubscription {
     this.enqueueOperation(() => this.updateSubscription()).catch(this.listener.onFailed);
   }
 
+  /** Only the videos that the stored call lists are forwarded, whatever a device publishes or selects. */
+  setGrantedGenerations(generations: Set<number>): void {
+    if (!isDeepStrictEqual(generations, this.grantedGenerations)) {
+      this.grantedGenerations = generations;
+      this.enqueueOperation(() => this.updateSubscription()).catch(this.listener.onFailed);
+    }
+  }
+
   selectVideos(videos: SelectedVideo[]): Promise<void> {
     this.selectedLayers = new Map(videos.map(({ generation, layer }) => [generation, layer]));
     return this.enqueueOperation(() => this.updateSubscription());
@@ -99,14 +109,22 @@ export class VideoSubscription {
     await (request ? this.requestOffer(request) : this.applyLayers());
   }
 
+  private shouldForwardVideo(generation: number): boolean {
+    return (
+      this.selectedLayers.has(generation) &&
+      this.grantedGenerations.has(generation) &&
+      this.publishedMids.has(generation)
+    );
+  }
+
   private createChangeRequest(): PluginRequest | null {
     const offeredVideos = this.offeredVideos ?? [];
     const subscribe = [...this.publishedMids]
-      .filter(([generation]) => this.selectedLayers.has(generation))
+      .filter(([generation]) => this.shouldForwardVideo(generation))
       .filter(([generation]) => !offeredVideos.some((video) => video.generation === generation))
       .map(([generation, mid]) => ({ feed: String(generation), mid }));
     const unsubscribe = offeredVideos
-      .filter(({ generation }) => !this.selectedLayers.has(generation) || !this.publishedMids.has(generation))
+      .filter(({ generation }) => !this.shouldForwardVideo(generation))
       .map(({ mid }) => ({ sub_mid: mid }));
 
     if (subscribe.length === 0 && unsubscribe.length === 0) {

@@ -61,7 +61,7 @@ export class JanusConnection {
   }
 
   /** Rejects with a `JanusError`. */
-  async sendRequest(request: JanusRequest): Promise<JanusMessage> {
+  async sendRequest(request: JanusRequest, apiSecret: string = this.apiSecret): Promise<JanusMessage> {
     const transaction = randomUUID();
     let timer: NodeJS.Timeout | undefined;
     try {
@@ -74,7 +74,7 @@ export class JanusConnection {
           reject,
         });
         timer = setTimeout(rejectWithReason, REPLY_TIMEOUT_MS, `no reply within ${REPLY_TIMEOUT_MS} ms`);
-        this.sendJson({ ...request, transaction, apisecret: this.apiSecret }).catch(rejectWithReason);
+        this.sendJson({ ...request, transaction, apisecret: apiSecret }).catch(rejectWithReason);
       });
     } finally {
       clearTimeout(timer);

@@ -17,6 +17,11 @@ export class JanusError extends Error {
   }
 }
 
+/** Janus answers, but its configuration is unsafe. */
+export class JanusConfigurationError extends Error {
+  override readonly name = 'JanusConfigurationError';
+}
+
 /** Replaces a `JanusError` with the error that the client receives. Janus's own text is only logged. */
 export function rethrowAsApiError(error: unknown): never {
   if (!(error instanceof JanusError)) {

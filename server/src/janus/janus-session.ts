@@ -1,11 +1,14 @@
 import { Logger } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
 import { SECOND_MS } from '../common/clock.js';
 import type { JanusConnection } from './janus-connection.js';
+import { ignoreJanusError, JanusConfigurationError } from './janus-error.js';
 import { JanusHandle } from './janus-handle.js';
 import { createdReplySchema, type JanusMessage, type JanusPlugin } from './janus.schemas.js';
 
 /** A third of Janus's default `session_timeout`. */
 const KEEPALIVE_INTERVAL_MS = 20 * SECOND_MS;
+const UNAUTHORIZED_ERROR_CODE = 403;
 
 const logger = new Logger('Janus');
 
@@ -38,6 +41,14 @@ export class JanusSession {
   /** Calls `listener` with each event and reply of the session's handles, in order. */
   onEvent(listener: EventListener): void {
     this.eventListeners.push(listener);
+  }
+
+  /** Without `api_secret`, Janus accepts every request, so anyone who reaches it could join its rooms. */
+  async assertSecretEnforced(): Promise<void> {
+    const request = this.connection.sendRequest({ janus: 'keepalive', session_id: this.id }, randomUUID());
+    if (await ignoreJanusError(UNAUTHORIZED_ERROR_CODE, request)) {
+      throw new JanusConfigurationError('Janus accepts a wrong secret: set api_secret in janus.jcfg');
+    }
   }
 
   async attachPlugin(plugin: JanusPlugin): Promise<JanusHandle> {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { SECOND_MS } from '../common/clock.js';
 import { ConferenceRoomsService } from '../conferences/conference-rooms.service.js';
 import { Config } from '../config/config.js';
-import { JanusError } from '../janus/janus-error.js';
+import { JanusConfigurationError, JanusError } from '../janus/janus-error.js';
 import { Mailer } from '../mail/mailer.js';
 import type { EndpointState, EndpointStatus, ServiceStatusList } from './service-status.schemas.js';
 import { probeTurnServer } from './turn-probe.js';
@@ -14,7 +14,8 @@ const PROBE_TIMEOUT_MS = 4 * SECOND_MS;
 type Probe = (signal: AbortSignal) => Promise<unknown>;
 
 function getFailureState(error: unknown): EndpointState {
-  const isJanusRefusal = error instanceof JanusError && error.code !== null;
+  const isJanusRefusal =
+    error instanceof JanusConfigurationError || (error instanceof JanusError && error.code !== null);
   const isSmtpRefusal = error instanceof Error && 'responseCode' in error;
   return isJanusRefusal || isSmtpRefusal ? 'rejected' : 'unreachable';
 }

@@ -218,9 +218,13 @@ describe('a meeting', () => {
   it('tells a guest whom the host mutes', async () => {
     const { host, guest, call, guestPath } = await startMeeting();
 
-    await host.postAction(call, `${guestPath}/mute`);
+    const { revision } = await host.postAction(call, `${guestPath}/mute`);
 
-    expect(await guest.socket.waitForEvent('call:muted-by-host')).toEqual({ callId: call.id });
+    const { participants } = await guest.socket.waitForEvent(
+      'call:updated',
+      (update) => update.revision === revision,
+    );
+    expect(participants.find(({ userId }) => userId === guest.id)?.hostMuteRevision).toBe(revision);
   });
 
   it('cuts off a guest whom the host removes', async () => {

@@ -90,10 +90,36 @@ describe('state in Janus', () => {
         .filter((request) => request.session_id === sessionId)
         .flatMap(({ body }) => body?.muted ?? []);
 
-    await host.postAction(call, `${guestPath}/mute`);
-    await guest.socket.emitOk('call:media', { callId: call.id, media: AUDIO_ONLY });
+    const { revision: appliedRevision } = await host.postAction(call, `${guestPath}/mute`);
+    await guest.socket.emitOk('call:media', { callId: call.id, media: AUDIO_ONLY, appliedRevision });
 
     await expect.poll(getMuteChanges).toEqual([false, true, false]);
+  });
+
+  it.each(['call:connect', 'call:media'] as const)(
+    "keeps the host's mute after a %s from a device that has not applied it",
+    async (event) => {
+      const { host, guest, call, guestPath } = await startMeetingWithGuest();
+      const { revision } = await host.postAction(call, `${guestPath}/mute`);
+
+      await guest.socket.emitOk(event, { callId: call.id, media: AUDIO_ONLY, appliedRevision: revision - 1 });
+
+      expect((await host.getCall(call)).participants[1]?.media.isMicrophoneOn).toBe(false);
+    },
+  );
+
+  it('names the connection that Janus hangs up', async () => {
+    const { guest, reference, sessionId } = await startMeetingWithGuest();
+    const join = janus.requests.find(
+      ({ session_id, body }) => session_id === sessionId && body?.ptype === 'publisher',
+    );
+
+    janus.publishEvent({ janus: 'hangup', session_id: sessionId, sender: join?.handle_id });
+
+    expect(await guest.socket.waitForEvent('conference:interrupted')).toEqual({
+      ...reference,
+      linkName: 'publisher',
+    });
   });
 
   it('ends the session of an earlier generation', async () => {

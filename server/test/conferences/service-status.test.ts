@@ -2,7 +2,7 @@ import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 import type { ServiceStatusList } from '../../src/service-status/service-status.schemas.js';
 import { useTestServer } from '../support/test-server.js';
 import { startStubJanus } from './stub-janus.js';
@@ -55,6 +55,15 @@ it('does not check a wildcard host', async () => {
 });
 
 it('tells a wrong Janus secret from an outage', async () => {
+  expect(await getEndpoints('conferencing')).toMatchObject([{ state: 'rejected' }]);
+});
+
+it('refuses a Janus that accepts any secret', async () => {
+  janus.isSecretEnforced = false;
+  onTestFinished(() => {
+    janus.isSecretEnforced = true;
+  });
+
   expect(await getEndpoints('conferencing')).toMatchObject([{ state: 'rejected' }]);
 });
 

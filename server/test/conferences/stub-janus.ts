@@ -10,7 +10,8 @@ interface StubRequest {
   transaction: string;
   apisecret: string;
   session_id?: number;
-  body?: { request: string; room?: string; muted?: boolean };
+  handle_id?: number;
+  body?: { request: string; room?: string; ptype?: string; muted?: boolean };
   jsep?: object;
 }
 
@@ -19,6 +20,7 @@ class StubJanus {
   readonly requests: StubRequest[] = [];
   readonly roomIds = new Set<string | undefined>();
   readonly sessionIds = new Set<number | undefined>();
+  isSecretEnforced = true;
   private isRunning = true;
 
   constructor(private readonly server: WebSocketServer) {
@@ -36,6 +38,10 @@ class StubJanus {
   setRunning(isRunning: boolean) {
     this.isRunning = isRunning;
     this.server.clients.forEach((socket) => socket.terminate());
+  }
+
+  publishEvent(event: object) {
+    this.server.clients.forEach((socket) => socket.send(JSON.stringify(event)));
   }
 
   /** Returns the id of the first session that joined `roomId`. */
@@ -56,7 +62,7 @@ class StubJanus {
 
   private createReply({ janus, apisecret, session_id, body, jsep }: StubRequest) {
     const id = this.requests.length;
-    if (apisecret !== API_SECRET) {
+    if (this.isSecretEnforced && apisecret !== API_SECRET) {
       return { janus: 'error', error: { code: 403, reason: 'Unauthorized request' } };
     }
     if (janus === 'create') {

@@ -1,7 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { hasErrorCode } from '@/infrastructure/api/api.errors';
-import type { Call, CallMediaState } from '@/infrastructure/api/api.generated';
+import type {
+  Call,
+  CallMediaState,
+  ClientEvents,
+  ConferenceLinkName,
+} from '@/infrastructure/api/api.generated';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { VideoLayers } from '@/infrastructure/media/conference/conference.types';
 import type { RemoteMedia } from '@/infrastructure/media/media.types';
@@ -12,6 +17,7 @@ import { SerialQueue } from '@/infrastructure/storage/serial.queue';
 import { findEndReason, findLoudestId, findParticipant, getJoinedParticipants } from './call.rules';
 import type { CallingDependencies, LocalEndReason } from './calling.types';
 import type { LocalMedia, LocalMediaState } from './local-media';
+import { VideoFallback } from './video-fallback';
 
 export const HEARTBEAT_INTERVAL_MS = 5000;
 const AUDIO_LEVEL_INTERVAL_MS = 500;
@@ -35,6 +41,7 @@ export class CallConnection {
 
   private readonly callId: string;
   private readonly mediaReports = new SerialQueue();
+  private readonly videoFallback: VideoFallback;
   private subscriptions: Unsubscribe[] = [];
   private timers: ReturnType<typeof setInterval>[] = [];
   private transport: SwitchingTransport | null = null;
@@ -50,6 +57,7 @@ export class CallConnection {
     private readonly onEnded: (reason: LocalEndReason) => void,
   ) {
     this.callId = call.id;
+    this.videoFallback = new VideoFallback(localMedia);
     this.store = createStore<CallConnectionState>(() => ({
       call,
       isSignallingConnected: false,
@@ -68,10 +76,9 @@ export class CallConnection {
       realtime.subscribe('call:signal', (signal) => {
         if (signal.callId === this.callId) this.transport?.handleSignal(signal);
       }),
-      realtime.subscribe('call:muted-by-host', ({ callId }) => {
-        if (callId === this.callId) this.localMedia.setMicrophoneOn(false, 'mutedByHost');
-      }),
       realtime.status.subscribe(() => {
+        // The device may be on another network now.
+        this.videoFallback.resetFailureCount('subscriber');
         this.setGeneration(null);
         this.renewConnection();
       }),
@@ -111,10 +118,10 @@ export class CallConnection {
 
   private async connect(): Promise<void> {
     const { realtime, callMedia } = this.dependencies;
-    const media = this.getMediaState();
+    const report = this.createMediaReport();
     this.isConnecting = true;
     const { call, generation, iceServers, isVideoRefused } = await realtime
-      .emit('call:connect', { callId: this.callId, media })
+      .emit('call:connect', report)
       .finally(() => {
         this.isConnecting = false;
       });
@@ -131,13 +138,15 @@ export class CallConnection {
       iceServers,
       localTracks: this.localMedia.getTracks(),
       videoLayers: this.videoLayers,
-      onFailed: (error) => this.handleTransportFailure(error),
+      canReceiveVideo: this.videoFallback.canReceiveVideo,
+      onLinkConnected: (linkName) => this.videoFallback.resetFailureCount(linkName),
+      onFailed: (error, linkName) => this.handleTransportFailure(error, linkName),
     });
     this.transport = transport;
     transport.remoteMedia.subscribe(() => this.applyTransportState(transport));
     this.applyTransportState(transport);
     this.setGeneration(generation);
-    this.reportMediaChange(media);
+    this.reportMediaChange(report.media);
   }
 
   private applyTransportState({ remoteMedia, isAwaitingConference }: SwitchingTransport): void {
@@ -145,8 +154,9 @@ export class CallConnection {
   }
 
   /** The next heartbeat connects again, which spreads out the devices of a conference that failed together. */
-  private handleTransportFailure(error: unknown): void {
+  private handleTransportFailure(error: unknown, linkName?: ConferenceLinkName): void {
     this.setGeneration(null);
+    if (linkName !== undefined) this.videoFallback.recordFailure(linkName);
     logBackgroundError(error);
   }
 
@@ -166,8 +176,8 @@ export class CallConnection {
   }
 
   private applyCall(call: Call): void {
-    if (this.isClosed || call.id !== this.callId || call.revision < this.store.getState().call.revision)
-      return;
+    const appliedRevision = this.store.getState().call.revision;
+    if (this.isClosed || call.id !== this.callId || call.revision < appliedRevision) return;
     const endReason = findEndReason(call, this.dependencies.userId);
     if (endReason !== null || this.hasMoved(call)) {
       this.onEnded(endReason ?? 'moved');
@@ -175,6 +185,8 @@ export class CallConnection {
     }
     this.store.setState({ call });
     this.transport?.updateCall(call);
+    const hostMuteRevision = findParticipant(call, this.dependencies.userId)?.hostMuteRevision ?? 0;
+    if (hostMuteRevision > appliedRevision) this.localMedia.setMicrophoneOn(false, 'mutedByHost');
   }
 
   private hasMoved(call: Call): boolean {
@@ -189,9 +201,10 @@ export class CallConnection {
     this.store.setState({ isSignallingConnected: generation !== null });
   }
 
-  private getMediaState(): CallMediaState {
+  private createMediaReport(): ClientEvents['call:media']['payload'] {
     const { isMicrophoneOn, videoSource } = this.localMedia.state.getState();
-    return { isMicrophoneOn, videoSource };
+    const appliedRevision = this.store.getState().call.revision;
+    return { callId: this.callId, media: { isMicrophoneOn, videoSource }, appliedRevision };
   }
 
   private handleMediaChange(state: LocalMediaState, previous: LocalMediaState): void {
@@ -203,13 +216,14 @@ export class CallConnection {
 
   /** Reports go one at a time, because the server applies concurrent ones in any order. */
   private reportMediaChange(previous: CallMediaState): void {
-    const media = this.getMediaState();
+    const report = this.createMediaReport();
+    const { media } = report;
     const isChanged =
       media.isMicrophoneOn !== previous.isMicrophoneOn || media.videoSource !== previous.videoSource;
     if (!isChanged || this.generation === null) return;
     this.handleRequestFailure(
       this.mediaReports.enqueue(async () => {
-        const result = await this.dependencies.realtime.emit('call:media', { callId: this.callId, media });
+        const result = await this.dependencies.realtime.emit('call:media', report);
         if (result.isVideoRefused) this.localMedia.refuseVideo();
       }),
     );

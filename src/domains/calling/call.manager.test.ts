@@ -9,6 +9,8 @@ import { advanceTime, flushPromises, PEER_ID, USER_ID } from '@test/messaging/te
 
 import { NetworkError } from '@/infrastructure/api/api.errors';
 
+import { HEARTBEAT_INTERVAL_MS } from './call.connection';
+
 const VIDEO_REQUEST = { kind: 'video', userId: PEER_ID } as const;
 
 beforeEach(() => jest.useFakeTimers());
@@ -206,12 +208,39 @@ it('does not report the camera as off while flipping it', async () => {
   expect(network.getCalls('call:media')).toEqual([]);
 });
 
-it('disables the microphone when the host mutes it', async () => {
-  const { network, media } = await createConnectedDevice();
+describe("the host's mute", () => {
+  it('disables the microphone', async () => {
+    const { backend, media } = await createConnectedDevice();
 
-  network.host.realtime.publish('call:muted-by-host', { callId: CALL_ID });
+    backend.muteParticipant(USER_ID);
 
-  expect(media.getTrack('microphone').enabled).toBe(false);
+    expect(media.getTrack('microphone').enabled).toBe(false);
+  });
+
+  it('applies at the next heartbeat when its event is lost', async () => {
+    const { backend, media, network } = await createConnectedDevice();
+    network.isDroppingEvents = true;
+    backend.muteParticipant(USER_ID);
+    expect(media.getTrack('microphone').enabled).toBe(true);
+
+    await advanceTime(HEARTBEAT_INTERVAL_MS);
+
+    expect(media.getTrack('microphone').enabled).toBe(false);
+  });
+
+  it('ends when the participant unmutes', async () => {
+    const { backend, media, network, getActiveCall } = await createConnectedDevice();
+    const { revision } = backend.muteParticipant(USER_ID);
+
+    getActiveCall().localMedia.setMicrophoneOn(true);
+    await flushPromises();
+
+    expect(media.getTrack('microphone').enabled).toBe(true);
+    expect(network.getCalls('call:media').at(-1)?.input).toMatchObject({
+      media: { isMicrophoneOn: true },
+      appliedRevision: revision,
+    });
+  });
 });
 
 it('sends the camera again when the browser stops the screen sharing', async () => {

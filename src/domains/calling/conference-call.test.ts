@@ -109,6 +109,45 @@ describe('moving from the mesh', () => {
   });
 });
 
+describe('a failing video connection', () => {
+  async function interruptLink(device: CallingDevice, linkName: 'publisher' | 'subscriber') {
+    device.network.host.realtime.publish('conference:interrupted', { ...getReference(device), linkName });
+    await advanceTime(HEARTBEAT_INTERVAL_MS);
+  }
+
+  it('turns the camera off after the second failure to send', async () => {
+    const device = await createConferenceDevice();
+    device.network.host.realtime.handle('conference:publish', () => Promise.reject(new Error('refused')));
+
+    await interruptLink(device, 'publisher');
+    await advanceTime(HEARTBEAT_INTERVAL_MS);
+
+    expect(device.getCallState().status).toBe('connected');
+    expect(device.media.getCaptures()).toEqual(['microphone']);
+    expect(device.getActiveCall().localMedia.state.getState().notice).toBe('videoNotSent');
+  });
+
+  it('keeps the camera on when the connection recovered between two failures', async () => {
+    const device = await createConferenceDevice();
+
+    await interruptLink(device, 'publisher');
+    await interruptLink(device, 'publisher');
+
+    expect(device.media.getCaptures()).toContain('camera:user');
+  });
+
+  it('selects no video after the second failure to receive', async () => {
+    const device = await createConferenceDevice();
+
+    await interruptLink(device, 'subscriber');
+    await interruptLink(device, 'subscriber');
+
+    expect(device.getCallState().status).toBe('connected');
+    expect(device.network.getCalls('conference:select-videos')).toHaveLength(2);
+    expect(device.getActiveCall().localMedia.state.getState().notice).toBe('videoNotReceived');
+  });
+});
+
 describe('reconnecting', () => {
   it('builds new connections after the server interrupts them', async () => {
     const device = await createConferenceDevice();

@@ -13,7 +13,13 @@ type VideoSource = CallMediaState['videoSource'];
 
 /** Explains why the microphone or the video is off when the user did not turn it off. */
 export type MediaNotice =
-  'cameraDenied' | 'cameraUnavailable' | 'screenUnavailable' | 'mutedByHost' | 'videoLimitReached';
+  | 'cameraDenied'
+  | 'cameraUnavailable'
+  | 'screenUnavailable'
+  | 'mutedByHost'
+  | 'videoLimitReached'
+  | 'videoNotSent'
+  | 'videoNotReceived';
 
 export interface LocalMediaState extends CallMediaState {
   microphoneStream: Stream;
@@ -94,6 +100,10 @@ export class LocalMedia {
     return this.setCameraOn(this.sourceBeforeSharing === 'camera');
   }
 
+  closeVideo(notice: MediaNotice | null = null): void {
+    this.replaceVideoStream({ videoSource: 'none', videoStream: null, notice });
+  }
+
   /** Ends the video because the conference has no free tile. */
   refuseVideo(): void {
     const { videoSource } = this.store.getState();
@@ -109,6 +119,10 @@ export class LocalMedia {
 
   discardRefusedVideo(): void {
     this.store.setState({ refusedVideoSource: 'none', notice: null });
+  }
+
+  showNotice(notice: MediaNotice): void {
+    this.store.setState({ notice });
   }
 
   dismissNotice(): void {
@@ -143,10 +157,6 @@ export class LocalMedia {
     videoStream.getTracks()[0]?.addEventListener('ended', onEnded);
     this.replaceVideoStream({ videoSource, videoStream, notice: null, refusedVideoSource: 'none' });
     if (this.isReleased) this.closeVideo();
-  }
-
-  private closeVideo(notice: MediaNotice | null = null): void {
-    this.replaceVideoStream({ videoSource: 'none', videoStream: null, notice });
   }
 
   private replaceVideoStream(changes: Partial<LocalMediaState> & Pick<LocalMediaState, 'videoStream'>): void {

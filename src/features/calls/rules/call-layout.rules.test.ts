@@ -1,10 +1,4 @@
-import {
-  getGridTileSize,
-  MAX_TILE_COUNT,
-  selectGridTiles,
-  type Tile,
-  TILE_GAP_PX,
-} from './call-layout.rules';
+import { getGridTileSize, selectGridTiles, type Tile, TILE_GAP_PX } from './call-layout.rules';
 
 const PORTRAIT = { width: 374, height: 640 };
 const LANDSCAPE = { width: 740, height: 230 };
@@ -15,7 +9,7 @@ function countFitting(areaLength: number, tileLength: number) {
 }
 
 it.each([PORTRAIT, LANDSCAPE, DESKTOP])('fits 1 to 16 tiles of at least 64 px into %j', (area) => {
-  for (let tileCount = 1; tileCount <= MAX_TILE_COUNT; tileCount += 1) {
+  for (let tileCount = 1; tileCount <= 16; tileCount += 1) {
     const { width, height } = getGridTileSize(tileCount, area);
 
     expect(countFitting(area.width, width) * countFitting(area.height, height)).toBeGreaterThanOrEqual(
@@ -42,5 +36,5 @@ it('keeps the cameras when there are more than 16 participants', () => {
     (_, index) => ({ videoSource: index === 19 ? 'camera' : 'none' }) as Tile,
   );
 
-  expect(selectGridTiles(tiles)).toEqual([...tiles.slice(0, 15), tiles[19]]);
+  expect(selectGridTiles(tiles, 16)).toEqual([...tiles.slice(0, 15), tiles[19]]);
 });

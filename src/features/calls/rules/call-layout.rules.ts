@@ -1,9 +1,8 @@
 import type { CallKind, CallMediaState } from '@/infrastructure/api/api.generated';
+import { VIDEO_ASPECT_RATIO } from '@/infrastructure/media/media.constants';
 import type { Stream } from '@/infrastructure/media/webrtc.types';
 
-export const MAX_TILE_COUNT = 16;
 export const TILE_GAP_PX = 8;
-const LANDSCAPE_ASPECT_RATIO = 16 / 9;
 
 /** A joined participant as the call screen shows them. */
 export interface Tile extends CallMediaState {
@@ -32,16 +31,16 @@ export function getStageLayout(kind: CallKind, tiles: Tile[]): StageLayout {
   return { type: hasVideo ? 'grid' : 'roster' };
 }
 
-/** Returns at most MAX_TILE_COUNT tiles in their given order. Those with video are kept first. */
-export function selectGridTiles(tiles: Tile[]): Tile[] {
+/** Returns at most `maxTileCount` tiles in their given order. Those with video are kept first. */
+export function selectGridTiles(tiles: Tile[], maxTileCount: number): Tile[] {
   const withVideo = tiles.filter((tile) => tile.videoSource !== 'none');
-  const selectedTiles = [...new Set([...withVideo, ...tiles])].slice(0, MAX_TILE_COUNT);
+  const selectedTiles = [...new Set([...withVideo, ...tiles])].slice(0, maxTileCount);
   return tiles.filter((tile) => selectedTiles.includes(tile));
 }
 
 /** Returns the tile size of the grid that shows the largest faces within `area`. */
 export function getGridTileSize(tileCount: number, area: Size): Size {
-  const aspectRatio = area.width > area.height ? LANDSCAPE_ASPECT_RATIO : 1;
+  const aspectRatio = area.width > area.height ? VIDEO_ASPECT_RATIO : 1;
   const getFaceSize = ({ width, height }: Size): number => Math.min(width / aspectRatio, height);
   const divideLength = (length: number, count: number): number =>
     Math.floor((length - TILE_GAP_PX * (count - 1)) / count);

@@ -65,13 +65,19 @@ export function CallScreen({ activeCall }: { activeCall: ActiveCall }): ReactEle
       <CallStage
         layout={layout}
         tiles={tiles}
+        maxTileCount={call.maxVideoCount}
         portrait={
           isPortraitVisible ? (
             <CallSummary activeCall={activeCall} subject={subject} peerTile={peerTile} />
           ) : null
         }
       />
-      <OverflowBar layout={layout} tiles={tiles} onPress={() => setSheet('participants')} />
+      <OverflowBar
+        layout={layout}
+        tiles={tiles}
+        maxTileCount={call.maxVideoCount}
+        onPress={() => setSheet('participants')}
+      />
       <CallControls
         activeCall={activeCall}
         onAddParticipant={() => setSheet('addParticipant')}

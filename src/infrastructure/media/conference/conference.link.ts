@@ -59,9 +59,14 @@ export class ConferenceLink {
   private restartTimeout(): void {
     clearTimeout(this.timeoutTimer);
     const { connectionState } = this.connection;
+    if (connectionState === 'connected') this.context.onLinkConnected(this.linkName);
     if (connectionState === 'connected' || connectionState === 'closed') return;
     this.timeoutTimer = setTimeout(
-      () => this.context.onFailed(new Error(`conference link ${this.linkName} is ${connectionState}`)),
+      () =>
+        this.context.onFailed(
+          new Error(`conference link ${this.linkName} is ${connectionState}`),
+          this.linkName,
+        ),
       connectionState === 'failed' ? 0 : LINK_TIMEOUT_MS,
     );
   }

@@ -1,7 +1,12 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand';
 
-import type { Call, SelectedVideo, ServerEvents } from '@/infrastructure/api/api.generated';
+import type {
+  Call,
+  ConferenceLinkName,
+  SelectedVideo,
+  ServerEvents,
+} from '@/infrastructure/api/api.generated';
 import type { Observable } from '@/infrastructure/observable.types';
 import { SerialQueue } from '@/infrastructure/storage/serial.queue';
 
@@ -20,6 +25,7 @@ export interface ConferenceTransportOptions extends Omit<ConferenceContext, 'ref
   generation: number;
   localTracks: LocalTracks;
   videoLayers: Observable<VideoLayers>;
+  canReceiveVideo: boolean;
 }
 
 /** Exchanges media with the organisation's conference server, which mixes the voices and forwards the videos. */
@@ -47,7 +53,7 @@ export class ConferenceTransport implements MediaTransport {
     this.context = {
       ...options,
       reference: { callId: call.id, generation },
-      onFailed: (error) => this.handleFailure(error),
+      onFailed: (error, linkName) => this.handleFailure(error, linkName),
     };
     this.publisher = new VideoPublisher(this.context);
     this.subscriber = new VideoSubscriber(this.context, () => this.publishRemoteMedia());
@@ -102,7 +108,7 @@ export class ConferenceTransport implements MediaTransport {
 
   private subscribeToEvents(): void {
     this.subscribeToEvent('conference:offer', ({ sdp, videos }) =>
-      this.enqueueOperation(() => this.subscriber.acceptOffer(sdp, videos)),
+      this.enqueueOperation(() => this.subscriber.acceptOffer(sdp, videos), 'subscriber'),
     );
     this.subscribeToEvent('conference:audio-changed', ({ connectedGenerations, speakingGenerations }) => {
       this.speakingGenerations = speakingGenerations;
@@ -110,8 +116,8 @@ export class ConferenceTransport implements MediaTransport {
       this.connectedGenerations = connectedGenerations;
       this.publishRemoteMedia();
     });
-    this.subscribeToEvent('conference:interrupted', ({ generation }) =>
-      this.handleFailure(new Error(`the conference server ended generation ${generation}`)),
+    this.subscribeToEvent('conference:interrupted', ({ generation, linkName }) =>
+      this.handleFailure(new Error(`the conference server ended generation ${generation}`), linkName),
     );
   }
 
@@ -135,8 +141,12 @@ export class ConferenceTransport implements MediaTransport {
         ({ generation, media }) => generation === this.options.generation && media.videoSource !== 'none',
       );
       return Promise.all([
-        this.publisher.setTrack(isVideoGranted ? videoTrack : null, isScreen),
-        this.subscriber.selectVideos(this.getSelectedVideos()),
+        this.publisher
+          .setTrack(isVideoGranted ? videoTrack : null, isScreen)
+          .catch((error: unknown) => this.handleFailure(error, 'publisher')),
+        this.subscriber
+          .selectVideos(this.options.canReceiveVideo ? this.getSelectedVideos() : [])
+          .catch((error: unknown) => this.handleFailure(error, 'subscriber')),
       ]);
     });
   }
@@ -169,17 +179,17 @@ export class ConferenceTransport implements MediaTransport {
     this.remoteMedia.setState(remoteMedia, true);
   }
 
-  private enqueueOperation(operation: () => Promise<unknown>): void {
+  private enqueueOperation(operation: () => Promise<unknown>, linkName?: ConferenceLinkName): void {
     this.operations
       .enqueue(async () => {
         if (!this.isClosed) await operation();
       })
-      .catch(this.context.onFailed);
+      .catch((error: unknown) => this.handleFailure(error, linkName));
   }
 
-  private handleFailure(error: unknown): void {
+  private handleFailure(error: unknown, linkName?: ConferenceLinkName): void {
     if (this.isClosed) return;
     this.close();
-    this.options.onFailed(error);
+    this.options.onFailed(error, linkName);
   }
 }

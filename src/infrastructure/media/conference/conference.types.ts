@@ -1,4 +1,9 @@
-import type { ConferenceReference, IceServer, VideoLayer } from '@/infrastructure/api/api.generated';
+import type {
+  ConferenceLinkName,
+  IceServer,
+  ServerEvents,
+  VideoLayer,
+} from '@/infrastructure/api/api.generated';
 import type { RealtimeConnection } from '@/infrastructure/realtime/realtime.connection';
 
 import type { CallMedia } from '../media.types';
@@ -11,7 +16,8 @@ export interface ConferenceContext {
   callMedia: CallMedia;
   realtime: Pick<RealtimeConnection, 'emit' | 'subscribe'>;
   iceServers: IceServer[];
-  reference: ConferenceReference;
-  /** Called when only a new connection generation can restore the media. */
-  onFailed: (error: unknown) => void;
+  reference: Pick<ServerEvents['conference:offer'], 'callId' | 'generation'>;
+  onLinkConnected: (linkName: ConferenceLinkName) => void;
+  /** Called when only a new connection generation can restore the media. `linkName` is the cause, if known. */
+  onFailed: (error: unknown, linkName?: ConferenceLinkName) => void;
 }

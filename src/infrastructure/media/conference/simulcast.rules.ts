@@ -1,5 +1,7 @@
 import type { VideoLayer } from '@/infrastructure/api/api.generated';
 
+import { VIDEO_ASPECT_RATIO } from '../media.constants';
+
 /** 720, 360 and 180 lines from a 720p camera. Janus expects the highest first. */
 export const SIMULCAST_ENCODINGS = [
   { rid: 'h', active: true, scaleResolutionDownBy: 1, maxBitrate: 1_200_000 },
@@ -7,7 +9,6 @@ export const SIMULCAST_ENCODINGS = [
   { rid: 'l', active: true, scaleResolutionDownBy: 4, maxBitrate: 120_000 },
 ];
 
-const VIDEO_ASPECT_RATIO = 16 / 9;
 const MAX_LOW_LAYER_HEIGHT_PX = 200;
 const MAX_MEDIUM_LAYER_HEIGHT_PX = 400;
 

@@ -14,7 +14,7 @@ export class VideoPublisher {
   async setTrack(track: Track | null, isScreen: boolean): Promise<void> {
     if (track === this.track) return;
     this.track = track;
-    this.sender ??= await this.connect();
+    this.sender ??= await this.createSender();
     await this.sender.replaceTrack(track);
 
     const parameters = this.sender.getParameters();
@@ -31,7 +31,7 @@ export class VideoPublisher {
     this.link?.close();
   }
 
-  private async connect(): Promise<Transceiver['sender']> {
+  private async createSender(): Promise<Transceiver['sender']> {
     this.link = new ConferenceLink(this.context, 'publisher');
     const { sender } = this.link.connection.addTransceiver('video', {
       direction: 'sendonly',

@@ -25,10 +25,9 @@ function renderTiles(tiles: Tile[], size: Size): ReactElement[] {
 }
 
 function GridLayout({ tiles, area }: LayoutProps): ReactElement {
-  const gridTiles = selectGridTiles(tiles);
   return (
     <View className="flex-1 flex-row flex-wrap content-center justify-center" style={{ gap: TILE_GAP_PX }}>
-      {renderTiles(gridTiles, getGridTileSize(gridTiles.length, area))}
+      {renderTiles(tiles, getGridTileSize(tiles.length, area))}
     </View>
   );
 }
@@ -44,7 +43,7 @@ function PresentationLayout({ tiles, area, presenter }: LayoutProps & { presente
       <ParticipantTile tile={presenter} size={screenSize} />
       <ScrollView horizontal={!isLandscape} contentContainerStyle={{ gap: TILE_GAP_PX }}>
         {renderTiles(
-          selectGridTiles(tiles).filter((tile) => tile !== presenter),
+          tiles.filter((tile) => tile !== presenter),
           STRIP_TILE_SIZE,
         )}
       </ScrollView>
@@ -75,14 +74,16 @@ function PairLayout({
 interface CallStageProps {
   layout: StageLayout;
   tiles: Tile[];
+  maxTileCount: number;
   /** Takes the position of the other person's tile while they send no picture. */
   portrait: ReactElement | null;
 }
 
 /** The participants, in the space between the header and the controls. */
-export function CallStage({ layout, tiles, portrait }: CallStageProps): ReactElement {
+export function CallStage({ layout, tiles, maxTileCount, portrait }: CallStageProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const [area, setArea] = useState<Size>({ width, height });
+  const gridTiles = selectGridTiles(tiles, maxTileCount);
 
   return (
     <View
@@ -92,9 +93,9 @@ export function CallStage({ layout, tiles, portrait }: CallStageProps): ReactEle
       }
     >
       {layout.type === 'pair' && <PairLayout tiles={tiles} area={area} portrait={portrait} />}
-      {layout.type === 'grid' && <GridLayout tiles={tiles} area={area} />}
+      {layout.type === 'grid' && <GridLayout tiles={gridTiles} area={area} />}
       {layout.type === 'presentation' && (
-        <PresentationLayout tiles={tiles} area={area} presenter={layout.presenter} />
+        <PresentationLayout tiles={gridTiles} area={area} presenter={layout.presenter} />
       )}
       {layout.type === 'roster' && <AudioRoster tiles={tiles} />}
     </View>

@@ -7,22 +7,23 @@ import { Icon } from '@/components/ui/icon';
 import { useUser } from '@/domains/directory/use-user.hook';
 import { useUserName } from '@/domains/directory/use-user-name.hook';
 
-import { MAX_TILE_COUNT, type StageLayout, type Tile } from '../../rules/call-layout.rules';
+import type { StageLayout, Tile } from '../../rules/call-layout.rules';
 import { AudioStateIcon } from './audio-state-icon';
 
 interface OverflowBarProps {
   layout: StageLayout;
   tiles: Tile[];
+  maxTileCount: number;
   onPress: () => void;
 }
 
 /** Counts the participants that the stage has no room for, and names the speaker, who may be one of them. */
-export function OverflowBar({ layout, tiles, onPress }: OverflowBarProps): ReactElement | null {
+export function OverflowBar({ layout, tiles, maxTileCount, onPress }: OverflowBarProps): ReactElement | null {
   const { t } = useTranslation();
   const speakerTile = tiles.find((tile) => tile.isSpeaking);
   const speaker = useUser(speakerTile?.userId ?? null);
   const getUserName = useUserName();
-  if (tiles.length <= MAX_TILE_COUNT) return null;
+  if (tiles.length <= maxTileCount) return null;
 
   return (
     <View className="w-full max-w-content self-center px-2 pt-2">
@@ -41,7 +42,7 @@ export function OverflowBar({ layout, tiles, onPress }: OverflowBarProps): React
         >
           {layout.type === 'roster'
             ? t('calls.participants.count', { count: tiles.length })
-            : t('conferences.audioOnlyCount', { count: tiles.length - MAX_TILE_COUNT })}
+            : t('conferences.audioOnlyCount', { count: tiles.length - maxTileCount })}
         </AppText>
         {speakerTile !== undefined && (
           <View className="flex-1 flex-row items-center justify-end gap-1.5">
