@@ -10,9 +10,10 @@ interface QueueEntry<Request, Result> {
   reject: (error: unknown) => void;
 }
 
-const MAX_BATCH_SIZE = 256;
+/** Publishing a larger batch blocks the event loop for so long that the other partitions' connections idle. */
+const MAX_BATCH_SIZE = 128;
 /** Bounds one partition's memory while PostgreSQL does not answer. */
-export const MAX_QUEUE_LENGTH = 40 * MAX_BATCH_SIZE;
+export const MAX_QUEUE_LENGTH = 80 * MAX_BATCH_SIZE;
 /** While PostgreSQL commits one partition's batch, this process prepares or publishes another's. */
 const PARTITION_COUNT = 3;
 
