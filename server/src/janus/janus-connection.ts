@@ -61,7 +61,7 @@ export class JanusConnection {
   }
 
   /** Rejects with a `JanusError`. */
-  async sendRequest(request: JanusRequest, apiSecret: string = this.apiSecret): Promise<JanusMessage> {
+  async sendRequest(request: JanusRequest, apiSecret = this.apiSecret): Promise<JanusMessage> {
     const transaction = randomUUID();
     let timer: NodeJS.Timeout | undefined;
     try {

@@ -96,7 +96,6 @@ export function MessageList({
             isAtEnd: viewableItems.some(({ index }) => index >= rows.length - 2),
           })
         }
-        keyboardDismissMode="interactive"
       />
       {!isShowingLatest && <FloatingDatePill visibleRows={viewport.rows} />}
       {!isShowingLatest && (
