@@ -46,25 +46,25 @@ export function renderMail(
     serverUrl: organisation.serverUrl,
     validity: 'validityMs' in template ? formatDuration(template.validityMs, language) : undefined,
   };
-  const translate = (key: string): string => i18n.t(key, { lng: language, replace: values });
+  const translateKey = (key: string): string => i18n.t(key, { lng: language, replace: values });
   const content: MailContent = {
     language,
     direction: i18n.dir(language),
-    subject: translate(`${template.type}.subject`),
-    greeting: translate('greeting'),
-    introduction: translate(`${template.type}.introduction`),
+    subject: translateKey(`${template.type}.subject`),
+    greeting: translateKey('greeting'),
+    introduction: translateKey(`${template.type}.introduction`),
     time: 'meeting' in template ? formatMeetingTime(template.meeting, language) : undefined,
     code: 'code' in template ? template.code : undefined,
     link:
       'url' in template
         ? {
             url: template.url,
-            label: translate(`${template.type}.action`),
-            fallback: translate('linkFallback'),
+            label: translateKey(`${template.type}.action`),
+            fallback: translateKey('linkFallback'),
           }
         : undefined,
-    note: translate(`${template.type}.note`),
-    footer: translate('footer'),
+    note: translateKey(`${template.type}.note`),
+    footer: translateKey('footer'),
   };
   return {
     to: recipient.email,

@@ -146,14 +146,14 @@ describe('state in Janus', () => {
 describe('an outage of Janus', () => {
   it('interrupts the participants, who can connect again once it is over', async () => {
     const { guest, call, reference } = await startMeetingWithGuest();
-    const connect = () => guest.socket.emit('call:connect', { callId: call.id, media: AUDIO_ONLY });
+    const connectGuest = () => guest.socket.emit('call:connect', { callId: call.id, media: AUDIO_ONLY });
 
     await setJanusRunning(false);
     expect(await guest.socket.waitForEvent('conference:interrupted')).toEqual(reference);
-    expect(await connect()).toMatchObject({ error: { code: 'service_unavailable' } });
+    expect(await connectGuest()).toMatchObject({ error: { code: 'service_unavailable' } });
 
     await setJanusRunning(true);
-    expect(await connect()).toMatchObject({ ok: true });
+    expect(await connectGuest()).toMatchObject({ ok: true });
   });
 
   it('leaves a new meeting in the mesh until someone joins after it', async () => {

@@ -28,10 +28,10 @@ let deployment: Deployment;
 
 beforeAll(async () => {
   deployment = await createDeployment();
-  await deployment.start();
+  await deployment.startServices();
 }, START_TIMEOUT_MS);
 
-afterAll(() => deployment.destroy());
+afterAll(() => deployment.destroyServices());
 
 describe('20,000 messages during a node kill, a PostgreSQL crash and a Redis restart', () => {
   let clients: RetryingClient[] = [];

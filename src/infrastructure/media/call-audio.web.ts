@@ -27,7 +27,7 @@ function playTone({ uri }: Asset): StopPlayback {
   return playElement(Object.assign(new Audio(uri), { loop: true }));
 }
 
-function vibrate(patternMs: number[]): void {
+function playVibration(patternMs: number[]): void {
   if ('vibrate' in navigator && navigator.userActivation.hasBeenActive) navigator.vibrate(patternMs);
 }
 
@@ -55,10 +55,10 @@ function confirmUnload(event: BeforeUnloadEvent): void {
 export const callAudio: CallAudio = {
   startRingtone() {
     const stopTone = playTone(RINGTONE);
-    vibrate(RING_VIBRATION_PATTERN_MS);
+    playVibration(RING_VIBRATION_PATTERN_MS);
     return () => {
       stopTone();
-      vibrate([]);
+      playVibration([]);
     };
   },
 

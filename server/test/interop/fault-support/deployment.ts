@@ -19,17 +19,17 @@ export async function createDeployment() {
   // With maxUses 1 the pool keeps no idle connection that a restart could break.
   const database = new Pool({ connectionString: postgres.url, maxUses: 1 });
 
-  async function start() {
+  async function startServices() {
     await redis.start();
     await postgres.start();
     await buildServer();
     await Promise.all([firstNode.start(), secondNode.start()]);
   }
 
-  async function destroy() {
+  async function destroyServices() {
     await Promise.all([firstNode.stop(), secondNode.stop(), database.end()]);
     await Promise.all([postgres.destroy(), redis.stop(), rm(storageDirectory, { recursive: true })]);
   }
 
-  return { postgres, redis, firstNode, secondNode, database, start, destroy };
+  return { postgres, redis, firstNode, secondNode, database, startServices, destroyServices };
 }

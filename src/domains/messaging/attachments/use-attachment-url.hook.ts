@@ -40,7 +40,7 @@ export function useAttachmentUrl(
   const url = localUrl ?? link.data ?? null;
   const hasFailed = !link.isFetching && (link.isError || (url !== null && url === failedUrl));
 
-  function retry(): void {
+  function renewLink(): void {
     renewalRef.current = { id, timeMs: Date.now() };
     if (needsLink) void link.refetch();
     else setFailedUrl(null);
@@ -49,11 +49,11 @@ export function useAttachmentUrl(
   function handleLoadError(): void {
     const renewal = renewalRef.current;
     const isRenewedLink = renewal.id === id && Date.now() - renewal.timeMs < LINK_LIFETIME_MS;
-    if (needsLink && !isRenewedLink) retry();
+    if (needsLink && !isRenewedLink) renewLink();
     else setFailedUrl(url);
   }
 
-  const retryOnReconnect = useEffectEvent(retry);
+  const retryOnReconnect = useEffectEvent(renewLink);
   useEffect(() => {
     if (!hasFailed) return undefined;
     return realtime.status.subscribe((status) => {
@@ -61,5 +61,5 @@ export function useAttachmentUrl(
     });
   }, [hasFailed, realtime]);
 
-  return { url, hasFailed, handleLoadError, retry };
+  return { url, hasFailed, handleLoadError, retry: renewLink };
 }

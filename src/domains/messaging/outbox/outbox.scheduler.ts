@@ -99,7 +99,7 @@ export class OutboxScheduler {
 
   private scheduleRetry(key: string, failureCount: number): void {
     if (!this.getNextEntry(key)) return;
-    const retry = (): void => void this.drainQueue(key, failureCount);
-    this.retryTimers.set(key, setTimeout(retry, getRetryDelayMs(failureCount)));
+    const retryQueue = (): void => void this.drainQueue(key, failureCount);
+    this.retryTimers.set(key, setTimeout(retryQueue, getRetryDelayMs(failureCount)));
   }
 }
