@@ -13,6 +13,7 @@ export function buildOrganisation(overrides: Partial<Organisation> = {}): Organi
     serverUrl: 'https://chat.halden.example',
     defaultLanguage: 'en',
     pluginsEnabled: [],
+    hasPhoneExchange: false,
     defaultMapArea: { lat: 37.7664, lng: -122.4481, zoom: 15 },
     ...overrides,
   };

@@ -6,6 +6,7 @@ const SECTIONS = [
   { section: 'members', heading: 'Members' },
   { section: 'groups', heading: 'Groups' },
   { section: 'archiving', heading: 'Archiving' },
+  { section: 'telephony', heading: 'Telephony' },
   { section: 'services', heading: 'Services' },
   { section: 'organisation', heading: 'Organisation' },
   { section: 'audit-log', heading: 'Audit log' },

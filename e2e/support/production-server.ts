@@ -73,6 +73,10 @@ export class ProductionServer {
 
     return {
       ...process.env,
+      // Overrides a developer's .env, so that no test registers at a real PBX.
+      SIP_URL: '',
+      SIP_USERNAME: '',
+      SIP_PASSWORD: '',
       ...this.settings,
       DATABASE_URL: database.url,
       PORT: String(port),

@@ -67,7 +67,7 @@ async function storeCall(
   attributes: CallAttributes,
 ): Promise<void> {
   const calleeIds = sample.callees.map((key) => users[key].id);
-  const joinedUserIds = [attributes.initiatorId, ...(sample.durationSeconds > 0 ? calleeIds : [])];
+  const joinedUserIds = [users[sample.caller].id, ...(sample.durationSeconds > 0 ? calleeIds : [])];
   const call = createStoredCall(attributes, clock.getOffsetTime(-sample.ageMinutes * MINUTE_MS));
 
   const atStart = new CallStateMachine(call, call.startedAt);

@@ -20,6 +20,7 @@ import {
   SAMPLE_PEOPLE,
   type SampleUsers,
 } from './sample-people.js';
+import { seedSamplePhoneCalls } from './sample-phone-calls.js';
 
 const ORGANISATION_AGE_DAYS = 180;
 
@@ -57,6 +58,7 @@ export async function seedDatabase(config: Config): Promise<void> {
     clock.set(new Date());
     await seedSampleConversations({ app, users, clock });
     await seedSampleCalls({ app, users, clock });
+    await seedSamplePhoneCalls({ app, users, clock });
     await seedSampleMeetings(app, users);
     clock.set(new Date());
     await seedSampleAdministration(app, users);

@@ -19,6 +19,7 @@ import { PluginsModule } from './plugins/plugins.module.js';
 import { PresenceModule } from './presence/presence.module.js';
 import { PushModule } from './push/push.module.js';
 import { ServiceStatusModule } from './service-status/service-status.module.js';
+import { TelephonyModule } from './telephony/telephony.module.js';
 import { UsersModule } from './users/users.module.js';
 
 @Module({
@@ -36,6 +37,7 @@ import { UsersModule } from './users/users.module.js';
     MessagingModule,
     CallsModule,
     MeetingsModule,
+    TelephonyModule,
     PushModule,
     MapsModule,
     ServiceStatusModule,

@@ -8,6 +8,7 @@ export function buildParticipant(userId: string, overrides: Partial<CallParticip
     id: `participant-${userId}`,
     callId: CALL_ID,
     userId,
+    phoneNumber: null,
     inviterId: null,
     state: 'joined',
     joinedAt: STARTED_AT,
@@ -20,8 +21,12 @@ export function buildParticipant(userId: string, overrides: Partial<CallParticip
   };
 }
 
-export function buildRingingParticipant(userId: string, inviterId: string) {
+export function buildRingingParticipant(userId: string, inviterId: string | null) {
   return buildParticipant(userId, { state: 'ringing', inviterId, joinedAt: null, ringTimeoutMs: 45_000 });
+}
+
+export function buildPhone(phoneNumber: string | null, overrides: Partial<CallParticipant> = {}) {
+  return buildParticipant('phone', { userId: null, phoneNumber, generation: 1, ...overrides });
 }
 
 /** The first of `participants` is the initiator. */
@@ -61,6 +66,7 @@ export function buildHistoryEntry(
     title: null,
     initiatorId: peerId,
     peerId,
+    phoneNumbers: [],
     state: 'missed',
     direction: 'incoming',
     outcome: 'missed',

@@ -69,6 +69,11 @@ export const auditEventSchema = z
       newValues: organisationValuesSchema,
     }),
     z.object({
+      type: z.literal('number_patterns_changed'),
+      oldPatterns: z.array(z.string()),
+      newPatterns: z.array(z.string()),
+    }),
+    z.object({
       type: z.literal('plugin_updated'),
       name: z.string(),
       change: z.enum(['enabled', 'disabled', 'edited']),
@@ -122,6 +127,7 @@ export const CATEGORY_BY_EVENT_TYPE: Record<AuditEvent['type'], AuditCategory> =
   group_owner_changed: 'group',
   archiving_changed: 'setting',
   organisation_updated: 'setting',
+  number_patterns_changed: 'setting',
   plugin_updated: 'setting',
   archive_viewed: 'archive_access',
   archive_searched: 'archive_access',

@@ -7,7 +7,8 @@ export interface RingChange {
   type: 'ring' | RingOutcome;
   /** The user who was rung. */
   userId: string;
-  callerId: string;
+  /** Null when a phone calls. */
+  callerId: string | null;
 }
 
 export interface RingEvent extends RingChange {
@@ -21,10 +22,20 @@ type RingListener = (event: RingEvent) => Promise<void> | void;
 export class CallEvents {
   private readonly logger = new Logger(CallEvents.name);
   private readonly listeners: RingListener[] = [];
+  private readonly phoneCallListeners: (() => void)[] = [];
 
   /** Calls `listener` when a user starts or stops ringing: after the commit, on the node that made the change. */
   onRingChanged(listener: RingListener): void {
     this.listeners.push(listener);
+  }
+
+  /** Calls `listener` after each committed change to a call that has had a phone, on the node that made it. */
+  onPhoneCallChanged(listener: () => void): void {
+    this.phoneCallListeners.push(listener);
+  }
+
+  emitPhoneCallChanged(): void {
+    this.phoneCallListeners.forEach((listener) => listener());
   }
 
   /** A listener's failure is logged and not thrown, because the change is already committed. */

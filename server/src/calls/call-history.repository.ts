@@ -10,6 +10,7 @@ export interface HistoryRow
   extends
     Pick<HistoryEntry, 'id' | 'conversationId' | 'meetingId' | 'kind' | 'title' | 'initiatorId' | 'peerId'>,
     Pick<StoredCall, 'state' | 'endReason' | 'startedAt' | 'endedAt'> {
+  phoneNumbers: HistoryEntry['phoneNumbers'];
   participantState: ParticipantState;
   /** When the user was first in the connected call; null if never. */
   connectedAt: Date | null;
@@ -29,7 +30,11 @@ export class CallHistoryRepository {
          participant.left_at AS "leftAt",
          CASE WHEN participant.joined_at IS NOT NULL AND connected_at IS NOT NULL
            THEN greatest(participant.joined_at, connected_at) END AS "connectedAt",
-         COALESCE(participant.inviter_id, (array_remove(direct_member_ids, $1))[1]) AS "peerId"
+         COALESCE(participant.inviter_id, (array_remove(direct_member_ids, $1))[1]) AS "peerId",
+         ARRAY(
+           SELECT phone_number FROM call_participants phone
+           WHERE phone.call_id = calls.id AND phone.user_id IS NULL ORDER BY phone.id
+         ) AS "phoneNumbers"
        FROM call_participants participant
        JOIN calls ON calls.id = participant.call_id
        LEFT JOIN memberships ON memberships.conversation_id = calls.conversation_id AND memberships.user_id = $1

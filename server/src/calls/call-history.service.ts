@@ -17,7 +17,7 @@ function getOutcome(row: HistoryRow, direction: HistoryEntry['direction']): Hist
 }
 
 function toHistoryEntry(row: HistoryRow, userId: string): HistoryEntry {
-  const { id, conversationId, meetingId, kind, title, initiatorId, peerId, state } = row;
+  const { id, conversationId, meetingId, kind, title, initiatorId, peerId, phoneNumbers, state } = row;
   const direction = initiatorId === userId ? 'outgoing' : 'incoming';
   return {
     id,
@@ -27,6 +27,7 @@ function toHistoryEntry(row: HistoryRow, userId: string): HistoryEntry {
     title,
     initiatorId,
     peerId,
+    phoneNumbers,
     state,
     direction,
     outcome: getOutcome(row, direction),

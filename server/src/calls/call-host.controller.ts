@@ -22,6 +22,17 @@ export class CallHostController {
     return this.host.muteParticipant(caller, id, participantId);
   }
 
+  @Post('participants/:participantId/unmute')
+  @HttpCode(HttpStatus.OK)
+  @ApiOkResponse({ standardSchema: callSchema })
+  unmutePhone(
+    @CurrentCaller() caller: Caller,
+    @Param('id', { schema: uuidSchema }) id: string,
+    @Param('participantId', { schema: uuidSchema }) participantId: string,
+  ): Promise<Call> {
+    return this.host.unmutePhone(caller, id, participantId);
+  }
+
   @Post('participants/:participantId/remove')
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ standardSchema: callSchema })

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
 import type { StoredParticipant } from './stored-call.js';
 
-type ActiveParticipation = Pick<StoredParticipant, 'callId' | 'userId' | 'state'>;
+type ActiveParticipation = Pick<StoredParticipant, 'callId' | 'state'> & { userId: string };
 type OverdueParticipant = Pick<StoredParticipant, 'id' | 'callId'> & { hasLostMembership: boolean };
 
 interface ParticipantConnection {
@@ -36,7 +36,7 @@ export class CallParticipantsRepository {
        WHERE state IN ('ringing', 'joined') AND ($2::uuid IS NULL OR call_id = $2) AND (
          expires_at <= $1
          OR has_lost_membership
-         OR state = 'joined' AND device_id IS NULL
+         OR state = 'joined' AND user_id IS NOT NULL AND device_id IS NULL
          OR EXISTS (SELECT FROM users WHERE users.id = user_id AND NOT is_active_member)
        )`,
       [now, callId],
@@ -46,7 +46,7 @@ export class CallParticipantsRepository {
   findConnections(callId: string): Promise<ParticipantConnection[]> {
     return this.database.query<ParticipantConnection>(
       `SELECT generation, socket_id AS "socketId" FROM call_participants
-       WHERE call_id = $1 AND generation IS NOT NULL`,
+       WHERE call_id = $1 AND socket_id IS NOT NULL`,
       [callId],
     );
   }

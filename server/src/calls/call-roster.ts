@@ -58,12 +58,12 @@ export class CallRoster {
     return participant;
   }
 
-  markRinging(userId: string, inviterId: string, expiresAt: Date): void {
+  markRinging(userId: string, inviterId: string | null, expiresAt: Date): void {
     this.updateParticipant(this.findOrAddParticipant(userId), { state: 'ringing', inviterId, expiresAt });
     this.ringChanges.push({ type: 'ring', userId, callerId: inviterId });
   }
 
-  markBusy(userId: string, inviterId: string): void {
+  markBusy(userId: string, inviterId: string | null): void {
     this.updateParticipant(this.findOrAddParticipant(userId), { state: 'busy', inviterId });
     this.ringChanges.push({ type: 'missed', userId, callerId: inviterId });
   }
@@ -98,23 +98,13 @@ export class CallRoster {
     }
   }
 
-  private recordRingOutcome({ state, userId, inviterId }: StoredParticipant, type: RingOutcome): void {
-    if (state === 'ringing' && inviterId) {
-      this.ringChanges.push({ type, userId, callerId: inviterId });
-    }
-  }
-
-  private findOrAddParticipant(userId: string): StoredParticipant {
-    const existingParticipant = this.findParticipant(userId);
-    if (existingParticipant) {
-      return existingParticipant;
-    }
+  addParticipant(identity: Pick<StoredParticipant, 'userId' | 'phoneNumber'>): StoredParticipant {
     const participant: StoredParticipant = {
       ...NO_CONNECTION,
       // Version 7 ids ascend, so ordering by id keeps the order of arrival.
       id: createUuidV7(),
       callId: this.call.id,
-      userId,
+      ...identity,
       inviterId: null,
       state: 'left',
       media: { isMicrophoneOn: true, videoSource: 'none' },
@@ -125,5 +115,15 @@ export class CallRoster {
     };
     this.call.participants.push(participant);
     return participant;
+  }
+
+  private recordRingOutcome({ state, userId, inviterId }: StoredParticipant, type: RingOutcome): void {
+    if (state === 'ringing' && userId !== null) {
+      this.ringChanges.push({ type, userId, callerId: inviterId });
+    }
+  }
+
+  private findOrAddParticipant(userId: string): StoredParticipant {
+    return this.findParticipant(userId) ?? this.addParticipant({ userId, phoneNumber: null });
   }
 }

@@ -79,7 +79,11 @@ export const callClientEvents = {
 
 export const callServerEvents = {
   'call:ring': callSchema,
-  'call:ring-ended': z.object({ outcome: ringOutcomeSchema, callerId: uuidSchema, call: callSchema }),
+  'call:ring-ended': z.object({
+    outcome: ringOutcomeSchema,
+    callerId: uuidSchema.nullable(),
+    call: callSchema,
+  }),
   'call:updated': callSchema,
   'call:ended': callSchema,
   'call:signal': signalSchema,

@@ -4,6 +4,7 @@ import { ApiError } from '../errors/api-error.js';
 import { CallRoster, type CallDevice } from './call-roster.js';
 import type { CallEndReason, CallState, MediaState } from './calls.schemas.js';
 import {
+  getUserIds,
   isActiveParticipant,
   MAX_PARTICIPANT_COUNTS,
   type StoredCall,
@@ -67,6 +68,11 @@ export class CallStateMachine {
       this.assertCapacity(device.userId);
     }
     this.roster.markJoined(device, this.getDeadline(INITIAL_LEASE_DURATION_MS));
+    this.completeJoin();
+  }
+
+  /** Connects a call that now has two participants, and stops ringing those who no longer fit. */
+  completeJoin(): void {
     if (this.call.state === 'ringing' && this.roster.countParticipants('joined') > 1) {
       this.markConnected();
     }
@@ -201,7 +207,7 @@ export class CallStateMachine {
   }
 
   /** Returns the participant on whom `host` may act. */
-  private getHostedParticipant(host: CallDevice, participantId: string): StoredParticipant {
+  getHostedParticipant(host: CallDevice, participantId: string): StoredParticipant {
     this.assertHost(host);
     const participant = this.call.participants.find(({ id }) => id === participantId);
     if (!participant || !isActiveParticipant(participant) || participant.userId === host.userId) {
@@ -210,7 +216,7 @@ export class CallStateMachine {
     return participant;
   }
 
-  private assertHost(device: CallDevice): void {
+  assertHost(device: CallDevice): void {
     this.roster.getJoinedParticipant(device);
     if (device.userId !== this.call.hostId) {
       throw new ApiError('forbidden', `user ${device.userId} is not the host of call ${this.call.id}`);
@@ -218,14 +224,15 @@ export class CallStateMachine {
   }
 
   /** An absent host counts against the limit, so that the guests cannot lock them out. */
-  private hasCapacity(userId: string): boolean {
+  private hasCapacity(userId: string | null): boolean {
     const { hostId, transport } = this.call;
     const isHostAbsent = hostId !== null && this.roster.findParticipant(hostId)?.state !== 'joined';
     const reservedCount = isHostAbsent && userId !== hostId ? 1 : 0;
     return this.roster.countParticipants('joined') + reservedCount < MAX_PARTICIPANT_COUNTS[transport];
   }
 
-  private assertCapacity(userId: string): void {
+  /** `userId` is null for a phone. */
+  assertCapacity(userId: string | null): void {
     const { id, transport } = this.call;
     const maxParticipantCount = MAX_PARTICIPANT_COUNTS[transport];
     if (!this.hasCapacity(userId)) {
@@ -239,12 +246,16 @@ export class CallStateMachine {
     this.call.connectedAt = this.now;
   }
 
-  /** A connected group call or meeting stays open for its last participant, so that others can still join. */
-  private endIfAbandoned(reason: CallEndReason, time = this.now): void {
+  /**
+   * A connected group call or meeting stays open for its last member, so that others can still join. Phones alone
+   * never keep a call open, since nobody could then end it or its charges.
+   */
+  endIfAbandoned(reason: CallEndReason, time = this.now): void {
     const joinedCount = this.roster.countParticipants('joined');
     const isJoinable = this.call.title !== null && this.call.state === 'connected';
     const expectsOthers = isJoinable || this.roster.countParticipants('ringing') > 0;
-    if (joinedCount === 0 || (joinedCount === 1 && !expectsOthers)) {
+    const hasMember = getUserIds(this.call.participants.filter(isActiveParticipant)).length > 0;
+    if (!hasMember || joinedCount === 0 || (joinedCount === 1 && !expectsOthers)) {
       this.end(reason, time);
     }
   }
@@ -262,7 +273,7 @@ export class CallStateMachine {
     this.call.endedAt = endedAt;
   }
 
-  private getDeadline(durationMs: number): Date {
+  getDeadline(durationMs: number): Date {
     return new Date(this.now.getTime() + durationMs);
   }
 }

@@ -13,6 +13,7 @@ import type { Call } from './calls.schemas.js';
 import {
   createCallNotFoundError,
   getDurationSeconds,
+  getUserIds,
   isActiveParticipant,
   toCall,
   type StoredCall,
@@ -23,15 +24,25 @@ type Change = (machine: CallStateMachine, transaction: Transaction) => Promise<v
 
 function appendSystemMessages(conversation: LockedConversation, { call, isNew }: CallStateMachine): void {
   const { id: callId, initiatorId, state } = call;
+  if (initiatorId === null) {
+    throw new Error(`call ${callId} of conversation ${conversation.id} has no initiatorId`);
+  }
   const hasVideo = call.kind === 'video';
   if (isNew) {
     conversation.appendSystemMessage(initiatorId, { type: 'call_started', callId, hasVideo });
   }
   if (state !== 'ringing' && state !== 'connected') {
     const durationSeconds = getDurationSeconds(call.connectedAt, call.endedAt);
-    const userIds = call.participants.filter(({ joinedAt }) => joinedAt !== null).map(({ userId }) => userId);
+    const attendees = call.participants.filter(({ joinedAt }) => joinedAt !== null);
+    const userIds = getUserIds(attendees);
+    const phoneNumbers = attendees.flatMap(({ userId, phoneNumber }) =>
+      userId ? [] : (phoneNumber ?? 'anonymous'),
+    );
     const event = { type: 'call_ended', callId, hasVideo, outcome: state, durationSeconds, userIds } as const;
-    conversation.appendSystemMessage(initiatorId, event);
+    conversation.appendSystemMessage(
+      initiatorId,
+      phoneNumbers.length > 0 ? { ...event, phoneNumbers } : event,
+    );
   }
 }
 
@@ -128,7 +139,7 @@ export class CallWriter {
     const participants = [...storedCall.participants.filter(isActiveParticipant), ...transitioned];
     // The rest of a group sees who is in its call, but not each change of microphone or camera.
     const observerIds = transitioned.length > 0 ? groupMemberIds : [];
-    const recipientIds = [...participants.map(({ userId }) => userId), ...observerIds];
+    const recipientIds = [...getUserIds(participants), ...observerIds];
     this.publisher.publishToUsers(recipientIds, call.endedAt ? 'call:ended' : 'call:updated', call);
 
     for (const { type, userId, callerId } of roster.ringChanges) {
@@ -139,9 +150,9 @@ export class CallWriter {
       }
     }
 
-    const finishedUserIds = transitioned
-      .filter((participant) => !isActiveParticipant(participant))
-      .map(({ userId }) => userId);
+    const finishedUserIds = getUserIds(
+      transitioned.filter((participant) => !isActiveParticipant(participant)),
+    );
     this.publisher.publishToUsers(finishedUserIds, 'call:history-changed', {});
   }
 
@@ -149,6 +160,9 @@ export class CallWriter {
     const call = toCall(storedCall, now);
     if (call.transport === 'conference') {
       await this.conferenceSessions.reconcileSessions();
+    }
+    if (call.participants.some(({ userId }) => userId === null)) {
+      this.callEvents.emitPhoneCallChanged();
     }
     for (const change of roster.ringChanges) {
       await this.callEvents.emitRingChanged({ ...change, call });

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { ConferencesModule } from '../conferences/conferences.module.js';
 import { ConversationStoreModule } from '../conversation-store/conversation-store.module.js';
 import { ConversationsModule } from '../conversations/conversations.module.js';
+import { DialPlanModule } from '../telephony/dial-plan.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { CallEvents } from './call-events.js';
 import { CallHistoryController } from './call-history.controller.js';
@@ -17,9 +18,10 @@ import { CallsController } from './calls.controller.js';
 import { CallsGateway } from './calls.gateway.js';
 import { CallsRepository } from './calls.repository.js';
 import { CallsService } from './calls.service.js';
+import { PhoneCallsService } from './phone-calls.service.js';
 
 @Module({
-  imports: [ConferencesModule, ConversationStoreModule, ConversationsModule, UsersModule],
+  imports: [ConferencesModule, ConversationStoreModule, ConversationsModule, DialPlanModule, UsersModule],
   // The history comes first, so that GET /calls/:id does not match /calls/missed.
   controllers: [CallHistoryController, CallsController, CallHostController],
   providers: [
@@ -34,7 +36,8 @@ import { CallsService } from './calls.service.js';
     CallsGateway,
     CallsRepository,
     CallsService,
+    PhoneCallsService,
   ],
-  exports: [CallEvents, CallsService],
+  exports: [CallEvents, CallsService, PhoneCallsService],
 })
 export class CallsModule {}

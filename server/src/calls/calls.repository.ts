@@ -13,7 +13,7 @@ const CALL_COLUMNS = `id, conversation_id AS "conversationId", meeting_id AS "me
 const PARTICIPANT_COLUMNS = `id, call_id AS "callId", user_id AS "userId", inviter_id AS "inviterId", state,
   device_id AS "deviceId", socket_id AS "socketId", generation, media, expires_at AS "expiresAt",
   created_at AS "createdAt", joined_at AS "joinedAt", left_at AS "leftAt",
-  host_mute_revision AS "hostMuteRevision"`;
+  host_mute_revision AS "hostMuteRevision", phone_number AS "phoneNumber"`;
 
 /**
  * User $1 may enter a running call that rings or includes them, and that of a group of theirs. A direct
@@ -62,14 +62,14 @@ export class CallsRepository {
     );
     await transaction.query(
       `INSERT INTO call_participants (id, call_id, user_id, inviter_id, state, device_id, socket_id, generation,
-         media, expires_at, created_at, joined_at, left_at, host_mute_revision, is_member)
+         media, expires_at, created_at, joined_at, left_at, host_mute_revision, phone_number, is_member)
        SELECT *, EXISTS (
          SELECT FROM calls JOIN memberships USING (conversation_id) WHERE calls.id = "callId" AND user_id = "userId"
        )
        FROM json_to_recordset($1) AS participant (id uuid, "callId" uuid, "userId" uuid,
          "inviterId" uuid, state text, "deviceId" uuid, "socketId" text, generation integer, media jsonb,
          "expiresAt" timestamptz, "createdAt" timestamptz, "joinedAt" timestamptz, "leftAt" timestamptz,
-         "hostMuteRevision" integer)
+         "hostMuteRevision" integer, "phoneNumber" text)
        ON CONFLICT (id) DO UPDATE SET inviter_id = excluded.inviter_id, state = excluded.state,
          device_id = excluded.device_id, socket_id = excluded.socket_id, generation = excluded.generation,
          media = excluded.media, expires_at = excluded.expires_at, joined_at = excluded.joined_at,

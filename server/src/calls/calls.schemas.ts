@@ -12,12 +12,22 @@ const callStateSchema = z
 export type CallState = z.infer<typeof callStateSchema>;
 
 const callEndReasonSchema = z
-  .enum(['completed', 'cancelled', 'no_answer', 'declined', 'busy', 'connection_lost', 'ended_by_host'])
+  .enum([
+    'completed',
+    'cancelled',
+    'no_answer',
+    'declined',
+    'busy',
+    'connection_lost',
+    'ended_by_host',
+    'number_unavailable',
+    'exchange_unreachable',
+  ])
   .meta({ id: 'CallEndReason' });
 export type CallEndReason = z.infer<typeof callEndReasonSchema>;
 
 const participantStateSchema = z
-  .enum(['ringing', 'joined', 'left', 'disconnected', 'removed', 'declined', 'missed', 'busy'])
+  .enum(['ringing', 'joined', 'left', 'disconnected', 'removed', 'declined', 'missed', 'busy', 'unreachable'])
   .meta({ id: 'CallParticipantState' });
 export type ParticipantState = z.infer<typeof participantStateSchema>;
 
@@ -35,7 +45,8 @@ const participantSchema = z
   .object({
     id: uuidSchema,
     callId: uuidSchema,
-    userId: uuidSchema,
+    userId: uuidSchema.nullable().describe('Null for a phone'),
+    phoneNumber: z.string().nullable().describe('Null for a member, and for a phone that withholds it'),
     inviterId: uuidSchema.nullable().describe('The user who rang this participant'),
     state: participantStateSchema,
     joinedAt: timestampSchema.nullable(),
@@ -58,7 +69,7 @@ export const callSchema = z
     meetingId: uuidSchema.nullable(),
     kind: callKindSchema,
     title: z.string().nullable().describe("The group's or meeting's title; null for a direct call"),
-    initiatorId: uuidSchema,
+    initiatorId: uuidSchema.nullable().describe('Null when a phone started the call'),
     hostId: uuidSchema.nullable().describe("The meeting's host"),
     roomId: z.string(),
     transport: callTransportSchema,
@@ -78,11 +89,19 @@ export type Call = z.infer<typeof callSchema>;
 export const callListSchema = createListSchema(callSchema).meta({ id: 'CallList' });
 export type CallList = z.infer<typeof callListSchema>;
 
-/** Spaces, dashes, dots and brackets, which people type and paste between digits, are removed. */
+/** Removes what people type and paste between digits, and the trunk prefix in "+44 (0)20 …". */
+function normaliseDialledNumber(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\s./\p{Dash}\p{Format}]/gu, '')
+    .replace(/^(\+\d+)\(0\)/, '$1')
+    .replace(/[()]/g, '');
+}
+
 export const dialledNumberSchema = z
   .string()
   .max(MAX_DIALLED_LENGTH)
-  .overwrite((text) => text.replace(/[\s().\p{Dash}]/gu, ''))
+  .overwrite(normaliseDialledNumber)
   .regex(/^[\d*#+]+$/, 'must contain only digits, *, # and +');
 
 export const startCallRequestSchema = z
@@ -100,6 +119,9 @@ const historyEntrySchema = callSchema
   .extend({
     conversationId: uuidSchema.nullable().describe('Null unless the user is a member of the conversation'),
     peerId: uuidSchema.nullable().describe('Who rang the user, or whom the user rang in a direct call'),
+    phoneNumbers: z
+      .array(z.string().nullable())
+      .describe('The phones in the call; null for a withheld number'),
     direction: z.enum(['incoming', 'outgoing']),
     outcome: z.enum(['answered', 'missed', 'declined', 'busy', 'cancelled']),
     startedAt: timestampSchema.describe('When the user started, joined or was rung for the call'),

@@ -7,6 +7,7 @@ import { getActiveUserIds } from '../conversation-store/member.js';
 import { ConversationManagementService } from '../conversations/conversation-management.service.js';
 import { Database, type Queryable } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
+import { DialPlanService } from '../telephony/dial-plan.service.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { isActiveMember, type User } from '../users/users.schemas.js';
 import { CallParticipantsRepository } from './call-participants.repository.js';
@@ -14,6 +15,7 @@ import { CallStateMachine } from './call-state-machine.js';
 import { CallWriter } from './call-writer.js';
 import { CallsRepository } from './calls.repository.js';
 import type { Call, CallList, StartCallRequest } from './calls.schemas.js';
+import { PhoneCallsService } from './phone-calls.service.js';
 import { createCallNotFoundError, createStoredCall, toCall } from './stored-call.js';
 
 /** A call in a larger group rings nobody. Its members join from the conversation. */
@@ -33,6 +35,19 @@ function getCalleeIds(conversation: LockedConversation, callerId: string): strin
   return memberIds.length > MAX_RUNG_GROUP_SIZE ? [] : memberIds.filter((userId) => userId !== callerId);
 }
 
+function getOnlyTarget({ conversationId, userId, extension }: StartCallRequest): string {
+  const [target, ...otherTargets] = [conversationId, userId, extension].filter(
+    (value) => value !== undefined,
+  );
+  if (!target || otherTargets.length > 0) {
+    throw new ApiError(
+      'validation_failed',
+      'exactly one of conversationId, userId and extension is required',
+    );
+  }
+  return target;
+}
+
 /** Starts calls, and lets users into and out of them. */
 @Injectable()
 export class CallsService {
@@ -41,6 +56,8 @@ export class CallsService {
     private readonly database: Database,
     private readonly conferenceRooms: ConferenceRoomsService,
     private readonly conversations: ConversationManagementService,
+    private readonly dialPlan: DialPlanService,
+    private readonly phoneCalls: PhoneCallsService,
     private readonly users: UsersRepository,
     private readonly writer: CallWriter,
     private readonly calls: CallsRepository,
@@ -50,6 +67,11 @@ export class CallsService {
   /** Joins the conversation's running call if there is one, which connects two people who call each other. */
   async startCall(caller: Caller, request: StartCallRequest): Promise<Call> {
     const { userId: initiatorId } = caller;
+    if (request.extension && (await this.dialPlan.isRoutedToExchange(getOnlyTarget(request)))) {
+      const phoneCall = await this.phoneCalls.startOutgoingCall(caller, request.extension);
+      await this.leaveOtherCalls(initiatorId, phoneCall);
+      return phoneCall;
+    }
     const conversationId = await this.resolveConversationId(caller, request);
     const call = await this.writer.changeConversationCall(
       conversationId,
@@ -137,6 +159,15 @@ export class CallsService {
     });
   }
 
+  /** Rings the phone with `dialledNumber`, or else the member whose extension it is. */
+  async inviteNumber(caller: Caller, callId: string, dialledNumber: string): Promise<void> {
+    if (await this.dialPlan.isRoutedToExchange(dialledNumber)) {
+      await this.phoneCalls.invitePhone(caller, callId, dialledNumber);
+    } else {
+      await this.inviteUser(caller, callId, (await this.getMemberByExtension(dialledNumber)).id);
+    }
+  }
+
   async getCall(userId: string, callId: string): Promise<Call> {
     const call = await this.database.readSnapshot((snapshot) => this.calls.findCall(snapshot, callId));
     if (!call?.participants.some((participant) => participant.userId === userId)) {
@@ -164,16 +195,8 @@ export class CallsService {
 
   /** A call to a user or an extension belongs to the direct chat, which holds its system messages. */
   private async resolveConversationId(caller: Caller, request: StartCallRequest): Promise<string> {
-    const { conversationId, userId, extension } = request;
-    const [target, ...otherTargets] = [conversationId, userId, extension].filter(
-      (value) => value !== undefined,
-    );
-    if (!target || otherTargets.length > 0) {
-      throw new ApiError(
-        'validation_failed',
-        'exactly one of conversationId, userId and extension is required',
-      );
-    }
+    const { conversationId, extension } = request;
+    const target = getOnlyTarget(request);
     if (conversationId) {
       return conversationId;
     }

@@ -57,6 +57,11 @@ export function isActiveParticipant({ state }: StoredParticipant): boolean {
   return state === 'ringing' || state === 'joined';
 }
 
+/** Phones have no user id, and are left out. */
+export function getUserIds(participants: StoredParticipant[]): string[] {
+  return participants.flatMap(({ userId }) => userId ?? []);
+}
+
 export function getDurationSeconds(start: Date | null, end: Date | null): number {
   return start && end ? Math.max(0, Math.round((end.getTime() - start.getTime()) / SECOND_MS)) : 0;
 }
@@ -67,11 +72,12 @@ export function createCallNotFoundError(callId: string): ApiError {
 }
 
 function toParticipant(participant: StoredParticipant, now: Date): Participant {
-  const { id, callId, userId, inviterId, state, generation, media, expiresAt } = participant;
+  const { id, callId, userId, phoneNumber, inviterId, state, generation, media, expiresAt } = participant;
   return {
     id,
     callId,
     userId,
+    phoneNumber,
     inviterId,
     state,
     generation,

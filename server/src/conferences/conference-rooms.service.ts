@@ -18,6 +18,8 @@ interface RoomPlugin {
   name: JanusPlugin;
   errorCodes: { noSuchRoom: number; roomExists: number };
   roomSettings: object;
+  /** Overrides `roomSettings` for a call between a member and a phone. */
+  phoneCallSettings?: object;
 }
 
 const ROOM_PLUGINS: RoomPlugin[] = [
@@ -31,6 +33,8 @@ const ROOM_PLUGINS: RoomPlugin[] = [
       audio_active_packets: 25,
       audio_level_average: 45,
     },
+    // AudioBridge resamples to G.711 without a filter, so these rooms mix at the phone's own rate.
+    phoneCallSettings: { sampling_rate: 8000 },
   },
   {
     name: 'janus.plugin.videoroom',
@@ -98,9 +102,10 @@ export class ConferenceRoomsService implements OnModuleInit, OnModuleDestroy {
     if (this.control === null) {
       throw new JanusError(null, `room ${room} cannot be created: this node is not connected to Janus`);
     }
-    for (const { handle, errorCodes, roomSettings } of this.control.plugins) {
+    for (const { handle, errorCodes, roomSettings, phoneCallSettings } of this.control.plugins) {
       if (!(await hasRoom(handle, room))) {
-        const creation = handle.sendMessage({ request: 'create', room, ...roomSettings });
+        const overrides = (await this.repository.isPhoneCallRoom(room)) ? phoneCallSettings : {};
+        const creation = handle.sendMessage({ request: 'create', room, ...roomSettings, ...overrides });
         await ignoreJanusError(errorCodes.roomExists, creation);
       }
     }

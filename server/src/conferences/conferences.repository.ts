@@ -23,6 +23,16 @@ export class ConferencesRepository {
     );
   }
 
+  /** A call without a conversation or a meeting began between one member and one phone. */
+  async isPhoneCallRoom(roomId: string): Promise<boolean> {
+    const rows = await this.database.query(
+      `SELECT FROM calls
+       WHERE room_id = $1 AND transport = 'conference' AND conversation_id IS NULL AND meeting_id IS NULL`,
+      [roomId],
+    );
+    return rows.length > 0;
+  }
+
   async findEndedRoomIds(roomIds: string[]): Promise<string[]> {
     const rows = await this.database.query<{ roomId: string }>(
       `SELECT room_id AS "roomId" FROM calls

@@ -1,6 +1,7 @@
 import { parse as parseConnectionString } from 'pg-connection-string';
 import { z } from 'zod';
 import { isLoopbackHost } from '../common/network.js';
+import { sipEnvironmentSchema } from './sip-settings.js';
 
 const MASTER_KEY_SIZE_BYTES = 32;
 const TLS_PROTOCOLS = ['https:', 'rediss:', 'wss:'];
@@ -71,6 +72,7 @@ export const environmentSchema = z.object({
     .refine(isConnectionSecure, 'must use wss:// unless Janus is on this host')
     .optional(),
   JANUS_API_SECRET: z.string().optional(),
+  ...sipEnvironmentSchema.shape,
   TLS_CERTIFICATE_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TLS_PROXY_ADDRESSES: createCommaSeparatedSchema(

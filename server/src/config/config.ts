@@ -4,6 +4,7 @@ import { describeMissingValue } from '../common/common.schemas.js';
 import { isLoopbackHost } from '../common/network.js';
 import { OperatorError } from '../errors/operator-error.js';
 import { environmentSchema, type Environment } from './config.schemas.js';
+import { getSipSettings, type SipSettings } from './sip-settings.js';
 
 const DEFAULT_MAP_TILES_DIRECTORY = resolve(import.meta.dirname, '../../map-tiles');
 const DEFAULT_WEB_DIRECTORY = resolve(import.meta.dirname, '../../../dist');
@@ -24,6 +25,7 @@ export abstract class Config {
   abstract readonly redisUrl: string | null;
   abstract readonly turn: { urls: string[]; secret: string } | null;
   abstract readonly janus: { url: string; apiSecret: string } | null;
+  abstract readonly sip: SipSettings | null;
   abstract readonly tls: { certificateFile: string; keyFile: string } | null;
   abstract readonly tlsProxyAddresses: string[];
   /** Browser origins that may call the API, besides `publicUrl`. */
@@ -126,6 +128,7 @@ export function loadConfig(variables: NodeJS.ProcessEnv): Config {
     redisUrl: environment.REDIS_URL ?? null,
     turn: getTurnSettings(environment),
     janus: getJanusSettings(environment),
+    sip: getSipSettings(environment),
     tls,
     tlsProxyAddresses: environment.TLS_PROXY_ADDRESSES,
     allowedOrigins: environment.ALLOWED_ORIGINS,

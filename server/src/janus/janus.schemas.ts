@@ -21,7 +21,7 @@ export type JanusMessage = z.infer<typeof janusMessageSchema>;
 /** The reply to `create` and to `attach`. */
 export const createdReplySchema = janusMessageSchema.required({ data: true });
 
-export type JanusPlugin = 'janus.plugin.audiobridge' | 'janus.plugin.videoroom';
+export type JanusPlugin = 'janus.plugin.audiobridge' | 'janus.plugin.sip' | 'janus.plugin.videoroom';
 
 export interface PluginRequest {
   request: string;

@@ -4,7 +4,7 @@ import type { Call } from '../calls/calls.schemas.js';
 import { CallsService } from '../calls/calls.service.js';
 import { Clock } from '../common/clock.js';
 import { ApiError } from '../errors/api-error.js';
-import { getMeetingCodeLimit } from '../throttle/throttle-limits.js';
+import { getDialInLimits, getMeetingCodeLimit, type ThrottleLimit } from '../throttle/throttle-limits.js';
 import { ThrottleService } from '../throttle/throttle.service.js';
 import { assertMeetingOpen } from './meeting-rules.js';
 import { MeetingsRepository } from './meetings.repository.js';
@@ -29,8 +29,15 @@ export class MeetingJoinService {
     return this.callsService.joinMeetingCall(caller, await this.getOpenMeeting(caller, code));
   }
 
-  private async getOpenMeeting({ userId }: Caller, code: string): Promise<Meeting> {
-    const limits = [getMeetingCodeLimit(userId)];
+  getDialledMeeting(phoneNumber: string | null, code: string): Promise<Meeting> {
+    return this.resolveCode(code, null, getDialInLimits(phoneNumber));
+  }
+
+  private getOpenMeeting({ userId }: Caller, code: string): Promise<Meeting> {
+    return this.resolveCode(code, userId, [getMeetingCodeLimit(userId)]);
+  }
+
+  private async resolveCode(code: string, userId: string | null, limits: ThrottleLimit[]): Promise<Meeting> {
     await this.throttle.consumeAttempt(limits);
     const meeting = await this.repository.findByCode(code, userId);
     if (!meeting) {

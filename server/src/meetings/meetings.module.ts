@@ -21,5 +21,6 @@ import { MeetingsService } from './meetings.service.js';
     MeetingsRepository,
     MeetingsService,
   ],
+  exports: [MeetingJoinService],
 })
 export class MeetingsModule {}

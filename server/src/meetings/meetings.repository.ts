@@ -44,9 +44,9 @@ export class MeetingsRepository {
   }
 
   /** Returns null for a meeting from which `userId` was removed. */
-  async findByCode(code: string, userId: string): Promise<Meeting | null> {
+  async findByCode(code: string, userId: string | null): Promise<Meeting | null> {
     const row = await this.database.queryOptional<MeetingRow>(
-      `SELECT ${MEETING_COLUMNS} FROM meetings WHERE code = $1 AND $2 <> ALL (removed_user_ids)`,
+      `SELECT ${MEETING_COLUMNS} FROM meetings WHERE code = $1 AND ($2::uuid IS NULL OR $2 <> ALL (removed_user_ids))`,
       [code, userId],
     );
     return row && toMeeting(row);

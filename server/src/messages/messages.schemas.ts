@@ -67,6 +67,10 @@ const systemEventSchema = z
       outcome: z.enum(['ended', 'missed', 'declined']),
       durationSeconds: z.int(),
       userIds: z.array(uuidSchema).describe('Everyone who joined the call'),
+      phoneNumbers: z
+        .array(z.string())
+        .optional()
+        .describe('The phones that joined; "anonymous" for a withheld number'),
     }),
   ])
   .meta({ id: 'SystemEvent', description: "The message's sender is the actor" });

@@ -10,7 +10,9 @@ const PUBLIC_SETTING_COLUMNS = `name, default_language AS "defaultLanguage", def
 export class OrganisationRepository {
   constructor(private readonly database: Database) {}
 
-  findOrganisation(queryable: Queryable = this.database): Promise<Omit<Organisation, 'serverUrl'> | null> {
+  findOrganisation(
+    queryable: Queryable = this.database,
+  ): Promise<Omit<Organisation, 'serverUrl' | 'hasPhoneExchange'> | null> {
     return queryable.queryOptional(
       `SELECT id, ${PUBLIC_SETTING_COLUMNS}, plugins_enabled AS "pluginsEnabled" FROM organisations`,
     );

@@ -27,7 +27,12 @@ export type OrganisationSettings = z.infer<typeof organisationSettingsSchema>;
 /** Readable without sign-in. */
 export const organisationSchema = organisationSettingsSchema
   .omit({ archiveNewConversations: true })
-  .extend({ id: uuidSchema, serverUrl: z.string(), pluginsEnabled: z.array(z.string()) })
+  .extend({
+    id: uuidSchema,
+    serverUrl: z.string(),
+    pluginsEnabled: z.array(z.string()),
+    hasPhoneExchange: z.boolean(),
+  })
   .meta({ id: 'Organisation' });
 export type Organisation = z.infer<typeof organisationSchema>;
 

@@ -17,6 +17,6 @@ export class OrganisationService {
     if (!organisation) {
       throw new ApiError('service_unavailable', 'no organisation exists: run the bootstrap command');
     }
-    return { ...organisation, serverUrl: this.config.publicUrl };
+    return { ...organisation, serverUrl: this.config.publicUrl, hasPhoneExchange: this.config.sip !== null };
   }
 }

@@ -3,13 +3,15 @@ import { uuidSchema } from '../common/common.schemas.js';
 
 const MAX_ENDPOINT_LENGTH = 2048;
 
+const callerIdSchema = uuidSchema.nullable().describe('Null when a phone calls');
+
 /** What happened, as ids only. */
 export const pushNotificationSchema = z
   .discriminatedUnion('kind', [
     z.object({ kind: z.enum(['message', 'mention']), conversationId: uuidSchema, sequence: z.int() }),
-    z.object({ kind: z.enum(['incomingCall', 'missedCall']), callId: uuidSchema, callerId: uuidSchema }),
+    z.object({ kind: z.enum(['incomingCall', 'missedCall']), callId: uuidSchema, callerId: callerIdSchema }),
     z
-      .object({ kind: z.literal('ringEnded'), callId: uuidSchema, callerId: uuidSchema })
+      .object({ kind: z.literal('ringEnded'), callId: uuidSchema, callerId: callerIdSchema })
       .describe('The call was answered or declined on another device'),
     z.object({ kind: z.literal('meetingReminder'), meetingId: uuidSchema }),
   ])

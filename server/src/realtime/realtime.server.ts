@@ -8,6 +8,9 @@ const MAX_PACKET_SIZE_BYTES = 256 * 1024;
 /** Events between nodes. They are lost while Redis is down, so each has a periodic fallback. */
 export interface NodeEvents {
   'devices:revoked': (userId: string, deviceIds: string[], code: ErrorCode) => void;
+  'telephony:changed': () => void;
+  /** The exception: a lost key press is not repeated. */
+  'telephony:dtmf': (phone: { callId: string; generation: number }, digit: string) => void;
   'node:connected': () => void;
   'roles:changed': () => void;
   'presence:invalidated': (userIds: string[]) => void;

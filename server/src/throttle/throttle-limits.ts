@@ -40,6 +40,19 @@ export function getMeetingCodeLimit(userId: string): ThrottleLimit {
   return { key: `meeting-code:${userId}`, maxAttemptCount: 10, windowMs: 10 * MINUTE_MS };
 }
 
+/** Unknown meeting codes from phones. A caller can forge their number, so the second limit covers all of them. */
+export function getDialInLimits(phoneNumber: string | null): ThrottleLimit[] {
+  return [
+    { key: `dial-in:${phoneNumber ?? 'withheld'}`, maxAttemptCount: 10, windowMs: 10 * MINUTE_MS },
+    { key: 'dial-in', maxAttemptCount: 100, windowMs: 10 * MINUTE_MS },
+  ];
+}
+
+/** Calls to the PBX, which bounds what a stolen account can cost. */
+export function getPhoneCallLimit(userId: string): ThrottleLimit {
+  return { key: `phone-call:${userId}`, maxAttemptCount: 30, windowMs: 10 * MINUTE_MS };
+}
+
 /** Credentials that a drive or mail server rejected. */
 export function getPluginSignInLimit(userId: string): ThrottleLimit {
   return { key: `plugin-sign-in:${userId}`, maxAttemptCount: 10, windowMs: PASSWORD_WINDOW_MS };

@@ -5,13 +5,13 @@ import { WebSocketServer, type WebSocket } from 'ws';
 
 const API_SECRET = 'janus-test-secret';
 
-interface StubRequest {
+export interface StubRequest {
   janus: string;
   transaction: string;
   apisecret: string;
   session_id?: number;
   handle_id?: number;
-  body?: { request: string; room?: string; ptype?: string; muted?: boolean };
+  body?: { request: string; room?: string; ptype?: string; muted?: boolean; generate_offer?: boolean };
   jsep?: object;
 }
 
@@ -75,6 +75,9 @@ class StubJanus {
       this.roomIds.delete(body.room);
     }
     const data = { exists: this.roomIds.has(body?.room), list: [...this.roomIds].map((room) => ({ room })) };
+    if (body?.generate_offer) {
+      return { plugindata: { data }, jsep: { type: 'offer', sdp: 'offer-sdp' } };
+    }
     return body
       ? { plugindata: { data }, jsep: jsep && { type: 'answer', sdp: 'answer-sdp' } }
       : { data: { id } };

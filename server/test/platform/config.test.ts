@@ -35,6 +35,9 @@ describe('loadConfig', () => {
     [{ REDIS_URL: 'redis://redis.bank.example' }, 'must use rediss://'],
     [{ JANUS_URL: 'ws://janus.bank.example', JANUS_API_SECRET: 'secret' }, 'must use wss://'],
     [{ JANUS_URL: 'ws://127.0.0.1:8188' }, 'must be set together'],
+    [{ SIP_URL: 'sip:pbx.bank.example' }, 'must use sips:'],
+    [{ SIP_URL: 'sips:pbx.bank.example' }, 'must be set together'],
+    [{ SIP_URL: 'sip:127.0.0.1', SIP_USERNAME: 'sotto', SIP_PASSWORD: 'secret' }, 'requires JANUS_URL'],
     [{ WEB_DIRECTORY: import.meta.dirname }, 'has no index.html'],
   ])('rejects %j', (overrides, expectedMessage) => {
     expect(() => loadSettings(overrides)).toThrow(expectedMessage);

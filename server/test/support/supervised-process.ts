@@ -30,6 +30,11 @@ export class SupervisedProcess {
     return this.child.pid;
   }
 
+  /** Returns the last RETAINED_LINE_COUNT lines. */
+  getOutput(): string {
+    return this.outputLines.join('\n');
+  }
+
   async start(): Promise<void> {
     const { command, args, readyText, ...spawnOptions } = this.options;
     const child = spawn(command, args, spawnOptions);

@@ -26,6 +26,7 @@ const TEST_CONFIG: Partial<Config> = {
   publicUrl: 'http://localhost:3000',
   redisUrl: null,
   janus: null,
+  sip: null,
   tls: null,
   tlsProxyAddresses: [],
   allowedOrigins: [],

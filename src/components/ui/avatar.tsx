@@ -1,15 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme.provider';
 
 import { getAvatarColorPair, getInitials } from './avatar.utils';
+import type { IconName } from './icon';
 import { PresenceDot, type PresenceState } from './presence-dot';
 
 interface AvatarProps {
   /** Selects the colours. */
   id: string;
   name: string;
+  /** Replaces the initials. */
+  icon?: IconName;
   size?: number;
   shape?: 'circle' | 'square';
   presence?: PresenceState;
@@ -20,6 +24,7 @@ interface AvatarProps {
 export function Avatar({
   id,
   name,
+  icon,
   size = 48,
   shape = 'circle',
   presence,
@@ -38,14 +43,18 @@ export function Avatar({
         backgroundColor: isDark ? deep : pale,
       }}
     >
-      <Text
-        aria-hidden
-        allowFontScaling={false}
-        className="select-none font-semibold"
-        style={{ color: isDark ? pale : deep, fontSize: Math.max(11, Math.round(size * 0.36)) }}
-      >
-        {getInitials(name)}
-      </Text>
+      {icon === undefined ? (
+        <Text
+          aria-hidden
+          allowFontScaling={false}
+          className="select-none font-semibold"
+          style={{ color: isDark ? pale : deep, fontSize: Math.max(11, Math.round(size * 0.36)) }}
+        >
+          {getInitials(name)}
+        </Text>
+      ) : (
+        <Ionicons aria-hidden name={icon} size={Math.round(size * 0.44)} color={isDark ? pale : deep} />
+      )}
       {presence !== undefined && <PresenceDot presence={presence} avatarSize={size} />}
     </View>
   );

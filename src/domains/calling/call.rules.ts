@@ -22,6 +22,19 @@ export function isActiveParticipant(participant: CallParticipant | undefined): b
   return participant?.state === 'ringing' || participant?.state === 'joined';
 }
 
+/** Returns the phone that started `call`, if one did. */
+export function findCallingPhone(call: Call): CallParticipant | undefined {
+  return call.initiatorId === null ? call.participants[0] : undefined;
+}
+
+/** Returns the phone that is the only other party of `userId` in a direct call. */
+export function findPeerPhone(call: Call, userId: string): CallParticipant | undefined {
+  const [peer, ...others] = call.participants.filter(
+    (participant) => participant.userId !== userId && isActiveParticipant(participant),
+  );
+  return isDirectCall(call) && peer?.userId === null && others.length === 0 ? peer : undefined;
+}
+
 /** A call that began between two people. It may have gained others since. */
 export function isDirectCall(call: Pick<Call, 'title'>): boolean {
   return call.title === null;

@@ -26,9 +26,13 @@ export function RunningCallBanner({ conversationId }: { conversationId: string }
     calls.state,
     ({ phase, activeCall }) => phase === 'inCall' && activeCall?.callId === call?.id,
   );
-  const users = useUsers(call === undefined ? [] : getJoinedParticipants(call).map(({ userId }) => userId));
+  const participants = call === undefined ? [] : getJoinedParticipants(call);
+  const users = useUsers(participants.flatMap(({ userId }) => userId ?? []));
   if (call === undefined || isInCall) return null;
 
+  const phoneNames = participants
+    .filter(({ userId }) => userId === null)
+    .map(({ phoneNumber }) => phoneNumber ?? t('telephony.unknownNumber'));
   const hasVideo = call.kind === 'video';
   return (
     <View className="flex-row items-center gap-3 bg-success-tint px-4 py-2">
@@ -38,7 +42,7 @@ export function RunningCallBanner({ conversationId }: { conversationId: string }
           {t('calls.inProgress')}
         </AppText>
         <AppText variant="caption" color="success" numberOfLines={1}>
-          {users.map(getUserName).join(t('ui.listSeparator'))}
+          {[...users.map(getUserName), ...phoneNames].join(t('ui.listSeparator'))}
         </AppText>
       </View>
       <Button

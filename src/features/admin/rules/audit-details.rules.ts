@@ -74,6 +74,14 @@ export function getAuditDetails(t: TFunction, dateFormat: DateFormat, event: Aud
     case 'member_updated':
     case 'organisation_updated':
       return describeChanges(t, event.oldValues, event.newValues);
+    case 'number_patterns_changed':
+      return [
+        t('auditLog.change', {
+          field: t('telephony.patterns.title'),
+          oldValue: event.oldPatterns.join(t('ui.listSeparator')) || t('auditLog.emptyValue'),
+          newValue: event.newPatterns.join(t('ui.listSeparator')) || t('auditLog.emptyValue'),
+        }),
+      ];
     case 'group_created':
     case 'group_members_added':
       return [event.members.map(({ name }) => name).join(t('ui.listSeparator'))];

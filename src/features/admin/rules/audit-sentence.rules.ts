@@ -50,6 +50,7 @@ export function getAuditSentence(t: TFunction, entry: AuditEntry): string {
         name: event.conversation.name,
       });
     case 'password_set':
+    case 'number_patterns_changed':
     case 'organisation_updated':
       return t(`auditLog.events.${event.type}`, { actor });
     case 'plugin_updated':

@@ -10,12 +10,14 @@ import { GroupsScreen } from './groups.screen';
 import { MembersScreen } from './members.screen';
 import { OrganisationScreen } from './organisation.screen';
 import { ServicesScreen } from './services.screen';
+import { TelephonyScreen } from './telephony.screen';
 
 const SECTION_SCREENS: Record<AdminSection, ComponentType> = {
   members: MembersScreen,
   groups: GroupsScreen,
   archiving: ArchivingScreen,
   plugins: AdminPluginsScreen,
+  telephony: TelephonyScreen,
   services: ServicesScreen,
   organisation: OrganisationScreen,
   'audit-log': AuditLogScreen,

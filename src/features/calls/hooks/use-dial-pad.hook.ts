@@ -22,7 +22,7 @@ interface DialPad {
 
 export function useDialPad(): DialPad {
   const { t } = useTranslation();
-  const { api, user } = useSession();
+  const { api, organisation, user } = useSession();
   const { calls } = useCalling();
   const [extension, setExtension] = useState('');
   const { data: member } = useQuery({
@@ -43,7 +43,7 @@ export function useDialPad(): DialPad {
     dialledNumber: extension,
     changeNumber(text) {
       dialling.reset();
-      setExtension(normaliseDialledNumber(text));
+      setExtension(normaliseDialledNumber(text, organisation.hasPhoneExchange));
     },
     member,
     errorMessage: getDialError(),

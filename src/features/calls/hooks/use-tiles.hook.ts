@@ -12,7 +12,7 @@ export function useTiles(activeCall: ActiveCall): Tile[] {
   const { call, remoteMedia, activeSpeakerId } = useStore(activeCall.state);
   const local = useStore(activeCall.localMedia.state);
 
-  const tiles = getJoinedParticipants(call).map(({ id, userId, media }): Tile => {
+  const tiles = getJoinedParticipants(call).map(({ id, userId, phoneNumber, media }): Tile => {
     const isOwn = userId === ownUserId;
     const { isMicrophoneOn, videoSource } = isOwn ? local : media;
     const isConnected = isOwn || remoteMedia.get(id)?.isConnected === true;
@@ -20,6 +20,7 @@ export function useTiles(activeCall: ActiveCall): Tile[] {
     return {
       participantId: id,
       userId,
+      phoneNumber,
       isOwn,
       isConnected,
       isMicrophoneOn,

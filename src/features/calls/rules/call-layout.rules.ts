@@ -7,7 +7,9 @@ export const TILE_GAP_PX = 8;
 /** A joined participant as the call screen shows them. */
 export interface Tile extends CallMediaState {
   participantId: string;
-  userId: string;
+  /** Null for a phone. */
+  userId: string | null;
+  phoneNumber: string | null;
   isOwn: boolean;
   isConnected: boolean;
   isSpeaking: boolean;

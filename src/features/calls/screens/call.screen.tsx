@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { ActiveCall } from '@/domains/calling/active-call';
-import { isDirectCall, isNormalEndReason } from '@/domains/calling/call.rules';
+import { findPeerPhone, isDirectCall, isNormalEndReason } from '@/domains/calling/call.rules';
 import { useCalling } from '@/domains/calling/calling.provider';
 import { useSession } from '@/domains/session/session.provider';
+import type { CallParticipant } from '@/infrastructure/api/api.generated';
 
 import { CallActionRow } from '../components/call/call-action-row';
 import { CallBackdrop } from '../components/call/call-backdrop';
@@ -17,6 +18,7 @@ import { CallSummary } from '../components/call/call-summary';
 import { EndedCallActions } from '../components/call/ended-call-actions';
 import { OverflowBar } from '../components/call/overflow-bar';
 import { AddParticipantSheet } from '../components/sheets/add-participant-sheet';
+import { DtmfSheet } from '../components/sheets/dtmf-sheet';
 import { LeaveMeetingSheet } from '../components/sheets/leave-meeting-sheet';
 import { ParticipantsSheet } from '../components/sheets/participants-sheet';
 import { useCallSubject } from '../hooks/use-call-subject.hook';
@@ -35,6 +37,7 @@ export function CallScreen({ activeCall }: { activeCall: ActiveCall }): ReactEle
   const subject = useCallSubject(target);
   const tiles = useTiles(activeCall);
   const [sheet, setSheet] = useState<CallSheet | null>(null);
+  const [keypadPhone, setKeypadPhone] = useState<CallParticipant | null>(null);
 
   if (endReason !== null) {
     return (
@@ -80,11 +83,16 @@ export function CallScreen({ activeCall }: { activeCall: ActiveCall }): ReactEle
       />
       <CallControls
         activeCall={activeCall}
+        peerPhone={findPeerPhone(call, userId)}
+        onShowKeypad={setKeypadPhone}
         onAddParticipant={() => setSheet('addParticipant')}
         onEnd={() => (canEndForAll ? setSheet('leaveMeeting') : activeCall.hangUp())}
       />
-      {sheet === 'participants' && <ParticipantsSheet call={call} onClosed={closeSheet} />}
+      {sheet === 'participants' && (
+        <ParticipantsSheet call={call} onShowKeypad={setKeypadPhone} onClosed={closeSheet} />
+      )}
       {sheet === 'addParticipant' && <AddParticipantSheet call={call} onClosed={closeSheet} />}
+      {keypadPhone !== null && <DtmfSheet phone={keypadPhone} onClosed={() => setKeypadPhone(null)} />}
       {sheet === 'leaveMeeting' && <LeaveMeetingSheet activeCall={activeCall} onClosed={closeSheet} />}
     </CallBackdrop>
   );

@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { DetailHeader } from '@/components/ui/detail-header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { CallButton } from '@/domains/calling/components/call-button';
+import { useSession } from '@/domains/session/session.provider';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
 import { DialledMember } from '../components/dial-pad/dialled-member';
 import { Keypad } from '../components/dial-pad/keypad';
+import { NumberField } from '../components/dial-pad/number-field';
 import { useDialPad } from '../hooks/use-dial-pad.hook';
 
 export function DialPadScreen(): ReactElement {
   const { t } = useTranslation();
   const goBack = useBackAction();
+  const { hasPhoneExchange } = useSession().organisation;
   const { dialledNumber, changeNumber, member, errorMessage, canDial, dial } = useDialPad();
 
   function renderFeedback(): ReactElement | null {
@@ -30,7 +33,7 @@ export function DialPadScreen(): ReactElement {
     if (dialledNumber !== '') return null;
     return (
       <AppText variant="secondary" color="foreground-muted" className="text-center">
-        {t('calls.dialPad.hint')}
+        {hasPhoneExchange ? t('telephony.dialHint') : t('calls.dialPad.hint')}
       </AppText>
     );
   }
@@ -40,45 +43,50 @@ export function DialPadScreen(): ReactElement {
       <DetailHeader title={t('calls.dialPad.title')} onBack={goBack} />
       <ScrollView keyboardShouldPersistTaps="always" contentContainerClassName="grow justify-center pb-6">
         <View className="max-h-64 grow justify-center px-4 py-2">
-          {/* A field, so that a number can be pasted or typed on a keyboard. The keypad replaces the phone's. */}
-          <TextInput
-            aria-label={t('contacts.extension')}
+          <NumberField
+            label={hasPhoneExchange ? t('telephony.numberLabel') : t('contacts.extension')}
             value={dialledNumber}
             onChangeText={changeNumber}
-            onSubmitEditing={dial}
-            autoFocus
-            autoComplete="off"
-            inputMode="none"
-            submitBehavior="submit"
-            maxFontSizeMultiplier={1.2}
-            className="h-16 text-center font-semibold text-[40px] tracking-[1.5px] text-foreground outline-none"
+            onSubmit={dial}
           />
           <View className="min-h-10 items-center justify-center">{renderFeedback()}</View>
         </View>
-        <Keypad
-          onPressKey={(key) => changeNumber(dialledNumber + key)}
-          callButton={
-            <CallButton
-              icon="call"
-              size="large"
-              tone="success"
-              label={t('calls.call')}
-              isDisabled={!canDial}
-              onPress={dial}
-            />
-          }
-          deleteButton={
-            dialledNumber !== '' && (
-              <IconButton
-                icon="backspace-outline"
-                iconSize={26}
-                iconColor="foreground-muted"
-                label={t('calls.dialPad.deleteDigit')}
-                onPress={() => changeNumber(dialledNumber.slice(0, -1))}
+        <Keypad onPressKey={(key) => changeNumber(dialledNumber + key)}>
+          <View className="flex-row items-center rtl:flex-row-reverse">
+            <View className="flex-1 items-center">
+              {hasPhoneExchange && dialledNumber === '' && (
+                <IconButton
+                  icon="add"
+                  iconSize={26}
+                  iconColor="foreground-muted"
+                  label={t('telephony.plusSign')}
+                  onPress={() => changeNumber('+')}
+                />
+              )}
+            </View>
+            <View className="flex-1 items-center">
+              <CallButton
+                icon="call"
+                size="large"
+                tone="success"
+                label={t('calls.call')}
+                isDisabled={!canDial}
+                onPress={dial}
               />
-            )
-          }
-        />
+            </View>
+            <View className="flex-1 items-center">
+              {dialledNumber !== '' && (
+                <IconButton
+                  icon="backspace-outline"
+                  iconSize={26}
+                  iconColor="foreground-muted"
+                  label={t('calls.dialPad.deleteDigit')}
+                  onPress={() => changeNumber(dialledNumber.slice(0, -1))}
+                />
+              )}
+            </View>
+          </View>
+        </Keypad>
       </ScrollView>
     </Screen>
   );

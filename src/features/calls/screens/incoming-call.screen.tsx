@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { findParticipant, getJoinedParticipants, isDirectCall } from '@/domains/calling/call.rules';
+import {
+  findCallingPhone,
+  findParticipant,
+  getJoinedParticipants,
+  isDirectCall,
+} from '@/domains/calling/call.rules';
 import { useCalling } from '@/domains/calling/calling.provider';
 import { CallButton } from '@/domains/calling/components/call-button';
 import { useSession } from '@/domains/session/session.provider';
@@ -22,7 +27,8 @@ export function IncomingCallScreen({ call }: { call: Call }): ReactElement {
   const { calls } = useCalling();
   const { audio } = useDependencies().callMedia;
   const callerId = findParticipant(call, useSession().user.id)?.inviterId ?? null;
-  const subject = useCallSubject({ ...call, peerId: callerId });
+  const phoneNumbers = [findCallingPhone(call)?.phoneNumber ?? null];
+  const subject = useCallSubject({ ...call, peerId: callerId, phoneNumbers });
   const answer = useAction((isCameraOn: boolean) => calls.answerCall(call.id, { isCameraOn }));
   const decline = useAction(() => calls.declineCall(call.id));
   const isAnswering = useStore(calls.state, ({ phase }) => phase === 'preparing');
@@ -44,10 +50,14 @@ export function IncomingCallScreen({ call }: { call: Call }): ReactElement {
           <CallCaption icon="people" text={t('calls.participants.count', { count: joinedCount })} />
         )}
         <View role="alert" className="pt-3">
-          <CallCaption
-            icon="lock-closed"
-            text={hasVideo ? t('calls.incoming.video') : t('calls.incoming.voice')}
-          />
+          {callerId === null ? (
+            <CallCaption text={t('telephony.incomingCall')} />
+          ) : (
+            <CallCaption
+              icon="lock-closed"
+              text={hasVideo ? t('calls.incoming.video') : t('calls.incoming.voice')}
+            />
+          )}
         </View>
       </CallPortrait>
       <CallActionRow>

@@ -17,7 +17,7 @@ import { shareText } from '../share-text';
 export function MeetingCodeCard({ meeting }: { meeting: Meeting }): ReactElement {
   const { t } = useTranslation();
   const { dateLocale } = useLanguage();
-  const { serverUrl } = useSession().organisation;
+  const { hasPhoneExchange, serverUrl } = useSession().organisation;
   const copyText = useCopyText();
   const code = formatMeetingCode(meeting.code);
   const invitation = t('meetings.invitation', {
@@ -37,6 +37,11 @@ export function MeetingCodeCard({ meeting }: { meeting: Meeting }): ReactElement
         <AppText selectable variant="display" color="heading" maxFontSizeMultiplier={1.2}>
           {code}
         </AppText>
+        {hasPhoneExchange && (
+          <AppText variant="caption" color="foreground-muted" className="text-center">
+            {t('telephony.dialInHint')}
+          </AppText>
+        )}
       </View>
       <View className="flex-row gap-2">
         <ActionTile

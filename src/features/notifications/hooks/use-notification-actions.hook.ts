@@ -2,7 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { findCallingPhone } from '@/domains/calling/call.rules';
 import { useCalling } from '@/domains/calling/calling.provider';
+import { useSession } from '@/domains/session/session.provider';
 import type { PushNotification } from '@/infrastructure/api/api.generated';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
@@ -15,6 +17,7 @@ import { getTag } from '../rules/notification-content.rules';
 /** Responds to presses on notifications and their buttons. */
 export function useNotificationActions(): void {
   const { appActivity, device, pushGateway } = useDependencies();
+  const { api } = useSession();
   const { calls } = useCalling();
   const navigation = useNavigation();
   const openDetail = useOpenDetail();
@@ -40,6 +43,12 @@ export function useNotificationActions(): void {
     if (type === 'open' || !('callId' in notification)) return openSubject(notification);
     if (type === 'answer') return calls.answerCall(notification.callId, { isCameraOn: false });
     if (type === 'decline') return calls.declineCall(notification.callId);
+    if (notification.callerId === null) {
+      // A push payload passes through other companies' servers, so it holds no number.
+      const call = await api.get('/calls/{id}', { path: { id: notification.callId } });
+      const extension = findCallingPhone(call)?.phoneNumber;
+      return extension ? calls.startCall({ kind: 'extension', extension }) : openSubject(notification);
+    }
     return calls.startCall({ kind: type === 'videoCall' ? 'video' : 'voice', userId: notification.callerId });
   });
 

@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 
-import { findParticipant } from '@/domains/calling/call.rules';
+import { findCallingPhone, findParticipant } from '@/domains/calling/call.rules';
 import type { RunningCallsService, RunningCallsState } from '@/domains/calling/running-calls.service';
 import type { UserService } from '@/domains/directory/user.service';
 import { getMessageSummary } from '@/domains/messaging/hooks/use-message-summary.hook';
@@ -102,15 +102,22 @@ export class SocketNotifier {
       const call = calls.get(callId);
       const callerId = call && findParticipant(call, this.dependencies.userId)?.inviterId;
       // An app in use shows the incoming call itself.
-      if (callerId && !this.isAppInUse())
+      if (call && callerId !== undefined && !this.isAppInUse())
         this.enqueueTask(() => this.notifyCall('incomingCall', call, callerId));
     }
   }
 
-  private async notifyCall(kind: 'incomingCall' | 'missedCall', call: Call, callerId: string): Promise<void> {
+  private async notifyCall(
+    kind: 'incomingCall' | 'missedCall',
+    call: Call,
+    callerId: string | null,
+  ): Promise<void> {
     if (!this.getTopics().includes('calls')) return;
     const { t } = this.dependencies;
-    const name = await this.loadUserName(callerId);
+    const name =
+      callerId === null
+        ? (findCallingPhone(call)?.phoneNumber ?? t('telephony.unknownNumber'))
+        : await this.loadUserName(callerId);
     await this.showContent({
       notification: { kind, callId: call.id, callerId },
       title: call.title === null ? name : `${name} · ${call.title}`,

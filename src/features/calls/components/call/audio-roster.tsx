@@ -6,10 +6,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { VirtualList } from '@/components/ui/virtual-list';
-import { useUser } from '@/domains/directory/use-user.hook';
-import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { formatJobDescription } from '@/domains/directory/user.utils';
 
+import { useParty } from '../../hooks/use-party.hook';
 import type { Tile } from '../../rules/call-layout.rules';
 import { AudioStateIcon } from './audio-state-icon';
 
@@ -17,12 +16,12 @@ const ESTIMATED_ROW_HEIGHT_PX = 80;
 
 function RosterRow({ tile }: { tile: Tile }): ReactElement {
   const { t } = useTranslation();
-  const user = useUser(tile.userId);
-  const name = useUserName()(user);
+  const { avatar, name, user } = useParty(tile);
 
   function getDescription(): string {
     if (tile.isOwn) return t('contacts.you');
     if (!tile.isConnected) return t('calls.status.connecting');
+    if (tile.userId === null) return t('telephony.phone');
     return user === undefined ? '' : formatJobDescription(user);
   }
 
@@ -36,7 +35,7 @@ function RosterRow({ tile }: { tile: Tile }): ReactElement {
           tile.isSpeaking ? 'border-highlight' : 'border-call-tile',
         )}
       >
-        <Avatar id={tile.userId} name={user?.displayName ?? ''} isOnDark />
+        <Avatar {...avatar} isOnDark />
         <View className="flex-1">
           <AppText weight="semibold" color="on-primary" numberOfLines={1}>
             {name}

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import type { ActiveCall } from '@/domains/calling/active-call';
 import { CallButton } from '@/domains/calling/components/call-button';
+import type { CallParticipant } from '@/infrastructure/api/api.generated';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 
 import { MuteButton } from './mute-button';
@@ -14,31 +15,52 @@ const CONTROL_CLASS_NAME = 'max-w-20 flex-1';
 
 interface CallControlsProps {
   activeCall: ActiveCall;
+  /** The phone that is the only other party. A keypad then replaces the video controls. */
+  peerPhone: CallParticipant | undefined;
+  onShowKeypad: (phone: CallParticipant) => void;
   onAddParticipant: () => void;
   onEnd: () => void;
 }
 
-export function CallControls({ activeCall, onAddParticipant, onEnd }: CallControlsProps): ReactElement {
+export function CallControls({
+  activeCall,
+  peerPhone,
+  onShowKeypad,
+  onAddParticipant,
+  onEnd,
+}: CallControlsProps): ReactElement {
   const { t } = useTranslation();
   const { canFlipCamera, openScreen } = useDependencies().callMedia;
   const { localMedia } = activeCall;
   const videoSource = useStore(localMedia.state, (state) => state.videoSource);
   const isCameraOn = videoSource === 'camera';
   const isSharing = videoSource === 'screen';
+  const hasKeypad = peerPhone !== undefined && videoSource === 'none';
 
   return (
     <View className="flex-row justify-center px-1 pb-3 pt-4">
       <MuteButton localMedia={localMedia} caption={t('calls.captions.mute')} className={CONTROL_CLASS_NAME} />
-      <CallButton
-        icon={isCameraOn ? 'videocam' : 'videocam-off'}
-        label={isCameraOn ? t('calls.controls.cameraOff') : t('calls.controls.cameraOn')}
-        caption={t('calls.captions.camera')}
-        tone={isCameraOn ? 'neutral' : 'selected'}
-        className={CONTROL_CLASS_NAME}
-        onPress={() => void localMedia.setCameraOn(!isCameraOn)}
-      />
+      {hasKeypad ? (
+        <CallButton
+          icon="keypad"
+          label={t('telephony.keypad')}
+          caption={t('telephony.keypad')}
+          isDisabled={peerPhone.state !== 'joined'}
+          className={CONTROL_CLASS_NAME}
+          onPress={() => onShowKeypad(peerPhone)}
+        />
+      ) : (
+        <CallButton
+          icon={isCameraOn ? 'videocam' : 'videocam-off'}
+          label={isCameraOn ? t('calls.controls.cameraOff') : t('calls.controls.cameraOn')}
+          caption={t('calls.captions.camera')}
+          tone={isCameraOn ? 'neutral' : 'selected'}
+          className={CONTROL_CLASS_NAME}
+          onPress={() => void localMedia.setCameraOn(!isCameraOn)}
+        />
+      )}
       <SpeakerButton activeCall={activeCall} className={CONTROL_CLASS_NAME} />
-      {canFlipCamera && (
+      {canFlipCamera && !hasKeypad && (
         <CallButton
           icon="camera-reverse"
           label={t('calls.controls.flipCamera')}
@@ -48,7 +70,7 @@ export function CallControls({ activeCall, onAddParticipant, onEnd }: CallContro
           onPress={() => void localMedia.flipCamera()}
         />
       )}
-      {openScreen !== undefined && (
+      {openScreen !== undefined && !hasKeypad && (
         <CallButton
           icon="desktop-outline"
           label={isSharing ? t('calls.controls.stopSharing') : t('calls.controls.shareScreen')}

@@ -6,10 +6,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
-import { useUser } from '@/domains/directory/use-user.hook';
-import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 
+import { useParty } from '../../hooks/use-party.hook';
 import { useVideoLayer } from '../../hooks/use-video-layer.hook';
 import type { Size, Tile } from '../../rules/call-layout.rules';
 import { AudioStateIcon } from './audio-state-icon';
@@ -29,8 +28,7 @@ interface ParticipantTileProps {
 export function ParticipantTile({ tile, size, isFloating = false }: ParticipantTileProps): ReactElement {
   const { t } = useTranslation();
   const { VideoView } = useDependencies().callMedia;
-  const user = useUser(tile.userId);
-  const name = useUserName()(user);
+  const { avatar, name } = useParty(tile);
   const shortSide = Math.min(size.width, size.height);
   const isCompact = shortSide <= MAX_COMPACT_SIDE_PX;
   const avatarSize = Math.min(MAX_AVATAR_SIZE_PX, shortSide * AVATAR_TILE_RATIO);
@@ -47,7 +45,7 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
     // The avatar stays below the video, which is transparent until its first frame.
     return (
       <>
-        <Avatar id={tile.userId} name={user?.displayName ?? ''} size={avatarSize} isOnDark />
+        <Avatar {...avatar} size={avatarSize} isOnDark />
         {tile.videoStream !== null && (
           <VideoView
             stream={tile.videoStream}

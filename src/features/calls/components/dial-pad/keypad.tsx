@@ -13,12 +13,12 @@ const KEY_WINDOW_HEIGHT_RATIO = 0.09;
 
 interface KeypadProps {
   onPressKey: (key: string) => void;
-  callButton: ReactNode;
-  deleteButton: ReactNode;
+  /** A row below the keys. */
+  children?: ReactNode;
 }
 
 /** A telephone keypad, which runs left to right in every language. */
-export function Keypad({ onPressKey, callButton, deleteButton }: KeypadProps): ReactElement {
+export function Keypad({ onPressKey, children }: KeypadProps): ReactElement {
   const keySize = clamp(
     useWindowDimensions().height * KEY_WINDOW_HEIGHT_RATIO,
     MIN_KEY_SIZE_PX,
@@ -51,11 +51,7 @@ export function Keypad({ onPressKey, callButton, deleteButton }: KeypadProps): R
           ))}
         </View>
       ))}
-      <View className="flex-row items-center rtl:flex-row-reverse">
-        <View className="flex-1" />
-        <View className="flex-1 items-center">{callButton}</View>
-        <View className="flex-1 items-center">{deleteButton}</View>
-      </View>
+      {children}
     </View>
   );
 }

@@ -15,7 +15,8 @@ import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 
 import { useCallSubject } from '../../hooks/use-call-subject.hook';
-import { getCallBackRequest } from '../../rules/call-target.rules';
+import { getCallBackRequest, isPhoneCall } from '../../rules/call-target.rules';
+import { AddedPhoneRow } from './added-phone-row';
 
 /** Ionicons has no diagonal arrows. */
 const DIAGONAL_STYLE = { transform: [{ rotate: '45deg' }] };
@@ -24,13 +25,16 @@ const DIAGONAL_STYLE = { transform: [{ rotate: '45deg' }] };
 function describeEntry(t: TFunction, entry: CallHistoryEntry, peer: User | undefined): string {
   const { direction, outcome, kind } = entry;
   const medium = kind === 'video' ? 'video' : 'voice';
-  if (direction === 'incoming' && outcome === 'missed') return t(`calls.events.missed.${medium}`);
+  if (direction === 'incoming' && outcome === 'missed') {
+    return isPhoneCall(entry) ? t('telephony.history.missed') : t(`calls.events.missed.${medium}`);
+  }
 
   const result =
     outcome === 'answered'
       ? formatCallLength(t, entry.durationSeconds)
       : t(`calls.history.outcomes.${outcome}`);
   if (entry.meetingId !== null) return t('calls.history.meeting', { result });
+  if (isPhoneCall(entry)) return t(`telephony.history.${direction}`, { result });
   if (kind === 'extension' && direction === 'outgoing' && peer !== undefined) {
     return t('calls.history.extension', { extension: peer.extension, result });
   }
@@ -38,7 +42,7 @@ function describeEntry(t: TFunction, entry: CallHistoryEntry, peer: User | undef
 }
 
 /** The row opens the person or the group. Only the button calls, so a stray tap rings nobody. */
-export function CallHistoryRow({ entry }: { entry: CallHistoryEntry }): ReactElement {
+function SubjectRow({ entry }: { entry: CallHistoryEntry }): ReactElement {
   const { t } = useTranslation();
   const dateFormat = useDateFormat();
   const openDetail = useOpenDetail();
@@ -55,7 +59,10 @@ export function CallHistoryRow({ entry }: { entry: CallHistoryEntry }): ReactEle
 
   return (
     <View className="justify-center">
-      <PressableRow onPress={request === null ? undefined : openSubject} className="min-h-16 py-2">
+      <PressableRow
+        onPress={request === null || isPhoneCall(entry) ? undefined : openSubject}
+        className="min-h-16 py-2"
+      >
         <Avatar {...avatar} size={44} />
         <View className="flex-1 pe-9">
           <View className="flex-row items-baseline gap-2">
@@ -96,5 +103,17 @@ export function CallHistoryRow({ entry }: { entry: CallHistoryEntry }): ReactEle
         </View>
       )}
     </View>
+  );
+}
+
+export function CallHistoryRow({ entry }: { entry: CallHistoryEntry }): ReactElement {
+  const addedNumbers = new Set(entry.phoneNumbers.slice(isPhoneCall(entry) ? 1 : 0));
+  return (
+    <>
+      <SubjectRow entry={entry} />
+      {[...addedNumbers].map((phoneNumber) => (
+        <AddedPhoneRow key={phoneNumber} phoneNumber={phoneNumber} />
+      ))}
+    </>
   );
 }

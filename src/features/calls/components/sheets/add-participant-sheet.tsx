@@ -11,19 +11,26 @@ import { StatusBadge } from '@/components/ui/status-badge';
 import { findParticipant, getJoinedParticipants, isActiveParticipant } from '@/domains/calling/call.rules';
 import { DirectoryList } from '@/domains/directory/components/directory-list';
 import { UserRow } from '@/domains/directory/components/user-row';
+import { useDirectorySearch } from '@/domains/directory/use-directory-search.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { Call, User } from '@/infrastructure/api/api.generated';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 
-/** Rings each colleague that the user taps, and stays open so that several can be added. */
+import { parseNumberQuery } from '../../rules/dialled-number.rules';
+import { AddPhoneRow } from './add-phone-row';
+
+/** Rings each colleague or number that the user taps, and stays open so that several can be added. */
 export function AddParticipantSheet({ call, onClosed }: { call: Call; onClosed: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { realtime } = useSession();
+  const { organisation, realtime } = useSession();
   const [query, setQuery] = useState('');
   const invitation = useMutation({
     mutationFn: (userId: string) => realtime.emit('call:invite', { callId: call.id, userId }),
   });
   const isFull = getJoinedParticipants(call).length >= call.maxParticipantCount;
+  const { users } = useDirectorySearch(query);
+  const phoneNumber = organisation.hasPhoneExchange ? parseNumberQuery(query) : null;
+  const hasPhoneRow = phoneNumber !== null && !users.some(({ extension }) => extension === phoneNumber);
 
   function renderUser(user: User): ReactElement {
     const participant = findParticipant(call, user.id);
@@ -53,7 +60,7 @@ export function AddParticipantSheet({ call, onClosed }: { call: Call; onClosed: 
       <SearchField
         value={query}
         onChangeText={setQuery}
-        placeholder={t('contacts.search')}
+        placeholder={organisation.hasPhoneExchange ? t('telephony.searchHint') : t('contacts.search')}
         className="mx-4 mb-2"
       />
       {isFull && (
@@ -65,7 +72,8 @@ export function AddParticipantSheet({ call, onClosed }: { call: Call; onClosed: 
       )}
       {invitation.isError && <InlineAlert shape="banner" message={getErrorMessage(t, invitation.error)} />}
       <View className="h-96 shrink">
-        <DirectoryList query={query} renderUser={renderUser} />
+        {hasPhoneRow && <AddPhoneRow key={phoneNumber} call={call} phoneNumber={phoneNumber} />}
+        {(!hasPhoneRow || users.length > 0) && <DirectoryList query={query} renderUser={renderUser} />}
       </View>
     </Sheet>
   );

@@ -21,12 +21,16 @@ import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 import { matchesQuery } from '@/infrastructure/text/text-match.utils';
 
+import { useParty } from '../../hooks/use-party.hook';
+import { PhoneRow } from './phone-row';
+
 const MAX_ROW_COUNT_WITHOUT_SEARCH = 10;
 
 interface ParticipantRowProps {
   call: Call;
   participant: CallParticipant;
-  onMute: () => void;
+  onSetMuted: (isMuted: boolean) => void;
+  onShowKeypad: () => void;
 }
 
 function RemoveButton({ participant, name }: { participant: CallParticipant; name: string }): ReactElement {
@@ -56,53 +60,92 @@ function RemoveButton({ participant, name }: { participant: CallParticipant; nam
   );
 }
 
-function ParticipantRow({ call, participant, onMute }: ParticipantRowProps): ReactElement | null {
+function ParticipantAccessory({
+  call,
+  participant,
+  onSetMuted,
+  onShowKeypad,
+}: ParticipantRowProps): ReactElement {
   const { t } = useTranslation();
   const ownUserId = useSession().user.id;
-  const user = useUser(participant.userId);
-  if (user === undefined) return null;
+  const closeSheet = useCloseSheet();
+  const { name } = useParty(participant);
+  const { userId, state, media } = participant;
 
-  if (participant.state !== 'joined') {
-    const label = t(`calls.participants.states.${participant.state}`);
-    return <UserRow user={user} accessory={<StatusBadge label={label} tone="foreground-muted" />} />;
+  if (state !== 'joined') {
+    return <StatusBadge label={t(`calls.participants.states.${state}`)} tone="foreground-muted" />;
   }
-  const name = user.displayName;
-  const { isMicrophoneOn } = participant.media;
-  const canModerate = call.hostId === ownUserId && user.id !== ownUserId;
+  const canModerate = call.hostId === ownUserId && userId !== ownUserId;
+  const canUnmute = canModerate && userId === null && !media.isMicrophoneOn;
   return (
-    <UserRow
-      user={user}
-      accessory={
-        <>
-          {user.id === call.hostId && <StatusBadge label={t('calls.host.label')} />}
-          {!isMicrophoneOn && <Icon name="mic-off" size={20} color="danger" label={t('calls.muted')} />}
-          {canModerate && isMicrophoneOn && (
-            <IconButton
-              icon="mic-off-outline"
-              iconSize={22}
-              label={t('calls.host.mute', { name })}
-              onPress={onMute}
-            />
-          )}
-          {canModerate && <RemoveButton participant={participant} name={name} />}
-        </>
-      }
-    />
+    <>
+      {userId === null && (
+        <IconButton
+          icon="keypad-outline"
+          iconSize={20}
+          label={t('telephony.keypadFor', { name })}
+          onPress={() => closeSheet(onShowKeypad)}
+        />
+      )}
+      {userId !== null && userId === call.hostId && <StatusBadge label={t('calls.host.label')} />}
+      {canUnmute && (
+        <IconButton
+          icon="mic-off"
+          iconSize={22}
+          iconColor="danger"
+          label={t('telephony.unmute', { name })}
+          onPress={() => onSetMuted(false)}
+        />
+      )}
+      {!media.isMicrophoneOn && !canUnmute && (
+        <Icon name="mic-off" size={20} color="danger" label={t('calls.muted')} />
+      )}
+      {canModerate && media.isMicrophoneOn && (
+        <IconButton
+          icon="mic-off-outline"
+          iconSize={22}
+          label={t('calls.host.mute', { name })}
+          onPress={() => onSetMuted(true)}
+        />
+      )}
+      {canModerate && <RemoveButton participant={participant} name={name} />}
+    </>
   );
 }
 
+function ParticipantRow(props: ParticipantRowProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { userId, phoneNumber } = props.participant;
+  const user = useUser(userId);
+  const accessory = <ParticipantAccessory {...props} />;
+  if (userId === null) {
+    return <PhoneRow phoneNumber={phoneNumber} description={t('telephony.phone')} accessory={accessory} />;
+  }
+  return user === undefined ? null : <UserRow user={user} accessory={accessory} />;
+}
+
+interface ParticipantsSheetProps {
+  call: Call;
+  onShowKeypad: (phone: CallParticipant) => void;
+  onClosed: () => void;
+}
+
 /** Lists who is in the call, then who was rung or has left. A meeting's host can mute and remove here. */
-export function ParticipantsSheet({ call, onClosed }: { call: Call; onClosed: () => void }): ReactElement {
+export function ParticipantsSheet({ call, onShowKeypad, onClosed }: ParticipantsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { api } = useSession();
   const muting = useMutation({
-    mutationFn: (participantId: string) =>
-      api.post('/calls/{id}/participants/{participantId}/mute', { path: { id: call.id, participantId } }),
+    mutationFn: ({ participantId, isMuted }: { participantId: string; isMuted: boolean }) =>
+      api.post(`/calls/{id}/participants/{participantId}/${isMuted ? 'mute' : 'unmute'}`, {
+        path: { id: call.id, participantId },
+      }),
   });
   const [query, setQuery] = useState('');
   const joinedParticipants = getJoinedParticipants(call);
   const participants = [...new Set([...joinedParticipants, ...call.participants])];
-  const users = useUsers(participants.map(({ userId }) => userId));
+  const users = useUsers(participants.flatMap(({ userId }) => userId ?? []));
+  const getSearchText = ({ userId, phoneNumber }: CallParticipant): string =>
+    phoneNumber ?? users.find((user) => user?.id === userId)?.displayName ?? '';
   const isSearchable = participants.length > MAX_ROW_COUNT_WITHOUT_SEARCH;
 
   return (
@@ -117,7 +160,7 @@ export function ParticipantsSheet({ call, onClosed }: { call: Call; onClosed: ()
       )}
       {muting.isError && <InlineAlert shape="banner" message={getErrorMessage(t, muting.error)} />}
       <SheetList
-        items={participants.filter((_, index) => matchesQuery(users[index]?.displayName ?? '', query))}
+        items={participants.filter((participant) => matchesQuery(getSearchText(participant), query))}
         hasFixedHeight={isSearchable}
         fallback={<EmptyState icon="search" title={t('conferences.noMatchingParticipant')} />}
         getKey={(participant) => participant.id}
@@ -125,7 +168,8 @@ export function ParticipantsSheet({ call, onClosed }: { call: Call; onClosed: ()
           <ParticipantRow
             call={call}
             participant={participant}
-            onMute={() => muting.mutate(participant.id)}
+            onSetMuted={(isMuted) => muting.mutate({ participantId: participant.id, isMuted })}
+            onShowKeypad={() => onShowKeypad(participant)}
           />
         )}
       />

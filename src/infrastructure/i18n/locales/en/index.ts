@@ -22,6 +22,7 @@ import permissions from './permissions.json';
 import plugins from './plugins.json';
 import services from './services.json';
 import settings from './settings.json';
+import telephony from './telephony.json';
 import ui from './ui.json';
 import voice from './voice.json';
 
@@ -50,6 +51,7 @@ export const translation = {
   plugins,
   services,
   settings,
+  telephony,
   ui,
   voice,
 };

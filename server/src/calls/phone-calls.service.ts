@@ -1,0 +1,102 @@
+import { Injectable } from '@nestjs/common';
+import type { Caller } from '../access/caller.js';
+import { Clock } from '../common/clock.js';
+import { Database } from '../database/database.js';
+import { DialPlanService } from '../telephony/dial-plan.service.js';
+import { CallParticipantsRepository } from './call-participants.repository.js';
+import { CallStateMachine } from './call-state-machine.js';
+import { CallWriter } from './call-writer.js';
+import { CallsRepository } from './calls.repository.js';
+import type { Call } from './calls.schemas.js';
+import {
+  admitPhone,
+  answerPhone,
+  findPhones,
+  finishPhone,
+  ringPhone,
+  type PhoneEndReason,
+} from './phone-transitions.js';
+import { createCallNotFoundError, createStoredCall, isActiveParticipant } from './stored-call.js';
+
+/** Names one connection of a phone. */
+export interface PhoneReference {
+  callId: string;
+  generation: number;
+}
+
+/** Stores what phones do in calls. The node that owns the SIP registration makes the PBX follow it. */
+@Injectable()
+export class PhoneCallsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly dialPlan: DialPlanService,
+    private readonly writer: CallWriter,
+    private readonly calls: CallsRepository,
+    private readonly participants: CallParticipantsRepository,
+  ) {}
+
+  /** Repeating the request returns the same call, so a lost response does not ring the phone twice. */
+  async startOutgoingCall(caller: Caller, phoneNumber: string): Promise<Call> {
+    await this.dialPlan.consumeDialAttempt(caller.userId);
+    return this.writer.changeStandaloneCall(caller.userId, async (transaction) => {
+      const runningCall = (await this.calls.findOpenCalls(transaction, caller.userId)).find(
+        (call) =>
+          findPhones(call, phoneNumber).some(isActiveParticipant) &&
+          call.participants.some(({ deviceId }) => deviceId === caller.deviceId),
+      );
+      if (runningCall) {
+        return new CallStateMachine(runningCall, this.clock.now());
+      }
+      const machine = this.createMachine(caller.userId);
+      machine.join(caller);
+      ringPhone(machine, caller, phoneNumber);
+      return machine;
+    });
+  }
+
+  async invitePhone(caller: Caller, callId: string, phoneNumber: string): Promise<void> {
+    await this.dialPlan.consumeDialAttempt(caller.userId);
+    await this.writer.changeCall(callId, (machine) => ringPhone(machine, caller, phoneNumber));
+  }
+
+  async startIncomingCall(phoneNumber: string | null, calleeId: string): Promise<PhoneReference> {
+    const call = await this.writer.changeStandaloneCall(calleeId, async (transaction) => {
+      const participations = await this.participants.findActiveParticipations(transaction, [calleeId]);
+      const machine = this.createMachine(null);
+      admitPhone(machine, phoneNumber);
+      machine.start([calleeId], participations.length > 0 ? [calleeId] : []);
+      return machine;
+    });
+    return { callId: call.id, generation: call.revision };
+  }
+
+  /** Returns null while no member is in the meeting. */
+  async joinMeetingCall(phoneNumber: string | null, meetingId: string): Promise<PhoneReference | null> {
+    const runningCall = await this.calls.findMeetingCall(this.database, meetingId);
+    if (!runningCall) {
+      return null;
+    }
+    const call = await this.writer.changeCall(runningCall.id, (machine) => {
+      if (machine.call.endedAt) {
+        throw createCallNotFoundError(runningCall.id);
+      }
+      admitPhone(machine, phoneNumber);
+    });
+    return { callId: call.id, generation: call.revision };
+  }
+
+  async recordAnswer({ callId, generation }: PhoneReference): Promise<void> {
+    await this.writer.changeCall(callId, (machine) => answerPhone(machine, generation));
+  }
+
+  async recordEnd({ callId, generation }: PhoneReference, reason: PhoneEndReason): Promise<void> {
+    await this.writer.changeCall(callId, (machine) => finishPhone(machine, generation, reason));
+  }
+
+  private createMachine(initiatorId: string | null): CallStateMachine {
+    const now = this.clock.now();
+    const attributes = { conversationId: null, meetingId: null, title: null, hostId: null, initiatorId };
+    return new CallStateMachine(createStoredCall({ ...attributes, kind: 'extension' }, now), now);
+  }
+}

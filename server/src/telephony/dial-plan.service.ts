@@ -1,0 +1,35 @@
+import { Injectable } from '@nestjs/common';
+import { Config } from '../config/config.js';
+import { ApiError } from '../errors/api-error.js';
+import { getPhoneCallLimit } from '../throttle/throttle-limits.js';
+import { ThrottleService } from '../throttle/throttle.service.js';
+import { matchesNumberPattern } from './number-patterns.js';
+import { TelephonyRepository } from './telephony.repository.js';
+
+/** Decides which numbers go to the PBX, and how often. */
+@Injectable()
+export class DialPlanService {
+  constructor(
+    private readonly config: Config,
+    private readonly throttle: ThrottleService,
+    private readonly repository: TelephonyRepository,
+  ) {}
+
+  /** A member's extension never goes to the PBX, even while that member is inactive. */
+  async isRoutedToExchange(dialledNumber: string): Promise<boolean> {
+    if (this.config.sip === null || (await this.repository.hasMemberWithExtension(dialledNumber))) {
+      return false;
+    }
+    const patterns = await this.repository.getNumberPatterns();
+    return patterns.some((pattern) => matchesNumberPattern(dialledNumber, pattern));
+  }
+
+  /** Throws while the PBX is unreachable, and when the user has dialled too often. */
+  async consumeDialAttempt(userId: string): Promise<void> {
+    const state = await this.repository.getRegistrationState();
+    if (state !== 'registered') {
+      throw new ApiError('exchange_unreachable', `the SIP registration state is ${state}`);
+    }
+    await this.throttle.consumeAttempt([getPhoneCallLimit(userId)]);
+  }
+}

@@ -1,0 +1,109 @@
+import { Logger } from '@nestjs/common';
+import pLimit from 'p-limit';
+import type { PhoneReference } from '../calls/phone-calls.service.js';
+import type { ConferenceRoomsService } from '../conferences/conference-rooms.service.js';
+import type { JanusClient } from '../janus/janus-client.js';
+import { JanusError } from '../janus/janus-error.js';
+import type { JanusHandle } from '../janus/janus-handle.js';
+import type { JanusSession } from '../janus/janus-session.js';
+import type { SipDialog } from './sip/sip-dialog.js';
+import { correctPayloadType } from './sip/sip-sdp.js';
+import type { ActivePhone } from './telephony.repository.js';
+
+const logger = new Logger('Telephony');
+
+/**
+ * Makes a SIP dialog a participant of a call's AudioBridge room. The two plug-ins share a peer connection inside
+ * Janus, and this class passes their session descriptions between them.
+ */
+export class PhoneLeg {
+  /** Runs one operation at a time, so a hang-up never overtakes the set-up that it must undo. */
+  private readonly limitConcurrency = pLimit(1);
+  private mixerSession: JanusSession | null = null;
+  private mixerHandle: JanusHandle | null = null;
+  /** The offer of an incoming call, until it is accepted. */
+  private pendingOfferSdp: string | null;
+  private isMuted = true;
+
+  constructor(
+    readonly phone: PhoneReference,
+    readonly dialog: SipDialog,
+    private readonly janus: JanusClient,
+    private readonly rooms: ConferenceRoomsService,
+  ) {
+    this.pendingOfferSdp = dialog.offerSdp;
+    dialog.setListener({
+      onAnswerSdp: (sdp) =>
+        this.enqueueOperation(async () =>
+          this.mixerHandle?.sendMessage({ request: 'configure' }, { type: 'answer', sdp }),
+        ),
+      onEnded: () => void this.limitConcurrency(() => this.mixerSession?.destroy()),
+    });
+  }
+
+  dialNumber(roomId: string, phoneNumber: string, callerExtension: string): void {
+    this.enqueueOperation(async () => {
+      const mixerHandle = await this.joinRoom(roomId);
+      const { jsep } = await mixerHandle.sendMessage({ request: 'configure', generate_offer: true });
+      if (!jsep) {
+        throw new JanusError(null, `AudioBridge generated no offer in room ${roomId}`);
+      }
+      await this.dialog.sendInvite(
+        phoneNumber,
+        callerExtension,
+        correctPayloadType(jsep.sdp, this.dialog.codec),
+      );
+    });
+  }
+
+  /** A ringing phone stays muted, which keeps the PBX's ringback and announcements out of the call. */
+  applyStoredPhone({ state, callState, media, roomId }: ActivePhone): void {
+    const offerSdp = this.pendingOfferSdp;
+    if (offerSdp !== null && callState === 'connected') {
+      this.pendingOfferSdp = null;
+      this.enqueueOperation(async () => {
+        const mixerHandle = await this.joinRoom(roomId);
+        await this.dialog.acceptInvite(await mixerHandle.sendOffer({ request: 'configure' }, offerSdp));
+      });
+    }
+    const muted = state === 'ringing' || callState === 'ringing' || !media.isMicrophoneOn;
+    if (muted !== this.isMuted) {
+      this.isMuted = muted;
+      this.enqueueOperation(async () => this.mixerHandle?.sendMessage({ request: 'configure', muted }));
+    }
+  }
+
+  sendDtmf(digit: string): void {
+    this.limitConcurrency(() => this.dialog.sendDtmf(digit)).catch((error: unknown) =>
+      logger.warn(`cannot send DTMF in call ${this.phone.callId}: ${String(error)}`),
+    );
+  }
+
+  hangUp(declineStatus: number): void {
+    void this.limitConcurrency(() => this.dialog.hangUp(declineStatus));
+  }
+
+  private async joinRoom(room: string): Promise<JanusHandle> {
+    await this.rooms.createRoomsIfAbsent(room);
+    this.mixerSession = await this.janus.createSession(() => this.dialog.abort());
+    this.mixerHandle = await this.mixerSession.attachPlugin('janus.plugin.audiobridge');
+    const id = String(this.phone.generation);
+    await this.mixerHandle.sendMessage({ request: 'join', room, id, codec: this.dialog.codec, muted: true });
+    return this.mixerHandle;
+  }
+
+  /** Skips `operation` once the dialog has ended, and aborts the dialog if it fails. */
+  private enqueueOperation(operation: () => Promise<unknown>): void {
+    void this.limitConcurrency(async () => {
+      if (this.dialog.endReason !== null) {
+        return;
+      }
+      try {
+        await operation();
+      } catch (error) {
+        logger.warn(`aborting a phone leg of call ${this.phone.callId}: ${String(error)}`);
+        this.dialog.abort();
+      }
+    });
+  }
+}

@@ -1,0 +1,13 @@
+import { unescape } from 'node:querystring';
+import { dialledNumberSchema } from '../../calls/calls.schemas.js';
+
+/** `user` is a validated number or account name, in which only `#` needs escaping. */
+export function formatSipUri(user: string, domain: string): string {
+  return `sip:${user.replaceAll('#', '%23')}@${domain}`;
+}
+
+/** Returns null unless the URI's user is a number. The caller chooses that text, so it must not pass for a name. */
+export function parsePhoneNumber(uri: string): string | null {
+  const user = /^(?:sips?|tel):([^@;]*)/i.exec(uri)?.[1] ?? '';
+  return dialledNumberSchema.safeParse(unescape(user)).data ?? null;
+}

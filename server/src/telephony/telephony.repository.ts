@@ -1,0 +1,81 @@
+import { Injectable } from '@nestjs/common';
+import type { CallState, MediaState } from '../calls/calls.schemas.js';
+import type { PhoneReference } from '../calls/phone-calls.service.js';
+import { Database, type Queryable } from '../database/database.js';
+import type { RegistrationState } from './telephony.schemas.js';
+
+/** A phone that rings or is in a call. */
+export interface ActivePhone extends PhoneReference {
+  state: 'ringing' | 'joined';
+  phoneNumber: string | null;
+  /** Null for a phone that dialled in. */
+  inviterExtension: string | null;
+  media: MediaState;
+  roomId: string;
+  callState: CallState;
+}
+
+@Injectable()
+export class TelephonyRepository {
+  constructor(private readonly database: Database) {}
+
+  async getNumberPatterns(queryable: Queryable = this.database): Promise<string[]> {
+    const { patterns } = await queryable.queryOne<{ patterns: string[] }>(
+      'SELECT number_patterns AS patterns FROM organisations',
+    );
+    return patterns;
+  }
+
+  async setNumberPatterns(transaction: Queryable, patterns: string[]): Promise<void> {
+    await transaction.query('UPDATE organisations SET number_patterns = $1', [patterns]);
+  }
+
+  async getRegistrationState(): Promise<RegistrationState> {
+    const { state } = await this.database.queryOne<{ state: RegistrationState }>(
+      'SELECT state FROM sip_registration',
+    );
+    return state;
+  }
+
+  async setRegistrationState(state: RegistrationState): Promise<void> {
+    await this.database.query('UPDATE sip_registration SET state = $1 WHERE state <> $1', [state]);
+  }
+
+  async hasMemberWithExtension(extension: string): Promise<boolean> {
+    const rows = await this.database.query(
+      "SELECT FROM users WHERE extension = $1 AND 'member' = ANY (roles)",
+      [extension],
+    );
+    return rows.length > 0;
+  }
+
+  findActivePhones(): Promise<ActivePhone[]> {
+    return this.database.query<ActivePhone>(
+      `SELECT call_id AS "callId", generation, phone.state, phone_number AS "phoneNumber", media,
+         inviter.extension AS "inviterExtension", room_id AS "roomId", calls.state AS "callState"
+       FROM call_participants phone
+       JOIN calls ON calls.id = call_id
+       LEFT JOIN users inviter ON inviter.id = inviter_id
+       WHERE phone.user_id IS NULL AND phone.state IN ('ringing', 'joined')
+       ORDER BY phone.id`,
+    );
+  }
+
+  /** Returns null unless both the phone and `deviceId` are in the call. */
+  findJoinedPhone(callId: string, participantId: string, deviceId: string): Promise<PhoneReference | null> {
+    return this.database.queryOptional<PhoneReference>(
+      `SELECT call_id AS "callId", generation FROM call_participants
+       WHERE call_id = $1 AND id = $2 AND user_id IS NULL AND state = 'joined'
+         AND EXISTS (SELECT FROM call_participants WHERE call_id = $1 AND device_id = $3)`,
+      [callId, participantId, deviceId],
+    );
+  }
+
+  async isCallRefused(callId: string): Promise<boolean> {
+    const rows = await this.database.query(
+      "SELECT FROM calls WHERE id = $1 AND end_reason IN ('busy', 'declined')",
+      [callId],
+    );
+    return rows.length > 0;
+  }
+}

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Avatar } from '@/components/ui/avatar';
+import { PressableRow, type PressableRowProps } from '@/components/ui/pressable-row';
+
+import { useParty } from '../../hooks/use-party.hook';
+
+interface PhoneRowProps extends Omit<PressableRowProps, 'children'> {
+  phoneNumber: string | null;
+  description: string;
+  accessory: ReactNode;
+}
+
+export function PhoneRow({ phoneNumber, description, accessory, ...rowProps }: PhoneRowProps): ReactElement {
+  const { avatar, name } = useParty({ userId: null, phoneNumber });
+  return (
+    <PressableRow className="min-h-[60px] py-2" {...rowProps}>
+      <Avatar {...avatar} size={42} />
+      <View className="flex-1">
+        <AppText weight="semibold" numberOfLines={1}>
+          {name}
+        </AppText>
+        <AppText variant="secondary" color="foreground-muted" numberOfLines={1}>
+          {description}
+        </AppText>
+      </View>
+      <View className="flex-row items-center gap-0.5">{accessory}</View>
+    </PressableRow>
+  );
+}
