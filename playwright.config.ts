@@ -8,19 +8,18 @@ import { DESKTOP, PHONE } from './e2e/support/viewports';
 
 if (existsSync('.env')) process.loadEnvFile('.env');
 
-const screenshotProjects = Object.entries({ phone: PHONE, desktop: DESKTOP }).flatMap(
-  ([deviceName, device]) =>
-    (['light', 'dark'] as const).map((colorScheme) => ({
-      name: `screenshots/${deviceName}-${colorScheme}`,
-      testMatch: '*.screenshots.ts',
-      use: {
-        ...device,
-        colorScheme,
-        contextOptions: { reducedMotion: 'reduce' as const },
-        hasSampleData: true,
-      },
-    })),
-);
+const screenshotProjects = Object.entries({ phone: PHONE, wide: DESKTOP }).map(([deviceName, device]) => ({
+  name: `screenshots/${deviceName}`,
+  testMatch: '*.screenshots.ts',
+  timeout: 600_000,
+  use: {
+    ...device,
+    actionTimeout: 30_000,
+    contextOptions: { reducedMotion: 'reduce' as const },
+    hasSampleData: true,
+    trace: 'off' as const,
+  },
+}));
 
 /** These run in a network namespace, where one worker owns the ports of Janus and coturn. */
 const MEDIA_SERVER_PROJECT = {

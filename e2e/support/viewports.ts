@@ -11,3 +11,6 @@ export const DESKTOP = {
   hasTouch: false,
   isMobile: false,
 };
+
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
+export const TABLET_VIEWPORT = { width: 820, height: 1100 };
