@@ -26,3 +26,31 @@ input:focus-visible,
 textarea:focus-visible {
   outline: none;
 }
+
+[dir='ltr'] {
+  --start-side: left;
+  --end-side: right;
+}
+
+[dir='rtl'] {
+  --start-side: right;
+  --end-side: left;
+}
+
+/* As on phones, a text's content decides its reading order, and the layout its margins and alignment. */
+[dir='auto']:not(.explicit-direction) {
+  direction: inherit;
+  unicode-bidi: plaintext;
+}
+
+.explicit-direction {
+  unicode-bidi: isolate;
+}
+
+.text-left:not(.text-center, .text-right) {
+  text-align: var(--start-side);
+}
+
+.text-left.text-right {
+  text-align: var(--end-side);
+}

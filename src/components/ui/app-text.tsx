@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import type { Direction } from '@/infrastructure/i18n/direction/direction.context';
+import { useScriptTextStyle } from '@/theme/script-font.context';
 import { useTheme } from '@/theme/theme.provider';
 import type { ColorToken, FontWeight, TextVariant } from '@/theme/tokens';
 
@@ -25,21 +27,32 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorToken;
+  /** Fixes the reading order, which otherwise follows the first letter: `ltr` for numbers and addresses. */
+  direction?: Direction;
 }
 
 export function AppText({
   variant = 'body',
   weight = VARIANT_STYLES[variant].defaultWeight,
   color = 'foreground',
+  direction,
   className,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const scriptStyle = useScriptTextStyle(weight, variant);
   return (
     <Text
-      className={clsx(VARIANT_STYLES[variant].className, WEIGHT_CLASS_NAMES[weight], className)}
-      style={[{ color: colors[color] }, style]}
+      className={clsx(
+        // React Native mirrors a Text's alignment, so this is the start. iOS's default ignores the layout.
+        'text-left',
+        VARIANT_STYLES[variant].className,
+        WEIGHT_CLASS_NAMES[weight],
+        direction && 'explicit-direction',
+        className,
+      )}
+      style={[{ color: colors[color] }, scriptStyle, direction && { writingDirection: direction }, style]}
       {...textProps}
     />
   );

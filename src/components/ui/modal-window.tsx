@@ -1,7 +1,10 @@
 import { clsx } from 'clsx';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { Modal, Platform, View } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useLayoutDirection } from '@/infrastructure/i18n/direction/direction.context';
+import { DirectionView } from '@/infrastructure/i18n/direction/direction-view';
 
 import { ModalSuspensionContext } from './modal-suspension.context';
 import { useIsAppInactive } from './sheet/use-is-app-inactive.hook';
@@ -25,6 +28,7 @@ export function ModalWindow({
   // On iOS, the app switcher protection blurs the root view but not a modal above it.
   const isHidden = useIsAppInactive() && Platform.OS === 'ios';
   const isSuspended = use(ModalSuspensionContext);
+  const direction = useLayoutDirection();
   return (
     <Modal
       visible={!isSuspended}
@@ -35,12 +39,12 @@ export function ModalWindow({
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <View className={clsx('flex-1', isOpaque && 'bg-scrim')}>
+      <DirectionView direction={direction} className={clsx('flex-1', isOpaque && 'bg-scrim')}>
         {/* On Android a modal is a separate window, which the app's gesture root does not cover. */}
         <GestureHandlerRootView style={{ flex: 1, opacity: isHidden ? 0 : 1 }}>
           {children}
         </GestureHandlerRootView>
-      </View>
+      </DirectionView>
     </Modal>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme.provider';
+import { useTextInputStyle } from '@/theme/use-text-input-style.hook';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -28,6 +29,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const inputStyle = useTextInputStyle();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -43,6 +45,7 @@ export function SearchField({
         role="searchbox"
         aria-label={placeholder}
         className="min-h-11 min-w-0 flex-1 py-2 pe-2 font-regular text-[16px] text-foreground"
+        style={inputStyle}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme.provider';
+import { useTextInputStyle } from '@/theme/use-text-input-style.hook';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -29,12 +30,14 @@ export function TextField({
   hint,
   errorMessage,
   secureTextEntry = false,
+  style,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const inputStyle = useTextInputStyle();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const hasError = errorMessage !== undefined;
@@ -57,6 +60,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           className="min-w-0 flex-1 self-stretch py-3 pe-2 font-regular text-[16px] text-foreground"
+          style={[inputStyle, style]}
           placeholderTextColor={colors['foreground-muted']}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {

@@ -1,11 +1,19 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
-/** Tells screen readers the language of `children`. */
-export function LanguageBoundary({ language, children }: PropsWithChildren<{ language: string }>): ReactNode {
+import type { Direction } from './direction/direction.context';
+import { DirectionView } from './direction/direction-view';
+
+export interface LanguageBoundaryProps {
+  language: string;
+  direction: Direction;
+  children: ReactNode;
+}
+
+/** Lays out `children` in `direction` and tells screen readers their language. */
+export function LanguageBoundary({ language, direction, children }: LanguageBoundaryProps): ReactElement {
   return (
-    <View className="flex-1" accessibilityLanguage={language}>
+    <DirectionView direction={direction} className="flex-1" accessibilityLanguage={language}>
       {children}
-    </View>
+    </DirectionView>
   );
 }

@@ -1,9 +1,18 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 
-/** Sets the language on the document, which also covers dialogs rendered outside the root element. */
-export function LanguageBoundary({ language, children }: PropsWithChildren<{ language: string }>): ReactNode {
-  useEffect(() => {
+import { DirectionView } from './direction/direction-view';
+import type { LanguageBoundaryProps } from './language-boundary';
+
+/** Also sets both on the document, which covers dialogs rendered outside the root element. */
+export function LanguageBoundary({ language, direction, children }: LanguageBoundaryProps): ReactElement {
+  useLayoutEffect(() => {
     document.documentElement.lang = language;
-  }, [language]);
-  return children;
+    document.documentElement.dir = direction;
+  }, [language, direction]);
+
+  return (
+    <DirectionView direction={direction} className="flex-1">
+      {children}
+    </DirectionView>
+  );
 }

@@ -40,7 +40,9 @@ export function LanguageProvider({ organisationLanguage, children }: LanguagePro
   return (
     <I18nextProvider i18n={service.i18n}>
       <LanguageContext value={value}>
-        <LanguageBoundary language={value.language}>{children}</LanguageBoundary>
+        <LanguageBoundary language={value.language} direction={value.direction}>
+          {children}
+        </LanguageBoundary>
       </LanguageContext>
     </I18nextProvider>
   );

@@ -10,12 +10,14 @@ import type { Observable } from '@/infrastructure/observable.types';
 import { SerialQueue } from '@/infrastructure/storage/serial.queue';
 import type { KeyValueStorage } from '@/infrastructure/storage/storage.types';
 
+import type { Direction } from './direction/direction.context';
 import { FALLBACK_LANGUAGE, type Language, LANGUAGES, selectLanguage } from './language.catalog';
 
 const STORAGE_KEY = 'sotto:language';
 
 export interface ActiveLanguage {
   language: Language;
+  direction: Direction;
   dateLocale: Locale;
 }
 
@@ -62,6 +64,6 @@ export class LanguageService {
     const { translation, dateLocale } = await LANGUAGES[language].loadLocale();
     this.i18n.addResourceBundle(language, 'translation', translation);
     await this.i18n.changeLanguage(language);
-    this.store.setState({ language, dateLocale });
+    this.store.setState({ language, direction: this.i18n.dir(language), dateLocale });
   }
 }

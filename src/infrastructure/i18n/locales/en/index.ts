@@ -18,6 +18,7 @@ import location from './location.json';
 import meetings from './meetings.json';
 import navigation from './navigation.json';
 import notifications from './notifications.json';
+import permissionPrompts from './permission-prompts.json';
 import permissions from './permissions.json';
 import plugins from './plugins.json';
 import services from './services.json';
@@ -47,6 +48,7 @@ export const translation = {
   meetings,
   navigation,
   notifications,
+  permissionPrompts,
   permissions,
   plugins,
   services,
