@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import { useLayoutDirection } from '@/infrastructure/i18n/direction/direction.context';
+import { useLayoutDirection } from './direction.context';
 
 import { useScriptTextStyle } from './script-font.context';
 

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import type { Direction } from '@/infrastructure/i18n/direction/direction.context';
+import type { Direction } from '@/theme/direction.context';
 import { useScriptTextStyle } from '@/theme/script-font.context';
 import { useTheme } from '@/theme/theme.provider';
 import type { ColorToken, FontWeight, TextVariant } from '@/theme/tokens';

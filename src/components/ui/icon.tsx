@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
-import { useLayoutDirection } from '@/infrastructure/i18n/direction/direction.context';
+import { useLayoutDirection } from '@/theme/direction.context';
 import { useTheme } from '@/theme/theme.provider';
 import type { ColorToken } from '@/theme/tokens';
 

@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, use } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useLayoutDirection } from '@/infrastructure/i18n/direction/direction.context';
-import { DirectionView } from '@/infrastructure/i18n/direction/direction-view';
+import { useLayoutDirection } from '@/theme/direction.context';
+import { DirectionView } from '@/components/ui/direction-view';
 
 import { ModalSuspensionContext } from './modal-suspension.context';
 import { useIsAppInactive } from './sheet/use-is-app-inactive.hook';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Direction } from './direction/direction.context';
-import { DirectionView } from './direction/direction-view';
+import type { Direction } from '@/theme/direction.context';
+import { DirectionView } from '@/components/ui/direction-view';
 
 export interface LanguageBoundaryProps {
   language: string;

@@ -10,7 +10,7 @@ import type { Observable } from '@/infrastructure/observable.types';
 import { SerialQueue } from '@/infrastructure/storage/serial.queue';
 import type { KeyValueStorage } from '@/infrastructure/storage/storage.types';
 
-import type { Direction } from './direction/direction.context';
+import type { Direction } from '@/theme/direction.context';
 import { FALLBACK_LANGUAGE, type Language, LANGUAGES, selectLanguage } from './language.catalog';
 
 const STORAGE_KEY = 'sotto:language';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { type Direction, DirectionContext } from './direction.context';
+import { type Direction, DirectionContext } from '@/theme/direction.context';
 
 export interface DirectionViewProps extends ViewProps {
   direction: Direction;
