@@ -6,6 +6,7 @@ import { useSession } from '@/domains/session/session.provider';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
 import { EmptyDetailPane } from './components/empty-detail-pane';
+import { renderScreenLayout } from './components/render-screen-layout';
 import { TabBar } from './components/tab-bar';
 import type { TabParamList } from './routes.types';
 import { getStackedPages, getTabs } from './tabs.config';
@@ -22,6 +23,7 @@ export function HomeNavigator(): ReactElement {
     <Tab.Navigator
       initialRouteName={tabs.find((tab) => tab.name === 'Admin')?.name}
       screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
       tabBar={({ state, navigation }) =>
         !isWide && (
           <TabBar

@@ -2,12 +2,14 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
+import { useControlKeys } from '@/components/ui/keyboard/use-control-keys.hook';
 import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSessionState, useSignInState } from '@/domains/session/session.provider';
 import { AppLockProvider } from '@/features/settings/app-lock.provider';
 import { useTheme } from '@/theme/theme.provider';
 
 import { getAuthScreens } from './auth.routes';
+import { renderScreenLayout } from './components/render-screen-layout';
 import { getSignedInLinking } from './linking.config';
 import { PendingLink } from './pending-link';
 import { RootStack } from './root-stack';
@@ -20,6 +22,7 @@ export function RootNavigator(): ReactElement | null {
   const { colorScheme, colors } = useTheme();
   const sessionState = useSessionState();
   const signInState = useSignInState();
+  useControlKeys();
   if (sessionState.status === 'restoring') return null;
 
   // A mailed link also opens in a browser where someone is signed in.
@@ -44,7 +47,7 @@ export function RootNavigator(): ReactElement | null {
       }}
     >
       {showsAuthScreens ? (
-        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
           {getAuthScreens(signInState)}
         </RootStack.Navigator>
       ) : (

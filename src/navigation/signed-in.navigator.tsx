@@ -7,7 +7,6 @@ import { OfflineTiles } from '@/domains/maps/components/offline-tiles';
 import { MessagingProvider } from '@/domains/messaging/messaging.provider';
 import { useSession } from '@/domains/session/session.provider';
 import { CallLayer } from '@/features/calls/components/call-layer';
-import { UnreadDocumentTitle } from '@/features/chats/components/unread-document-title';
 import { NotificationsProvider } from '@/features/notifications/notifications.provider';
 import { VoiceProvider } from '@/features/voice/voice.provider';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
@@ -16,6 +15,7 @@ import { ARCHIVE_ROLES, archiveScreens } from './archive.routes';
 import { callScreens } from './call.routes';
 import { chatScreens } from './chat.routes';
 import { PaneLayout } from './components/pane-layout';
+import { renderScreenLayout } from './components/render-screen-layout';
 import { contactScreens } from './contact.routes';
 import { HomeNavigator } from './home.navigator';
 import { locationScreens } from './location.routes';
@@ -33,6 +33,7 @@ export function SignedInNavigator(): ReactElement {
   const stack = (
     <RootStack.Navigator
       screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }}
+      screenLayout={renderScreenLayout}
       layout={({ state, children }) => <PaneLayout routes={state.routes}>{children}</PaneLayout>}
     >
       <RootStack.Screen name="Home" component={HomeNavigator} />
@@ -54,7 +55,6 @@ export function SignedInNavigator(): ReactElement {
     <DirectoryProvider>
       {isMember ? (
         <MessagingProvider>
-          <UnreadDocumentTitle />
           <OfflineTiles />
           <CallingProvider>
             <VoiceProvider>

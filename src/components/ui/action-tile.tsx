@@ -20,8 +20,8 @@ export function ActionTile({ icon, label, onPress, isLoading = false }: ActionTi
     <Pressable
       role="button"
       aria-label={label}
-      disabled={isLoading}
-      onPress={onPress}
+      aria-busy={isLoading}
+      onPress={() => !isLoading && onPress()}
       className={clsx(
         'flex-1 items-center gap-1 rounded-md px-1 py-3',
         BUTTON_VARIANT_STYLES.tonal.className,

@@ -10,12 +10,15 @@ import { Spinner } from './spinner';
 
 export type ButtonVariant = 'primary' | 'tonal' | 'plain' | 'danger';
 
+/** The default focus ring is drawn inside the control, where a fill would hide it. */
+const FILLED_CLASS_NAME = 'active:opacity-80 web:focus-visible:outline-offset-2';
+
 export const BUTTON_VARIANT_STYLES: Record<ButtonVariant, { className: string; contentColor: ColorToken }> = {
-  primary: { className: 'bg-primary hover:bg-primary/90 active:opacity-80', contentColor: 'on-primary' },
+  primary: { className: `bg-primary hover:bg-primary/90 ${FILLED_CLASS_NAME}`, contentColor: 'on-primary' },
   tonal: { className: 'bg-accent-tint hover:bg-accent/20 active:opacity-70', contentColor: 'accent' },
   plain: { className: 'hover:bg-accent/10 active:bg-accent/20', contentColor: 'accent' },
   danger: {
-    className: 'bg-danger-fill hover:bg-danger-fill/90 active:opacity-80',
+    className: `bg-danger-fill hover:bg-danger-fill/90 ${FILLED_CLASS_NAME}`,
     contentColor: 'on-primary',
   },
 };
@@ -48,8 +51,9 @@ export function Button({
       role="button"
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
-      onPress={onPress}
+      disabled={isDisabled}
+      // A disabled button would lose the keyboard focus while it loads.
+      onPress={(event) => !isLoading && onPress(event)}
       className={clsx(
         'flex-row items-center justify-center gap-1.5 py-2',
         size === 'large' ? 'min-h-[52px] rounded-md px-6' : 'min-h-11 rounded-full px-4',

@@ -25,7 +25,7 @@ export function DetailHeader({ title, onBack, actions }: DetailHeaderProps): Rea
       )}
     >
       {onBack !== undefined && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-      <View className="flex-1">
+      <View className="flex-1 py-1">
         {typeof title === 'string' ? (
           <AppText role="heading" variant="subtitle" numberOfLines={2}>
             {title}

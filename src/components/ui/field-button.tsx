@@ -27,7 +27,7 @@ export function FieldButton({ label, value, hasError = false, onPress }: FieldBu
           onPress(event);
         }}
         className={clsx(
-          'min-h-[52px] flex-row items-center gap-2.5 rounded-md border px-3.5 hover:bg-accent/5 active:bg-accent/10',
+          'min-h-[52px] flex-row items-center gap-2.5 rounded-md border px-3.5 py-2 hover:bg-accent/5 active:bg-accent/10',
           hasError ? 'border-danger' : 'border-outline',
         )}
       >

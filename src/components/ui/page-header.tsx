@@ -27,12 +27,12 @@ export function PageHeader({ icon, title, subtitle, onBack, actions }: PageHeade
         role="heading"
         variant={isWide ? wideTitleVariant : 'subtitle'}
         color={isWide ? 'heading' : 'foreground'}
-        numberOfLines={1}
+        numberOfLines={2}
       >
         {title}
       </AppText>
       {subtitle !== undefined && (
-        <AppText variant={isWide ? 'secondary' : 'caption'} color="foreground-muted" numberOfLines={1}>
+        <AppText variant={isWide ? 'secondary' : 'caption'} color="foreground-muted" numberOfLines={2}>
           {subtitle}
         </AppText>
       )}

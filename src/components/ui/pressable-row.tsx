@@ -23,6 +23,7 @@ export function PressableRow({
   return (
     <Pressable
       role="button"
+      aria-current={isSelected}
       className={clsx(
         LAYOUT_CLASS_NAME,
         'active:bg-accent/10',

@@ -16,7 +16,7 @@ export function ProfileHeader({ avatar, title, subtitle = '', children }: Profil
   return (
     <View className="items-center gap-1 pt-2">
       {avatar}
-      <AppText role="heading" variant="subtitle" className="pt-2 text-center">
+      <AppText role="heading" aria-level={2} variant="subtitle" className="pt-2 text-center">
         {title}
       </AppText>
       {subtitle !== '' && (

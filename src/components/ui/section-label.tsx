@@ -6,7 +6,7 @@ import { AppText } from './app-text';
 export function SectionLabel({ label }: { label: string }): ReactElement {
   return (
     <View className="px-4 pb-1.5 pt-4">
-      <AppText role="heading" variant="secondary" weight="semibold" color="foreground-muted">
+      <AppText role="heading" aria-level={2} variant="secondary" weight="semibold" color="foreground-muted">
         {label}
       </AppText>
     </View>

@@ -22,6 +22,8 @@ interface SidePanelProps {
   /** While true, the user is asked before they dismiss the panel. `useCloseSheet` closes it without asking. */
   hasUnsavedInput?: boolean;
   footer?: ReactNode;
+  /** Defined while the panel has a previous step. The header, Android's back button and Escape lead there. */
+  onBack?: () => void;
   /** Called after the closing animation. The parent then unmounts the panel. */
   onClosed: () => void;
   children: ReactNode;
@@ -32,6 +34,7 @@ export function SidePanel({
   title,
   hasUnsavedInput = false,
   footer,
+  onBack,
   onClosed,
   children,
 }: SidePanelProps): ReactElement {
@@ -65,13 +68,20 @@ export function SidePanel({
     <IconButton icon="close" iconColor="foreground-muted" label={t('common.close')} onPress={dismissPanel} />
   );
   return (
-    <SheetModal title={title} progress={progress} closeSheet={closeSheet} hasScrim onDismiss={dismissPanel}>
+    <SheetModal
+      title={title}
+      progress={progress}
+      closeSheet={closeSheet}
+      hasScrim
+      onDismiss={dismissPanel}
+      onBack={onBack}
+    >
       <Animated.View style={[frameStyle, slideStyle]}>
         {/* The modal covers the app's toasts, and iOS presents a second modal only from inside the first. */}
         <ToastProvider>
           <ConfirmProvider>
             <Screen>
-              <DetailHeader title={title} actions={closeButton} />
+              <DetailHeader title={title} onBack={onBack} actions={closeButton} />
               <View className="flex-1">{children}</View>
               {footer !== undefined && (
                 <View className="gap-2 border-t border-divider px-4 py-3">{footer}</View>

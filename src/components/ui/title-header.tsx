@@ -12,7 +12,14 @@ interface TitleHeaderProps {
 export function TitleHeader({ title, action }: TitleHeaderProps): ReactElement {
   return (
     <View className="min-h-16 flex-row items-center gap-3 px-4 py-2">
-      <AppText role="heading" variant="title" color="heading" numberOfLines={1} className="flex-1">
+      <AppText
+        role="heading"
+        variant="title"
+        color="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="flex-1"
+      >
         {title}
       </AppText>
       {action}

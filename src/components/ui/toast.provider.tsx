@@ -17,7 +17,8 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { type Tone, TONE_STYLES } from './tone.styles';
 
-const TOAST_DURATION_MS = 4000;
+const MIN_DURATION_MS = 4000;
+const DURATION_PER_CHARACTER_MS = 70;
 const HEADER_CLEARANCE_PX = 72;
 
 type ShowToast = (message: string, tone?: Tone) => void;
@@ -33,7 +34,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     if (toast === null) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const durationMs = Math.max(MIN_DURATION_MS, toast.message.length * DURATION_PER_CHARACTER_MS);
+    const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -41,7 +43,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={showToast}>
       {children}
       <View
-        className="pointer-events-none absolute left-4 right-4 items-center"
+        className="pointer-events-none absolute inset-x-4 items-center"
         style={{ top: insets.top + HEADER_CLEARANCE_PX }}
       >
         {toast !== null && (

@@ -5,6 +5,7 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +17,7 @@ import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 import type { TabName } from '../routes.types';
 import { getStackedPages, getTabs } from '../tabs.config';
 import type { TabDefinition } from '../tabs.types';
+import { DocumentTitle } from './document-title';
 import { NavigationRail } from './navigation-rail';
 
 /** A detail that was opened by its URL has no focused tab below it and selects the tab that lists it. */
@@ -38,6 +40,7 @@ interface PaneLayoutProps {
 
 /** Shows the stack alone on a phone, and as the detail pane beside the rail and a list when wide. */
 export function PaneLayout({ routes, children }: PaneLayoutProps): ReactElement {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useBreakpoint('medium');
   const navigation = useNavigation();
@@ -57,11 +60,16 @@ export function PaneLayout({ routes, children }: PaneLayoutProps): ReactElement 
       className="flex-1 flex-row bg-background"
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
+      {selectedTab !== undefined && <DocumentTitle tabName={selectedTab.name} />}
       {isWide && selectedTab !== undefined && (
         <NavigationRail tabs={tabs} selectedTab={selectedTab} onSelect={selectTab} />
       )}
       {isWide && selectedTab !== undefined && 'ListScreen' in selectedTab && (
-        <View className="w-list-narrow border-e border-divider large:w-list">
+        <View
+          role="region"
+          aria-label={t(`navigation.tabs.${selectedTab.name}`)}
+          className="w-list-narrow border-e border-divider large:w-list"
+        >
           <SelectedRouteContext value={routes[1]}>
             <selectedTab.ListScreen />
           </SelectedRouteContext>

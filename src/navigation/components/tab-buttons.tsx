@@ -25,12 +25,14 @@ export function TabButtons({ tabs, selectedTab, onSelect, direction }: TabButton
     <View role="tablist" className={direction === 'row' ? 'flex-row' : 'gap-1 self-stretch'}>
       {tabs.map((tab) => {
         const isSelected = tab === selectedTab;
+        const badgeId = `tab-badge-${tab.name}`;
         return (
           <Pressable
             key={tab.name}
             role="tab"
             aria-label={t(`navigation.tabs.${tab.name}`)}
             aria-selected={isSelected}
+            aria-describedby={badgeId}
             onPress={() => onSelect(tab.name)}
             className={clsx(
               'group items-center gap-0.5 rounded-md py-1.5 active:opacity-60',
@@ -49,17 +51,16 @@ export function TabButtons({ tabs, selectedTab, onSelect, direction }: TabButton
                 name={isSelected ? tab.selectedIcon : tab.icon}
                 color={isSelected ? 'accent' : 'foreground-muted'}
               />
-              {tab.Badge !== undefined && !isSelected && (
-                <View className="absolute -top-1 start-8">
-                  <tab.Badge />
-                </View>
-              )}
+              <View id={badgeId} className="absolute -top-1 start-8">
+                {tab.Badge !== undefined && !isSelected && <tab.Badge />}
+              </View>
             </View>
             <AppText
               variant="caption"
               weight={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'accent' : 'foreground-muted'}
-              numberOfLines={1}
+              numberOfLines={direction === 'row' ? 1 : 2}
+              className="px-0.5 text-center"
               maxFontSizeMultiplier={1.4}
             >
               {t(`navigation.tabs.${tab.name}`)}

@@ -46,8 +46,9 @@ export function BottomPanel({ progress, heading, onDismiss, children }: PanelPro
           className="shrink rounded-t-xl bg-background"
           style={{ paddingBottom: Math.max(insets.bottom, 8) }}
         >
+          {/* The heading takes the initial focus, so that no action is one key press away by accident. */}
           <GestureDetector gesture={dragGesture}>
-            <View collapsable={false}>
+            <View collapsable={false} tabIndex={-1} className="web:focus-visible:outline-none">
               <View className="my-2.5 h-1 w-9 self-center rounded-full bg-outline/40" />
               {heading}
             </View>

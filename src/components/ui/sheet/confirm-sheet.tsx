@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { AppText } from '../app-text';
 import { Button } from '../button';
@@ -40,7 +40,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <Sheet title={title} onClosed={() => onAnswer(false)}>
-      <View className="gap-2 px-4 pb-2">
+      <ScrollView bounces={false} contentContainerClassName="gap-2 px-4 pb-2">
         <AppText color="foreground-muted" className="pb-3">
           {message}
         </AppText>
@@ -50,7 +50,7 @@ export function ConfirmSheet({
           onPress={() => onAnswer(true)}
         />
         <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={() => onAnswer(false)} />
-      </View>
+      </ScrollView>
     </Sheet>
   );
 }

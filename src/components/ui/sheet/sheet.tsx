@@ -33,7 +33,7 @@ export function Sheet({
   const isPopover = isWide && anchor !== undefined;
 
   const heading = !isTitleHidden && (
-    <AppText role="heading" variant="subtitle" className="px-4 pb-2 pt-2">
+    <AppText role="heading" aria-level={2} variant="subtitle" className="px-4 pb-2 pt-2">
       {title}
     </AppText>
   );

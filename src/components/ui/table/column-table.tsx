@@ -66,13 +66,18 @@ export function ColumnTable<Item>({
         <View role="row" className={clsx(ROW_CLASS_NAME, 'min-h-12 border-b border-divider bg-surface')}>
           {columns.map(({ title, className }) => (
             <View key={title} role="columnheader" className={className}>
-              <AppText variant="secondary" weight="semibold" color="foreground-muted" numberOfLines={1}>
+              <AppText variant="secondary" weight="semibold" color="foreground-muted" numberOfLines={2}>
                 {title}
               </AppText>
             </View>
           ))}
         </View>
-        <ScrollView key={pageIndex} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          key={pageIndex}
+          role="rowgroup"
+          tabIndex={onPressItem === undefined ? 0 : undefined}
+          keyboardShouldPersistTaps="handled"
+        >
           {pageItems.map(renderRow)}
         </ScrollView>
       </View>

@@ -20,6 +20,7 @@ export function RowList<Item>({
   if (items.length === 0) return fallback;
   return (
     <VirtualList
+      tabIndex={onPressItem === undefined ? 0 : undefined}
       data={items}
       extraData={renderListRow}
       keyExtractor={getKey}

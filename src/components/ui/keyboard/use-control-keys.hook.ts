@@ -1,0 +1,2 @@
+/** A phone's system operates controls from an external keyboard itself. */
+export function useControlKeys(): void {}
