@@ -41,6 +41,7 @@ export const STATUS_BY_ERROR_CODE = {
   conference_full: 409,
   call_not_ringing: 409,
   exchange_unreachable: 409,
+  phone_limit_reached: 409,
   plugin_disabled: 409,
   plugin_not_connected: 409,
   payload_too_large: 413,
