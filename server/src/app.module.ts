@@ -9,10 +9,11 @@ import { CoreModule, type Dependencies } from './core.module.js';
 import { DevicesModule } from './devices/devices.module.js';
 import { HttpExceptionFilter } from './errors/http-exception.filter.js';
 import { createValidationPipe } from './errors/validation.pipe.js';
-import { HealthController } from './health/health.controller.js';
+import { HealthModule } from './health/health.module.js';
 import { MapsModule } from './maps/maps.module.js';
 import { MeetingsModule } from './meetings/meetings.module.js';
 import { MessagingModule } from './messaging.module.js';
+import { MetricsModule } from './metrics/metrics.module.js';
 import { OrganisationModule } from './organisation/organisation.module.js';
 import { PasswordsModule } from './passwords/passwords.module.js';
 import { PluginsModule } from './plugins/plugins.module.js';
@@ -41,8 +42,9 @@ import { UsersModule } from './users/users.module.js';
     PushModule,
     MapsModule,
     ServiceStatusModule,
+    HealthModule,
+    MetricsModule,
   ],
-  controllers: [HealthController],
   providers: [
     { provide: APP_FILTER, useClass: HttpExceptionFilter },
     { provide: APP_PIPE, useFactory: createValidationPipe },

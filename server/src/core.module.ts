@@ -7,6 +7,7 @@ import { JobQueue } from './jobs/job-queue.js';
 import { KeyStore } from './keys/key-store.js';
 import { KeysRepository } from './keys/keys.repository.js';
 import { Mailer } from './mail/mailer.js';
+import { Metrics } from './metrics/metrics.js';
 import { NodeBus } from './realtime/node-bus.js';
 import { RealtimePublisher } from './realtime/realtime.publisher.js';
 import { RealtimeServer } from './realtime/realtime.server.js';
@@ -23,6 +24,7 @@ const SHARED_PROVIDERS = [
   Database,
   JobQueue,
   KeyStore,
+  Metrics,
   NodeBus,
   RealtimePublisher,
   RealtimeServer,

@@ -1,11 +1,12 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { Clock } from '../common/clock.js';
 import { SessionsService } from '../devices/sessions.service.js';
 import { ApiError } from '../errors/api-error.js';
 import type { RealtimeSocket } from '../realtime/realtime.server.js';
+import { MAX_EVENTS_PER_WINDOW, MAX_REQUESTS_PER_WINDOW, RateLimiter } from '../throttle/rate-limiter.js';
 import { ACCESS_RULE_KEY, type AccessRule, type AuthenticatedRequest } from './access.decorators.js';
 import type { Caller } from './caller.js';
-import { SocketRateLimiter } from './socket-rate-limiter.js';
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 const READ_METHODS = ['GET', 'HEAD'];
@@ -27,11 +28,17 @@ export function authorizeCaller({ roles }: Caller, rule: AccessRule | undefined,
 /** Guards every route and socket event. A handler without an `Allow…` decorator is denied. */
 @Injectable()
 export class AccessGuard implements CanActivate {
+  private readonly eventLimiter: RateLimiter;
+  private readonly requestLimiter: RateLimiter;
+
   constructor(
-    private readonly rateLimiter: SocketRateLimiter,
+    clock: Clock,
     private readonly reflector: Reflector,
     private readonly sessionsService: SessionsService,
-  ) {}
+  ) {
+    this.eventLimiter = new RateLimiter(clock, MAX_EVENTS_PER_WINDOW);
+    this.requestLimiter = new RateLimiter(clock, MAX_REQUESTS_PER_WINDOW);
+  }
 
   canActivate(context: ExecutionContext): true | Promise<true> {
     const rule = this.reflector.getAllAndOverride<AccessRule | undefined>(ACCESS_RULE_KEY, [
@@ -45,7 +52,7 @@ export class AccessGuard implements CanActivate {
 
   /** Runs for every message, so it is synchronous and uses only memory. Every event counts as a write. */
   private authorizeEvent({ data: { caller } }: RealtimeSocket, rule: AccessRule | undefined): true {
-    this.rateLimiter.consumeEvent(caller.userId);
+    this.eventLimiter.consumeOperation(caller.userId);
     authorizeCaller(caller, rule, true);
     return true;
   }
@@ -54,6 +61,7 @@ export class AccessGuard implements CanActivate {
     if (rule !== 'public') {
       const accessToken = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
       request.caller = await this.sessionsService.authenticateToken(accessToken);
+      this.requestLimiter.consumeOperation(request.caller.userId);
       const isWrite =
         !READ_METHODS.includes(request.method) && !request.path.startsWith(OWN_ACCOUNT_PATH_PREFIX);
       authorizeCaller(request.caller, rule, isWrite);

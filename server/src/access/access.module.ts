@@ -2,10 +2,9 @@ import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { DevicesModule } from '../devices/devices.module.js';
 import { AccessGuard } from './access.guard.js';
-import { SocketRateLimiter } from './socket-rate-limiter.js';
 
 @Module({
   imports: [DevicesModule],
-  providers: [SocketRateLimiter, { provide: APP_GUARD, useClass: AccessGuard }],
+  providers: [{ provide: APP_GUARD, useClass: AccessGuard }],
 })
 export class AccessModule {}

@@ -14,6 +14,7 @@ import {
 } from '../conversation-store/stored-message.js';
 import { Database } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
+import { Metrics } from '../metrics/metrics.js';
 import type { Message, SendMessagePayload } from './messages.schemas.js';
 
 interface SendRequest extends SendMessagePayload {
@@ -116,13 +117,18 @@ function applyRequest(
 
 @Injectable()
 export class MessageSendService {
-  private readonly queue = new BatchQueue<SendRequest, Message>((requests) => this.commitBatch(requests));
+  private readonly queue = new BatchQueue<SendRequest, Message>(async (requests) => {
+    const results = await this.commitBatch(requests);
+    this.metrics.messageSends.inc(requests.length);
+    return results;
+  });
 
   constructor(
     private readonly database: Database,
     private readonly writer: ConversationWriter,
     private readonly messages: MessagesRepository,
     private readonly attachmentsRepository: AttachmentsRepository,
+    private readonly metrics: Metrics,
   ) {}
 
   /** Resolves after the commit. A repeated `clientId` returns the stored message and changes nothing. */

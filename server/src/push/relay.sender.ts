@@ -89,7 +89,7 @@ export class RelaySender implements PushSender {
       body: JSON.stringify({ notifications }),
     });
     if (!response.ok) {
-      throw new Error(`push relay replied with status ${response.status}: ${await response.text()}`);
+      throw new Error(`push relay replied with status ${response.status}`);
     }
     return relayResponseSchema.parse(await response.json());
   }

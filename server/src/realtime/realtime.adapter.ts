@@ -5,7 +5,9 @@ import type { Server as HttpServer } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Server, Socket } from 'socket.io';
 import { SECOND_MS } from '../common/clock.js';
+import { Config } from '../config/config.js';
 import { ApiError } from '../errors/api-error.js';
+import { isUpgradeAllowed } from '../http/connection-policy.js';
 import { RealtimeServer } from './realtime.server.js';
 
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
@@ -42,7 +44,10 @@ export class RealtimeAdapter extends IoAdapter {
   override createIOServer(): Server {
     const server = this.app.get(RealtimeServer);
     server.on('connection', rejectUnknownEvents);
-    return server.attach(this.app.getHttpServer());
+    const config = this.app.get(Config);
+    return server.attach(this.app.getHttpServer(), {
+      allowRequest: (request, callback) => callback(null, isUpgradeAllowed(request, config)),
+    });
   }
 
   /**

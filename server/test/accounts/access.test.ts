@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { authorizeCaller } from '../../src/access/access.guard.js';
-import { MAX_EVENTS_PER_WINDOW, RATE_WINDOW_MS } from '../../src/access/socket-rate-limiter.js';
 import { SessionsService } from '../../src/devices/sessions.service.js';
 import { createOpenApiDocument } from '../../src/openapi/openapi-document.js';
 import { clientEventsSchema } from '../../src/realtime/realtime-events.schemas.js';
+import { MAX_EVENTS_PER_WINDOW, RATE_WINDOW_MS } from '../../src/throttle/rate-limiter.js';
 import type { HttpMethod, RestClient, TestMember } from '../support/test-member.js';
 import { useTestServer } from '../support/test-server.js';
 
 const PUBLIC_PATHS = [
   '/health',
+  '/health/live',
   '/org',
   '/auth/login',
   '/auth/resend',

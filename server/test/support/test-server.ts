@@ -31,6 +31,7 @@ const TEST_CONFIG: Partial<Config> = {
   tlsProxyAddresses: [],
   allowedOrigins: [],
   webDirectory: null,
+  metricsAddress: null,
 };
 
 Logger.overrideLogger(['error', 'fatal']);
