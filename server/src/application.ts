@@ -8,9 +8,11 @@ import { AppModule } from './app.module.js';
 import type { Dependencies } from './core.module.js';
 import { migrateDatabase } from './database/migrate.js';
 import { OperatorError, rethrowListenError } from './errors/operator-error.js';
+import { ShutdownService } from './health/shutdown.service.js';
 import { configureHttp } from './http/configure-http.js';
 import { JobQueue } from './jobs/job-queue.js';
 import { SmtpMailer } from './mail/smtp-mailer.js';
+import { MetricsServer } from './metrics/metrics.server.js';
 import { RealtimeAdapter } from './realtime/realtime.adapter.js';
 
 export function createProductionDependencies(): Dependencies {
@@ -45,6 +47,7 @@ export async function createApplication(dependencies: Dependencies): Promise<Nes
   );
   configureHttp(app, config);
   app.useWebSocketAdapter(new RealtimeAdapter(app));
+  app.get(ShutdownService).trackConnections(app.getHttpServer());
   return app;
 }
 
@@ -54,6 +57,7 @@ export async function startApplication(app: NestExpressApplication): Promise<voi
   try {
     await (listenHost === null ? app.listen(port) : app.listen(port, listenHost));
     await app.get(JobQueue).startWorkers();
+    await app.get(MetricsServer).startListening();
   } catch (error) {
     await app.close();
     rethrowListenError(error, port);
@@ -64,10 +68,11 @@ export async function startApplication(app: NestExpressApplication): Promise<voi
 export async function runWithServices(
   dependencies: Dependencies,
   callback: (app: INestApplicationContext) => Promise<void>,
+  rootModule: Pick<typeof AppModule, 'register'> = AppModule,
 ): Promise<void> {
   await migrateDatabase(dependencies.config.databaseUrl);
   const app = await NestFactory.createApplicationContext(
-    AppModule.register(() => dependencies),
+    rootModule.register(() => dependencies),
     { abortOnError: false },
   );
   try {

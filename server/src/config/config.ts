@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { SECOND_MS } from '../common/clock.js';
 import { describeMissingValue } from '../common/common.schemas.js';
 import { isLoopbackHost } from '../common/network.js';
 import { OperatorError } from '../errors/operator-error.js';
@@ -38,6 +39,11 @@ export abstract class Config {
   /** Empty while Web Push is off. */
   abstract readonly webPushHosts: string[];
   abstract readonly mapTilesDirectory: string;
+  abstract readonly logLevel: Environment['LOG_LEVEL'];
+  /** Null while metrics are not served. */
+  abstract readonly metricsAddress: { host: string; port: number } | null;
+  abstract readonly shutdownDelayMs: number;
+  abstract readonly shutdownTimeoutMs: number;
 }
 
 function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
@@ -80,6 +86,13 @@ function getJanusSettings({ JANUS_URL, JANUS_API_SECRET }: Environment): Config[
     throw new OperatorError('JANUS_URL and JANUS_API_SECRET must be set together.');
   }
   return null;
+}
+
+function getMetricsAddress({ METRICS_HOST, METRICS_PORT, PORT }: Environment): Config['metricsAddress'] {
+  if (METRICS_PORT === PORT) {
+    throw new OperatorError(`METRICS_PORT ${METRICS_PORT} must differ from PORT: metrics are not public.`);
+  }
+  return METRICS_PORT === undefined ? null : { host: METRICS_HOST, port: METRICS_PORT };
 }
 
 /** Without TLS the server is reachable from its own host only. */
@@ -137,5 +150,9 @@ export function loadConfig(variables: NodeJS.ProcessEnv): Config {
     appIdentifier: environment.APP_IDENTIFIER,
     webPushHosts: environment.WEB_PUSH_HOSTS,
     mapTilesDirectory: resolve(environment.MAP_TILES_DIRECTORY ?? DEFAULT_MAP_TILES_DIRECTORY),
+    logLevel: environment.LOG_LEVEL,
+    metricsAddress: getMetricsAddress(environment),
+    shutdownDelayMs: environment.SHUTDOWN_DELAY_SECONDS * SECOND_MS,
+    shutdownTimeoutMs: environment.SHUTDOWN_TIMEOUT_SECONDS * SECOND_MS,
   };
 }

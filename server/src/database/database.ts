@@ -1,6 +1,7 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { TypeOverrides, types, type Pool, type PoolClient, type QueryResultRow } from 'pg';
 import { Config } from '../config/config.js';
+import { Metrics } from '../metrics/metrics.js';
 import { DatabaseConnectionError, isDatabaseUnavailable } from './database-errors.js';
 import { createPool } from './pool.js';
 
@@ -37,6 +38,7 @@ export interface Transaction extends Queryable {
 
 class Connection extends Queryable implements Transaction {
   readonly commitCallbacks: (() => void)[] = [];
+  statementCount = 0;
 
   constructor(private readonly client: PoolClient) {
     super();
@@ -44,6 +46,7 @@ class Connection extends Queryable implements Transaction {
 
   async query<Row extends QueryResultRow>(statement: Statement, values?: unknown[]): Promise<Row[]> {
     const query = typeof statement === 'string' ? { text: statement, values } : { values, ...statement };
+    this.statementCount += 1;
     const { rows } = await this.client.query<Row>(query);
     return rows;
   }
@@ -57,7 +60,10 @@ class Connection extends Queryable implements Transaction {
 export class Database extends Queryable implements OnApplicationShutdown {
   private readonly pool: Pool;
 
-  constructor(config: Config) {
+  constructor(
+    config: Config,
+    private readonly metrics: Metrics,
+  ) {
     super();
     // Counters and row counts stay far below Number.MAX_SAFE_INTEGER.
     const typeParsers = new TypeOverrides();
@@ -102,6 +108,10 @@ export class Database extends Queryable implements OnApplicationShutdown {
     return this.useTransaction('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', callback);
   }
 
+  getPoolState(): Pick<Pool, 'totalCount' | 'idleCount' | 'waitingCount'> {
+    return this.pool;
+  }
+
   async checkConnection(): Promise<void> {
     await this.query('SELECT 1');
   }
@@ -142,8 +152,9 @@ export class Database extends Queryable implements OnApplicationShutdown {
       connectionError = new DatabaseConnectionError(error);
     };
     client.on('error', recordConnectionError);
+    const connection = new Connection(client);
     try {
-      return await callback(new Connection(client));
+      return await callback(connection);
     } catch (error) {
       if (isDatabaseUnavailable(error)) {
         recordConnectionError(error);
@@ -152,6 +163,7 @@ export class Database extends Queryable implements OnApplicationShutdown {
     } finally {
       client.off('error', recordConnectionError);
       client.release(connectionError);
+      this.metrics.statements.inc(connection.statementCount);
     }
   }
 }

@@ -1,12 +1,13 @@
 import { Catch, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
-import type { Response } from 'express';
+import type { ObservedResponse } from '../http/request-observer.js';
 import { toApiError } from './to-api-error.js';
 
 @Catch()
 export class HttpExceptionFilter implements ExceptionFilter {
   catch(exception: unknown, host: ArgumentsHost): void {
-    const error = toApiError(exception);
-    const response = host.switchToHttp().getResponse<Response>();
+    const response = host.switchToHttp().getResponse<ObservedResponse>();
+    const error = toApiError(exception, response.locals.requestId);
+    response.locals.errorCode = error.code;
     if (response.headersSent) {
       response.destroy();
       return;

@@ -3,10 +3,10 @@ export class OperatorError extends Error {
   override readonly name = 'OperatorError';
 }
 
-export function rethrowListenError(error: unknown, port: number): never {
+export function rethrowListenError(error: unknown, port: number, settingName = 'PORT'): never {
   if (error instanceof Error && 'code' in error && error.code === 'EADDRINUSE') {
     throw new OperatorError(
-      `Port ${port} is in use: stop the program that listens on it, or set PORT to another.`,
+      `Port ${port} is in use: stop the program that listens on it, or set ${settingName} to another.`,
     );
   }
   throw error;

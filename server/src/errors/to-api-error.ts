@@ -1,5 +1,6 @@
 import { HttpException, Logger } from '@nestjs/common';
 import { isDatabaseUnavailable } from '../database/database-errors.js';
+import { describeError } from '../logging/describe-error.js';
 import { ApiError } from './api-error.js';
 import { STATUS_BY_ERROR_CODE } from './errors.schemas.js';
 
@@ -27,18 +28,18 @@ function toClientError(error: Error): ApiError | null {
 }
 
 /** Maps any thrown value to the error that the client receives. Unexpected errors are logged, not sent. */
-export function toApiError(error: unknown): ApiError {
+export function toApiError(error: unknown, requestId?: string): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
   if (isDatabaseUnavailable(error)) {
-    logger.warn(`database is unavailable: ${String(error)}`);
+    logger.warn(`database is unavailable: ${describeError(error)}`, { requestId });
     return new ApiError('service_unavailable', 'database is unavailable');
   }
   const clientError = error instanceof Error ? toClientError(error) : null;
   if (clientError) {
     return clientError;
   }
-  logger.error(error instanceof Error ? error.stack : error);
+  logger.error(error, { requestId });
   return new ApiError('internal_error', 'internal server error');
 }

@@ -2,14 +2,22 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import { FILES_PATH } from '../attachments/attachment-links.service.js';
-import { HOUR_MS } from '../common/clock.js';
+import { HOUR_MS, SECOND_MS } from '../common/clock.js';
 import type { Config } from '../config/config.js';
+import { ApiError } from '../errors/api-error.js';
+import { Metrics } from '../metrics/metrics.js';
+import { isBypassingProxy } from './connection-policy.js';
+import { createRequestObserver } from './request-observer.js';
 import { createWebAppRouter } from './web-app.router.js';
 
 export const MAX_BODY_SIZE_BYTES = 256 * 1024;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 /** Enough for a 200 MB video at 0.5 Mbit/s. Node's default is five minutes. */
 const REQUEST_TIMEOUT_MS = HOUR_MS;
+/** Longer than the 60 s of common proxies, which answer 502 when a connection closes as they reuse it. */
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+/** Probes reach a node directly. */
+const PROBE_PATHS = ['/health', '/health/live'];
 
 function createSecurityHeaders(publicUrl: string): RequestHandler {
   return helmet({
@@ -17,7 +25,7 @@ function createSecurityHeaders(publicUrl: string): RequestHandler {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        baseUri: ["'self'"],
+        baseUri: ["'none'"],
         connectSrc: ["'self'", 'blob:', publicUrl, publicUrl.replace(/^http/, 'ws')],
         formAction: ["'self'"],
         frameAncestors: ["'none'"],
@@ -36,6 +44,15 @@ function createSecurityHeaders(publicUrl: string): RequestHandler {
   });
 }
 
+function createProxyCheck(config: Config): RequestHandler {
+  return (request, _response, next) => {
+    if (isBypassingProxy(request, config) && !PROBE_PATHS.includes(request.path)) {
+      throw new ApiError('forbidden', `peer ${String(request.ip)} is not in TLS_PROXY_ADDRESSES`);
+    }
+    next();
+  };
+}
+
 const preventCaching: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
   next();
@@ -51,7 +68,10 @@ export function configureHttp(app: NestExpressApplication, config: Config): void
   app.set('trust proxy', config.tlsProxyAddresses);
   app.set('etag', false);
   app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  app.use(createRequestObserver(app.get(Metrics)));
   app.use(createSecurityHeaders(config.publicUrl));
+  app.use(createProxyCheck(config));
   app.enableCors({ origin: [config.publicUrl, ...config.allowedOrigins], maxAge: PREFLIGHT_MAX_AGE_SECONDS });
   if (config.webDirectory !== null) {
     app.use(createWebAppRouter(config.webDirectory));

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { Router, static as serveStatic } from 'express';
 import { extname, join } from 'node:path';
 
@@ -10,6 +11,7 @@ const IMMUTABLE_DIRECTORIES = ['_expo/static', 'assets'];
 export function createWebAppRouter(webDirectory: string): Router {
   const router = Router();
   router.get('/', (_request, response) => response.redirect(`${WEB_APP_PATH}/`));
+  router.use(WEB_APP_PATH, compression());
   for (const directory of IMMUTABLE_DIRECTORIES) {
     router.use(
       `${WEB_APP_PATH}/${directory}`,
