@@ -18,9 +18,10 @@ async function runMaintenanceStatement(statement: string) {
   await client.query(statement).finally(() => client.end());
 }
 
-export async function createTemporaryDatabase() {
+/** `templateName` is the database to copy, which must have no connections. */
+export async function createTemporaryDatabase(templateName = 'template0') {
   const name = `sotto_e2e_${randomUUID().replaceAll('-', '')}`;
-  await runMaintenanceStatement(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  await runMaintenanceStatement(`CREATE DATABASE ${name} TEMPLATE ${templateName} ENCODING 'UTF8'`);
   return {
     url: getDatabaseUrl(name),
     drop: () => runMaintenanceStatement(`DROP DATABASE ${name} WITH (FORCE)`),
