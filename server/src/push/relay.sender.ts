@@ -2,6 +2,7 @@ import { Injectable, Logger } from '@nestjs/common';
 import { z } from 'zod';
 import { Clock, SECOND_MS } from '../common/clock.js';
 import { Config } from '../config/config.js';
+import { getPushCategory } from './push-category.js';
 import {
   createEndpointError,
   postToPushService,
@@ -35,7 +36,7 @@ function getAndroidFields({ message, timeToLiveSeconds }: PushRequest): object {
       message: message.body,
       tag: message.tag,
       channelId: message.channel,
-      categoryId: message.notification.kind,
+      categoryId: getPushCategory(message.notification),
       body: JSON.stringify(message.notification),
     },
   };
@@ -104,7 +105,7 @@ export class RelaySender implements PushSender {
       collapse_id: message.tag,
       title: message.title,
       message: message.body,
-      category: message.notification.kind,
+      category: getPushCategory(message.notification),
       sound: message.channel === 'silent' ? undefined : 'default',
       // expo-notifications reads a remote notification's data from the key `body`.
       data: { body: message.notification },
