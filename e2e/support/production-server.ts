@@ -20,9 +20,10 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 export class ProductionServer {
   readonly mailbox = new Mailbox();
   url = '';
+  environment = process.env;
 
   private readonly teardowns: (() => Promise<unknown>)[] = [];
-  private environment = process.env;
+  private readonly processStops: (() => Promise<unknown>)[] = [];
 
   /** `settings` are environment variables besides the required ones. */
   constructor(private readonly settings: Record<string, string>) {}
@@ -43,17 +44,23 @@ export class ProductionServer {
   }
 
   async stop() {
+    await this.stopProcesses();
     for (const teardown of this.teardowns.reverse()) await teardown();
   }
 
-  private async startProcess(url: string) {
+  /** Stops every node and keeps the database, the storage and the mailbox. */
+  async stopProcesses() {
+    await Promise.all(this.processStops.splice(0).map((stopProcess) => stopProcess()));
+  }
+
+  async startProcess(url: string) {
     const serverProcess = spawn(process.execPath, ['dist/main.js'], {
       cwd: SERVER_DIRECTORY,
       env: { ...this.environment, PORT: new URL(url).port, PUBLIC_URL: url },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     const exit = once(serverProcess, 'exit');
-    this.teardowns.push(() => {
+    this.processStops.push(() => {
       serverProcess.kill();
       return exit;
     });
