@@ -14,14 +14,12 @@ const FIND_MEMBERS = {
 const FIND_LOWEST_WATERMARKS = {
   name: 'find_lowest_watermarks',
   text: `SELECT ${MEMBER_COLUMNS}
-    FROM (
-      SELECT *,
-        row_number() OVER (PARTITION BY conversation_id ORDER BY is_active DESC, last_delivered_sequence)
-          AS delivered_rank,
-        row_number() OVER (PARTITION BY conversation_id ORDER BY is_active DESC, last_read_sequence) AS read_rank
-      FROM conversation_members WHERE conversation_id = ANY ($1)
-    ) ranked
-    WHERE delivered_rank <= 2 OR read_rank <= 2`,
+    FROM (SELECT DISTINCT unnest($1::uuid[]) AS id) input, LATERAL (
+      WITH members AS (SELECT * FROM conversation_members WHERE conversation_id = input.id)
+      (SELECT * FROM members ORDER BY is_active DESC, last_delivered_sequence LIMIT 2)
+      UNION
+      (SELECT * FROM members ORDER BY is_active DESC, last_read_sequence LIMIT 2)
+    ) lowest`,
 };
 
 @Injectable()
