@@ -72,8 +72,9 @@ export class Database extends Queryable implements OnApplicationShutdown {
       connectionString: config.databaseUrl,
       max: config.databasePoolSize,
       types: typeParsers,
-      // JIT compilation takes longer than any of these statements runs.
-      options: '-c jit=off',
+      // JIT compilation takes longer than any of these statements runs. The default random_page_cost assumes
+      // a spinning disk, and makes PostgreSQL scan a whole table instead of looking up a few hundred rows.
+      options: '-c jit=off -c random_page_cost=1.1',
     });
   }
 
