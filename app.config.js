@@ -1,4 +1,5 @@
 const { version } = require('./package.json');
+const { readNativeLocales } = require('./scripts/read-native-locales');
 
 const BRAND_COLOR = '#00338D';
 // Each organisation signs and distributes its own build, under its own identifier.
@@ -7,7 +8,12 @@ const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.sotto.messenger';
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
 // Android apps ignore the certificate authorities that users or device management install.
 const SERVER_CA_FILE = process.env.SERVER_CA_FILE;
-const FACE_ID_PERMISSION = 'Sotto uses Face ID to unlock the app.';
+// An iOS development build needs it, because iOS has one Info.plist for debug and release builds.
+const ALLOWS_LOCAL_HTTP = process.env.ALLOW_LOCAL_HTTP === 'true';
+// Each upload to a store or to device management needs a higher one.
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
+
+const locales = readNativeLocales();
 
 /** Returns the configuration for the Expo project in `projectRoot`: the repository, or dev/. */
 module.exports = ({ projectRoot }) => {
@@ -21,18 +27,22 @@ module.exports = ({ projectRoot }) => {
     platforms: ['ios', 'android', 'web'],
     icon: getAssetPath('icon.png'),
     userInterfaceStyle: 'automatic',
+    locales,
     ios: {
       bundleIdentifier: APP_IDENTIFIER,
+      buildNumber: BUILD_NUMBER,
       supportsTablet: true,
       infoPlist: {
-        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
-        NSLocalNetworkUsageDescription: 'Sotto connects to your organisation’s server.',
-        NSPhotoLibraryAddUsageDescription: 'Sotto adds the photos and videos that you choose to save.',
+        // The plugins keep a permission prompt that is already set.
+        ...locales.en.ios,
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: ALLOWS_LOCAL_HTTP },
         RCTAsyncStorageExcludeFromBackup: true,
       },
     },
     android: {
       package: APP_IDENTIFIER,
+      versionCode: Number(BUILD_NUMBER),
       allowBackup: false,
       // Only the push relay needs it.
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
@@ -56,16 +66,17 @@ module.exports = ({ projectRoot }) => {
     plugins: [
       ...(SERVER_CA_FILE ? [[require.resolve('./config-plugins/with-server-ca'), SERVER_CA_FILE]] : []),
       [
-        'expo-audio',
+        'expo-build-properties',
         {
-          microphonePermission: 'Sotto uses the microphone for calls, voice messages and videos.',
-          enableBackgroundPlayback: false,
+          android: { usesCleartextTraffic: false },
+          // Without it, an app that is built with Xcode 27 crashes at launch.
+          ios: { enableSceneSupport: true },
         },
       ],
+      ['expo-audio', { enableBackgroundPlayback: false }],
       [
         'expo-location',
         {
-          locationWhenInUsePermission: 'Sotto uses your position when you share a location.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
           motionUsagePermission: false,
@@ -74,20 +85,14 @@ module.exports = ({ projectRoot }) => {
       ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
       '@config-plugins/react-native-webrtc',
       ['expo-asset', { assets: [getAssetPath('sounds')] }],
-      require.resolve('./scripts/with-background-calls'),
-      [
-        'expo-image-picker',
-        {
-          cameraPermission:
-            'Sotto uses the camera for video calls and for the photos and videos that you send.',
-          photosPermission: 'Sotto reads the photos and videos that you choose to send.',
-        },
-      ],
+      require.resolve('./config-plugins/with-background-calls'),
+      'expo-image-picker',
       ['expo-dev-client', { addGeneratedScheme: false }],
-      ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
-      ['expo-localization', { supportedLocales: ['de', 'en'] }],
+      'expo-local-authentication',
+      // The layout direction follows the language that is chosen in the app, not the phone's.
+      ['expo-localization', { supportedLocales: Object.keys(locales), supportsRTL: false }],
       ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: BRAND_COLOR }],
-      ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
+      'expo-secure-store',
       [
         'expo-splash-screen',
         { image: getAssetPath('adaptive-icon.png'), imageWidth: 240, backgroundColor: BRAND_COLOR },
