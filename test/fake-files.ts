@@ -1,5 +1,6 @@
 import { NetworkError } from '@/infrastructure/api/api.errors';
 import type {
+  DownloadOutcome,
   FilePicker,
   FileStore,
   LocalFile,
@@ -32,7 +33,9 @@ export function createFakeFileStore() {
     readBytes: jest.fn(async (_uri: string): Promise<Uint8Array> => new Uint8Array()),
     releaseFile: jest.fn(),
     uploadFile: jest.fn(async (_uri: string, _url: string, _options: TransferOptions) => {}),
-    saveDownload: jest.fn(async (..._parameters: Parameters<FileStore['saveDownload']>) => {}),
+    saveDownload: jest.fn(
+      async (..._parameters: Parameters<FileStore['saveDownload']>): Promise<DownloadOutcome> => 'saved',
+    ),
     deleteFiles: jest.fn(async ({ keepsPendingFiles }: { keepsPendingFiles: boolean }) => {
       if (!keepsPendingFiles) urisByKey.clear();
     }),

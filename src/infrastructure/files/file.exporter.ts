@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { getLocalFileName } from './file-format.utils';
-import type { Download } from './files.types';
+import type { Download, DownloadOutcome } from './files.types';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
@@ -25,20 +25,30 @@ async function copyWithUnusedName(file: File, directory: Directory): Promise<voi
   }
 }
 
-async function saveToPickedDirectory(file: File): Promise<void> {
+async function saveToPickedDirectory(file: File): Promise<DownloadOutcome> {
   try {
     await copyWithUnusedName(file, await Directory.pickDirectoryAsync());
+    return 'saved';
   } catch (error) {
     rethrowUnlessCode(error, 'ERR_PICKER_CANCELLED');
+    return 'dismissed';
   }
 }
 
-/** Passes a downloaded file to the phone's share sheet, a viewer app or a directory of the user's choice. */
-export async function exportFile(file: File, { action, mime }: Download): Promise<void> {
-  const shareFile = (): Promise<void> => shareAsync(file.uri, { mimeType: mime });
-  if (Platform.OS === 'ios' || action === 'share') return shareFile();
-  if (action === 'save') return saveToPickedDirectory(file);
+function shareFile(file: File, mime: string): Promise<void> {
+  return shareAsync(file.uri, { mimeType: mime });
+}
+
+async function openInViewer(file: File, mime: string): Promise<void> {
   const intent = { data: file.contentUri, type: mime, flags: FLAG_GRANT_READ_URI_PERMISSION };
   // The intent fails when no installed app can show the type.
-  await startActivityAsync('android.intent.action.VIEW', intent).catch(shareFile);
+  await startActivityAsync('android.intent.action.VIEW', intent).catch(() => shareFile(file, mime));
+}
+
+/** Passes a downloaded file to the phone's share sheet, a viewer app or a directory of the user's choice. */
+export async function exportFile(file: File, { action, mime }: Download): Promise<DownloadOutcome> {
+  if (Platform.OS === 'android' && action === 'save') return saveToPickedDirectory(file);
+  if (Platform.OS === 'android' && action === 'open') await openInViewer(file, mime);
+  else await shareFile(file, mime);
+  return 'saved';
 }

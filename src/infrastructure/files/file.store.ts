@@ -74,13 +74,14 @@ export const fileStore: FileStore = {
     const file = new File(directory, getLocalFileName(download.fileName));
     try {
       await downloadFile(download.url, file, options).catch(rethrowTransferError);
-      await exportFile(file, download);
+      const outcome = await exportFile(file, download);
+      deleteIfPresent(lastDownloadDirectory);
+      lastDownloadDirectory = directory;
+      return outcome;
     } catch (error) {
       deleteIfPresent(directory);
       throw error;
     }
-    deleteIfPresent(lastDownloadDirectory);
-    lastDownloadDirectory = directory;
   },
 
   deleteTemporaryFiles: () => deleteCacheEntries((name) => TEMPORARY_DIRECTORY_NAMES.includes(name)),

@@ -57,6 +57,7 @@ export const fileStore: FileStore = {
   async saveDownload({ url, fileName }) {
     // `download` applies to the same origin only; without `target`, a photo elsewhere would replace the app.
     Object.assign(document.createElement('a'), { href: url, download: fileName, target: '_blank' }).click();
+    return 'saved';
   },
 
   /** The server forbids caching, so the browser holds no other file. */

@@ -32,6 +32,9 @@ export interface Download extends Pick<LocalFile, 'fileName' | 'mime'> {
   action: 'open' | 'save' | 'share';
 }
 
+/** `dismissed` means that the user closed Android's directory picker. A share sheet reports no outcome. */
+export type DownloadOutcome = 'saved' | 'dismissed';
+
 /** The files of unsent messages, by key. */
 export interface PendingFileStore {
   /** False in a browser, where a file lasts as long as its tab. */
@@ -50,7 +53,7 @@ export interface FileStore {
   releaseFile(uri: string): void;
   /** Rejects with ApiError or NetworkError. */
   uploadFile(uri: string, url: string, options: TransferOptions): Promise<void>;
-  saveDownload(download: Download, options: TransferOptions): Promise<void>;
+  saveDownload(download: Download, options: TransferOptions): Promise<DownloadOutcome>;
   /** Deletes the picked, captured and downloaded files of earlier runs. Absent in a browser, which keeps none. */
   deleteTemporaryFiles?(): void;
   /** Deletes every file that the app has stored. */

@@ -8,6 +8,8 @@ import type { Download, TransferProgress } from './files.types';
 interface DownloadRequest extends Pick<Download, 'fileName' | 'mime'>, Partial<Pick<Download, 'action'>> {
   /** Returns a new signed link. */
   getUrl: () => Promise<string>;
+  /** Called when the user closed the system's picker without saving. */
+  onDismiss?: () => void;
   /** Called when the download has succeeded, failed or been cancelled. */
   onEnd?: () => void;
 }
@@ -29,15 +31,20 @@ export function useDownload(): DownloadState {
   const [progress, setProgress] = useState<TransferProgress | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
-  const download = useAction(async ({ getUrl, fileName, mime, action = 'share', onEnd }: DownloadRequest) => {
+  const download = useAction(async (request: DownloadRequest) => {
+    const { getUrl, fileName, mime, action = 'share', onDismiss, onEnd } = request;
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     setProgress({ transferredBytes: 0, totalBytes: null });
     setHasFailed(false);
     try {
       const url = await getUrl();
-      if (!signal.aborted)
-        await fileStore.saveDownload({ url, fileName, mime, action }, { signal, onProgress: setProgress });
+      if (signal.aborted) return;
+      const outcome = await fileStore.saveDownload(
+        { url, fileName, mime, action },
+        { signal, onProgress: setProgress },
+      );
+      if (outcome === 'dismissed') onDismiss?.();
     } catch (error) {
       if (signal.aborted) return;
       setHasFailed(true);
