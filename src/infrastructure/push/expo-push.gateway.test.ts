@@ -1,17 +1,20 @@
 import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { ExpoPushGateway } from './expo-push.gateway';
 import type { PushLabels } from './push.types';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
+  AndroidImportance: { LOW: 4, HIGH: 6 },
   AndroidNotificationVisibility: {},
+  DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -21,7 +24,7 @@ const Notifications = jest.mocked(ExpoNotifications);
 const MISSED_CALL = { kind: 'missedCall', callId: 'call', callerId: 'caller' };
 const LABELS: PushLabels = {
   channelNames: { messages: 'Messages', calls: 'Calls', meetings: 'Meetings', silent: 'Without sound' },
-  buttonsByKind: { missedCall: [{ action: 'callBack', title: 'Call back' }] },
+  buttonsByCategory: { missedCall: [{ action: 'callBack', title: 'Call back' }] },
 };
 
 function setGranted(granted: boolean) {
@@ -90,4 +93,59 @@ it('discards a press that found no signed-in member for 30 s', () => {
   gateway.onAction(handler);
 
   expect(handler).not.toHaveBeenCalled();
+});
+
+it('delivers a press on the notification itself as open', () => {
+  const handler = jest.fn();
+
+  launchWithAction(Notifications.DEFAULT_ACTION_IDENTIFIER).onAction(handler);
+
+  expect(handler).toHaveBeenCalledWith({ type: 'open', notification: MISSED_CALL });
+});
+
+it.each([
+  ['incomingCall', false],
+  ['missedCall', true],
+])('shows a banner for %s in the foreground: %s', async (kind, shouldShowBanner) => {
+  new ExpoPushGateway();
+  const content = { data: { ...MISSED_CALL, kind } } as Partial<ExpoNotifications.NotificationContent>;
+  const [handler] = Notifications.setNotificationHandler.mock.lastCall!;
+
+  const behavior = await handler!.handleNotification({
+    request: { content },
+  } as ExpoNotifications.Notification);
+
+  expect(behavior).toMatchObject({ shouldShowBanner });
+});
+
+it('shows a missed phone call in its own category, under the id of the call', async () => {
+  await new ExpoPushGateway().showNotification({
+    notification: { kind: 'missedCall', callId: 'call', callerId: null },
+    tag: 'call',
+    title: 'Unknown number',
+    body: 'Missed voice call',
+    channel: 'calls',
+    buttons: [],
+  });
+
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall).toMatchObject([
+    {
+      identifier: 'call',
+      content: { categoryIdentifier: 'missedPhoneCall' },
+      trigger: Platform.OS === 'android' ? { channelId: 'calls' } : null,
+    },
+  ]);
+});
+
+it("creates Android's channels before it asks for permission", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  setGranted(false);
+
+  await new ExpoPushGateway().register('device', { labels: LABELS });
+
+  const { HIGH, LOW } = Notifications.AndroidImportance;
+  expect(Object.fromEntries(Notifications.setNotificationChannelAsync.mock.calls)).toMatchObject({
+    calls: { name: 'Calls', importance: HIGH },
+    silent: { name: 'Without sound', importance: LOW },
+  });
 });

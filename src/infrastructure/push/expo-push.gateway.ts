@@ -7,15 +7,16 @@ import type { Unsubscribe } from '@/infrastructure/observable.types';
 import { getLocalEndpoint } from './local-endpoint';
 import type { PushAction, PushGateway, PushLabels, PushPermission, RegistrationOptions } from './push.types';
 import { PushActionEmitter } from './push-action.emitter';
+import { getPushCategory } from './push-category';
 
 function getPushNotification({ request }: Notifications.Notification): PushNotification {
   return request.content.data as PushNotification;
 }
 
-async function storeLabels({ channelNames, buttonsByKind }: PushLabels): Promise<void> {
-  for (const [kind, buttons] of Object.entries(buttonsByKind)) {
+async function storeLabels({ channelNames, buttonsByCategory }: PushLabels): Promise<void> {
+  for (const [category, buttons] of Object.entries(buttonsByCategory)) {
     await Notifications.setNotificationCategoryAsync(
-      kind,
+      category,
       buttons.map(({ action, title }) => ({
         identifier: action,
         buttonTitle: title,
@@ -85,7 +86,7 @@ export class ExpoPushGateway implements PushGateway {
         title,
         body,
         data: notification,
-        categoryIdentifier: notification.kind,
+        categoryIdentifier: getPushCategory(notification),
         sound: channel !== 'silent',
       },
       trigger: Platform.OS === 'android' ? { channelId: channel } : null,

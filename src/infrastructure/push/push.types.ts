@@ -7,6 +7,8 @@ import type {
 } from '@/infrastructure/api/api.generated';
 import type { Unsubscribe } from '@/infrastructure/observable.types';
 
+import type { PushCategory } from './push-category';
+
 /** `prompt` means that the system would ask the user. */
 export type PushPermission = 'granted' | 'prompt' | 'denied';
 
@@ -19,7 +21,7 @@ export interface PushAction {
 /** The translated texts that a phone stores, for the notifications that arrive while the app is closed. */
 export interface PushLabels {
   channelNames: Record<PushChannel, string>;
-  buttonsByKind: Partial<Record<PushNotification['kind'], PushButton[]>>;
+  buttonsByCategory: Partial<Record<PushCategory, PushButton[]>>;
 }
 
 export interface RegistrationOptions {

@@ -43,7 +43,7 @@ export function useNotificationActions(): void {
     if (type === 'open' || !('callId' in notification)) return openSubject(notification);
     if (type === 'answer') return calls.answerCall(notification.callId, { isCameraOn: false });
     if (type === 'decline') return calls.declineCall(notification.callId);
-    if (notification.callerId === null) {
+    if (!notification.callerId) {
       // A push payload passes through other companies' servers, so it holds no number.
       const call = await api.get('/calls/{id}', { path: { id: notification.callId } });
       const extension = findCallingPhone(call)?.phoneNumber;

@@ -1,7 +1,13 @@
 import type { TFunction } from 'i18next';
 
-import type { PushChannel, PushMessage, PushNotification } from '@/infrastructure/api/api.generated';
+import type {
+  PushButton,
+  PushChannel,
+  PushMessage,
+  PushNotification,
+} from '@/infrastructure/api/api.generated';
 import type { PushLabels } from '@/infrastructure/push/push.types';
+import { getPushCategory } from '@/infrastructure/push/push-category';
 
 import type { NotificationPreferences } from './notification-preferences.rules';
 
@@ -30,6 +36,7 @@ export function getTag(notification: PushNotification): string {
 }
 
 export function getPushLabels(t: TFunction): PushLabels {
+  const callBackButton: PushButton = { action: 'callBack', title: t('notifications.buttons.callBack') };
   return {
     channelNames: {
       messages: t('notifications.channels.messages'),
@@ -37,15 +44,13 @@ export function getPushLabels(t: TFunction): PushLabels {
       meetings: t('notifications.topics.meetings.label'),
       silent: t('notifications.channels.silent'),
     },
-    buttonsByKind: {
+    buttonsByCategory: {
       incomingCall: [
         { action: 'answer', title: t('notifications.buttons.answer') },
         { action: 'decline', title: t('notifications.buttons.decline') },
       ],
-      missedCall: [
-        { action: 'callBack', title: t('notifications.buttons.callBack') },
-        { action: 'videoCall', title: t('notifications.buttons.videoCall') },
-      ],
+      missedCall: [callBackButton, { action: 'videoCall', title: t('notifications.buttons.videoCall') }],
+      missedPhoneCall: [callBackButton],
     },
   };
 }
@@ -61,6 +66,6 @@ export function createPushMessage(
     title: previewLevel === 'none' ? t('common.appName') : title,
     body: previewLevel === 'full' ? body : t(`notifications.generic.${notification.kind}`),
     channel: hasSound ? CHANNEL_BY_KIND[notification.kind] : 'silent',
-    buttons: getPushLabels(t).buttonsByKind[notification.kind] ?? [],
+    buttons: getPushLabels(t).buttonsByCategory[getPushCategory(notification)] ?? [],
   };
 }
