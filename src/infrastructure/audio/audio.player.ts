@@ -33,13 +33,13 @@ function startPlayback({ uri, positionMs, rate, onProgress, onEnd }: PlaybackOpt
   }
 
   async function startPlayer(): Promise<void> {
-    if (positionMs > 0) await seekTo(positionMs);
-    // After a recording, iOS would otherwise play through the earpiece.
+    // Before the seek, which can wait for the network: a late change of mode would cut off a call's microphone.
     await setAudioModeAsync({
       allowsRecording: false,
       playsInSilentMode: true,
       interruptionMode: 'doNotMix',
     });
+    if (!isStopped && positionMs > 0) await seekTo(positionMs);
     if (!isStopped) player.play();
   }
 

@@ -2,23 +2,25 @@ import { AppState } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
-import { SerialQueue } from '@/infrastructure/storage/serial.queue';
+import { colorPalettes } from '@/theme/tokens';
 
 import type { AudioSessionOptions } from './media.types';
 
-const operations = new SerialQueue();
-
-/** The service stops when its task settles, so the task never does. */
-function waitForStop(): Promise<void> {
-  return new Promise(() => undefined);
-}
-
-function startService({ title, description }: AudioSessionOptions['notification']): Promise<void> {
-  return BackgroundService.start(waitForStop, {
+/**
+ * The library stops the service when its task resolves. `BackgroundService.stop` could instead stop it
+ * before it has shown its notification, for which Android terminates the app.
+ */
+function runService(
+  { title, description }: AudioSessionOptions['notification'],
+  stopRequest: Promise<void>,
+): Promise<void> {
+  return BackgroundService.start(() => stopRequest, {
     taskName: 'call',
     taskTitle: title,
     taskDesc: description,
-    taskIcon: { name: 'ic_launcher_monochrome', type: 'mipmap' },
+    // The config plugin of expo-notifications generates this resource.
+    taskIcon: { name: 'notification_icon', type: 'drawable' },
+    color: colorPalettes.light.brand,
     foregroundServiceType: ['microphone'],
   });
 }
@@ -28,17 +30,21 @@ function startService({ title, description }: AudioSessionOptions['notification'
  * refuses to start one from the background, so the start waits until the app is active.
  */
 export function startForegroundService(notification: AudioSessionOptions['notification']): () => void {
+  let requestStop: () => void;
+  const stopRequest = new Promise<void>((resolve) => {
+    requestStop = resolve;
+  });
   const subscription = AppState.addEventListener('change', startIfActive);
 
   function startIfActive(): void {
     if (AppState.currentState !== 'active') return;
     subscription.remove();
-    operations.enqueue(() => startService(notification)).catch(logBackgroundError);
+    runService(notification, stopRequest).catch(logBackgroundError);
   }
 
   startIfActive();
   return () => {
     subscription.remove();
-    operations.enqueue(() => BackgroundService.stop()).catch(logBackgroundError);
+    requestStop();
   };
 }

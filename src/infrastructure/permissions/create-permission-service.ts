@@ -1,6 +1,7 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { openSettings } from 'expo-linking';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import { Platform } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
 
 import type { AppActivity } from '@/infrastructure/app-activity/app-activity.types';
@@ -15,7 +16,7 @@ const STATUS_BY_CAMERA_STATUS = {
   restricted: 'denied',
 } as const;
 
-async function getStatus(kind: PermissionKind): Promise<PermissionStatus> {
+async function getReportedStatus(kind: PermissionKind): Promise<PermissionStatus> {
   switch (kind) {
     case 'microphone':
       return (await getRecordingPermissionsAsync()).status;
@@ -24,6 +25,12 @@ async function getStatus(kind: PermissionKind): Promise<PermissionStatus> {
     case 'location':
       return (await getForegroundPermissionsAsync()).status;
   }
+}
+
+async function getStatus(kind: PermissionKind): Promise<PermissionStatus> {
+  const status = await getReportedStatus(kind);
+  // Android also reports `denied` when it would prompt again, as after "Only this time" has expired.
+  return Platform.OS === 'android' && status === 'denied' ? 'undetermined' : status;
 }
 
 async function requestAccess(kind: PermissionKind): Promise<boolean> {
