@@ -4,18 +4,20 @@ import { Platform } from 'react-native';
 
 import type { DeviceSecurity } from './device-security.types';
 
-// Android hides the preview only through FLAG_SECURE, which also blocks screenshots.
-const appSwitcherProtection =
-  Platform.OS === 'ios'
-    ? {
-        enable: (): Promise<void> => ScreenCapture.enableAppSwitcherProtectionAsync(1),
-        disable: ScreenCapture.disableAppSwitcherProtectionAsync,
-      }
-    : { enable: ScreenCapture.preventScreenCaptureAsync, disable: ScreenCapture.allowScreenCaptureAsync };
+const MAX_BLUR_INTENSITY = 1;
+
+function setAppSwitcherProtection(isEnabled: boolean): Promise<void> {
+  if (Platform.OS === 'ios') {
+    return isEnabled
+      ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+      : ScreenCapture.disableAppSwitcherProtectionAsync();
+  }
+  // Android hides the preview only through FLAG_SECURE, which also blocks screenshots.
+  return isEnabled ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+}
 
 export const deviceSecurity: DeviceSecurity = {
   hasScreenLock: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
   authenticateUser: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
-  setAppSwitcherProtection: (isEnabled) =>
-    isEnabled ? appSwitcherProtection.enable() : appSwitcherProtection.disable(),
+  setAppSwitcherProtection,
 };

@@ -109,3 +109,31 @@ it('deletes picked and downloaded files as temporary, but not pending ones', asy
 
   expect(listFileNames()).toEqual(['pending.mp4']);
 });
+
+describe('an upload', () => {
+  function uploadFile(onProgress = jest.fn()) {
+    const { signal } = new AbortController();
+    return fileStore.uploadFile(createPickedFile('photo.jpg'), 'https://sotto.example/files/1', {
+      signal,
+      onProgress,
+    });
+  }
+
+  it('reports its progress', async () => {
+    const onProgress = jest.fn();
+    jest.spyOn(File.prototype, 'upload').mockImplementation(async (_url, options) => {
+      options?.onProgress?.({ bytesSent: 512, totalBytes: 2048 });
+      return { status: 204, body: '', headers: {} };
+    });
+
+    await uploadFile(onProgress);
+
+    expect(onProgress).toHaveBeenCalledWith({ transferredBytes: 512, totalBytes: 2048 });
+  });
+
+  it("fails on a proxy's error page, for which the library resolves", async () => {
+    jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 502, body: 'Bad Gateway', headers: {} });
+
+    await expect(uploadFile()).rejects.toThrow(NetworkError);
+  });
+});
