@@ -41,11 +41,13 @@ module.exports = {
     extend: { spacing: mapValues(tokens.paneWidthsPx, formatPixels) },
   },
   plugins: [
-    plugin(({ addBase }) => {
+    plugin(({ addBase, addUtilities }) => {
       addBase({
         ':root': createColorVariables(tokens.colorPalettes.light),
         '.dark:root': createColorVariables(tokens.colorPalettes.dark),
       });
+      // On phones, NativeWind drops the `font-variant-numeric` of Tailwind's own class.
+      addUtilities({ '.tabular-nums': { '-rn-font-variant': 'tabular-nums' } });
     }),
   ],
 };

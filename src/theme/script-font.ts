@@ -15,21 +15,33 @@ export interface ScriptFont {
   isTall?: boolean;
 }
 
-/** Returns the font's files by family name, as expo-font loads them. */
-export function getFontSources({ name, regular, semibold }: ScriptFont): Record<string, FontSource> {
-  return { [`${name}_regular`]: regular, [`${name}_semibold`]: semibold };
+function getFamilyName({ name }: ScriptFont, weight: FontWeight): string {
+  return weight === 'semibold' || weight === 'bold' ? `${name}_600SemiBold` : `${name}_400Regular`;
 }
 
-/** A phone takes one family and draws the characters that it lacks in a system font. */
-export function createFontStack(family: string, weight: FontWeight): string {
-  return Platform.OS === 'web' ? `${fontFamilies[weight]}, ${family}, system-ui, sans-serif` : family;
+/** Returns the files of `fonts` by family name, as expo-font loads them. */
+export function getFontSources(fonts: ScriptFont[]): Record<string, FontSource> {
+  return Object.fromEntries(
+    fonts.flatMap((font) => [
+      [getFamilyName(font, 'regular'), font.regular],
+      [getFamilyName(font, 'semibold'), font.semibold],
+    ]),
+  );
 }
 
-export function getScriptTextStyle(font: ScriptFont, weight: FontWeight, variant?: TextVariant): TextStyle {
-  const isHeavy = weight === 'semibold' || weight === 'bold';
-  const fontFamily = createFontStack(`${font.name}_${isHeavy ? 'semibold' : 'regular'}`, weight);
+export function getScriptTextStyle(
+  fonts: ScriptFont[],
+  weight: FontWeight,
+  variant?: TextVariant,
+): TextStyle {
+  const families = fonts.map((font) => getFamilyName(font, weight));
+  // A phone takes one family and draws the characters that it lacks in a system font.
+  const fontFamily =
+    Platform.OS === 'web'
+      ? [fontFamilies[weight], ...families, 'system-ui', 'sans-serif'].join(', ')
+      : families[0];
   // Letter spacing turns off ligatures and separates joined letters.
   const style = { fontFamily, letterSpacing: 0 };
-  if (!font.isTall || variant === undefined) return style;
+  if (!fonts[0]?.isTall || variant === undefined) return style;
   return { ...style, lineHeight: Math.ceil(textSizesPx[variant].fontSize * TALL_LINE_HEIGHT_RATIO) };
 }

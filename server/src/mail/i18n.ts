@@ -1,12 +1,23 @@
 import { createInstance } from 'i18next';
-import { de } from './locales/de.js';
-import { en } from './locales/en.js';
+import { TRANSLATIONS } from './locales/index.js';
 
 /** The texts of mails and push notifications. */
 export const i18n = createInstance();
 await i18n.init({
-  resources: { en: { translation: en }, de: { translation: de } },
-  fallbackLng: 'en',
+  resources: Object.fromEntries(
+    Object.entries(TRANSLATIONS).map(([language, translation]) => [language, { translation }]),
+  ),
+  // The app sends a translation's own code. A member import or `bootstrap` can hold any tag.
+  fallbackLng: {
+    in: ['id'],
+    iw: ['he'],
+    nn: ['nb'],
+    no: ['nb'],
+    zh: ['zh-CN'],
+    'zh-Hant': ['zh-TW'],
+    'zh-HK': ['zh-TW'],
+    default: ['en'],
+  },
   // renderMailHtml escapes every part; plain text needs none.
   interpolation: { escapeValue: false },
 });

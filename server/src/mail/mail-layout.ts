@@ -72,7 +72,7 @@ export function renderMailHtml(content: MailContent): string {
   <title>${escapeHtml(content.subject)}</title>
 </head>
 <body style="${STYLES.body}">
-  <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="${STYLES.table}">
+  <table role="presentation" dir="${content.direction}" align="center" width="100%" cellpadding="0" cellspacing="0" style="${STYLES.table}">
     <tr><td style="${STYLES.header}">Sotto</td></tr>
     <tr><td style="${STYLES.card}">
       <h1 style="${STYLES.heading}">${escapeHtml(content.subject)}</h1>

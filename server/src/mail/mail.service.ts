@@ -10,7 +10,7 @@ import type { MailTemplate } from './mail-template.js';
 import { Mailer, type Mail } from './mailer.js';
 import { renderMail, type Recipient } from './render-mail.js';
 
-const SEND_MAIL_TASK = 'send_mail';
+export const SEND_MAIL_TASK = 'send_mail';
 /** A sign-in code must not wait behind a batch of invitations. */
 const ONE_TIME_CODE_PRIORITY = -1;
 const DEFAULT_PRIORITY = 0;

@@ -8,9 +8,19 @@ import type { Mail } from './mailer.js';
 
 export type Recipient = Pick<User, 'email' | 'displayName' | 'language'>;
 
+/** Returns the locale that formats as the app does. In Intl, a plain `pt` is Brazilian. */
+function getFormatLocale(language: string): Intl.Locale {
+  return new Intl.Locale(language === 'pt' ? 'pt-PT' : language, {
+    calendar: 'gregory',
+    numberingSystem: 'latn',
+  });
+}
+
 function formatDuration(durationMs: number, language: string): string {
   const formatUnit = (unit: string, unitMs: number): string =>
-    new Intl.NumberFormat(language, { style: 'unit', unit, unitDisplay: 'long' }).format(durationMs / unitMs);
+    new Intl.NumberFormat(getFormatLocale(language), { style: 'unit', unit, unitDisplay: 'long' }).format(
+      durationMs / unitMs,
+    );
   if (durationMs > DAY_MS) {
     return formatUnit('day', DAY_MS);
   }
@@ -19,7 +29,7 @@ function formatDuration(durationMs: number, language: string): string {
 
 /** "Friday, January 8, 2027, 10:00 – 10:45 AM GMT+1" */
 function formatMeetingTime({ startAt, endAt, timeZone }: MeetingDetails, language: string): string {
-  return new Intl.DateTimeFormat(language, {
+  return new Intl.DateTimeFormat(getFormatLocale(language), {
     weekday: 'long',
     year: 'numeric',
     month: 'long',

@@ -1,11 +1,13 @@
 import { i18n } from '../mail/i18n.js';
+import { getPushCategory, type PushCategory } from './push-category.js';
 import type { PushButton, PushMessage, PushNotification } from './push.schemas.js';
 
 const APP_NAME = 'Sotto';
 
-const ACTIONS_BY_KIND: Partial<Record<PushNotification['kind'], PushButton['action'][]>> = {
+const ACTIONS_BY_CATEGORY: Partial<Record<PushCategory, PushButton['action'][]>> = {
   incomingCall: ['answer', 'decline'],
   missedCall: ['callBack', 'videoCall'],
+  missedPhoneCall: ['callBack'],
 };
 
 function getTagAndChannel(notification: PushNotification): Pick<PushMessage, 'tag' | 'channel'> {
@@ -36,7 +38,7 @@ export function renderPushMessage(
     title: APP_NAME,
     body: translate(notification.kind),
     channel: hasSound ? channel : 'silent',
-    buttons: (ACTIONS_BY_KIND[notification.kind] ?? []).map((action) => ({
+    buttons: (ACTIONS_BY_CATEGORY[getPushCategory(notification)] ?? []).map((action) => ({
       action,
       title: translate(action),
     })),

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -18,6 +18,18 @@ interface ModalWindowProps {
   children: ReactNode;
 }
 
+const NestedModalContext = createContext<((isPresented: boolean) => void) | null>(null);
+
+/** Mounted for as long as its modal is on screen, which on iOS lasts until the dismissal has finished. */
+function PresentationReporter(): null {
+  const setIsPresented = use(NestedModalContext);
+  useEffect(() => {
+    setIsPresented?.(true);
+    return () => setIsPresented?.(false);
+  }, [setIsPresented]);
+  return null;
+}
+
 /** A modal, open while mounted, whose content is absent from the app switcher's snapshot. */
 export function ModalWindow({
   title,
@@ -29,9 +41,11 @@ export function ModalWindow({
   const isHidden = useIsAppInactive() && Platform.OS === 'ios';
   const isSuspended = use(ModalSuspensionContext);
   const direction = useLayoutDirection();
+  const [hasNestedModal, setHasNestedModal] = useState(false);
   return (
     <Modal
-      visible={!isSuspended}
+      // On iOS, dismissing a modal that presents another dismisses only that other one.
+      visible={!isSuspended || hasNestedModal}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -39,10 +53,11 @@ export function ModalWindow({
       aria-label={title}
       onRequestClose={onDismiss}
     >
+      <PresentationReporter />
       <DirectionView direction={direction} className={clsx('flex-1', isOpaque && 'bg-scrim')}>
         {/* On Android a modal is a separate window, which the app's gesture root does not cover. */}
         <GestureHandlerRootView style={{ flex: 1, opacity: isHidden ? 0 : 1 }}>
-          {children}
+          <NestedModalContext value={setHasNestedModal}>{children}</NestedModalContext>
         </GestureHandlerRootView>
       </DirectionView>
     </Modal>

@@ -18,6 +18,14 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+const LEFT_TO_RIGHT_INPUT_MODES: TextInputProps['inputMode'][] = [
+  'decimal',
+  'email',
+  'numeric',
+  'tel',
+  'url',
+];
+
 function getBorderClassName(hasError: boolean, isFocused: boolean): string {
   if (hasError) return 'border-danger';
   return isFocused ? 'border-accent' : 'border-outline';
@@ -41,6 +49,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const hasError = errorMessage !== undefined;
+  const isLeftToRight = LEFT_TO_RIGHT_INPUT_MODES.includes(inputProps.inputMode);
 
   return (
     <View className="gap-1.5">
@@ -60,7 +69,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           className="min-w-0 flex-1 self-stretch py-3 pe-2 font-regular text-[16px] text-foreground"
-          style={[inputStyle, style]}
+          style={[inputStyle, isLeftToRight && { writingDirection: 'ltr' }, style]}
           placeholderTextColor={colors['foreground-muted']}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {

@@ -1,17 +1,17 @@
-import { de } from 'date-fns/locale/de';
-import { enGB } from 'date-fns/locale/en-GB';
+import { dateLocale as germanLocale } from '@/infrastructure/i18n/locales/de';
+import { dateLocale as englishLocale } from '@/infrastructure/i18n/locales/en';
 
 import { DateFormat } from './date-format';
 
 const TODAY = '2027-01-20T00:00';
-const english = new DateFormat(enGB, TODAY, { today: 'Today', yesterday: 'Yesterday' });
+const english = new DateFormat(englishLocale, TODAY, { today: 'Today', yesterday: 'Yesterday' });
 
 it.each([
   ['2027-01-20T23:59', 'Today'],
   ['2027-01-19T23:59', 'Yesterday'],
   ['2027-01-14T09:38', 'Thursday'],
-  ['2027-01-13T09:38', /^Wed,? 13 January$/],
-  ['2027-01-21T00:01', /^Thu,? 21 January$/],
+  ['2027-01-13T09:38', 'Wed 13 January'],
+  ['2027-01-21T00:01', 'Thu 21 January'],
   ['2026-12-15T09:38', '15 December 2026'],
 ])('formats the day of %s as %s', (date, expected) => {
   expect(english.formatDay(date)).toMatch(expected);
@@ -28,7 +28,7 @@ it.each([
 });
 
 it('names a month in the given locale', () => {
-  const german = new DateFormat(de, TODAY, { today: 'Heute', yesterday: 'Gestern' });
+  const german = new DateFormat(germanLocale, TODAY, { today: 'Heute', yesterday: 'Gestern' });
 
   expect(german.formatMonth('2026-12-15T09:38')).toBe('Dezember 2026');
 });

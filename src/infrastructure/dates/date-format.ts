@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, format, isSameYear, type Locale } from 'date-fns';
+import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+
+import type { DateLocale, DatePatterns } from './date-locale';
 
 const DAYS_PER_WEEK = 7;
 
@@ -12,7 +14,7 @@ interface RelativeDayLabels {
 /** Formats dates in the device's time zone, for one locale and relative to one day. */
 export class DateFormat {
   constructor(
-    private readonly locale: Locale,
+    private readonly locale: DateLocale,
     private readonly today: DateValue,
     private readonly labels: RelativeDayLabels,
   ) {}
@@ -29,7 +31,7 @@ export class DateFormat {
 
   /** "December 2026" */
   formatMonth(date: DateValue): string {
-    return this.formatFields(date, { month: 'long', year: 'numeric' });
+    return this.formatPattern(date, 'monthYear');
   }
 
   /** A heading for one day: "Today", "Yesterday", "Tuesday", "Mon 4 January" or "15 December 2026". */
@@ -39,7 +41,7 @@ export class DateFormat {
     if (ageInDays === 1) return this.labels.yesterday;
     if (ageInDays > 0 && ageInDays < DAYS_PER_WEEK) return format(date, 'cccc', { locale: this.locale });
     if (!isSameYear(date, this.today)) return format(date, 'PPP', { locale: this.locale });
-    return this.formatFields(date, { weekday: 'short', day: 'numeric', month: 'long' });
+    return this.formatPattern(date, 'weekdayDayMonth');
   }
 
   /** The shortest label that places a list row in time: "09:38", "Yesterday", "Wed", "4 Jan" or "15/12/2026". */
@@ -47,13 +49,12 @@ export class DateFormat {
     const ageInDays = differenceInCalendarDays(this.today, date);
     if (ageInDays === 0) return this.formatTime(date);
     if (ageInDays === 1) return this.labels.yesterday;
-    if (ageInDays > 0 && ageInDays < DAYS_PER_WEEK) return format(date, 'ccc', { locale: this.locale });
+    if (ageInDays > 0 && ageInDays < DAYS_PER_WEEK) return this.formatPattern(date, 'weekday');
     if (!isSameYear(date, this.today)) return format(date, 'P', { locale: this.locale });
-    return this.formatFields(date, { day: 'numeric', month: 'short' });
+    return this.formatPattern(date, 'dayMonth');
   }
 
-  // date-fns has no localised pattern that omits the year or the day.
-  private formatFields(date: DateValue, options: Intl.DateTimeFormatOptions): string {
-    return new Date(date).toLocaleDateString(this.locale.code, options);
+  private formatPattern(date: DateValue, patternName: keyof DatePatterns): string {
+    return format(date, this.locale.patterns[patternName], { locale: this.locale });
   }
 }

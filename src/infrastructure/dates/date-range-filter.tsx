@@ -28,7 +28,7 @@ function RangePicker({ range: initialRange, onChange }: DateRangeFilterProps): R
   return (
     <>
       <AppText aria-live="polite" variant="secondary" color="foreground-muted" className="px-4 pb-1">
-        {range ? formatDayRange(range, dateLocale.code) : t('calendar.rangeHint')}
+        {range ? formatDayRange(range, dateLocale) : t('calendar.rangeHint')}
       </AppText>
       <ScrollView className="grow-0" contentContainerClassName="px-1">
         <MonthCalendar
@@ -64,7 +64,7 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
     <>
       <FilterChip
         icon="calendar-outline"
-        label={range ? formatDayRange(range, dateLocale.code) : t('calendar.anyDate')}
+        label={range ? formatDayRange(range, dateLocale) : t('calendar.anyDate')}
         onPress={() => setIsOpen(true)}
         onClear={range && (() => onChange(undefined))}
       />

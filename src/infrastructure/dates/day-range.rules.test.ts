@@ -1,5 +1,7 @@
 import { setTimeZone } from '@test/messaging/time-zone';
 
+import { dateLocale } from '@/infrastructure/i18n/locales/en';
+
 import { formatDayRange, selectRangeDay, toTimeBounds } from './day-range.rules';
 
 it('bounds a day of 23 hours by its local midnights', () => {
@@ -28,5 +30,5 @@ it.each([
   ['2027-01-01', '1 Jan – 8 Jan 2027'],
   ['2026-12-28', '28 Dec 2026 – 8 Jan 2027'],
 ])('formats the range from %s as %s', (firstDay, expected) => {
-  expect(formatDayRange({ firstDay, lastDay: '2027-01-08' }, 'en-GB')).toBe(expected);
+  expect(formatDayRange({ firstDay, lastDay: '2027-01-08' }, dateLocale)).toBe(expected);
 });

@@ -1,4 +1,6 @@
-import { addDays, isSameYear, parseISO } from 'date-fns';
+import { addDays, format, isSameYear, parseISO } from 'date-fns';
+
+import type { DateLocale } from './date-locale';
 
 /** Both days are included, and are YYYY-MM-DD in the device's time zone. */
 export interface DayRange {
@@ -17,11 +19,12 @@ export function selectRangeDay(range: DayRange | undefined, day: string): DayRan
   return day < range.firstDay ? { ...range, firstDay: day } : { ...range, lastDay: day };
 }
 
-/** "8 Jan 2027", "1 Jan – 8 Jan 2027" or "28 Dec 2026 – 8 Jan 2027". Hermes has no `formatRange`. */
-export function formatDayRange({ firstDay, lastDay }: DayRange, localeCode: string): string {
-  const formatDay = (day: string, year?: 'numeric'): string =>
-    parseISO(day).toLocaleDateString(localeCode, { day: 'numeric', month: 'short', year });
-  if (firstDay === lastDay) return formatDay(lastDay, 'numeric');
-  const firstYear = isSameYear(parseISO(firstDay), parseISO(lastDay)) ? undefined : 'numeric';
-  return `${formatDay(firstDay, firstYear)} – ${formatDay(lastDay, 'numeric')}`;
+/** "8 Jan 2027", "1 Jan – 8 Jan 2027" or "28 Dec 2026 – 8 Jan 2027". */
+export function formatDayRange({ firstDay, lastDay }: DayRange, locale: DateLocale): string {
+  const { medium, dayMonth } = locale.patterns;
+  const formatDay = (day: string, pattern: string): string => format(parseISO(day), pattern, { locale });
+  if (firstDay === lastDay) return formatDay(lastDay, medium);
+  const isYearLast = !medium.startsWith('y');
+  const firstPattern = isYearLast && isSameYear(parseISO(firstDay), parseISO(lastDay)) ? dayMonth : medium;
+  return `${formatDay(firstDay, firstPattern)} – ${formatDay(lastDay, medium)}`;
 }

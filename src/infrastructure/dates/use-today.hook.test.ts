@@ -1,6 +1,7 @@
 import { setTimeZone } from '@test/messaging/time-zone';
 import { act, renderHook } from '@testing-library/react-native';
-import { enGB } from 'date-fns/locale/en-GB';
+
+import { dateLocale } from '@/infrastructure/i18n/locales/en';
 import { AppState } from 'react-native';
 
 import { DateFormat } from './date-format';
@@ -16,7 +17,7 @@ beforeEach(() => {
 
 function renderDayLabel() {
   const labels = { today: 'Today', yesterday: 'Yesterday' };
-  return renderHook(() => new DateFormat(enGB, useToday(), labels).formatDay('2026-03-02T07:00+09:00'))
+  return renderHook(() => new DateFormat(dateLocale, useToday(), labels).formatDay('2026-03-02T07:00+09:00'))
     .result;
 }
 

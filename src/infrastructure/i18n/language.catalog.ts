@@ -1,11 +1,18 @@
-import type { Locale } from 'date-fns';
+import './plural-rules.polyfill';
+
+import { match } from '@formatjs/intl-localematcher';
+import { attempt } from 'es-toolkit';
+
+import type { DateLocale } from '@/infrastructure/dates/date-locale';
+import type { ScriptFont } from '@/theme/script-font';
 
 import * as english from './locales/en';
 
 export interface LocaleModule {
-  /** Typed as the English strings, so a missing key fails the type check. */
-  translation: typeof english.translation;
-  dateLocale: Locale;
+  translation: english.Translation;
+  dateLocale: DateLocale;
+  /** Absent when Inter covers the language. */
+  font?: ScriptFont;
 }
 
 interface LanguageDefinition {
@@ -14,6 +21,7 @@ interface LanguageDefinition {
   loadLocale: () => Promise<LocaleModule>;
 }
 
+/** In the picker's order: by script, then by the language's own name. */
 export const LANGUAGE_CODES = ['de', 'en'] as const;
 export type Language = (typeof LANGUAGE_CODES)[number];
 
@@ -24,16 +32,36 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
   en: { nativeName: 'English', englishName: 'English', loadLocale: async () => english },
 };
 
-/** Returns the first supported language of `languageTags`. A regional tag such as `de-AT` selects `de`. */
+/** In locale data, a plain `pt` is Brazilian. */
+const REGIONAL_TAGS: Record<string, string> = { pt: 'pt-PT' };
+
+/** Returns the tag that selects the plural rules and number format of `language`. */
+export function getLanguageTag(language: Language): string {
+  return REGIONAL_TAGS[language] ?? language;
+}
+
+/** Returns the language for the first of `languageTags` that has one: `de` for `de-AT`, `zh-TW` for `zh-HK`. */
 export function findLanguage(languageTags: readonly (string | null | undefined)[]): Language | undefined {
-  const candidates = languageTags.flatMap((tag) => (tag ? [tag, tag.split('-')[0]] : []));
-  return candidates.find(isLanguage);
+  for (const languageTag of languageTags) {
+    const language =
+      languageTag &&
+      (LANGUAGE_CODES.find((code) => code === languageTag) ?? findClosestLanguage(languageTag));
+    if (language) return language;
+  }
+  return undefined;
 }
 
 export function selectLanguage(languageTags: readonly (string | null | undefined)[]): Language {
   return findLanguage(languageTags) ?? FALLBACK_LANGUAGE;
 }
 
-function isLanguage(code: string | undefined): code is Language {
-  return LANGUAGE_CODES.some((language) => language === code);
+function findClosestLanguage(languageTag: string): Language | undefined {
+  // `match` throws for a malformed tag, which then selects nothing.
+  const [, closestTag] = attempt(() =>
+    match([languageTag], LANGUAGE_CODES.map(getLanguageTag), FALLBACK_LANGUAGE),
+  );
+  // English is also the answer for an unrelated language, where the next preference is the better choice.
+  if (closestTag === FALLBACK_LANGUAGE && new Intl.Locale(languageTag).language !== FALLBACK_LANGUAGE)
+    return undefined;
+  return LANGUAGE_CODES.find((code) => getLanguageTag(code) === closestTag);
 }

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useRequiredContext } from '@/infrastructure/use-required-context.hook';
+import { ScriptFontsContext } from '@/theme/script-font.context';
 
 import type { Language } from './language.catalog';
 import { type ActiveLanguage, LanguageService } from './language.service';
@@ -41,7 +42,7 @@ export function LanguageProvider({ organisationLanguage, children }: LanguagePro
     <I18nextProvider i18n={service.i18n}>
       <LanguageContext value={value}>
         <LanguageBoundary language={value.language} direction={value.direction}>
-          {children}
+          <ScriptFontsContext value={value.fonts}>{children}</ScriptFontsContext>
         </LanguageBoundary>
       </LanguageContext>
     </I18nextProvider>

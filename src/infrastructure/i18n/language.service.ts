@@ -1,28 +1,35 @@
-import './plural-rules.polyfill';
-
-import type { Locale } from 'date-fns';
+import { loadAsync as loadFonts } from 'expo-font';
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
 import { createStore } from 'zustand';
 
+import type { DateLocale } from '@/infrastructure/dates/date-locale';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { Observable } from '@/infrastructure/observable.types';
 import { SerialQueue } from '@/infrastructure/storage/serial.queue';
 import type { KeyValueStorage } from '@/infrastructure/storage/storage.types';
-
 import type { Direction } from '@/theme/direction.context';
-import { FALLBACK_LANGUAGE, type Language, LANGUAGES, selectLanguage } from './language.catalog';
+import { getFontSources, type ScriptFont } from '@/theme/script-font';
+
+import { createI18n } from './create-i18n';
+import {
+  FALLBACK_LANGUAGE,
+  getLanguageTag,
+  type Language,
+  LANGUAGES,
+  selectLanguage,
+} from './language.catalog';
 
 const STORAGE_KEY = 'sotto:language';
 
 export interface ActiveLanguage {
   language: Language;
   direction: Direction;
-  dateLocale: Locale;
+  dateLocale: DateLocale;
+  fonts: ScriptFont[];
 }
 
 export class LanguageService {
-  readonly i18n = createInstance();
+  readonly i18n = createI18n();
 
   private readonly store = createStore<ActiveLanguage | null>(() => null);
   /** Null until the first language is loaded. */
@@ -30,10 +37,7 @@ export class LanguageService {
 
   private readonly queue = new SerialQueue();
 
-  constructor(private readonly storage: KeyValueStorage) {
-    // React Native renders strings as text, so HTML escaping would show as entities.
-    void this.i18n.init({ resources: {}, fallbackLng: false, interpolation: { escapeValue: false } });
-  }
+  constructor(private readonly storage: KeyValueStorage) {}
 
   /** Activates the user's choice, else the device's language, else `organisationLanguage`, else English. */
   activatePreferredLanguage(organisationLanguage: string | undefined): Promise<void> {
@@ -61,9 +65,13 @@ export class LanguageService {
 
   private async activateLanguage(language: Language): Promise<void> {
     if (this.store.getState()?.language === language) return;
-    const { translation, dateLocale } = await LANGUAGES[language].loadLocale();
-    this.i18n.addResourceBundle(language, 'translation', translation);
-    await this.i18n.changeLanguage(language);
-    this.store.setState({ language, direction: this.i18n.dir(language), dateLocale });
+    const { translation, dateLocale, font } = await LANGUAGES[language].loadLocale();
+    const fonts = font ? [font] : [];
+    // After a failure the system's font shows.
+    await loadFonts(getFontSources(fonts)).catch(logBackgroundError);
+    const languageTag = getLanguageTag(language);
+    this.i18n.addResourceBundle(languageTag, 'translation', translation);
+    await this.i18n.changeLanguage(languageTag);
+    this.store.setState({ language, direction: this.i18n.dir(languageTag), dateLocale, fonts });
   }
 }

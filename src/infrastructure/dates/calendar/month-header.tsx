@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
+import { useLayoutDirection } from '@/theme/direction.context';
 
 interface MonthHeaderProps {
   month: Date;
@@ -18,6 +19,8 @@ interface MonthHeaderProps {
 export function MonthHeader({ month, hasYearButtons, onMove }: MonthHeaderProps): ReactElement {
   const { t } = useTranslation();
   const dateFormat = useDateFormat();
+  // `Icon` does not mirror the playback icons that serve as the year arrows.
+  const isRightToLeft = useLayoutDirection() === 'rtl';
   const options = { locale: useLanguage().dateLocale };
   const weekdays = eachDayOfInterval({ start: startOfWeek(month, options), end: endOfWeek(month, options) });
 
@@ -26,7 +29,7 @@ export function MonthHeader({ month, hasYearButtons, onMove }: MonthHeaderProps)
       <View className="flex-row items-center px-1">
         {hasYearButtons && (
           <IconButton
-            icon="play-back-outline"
+            icon={isRightToLeft ? 'play-forward-outline' : 'play-back-outline'}
             iconSize={18}
             label={t('calendar.previousYear')}
             onPress={() => onMove(-monthsInYear)}
@@ -49,7 +52,7 @@ export function MonthHeader({ month, hasYearButtons, onMove }: MonthHeaderProps)
         />
         {hasYearButtons && (
           <IconButton
-            icon="play-forward-outline"
+            icon={isRightToLeft ? 'play-back-outline' : 'play-forward-outline'}
             iconSize={18}
             label={t('calendar.nextYear')}
             onPress={() => onMove(monthsInYear)}

@@ -1,5 +1,9 @@
 import '@formatjs/intl-pluralrules/locale-data/de.js';
 
+import { de } from 'date-fns/locale/de';
+
+import { createDateLocale } from '@/infrastructure/dates/date-locale';
+
 import admin from './admin.json';
 import archive from './archive.json';
 import attachments from './attachments.json';
@@ -13,6 +17,7 @@ import conferences from './conferences.json';
 import contacts from './contacts.json';
 import conversation from './conversation.json';
 import errors from './errors.json';
+import fileSize from './file-size.json';
 import groups from './groups.json';
 import location from './location.json';
 import meetings from './meetings.json';
@@ -27,7 +32,16 @@ import telephony from './telephony.json';
 import ui from './ui.json';
 import voice from './voice.json';
 
-export { de as dateLocale } from 'date-fns/locale/de';
+export const dateLocale = createDateLocale(de, {
+  short: 'dd.MM.y',
+  medium: 'd. MMM y',
+  long: 'd. MMMM y',
+  full: 'EEEE, d. MMMM y',
+  monthYear: 'MMMM y',
+  dayMonth: 'd. MMM',
+  weekdayDayMonth: 'EEE, d. MMMM',
+  weekday: 'EEE',
+});
 
 export const translation = {
   admin,
@@ -43,6 +57,7 @@ export const translation = {
   contacts,
   conversation,
   errors,
+  fileSize,
   groups,
   location,
   meetings,

@@ -1,0 +1,4 @@
+import de from './de.json' with { type: 'json' };
+import en from './en.json' with { type: 'json' };
+
+export const TRANSLATIONS: Record<string, typeof en> = { de, en };

@@ -1,0 +1,34 @@
+import './plural-rules.polyfill';
+
+import { memoize } from 'es-toolkit';
+import { createInstance, type i18n as I18n } from 'i18next';
+
+import { hasRightToLeftText, isolateDirection } from '@/infrastructure/text/bidi.utils';
+import { normaliseDigits } from '@/infrastructure/text/digits.utils';
+
+/** A number stays part of its sentence, so that a sign or unit next to it keeps its side. */
+const NUMBER_PATTERN = /^[\d.,]*$/;
+
+const getNumberFormat = memoize((languageTag: string | undefined) => new Intl.NumberFormat(languageTag));
+
+/** Returns an instance without strings. */
+export function createI18n(): I18n {
+  const i18n = createInstance();
+  let isRightToLeft = false;
+  i18n.on('languageChanged', (languageTag) => {
+    isRightToLeft = i18n.dir(languageTag) === 'rtl';
+  });
+
+  // This replaces HTML escaping, which React Native would show as entities.
+  function isolateValue(value: string): string {
+    const needsIsolation = isRightToLeft ? !NUMBER_PATTERN.test(value) : hasRightToLeftText(value);
+    return needsIsolation ? isolateDirection(value) : value;
+  }
+
+  void i18n.init({ resources: {}, fallbackLng: false, interpolation: { escape: isolateValue } });
+  // Hermes ignores the `numberingSystem` option on iOS.
+  i18n.services.formatter?.add('number', (value: number, languageTag) =>
+    normaliseDigits(getNumberFormat(languageTag).format(value)),
+  );
+  return i18n;
+}
