@@ -16,6 +16,14 @@ export const MEMBER_COLUMNS = `conversation_id AS "conversationId", user_id AS "
   joined_sequence AS "joinedSequence", last_delivered_sequence AS "lastDeliveredSequence",
   last_read_sequence AS "lastReadSequence"`;
 
+/**
+ * `conversation_members` for statements that read thousands of members. NOT IN hashes all inactive users once,
+ * whereas the view probes an index for each member.
+ */
+export const BULK_CONVERSATION_MEMBERS = `(
+  SELECT *, user_id NOT IN (SELECT id FROM users WHERE NOT is_active_member) AS is_active FROM memberships
+) AS conversation_members`;
+
 /** The join-point predicate. In SQL it is `sequence >= joined_sequence`. */
 export function canReadMessage(reader: { joinedSequence: number }, message: { sequence: number }): boolean {
   return message.sequence >= reader.joinedSequence;

@@ -3,7 +3,7 @@ import type { Queryable } from '../database/database.js';
 import { toUser, USER_COLUMNS, type UserRow } from '../users/user-row.js';
 import type { User } from '../users/users.schemas.js';
 import { DeliveryProgress } from './delivery-progress.js';
-import { MEMBER_COLUMNS, type Member } from './member.js';
+import { BULK_CONVERSATION_MEMBERS, MEMBER_COLUMNS, type Member } from './member.js';
 
 const FIND_MEMBERS = {
   name: 'find_members',
@@ -15,7 +15,7 @@ const FIND_LOWEST_WATERMARKS = {
   name: 'find_lowest_watermarks',
   text: `SELECT ${MEMBER_COLUMNS}
     FROM (SELECT DISTINCT unnest($1::uuid[]) AS id) input, LATERAL (
-      WITH members AS (SELECT * FROM conversation_members WHERE conversation_id = input.id)
+      WITH members AS (SELECT * FROM ${BULK_CONVERSATION_MEMBERS} WHERE conversation_id = input.id)
       (SELECT * FROM members ORDER BY is_active DESC, last_delivered_sequence LIMIT 2)
       UNION
       (SELECT * FROM members ORDER BY is_active DESC, last_read_sequence LIMIT 2)
