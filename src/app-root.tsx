@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmProvider } from '@/components/ui/confirm.provider';
 import { ToastProvider } from '@/components/ui/toast.provider';
+import { LanguageSync } from '@/domains/session/components/language-sync';
 import { SessionProvider, useSessionState, useSignInState } from '@/domains/session/session.provider';
 import { usePushSignOut } from '@/features/notifications/hooks/use-push-sign-out.hook';
 import { AppearanceProvider } from '@/features/settings/appearance.provider';
@@ -40,6 +41,7 @@ function InterfaceProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <AppearanceProvider>
       <LanguageProvider organisationLanguage={(session ?? server)?.organisation.defaultLanguage}>
+        {session && <LanguageSync session={session} />}
         <ToastProvider>
           {/* The key discards every screen and open dialog when the session changes. */}
           <ConfirmProvider key={session?.deviceId}>{children}</ConfirmProvider>
