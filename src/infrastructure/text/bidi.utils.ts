@@ -1,3 +1,7 @@
+import { compact } from 'es-toolkit';
+
+const DETAIL_SEPARATOR = ' · ';
+const RIGHT_TO_LEFT_MARK = '\u200f';
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 export function hasRightToLeftText(text: string): boolean {
@@ -7,4 +11,11 @@ export function hasRightToLeftText(text: string): boolean {
 /** Wraps `text` in Unicode's isolate marks, so that it and the sentence around it do not reorder each other. */
 export function isolateDirection(text: string): string {
   return `\u2068${text}\u2069`;
+}
+
+/** Returns "Partner · Tax · Ext. 2140" without the empty `parts`. Parts in different directions keep their order. */
+export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
+  const texts = compact(parts);
+  if (!texts.some(hasRightToLeftText)) return texts.join(DETAIL_SEPARATOR);
+  return RIGHT_TO_LEFT_MARK + texts.map(isolateDirection).join(DETAIL_SEPARATOR);
 }
