@@ -27,7 +27,7 @@ export const DRIVE_DOCUMENTS: SampleDocument[] = [
     2,
     'The seller discloses the matters below against the warranties.',
   ],
-  ['Deals/Project Atlas/Funds flow.csv', 1, 'Payee,Amount (EUR)\nSeller,432000000\nEscrow,48000000\n'],
+  ['Deals/Project Atlas/Funds flow.csv', 1, 'Payee,Amount (EUR)\nSeller,208800000\nEscrow,23200000\n'],
   ['Deals/Project Atlas/SPA redline v7.pdf', 0, { copyOf: 'spa-redline.pdf' }],
   ['Deals/Project Atlas/Term sheet (signed).pdf', 58, 'The buyer has exclusivity until signing.'],
   ['Deals/Project Atlas/Whiteboard.jpg', 12, { copyOf: 'whiteboard.jpg' }],
