@@ -31,7 +31,6 @@ import {
   type ParticipantList,
   type ParticipantListQuery,
 } from './folder.schemas.js';
-import { FoldersRepository } from './folders.repository.js';
 
 @Controller('archive')
 @AllowRoles(...ARCHIVE_ROLES)
@@ -39,7 +38,6 @@ export class ArchiveController {
   constructor(
     private readonly archive: ArchiveService,
     private readonly attachments: ArchivedAttachmentsService,
-    private readonly folders: FoldersRepository,
   ) {}
 
   @Get('overview')
@@ -60,7 +58,7 @@ export class ArchiveController {
   @Get('folders/:id')
   @ApiOkResponse({ standardSchema: folderSchema })
   getArchiveFolder(@Param('id', { schema: uuidSchema }) id: string): Promise<Folder> {
-    return this.folders.getFolder(id);
+    return this.archive.getFolder(id);
   }
 
   @Get('folders/:id/entries')

@@ -21,6 +21,9 @@ import { IntegrityJobs } from './integrity/integrity-jobs.js';
 import { IntegrityController } from './integrity/integrity.controller.js';
 import { IntegrityService } from './integrity/integrity.service.js';
 import { ArchiveRecordingModule } from './recording/archive-recording.module.js';
+import { RestoreRecorder } from './restores/restore-recorder.js';
+import { RestoreStore } from './restores/restore-store.js';
+import { RestoresRepository } from './restores/restores.repository.js';
 
 @Module({
   imports: [
@@ -45,6 +48,10 @@ import { ArchiveRecordingModule } from './recording/archive-recording.module.js'
     ExportService,
     IntegrityJobs,
     IntegrityService,
+    RestoreRecorder,
+    RestoresRepository,
+    RestoreStore,
   ],
+  exports: [RestoreRecorder],
 })
 export class ArchiveModule {}

@@ -8,6 +8,7 @@ import { ArchiveAccessLog } from './archive-access-log.js';
 import { EntriesRepository, type ListedEntry } from './entries.repository.js';
 import type { Entry, EntryList, EntryListQuery, EntrySearchQuery } from './entry.schemas.js';
 import type {
+  Folder,
   FolderList,
   FolderListQuery,
   Overview,
@@ -18,6 +19,8 @@ import { FoldersRepository } from './folders.repository.js';
 import { ArchiveSigner, getKeyFingerprint } from './integrity/archive-signer.js';
 import { IntegrityService } from './integrity/integrity.service.js';
 import { PeopleRepository } from './people.repository.js';
+import { RestoreStore } from './restores/restore-store.js';
+import { addDiscontinuities, summarizeRestore } from './restores/restore-summaries.js';
 
 const MAX_NAME_LENGTH = 1000;
 
@@ -42,18 +45,21 @@ export class ArchiveService {
     private readonly folders: FoldersRepository,
     private readonly integrity: IntegrityService,
     private readonly people: PeopleRepository,
+    private readonly restores: RestoreStore,
     private readonly signer: ArchiveSigner,
   ) {}
 
   async getOverview(): Promise<Overview> {
     return {
       ...(await this.folders.countFolders()),
-      failedFolders: [
-        ...(await this.integrity.findMissingFolders()),
-        ...(await this.folders.findFailedFolders()),
-      ],
+      failedFolders: await this.integrity.findFailedFolders(),
+      restores: (await this.restores.readRecords()).map(summarizeRestore),
       publicKeyFingerprint: getKeyFingerprint(this.signer.getPublicKey()),
     };
+  }
+
+  async getFolder(id: string): Promise<Folder> {
+    return addDiscontinuities(await this.folders.getFolder(id), await this.restores.readRecords());
   }
 
   async listFolders(actor: UserActor, { cursor, limit, ...filter }: FolderListQuery): Promise<FolderList> {
@@ -63,7 +69,9 @@ export class ArchiveService {
       limit + 1,
     );
     await this.accessLog.recordRead(actor, null, { query: filter.query });
-    return createPage(folders, limit, ({ type, name, id }) => [type === 'direct', name, id]);
+    const records = await this.restores.readRecords();
+    const items = folders.map((folder) => addDiscontinuities(folder, records));
+    return createPage(items, limit, ({ type, name, id }) => [type === 'direct', name, id]);
   }
 
   async listEntries(

@@ -4,10 +4,12 @@ import { createListSchema, pageQuerySchema } from '../common/pagination.js';
 import { conversationSchema } from '../conversations/conversations.schemas.js';
 import { personSchema, searchQuerySchema } from './entry.schemas.js';
 import { integrityResultSchema } from './integrity/integrity.schemas.js';
+import { discontinuitySchema, restoreSchema } from './restores/restore.schemas.js';
 
 const gapSchema = z
   .object({ from: timestampSchema, until: timestampSchema.nullable() })
   .meta({ id: 'ArchiveGap', description: 'A period when archiving was off. `until` is null while it is.' });
+export type Gap = z.infer<typeof gapSchema>;
 
 export const folderSchema = z
   .object({
@@ -20,10 +22,13 @@ export const folderSchema = z
     entryCount: z.int(),
     lastEntryAt: timestampSchema,
     gaps: z.array(gapSchema),
+    discontinuities: z.array(discontinuitySchema),
     lastCheck: integrityResultSchema.nullable(),
   })
   .meta({ id: 'ArchiveFolder' });
 export type Folder = z.infer<typeof folderSchema>;
+/** What the database alone knows of a folder. */
+export type StoredFolder = Omit<Folder, 'discontinuities'>;
 
 export const folderListSchema = createListSchema(folderSchema).meta({ id: 'ArchiveFolderList' });
 export type FolderList = z.infer<typeof folderListSchema>;
@@ -50,6 +55,7 @@ export const overviewSchema = z
     directCount: z.int(),
     entryCount: z.int(),
     failedFolders: z.array(failedFolderSchema),
+    restores: z.array(restoreSchema),
     publicKeyFingerprint: z.string(),
   })
   .meta({ id: 'ArchiveOverview' });

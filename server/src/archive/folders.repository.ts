@@ -2,39 +2,56 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
 import { formatTsQuery, getQueryTerms } from '../search/search-tokenizer.js';
-import type { ArchivingState, FailedFolder, Folder, FolderListQuery, Overview } from './folder.schemas.js';
+import type {
+  ArchivingState,
+  FailedFolder,
+  Folder,
+  FolderListQuery,
+  Gap,
+  Overview,
+  StoredFolder,
+} from './folder.schemas.js';
 import type { IntegrityResult } from './integrity/integrity.schemas.js';
 
 export type FolderSortKey = [isDirect: boolean, name: string, id: string];
 
-interface FolderRow extends Omit<Folder, 'createdAt' | 'lastEntryAt'> {
+interface FolderRow extends Omit<StoredFolder, 'createdAt' | 'lastEntryAt'> {
   createdAt: Date;
   lastEntryAt: Date;
 }
 
-/** Only hashed values decide a gap: entry 1 states the first, and each later one lasts until the next entry. */
-const SELECT_GAPS = `SELECT json_build_object('from', started_at, 'until', ended_at) FROM (
+/**
+ * Only hashed values decide a gap: entry 1 states the first, and each later one lasts until the next entry.
+ * `condition` is SQL that limits the entries.
+ */
+function formatGapsQuery(condition = 'true'): string {
+  return `SELECT json_build_object('from', started_at, 'until', ended_at) FROM (
     SELECT 0 AS entry_number, details -> 'offSince' AS started_at, recorded_at AS ended_at FROM archive_entries
     WHERE folder_id = archive_folders.id AND entry_number = 1 AND details ? 'offSince'
     UNION ALL
     SELECT entry_number, to_jsonb(recorded_at), (SELECT min(recorded_at) FROM archive_entries
-      WHERE folder_id = disabling.folder_id AND entry_number = disabling.entry_number + 1)
+      WHERE folder_id = disabling.folder_id AND entry_number = disabling.entry_number + 1 AND ${condition})
     FROM archive_entries disabling
-    WHERE folder_id = archive_folders.id AND entry_number >= 1
+    WHERE folder_id = archive_folders.id AND entry_number >= 1 AND ${condition}
       AND details #>> '{systemEvent,type}' = 'archiving_disabled'
   ) gaps ORDER BY entry_number`;
+}
 
-const SELECT_FOLDERS = `SELECT id, conversation_id AS "conversationId", type, name, created_at AS "createdAt",
+/** `createdAt` decides which restores a folder states, so it is the hashed time of entry 1. */
+const SELECT_FOLDERS = `SELECT id, conversation_id AS "conversationId", type, name,
+    coalesce((SELECT recorded_at FROM archive_entries WHERE folder_id = archive_folders.id AND entry_number = 1
+      LIMIT 1), created_at) AS "createdAt",
     (SELECT archived FROM conversations WHERE id = conversation_id) AS "isRecording",
     entry_count AS "entryCount", last_entry_at AS "lastEntryAt", last_check AS "lastCheck",
-    ARRAY(${SELECT_GAPS}) AS gaps
+    ARRAY(${formatGapsQuery()}) AS gaps
   FROM archive_folders`;
 
-function toFolder(row: FolderRow): Folder {
-  const gaps = row.gaps.map(({ from, until }) => ({
-    from: new Date(from).toISOString(),
-    until: until && new Date(until).toISOString(),
-  }));
+function normalizeGap({ from, until }: Gap): Gap {
+  return { from: new Date(from).toISOString(), until: until && new Date(until).toISOString() };
+}
+
+function toFolder(row: FolderRow): StoredFolder {
+  const gaps = row.gaps.map(normalizeGap);
   return { ...row, createdAt: row.createdAt.toISOString(), lastEntryAt: row.lastEntryAt.toISOString(), gaps };
 }
 
@@ -46,12 +63,12 @@ export function createFolderNotFoundError(folderId: string): ApiError {
 export class FoldersRepository {
   constructor(private readonly database: Database) {}
 
-  async findFolder(id: string): Promise<Folder | null> {
+  async findFolder(id: string): Promise<StoredFolder | null> {
     const row = await this.database.queryOptional<FolderRow>(`${SELECT_FOLDERS} WHERE id = $1`, [id]);
     return row && toFolder(row);
   }
 
-  async getFolder(id: string): Promise<Folder> {
+  async getFolder(id: string): Promise<StoredFolder> {
     const folder = await this.findFolder(id);
     if (!folder) {
       throw createFolderNotFoundError(id);
@@ -64,7 +81,7 @@ export class FoldersRepository {
     { type, query }: Pick<FolderListQuery, 'type' | 'query'>,
     after: FolderSortKey | null,
     limit: number,
-  ): Promise<Folder[]> {
+  ): Promise<StoredFolder[]> {
     const rows = await this.database.query<FolderRow>(
       `${SELECT_FOLDERS}
        WHERE ($1::text IS NULL OR type = $1) AND ($2::tsquery IS NULL OR search_vector @@ $2)
@@ -75,7 +92,7 @@ export class FoldersRepository {
     return rows.map(toFolder);
   }
 
-  async findMemberFolders(userId: string): Promise<Folder[]> {
+  async findMemberFolders(userId: string): Promise<StoredFolder[]> {
     const rows = await this.database.query<FolderRow>(
       `${SELECT_FOLDERS}
        WHERE id IN (SELECT folder_id FROM archive_participants WHERE user_id = $1 AND was_member)
@@ -83,6 +100,15 @@ export class FoldersRepository {
       [userId],
     );
     return rows.map(toFolder);
+  }
+
+  /** Returns the gaps as they were when the folder had `entryCount` entries. */
+  async findGaps(id: string, entryCount: number): Promise<Gap[]> {
+    const { gaps } = await this.database.queryOne<Pick<FolderRow, 'gaps'>>(
+      `SELECT ARRAY(${formatGapsQuery('entry_number <= $2')}) AS gaps FROM archive_folders WHERE id = $1`,
+      [id, entryCount],
+    );
+    return gaps.map(normalizeGap);
   }
 
   async findFolderIds(): Promise<string[]> {

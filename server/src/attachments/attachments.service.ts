@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { Clock, DAY_MS } from '../common/clock.js';
 import { createConversationNotFoundError } from '../conversation-store/member.js';
 import { ApiError } from '../errors/api-error.js';
+import { describeError } from '../logging/describe-error.js';
 import {
   AttachmentsRepository,
   type PendingAttachment,
@@ -142,7 +143,7 @@ export class AttachmentsService {
   /** Returns null for an image that cannot be decoded, which can still be sent and downloaded. */
   private async storeThumbnail(id: string, image: Buffer): Promise<StoredThumbnail | null> {
     const thumbnail = await createThumbnail(image).catch((error: unknown) => {
-      this.logger.warn(`attachment ${id} gets no thumbnail: ${String(error)}`);
+      this.logger.warn(`attachment ${id} gets no thumbnail: ${describeError(error)}`);
       return null;
     });
     return thumbnail && { ...thumbnail, storageKey: await this.writeFile(id, [thumbnail.content]) };

@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
 import { create as createContentDisposition } from 'content-disposition';
 import type { Request, Response } from 'express';
 import { pipeline } from 'node:stream/promises';
@@ -52,12 +52,32 @@ function getRequestedRange(request: Request, response: Response, sizeBytes: numb
 
 @Injectable()
 export class FileDownloadService {
+  private readonly logger = new Logger(FileDownloadService.name);
+
   constructor(
     private readonly repository: AttachmentsRepository,
     private readonly fileStorage: FileStorage,
   ) {}
 
   async sendFile(id: string, variant: FileVariant, request: Request, response: Response): Promise<void> {
+    try {
+      await this.streamFile(id, variant, request, response);
+    } catch (error) {
+      // A restored database can refer to a file that the storage lacks. The app would retry a server error.
+      if (error instanceof Error && 'code' in error && error.code === 'ENOENT') {
+        this.logger.warn(`STORAGE_DIRECTORY lacks the ${variant} of attachment ${id}`);
+        throw createAttachmentNotFoundError(id);
+      }
+      throw error;
+    }
+  }
+
+  private async streamFile(
+    id: string,
+    variant: FileVariant,
+    request: Request,
+    response: Response,
+  ): Promise<void> {
     const file = await this.getServedFile(id, variant);
     const range = getRequestedRange(request, response, file.sizeBytes);
     const { start, end } = range ?? { start: 0, end: file.sizeBytes - 1 };

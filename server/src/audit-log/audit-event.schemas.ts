@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { restoreSchema } from '../archive/restores/restore.schemas.js';
 import { timestampSchema, uuidSchema } from '../common/common.schemas.js';
 import { platformSchema } from '../devices/devices.schemas.js';
 import { organisationSettingsSchema } from '../organisation/organisation.schemas.js';
@@ -80,6 +81,8 @@ export const auditEventSchema = z
       urls: z.array(z.string()),
       discardedLinkCount: z.int(),
     }),
+    z.object({ type: z.literal('backup_restored'), restore: restoreSchema }),
+    z.object({ type: z.literal('master_key_rotated') }),
 
     z.object({
       type: z.literal('archive_viewed'),
@@ -129,6 +132,8 @@ export const CATEGORY_BY_EVENT_TYPE: Record<AuditEvent['type'], AuditCategory> =
   organisation_updated: 'setting',
   number_patterns_changed: 'setting',
   plugin_updated: 'setting',
+  backup_restored: 'setting',
+  master_key_rotated: 'setting',
   archive_viewed: 'archive_access',
   archive_searched: 'archive_access',
   archive_exported: 'archive_access',

@@ -2,7 +2,7 @@ import { createPublicKey, type KeyObject } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { describeMissingFolders } from '../archive/export/export-text.js';
+import { describeDiscontinuity, describeMissingFolders } from '../archive/export/export-text.js';
 import type { Manifest } from '../archive/export/export.schemas.js';
 import { isFiltered, verifyExport } from '../archive/export/verify-export.js';
 import { getKeyFingerprint } from '../archive/integrity/archive-signer.js';
@@ -36,10 +36,12 @@ function formatReport(manifest: Manifest, publicKey: KeyObject): string {
     `Exported: ${manifest.exportedAt} by ${manifest.exportedBy.name}`,
     `Key fingerprint: ${getKeyFingerprint(publicKey)}`,
     `Filter: ${isFiltered(manifest) ? JSON.stringify(manifest.filter) : 'none'}`,
+    `Periods without archiving: ${isFiltered(manifest) ? 'as the server signed them' : 'rebuilt from the entries'}`,
     ...describeMissingFolders(manifest),
-    ...manifest.folders.flatMap(({ name, exportedEntryCount, integrity, gaps }) => [
+    ...manifest.folders.flatMap(({ name, exportedEntryCount, integrity, gaps, discontinuities }) => [
       `${name}: ${exportedEntryCount} of ${integrity.entryCount} entries`,
       ...gaps.map(({ from, until }) => `  Archiving was off from ${from} to ${until ?? 'the export'}`),
+      ...discontinuities.map((discontinuity) => `  ${describeDiscontinuity(discontinuity, 'UTC')}`),
     ]),
   ].join('\n');
 }

@@ -12,6 +12,12 @@ export interface Session extends Caller {
   lastSeenAt: Date;
 }
 
+/** The time between a backup and its restore. */
+export interface LostPeriod {
+  from: Date;
+  until: Date;
+}
+
 interface DeviceRow extends Omit<Device, 'lastSeen' | 'createdAt'> {
   lastSeen: Date;
   createdAt: Date;
@@ -32,6 +38,10 @@ export class DevicesRepository {
 
   findSessionsByDeviceIds(deviceIds: string[]): Promise<Session[]> {
     return this.database.query(`${SELECT_SESSIONS} WHERE devices.id = ANY ($1)`, [deviceIds]);
+  }
+
+  findLostPeriods(): Promise<LostPeriod[]> {
+    return this.database.query('SELECT lost_from AS "from", lost_until AS until FROM restores');
   }
 
   /** Skips locked rows, which another statement is updating or deleting, so batches cannot deadlock. */

@@ -4,7 +4,8 @@ import { Clock, DAY_MS } from '../common/clock.js';
 import type { Queryable, Transaction } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
 import { HOURLY_SCHEDULE, JobQueue } from '../jobs/job-queue.js';
-import { generateToken, hashToken } from '../keys/tokens.js';
+import { hashToken } from '../keys/tokens.js';
+import { generateAccessToken } from './access-token.js';
 import { DevicesRepository, type NewDevice } from './devices.repository.js';
 import type { DeviceList } from './devices.schemas.js';
 import { SESSION_IDLE_TIMEOUT_MS } from './sessions.service.js';
@@ -34,7 +35,7 @@ export class DevicesService implements OnModuleInit {
   }
 
   async createDevice(transaction: Queryable, device: NewDevice): Promise<DeviceCredentials> {
-    const accessToken = generateToken();
+    const accessToken = generateAccessToken(this.clock.now());
     const deviceId = await this.repository.insertDevice(
       transaction,
       device,

@@ -1,21 +1,29 @@
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../access/caller.js';
 import { createBatchLoader } from '../common/batch-loader.js';
-import { Clock, DAY_MS, MINUTE_MS } from '../common/clock.js';
+import { Clock, DAY_MS, MAX_CLOCK_SKEW_MS, MINUTE_MS } from '../common/clock.js';
 import { ApiError } from '../errors/api-error.js';
 import { hashToken } from '../keys/tokens.js';
-import { DevicesRepository, type Session } from './devices.repository.js';
+import { findClaimedIssueTimeMs } from './access-token.js';
+import { DevicesRepository, type LostPeriod, type Session } from './devices.repository.js';
 
 export const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 
 /** `last_seen_at` is written at most this often, so that most requests only read. */
 const LAST_SEEN_RESOLUTION_MS = 5 * MINUTE_MS;
 
+function wasIssuedDuring(accessToken: string, { from, until }: LostPeriod): boolean {
+  const issuedAtMs = findClaimedIssueTimeMs(accessToken);
+  return (
+    issuedAtMs !== null && issuedAtMs >= from.getTime() - MAX_CLOCK_SKEW_MS && issuedAtMs < until.getTime()
+  );
+}
+
 /** Decides whether a device is still signed in, and records its activity. */
 @Injectable()
 export class SessionsService {
-  private readonly tokenLoader = createBatchLoader<Buffer, Caller>((tokenHashes) =>
-    this.validateTokens(tokenHashes),
+  private readonly tokenLoader = createBatchLoader<string, Caller>((accessTokens) =>
+    this.validateTokens(accessTokens),
   );
 
   constructor(
@@ -27,7 +35,7 @@ export class SessionsService {
     if (typeof accessToken !== 'string') {
       throw new ApiError('token_invalid', 'access token is missing');
     }
-    return this.tokenLoader.load(hashToken(accessToken));
+    return this.tokenLoader.load(accessToken);
   }
 
   /** Returns, in the order of `deviceIds`, each device's current caller or the reason that it has none. */
@@ -38,13 +46,23 @@ export class SessionsService {
     return deviceIds.map((deviceId) => this.validateSession(sessionsById.get(deviceId)));
   }
 
-  private async validateTokens(tokenHashes: readonly Buffer[]): Promise<(Caller | ApiError)[]> {
-    const sessions = await this.repository.findSessionsByTokenHashes(tokenHashes);
+  private async validateTokens(accessTokens: readonly string[]): Promise<(Caller | ApiError)[]> {
+    const tokens = accessTokens.map((accessToken) => ({ accessToken, tokenHash: hashToken(accessToken) }));
+    const sessions = await this.repository.findSessionsByTokenHashes(
+      tokens.map(({ tokenHash }) => tokenHash),
+    );
     const sessionsByHash = new Map(sessions.map((session) => [session.tokenHash.toString('hex'), session]));
     await this.recordActivity(sessions);
-    return tokenHashes.map((tokenHash) =>
-      this.validateSession(sessionsByHash.get(tokenHash.toString('hex'))),
-    );
+    const hasUnknownToken = sessions.length < new Set(accessTokens).size;
+    const lostPeriods = hasUnknownToken ? await this.repository.findLostPeriods() : [];
+    return tokens.map(({ accessToken, tokenHash }) => {
+      const session = sessionsByHash.get(tokenHash.toString('hex'));
+      // Such a token was not revoked, and `token_invalid` would make the device delete its outbox.
+      if (!session && lostPeriods.some((period) => wasIssuedDuring(accessToken, period))) {
+        return new ApiError('token_expired', 'access token was issued after the backup that was restored');
+      }
+      return this.validateSession(session);
+    });
   }
 
   private validateSession(session: Session | undefined): Caller | ApiError {

@@ -1,9 +1,10 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { createHmac, randomBytes } from 'node:crypto';
 import { Config } from '../config/config.js';
+import type { Queryable } from '../database/database.js';
 import { OperatorError } from '../errors/operator-error.js';
 import { decryptBytes, encryptBytes } from './encryption.js';
-import { KeysRepository } from './keys.repository.js';
+import { KeysRepository, type WrappedKey } from './keys.repository.js';
 
 const KEY_SIZE_BYTES = 32;
 const KEY_PURPOSES = [
@@ -58,16 +59,28 @@ export class KeyStore implements OnModuleInit {
     return createHmac('sha256', this.getKey(purpose)).update(value).digest();
   }
 
+  /** Unwraps the locked rows again, so the second of two concurrent rotations fails instead of overwriting. */
+  async rewrapKeys(transaction: Queryable, newMasterKey: Buffer): Promise<void> {
+    for (const key of await this.repository.lockAll(transaction)) {
+      const wrappedKey = encryptBytes(newMasterKey, this.unwrapKey(key), key.purpose);
+      await this.repository.updateKey(transaction, { ...key, wrappedKey });
+    }
+  }
+
   private async loadKeys(): Promise<void> {
-    for (const { purpose, wrappedKey } of await this.repository.findAll()) {
-      try {
-        this.keys.set(purpose, decryptBytes(this.config.masterKey, wrappedKey, purpose));
-      } catch (cause) {
-        throw new OperatorError(
-          'MASTER_KEY does not decrypt the keys in this database: set the key that it was created with.',
-          { cause },
-        );
-      }
+    for (const key of await this.repository.findAll()) {
+      this.keys.set(key.purpose, this.unwrapKey(key));
+    }
+  }
+
+  private unwrapKey({ purpose, wrappedKey }: WrappedKey): Buffer {
+    try {
+      return decryptBytes(this.config.masterKey, wrappedKey, purpose);
+    } catch (cause) {
+      throw new OperatorError(
+        'MASTER_KEY does not decrypt the keys in this database: set the key that it was created with or last rotated to.',
+        { cause },
+      );
     }
   }
 }

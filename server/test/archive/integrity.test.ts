@@ -1,11 +1,10 @@
 import { createHash } from 'node:crypto';
 import { appendFile, readFile, rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { EntriesRepository } from '../../src/archive/entries.repository.js';
 import { readVerifiedEntries } from '../../src/archive/export/read-verified-entries.js';
 import { CheckpointStore } from '../../src/archive/integrity/checkpoint-store.js';
-import { computeEntryHash, createEmptyHead } from '../../src/archive/integrity/entry-hash.js';
+import { computeEntryHash } from '../../src/archive/integrity/entry-hash.js';
 import { IntegrityJobs } from '../../src/archive/integrity/integrity-jobs.js';
 import { IntegrityService } from '../../src/archive/integrity/integrity.service.js';
 import { listStoredPaths } from '../attachments/file-transfers.js';
@@ -26,8 +25,6 @@ const signCheckpoints = () => server.app.get(IntegrityJobs).signCheckpoints();
 const runDailyCheck = () => server.app.get(IntegrityJobs).checkArchive();
 const findLatestCheckpoint = (folderId: string) =>
   server.app.get(CheckpointStore).findLatestCheckpoint(folderId);
-const getCheckpointPath = (folderId: string) =>
-  join(server.storageDirectory, 'archive-checkpoints', `${folderId}.jsonl`);
 
 /** Returns a folder of six entries, with checkpoints at entries 3 and 6. */
 async function createSignedFolder() {
@@ -37,30 +34,6 @@ async function createSignedFolder() {
   await group.alice.sendNumbers(4, 6);
   await signCheckpoints();
   return group;
-}
-
-function changeBody(folderId: string, entryNumber: number) {
-  return archive.runAsSuperuser(
-    "UPDATE archive_entries SET body = 'Forged' WHERE folder_id = $1 AND entry_number = $2",
-    [folderId, entryNumber],
-  );
-}
-
-/** Makes the hashes and the folder's head agree with the rows, so that the database alone shows no change. */
-async function recomputeChain(folderId: string) {
-  let head = createEmptyHead(folderId);
-  for (const entry of await archive.getEntries(folderId)) {
-    const previousHash = head.hash;
-    head = { ...entry, hash: computeEntryHash({ ...entry, previousHash }) };
-    await archive.runAsSuperuser(
-      "UPDATE archive_entries SET previous_hash = decode($2, 'hex'), hash = decode($3, 'hex') WHERE id = $1",
-      [entry.id, previousHash, head.hash],
-    );
-  }
-  await archive.runAsSuperuser(
-    "UPDATE archive_folders SET entry_count = $2, head_hash = decode($3, 'hex') WHERE id = $1",
-    [folderId, head.entryNumber, head.hash],
-  );
 }
 
 describe('an untouched folder', () => {
@@ -90,7 +63,7 @@ describe('an untouched folder', () => {
 
   it('passes after a crash left half a checkpoint', async () => {
     const { alice, folderId } = await createSignedFolder();
-    await appendFile(getCheckpointPath(folderId), '\n{"folderId":"');
+    await appendFile(archive.getCheckpointPath(folderId), '\n{"folderId":"');
     await alice.sendText('7');
 
     expect((await archive.checkIntegrity(folderId)).isValid).toBe(true);
@@ -112,7 +85,7 @@ describe('the check detects that a superuser', () => {
   it('changed an entry', async () => {
     const { folderId } = await createSignedFolder();
 
-    await changeBody(folderId, 5);
+    await archive.changeBody(folderId, 5);
 
     expect(await archive.checkIntegrity(folderId)).toMatchObject({
       isValid: false,
@@ -137,10 +110,7 @@ describe('the check detects that a superuser', () => {
   it('cut off the tail', async () => {
     const { folderId } = await createSignedFolder();
 
-    await archive.runAsSuperuser('DELETE FROM archive_entries WHERE folder_id = $1 AND entry_number > 4', [
-      folderId,
-    ]);
-    await recomputeChain(folderId);
+    await archive.truncateChain(folderId, 4);
 
     expect(await archive.checkIntegrity(folderId)).toMatchObject({
       failedEntryNumber: 5,
@@ -151,8 +121,8 @@ describe('the check detects that a superuser', () => {
   it('recomputed the whole chain', async () => {
     const { folderId } = await createSignedFolder();
 
-    await changeBody(folderId, 4);
-    await recomputeChain(folderId);
+    await archive.changeBody(folderId, 4);
+    await archive.recomputeChain(folderId);
 
     expect(await archive.checkIntegrity(folderId)).toMatchObject({
       failedEntryNumber: 4,
@@ -160,11 +130,25 @@ describe('the check detects that a superuser', () => {
     });
   });
 
+  it('recomputed the chain after two nodes signed the same head', async () => {
+    const { alice, folderId } = await createSignedFolder();
+    await appendFile(
+      archive.getCheckpointPath(folderId),
+      `\n${JSON.stringify(await findLatestCheckpoint(folderId))}`,
+    );
+    await alice.sendText('7');
+    await signCheckpoints();
+
+    await archive.changeBody(folderId, 7);
+    await archive.recomputeChain(folderId);
+
+    expect((await archive.checkIntegrity(folderId)).failureReason).toBe('checkpoint_mismatch');
+  });
+
   it('dropped a whole folder', async () => {
     const { folderId } = await createSignedFolder();
 
-    await archive.runAsSuperuser('DELETE FROM archive_entries WHERE folder_id = $1', [folderId]);
-    await archive.runAsSuperuser('DELETE FROM archive_folders WHERE id = $1', [folderId]);
+    await archive.dropFolder(folderId);
 
     const { body: overview } = await archive.auditor.get('/archive/overview');
     expect(overview.failedFolders).toContainEqual({
@@ -192,7 +176,7 @@ describe('the check detects that a superuser', () => {
     const { folderId } = await createSignedFolder();
     const forged = { ...(await findLatestCheckpoint(folderId)), entryNumber: 7 };
 
-    await appendFile(getCheckpointPath(folderId), `\n${JSON.stringify(forged)}`);
+    await appendFile(archive.getCheckpointPath(folderId), `\n${JSON.stringify(forged)}`);
 
     expect((await archive.checkIntegrity(folderId)).failureReason).toBe('checkpoint_forged');
   });
@@ -220,8 +204,8 @@ describe('reading for an export', () => {
       const { folderId } = await createSignedFolder();
       const { batchHeads = [] } = await server.app.get(IntegrityService).checkFolder(folderId);
 
-      await changeBody(folderId, 5);
-      await recomputeChain(folderId);
+      await archive.changeBody(folderId, 5);
+      await archive.recomputeChain(folderId);
 
       const batches = readVerifiedEntries(server.app.get(EntriesRepository), filter, batchHeads);
       await expect(batches.next()).rejects.toThrow('changed during an export');
@@ -232,8 +216,8 @@ describe('reading for an export', () => {
 describe('the checkpoint job', () => {
   it('does not sign a chain that no longer extends the previous checkpoint', async () => {
     const { alice, folderId } = await createSignedFolder();
-    await changeBody(folderId, 2);
-    await recomputeChain(folderId);
+    await archive.changeBody(folderId, 2);
+    await archive.recomputeChain(folderId);
     await alice.sendText('7');
 
     await signCheckpoints();
@@ -248,7 +232,7 @@ describe('the daily check', () => {
     const { user } = await server.createMember({ roles: [role] });
     const { owner, folderId } = await createSignedFolder();
     await owner.patch(owner.conversationPath, { title: `For ${role}` });
-    await changeBody(folderId, 2);
+    await archive.changeBody(folderId, 2);
 
     await runDailyCheck();
 

@@ -1,10 +1,13 @@
-import { createPublicKey, generateKeyPairSync, randomUUID, type KeyObject } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { generateKeyPairSync } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { beforeAll, describe, expect, it } from 'vitest';
-import { verifyExport } from '../../src/archive/export/verify-export.js';
+import { parse } from 'csv-parse/sync';
+import { simpleParser } from 'mailparser';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { KEEP_ALIVE_INTERVAL_MS } from '../../src/archive/export/keep-alive.js';
 import { createZipStream } from '../../src/archive/export/zip-stream.js';
+import { ArchiveSigner } from '../../src/archive/integrity/archive-signer.js';
+import { IntegrityService } from '../../src/archive/integrity/integrity.service.js';
+import { createGroup } from '../messaging/participants.js';
 import { useTestServer } from '../support/test-server.js';
 import { DOCUMENT_BYTES, readZip, sendDocument, useArchiveFixture } from './archive-fixture.js';
 
@@ -13,7 +16,6 @@ const ATTACHMENT_PATH = '1-Atlas/attachments/3-契約 v2.pdf';
 const server = useTestServer();
 const archive = useArchiveFixture(server);
 
-let publicKey: KeyObject;
 let group: Awaited<ReturnType<typeof archive.createArchivedGroup>>;
 let zipBytes: Buffer;
 
@@ -21,10 +23,8 @@ function exportZip(folderId: string, query: Record<string, string> = {}) {
   return archive.downloadExport(`folders/${folderId}`, { format: 'zip', ...query });
 }
 
-async function verifyBytes(bytes: Buffer, key = publicKey) {
-  const path = join(server.storageDirectory, `${randomUUID()}.zip`);
-  await writeFile(path, bytes);
-  return verifyExport(path, key);
+function writeZip(files: Map<string, Buffer>) {
+  return buffer(createZipStream([...files].map(([path, bytes]) => ({ path, content: [bytes] }))));
 }
 
 /** Returns the export with the file at `path` replaced, added or, for null, removed. */
@@ -34,13 +34,10 @@ async function replaceFile(path: string, content: string | null) {
   if (content !== null) {
     files.set(path, Buffer.from(content));
   }
-  return buffer(
-    createZipStream([...files].map(([filePath, bytes]) => ({ path: filePath, content: [bytes] }))),
-  );
+  return writeZip(files);
 }
 
 beforeAll(async () => {
-  publicKey = createPublicKey(await (await fetch(`${server.url}/archive/public-key`)).text());
   group = await archive.createArchivedGroup();
   await group.alice.sendText('<script>alert(1)</script>\u2028"😀"\n\u0001');
   await sendDocument(group.bob, '契約 v2.pdf');
@@ -80,11 +77,13 @@ describe('a ZIP export', () => {
 
 describe('verifyExport', () => {
   it('accepts an unchanged export', async () => {
-    expect((await verifyBytes(zipBytes)).folders).toMatchObject([{ name: 'Atlas', exportedEntryCount: 3 }]);
+    expect((await archive.verifyZip(zipBytes)).folders).toMatchObject([
+      { name: 'Atlas', exportedEntryCount: 3 },
+    ]);
   });
 
   it('accepts a filtered export', async () => {
-    const manifest = await verifyBytes(await exportZip(group.folderId, { senderId: group.bob.id }));
+    const manifest = await archive.verifyZip(await exportZip(group.folderId, { senderId: group.bob.id }));
 
     expect(manifest).toMatchObject({ filter: { senderName: 'Bob' }, folders: [{ exportedEntryCount: 1 }] });
   });
@@ -97,11 +96,37 @@ describe('verifyExport', () => {
     ['1-Atlas/note.txt', 'Added', 'is not in the manifest'],
     ['manifest.json', '{}', 'was changed'],
   ])('refuses %s with content %s, which %s', async (path, content, problem) => {
-    await expect(verifyBytes(await replaceFile(path, content))).rejects.toThrow(`${path} ${problem}`);
+    await expect(archive.verifyZip(await replaceFile(path, content))).rejects.toThrow(`${path} ${problem}`);
+  });
+
+  it('rebuilds the periods without archiving from the entries', async () => {
+    const { owner } = await createGroup(server);
+    let folderId = '';
+    for (const enabled of [true, false, true, false]) {
+      server.clock.advanceMinutes(1);
+      folderId = await archive.setArchiving(owner, enabled);
+    }
+
+    expect((await archive.verifyFolderExport(folderId)).folders[0]?.gaps).toHaveLength(3);
+  });
+
+  it('refuses a signed manifest that omits a period without archiving', async () => {
+    const { owner, folderId } = await archive.createArchivedGroup();
+    await archive.setArchiving(owner, false);
+    const files = await readZip(await exportZip(folderId));
+    const manifest = JSON.parse(String(files.get('manifest.json')));
+    manifest.folders[0].gaps = [];
+    const manifestBytes = Buffer.from(JSON.stringify(manifest));
+    files.set('manifest.json', manifestBytes);
+    files.set('manifest.sig', server.app.get(ArchiveSigner).signBytes(manifestBytes));
+
+    await expect(archive.verifyZip(await writeZip(files))).rejects.toThrow(
+      'periods without archiving differ',
+    );
   });
 
   it("refuses another organisation's key", async () => {
-    await expect(verifyBytes(zipBytes, generateKeyPairSync('ed25519').publicKey)).rejects.toThrow(
+    await expect(archive.verifyZip(zipBytes, generateKeyPairSync('ed25519').publicKey)).rejects.toThrow(
       'another key',
     );
   });
@@ -112,6 +137,50 @@ describe('verifyExport', () => {
 
     await archive.runAsSuperuser("UPDATE archive_entries SET body = 'Pay 10' WHERE message_id = $1", [id]);
 
-    await expect(verifyBytes(await exportZip(folderId))).rejects.toThrow('Integrity check failed at entry 2');
+    await expect(archive.verifyZip(await exportZip(folderId))).rejects.toThrow(
+      'Integrity check failed at entry 2',
+    );
+  });
+});
+
+describe('an export whose integrity check takes long', () => {
+  /** The check ends only after the client has received two keep-alives. */
+  async function downloadDuringSlowCheck(format: string) {
+    const integrity = server.app.get(IntegrityService);
+    const checkFolder = integrity.checkFolder.bind(integrity);
+    const chunks: Uint8Array[] = [];
+    vi.spyOn(integrity, 'checkFolder').mockImplementationOnce(async (folderId) => {
+      for (let keepAliveCount = 0; keepAliveCount < 2; keepAliveCount += 1) {
+        const previousChunkCount = chunks.length;
+        await vi.waitUntil(() => {
+          server.clock.advance(KEEP_ALIVE_INTERVAL_MS);
+          return chunks.length > previousChunkCount;
+        }, 10_000);
+      }
+      return checkFolder(folderId);
+    });
+    const response = await archive.startExport(`folders/${group.folderId}`, { format });
+    for await (const chunk of response.body ?? []) {
+      chunks.push(chunk);
+    }
+    return Buffer.concat(chunks);
+  }
+
+  it('sends a ZIP meanwhile that still verifies', async () => {
+    const { files } = await archive.verifyZip(await downloadDuringSlowCheck('zip'));
+
+    expect(files[0]?.path).toBe('progress/1.txt');
+  });
+
+  it('sends CSV notices meanwhile', async () => {
+    const rows = parse(await downloadDuringSlowCheck('csv'), { bom: true, columns: true });
+
+    expect(rows[0]).toMatchObject({ Event: 'Notice', Text: expect.stringContaining('still running') });
+  });
+
+  it('sends RSMF header lines meanwhile', async () => {
+    const { headers } = await simpleParser(await downloadDuringSlowCheck('rsmf'));
+
+    expect([headers.has('x-sotto-progress'), headers.get('x-rsmf-eventcount')]).toEqual([true, '3']);
   });
 });

@@ -1,8 +1,6 @@
-import { execFile } from 'node:child_process';
-import { resolve } from 'node:path';
-import { promisify } from 'node:util';
+import { randomBytes } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { getDevEnvironment } from '../../dev/dev-config.js';
+import { runCommandProcess } from '../support/command-process.js';
 import { PASSWORD, startSignIn } from '../support/sign-in.js';
 import { startSmtpServer } from '../support/smtp-server.js';
 import { extractLinkToken } from '../support/test-mailer.js';
@@ -22,14 +20,8 @@ const server = useTestServer();
 
 async function runOperatorCommand(name: string, commandArguments: string[], { testDatabase } = server) {
   const smtpServer = await startSmtpServer();
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    ['--import', '@swc-node/register/esm-register', `src/commands/${name}.command.ts`, ...commandArguments],
-    {
-      cwd: resolve(import.meta.dirname, '../..'),
-      env: { ...getDevEnvironment(), DATABASE_URL: testDatabase.url, SMTP_URL: smtpServer.url },
-    },
-  );
+  const settings = { DATABASE_URL: testDatabase.url, SMTP_URL: smtpServer.url };
+  const { stdout } = await runCommandProcess(name, commandArguments, settings);
   return { stdout, smtpServer };
 }
 
@@ -85,6 +77,29 @@ describe('reset-password', { timeout: COMMAND_TIMEOUT_MS }, () => {
       runOperatorCommand('reset-password', ['--email', 'unknown@bank.example']),
     ).rejects.toMatchObject({
       stderr: expect.stringContaining('No active account has the e-mail address unknown@bank.example.'),
+    });
+  });
+});
+
+describe('rotate-master-key', { timeout: COMMAND_TIMEOUT_MS }, () => {
+  it('refuses a key as an argument, without repeating it', async () => {
+    const key = randomBytes(32).toString('base64');
+
+    const { code, stderr } = await runOperatorCommand('rotate-master-key', [key]).catch((error) => error);
+
+    expect({ code, stderr }).toEqual({ code: 1, stderr: expect.stringContaining('takes no arguments') });
+    expect(stderr).not.toContain(key);
+  });
+
+  it('refuses a NEW_MASTER_KEY of the wrong length', async () => {
+    const settings = {
+      DATABASE_URL: server.testDatabase.url,
+      NEW_MASTER_KEY: randomBytes(32).toString('hex'),
+    };
+
+    await expect(runCommandProcess('rotate-master-key', [], settings)).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('NEW_MASTER_KEY must be 32 bytes in base64'),
     });
   });
 });

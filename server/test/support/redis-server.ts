@@ -17,6 +17,10 @@ export class RedisServer {
     return `redis://127.0.0.1:${this.port}`;
   }
 
+  get pid() {
+    return this.process?.pid;
+  }
+
   async start() {
     const child = spawn('redis-server', ['--bind', '127.0.0.1', '--port', String(this.port), '--save', '']);
     await once(child, 'spawn');

@@ -16,6 +16,7 @@ interface ServerSettings {
   DATABASE_URL: string;
   STORAGE_DIRECTORY: string;
   REDIS_URL?: string;
+  METRICS_PORT?: string;
 }
 
 /** Compiles the current source for `ServerProcess`. */

@@ -47,9 +47,16 @@ function toRow(entry: StoredEntry, folderName: string, timeZone: string): Row {
   };
 }
 
+function formatNotices(notices: string[], folderName?: string): string {
+  const rows = notices.map((notice): Row => ({ Folder: folderName, Event: 'Notice', Text: notice }));
+  return stringify(rows, CSV_OPTIONS);
+}
+
 /** The notices follow a folder's entries as rows, so the file stays one table with one header. */
-async function* createCsv({ header, folders }: ExportSource): AsyncGenerator<string> {
+async function* createCsv(exportSource: ExportSource): AsyncGenerator<string> {
+  const { header } = exportSource;
   yield stringify([], { ...CSV_OPTIONS, header: true, bom: true });
+  const folders = yield* exportSource.openFolders((notice) => formatNotices([notice]));
   for (const source of folders) {
     const { name } = source.folder;
     for await (const batch of source.readEntries()) {
@@ -58,11 +65,7 @@ async function* createCsv({ header, folders }: ExportSource): AsyncGenerator<str
         CSV_OPTIONS,
       );
     }
-    const notices = getFolderNotices(header, source);
-    yield stringify(
-      notices.map((notice): Row => ({ Folder: name, Event: 'Notice', Text: notice })),
-      CSV_OPTIONS,
-    );
+    yield formatNotices(getFolderNotices(header, source), name);
   }
 }
 

@@ -15,6 +15,8 @@ export interface FolderSource extends SelectionSize {
   headHash: string;
   readEntries(): AsyncIterable<StoredEntry[]>;
   readEntriesWithFiles(): AsyncIterable<StoredEntry[]>;
+  /** True for a file that a restore lost, which the export names but cannot contain. */
+  isFileLost(file: EntryFile): boolean;
 }
 
 export type ExportHeader = Omit<Manifest, 'format' | 'version' | 'folders' | 'files'>;
@@ -22,7 +24,12 @@ export type ExportHeader = Omit<Manifest, 'format' | 'version' | 'folders' | 'fi
 /** What a format needs, so that it depends on no service. */
 export interface ExportSource {
   header: ExportHeader;
-  folders: FolderSource[];
+  /** The size of each folder's selection, measured before the check. */
+  sizes: SelectionSize[];
+  /** Checks the folders and returns them. A long check yields keep-alives, which a format writes at once. */
+  openFolders<KeepAlive>(
+    createKeepAlive: (notice: string, noticeNumber: number) => KeepAlive,
+  ): AsyncGenerator<KeepAlive, FolderSource[]>;
   readFile(file: EntryFile): AsyncIterable<Buffer>;
   signBytes(bytes: Buffer): Buffer;
 }

@@ -1,7 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import type { MessageKind, SystemEvent } from '../../messages/messages.schemas.js';
 import type { ArchiveAction, EntryDetails, StoredEntry } from '../entry.schemas.js';
+import type { Discontinuity } from '../restores/restore.schemas.js';
 import type { ExportHeader, FolderSource } from './export-source.js';
+
+export const LOST_FILE_LABEL = 'File lost in a restore';
 
 const KIND_LABELS: Record<MessageKind, string> = {
   text: 'Message',
@@ -97,10 +100,25 @@ function describeFilter({ filter, timeZone }: ExportHeader): string {
     : 'No filter was applied.';
 }
 
-export function describeMissingFolders({ missingFolderCount }: ExportHeader): string[] {
-  return missingFolderCount > 0
-    ? [`This export may be incomplete. Folders removed from the archive: ${missingFolderCount}.`]
-    : [];
+export function describeMissingFolders({ missingFolderCount, lostFolderCount }: ExportHeader): string[] {
+  return [
+    missingFolderCount > 0 && `Folders removed from the archive: ${missingFolderCount}.`,
+    lostFolderCount > 0 && `Folders lost in a restore from a backup: ${lostFolderCount}.`,
+  ].flatMap((cause) => (cause ? `This export may be incomplete. ${cause}` : []));
+}
+
+export function describeDiscontinuity(discontinuity: Discontinuity, timeZone: string): string {
+  const { from, until, lostEntryCount, unconfirmedEntryCount, lostFileCount } = discontinuity;
+  const lastKeptEntry = `entry ${String(discontinuity.lastKeptEntryNumber)}`;
+  return [
+    `A backup was restored: anything from ${formatReadableTime(from, timeZone)} to ${formatReadableTime(until, timeZone)} was lost.`,
+    lostEntryCount > 0 && `Signed entries lost after ${lastKeptEntry}: ${lostEntryCount}.`,
+    unconfirmedEntryCount > 0 &&
+      `Entries up to ${lastKeptEntry} that no checkpoint confirmed: ${unconfirmedEntryCount}.`,
+    lostFileCount > 0 && `Files lost: ${lostFileCount}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Returns the sentences that every format states about a folder. */
@@ -119,5 +137,6 @@ export function getFolderNotices(header: ExportHeader, { folder, integrity }: Fo
         ? `Archiving has been off since ${formatTime(from)}.`
         : `Archiving was off from ${formatTime(from)} to ${formatTime(until)}.`,
     ),
+    ...folder.discontinuities.map((discontinuity) => describeDiscontinuity(discontinuity, header.timeZone)),
   ];
 }

@@ -58,8 +58,13 @@ export const manifestSchema = z.object({
   filter: entryFilterSchema.extend({ senderName: z.string().optional() }),
   /** Dropped folders, whose participants are no longer known. Always 0 for the export of one folder. */
   missingFolderCount: z.int(),
+  /** Likewise, the folders that a restore lost. */
+  lostFolderCount: z.int().default(0),
   folders: z.array(
     folderSchema.pick({ id: true, conversationId: true, type: true, name: true, gaps: true }).extend({
+      discontinuities: folderSchema.shape.discontinuities.default([]),
+      /** The exported entries whose file a restore lost. */
+      lostFileEntryNumbers: z.array(z.int()).default([]),
       directory: z.string(),
       exportedEntryCount: z.int(),
       integrity: integrityResultSchema,

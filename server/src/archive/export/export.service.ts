@@ -10,11 +10,13 @@ import { RealtimePublisher } from '../../realtime/realtime.publisher.js';
 import { ArchiveAccessLog } from '../archive-access-log.js';
 import { EntriesRepository, type EntrySelection, type SelectionSize } from '../entries.repository.js';
 import { entryFilterSchema, type EntryFilter, type StoredEntry } from '../entry.schemas.js';
-import type { Folder } from '../folder.schemas.js';
+import type { StoredFolder } from '../folder.schemas.js';
 import { FoldersRepository } from '../folders.repository.js';
 import { ArchiveSigner } from '../integrity/archive-signer.js';
 import { IntegrityService } from '../integrity/integrity.service.js';
 import { PeopleRepository } from '../people.repository.js';
+import { RestoreStore } from '../restores/restore-store.js';
+import { addDiscontinuities, summarizeRestore } from '../restores/restore-summaries.js';
 import { csvFormat } from './csv-format.js';
 import { ExportProgress } from './export-progress.js';
 import type { Content, ExportFormat, ExportHeader, FolderSource } from './export-source.js';
@@ -27,6 +29,7 @@ import {
   type ExportSummary,
 } from './export.schemas.js';
 import { toFileStem } from './file-names.js';
+import { yieldKeepAlives } from './keep-alive.js';
 import { readVerifiedEntries } from './read-verified-entries.js';
 import { rsmfFormat } from './rsmf-format.js';
 import { zipFormat } from './zip-format.js';
@@ -57,6 +60,7 @@ export class ExportService {
     private readonly organisation: OrganisationService,
     private readonly people: PeopleRepository,
     private readonly publisher: RealtimePublisher,
+    private readonly restores: RestoreStore,
     private readonly signer: ArchiveSigner,
   ) {}
 
@@ -64,10 +68,7 @@ export class ExportService {
   async summarizeExport(actor: UserActor, { scope, id, ...filter }: ExportSelection): Promise<ExportSummary> {
     const { name, folders } = await this.resolveScope({ scope, id });
     await this.accessLog.recordRead(actor, scope === 'folder' ? { id, name } : null, filter);
-    const sizes: SelectionSize[] = [];
-    for (const folder of folders) {
-      sizes.push(await this.entries.measureSelection({ ...filter, folderId: folder.id }));
-    }
+    const sizes = await this.measureFolders(folders, filter);
     const files = exportFormatSchema.options.map((format) => describeFile(format, name, sizes));
     const hasFailedCheck = folders.some(({ lastCheck }) => lastCheck?.isValid === false);
     return { folderCount: folders.length, hasFailedCheck, ...sumSizes(sizes), files };
@@ -100,25 +101,32 @@ export class ExportService {
     const { name, folders } = await this.resolveScope(request);
     await this.accessLog.recordExport(actor, request, name);
     const header = await this.createHeader(actor, request, name);
-    const sources: FolderSource[] = [];
-    for (const folder of folders) {
-      sources.push(await this.openFolder(folder.id, header.filter));
-    }
+    const sizes = await this.measureFolders(folders, header.filter);
     const format = FORMATS[request.format];
-    const progress = new ExportProgress(format, sumSizes(sources), onPercentChanged);
+    const progress = new ExportProgress(format, sumSizes(sizes), onPercentChanged);
     const content = format.createContent({
       header,
-      folders: sources.map((source) => ({
-        ...source,
-        readEntries: () => progress.trackEntries(source.readEntries()),
-      })),
+      sizes,
+      openFolders: (createKeepAlive) =>
+        yieldKeepAlives(this.openFolders(folders, header.filter, progress), this.clock, createKeepAlive),
       readFile: ({ storageKey }) => progress.trackFile(() => this.fileStorage.readFile(storageKey)),
       signBytes: (bytes) => this.signer.signBytes(bytes),
     });
-    return { file: describeFile(request.format, name, sources), content };
+    return { file: describeFile(request.format, name, sizes), content };
   }
 
-  private async resolveScope({ scope, id }: ExportSelection): Promise<{ name: string; folders: Folder[] }> {
+  private async measureFolders(folders: StoredFolder[], filter: EntryFilter): Promise<SelectionSize[]> {
+    const sizes: SelectionSize[] = [];
+    for (const folder of folders) {
+      sizes.push(await this.entries.measureSelection({ ...filter, folderId: folder.id }));
+    }
+    return sizes;
+  }
+
+  private async resolveScope({
+    scope,
+    id,
+  }: ExportSelection): Promise<{ name: string; folders: StoredFolder[] }> {
     if (scope === 'participant') {
       const { name } = await this.people.getPerson(id);
       return { name, folders: await this.folders.findMemberFolders(id) };
@@ -130,6 +138,7 @@ export class ExportService {
   private async createHeader(actor: UserActor, request: ExportRequest, name: string): Promise<ExportHeader> {
     const sender = request.senderId ? await this.people.getPerson(request.senderId) : undefined;
     const missingFolders = request.scope === 'participant' ? await this.integrity.findMissingFolders() : [];
+    const restores = request.scope === 'participant' ? await this.restores.readRecords() : [];
     return {
       organisation: (await this.organisation.getOrganisation()).name,
       exportedAt: this.clock.now().toISOString(),
@@ -138,11 +147,26 @@ export class ExportService {
       scope: { type: request.scope, id: request.id, name },
       filter: { ...entryFilterSchema.parse(request), senderName: sender?.name },
       missingFolderCount: missingFolders.length,
+      lostFolderCount: restores.flatMap((record) => summarizeRestore(record).lostFolders).length,
     };
   }
 
+  private async openFolders(
+    folders: StoredFolder[],
+    filter: EntryFilter,
+    progress: ExportProgress,
+  ): Promise<FolderSource[]> {
+    const sources: FolderSource[] = [];
+    for (const folder of folders) {
+      const source = await this.openFolder(folder, filter);
+      sources.push({ ...source, readEntries: () => progress.trackEntries(source.readEntries()) });
+    }
+    return sources;
+  }
+
   /** Checks the folder first, so that the server never signs altered entries as intact. */
-  private async openFolder(folderId: string, filter: EntryFilter): Promise<FolderSource> {
+  private async openFolder(folder: StoredFolder, filter: EntryFilter): Promise<FolderSource> {
+    const folderId = folder.id;
     const { result, head, batchHeads } = await this.integrity.checkFolder(folderId);
     const range = { folderId, throughEntryNumber: result.entryCount };
     // A folder that failed is exported as it is, with the failure stated.
@@ -150,14 +174,16 @@ export class ExportService {
       result.isValid && batchHeads
         ? readVerifiedEntries(this.entries, selection, batchHeads)
         : this.entries.readBatches({ ...selection, ...range });
+    const gaps = await this.folders.findGaps(folderId, result.entryCount);
     return {
-      folder: await this.folders.getFolder(folderId),
+      folder: addDiscontinuities({ ...folder, gaps }, await this.restores.readRecords()),
       members: await this.people.findFolderMembers(folderId),
       integrity: result,
       headHash: head.hash,
       ...(await this.entries.measureSelection({ ...filter, ...range })),
       readEntries: () => readSelection(filter),
       readEntriesWithFiles: () => readSelection({ ...filter, hasAttachment: true }),
+      isFileLost: await this.integrity.createLostFilePredicate(),
     };
   }
 }

@@ -8,6 +8,7 @@ import {
   getEntryText,
   getEventLabel,
   getFolderNotices,
+  LOST_FILE_LABEL,
 } from './export-text.js';
 import { ATTACHMENTS_DIRECTORY } from './export.schemas.js';
 import { getExportedFileName } from './file-names.js';
@@ -25,12 +26,15 @@ mark { padding: 0 0.5rem; border-radius: 1rem; background: #fef3dc; color: #9a5b
 p { margin: 0.25rem 0 0; white-space: pre-wrap; overflow-wrap: anywhere }
 del { color: #c62828 }`;
 
-function renderFile(file: EntryFile): string {
+function renderFile(file: EntryFile, source: FolderSource): string {
+  if (source.isFileLost(file)) {
+    return `<p>${escapeHtml(file.fileName)} <mark>${LOST_FILE_LABEL}</mark></p>`;
+  }
   const url = `${ATTACHMENTS_DIRECTORY}/${encodeURIComponent(getExportedFileName(file))}`;
   return `<p><a href="${escapeHtml(url)}" download>${escapeHtml(file.fileName)}</a></p>`;
 }
 
-function renderEntry(entry: StoredEntry, timeZone: string): string {
+function renderEntry(entry: StoredEntry, source: FolderSource, timeZone: string): string {
   const { action, kind, details, messageId } = entry;
   const isSend = action === 'sent';
   const isPlainText = isSend && kind === 'text' && !details.forwarded;
@@ -44,7 +48,7 @@ function renderEntry(entry: StoredEntry, timeZone: string): string {
       `<small><a href="#${escapeHtml(targetId)}">${isSend ? 'In reply to' : 'Original'}</a></small>`,
     `<small>#${entry.entryNumber} · ${time}</small></header>`,
     details.previousBody && `<p dir="auto"><del>${escapeHtml(details.previousBody)}</del></p>`,
-    ...getEntryFiles([entry]).map(renderFile),
+    ...getEntryFiles([entry]).map((file) => renderFile(file, source)),
     `<p dir="auto">${escapeHtml(getEntryText(entry))}</p></article>\n`,
   ].join('');
 }
@@ -67,7 +71,7 @@ export async function* renderTranscript(header: ExportHeader, source: FolderSour
 <ul>${notices.map((notice) => `<li>${escapeHtml(notice)}</li>`).join('')}</ul>
 `;
   for await (const batch of source.readEntries()) {
-    yield batch.map((entry) => renderEntry(entry, header.timeZone)).join('');
+    yield batch.map((entry) => renderEntry(entry, source, header.timeZone)).join('');
   }
   yield '</html>\n';
 }

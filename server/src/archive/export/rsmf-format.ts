@@ -6,7 +6,7 @@ import type { ExportFormat, ExportSource, FolderSource } from './export-source.j
 import { getFolderNotices } from './export-text.js';
 import { getExportedFileName, getExportedFolderName } from './file-names.js';
 import { createRsmfManifest, type RsmfManifest } from './rsmf-manifest.js';
-import { createZipStream, ZIP_MIME, type ZipFile } from './zip-stream.js';
+import { createKeepAliveFile, createZipStream, ZIP_MIME, type ZipFile } from './zip-stream.js';
 
 /** Relativity's recommended limit for one file. */
 const MAX_EVENT_COUNT = 10_000;
@@ -16,12 +16,15 @@ function fitsOneFile(folders: SelectionSize[]): boolean {
 }
 
 /** Yields at least one part, so that a folder without a matching entry still states its notices. */
-async function* splitIntoParts(batches: AsyncIterable<StoredEntry[]>): AsyncGenerator<StoredEntry[]> {
+async function* splitIntoParts(
+  batches: AsyncIterable<StoredEntry[]>,
+  maxEventCount: number,
+): AsyncGenerator<StoredEntry[]> {
   const pending: StoredEntry[] = [];
   for await (const batch of batches) {
     pending.push(...batch);
-    while (pending.length > MAX_EVENT_COUNT) {
-      yield pending.splice(0, MAX_EVENT_COUNT);
+    while (pending.length > maxEventCount) {
+      yield pending.splice(0, maxEventCount);
     }
   }
   yield pending;
@@ -62,7 +65,7 @@ async function* createMessage(
 ): AsyncGenerator<Buffer> {
   const { header } = source;
   const manifest = createRsmfManifest(header, folder, entries);
-  const files = getEntryFiles(entries);
+  const files = getEntryFiles(entries).filter((file) => !folder.isFileLost(file));
   const headers = getHeaders(manifest, source, files.length);
   const zip = createZipStream([
     { path: 'rsmf_manifest.json', content: [JSON.stringify(manifest)] },
@@ -94,9 +97,10 @@ async function* createMessage(
 }
 
 async function* listMessages(source: ExportSource): AsyncGenerator<ZipFile> {
-  for (const [index, folder] of source.folders.entries()) {
+  const folders = yield* source.openFolders(createKeepAliveFile);
+  for (const [index, folder] of folders.entries()) {
     let partNumber = 0;
-    for await (const entries of splitIntoParts(folder.readEntries())) {
+    for await (const entries of splitIntoParts(folder.readEntries(), MAX_EVENT_COUNT)) {
       partNumber += 1;
       const path = `${getExportedFolderName(folder, index)}-${partNumber}.rsmf`;
       yield { path, content: createMessage(source, folder, entries) };
@@ -104,13 +108,13 @@ async function* listMessages(source: ExportSource): AsyncGenerator<ZipFile> {
   }
 }
 
-async function* createRsmf(source: ExportSource): AsyncGenerator<string | Uint8Array> {
-  if (!fitsOneFile(source.folders)) {
-    yield* createZipStream(listMessages(source));
-    return;
-  }
-  for await (const { content } of listMessages(source)) {
-    yield* content;
+/** Entries that arrive during the check stay in this file, even if they exceed MAX_EVENT_COUNT. */
+async function* createSingleMessage(source: ExportSource): AsyncGenerator<string | Uint8Array> {
+  const folders = yield* source.openFolders((notice) => `X-Sotto-Progress: ${notice}\r\n`);
+  for (const folder of folders) {
+    for await (const entries of splitIntoParts(folder.readEntries(), Infinity)) {
+      yield* createMessage(source, folder, entries);
+    }
   }
 }
 
@@ -122,5 +126,6 @@ export const rsmfFormat: ExportFormat = {
     fitsOneFile(folders)
       ? { extension: 'rsmf', mime: 'message/rfc822' }
       : { extension: 'rsmf.zip', mime: ZIP_MIME },
-  createContent: createRsmf,
+  createContent: (source) =>
+    fitsOneFile(source.sizes) ? createSingleMessage(source) : createZipStream(listMessages(source)),
 };

@@ -1,7 +1,13 @@
 import { getEntryFiles } from '../entry-file.js';
 import type { Person, StoredEntry } from '../entry.schemas.js';
 import type { ExportHeader, FolderSource } from './export-source.js';
-import { formatZonedTime, getEntryText, getEventLabel, getFolderNotices } from './export-text.js';
+import {
+  formatZonedTime,
+  getEntryText,
+  getEventLabel,
+  getFolderNotices,
+  LOST_FILE_LABEL,
+} from './export-text.js';
 import { getExportedFileName } from './file-names.js';
 
 const RSMF_VERSION = '2.0.0';
@@ -61,10 +67,13 @@ function classifyEntry({ action, senderId, details }: StoredEntry): Pick<RsmfEve
   }
 }
 
-function toEvent(entry: StoredEntry, timeZone: string): RsmfEvent {
+function toEvent(entry: StoredEntry, source: FolderSource, timeZone: string): RsmfEvent {
   const { type, participant } = classifyEntry(entry);
   const label = getEventLabel(entry);
   const text = getEntryText(entry);
+  const files = getEntryFiles([entry]);
+  const lostFiles = files.filter((file) => source.isFileLost(file));
+  const includedFiles = files.filter((file) => !lostFiles.includes(file));
   return {
     id: String(entry.entryNumber),
     type,
@@ -72,7 +81,7 @@ function toEvent(entry: StoredEntry, timeZone: string): RsmfEvent {
     participant,
     timestamp: formatZonedTime(entry.recordedAt, timeZone),
     body: type === 'message' ? text : `${label}\n${text}`.trimEnd(),
-    attachments: getEntryFiles([entry]).map((file) => ({
+    attachments: includedFiles.map((file) => ({
       id: getExportedFileName(file),
       display: file.fileName,
       size: file.sizeBytes,
@@ -83,6 +92,7 @@ function toEvent(entry: StoredEntry, timeZone: string): RsmfEvent {
       { name: 'Event', value: label },
       { name: 'Author', value: entry.senderName },
       { name: 'Hash', value: entry.hash },
+      ...lostFiles.map(({ fileName }) => ({ name: LOST_FILE_LABEL, value: fileName })),
     ],
   };
 }
@@ -98,11 +108,11 @@ function applyReaction(message: RsmfEvent, emoji: string, { action, senderId }: 
 }
 
 /** Each entry is one event. An edit or reaction also shows on its message, if that is in the same file. */
-function toEvents(entries: StoredEntry[], timeZone: string): RsmfEvent[] {
+function toEvents(entries: StoredEntry[], source: FolderSource, timeZone: string): RsmfEvent[] {
   const messageEvents = new Map<string, RsmfEvent>();
   return entries.map((entry) => {
     const { replyToId, previousBody, emoji } = entry.details;
-    const event = toEvent(entry, timeZone);
+    const event = toEvent(entry, source, timeZone);
     const target = messageEvents.get(replyToId ?? entry.messageId);
     event.parent = target?.id;
     if (entry.action === 'sent') {
@@ -161,6 +171,6 @@ export function createRsmfManifest(
         })),
       },
     ],
-    events: toEvents(entries, header.timeZone),
+    events: toEvents(entries, source, header.timeZone),
   };
 }

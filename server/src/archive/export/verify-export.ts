@@ -1,11 +1,13 @@
 import { createHash, verify, type KeyObject } from 'node:crypto';
 import { open, type FileHandle } from 'node:fs/promises';
 import { Readable } from 'node:stream';
+import { isDeepStrictEqual } from 'node:util';
 import { Reader, ZipReader, type FileEntry } from '@zip.js/zip.js';
 import split from 'split2';
 import { OperatorError } from '../../errors/operator-error.js';
 import { getEntryFiles } from '../entry-file.js';
 import type { StoredEntry } from '../entry.schemas.js';
+import type { Gap } from '../folder.schemas.js';
 import { createEmptyHead, type ChainHead } from '../integrity/entry-hash.js';
 import { findLinkFailure } from '../integrity/verify-chain.js';
 import {
@@ -85,6 +87,20 @@ function getClaimedPredecessor({ folderId, entryNumber, previousHash }: StoredEn
   return { folderId, entryNumber: entryNumber - 1, hash: previousHash };
 }
 
+/** Entry 1 states the first period without archiving, and each later one lasts until the next entry. */
+function updateGaps(gaps: Gap[], { entryNumber, recordedAt, details }: StoredEntry): void {
+  const lastGap = gaps.at(-1);
+  if (lastGap) {
+    lastGap.until ??= recordedAt;
+  }
+  if (entryNumber === 1 && details.offSince) {
+    gaps.push({ from: details.offSince, until: recordedAt });
+  }
+  if (details.systemEvent?.type === 'archiving_disabled') {
+    gaps.push({ from: recordedAt, until: null });
+  }
+}
+
 async function verifyFolder(
   folder: Manifest['folders'][number],
   entriesFile: FileEntry,
@@ -96,6 +112,8 @@ async function verifyFolder(
   if (folder.integrity.failedEntryNumber !== null) {
     throw createFailure(folder.integrity.failedEntryNumber);
   }
+  const lostFileEntryNumbers = new Set(folder.lostFileEntryNumbers);
+  const gaps: Gap[] = [];
   let entryCount = 0;
   let head = createEmptyHead(folder.id);
   for await (const entry of readEntries(entriesFile)) {
@@ -103,13 +121,15 @@ async function verifyFolder(
     const linkFailure = findLinkFailure(followsSkip ? getClaimedPredecessor(entry) : head, entry);
     const changedFile = getEntryFiles([entry]).find(
       (file) =>
+        !lostFileEntryNumbers.has(file.entryNumber) &&
         hashesByPath.get(`${folder.directory}/${ATTACHMENTS_DIRECTORY}/${getExportedFileName(file)}`) !==
-        file.sha256,
+          file.sha256,
     );
     const failure = linkFailure ?? changedFile;
     if (failure) {
       throw createFailure(failure.entryNumber);
     }
+    updateGaps(gaps, entry);
     head = entry;
     entryCount += 1;
   }
@@ -120,6 +140,11 @@ async function verifyFolder(
   }
   if (!allowsSkips && head.hash !== folder.headHash) {
     throw new OperatorError(`${folder.name}: the last entry is not the one that the server checked.`);
+  }
+  if (!allowsSkips && !isDeepStrictEqual(gaps, folder.gaps)) {
+    throw new OperatorError(
+      `${folder.name}: the periods without archiving differ from what the entries show.`,
+    );
   }
 }
 

@@ -10,7 +10,9 @@ import {
 } from './export.schemas.js';
 import { getExportedFileName, getExportedFolderName } from './file-names.js';
 import { renderTranscript } from './html-transcript.js';
-import { createZipStream, ZIP_MIME, type ZipFile } from './zip-stream.js';
+import { createKeepAliveFile, createZipStream, ZIP_MIME, type ZipFile } from './zip-stream.js';
+
+type ManifestFolder = Manifest['folders'][number];
 
 async function* formatJsonLines(source: FolderSource): AsyncGenerator<string> {
   for await (const batch of source.readEntries()) {
@@ -18,14 +20,47 @@ async function* formatJsonLines(source: FolderSource): AsyncGenerator<string> {
   }
 }
 
-async function* listFolderFiles(source: ExportSource, folder: FolderSource): AsyncGenerator<ZipFile> {
-  yield { path: ENTRIES_FILE_NAME, content: formatJsonLines(folder) };
-  yield { path: 'transcript.html', content: renderTranscript(source.header, folder) };
+/** Yields the folder's files, and returns what the manifest says about it. */
+async function* listFolderFiles(
+  source: ExportSource,
+  folder: FolderSource,
+  directory: string,
+): AsyncGenerator<ZipFile, ManifestFolder> {
+  yield { path: `${directory}/${ENTRIES_FILE_NAME}`, content: formatJsonLines(folder) };
+  yield { path: `${directory}/transcript.html`, content: renderTranscript(source.header, folder) };
+  const lostFileEntryNumbers: number[] = [];
   for await (const batch of folder.readEntriesWithFiles()) {
     for (const file of getEntryFiles(batch)) {
-      const path = `${ATTACHMENTS_DIRECTORY}/${getExportedFileName(file)}`;
-      yield { path, content: source.readFile(file), isStored: true };
+      if (folder.isFileLost(file)) {
+        lostFileEntryNumbers.push(file.entryNumber);
+      } else {
+        const path = `${directory}/${ATTACHMENTS_DIRECTORY}/${getExportedFileName(file)}`;
+        yield { path, content: source.readFile(file), isStored: true };
+      }
     }
+  }
+  const { id, conversationId, type, name, gaps, discontinuities } = folder.folder;
+  const { entryCount: exportedEntryCount, integrity, headHash } = folder;
+  return {
+    id,
+    conversationId,
+    type,
+    name,
+    gaps,
+    discontinuities,
+    lostFileEntryNumbers,
+    directory,
+    exportedEntryCount,
+    integrity,
+    headHash,
+  };
+}
+
+/** Yields every file that the manifest lists, and adds the folders to `manifest`. */
+async function* listContentFiles(source: ExportSource, manifest: Manifest): AsyncGenerator<ZipFile> {
+  const folders = yield* source.openFolders(createKeepAliveFile);
+  for (const [index, folder] of folders.entries()) {
+    manifest.folders.push(yield* listFolderFiles(source, folder, getExportedFolderName(folder, index)));
   }
 }
 
@@ -34,12 +69,6 @@ async function* hashContent(content: Content, hash: Hash): AsyncGenerator<string
     hash.update(chunk);
     yield chunk;
   }
-}
-
-function describeFolder(source: FolderSource, directory: string): Manifest['folders'][number] {
-  const { id, conversationId, type, name, gaps } = source.folder;
-  const { entryCount: exportedEntryCount, integrity, headHash } = source;
-  return { id, conversationId, type, name, gaps, directory, exportedEntryCount, integrity, headHash };
 }
 
 /** The manifest comes last, because it lists the hash of every other file. */
@@ -51,15 +80,10 @@ async function* listFiles(source: ExportSource): AsyncGenerator<ZipFile> {
     folders: [],
     files: [],
   };
-  for (const [index, folder] of source.folders.entries()) {
-    const directory = getExportedFolderName(folder, index);
-    manifest.folders.push(describeFolder(folder, directory));
-    for await (const file of listFolderFiles(source, folder)) {
-      const path = `${directory}/${file.path}`;
-      const hash = createHash('sha256');
-      yield { ...file, path, content: hashContent(file.content, hash) };
-      manifest.files.push({ path, sha256: hash.digest('hex') });
-    }
+  for await (const file of listContentFiles(source, manifest)) {
+    const hash = createHash('sha256');
+    yield { ...file, content: hashContent(file.content, hash) };
+    manifest.files.push({ path: file.path, sha256: hash.digest('hex') });
   }
   const manifestBytes = Buffer.from(JSON.stringify(manifest, null, 2));
   yield { path: MANIFEST_PATH, content: [manifestBytes] };

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { TransformStream, type WritableStream } from 'node:stream/web';
 import { configure, ZipWriter } from '@zip.js/zip.js';
+import { describeError } from '../../logging/describe-error.js';
 import type { Content } from './export-source.js';
 
 export const ZIP_MIME = 'application/zip';
@@ -16,6 +17,11 @@ export interface ZipFile {
 }
 
 type ZipFiles = AsyncIterable<ZipFile> | Iterable<ZipFile>;
+
+/** A file of its own, because zip.js holds back the content of an unfinished one. */
+export function createKeepAliveFile(notice: string, noticeNumber: number): ZipFile {
+  return { path: `progress/${noticeNumber}.txt`, content: [notice] };
+}
 
 async function* encodeContent(content: Content): AsyncGenerator<Uint8Array, void> {
   for await (const chunk of content) {
@@ -52,7 +58,7 @@ export function createZipStream(files: ZipFiles): Readable {
   const { readable, writable } = new TransformStream();
   const stream = Readable.fromWeb(readable);
   writeFiles(files, writable).catch((cause: unknown) =>
-    stream.destroy(new Error(`writing the ZIP failed: ${String(cause)}`, { cause })),
+    stream.destroy(new Error(`writing the ZIP failed: ${describeError(cause)}`, { cause })),
   );
   return stream;
 }

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { appendFile, mkdir, open, readdir } from 'node:fs/promises';
+import { copyFile, mkdir, open, readdir, rename } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
@@ -8,6 +8,7 @@ import { uuidSchema } from '../../common/common.schemas.js';
 import { Config } from '../../config/config.js';
 import { ArchiveSigner } from './archive-signer.js';
 import type { ChainHead } from './entry-hash.js';
+import { appendJsonLines, parseJsonLine } from './json-lines.js';
 
 const FILE_EXTENSION = '.jsonl';
 /** Holds several checkpoints with the longest folder name. */
@@ -30,15 +31,6 @@ function encodeSignedValues(checkpoint: Omit<Checkpoint, 'signature'>): Buffer {
   );
 }
 
-/** Returns null for part of a line, which a crash leaves and which a read from the middle starts with. */
-function parseCheckpoint(line: string): Checkpoint | null {
-  try {
-    return checkpointSchema.parse(JSON.parse(line));
-  } catch {
-    return null;
-  }
-}
-
 /** Signed chain heads, in one append-only file for each folder, out of the database's reach. */
 @Injectable()
 export class CheckpointStore {
@@ -56,11 +48,22 @@ export class CheckpointStore {
     const values = { folderId, folderName, entryNumber, hash, signedAt: this.clock.now().toISOString() };
     const signature = this.signer.signBytes(encodeSignedValues(values)).toString('base64');
     await mkdir(this.directory, { recursive: true });
-    // The line break comes first, so that an interrupted write cannot damage the next checkpoint.
-    await appendFile(this.getPath(folderId), `\n${JSON.stringify({ ...values, signature })}`, {
-      flush: true,
-      mode: 0o600,
-    });
+    await appendJsonLines(this.getPath(folderId), [{ ...values, signature }]);
+  }
+
+  /** Drops the checkpoints of entries that a restore lost. The previous file stays beside the new one. */
+  async supersedeCheckpointsAfter({ folderId, entryNumber }: ChainHead, restoreId: string): Promise<void> {
+    const { reached } = await this.splitCheckpoints(folderId, entryNumber);
+    const path = this.getPath(folderId);
+    const supersededPath = this.getPath(`${folderId}.before-${restoreId}`);
+    if (reached.length === 0) {
+      await rename(path, supersededPath);
+      return;
+    }
+    const partialPath = `${path}.${restoreId}.partial`;
+    await copyFile(path, supersededPath);
+    await appendJsonLines(partialPath, reached);
+    await rename(partialPath, path);
   }
 
   isAuthentic(checkpoint: Checkpoint, folderId: string): boolean {
@@ -77,7 +80,7 @@ export class CheckpointStore {
     try {
       const start = Math.max(0, (await file.stat()).size - tailSizeBytes);
       for await (const line of file.readLines({ start })) {
-        const checkpoint = parseCheckpoint(line);
+        const checkpoint = parseJsonLine(line, checkpointSchema);
         if (checkpoint) {
           yield checkpoint;
         }
@@ -95,6 +98,19 @@ export class CheckpointStore {
     return latest;
   }
 
+  /** Separates the checkpoints that a chain of `entryCount` entries reaches from the later ones. */
+  async splitCheckpoints(
+    folderId: string,
+    entryCount: number,
+  ): Promise<{ reached: Checkpoint[]; unreached: Checkpoint[] }> {
+    const reached: Checkpoint[] = [];
+    const unreached: Checkpoint[] = [];
+    for await (const checkpoint of this.readCheckpoints(folderId)) {
+      (checkpoint.entryNumber <= entryCount ? reached : unreached).push(checkpoint);
+    }
+    return { reached, unreached };
+  }
+
   async listFolderIds(): Promise<string[]> {
     const fileNames = existsSync(this.directory) ? await readdir(this.directory) : [];
     return fileNames
@@ -102,7 +118,7 @@ export class CheckpointStore {
       .filter((id) => uuidSchema.safeParse(id).success);
   }
 
-  private getPath(folderId: string): string {
-    return join(this.directory, folderId + FILE_EXTENSION);
+  private getPath(fileStem: string): string {
+    return join(this.directory, fileStem + FILE_EXTENSION);
   }
 }

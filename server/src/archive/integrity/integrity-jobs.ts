@@ -2,7 +2,9 @@ import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { isDatabaseUnavailable } from '../../database/database-errors.js';
 import { Database } from '../../database/database.js';
 import { JobQueue } from '../../jobs/job-queue.js';
+import { describeError } from '../../logging/describe-error.js';
 import { MailService } from '../../mail/mail.service.js';
+import { Metrics } from '../../metrics/metrics.js';
 import type { Folder } from '../folder.schemas.js';
 import { FoldersRepository } from '../folders.repository.js';
 import { PeopleRepository } from '../people.repository.js';
@@ -40,6 +42,7 @@ export class IntegrityJobs implements OnModuleInit {
     private readonly integrity: IntegrityService,
     private readonly jobQueue: JobQueue,
     private readonly mail: MailService,
+    private readonly metrics: Metrics,
     private readonly people: PeopleRepository,
   ) {}
 
@@ -85,7 +88,7 @@ export class IntegrityJobs implements OnModuleInit {
       if (isDatabaseUnavailable(error)) {
         throw error;
       }
-      this.logger.warn(`an archive folder could not be checked: ${String(error)}`);
+      this.logger.warn(`an archive folder could not be checked: ${describeError(error)}`);
       return [{ name, failedEntryNumber: null }];
     }
   }
@@ -94,6 +97,7 @@ export class IntegrityJobs implements OnModuleInit {
     if (failures.length === 0) {
       return;
     }
+    this.metrics.integrityFailures.inc(failures.length);
     this.logger.warn(`${failures.length} archive folders failed the integrity check`);
     const template = { type: 'archiveCheckFailed', failures: formatFailures(failures) } as const;
     for (const recipient of await this.people.findAdminsAndAuditors()) {

@@ -3,10 +3,13 @@ import { Injectable, Logger } from '@nestjs/common';
 import { AttachmentsRepository } from '../../attachments/attachments.repository.js';
 import { FileStorage } from '../../attachments/storage/file-storage.js';
 import { Clock } from '../../common/clock.js';
+import { describeError } from '../../logging/describe-error.js';
 import { EntriesRepository } from '../entries.repository.js';
 import { getEntryFiles, isSameFile, type EntryFile } from '../entry-file.js';
 import type { FailedFolder, Folder } from '../folder.schemas.js';
 import { createFolderNotFoundError, FoldersRepository } from '../folders.repository.js';
+import { RestoreStore } from '../restores/restore-store.js';
+import { getLostStorageKeys } from '../restores/restore-summaries.js';
 import { CheckpointStore, type Checkpoint } from './checkpoint-store.js';
 import { createEmptyHead, type ChainHead } from './entry-hash.js';
 import type { IntegrityFailure, IntegrityResult } from './integrity.schemas.js';
@@ -35,6 +38,7 @@ export class IntegrityService {
     private readonly entries: EntriesRepository,
     private readonly fileStorage: FileStorage,
     private readonly folders: FoldersRepository,
+    private readonly restores: RestoreStore,
   ) {}
 
   /** Verifies every entry against the hash chain and the checkpoints, and signs the head of an intact chain. */
@@ -78,6 +82,17 @@ export class IntegrityService {
     const latest = await this.checkpoints.findLatestCheckpoint(folder.id);
     const chain = await this.verifyAndSign(folder, latest, latest ?? createEmptyHead(folder.id));
     return chain.failure === null;
+  }
+
+  /** Returns the missing folders and those whose last check failed. */
+  async findFailedFolders(): Promise<FailedFolder[]> {
+    return [...(await this.findMissingFolders()), ...(await this.folders.findFailedFolders())];
+  }
+
+  /** The predicate is true for a file that a restore recorded as lost and that has not been put back since. */
+  async createLostFilePredicate(): Promise<(file: EntryFile) => boolean> {
+    const lostStorageKeys = getLostStorageKeys(await this.restores.readRecords());
+    return ({ storageKey }) => lostStorageKeys.has(storageKey) && !this.fileStorage.hasFile(storageKey);
   }
 
   /** Returns the folders that have checkpoints but are no longer in the database. */
@@ -124,9 +139,10 @@ export class IntegrityService {
   }
 
   private async findChangedFile(folderId: string): Promise<IntegrityFailure | null> {
+    const isFileLost = await this.createLostFilePredicate();
     for await (const batch of this.entries.readBatches({ folderId, hasAttachment: true })) {
       for (const file of getEntryFiles(batch)) {
-        if (!(await this.isFileIntact(file))) {
+        if (!isFileLost(file) && !(await this.isFileIntact(file))) {
           return { entryNumber: file.entryNumber, reason: 'attachment_changed' };
         }
       }
@@ -145,7 +161,7 @@ export class IntegrityService {
       if (isStorageFault(error)) {
         throw error;
       }
-      this.logger.warn(`file with storageKey ${storageKey} is unreadable: ${String(error)}`);
+      this.logger.warn(`file with storageKey ${storageKey} is unreadable: ${describeError(error)}`);
       return false;
     }
   }

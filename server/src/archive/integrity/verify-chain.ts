@@ -53,6 +53,9 @@ export async function verifyChain({
           return { head, failure: { entryNumber: lastMatchedNumber + 1, reason: 'checkpoint_mismatch' } };
         }
         lastMatchedNumber = entry.entryNumber;
+      }
+      // A node that lost the checkpoint lock can append a stale head, which must not hide the later ones.
+      while (checkpoint && checkpoint.entryNumber <= entry.entryNumber) {
         checkpoint = (await checkpoints?.next())?.value;
       }
       head = entry;

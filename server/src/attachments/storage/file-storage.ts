@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, statSync } from 'node:fs';
 import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
@@ -69,6 +69,11 @@ export class FileStorage {
     plaintext.on('error', () => plaintext.destroy());
     await once(plaintext, 'readable');
     return plaintext;
+  }
+
+  /** Unlike `existsSync`, this throws when the directory cannot be read, which proves no loss. */
+  hasFile(storageKey: string): boolean {
+    return statSync(this.getPath(storageKey), { throwIfNoEntry: false }) !== undefined;
   }
 
   async getFileSize(storageKey: string): Promise<number> {

@@ -4,6 +4,7 @@ import type { IncomingMessage } from 'node:http';
 import getRawBody from 'raw-body';
 import { parseXML, prepareFileFromProps } from 'webdav';
 import { ApiError } from '../../errors/api-error.js';
+import { describeError } from '../../logging/describe-error.js';
 import { runWithTimeout, type ProviderConnection } from '../provider-connection.js';
 import { hasErrorCode, mapStreamErrors, toProviderError } from '../provider-errors.js';
 import type { FileContent } from '../remote-file.js';
@@ -99,7 +100,7 @@ export class WebDavDrive implements DriveProvider {
       });
     } catch (error) {
       await this.sendFinalRequest(temporaryUrl, { method: 'DELETE' }).catch((deleteError: unknown) => {
-        logger.debug(`temporary file was not deleted: ${String(deleteError)}`);
+        logger.debug(`temporary file was not deleted: ${describeError(deleteError)}`);
       });
       throw error;
     }

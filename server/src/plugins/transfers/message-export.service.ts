@@ -7,6 +7,7 @@ import { createMessageNotFoundError, type StoredMessage } from '../../conversati
 import { Database } from '../../database/database.js';
 import { ApiError } from '../../errors/api-error.js';
 import { toApiError } from '../../errors/to-api-error.js';
+import { describeError } from '../../logging/describe-error.js';
 import { UsersRepository } from '../../users/users.repository.js';
 import { emailSchema } from '../../users/users.schemas.js';
 import { findAvailableName } from '../drives/drive-listing.js';
@@ -136,7 +137,7 @@ export class MessageExportService {
     );
     // The mail has left, so reporting a failure now would only make the member send it again.
     await provider.storeSentMail(source).catch((error: unknown) => {
-      this.logger.warn(`sent mail of attempt ${attempt.id} was not stored: ${String(error)}`);
+      this.logger.warn(`sent mail of attempt ${attempt.id} was not stored: ${describeError(error)}`);
     });
     return { rejectedRecipients };
   }

@@ -3,6 +3,7 @@ import { Clock, MINUTE_MS } from '../../common/clock.js';
 import { PeriodicTask } from '../../common/periodic-task.js';
 import { ApiError } from '../../errors/api-error.js';
 import { toApiError } from '../../errors/to-api-error.js';
+import { describeError } from '../../logging/describe-error.js';
 import { PluginLinksService } from '../plugin-links.service.js';
 import type { TransferAttempt } from './transfer-attempt.js';
 import { TransfersRepository } from './transfers.repository.js';
@@ -49,7 +50,7 @@ export class TransferRunner implements BeforeApplicationShutdown {
   startAttempt(attempt: TransferAttempt, operation: Operation): void {
     const run = this.runAttempt(attempt, operation)
       .catch((error: unknown) =>
-        this.logger.error(`status of attempt ${attempt.id} was not stored: ${String(error)}`),
+        this.logger.error(`status of attempt ${attempt.id} was not stored: ${describeError(error)}`),
       )
       .finally(() => this.runs.delete(attempt));
     this.runs.set(attempt, run);

@@ -1,0 +1,17 @@
+import { appendFile } from 'node:fs/promises';
+import type { z } from 'zod';
+
+/** Returns null for part of a line, which a crash leaves and which a read from the middle starts with. */
+export function parseJsonLine<Value>(line: string, schema: z.ZodType<Value>): Value | null {
+  try {
+    return schema.parse(JSON.parse(line));
+  } catch {
+    return null;
+  }
+}
+
+/** Each line break comes first, so that an interrupted write cannot damage the next value. */
+export function appendJsonLines(path: string, values: object[]): Promise<void> {
+  const text = values.map((value) => `\n${JSON.stringify(value)}`).join('');
+  return appendFile(path, text, { flush: true, mode: 0o600 });
+}

@@ -1,0 +1,122 @@
+import { Injectable } from '@nestjs/common';
+import { FileStorage } from '../../attachments/storage/file-storage.js';
+import { Clock, MAX_CLOCK_SKEW_MS } from '../../common/clock.js';
+import { EntriesRepository } from '../entries.repository.js';
+import { getEntryFiles } from '../entry-file.js';
+import type { FailedFolder } from '../folder.schemas.js';
+import { FoldersRepository } from '../folders.repository.js';
+import { CheckpointStore, type Checkpoint } from '../integrity/checkpoint-store.js';
+import { createEmptyHead } from '../integrity/entry-hash.js';
+import { IntegrityService } from '../integrity/integrity.service.js';
+import { verifyChain, type ChainResult } from '../integrity/verify-chain.js';
+import { RestoreStore } from './restore-store.js';
+import { summarizeRestore } from './restore-summaries.js';
+import type { FolderLoss, Restore } from './restore.schemas.js';
+
+export interface RestoreReport {
+  restore: Restore;
+  /** Folders that differ from their checkpoints in a way that no restore explains. */
+  failedFolders: FailedFolder[];
+}
+
+/** A backup has every entry that was signed before its last activity. */
+function isSignedBeforeBackup({ signedAt }: Checkpoint, lastActivityAt: Date): boolean {
+  return Date.parse(signedAt) + MAX_CLOCK_SKEW_MS < lastActivityAt.getTime();
+}
+
+/** Compares a restored database with the checkpoints, and signs what it lacks. No node may run meanwhile. */
+@Injectable()
+export class RestoreRecorder {
+  constructor(
+    private readonly checkpoints: CheckpointStore,
+    private readonly clock: Clock,
+    private readonly entries: EntriesRepository,
+    private readonly fileStorage: FileStorage,
+    private readonly folders: FoldersRepository,
+    private readonly integrity: IntegrityService,
+    private readonly restores: RestoreStore,
+  ) {}
+
+  async recordRestore(lastActivityAt: Date): Promise<RestoreReport> {
+    const folderIds = new Set([
+      ...(await this.folders.findFolderIds()),
+      ...(await this.checkpoints.listFolderIds()),
+    ]);
+    const losses: FolderLoss[] = [];
+    for (const folderId of folderIds) {
+      const loss = await this.measureLoss(folderId, lastActivityAt);
+      if (!loss) {
+        await this.integrity.checkFolder(folderId);
+      } else if (loss.lostEntryCount > 0 || loss.unconfirmedEntryCount > 0) {
+        losses.push(loss);
+      }
+    }
+    // The record comes first, so that a crash cannot leave a loss without a trace.
+    const record = await this.restores.addRecord({
+      from: lastActivityAt.toISOString(),
+      until: this.clock.now().toISOString(),
+      folders: losses,
+    });
+    for (const loss of losses) {
+      await this.resumeChain(loss, record.id);
+    }
+    return { restore: summarizeRestore(record), failedFolders: await this.integrity.findFailedFolders() };
+  }
+
+  /** Returns null when the folder was changed, or lacks entries that the backup must have had. */
+  private async measureLoss(folderId: string, lastActivityAt: Date): Promise<FolderLoss | null> {
+    const folder = await this.folders.findFolder(folderId);
+    const { head, failure } = await this.verifyKeptEntries(folderId, folder?.entryCount ?? 0);
+    const { reached, unreached } = await this.checkpoints.splitCheckpoints(folderId, head.entryNumber);
+    const [lastReached, firstLost, lastLost] = [reached.at(-1), unreached.at(0), unreached.at(-1)];
+    const isForged = [lastReached, firstLost, lastLost].some(
+      (checkpoint) => checkpoint && !this.checkpoints.isAuthentic(checkpoint, folderId),
+    );
+    const wasDeleted =
+      folder?.lastCheck?.failureReason === 'entry_missing' ||
+      (firstLost !== undefined && isSignedBeforeBackup(firstLost, lastActivityAt));
+    if (failure || isForged || wasDeleted) {
+      return null;
+    }
+    const signedEntryCount = (lastLost ?? lastReached)?.entryNumber ?? 0;
+    return {
+      id: folderId,
+      name: folder?.name ?? lastLost?.folderName ?? folderId,
+      lastKeptEntryNumber: head.entryNumber,
+      lastKeptHash: head.hash,
+      lostEntryCount: Math.max(signedEntryCount - head.entryNumber, 0),
+      unconfirmedEntryCount: head.entryNumber - (lastReached?.entryNumber ?? 0),
+      // A file is stored before its entry is signed, so a copy that has the checkpoint had the file too.
+      lostStorageKeys: await this.findMissingStorageKeys(folderId, signedEntryCount + 1),
+    };
+  }
+
+  private verifyKeptEntries(folderId: string, entryCount: number): Promise<ChainResult> {
+    const checkpoints = this.checkpoints.readCheckpoints(folderId);
+    return verifyChain({
+      start: createEmptyHead(folderId),
+      batches: this.entries.readBatches({ folderId }),
+      checkpoints,
+      minEntryCount: entryCount,
+    }).finally(() => checkpoints.return(undefined));
+  }
+
+  private async findMissingStorageKeys(folderId: string, fromEntryNumber: number): Promise<string[]> {
+    const storageKeys = new Set<string>();
+    for await (const batch of this.entries.readBatches({ folderId, fromEntryNumber, hasAttachment: true })) {
+      getEntryFiles(batch).forEach(({ storageKey }) => storageKeys.add(storageKey));
+    }
+    return [...storageKeys].filter((storageKey) => !this.fileStorage.hasFile(storageKey));
+  }
+
+  /** Makes the last kept entry the folder's latest checkpoint, from which new entries continue. */
+  private async resumeChain(loss: FolderLoss, restoreId: string): Promise<void> {
+    const head = { folderId: loss.id, entryNumber: loss.lastKeptEntryNumber, hash: loss.lastKeptHash };
+    if (loss.lostEntryCount > 0) {
+      await this.checkpoints.supersedeCheckpointsAfter(head, restoreId);
+    }
+    if (loss.unconfirmedEntryCount > 0) {
+      await this.checkpoints.appendCheckpoint(head, loss.name);
+    }
+  }
+}
