@@ -54,3 +54,9 @@ textarea:focus-visible {
 .text-left.text-right {
   text-align: var(--end-side);
 }
+
+/* Tailwind's reset overrides `placeholderTextColor` with a grey of too little contrast. */
+:root input::placeholder,
+:root textarea::placeholder {
+  color: rgb(var(--color-foreground-muted));
+}

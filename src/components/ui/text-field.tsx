@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
@@ -48,6 +48,7 @@ export function TextField({
   const inputStyle = useTextInputStyle();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const messageId = useId();
   const hasError = errorMessage !== undefined;
   const isLeftToRight = LEFT_TO_RIGHT_INPUT_MODES.includes(inputProps.inputMode);
 
@@ -68,6 +69,8 @@ export function TextField({
         {icon !== undefined && <Icon name={icon} size={20} />}
         <TextInput
           aria-label={label}
+          aria-invalid={hasError}
+          aria-describedby={hasError || hint !== undefined ? messageId : undefined}
           className="min-w-0 flex-1 self-stretch py-3 pe-2 font-regular text-[16px] text-foreground"
           style={[inputStyle, isLeftToRight && { writingDirection: 'ltr' }, style]}
           placeholderTextColor={colors['foreground-muted']}
@@ -93,12 +96,12 @@ export function TextField({
         )}
       </View>
       {hasError && (
-        <AppText role="alert" variant="secondary" color="danger">
+        <AppText id={messageId} role="alert" variant="secondary" color="danger">
           {errorMessage}
         </AppText>
       )}
       {!hasError && hint !== undefined && (
-        <AppText variant="secondary" color="foreground-muted">
+        <AppText id={messageId} variant="secondary" color="foreground-muted">
           {hint}
         </AppText>
       )}
