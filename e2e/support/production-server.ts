@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -19,6 +19,8 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 /** The built server, which also serves the web build, with its own database, storage and mailbox. */
 export class ProductionServer {
   readonly mailbox = new Mailbox();
+  /** The latest process of each node. */
+  readonly processesByUrl = new Map<string, ChildProcess>();
   url = '';
   environment = process.env;
 
@@ -59,6 +61,7 @@ export class ProductionServer {
       env: { ...this.environment, PORT: new URL(url).port, PUBLIC_URL: url },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
+    this.processesByUrl.set(url, serverProcess);
     const exit = once(serverProcess, 'exit');
     this.processStops.push(() => {
       serverProcess.kill();

@@ -1,5 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { loadConfig } from '../../src/config/config.js';
+import { environmentSchema } from '../../src/config/config.schemas.js';
 
 const REQUIRED_SETTINGS = {
   DATABASE_URL: 'postgres://sotto:secret@localhost/sotto',
@@ -38,6 +40,8 @@ describe('loadConfig', () => {
     [{ SIP_URL: 'sip:pbx.bank.example' }, 'must use sips:'],
     [{ SIP_URL: 'sips:pbx.bank.example' }, 'must be set together'],
     [{ SIP_URL: 'sip:127.0.0.1', SIP_USERNAME: 'sotto', SIP_PASSWORD: 'secret' }, 'requires JANUS_URL'],
+    [{ METRICS_PORT: '3000' }, 'must differ from PORT'],
+    [{ LOG_LEVEL: 'debug' }, 'LOG_LEVEL'],
     [{ WEB_DIRECTORY: import.meta.dirname }, 'has no index.html'],
   ])('rejects %j', (overrides, expectedMessage) => {
     expect(() => loadSettings(overrides)).toThrow(expectedMessage);
@@ -62,7 +66,32 @@ describe('loadConfig', () => {
     expect(loadSettings({ PUBLIC_URL, ...overrides }).listenHost).toBeNull();
   });
 
+  it('serves no metrics by default, and on loopback once METRICS_PORT is set', () => {
+    expect(loadSettings({}).metricsAddress).toBeNull();
+    expect(loadSettings({ METRICS_PORT: '9464' }).metricsAddress).toEqual({ host: '127.0.0.1', port: 9464 });
+  });
+
   it('normalises PUBLIC_URL to an origin', () => {
     expect(loadSettings({ PUBLIC_URL: ' HTTP://LocalHost:3000/ ' }).publicUrl).toBe('http://localhost:3000');
+  });
+});
+
+describe('docs/configuration.md', () => {
+  it('has a table row for every setting, and for no other', async () => {
+    const page = await readFile(new URL('../../../docs/configuration.md', import.meta.url), 'utf8');
+
+    const documentedNames = page.match(/(?<=^\| `)[A-Z_]+(?=`)/gm);
+
+    expect(documentedNames?.sort()).toEqual(Object.keys(environmentSchema.shape).sort());
+  });
+});
+
+describe('the Node flags of npm start', () => {
+  it.each(['Dockerfile', 'deploy/systemd/sotto.service'])('are in %s', async (path) => {
+    const { scripts } = JSON.parse(await readFile(new URL('../../package.json', import.meta.url), 'utf8'));
+
+    const content = await readFile(new URL(`../../../${path}`, import.meta.url), 'utf8');
+
+    expect(content.replaceAll('", "', ' ')).toContain(scripts.start);
   });
 });

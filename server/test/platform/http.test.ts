@@ -1,9 +1,16 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, describe, expect, it } from 'vitest';
+import { gzipSync } from 'node:zlib';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { MAX_BODY_SIZE_BYTES } from '../../src/http/configure-http.js';
+import { MAX_REQUESTS_PER_WINDOW, RATE_WINDOW_MS } from '../../src/throttle/rate-limiter.js';
 import { useTestServer } from '../support/test-server.js';
+
+vi.mock('../../src/throttle/rate-limiter.js', async (importOriginal) => ({
+  ...(await importOriginal<object>()),
+  MAX_REQUESTS_PER_WINDOW: 5,
+}));
 
 const INDEX_HTML = '<!doctype html><title>Sotto</title>';
 const ALLOWED_ORIGIN = 'https://intranet.bank.example';
@@ -11,7 +18,7 @@ const ALLOWED_ORIGIN = 'https://intranet.bank.example';
 const webDirectory = await mkdtemp(join(tmpdir(), 'sotto-web-'));
 await mkdir(join(webDirectory, '_expo/static'), { recursive: true });
 await writeFile(join(webDirectory, 'index.html'), INDEX_HTML);
-await writeFile(join(webDirectory, '_expo/static/index-1a2b.js'), 'start();');
+await writeFile(join(webDirectory, '_expo/static/index-1a2b.js'), 'start();'.repeat(1000));
 afterAll(() => rm(webDirectory, { recursive: true }));
 
 const server = useTestServer({ webDirectory, allowedOrigins: [ALLOWED_ORIGIN] });
@@ -40,7 +47,50 @@ describe('errors', () => {
   });
 });
 
+describe('limits', () => {
+  it('apply the body size to the decompressed body', async () => {
+    const response = await fetch(`${server.url}/auth/login`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+      body: gzipSync(JSON.stringify({ username: 'a'.repeat(MAX_BODY_SIZE_BYTES) })),
+    });
+
+    expect(response.status).toBe(413);
+  });
+
+  it('close a socket that sends more than 256 KiB in a packet', async () => {
+    const socket = await (await server.createMember()).connect();
+
+    socket.client.emit('message:send', { body: 'a'.repeat(256 * 1024) });
+
+    expect(await socket.waitForDisconnect()).toBe('transport close');
+  });
+
+  it.each([
+    [200, 200],
+    [201, 400],
+  ])('answer a page size of %i with status %i', async (limit, expectedStatus) => {
+    await (await server.createMember()).get('/users').query({ limit }).expect(expectedStatus);
+  });
+
+  it('refuse only the user who exceeds the request rate, until the window ends', async () => {
+    const [member, otherMember] = await Promise.all([server.createMember(), server.createMember()]);
+    await Promise.all(
+      Array.from({ length: MAX_REQUESTS_PER_WINDOW }, () => member.get('/auth/me').expect(200)),
+    );
+
+    await member.get('/auth/me').expect(429).expect('Retry-After', /^\d+$/);
+    await otherMember.get('/auth/me').expect(200);
+    server.clock.advance(RATE_WINDOW_MS);
+    await member.get('/auth/me').expect(200);
+  });
+});
+
 describe('headers', () => {
+  it('allow scripts only from the server, and none inline', async () => {
+    await server.api.get('/app/').expect('Content-Security-Policy', /script-src 'self' 'wasm-unsafe-eval';/);
+  });
+
   it('forbid caching, framing and sniffing of API responses', async () => {
     const { headers } = await server.api.get('/org');
 
@@ -81,6 +131,14 @@ describe('the web build', () => {
       .get('/app/_expo/static/index-1a2b.js')
       .expect(200)
       .expect('Cache-Control', /immutable/);
+  });
+
+  it.each(['br', 'gzip'])('is compressed with %s', async (encoding) => {
+    await server.api
+      .get('/app/_expo/static/index-1a2b.js')
+      .set('Accept-Encoding', encoding)
+      .expect('Content-Encoding', encoding)
+      .expect('Vary', /Accept-Encoding/);
   });
 
   it('answers a missing file with 404', async () => {
