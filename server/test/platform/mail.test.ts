@@ -1,5 +1,7 @@
+import { readdirSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/common/clock.js';
+import { TRANSLATIONS } from '../../src/mail/locales/index.js';
 import type { MailTemplate } from '../../src/mail/mail-template.js';
 import { renderMail } from '../../src/mail/render-mail.js';
 import { getSmtpTransportUrl, SmtpMailer } from '../../src/mail/smtp-mailer.js';
@@ -11,7 +13,7 @@ const LINK = 'https://chat.bank.example/app/set-password#token=abc';
 const CODE_TEMPLATE: MailTemplate = { type: 'oneTimeCode', code: '012345', validityMs: 5 * MINUTE_MS };
 
 describe('renderMail', () => {
-  describe.each(['en', 'de'])('in %s', (language) => {
+  describe.each(Object.keys(TRANSLATIONS))('in %s', (language) => {
     it.each<[MailTemplate, string]>([
       [CODE_TEMPLATE, '012345'],
       [{ type: 'invitation', url: LINK, validityMs: 7 * DAY_MS }, LINK],
@@ -33,6 +35,18 @@ describe('renderMail', () => {
     ['tlh', 'It is valid for 5 minutes.'],
   ])('writes to a recipient with the language %s: %j', (language, expectedText) => {
     expect(renderMail(CODE_TEMPLATE, { ...RECIPIENT, language }, ORGANISATION).text).toContain(expectedText);
+  });
+
+  it('has every language of the app', () => {
+    const appLanguages = readdirSync(new URL('../../../src/infrastructure/i18n/locales', import.meta.url));
+
+    expect(Object.keys(TRANSLATIONS).toSorted()).toEqual(appLanguages.toSorted());
+  });
+
+  it('writes Arabic from right to left, and its code from left to right', () => {
+    const { html } = renderMail(CODE_TEMPLATE, { ...RECIPIENT, language: 'ar-EG' }, ORGANISATION);
+
+    expect(html).toMatch(/<table [^>]*dir="rtl".*<p dir="ltr"[^>]*>012345</s);
   });
 
   it('keeps markup and placeholders in a name as text', () => {

@@ -22,7 +22,7 @@ interface LanguageDefinition {
 }
 
 /** In the picker's order: by script, then by the language's own name. */
-export const LANGUAGE_CODES = ['de', 'en'] as const;
+export const LANGUAGE_CODES = ['de', 'en', 'ar'] as const;
 export type Language = (typeof LANGUAGE_CODES)[number];
 
 export const FALLBACK_LANGUAGE: Language = 'en';
@@ -30,6 +30,7 @@ export const FALLBACK_LANGUAGE: Language = 'en';
 export const LANGUAGES: Record<Language, LanguageDefinition> = {
   de: { nativeName: 'Deutsch', englishName: 'German', loadLocale: () => import('./locales/de') },
   en: { nativeName: 'English', englishName: 'English', loadLocale: async () => english },
+  ar: { nativeName: 'العربية', englishName: 'Arabic', loadLocale: () => import('./locales/ar') },
 };
 
 /** In locale data, a plain `pt` is Brazilian. */
