@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
+
+import { useLayoutDirection } from '@/theme/direction.context';
 
 import { AppText } from './app-text';
 
@@ -24,16 +26,24 @@ export function ChipGroup<Value extends string>({
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const [selectedCentre, setSelectedCentre] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  // From right to left, a browser's scroll offsets are negative and end at 0.
+  const minOffset =
+    useLayoutDirection() === 'rtl' && Platform.OS === 'web' ? viewportWidth - contentWidth : 0;
 
   useEffect(() => {
     if (viewportWidth === 0) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCentre - viewportWidth / 2), animated: false });
-  }, [selectedCentre, viewportWidth]);
+    scrollViewRef.current?.scrollTo({
+      x: minOffset + Math.max(0, selectedCentre - viewportWidth / 2),
+      animated: false,
+    });
+  }, [minOffset, selectedCentre, viewportWidth]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
       onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+      onContentSizeChange={(width) => setContentWidth(width)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -51,7 +61,7 @@ export function ChipGroup<Value extends string>({
               onLayout={({ nativeEvent: { layout } }) => {
                 if (isSelected) setSelectedCentre(layout.x + layout.width / 2);
               }}
-              className="min-h-11 justify-center rounded-full hover:opacity-80 active:opacity-60"
+              className="min-h-11 min-w-11 justify-center rounded-full hover:opacity-80 active:opacity-60"
             >
               <View
                 className={clsx(

@@ -14,7 +14,7 @@ export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement 
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="cloud-offline-outline"
+      icon="alert-circle-outline"
       tone="warning"
       title={t('ui.loadFailed')}
       description={message}

@@ -61,7 +61,12 @@ export function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <AppText variant="secondary" color="foreground-muted" numberOfLines={2} className="max-w-[40%]">
+        <AppText
+          variant="secondary"
+          color="foreground-muted"
+          numberOfLines={2}
+          className="max-w-[40%] text-right"
+        >
           {value}
         </AppText>
       )}

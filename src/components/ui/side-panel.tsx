@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useDirectionSign } from '@/theme/direction.context';
 import { shadows } from '@/theme/tokens';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
@@ -38,11 +39,11 @@ export function SidePanel({
   onClosed,
   children,
 }: SidePanelProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const isWide = useBreakpoint('medium');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { progress, closeSheet } = useSheetTransition(onClosed);
-  const closedOffsetPercent = i18n.dir() === 'rtl' ? -100 : 100;
+  const closedOffsetPercent = 100 * useDirectionSign();
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${(1 - progress.get()) * closedOffsetPercent}%` as const }],
   }));

@@ -15,6 +15,7 @@ import { DependenciesContext, useDependencies } from '@/infrastructure/dependenc
 import type { DeviceSecurity } from '@/infrastructure/device-security/device-security.types';
 
 import { LockOverlay } from './components/lock-overlay';
+import { LockSuspensionContext } from './lock-suspension.context';
 import { AppLockService } from './services/app-lock.service';
 
 const AppLockContext = createContext<AppLockService | null>(null);
@@ -37,6 +38,10 @@ function LockableContent({
   const { cache } = useSession();
   const [appLock] = useState(() => new AppLockService(deviceSecurity, dependencies.appActivity, cache));
   const status = useStore(appLock.state, (state) => state.status);
+  const [isSuspended, setIsSuspended] = useState(false);
+  const isLocked = status === 'locked';
+  const lockSuspension = useMemo(() => ({ isLocked, setIsSuspended }), [isLocked]);
+  const isOverlayVisible = isLocked && !isSuspended;
   const contentDependencies = useMemo(
     () => ({
       ...dependencies,
@@ -53,10 +58,12 @@ function LockableContent({
   if (status === 'loading') return null;
   return (
     <AppLockContext value={appLock}>
-      <View className="flex-1" aria-hidden={status === 'locked'}>
-        <DependenciesContext value={contentDependencies}>{children}</DependenciesContext>
+      <View className="flex-1" aria-hidden={isOverlayVisible}>
+        <LockSuspensionContext value={lockSuspension}>
+          <DependenciesContext value={contentDependencies}>{children}</DependenciesContext>
+        </LockSuspensionContext>
       </View>
-      {status === 'locked' && <LockOverlay appLock={appLock} />}
+      {isOverlayVisible && <LockOverlay appLock={appLock} />}
     </AppLockContext>
   );
 }

@@ -19,8 +19,8 @@ export function NavigationRail(props: TabSelectionProps): ReactElement {
   return (
     <View
       role="navigation"
-      className="w-rail border-e border-divider bg-surface"
-      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      className="w-rail border-divider bg-surface"
+      style={{ borderEndWidth: 1, paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <ScrollView
         showsVerticalScrollIndicator={false}

@@ -68,7 +68,8 @@ export function PaneLayout({ routes, children }: PaneLayoutProps): ReactElement 
         <View
           role="region"
           aria-label={t(`navigation.tabs.${selectedTab.name}`)}
-          className="w-list-narrow border-e border-divider large:w-list"
+          className="w-list-narrow border-divider large:w-list"
+          style={{ borderEndWidth: 1 }}
         >
           <SelectedRouteContext value={routes[1]}>
             <selectedTab.ListScreen />

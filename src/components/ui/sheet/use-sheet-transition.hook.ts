@@ -5,6 +5,12 @@ import { MOTION_DURATION_MS } from '@/theme/tokens';
 
 import type { CloseSheet } from './sheet.context';
 
+/**
+ * A phone shows another modal, a picker or the keyboard only once the native window is gone.
+ * `requestAnimationFrame` would run before React has unmounted it.
+ */
+const MODAL_DISMISSAL_DELAY_MS = 100;
+
 export interface SheetTransition {
   /** Runs from 0 (closed) to 1 (open). */
   progress: SharedValue<number>;
@@ -26,8 +32,7 @@ export function useSheetTransition(onClosed: () => void): SheetTransition {
     progress.set(withTiming(0, { duration: MOTION_DURATION_MS }));
     setTimeout(() => {
       onClosed();
-      // iOS presents a modal or the keyboard only after the previous modal has unmounted.
-      if (afterClose !== undefined) requestAnimationFrame(() => afterClose());
+      if (afterClose !== undefined) setTimeout(() => afterClose(), MODAL_DISMISSAL_DELAY_MS);
     }, MOTION_DURATION_MS);
   }
 

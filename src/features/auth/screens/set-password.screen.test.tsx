@@ -58,9 +58,7 @@ it('explains an expired link', async () => {
 
   await savePassword(PASSWORD);
 
-  expect(
-    await screen.findByRole('alert', { name: /Ask your administrator for a new one/ }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('alert', { name: /This link has expired/ })).toBeOnTheScreen();
 });
 
 it('returns to the open session when cancelled', async () => {

@@ -50,12 +50,12 @@ it('says how long to wait when throttled', async () => {
   expect(await screen.findByRole('alert', { name: /Try again in 15 minutes/ })).toBeOnTheScreen();
 });
 
-it('explains that an administrator resets a forgotten password', async () => {
+it('explains that an admin resets a forgotten password', async () => {
   await renderSignedOutApp(await startStubServer());
 
   await pressButton('Forgot your password?');
 
-  expect(screen.getByText(/Only an administrator can reset your password/)).toBeOnTheScreen();
+  expect(screen.getByText(/Only an admin can reset your password/)).toBeOnTheScreen();
 });
 
 it('tells a member why the session ended', async () => {
