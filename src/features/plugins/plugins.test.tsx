@@ -5,7 +5,7 @@ import { buildFileEntry, buildTransferStatus } from '@test/plugins/plugin.builde
 import { createPluginFixture, type PluginFixture } from '@test/plugins/plugin.fixture';
 import type { StubServer } from '@test/stub-server';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { DriveEntry, MailDetails } from '@/infrastructure/api/api.generated';
 
@@ -70,6 +70,16 @@ describe('the drive browser', () => {
     await screen.findByText('This folder is empty');
 
     await pressButton('All files');
+
+    expect(await screen.findByText('Memo.pdf')).toBeOnTheScreen();
+  });
+
+  it("goes up one directory on Android's back button", async () => {
+    stubRootDirectory([DEALS, buildFileEntry('Memo.pdf')]);
+    await openPlugin('Halden Drive');
+    await pressButton('Deals');
+
+    await fireEventAsync(await screen.findByText('This folder is empty'), 'requestClose');
 
     expect(await screen.findByText('Memo.pdf')).toBeOnTheScreen();
   });

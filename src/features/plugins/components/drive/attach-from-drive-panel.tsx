@@ -12,21 +12,29 @@ import type { DriveEntry, DriveProviderId, RemoteFile } from '@/infrastructure/a
 import { formatFileSize } from '@/infrastructure/files/file-format.utils';
 
 import { usePluginName } from '../../hooks/use-plugins.hook';
+import { getParentPath } from '../../rules/drive-path.rules';
 import { DirectoryView } from './directory-view';
 
 interface DrivePickerProps {
   provider: DriveProviderId;
+  path: string;
+  onOpenDirectory: (path: string) => void;
   /** Returns the caption field and its send button, which calls `onSubmit`. */
   renderCaptionRow: (onSubmit: () => void) => ReactNode;
   onSend: (files: RemoteFile[]) => void;
 }
 
 /** The selection is kept across directories. */
-function DrivePicker({ provider, renderCaptionRow, onSend }: DrivePickerProps): ReactElement {
+function DrivePicker({
+  provider,
+  path,
+  onOpenDirectory,
+  renderCaptionRow,
+  onSend,
+}: DrivePickerProps): ReactElement {
   const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
   const closePanel = useCloseSheet();
-  const [path, setPath] = useState('');
   const [entries, setEntries] = useState<DriveEntry[]>([]);
   const files = entries.flatMap(({ file }) => file ?? []);
   const totalSizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
@@ -37,7 +45,7 @@ function DrivePicker({ provider, renderCaptionRow, onSend }: DrivePickerProps): 
         key={path}
         provider={provider}
         path={path}
-        onOpenDirectory={setPath}
+        onOpenDirectory={onOpenDirectory}
         selection={{ entries, onChange: setEntries }}
       />
       {files.length > 0 && (
@@ -68,11 +76,16 @@ function DrivePicker({ provider, renderCaptionRow, onSend }: DrivePickerProps): 
 export function AttachFromDrivePanel({
   onClosed,
   ...pickerProps
-}: DrivePickerProps & { onClosed: () => void }): ReactElement {
+}: Omit<DrivePickerProps, 'path' | 'onOpenDirectory'> & { onClosed: () => void }): ReactElement {
   const getPluginName = usePluginName();
+  const [path, setPath] = useState('');
   return (
-    <SidePanel title={getPluginName(pickerProps.provider)} onClosed={onClosed}>
-      <DrivePicker {...pickerProps} />
+    <SidePanel
+      title={getPluginName(pickerProps.provider)}
+      onBack={path === '' ? undefined : () => setPath(getParentPath(path))}
+      onClosed={onClosed}
+    >
+      <DrivePicker {...pickerProps} path={path} onOpenDirectory={setPath} />
     </SidePanel>
   );
 }

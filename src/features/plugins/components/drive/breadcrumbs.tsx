@@ -4,6 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { useDirectionSign } from '@/theme/direction.context';
 
 interface BreadcrumbsProps {
   path: string;
@@ -13,6 +14,7 @@ interface BreadcrumbsProps {
 export function Breadcrumbs({ path, onOpenDirectory }: BreadcrumbsProps): ReactElement {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
+  const directionSign = useDirectionSign();
   const segments = path.split('/').filter(Boolean);
   const labels = [t('plugins.drive.root'), ...segments];
 
@@ -22,7 +24,9 @@ export function Breadcrumbs({ path, onOpenDirectory }: BreadcrumbsProps): ReactE
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={(width) =>
+        scrollViewRef.current?.scrollTo({ x: width * directionSign, animated: false })
+      }
       className="shrink-0 grow-0"
     >
       <View

@@ -13,22 +13,35 @@ import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 
 import { usePlugins } from '../../hooks/use-plugins.hook';
 import { type TransferState, useTransfer } from '../../hooks/use-transfer.hook';
+import { getParentPath } from '../../rules/drive-path.rules';
 import { ArchiveNotice } from '../archive-notice';
 import { TransferSubmit } from '../transfer-submit';
 import { DirectoryView } from './directory-view';
 
+interface Destination {
+  /** Undefined until the user chooses a drive. */
+  provider?: DriveProviderId;
+  path: string;
+  /** Defined once the file is saved. */
+  fileName?: string;
+}
+
+interface DestinationPickerProps {
+  message: Message;
+  transfer: TransferState;
+  destination: Destination;
+  onChange: (destination: Destination) => void;
+}
+
 function DestinationPicker({
   message,
   transfer,
-}: {
-  message: Message;
-  transfer: TransferState;
-}): ReactElement {
+  destination,
+  onChange,
+}: DestinationPickerProps): ReactElement {
   const { t } = useTranslation();
   const closePanel = useCloseSheet();
   const plugins = usePlugins();
-  const [destination, setDestination] = useState<{ provider?: DriveProviderId; path: string }>({ path: '' });
-  const [savedPath, setSavedPath] = useState<string | null>(null);
   if (plugins.data === undefined) return <QueryFallback query={plugins} />;
 
   const drives = plugins.data.flatMap(({ provider, ...plugin }) =>
@@ -43,13 +56,13 @@ function DestinationPicker({
 
   const { provider, name } = drive;
   const { path } = destination;
-  if (savedPath !== null) {
+  if (destination.fileName !== undefined) {
     return (
       <EmptyState
         icon="cloud-done-outline"
         tone="success"
         title={t('plugins.save.done', { name })}
-        description={savedPath}
+        description={[...path.split('/'), destination.fileName].filter(Boolean).join(' / ')}
         action={<Button label={t('common.done')} onPress={() => closePanel()} className="min-w-40" />}
       />
     );
@@ -58,10 +71,7 @@ function DestinationPicker({
   function saveFile(): void {
     transfer.start(
       { type: 'save_to_drive', messageId: message.id, provider, directoryPath: path },
-      ({ fileName }) => {
-        setDestination({ provider, path });
-        setSavedPath([...path.split('/'), fileName].filter(Boolean).join(' / '));
-      },
+      ({ fileName }) => onChange({ provider, path, fileName }),
     );
   }
 
@@ -72,7 +82,7 @@ function DestinationPicker({
           <ChipGroup
             options={drives.map((option) => ({ value: option.provider, label: option.name }))}
             selectedValue={provider}
-            onSelect={(selectedProvider) => setDestination({ provider: selectedProvider, path: '' })}
+            onSelect={(selectedProvider) => onChange({ provider: selectedProvider, path: '' })}
           />
         </View>
       )}
@@ -80,7 +90,7 @@ function DestinationPicker({
         key={`${provider}/${path}`}
         provider={provider}
         path={path}
-        onOpenDirectory={(openedPath) => setDestination({ provider, path: openedPath })}
+        onOpenDirectory={(openedPath) => onChange({ provider, path: openedPath })}
         footer={
           <View className="gap-2 border-t border-divider px-4 py-3">
             {message.attachment !== null && <DocumentCard file={message.attachment} />}
@@ -107,9 +117,26 @@ export function SaveToDrivePanel({
 }): ReactElement {
   const { t } = useTranslation();
   const transfer = useTransfer();
+  const [destination, setDestination] = useState<Destination>({ path: '' });
+  const canGoBack = destination.path !== '' && destination.fileName === undefined && !transfer.isRunning;
+
+  function openParentDirectory(): void {
+    setDestination({ ...destination, path: getParentPath(destination.path) });
+  }
+
   return (
-    <SidePanel title={t('plugins.save.title')} hasUnsavedInput={transfer.isRunning} onClosed={onClosed}>
-      <DestinationPicker message={message} transfer={transfer} />
+    <SidePanel
+      title={t('plugins.save.title')}
+      hasUnsavedInput={transfer.isRunning}
+      onBack={canGoBack ? openParentDirectory : undefined}
+      onClosed={onClosed}
+    >
+      <DestinationPicker
+        message={message}
+        transfer={transfer}
+        destination={destination}
+        onChange={setDestination}
+      />
     </SidePanel>
   );
 }

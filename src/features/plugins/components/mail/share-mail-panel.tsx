@@ -1,9 +1,7 @@
 import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { SidePanel } from '@/components/ui/side-panel';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import type { MailSummary } from '@/infrastructure/api/api.generated';
@@ -19,7 +17,6 @@ interface ShareMailPanelProps {
 }
 
 export function ShareMailPanel({ conversationId, onClosed }: ShareMailPanelProps): ReactElement {
-  const { t } = useTranslation();
   const { outbox } = useMessaging();
   const getPluginName = usePluginName();
   const [openedMail, setOpenedMail] = useState<MailSummary | null>(null);
@@ -33,24 +30,16 @@ export function ShareMailPanel({ conversationId, onClosed }: ShareMailPanelProps
   }
 
   return (
-    <SidePanel title={getPluginName('mail')} onClosed={onClosed}>
+    <SidePanel
+      title={getPluginName('mail')}
+      onBack={openedMail === null ? undefined : () => setOpenedMail(null)}
+      onClosed={onClosed}
+    >
       {/* The list stays mounted, so that going back keeps its search and position. */}
       <View className={clsx('flex-1', openedMail !== null && 'hidden')}>
         <MailboxBrowser onOpenMail={openMail} />
       </View>
-      {openedMail !== null && (
-        <>
-          <Button
-            icon="chevron-back"
-            label={t('plugins.mail.back')}
-            variant="plain"
-            size="compact"
-            onPress={() => setOpenedMail(null)}
-            className="-ms-1 my-1 self-start"
-          />
-          <MailReader summary={openedMail} onShare={shareFile.run} />
-        </>
-      )}
+      {openedMail !== null && <MailReader summary={openedMail} onShare={shareFile.run} />}
     </SidePanel>
   );
 }
