@@ -1,5 +1,7 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { promisify } from 'node:util';
 
 import type { Page } from '@playwright/test';
@@ -37,7 +39,13 @@ async function createArchivedGroup(organisation: TestOrganisation, title: string
     ),
   );
   socket.close();
-  return { anna, auditor, chatPath: `chats/${id}`, folderPath: `archive/${archiveFolderId}` };
+  return {
+    anna,
+    auditor,
+    conversationId: id,
+    chatPath: `chats/${id}`,
+    folderPath: `archive/${archiveFolderId}`,
+  };
 }
 
 async function downloadFile(page: Page, buttonName: string) {
@@ -82,6 +90,46 @@ test('an auditor lands in Archive, passes the integrity check and cannot write',
   await expect(getComposer(page)).toHaveCount(0);
   expect(response.status()).toBe(403);
 });
+
+for (const { kind, mime, filePath, buttonName } of [
+  { kind: 'video', mime: 'video/webm', filePath: 'e2e/files/counter-30s.webm', buttonName: /Play video/ },
+  {
+    kind: 'voice',
+    mime: 'audio/mp4',
+    filePath: 'server/dev/sample-files/voice-note.m4a',
+    buttonName: /Play voice message/,
+  },
+] as const) {
+  test(`an auditor plays an archived ${kind} message in the app`, async ({
+    organisation,
+    openApp,
+    request,
+  }) => {
+    const { anna, auditor, conversationId, folderPath } = await createArchivedGroup(
+      organisation,
+      'Project Gum',
+    );
+    const data = await readFile(filePath);
+    const { id: attachmentId, uploadUrl } = await anna.api.post('/attachments', {
+      body: {
+        conversationId,
+        kind,
+        mime,
+        fileName: basename(filePath),
+        sizeBytes: data.length,
+        durationMs: 5000,
+      },
+    });
+    await request.put(uploadUrl, { data });
+    const socket = await organisation.connectSocket(anna);
+    await socket.emit('message:send', { conversationId, clientId: randomUUID(), kind, attachmentId });
+    const page = await openApp({ email: auditor.user.email, path: folderPath });
+
+    await getButton(page, buttonName).click();
+
+    await expect(page.getByRole('dialog').locator('video')).not.toHaveJSProperty('currentTime', 0);
+  });
+}
 
 test('a long folder opens at its newest entry and scrolls back to its first', async ({
   organisation,

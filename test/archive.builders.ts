@@ -2,6 +2,7 @@ import type {
   ArchiveEntry,
   ArchiveFolder,
   ArchiveOverview,
+  ArchiveRestore,
   IntegrityResult,
 } from '@/infrastructure/api/api.generated';
 
@@ -13,6 +14,7 @@ export function buildArchiveOverview(overrides: Partial<ArchiveOverview> = {}): 
     directCount: 0,
     entryCount: 1284,
     failedFolders: [],
+    restores: [],
     publicKeyFingerprint: 'ab'.repeat(32),
     ...overrides,
   };
@@ -29,6 +31,7 @@ export function buildArchiveFolder(overrides: Partial<ArchiveFolder> = {}): Arch
     entryCount: 1284,
     lastEntryAt: TIMESTAMP,
     gaps: [],
+    discontinuities: [],
     lastCheck: null,
     ...overrides,
   };
@@ -57,6 +60,16 @@ export function buildArchiveEntry(overrides: Partial<ArchiveEntry> = {}): Archiv
     target: null,
     highlights: [],
     ...overrides,
+  };
+}
+
+export function buildArchiveRestore(): ArchiveRestore {
+  return {
+    from: '2026-11-02T12:00:00.000Z',
+    until: '2026-11-03T12:00:00.000Z',
+    lostEntryCount: 42,
+    lostFileCount: 0,
+    lostFolders: [{ id: 'folder-2', name: 'Project Birch' }],
   };
 }
 

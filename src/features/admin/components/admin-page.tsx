@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { PageHeader } from '@/components/ui/page-header';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import { useSession } from '@/domains/session/session.provider';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
@@ -57,6 +58,9 @@ export function AdminPage({
       </View>
       <View className="flex-row flex-wrap gap-x-2 px-4 pt-1 large:px-8">{filters}</View>
       {children}
+      <View className="mt-auto">
+        <ConnectionBanner offlineMessage={t('ui.offlineNotice')} />
+      </View>
     </Screen>
   );
 }

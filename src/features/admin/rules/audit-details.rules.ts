@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatCoordinates } from '@/domains/maps/coordinates.rules';
+import { describeRestoreLosses, describeRestorePeriod } from '@/features/archive/rules/restore-text.rules';
 import type {
   AuditArchiveFilter,
   AuditEvent,
@@ -89,6 +90,11 @@ export function getAuditDetails(t: TFunction, dateFormat: DateFormat, event: Aud
       return event.discardedLinkCount === 0
         ? event.urls
         : [...event.urls, t('auditLog.discardedLinks', { count: event.discardedLinkCount })];
+    case 'backup_restored':
+      return [
+        describeRestorePeriod(t, dateFormat, event.restore),
+        ...describeRestoreLosses(t, event.restore),
+      ];
     case 'archive_viewed':
     case 'archive_searched':
     case 'archive_exported':

@@ -49,6 +49,8 @@ export function getAuditSentence(t: TFunction, entry: AuditEntry): string {
         actor,
         name: event.conversation.name,
       });
+    case 'backup_restored':
+    case 'master_key_rotated':
     case 'password_set':
     case 'number_patterns_changed':
     case 'organisation_updated':

@@ -1,4 +1,5 @@
 import { createAdminFixture, dealTeam, invitedMei, jonas } from '@test/admin.fixture';
+import { buildArchiveRestore } from '@test/archive.builders';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -47,7 +48,7 @@ describe('access by role', () => {
 
     await pressByRole('tab', 'Audit log');
 
-    expect(await screen.findByText('Jonas Weber edited Mei Tanaka')).toBeOnTheScreen();
+    expect(await screen.findByText('Jonas Weber edited the account of Mei Tanaka')).toBeOnTheScreen();
     expect(screen.getByText('Role: Member → Member, Admin')).toBeOnTheScreen();
     expect(screen.queryByText('Organisation')).toBeNull();
   });
@@ -69,6 +70,40 @@ it('removes a member from a group after a confirmation', async () => {
       { path: { id: dealTeam.id, userId: invitedMei.id } },
     ]),
   );
+});
+
+it('creates a group that the first chosen member owns', async () => {
+  const { server, openSection } = await createAdminFixture();
+  server.handle('get', '/users', () => ({ items: [jonas, invitedMei], nextCursor: null }));
+  server.handle('post', '/admin/groups', ({ body }) => ({ ...dealTeam, name: body.title }));
+  await openSection('Groups');
+  await pressButton('New group');
+  await fillField('Group name', 'Project Birch');
+  await pressByRole('checkbox', /Mei Tanaka/);
+  await pressByRole('checkbox', /Jonas Weber/);
+
+  await pressButton('Create group');
+
+  await screen.findByText('“Project Birch” created');
+  expect(server.getRequests('post', '/admin/groups')).toMatchObject([{ body: { ownerId: invitedMei.id } }]);
+});
+
+it('lists what a restore lost in the audit log', async () => {
+  const { server, openSection } = await createAdminFixture();
+  const entry = {
+    id: 1,
+    createdAt: jonas.createdAt,
+    actor: null,
+    ipAddress: null,
+    category: 'setting',
+    event: { type: 'backup_restored', restore: buildArchiveRestore() },
+  } satisfies AuditEntry;
+  server.handle('get', '/audit-log', () => ({ items: [entry], nextCursor: null }));
+
+  await openSection('Audit log');
+
+  expect(await screen.findByText(/operator restored a backup/)).toBeOnTheScreen();
+  expect(screen.getByText('At least 42 archive entries were lost')).toBeOnTheScreen();
 });
 
 it('turns archiving on after a confirmation', async () => {

@@ -156,7 +156,7 @@ describe('the import', () => {
       rowErrors: [{ code: 'duplicate', column: 'extension', value: '007', rowNumber: 9, firstRowNumber: 4 }],
     });
 
-    expect(await screen.findByText('Extension “007” is also in row 4.')).toBeOnTheScreen();
+    expect(await screen.findByText('Extension: “007” is also in row 4.')).toBeOnTheScreen();
     expect(screen.queryByText(/Import and invite/)).toBeNull();
   });
 

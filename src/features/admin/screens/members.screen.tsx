@@ -27,7 +27,7 @@ export function MembersScreen(): ReactElement {
 
   const subtitle = statusCounts
     ? STATUSES.filter((name) => statusCounts[name] > 0)
-        .map((name) => t(`admin.members.statusCount.${name}`, { total: statusCounts[name] }))
+        .map((name) => t(`admin.members.statusCount.${name}`, { count: statusCounts[name] }))
         .join(' · ')
     : t('admin.members.subtitle');
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 
 import type { FolderSelection } from '../archive.types';
 import { ArchiveHeader } from './archive-header';
@@ -21,8 +22,8 @@ export function ArchiveWorkspace(): ReactElement {
   return (
     <Screen>
       <ArchiveHeader />
-      <View className="mx-8 mb-6 mt-4 flex-1 flex-row overflow-hidden rounded-md border border-divider">
-        <View className="w-list border-e border-divider">
+      <View className="mx-4 mb-4 mt-4 flex-1 flex-row overflow-hidden rounded-md border border-divider large:mx-8 large:mb-6">
+        <View className="w-list-narrow max-w-[42%] border-divider large:w-list" style={{ borderEndWidth: 1 }}>
           <FolderBrowser
             selection={{ folderId, entryNumber }}
             onSelect={(selection) => navigation.setParams({ entryNumber: undefined, ...selection })}
@@ -40,6 +41,7 @@ export function ArchiveWorkspace(): ReactElement {
           )}
         </View>
       </View>
+      <ConnectionBanner offlineMessage={t('ui.offlineNotice')} />
     </Screen>
   );
 }

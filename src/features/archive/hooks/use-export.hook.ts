@@ -59,6 +59,7 @@ export function useExport(): ExportState {
       fileName,
       mime,
       action: 'save',
+      onDismiss: () => setRun(IDLE_RUN),
       getUrl: async () => (await api.get('/archive/export-link', { query })).url,
     });
   }
@@ -68,9 +69,15 @@ export function useExport(): ExportState {
     setRun(IDLE_RUN);
   }
 
+  function getStatus(): ExportRun['status'] {
+    if (download.hasFailed) return 'failed';
+    // The server has sent everything, but a phone has yet to ask where to save it.
+    return run.status === 'complete' && download.progress !== null ? 'running' : run.status;
+  }
+
   return {
     ...run,
-    status: download.hasFailed ? 'failed' : run.status,
+    status: getStatus(),
     startExport,
     cancelExport: download.progress === null ? undefined : cancelExport,
   };

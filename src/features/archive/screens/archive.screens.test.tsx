@@ -3,6 +3,7 @@ import {
   buildArchiveEntry,
   buildArchiveFolder,
   buildArchiveOverview,
+  buildArchiveRestore,
   buildIntegrityResult,
 } from '@test/archive.builders';
 import { createFakeDependencies } from '@test/fake-dependencies';
@@ -11,6 +12,7 @@ import { startStubServer, type StubServer } from '@test/stub-server';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
 import { screen, waitFor } from '@testing-library/react-native';
+import { omit } from 'es-toolkit';
 
 import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
 
@@ -63,6 +65,17 @@ describe('the folder tree', () => {
     expect(
       await screen.findByRole('alert', { name: /“Credit Committee” has been removed/ }),
     ).toBeOnTheScreen();
+  });
+
+  it('names the folders that a restore lost', async () => {
+    server.handle('get', '/archive/overview', () =>
+      buildArchiveOverview({ restores: [buildArchiveRestore()] }),
+    );
+    await openArchive();
+
+    await pressButton('1 restore from a backup');
+
+    expect(await screen.findByText(/The folder “Project Birch” was lost/)).toBeOnTheScreen();
   });
 
   it('opens a search result among its neighbours', async () => {
@@ -138,17 +151,31 @@ describe('a folder', () => {
     expect(await screen.findByText('We can accept 12%')).toBeOnTheScreen();
   });
 
-  it('opens an attachment', async () => {
-    const attachment = {
-      id: 'file-1',
-      fileName: 'SPA.pdf',
-      mime: 'application/pdf',
-      sizeBytes: 900,
-      sha256: '',
-    };
-    stubEntries([buildArchiveEntry({ kind: 'document', body: null, details: { attachment } })]);
-    server.handle('get', '/archive/folders/{id}/entries/{entryNumber}/attachment-link', () => LINK);
+  it('does not claim to be uninterrupted after a restore', async () => {
+    const losses = omit(buildArchiveRestore(), ['lostFolders']);
+    const discontinuities = [{ ...losses, lastKeptEntryNumber: 96, unconfirmedEntryCount: 0 }];
+    server.handle('get', '/archive/folders/{id}', () => buildArchiveFolder({ discontinuities }));
     await openFolder();
+
+    await pressButton('1 restore from a backup');
+
+    expect(await screen.findByText('At least 42 entries that followed entry 96 were lost')).toBeOnTheScreen();
+    expect(screen.queryByText(/without interruption/)).toBeNull();
+  });
+});
+
+describe('an attachment', () => {
+  const LINK_PATH = '/archive/folders/{id}/entries/{entryNumber}/attachment-link';
+
+  function openFolderWithFile(kind: ArchiveEntry['kind'], fileName: string, mime: string) {
+    const attachment = { id: 'file-1', fileName, mime, sizeBytes: 900, sha256: '' };
+    stubEntries([buildArchiveEntry({ kind, body: null, details: { attachment } })]);
+    server.handle('get', LINK_PATH, () => LINK);
+    return openFolder();
+  }
+
+  it('is downloaded when it is a document', async () => {
+    await openFolderWithFile('document', 'SPA.pdf', 'application/pdf');
 
     await pressButton(/SPA\.pdf/);
 
@@ -157,6 +184,24 @@ describe('a folder', () => {
       url: LINK.url,
       fileName: 'SPA.pdf',
     });
+  });
+
+  it('is shown in the app, after one recorded request, when it is a photo', async () => {
+    await openFolderWithFile('image', 'Whiteboard.jpg', 'image/jpeg');
+
+    await pressButton(/View photo/);
+
+    expect(await screen.findByRole('img', { name: 'Whiteboard.jpg' })).toBeOnTheScreen();
+    expect(server.getRequests('get', LINK_PATH)).toHaveLength(1);
+  });
+
+  it('offers a retry when its link is refused', async () => {
+    await openFolderWithFile('voice', 'Voice message.m4a', 'audio/mp4');
+    server.reject('get', LINK_PATH, buildApiError('not_found'));
+
+    await pressButton(/Play voice message/);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 });
 
@@ -197,6 +242,15 @@ describe('an export', () => {
     server.realtime.publish('archive:export-progress', { exportId, percent: 40 });
 
     expect(await screen.findByText('40% exported')).toBeOnTheScreen();
+  });
+
+  it('is not complete when the directory picker was dismissed', async () => {
+    dependencies.fileStore.saveDownload.mockResolvedValue('dismissed');
+    await openFolder();
+
+    await startExport();
+
+    expect(await screen.findByRole('button', { name: 'Export' })).toBeOnTheScreen();
   });
 
   it('says when it did not finish', async () => {

@@ -1,7 +1,9 @@
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/screen';
+import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
@@ -11,26 +13,30 @@ import { FolderView } from '../components/folder/folder-view';
 import { FolderBrowser } from '../components/tree/folder-browser';
 
 export function ArchiveScreen(): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const onBack = useBackAction();
-  const isLarge = useBreakpoint('large');
-  if (isLarge) return <ArchiveWorkspace />;
+  const isWide = useBreakpoint('medium');
+  if (isWide) return <ArchiveWorkspace />;
   return (
     <Screen hasBottomInset={onBack !== undefined}>
       <ArchiveHeader onBack={onBack} />
       <FolderBrowser onSelect={(selection) => navigation.navigate('ArchiveFolder', selection)} />
+      <ConnectionBanner offlineMessage={t('ui.offlineNotice')} />
     </Screen>
   );
 }
 
 export function ArchiveFolderScreen(): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<ReactNavigation.RootParamList, 'ArchiveFolder'>>();
-  const isLarge = useBreakpoint('large');
-  if (isLarge) return <ArchiveWorkspace />;
+  const isWide = useBreakpoint('medium');
+  if (isWide) return <ArchiveWorkspace />;
   return (
     <Screen>
       <FolderView selection={params} onBack={() => navigation.goBack()} />
+      <ConnectionBanner offlineMessage={t('ui.offlineNotice')} />
     </Screen>
   );
 }

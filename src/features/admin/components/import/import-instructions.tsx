@@ -7,6 +7,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { SectionLabel } from '@/components/ui/section-label';
 import type { ImportColumn } from '@/infrastructure/api/api.generated';
 
+import { describeColumnRule, IMPORT_HEADINGS } from '../../rules/import-message.rules';
+
 const REQUIRED_COLUMNS: ImportColumn[] = ['displayName', 'email', 'extension'];
 const OPTIONAL_COLUMNS: ImportColumn[] = ['title', 'department', 'roles', 'active', 'language'];
 
@@ -25,18 +27,21 @@ export function ImportInstructions(): ReactElement {
   const { t } = useTranslation();
 
   function renderColumn(column: ImportColumn): ReactElement {
+    const heading = IMPORT_HEADINGS[column];
+    const translation = t(`admin.fields.${column}`);
     return (
       <ListRow
         key={column}
         icon={COLUMN_ICONS[column]}
-        label={t(`admin.fields.${column}`)}
-        description={t(`admin.import.rules.${column}`)}
+        label={heading}
+        value={translation === heading ? undefined : translation}
+        description={describeColumnRule(t, column)}
       />
     );
   }
 
   return (
-    <ScrollView contentContainerClassName="py-4">
+    <ScrollView tabIndex={0} contentContainerClassName="py-4">
       <AppText className="px-4">{t('admin.import.introduction')}</AppText>
       <SectionLabel label={t('admin.import.requiredColumns')} />
       {REQUIRED_COLUMNS.map(renderColumn)}

@@ -54,6 +54,7 @@ export function ImportPreviewList({ fileName, preview }: Omit<PreviewedFile, 'cs
 
   return (
     <VirtualList
+      tabIndex={0}
       data={items}
       keyExtractor={(item) => JSON.stringify(item)}
       renderItem={({ item }) => renderItem(item)}

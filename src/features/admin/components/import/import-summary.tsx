@@ -26,19 +26,19 @@ export function ImportSummary({ fileName, preview }: Omit<PreviewedFile, 'csvByt
           <StatusBadge
             tone="success"
             icon="person-add"
-            label={t('admin.import.newCount', { total: newCount })}
+            label={t('admin.import.newCount', { count: newCount })}
           />
           {existingCount > 0 && (
             <StatusBadge
               tone="foreground-muted"
-              label={t('admin.import.existingCount', { total: existingCount })}
+              label={t('admin.import.existingCount', { count: existingCount })}
             />
           )}
           {invalidCount > 0 && (
             <StatusBadge
               tone="danger"
               icon="alert-circle"
-              label={t('admin.import.invalidCount', { total: invalidCount })}
+              label={t('admin.import.invalidCount', { count: invalidCount })}
             />
           )}
         </View>

@@ -24,7 +24,7 @@ export function PublicKeySheet({ fingerprint, onClosed }: PublicKeySheetProps): 
   const download = useDownload();
   return (
     <Sheet title={t('archive.publicKey.title')} onClosed={onClosed}>
-      <ScrollView className="grow-0">
+      <ScrollView tabIndex={0} className="grow-0">
         <AppText variant="secondary" color="foreground-muted" className="px-4 pb-2">
           {t('archive.publicKey.hint')}
         </AppText>

@@ -7,30 +7,31 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { PressableRow } from '@/components/ui/pressable-row';
 import { Sheet } from '@/components/ui/sheet/sheet';
-import type { ArchiveGap } from '@/infrastructure/api/api.generated';
+import type { ArchiveFolder } from '@/infrastructure/api/api.generated';
 import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 
 import { useGapText } from '../../hooks/use-gap-text.hook';
+import { RestoreNotice } from '../restore-notice';
 
-/** States the time zone and the periods when archiving was off, whatever the filter hides. */
-export function CoverageBar({ gaps }: { gaps: ArchiveGap[] }): ReactElement {
+/** States the time zone, the restores and the periods when archiving was off, whatever the filter hides. */
+export function CoverageBar({ folder: { gaps, discontinuities } }: { folder: ArchiveFolder }): ReactElement {
   const { t } = useTranslation();
   const getGapText = useGapText();
   const [isOpen, setIsOpen] = useState(false);
   const hasGaps = gaps.length > 0;
   return (
     <View className="border-t border-divider">
+      <RestoreNotice records={discontinuities} />
       <PressableRow onPress={hasGaps ? () => setIsOpen(true) : undefined} className="min-h-11 py-1.5">
         <Icon name="time-outline" size={16} />
         <AppText variant="caption" color="foreground-muted" className="flex-1">
-          {`${t('archive.timeZone', { timeZone: getTimeZoneLabel() })} · `}
-          <AppText
-            variant="caption"
-            weight={hasGaps ? 'semibold' : 'regular'}
-            color={hasGaps ? 'warning' : 'foreground-muted'}
-          >
-            {hasGaps ? t('archive.gaps.count', { count: gaps.length }) : t('archive.gaps.none')}
-          </AppText>
+          {t('archive.timeZone', { timeZone: getTimeZoneLabel() })}
+          {!hasGaps && discontinuities.length === 0 && ` · ${t('archive.gaps.none')}`}
+          {hasGaps && (
+            <AppText variant="caption" weight="semibold" color="warning">
+              {` · ${t('archive.gaps.count', { count: gaps.length })}`}
+            </AppText>
+          )}
         </AppText>
         {hasGaps && <Icon name="chevron-forward" size={16} />}
       </PressableRow>
@@ -39,7 +40,7 @@ export function CoverageBar({ gaps }: { gaps: ArchiveGap[] }): ReactElement {
           <AppText variant="secondary" color="foreground-muted" className="px-4 pb-2">
             {t('archive.gaps.hint')}
           </AppText>
-          <ScrollView className="grow-0">
+          <ScrollView tabIndex={0} className="grow-0">
             {gaps.map((gap) => (
               <ListRow key={gap.from} icon="pause" label={getGapText(gap)} />
             ))}

@@ -20,7 +20,12 @@ export function EditDifference({ previousText, text }: EditDifferenceProps): Rea
   const { t } = useTranslation();
   const segments = useMemo(() => findWordDifference(previousText, text), [previousText, text]);
   return (
-    <AppText selectable variant="secondary" aria-label={t('archive.entry.edit', { previousText, text })}>
+    <AppText
+      selectable
+      role="group"
+      variant="secondary"
+      aria-label={t('archive.entry.edit', { previousText, text })}
+    >
       {segments.map((segment, index) => (
         <Fragment key={index}>
           {segment.leadingSpace}

@@ -5,29 +5,22 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { SystemEventText } from '@/domains/messaging/components/system-event-text';
-import { useSession } from '@/domains/session/session.provider';
-import { DocumentCard } from '@/features/attachments/components/document-card';
 import type { ArchiveEntry, SystemEvent } from '@/infrastructure/api/api.generated';
 import { splitByRanges } from '@/infrastructure/text/text-range.utils';
 
+import { EntryAttachment } from '../media/entry-attachment';
 import { EditDifference } from './edit-difference';
 
 const COORDINATE_DIGIT_COUNT = 5;
 
 function MessageContent({ entry }: { entry: ArchiveEntry }): ReactElement {
-  const { api } = useSession();
   const { attachment, location: archivedLocation } = entry.details;
-
-  async function fetchAttachmentUrl(): Promise<string> {
-    const path = { id: entry.folderId, entryNumber: entry.entryNumber };
-    return (await api.get('/archive/folders/{id}/entries/{entryNumber}/attachment-link', { path })).url;
-  }
 
   return (
     <>
       {attachment !== undefined && (
         <View className="max-w-full self-start py-0.5">
-          <DocumentCard file={attachment} getUrl={fetchAttachmentUrl} />
+          <EntryAttachment entry={entry} file={attachment} />
         </View>
       )}
       {archivedLocation !== undefined && (

@@ -107,7 +107,7 @@ export function FolderView({ selection: { folderId, entryNumber }, onBack }: Fol
         onShowEntry={showEntry}
         onClearFilter={() => changeFilter({})}
       />
-      <CoverageBar gaps={folder.gaps} />
+      <CoverageBar folder={folder} />
       {inspectedEntry !== null && (
         <EntrySheet entry={inspectedEntry} onShowEntry={showEntry} onClosed={() => setInspectedEntry(null)} />
       )}

@@ -84,8 +84,8 @@ export function IntegrityCard({ folder }: { folder: ArchiveFolder }): ReactEleme
       <Pressable
         role="button"
         aria-label={actionLabel}
-        disabled={check.isRunning}
-        onPress={() => check.run()}
+        aria-busy={check.isRunning}
+        onPress={() => !check.isRunning && check.run()}
         className="min-h-11 min-w-11 max-w-[35%] items-center justify-center rounded-sm px-2 hover:opacity-80 active:opacity-60"
       >
         {/* A failure needs the width for its explanation. */}

@@ -12,6 +12,7 @@ import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
 import { useArchiveOverview } from '../../hooks/use-archive-overview.hook';
+import { RestoreNotice } from '../restore-notice';
 import { BranchRow } from './branch-row';
 import { FailureAlerts } from './failure-alerts';
 import { FolderRow } from './folder-row';
@@ -39,8 +40,8 @@ export function FolderTree({ selection, onSelect }: SelectionProps): ReactElemen
   if (overview.data === undefined || folders.isLoading) {
     return <QueryFallback query={{ error: folders.error ?? overview.error, refetch: () => refresh.run() }} />;
   }
-  const { groupCount, directCount, failedFolders } = overview.data;
-  if (groupCount + directCount + failedFolders.length === 0) {
+  const { groupCount, directCount, failedFolders, restores } = overview.data;
+  if (groupCount + directCount + failedFolders.length + restores.length === 0) {
     return (
       <EmptyState icon="file-tray-outline" title={t('archive.empty')} description={t('archive.emptyHint')} />
     );
@@ -76,7 +77,12 @@ export function FolderTree({ selection, onSelect }: SelectionProps): ReactElemen
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       renderItem={({ item }) => renderRow(item)}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-      ListHeaderComponent={<FailureAlerts folders={failedFolders} />}
+      ListHeaderComponent={
+        <>
+          <FailureAlerts folders={failedFolders} />
+          <RestoreNotice records={restores} />
+        </>
+      }
       ListFooterComponent={<PageError list={folders} />}
       onEndReached={() => folders.loadMore()}
       refreshing={refresh.isRunning}

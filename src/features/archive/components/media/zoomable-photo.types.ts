@@ -1,0 +1,6 @@
+export interface ZoomablePhotoProps {
+  url: string;
+  /** The accessible name. */
+  label: string;
+  onError: () => void;
+}
