@@ -1,5 +1,7 @@
 import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates, LONG_NAME, patchResponse } from '../support/load-states';
+import { getButton } from '../support/messaging.actions';
 
 const SCREENS = [
   { name: 'settings', path: 'settings', heading: 'Settings' },
@@ -24,6 +26,22 @@ test('security and devices', async ({ organisation, openApp }) => {
   const page = await openApp({ email, path: 'settings/security' });
   await expect(page.getByText('Pixel 10')).toBeVisible();
   await captureScreen(page, 'settings-security');
+
+  await patchResponse(page, '/auth/devices', ({ items }) => ({
+    items: items.map((item) => ({ ...item, name: `iPhone of ${LONG_NAME}` })),
+  }));
+  await page.reload();
+  await expect(page.getByText(LONG_NAME).first()).toBeVisible();
+  await captureScreen(page, 'settings-security-long');
+
+  await captureLoadStates(page, 'settings-security', '/auth/devices');
+});
+
+test('password change with empty fields', async ({ openApp }) => {
+  const page = await openApp({ email: SAMPLE_MEMBER_EMAIL, path: 'settings/security/password' });
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Enter your current password.')).toBeVisible();
+  await captureScreen(page, 'settings-password-error');
 });
 
 test('sign out', async ({ openApp }) => {

@@ -1,4 +1,12 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+export const SAMPLE_AUDITOR_EMAIL = 'ruth.keller@halden.example';
+
+/** Starts on Archive. */
+export async function openArchiveFolder(page: Page, name = 'Project Atlas') {
+  await page.getByRole('button', { name }).first().click();
+  await expect(page.getByRole('article').last()).toBeVisible();
+}
 
 /** Starts on the Members section. */
 export async function previewImport(page: Page, lines: string[]) {
