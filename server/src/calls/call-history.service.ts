@@ -13,6 +13,9 @@ function getOutcome(row: HistoryRow, direction: HistoryEntry['direction']): Hist
     return row.participantState === 'declined' ? 'declined' : 'missed';
   }
   const { endReason } = row;
+  if (endReason === 'exchange_unreachable' || endReason === 'number_unavailable') {
+    return 'unreachable';
+  }
   return endReason === 'declined' || endReason === 'busy' || endReason === 'cancelled' ? endReason : 'missed';
 }
 

@@ -33,6 +33,17 @@ export class CallHostController {
     return this.host.unmutePhone(caller, id, participantId);
   }
 
+  @Post('participants/:participantId/admit')
+  @HttpCode(HttpStatus.OK)
+  @ApiOkResponse({ standardSchema: callSchema })
+  admitPhone(
+    @CurrentCaller() caller: Caller,
+    @Param('id', { schema: uuidSchema }) id: string,
+    @Param('participantId', { schema: uuidSchema }) participantId: string,
+  ): Promise<Call> {
+    return this.host.admitPhone(caller, id, participantId);
+  }
+
   @Post('participants/:participantId/remove')
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ standardSchema: callSchema })

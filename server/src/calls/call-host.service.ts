@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Caller } from '../access/caller.js';
 import { CallWriter } from './call-writer.js';
 import type { Call } from './calls.schemas.js';
-import { unmutePhone } from './phone-transitions.js';
+import { admitWaitingPhone, unmutePhone } from './phone-transitions.js';
 
 /** What the host of a meeting can do in its call. */
 @Injectable()
@@ -16,6 +16,10 @@ export class CallHostService {
 
   unmutePhone(host: Caller, callId: string, participantId: string): Promise<Call> {
     return this.writer.changeCall(callId, (machine) => unmutePhone(machine, host, participantId));
+  }
+
+  admitPhone(host: Caller, callId: string, participantId: string): Promise<Call> {
+    return this.writer.changeCall(callId, (machine) => admitWaitingPhone(machine, host, participantId));
   }
 
   /** The removed user can return to this call only when the host invites them. */

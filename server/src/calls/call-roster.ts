@@ -30,6 +30,12 @@ export class CallRoster {
     return this.call.participants.filter((participant) => participant.state === state).length;
   }
 
+  hasMember(state: ParticipantState): boolean {
+    return this.call.participants.some(
+      (participant) => participant.userId !== null && participant.state === state,
+    );
+  }
+
   countOtherVideos(participant: StoredParticipant): number {
     return this.call.participants.filter(
       (other) => other !== participant && other.state === 'joined' && other.media.videoSource !== 'none',

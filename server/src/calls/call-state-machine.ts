@@ -4,7 +4,6 @@ import { ApiError } from '../errors/api-error.js';
 import { CallRoster, type CallDevice } from './call-roster.js';
 import type { CallEndReason, CallState, MediaState } from './calls.schemas.js';
 import {
-  getUserIds,
   isActiveParticipant,
   MAX_PARTICIPANT_COUNTS,
   type StoredCall,
@@ -248,13 +247,16 @@ export class CallStateMachine {
 
   /**
    * A connected group call or meeting stays open for its last member, so that others can still join. Phones alone
-   * never keep a call open, since nobody could then end it or its charges.
+   * never keep a call open, since nobody could then end it or its charges. Only a single phone in a direct call waits
+   * for a member who still rings.
    */
   endIfAbandoned(reason: CallEndReason, time = this.now): void {
     const joinedCount = this.roster.countParticipants('joined');
     const isJoinable = this.call.title !== null && this.call.state === 'connected';
     const expectsOthers = isJoinable || this.roster.countParticipants('ringing') > 0;
-    const hasMember = getUserIds(this.call.participants.filter(isActiveParticipant)).length > 0;
+    const canWaitForMember = this.call.title === null && joinedCount === 1;
+    const hasMember =
+      this.roster.hasMember('joined') || (canWaitForMember && this.roster.hasMember('ringing'));
     if (!hasMember || joinedCount === 0 || (joinedCount === 1 && !expectsOthers)) {
       this.end(reason, time);
     }

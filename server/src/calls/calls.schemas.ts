@@ -123,7 +123,7 @@ const historyEntrySchema = callSchema
       .array(z.string().nullable())
       .describe('The phones in the call; null for a withheld number'),
     direction: z.enum(['incoming', 'outgoing']),
-    outcome: z.enum(['answered', 'missed', 'declined', 'busy', 'cancelled']),
+    outcome: z.enum(['answered', 'missed', 'declined', 'busy', 'cancelled', 'unreachable']),
     startedAt: timestampSchema.describe('When the user started, joined or was rung for the call'),
     durationSeconds: z.int().describe('How long the user took part'),
   })

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../access/caller.js';
 import { Clock } from '../common/clock.js';
-import { Database } from '../database/database.js';
+import { Database, type Queryable } from '../database/database.js';
 import { DialPlanService } from '../telephony/dial-plan.service.js';
 import { CallParticipantsRepository } from './call-participants.repository.js';
 import { CallStateMachine } from './call-state-machine.js';
@@ -13,10 +13,11 @@ import {
   answerPhone,
   findPhones,
   finishPhone,
+  hangUpPhone,
   ringPhone,
   type PhoneEndReason,
 } from './phone-transitions.js';
-import { createCallNotFoundError, createStoredCall, isActiveParticipant } from './stored-call.js';
+import { createStoredCall, isActiveParticipant } from './stored-call.js';
 
 /** Names one connection of a phone. */
 export interface PhoneReference {
@@ -50,14 +51,20 @@ export class PhoneCallsService {
       }
       const machine = this.createMachine(caller.userId);
       machine.join(caller);
-      ringPhone(machine, caller, phoneNumber);
+      await this.ringWithinLimit(transaction, machine, caller, phoneNumber);
       return machine;
     });
   }
 
   async invitePhone(caller: Caller, callId: string, phoneNumber: string): Promise<void> {
     await this.dialPlan.consumeDialAttempt(caller.userId);
-    await this.writer.changeCall(callId, (machine) => ringPhone(machine, caller, phoneNumber));
+    await this.writer.changeCall(callId, (machine, transaction) =>
+      this.ringWithinLimit(transaction, machine, caller, phoneNumber),
+    );
+  }
+
+  async disconnectPhone(caller: Caller, callId: string, participantId: string): Promise<void> {
+    await this.writer.changeCall(callId, (machine) => hangUpPhone(machine, caller, participantId));
   }
 
   async startIncomingCall(phoneNumber: string | null, calleeId: string): Promise<PhoneReference> {
@@ -78,12 +85,11 @@ export class PhoneCallsService {
       return null;
     }
     const call = await this.writer.changeCall(runningCall.id, (machine) => {
-      if (machine.call.endedAt) {
-        throw createCallNotFoundError(runningCall.id);
+      if (!machine.call.endedAt) {
+        admitPhone(machine, phoneNumber);
       }
-      admitPhone(machine, phoneNumber);
     });
-    return { callId: call.id, generation: call.revision };
+    return call.endedAt ? null : { callId: call.id, generation: call.revision };
   }
 
   async recordAnswer({ callId, generation }: PhoneReference): Promise<void> {
@@ -92,6 +98,20 @@ export class PhoneCallsService {
 
   async recordEnd({ callId, generation }: PhoneReference, reason: PhoneEndReason): Promise<void> {
     await this.writer.changeCall(callId, (machine) => finishPhone(machine, generation, reason));
+  }
+
+  private async ringWithinLimit(
+    transaction: Queryable,
+    machine: CallStateMachine,
+    caller: Caller,
+    phoneNumber: string,
+  ): Promise<void> {
+    ringPhone(machine, caller, phoneNumber);
+    if (machine.roster.changedParticipants.size > 0) {
+      // The call's lock does not cover this member's requests in another call.
+      await this.calls.acquireLock(transaction, `phones:${caller.userId}`);
+      await this.dialPlan.assertBelowPhoneLimit(transaction, caller.userId);
+    }
   }
 
   private createMachine(initiatorId: string | null): CallStateMachine {

@@ -19,8 +19,13 @@ export function findPhones(call: StoredCall, phoneNumber: string | null): Stored
   return call.participants.filter((phone) => phone.userId === null && phone.phoneNumber === phoneNumber);
 }
 
-function isRemoved(call: StoredCall, phoneNumber: string | null): boolean {
-  return findPhones(call, phoneNumber).some(({ state }) => state === 'removed');
+function isRemovedPhone({ userId, state }: StoredParticipant): boolean {
+  return userId === null && state === 'removed';
+}
+
+/** The next caller without a number may be someone else, so the entry of a removed one stays. */
+function isReusable(phone: StoredParticipant): boolean {
+  return !isActiveParticipant(phone) && !(phone.phoneNumber === null && isRemovedPhone(phone));
 }
 
 /** Reuses the entry of a phone that was in the call before. Its generation names this connection of it. */
@@ -33,8 +38,7 @@ function activatePhone(
   machine.moveToConference();
   machine.assertCapacity(null);
   const phone =
-    findPhones(call, phoneNumber).find((participant) => !isActiveParticipant(participant)) ??
-    roster.addParticipant({ userId: null, phoneNumber });
+    findPhones(call, phoneNumber).find(isReusable) ?? roster.addParticipant({ userId: null, phoneNumber });
   roster.updateParticipant(phone, {
     generation: roster.nextRevision,
     media: { isMicrophoneOn: true, videoSource: 'none' },
@@ -49,27 +53,49 @@ export function ringPhone(machine: CallStateMachine, inviter: CallDevice, phoneN
   if (findPhones(machine.call, phoneNumber).some(isActiveParticipant)) {
     return;
   }
-  if (isRemoved(machine.call, phoneNumber)) {
+  if (findPhones(machine.call, phoneNumber).some(isRemovedPhone)) {
     machine.assertHost(inviter);
   }
   const expiresAt = machine.getDeadline(RING_TIMEOUT_MS);
   activatePhone(machine, phoneNumber, { state: 'ringing', inviterId: inviter.userId, expiresAt });
 }
 
-/** Joins a phone that dialled in. Its generation is the call's new revision. */
+/**
+ * Joins a phone that dialled in. Its generation is the call's new revision. After a removal, a withheld number could
+ * be the removed caller, so it rings until the host admits it.
+ */
 export function admitPhone(machine: CallStateMachine, phoneNumber: string | null): void {
-  if (isRemoved(machine.call, phoneNumber)) {
+  if (phoneNumber === null && machine.call.participants.some(isRemovedPhone)) {
+    const expiresAt = machine.getDeadline(RING_TIMEOUT_MS);
+    activatePhone(machine, phoneNumber, { state: 'ringing', inviterId: null, expiresAt });
+    return;
+  }
+  if (findPhones(machine.call, phoneNumber).some(isRemovedPhone)) {
     throw new ApiError('removed_from_call', `the phone was removed from call ${machine.call.id}`);
   }
   activatePhone(machine, phoneNumber, { state: 'joined', inviterId: null, joinedAt: machine.now });
   machine.completeJoin();
 }
 
+function joinRingingPhone(machine: CallStateMachine, phone: StoredParticipant): void {
+  machine.roster.updateParticipant(phone, { state: 'joined', expiresAt: null, joinedAt: machine.now });
+  machine.completeJoin();
+}
+
+export function admitWaitingPhone(machine: CallStateMachine, host: CallDevice, participantId: string): void {
+  const phone = machine.getHostedParticipant(host, participantId);
+  if (phone.userId !== null || phone.inviterId !== null) {
+    throw new ApiError('forbidden', `participant ${participantId} is not a phone that dialled in`);
+  }
+  if (phone.state === 'ringing') {
+    joinRingingPhone(machine, phone);
+  }
+}
+
 export function answerPhone(machine: CallStateMachine, generation: number): void {
   const phone = machine.call.participants.find((participant) => participant.generation === generation);
   if (phone?.state === 'ringing') {
-    machine.roster.updateParticipant(phone, { state: 'joined', expiresAt: null, joinedAt: machine.now });
-    machine.completeJoin();
+    joinRingingPhone(machine, phone);
   }
 }
 
@@ -88,6 +114,22 @@ export function finishPhone(machine: CallStateMachine, generation: number, reaso
   } else {
     roster.finishParticipant(phone, 'disconnected');
     machine.endIfAbandoned('connection_lost');
+  }
+}
+
+/** Any member in the call may hang up a phone. In a meeting, only the host and the member who added it may. */
+export function hangUpPhone(machine: CallStateMachine, device: CallDevice, participantId: string): void {
+  const { call, roster } = machine;
+  roster.getJoinedParticipant(device);
+  const phone = call.participants.find(({ id, userId }) => id === participantId && userId === null);
+  if (!phone) {
+    throw new ApiError('not_found', `call ${call.id} has no phone ${participantId}`);
+  }
+  if (call.hostId !== null && phone.inviterId !== device.userId) {
+    machine.assertHost(device);
+  }
+  if (phone.generation !== null) {
+    finishPhone(machine, phone.generation, 'completed');
   }
 }
 

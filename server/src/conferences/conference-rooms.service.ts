@@ -10,9 +10,13 @@ import type { JanusSession } from '../janus/janus-session.js';
 import type { JanusPlugin } from '../janus/janus.schemas.js';
 import { MAX_CONFERENCE_PARTICIPANT_COUNT } from './conference-limits.js';
 import { ConferencesRepository } from './conferences.repository.js';
-import { roomExistsSchema, roomListSchema } from './plugin-events.schemas.js';
+import { participantListSchema, roomExistsSchema, roomListSchema } from './plugin-events.schemas.js';
+
+/** Distinguishes phones from members among an AudioBridge room's participants. */
+export const PHONE_DISPLAY_NAME = 'phone';
 
 const SWEEP_INTERVAL_MS = 2 * SECOND_MS;
+const NO_SUCH_PARTICIPANT_ERROR_CODE = 492;
 
 interface RoomPlugin {
   name: JanusPlugin;
@@ -107,6 +111,26 @@ export class ConferenceRoomsService implements OnModuleInit, OnModuleDestroy {
         const overrides = (await this.repository.isPhoneCallRoom(room)) ? phoneCallSettings : {};
         const creation = handle.sendMessage({ request: 'create', room, ...roomSettings, ...overrides });
         await ignoreJanusError(errorCodes.roomExists, creation);
+      }
+    }
+  }
+
+  /** Disconnects every phone from the mixer of `room`, whichever node's session it belongs to. */
+  async kickPhones(room: string): Promise<void> {
+    const handle = this.control?.plugins.find(({ name }) => name === 'janus.plugin.audiobridge')?.handle;
+    if (!handle) {
+      throw new JanusError(null, `room ${room} cannot be listed: this node is not connected to Janus`);
+    }
+    if (!(await hasRoom(handle, room))) {
+      return;
+    }
+    const { data } = await handle.sendMessage({ request: 'listparticipants', room });
+    for (const { id, display } of participantListSchema.parse(data).participants) {
+      if (display === PHONE_DISPLAY_NAME) {
+        await ignoreJanusError(
+          NO_SUCH_PARTICIPANT_ERROR_CODE,
+          handle.sendMessage({ request: 'kick', room, id }),
+        );
       }
     }
   }

@@ -5,6 +5,7 @@ import type { JanusHandle } from '../janus/janus-handle.js';
 import type { JanusSession } from '../janus/janus-session.js';
 import type { JanusMessage } from '../janus/janus.schemas.js';
 import type { ServerEventName, ServerEvents } from '../realtime/realtime-events.schemas.js';
+import { describeError } from '../logging/describe-error.js';
 import { applyAudioEvent, INITIAL_AUDIO_STATE } from './audio-activity.js';
 import type { ConferenceConnection } from './conferences.repository.js';
 import { linkNameSchema, type LinkName } from './conferences.schemas.js';
@@ -110,7 +111,7 @@ export class ParticipantSession {
   /** After a failure the state in Janus is unknown, so the device must connect again. */
   private handleFailure(error: unknown): void {
     if (this.janusSession.isOpen) {
-      logger.warn(`aborting a session of call ${this.connection.callId}: ${String(error)}`);
+      logger.warn(`aborting a session of call ${this.connection.callId}: ${describeError(error)}`);
       this.janusSession.abort();
     }
   }

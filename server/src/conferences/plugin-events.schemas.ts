@@ -35,3 +35,7 @@ export type SubscriberEvent = z.infer<typeof subscriberEventSchema>;
 export const subscriptionSchema = z.object({
   streams: z.array(z.object({ mid: z.string(), feed_id: generationSchema.optional() })),
 });
+
+export const participantListSchema = z.object({
+  participants: z.array(z.object({ id: z.string(), display: z.string().optional() })),
+});

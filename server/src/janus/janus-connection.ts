@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import { SECOND_MS } from '../common/clock.js';
+import { describeError } from '../logging/describe-error.js';
 import { JanusError } from './janus-error.js';
 import { janusMessageSchema, type JanusMessage, type JanusRequest } from './janus.schemas.js';
 
@@ -45,7 +46,7 @@ export class JanusConnection {
     // Every request that is made during the handshake listens for its end.
     this.socket.setMaxListeners(0);
     this.socket.on('message', (data: Buffer) => this.receiveMessage(data));
-    this.socket.on('error', (error) => this.rejectPendingRequests(String(error)));
+    this.socket.on('error', (error) => this.rejectPendingRequests(describeError(error)));
     this.socket.on('close', (code) => {
       clearInterval(this.pingTimer);
       this.rejectPendingRequests(`closed with code ${code}`);
@@ -105,7 +106,7 @@ export class JanusConnection {
         this.sessionListeners.get(message.session_id)?.onEvent(message);
       }
     } catch (error) {
-      logger.error(`cannot handle a message from Janus: ${String(error)}`);
+      logger.error(`cannot handle a message from Janus: ${describeError(error)}`);
     }
   }
 

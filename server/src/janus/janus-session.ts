@@ -1,6 +1,7 @@
 import { Logger } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { SECOND_MS } from '../common/clock.js';
+import { describeError } from '../logging/describe-error.js';
 import type { JanusConnection } from './janus-connection.js';
 import { ignoreJanusError, JanusConfigurationError } from './janus-error.js';
 import { JanusHandle } from './janus-handle.js';
@@ -63,7 +64,7 @@ export class JanusSession {
     if (this.connection.sessionListeners.delete(this.id) && !this.connection.isClosed) {
       this.connection
         .sendRequest({ janus: 'destroy', session_id: this.id })
-        .catch((error: unknown) => logger.warn(String(error)));
+        .catch((error: unknown) => logger.warn(describeError(error)));
     }
   }
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, timestampSchema, uuidSchema } from '../common/common.schemas.js';
+import { timestampSchema, uuidSchema } from '../common/common.schemas.js';
 import { createListSchema, type pageQuerySchema } from '../common/pagination.js';
 import { isTimeZone } from '../messages/calendar-days.js';
+import { nameSchema } from '../users/users.schemas.js';
 import { normaliseMeetingCode } from './meeting-code.js';
 
-const MAX_TITLE_LENGTH = 100;
 const MIN_DURATION_MINUTES = 5;
 const MAX_DURATION_MINUTES = 24 * 60;
 /** A conference takes 100 participants, and the host is one. */
@@ -41,7 +41,7 @@ export const meetingSummarySchema = meetingSchema
 export type MeetingSummary = z.infer<typeof meetingSummarySchema>;
 
 const meetingFieldsSchema = z.object({
-  title: createTextSchema({ maxLength: MAX_TITLE_LENGTH, trim: true }),
+  title: nameSchema,
   startAt: timestampSchema,
   durationMin: z.int().min(MIN_DURATION_MINUTES).max(MAX_DURATION_MINUTES),
   timeZone: timeZoneSchema,

@@ -2,6 +2,7 @@ import { Body, Controller, HttpCode, HttpStatus, Param, Post } from '@nestjs/com
 import { AllowRoles, CurrentCaller } from '../access/access.decorators.js';
 import type { Caller } from '../access/caller.js';
 import { CallsService } from '../calls/calls.service.js';
+import { PhoneCallsService } from '../calls/phone-calls.service.js';
 import { uuidSchema } from '../common/common.schemas.js';
 import {
   dtmfRequestSchema,
@@ -16,6 +17,7 @@ import { TelephonyService } from './telephony.service.js';
 export class CallPhonesController {
   constructor(
     private readonly calls: CallsService,
+    private readonly phoneCalls: PhoneCallsService,
     private readonly telephony: TelephonyService,
   ) {}
 
@@ -27,6 +29,16 @@ export class CallPhonesController {
     @Body({ schema: inviteNumberRequestSchema }) request: InviteNumberRequest,
   ): Promise<void> {
     return this.calls.inviteNumber(caller, id, request.number);
+  }
+
+  @Post('participants/:participantId/hang-up')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  hangUpPhone(
+    @CurrentCaller() caller: Caller,
+    @Param('id', { schema: uuidSchema }) id: string,
+    @Param('participantId', { schema: uuidSchema }) participantId: string,
+  ): Promise<void> {
+    return this.phoneCalls.disconnectPhone(caller, id, participantId);
   }
 
   @Post('participants/:participantId/dtmf')

@@ -1,13 +1,14 @@
 import { Logger } from '@nestjs/common';
 import pLimit from 'p-limit';
 import type { PhoneReference } from '../calls/phone-calls.service.js';
-import type { ConferenceRoomsService } from '../conferences/conference-rooms.service.js';
+import { PHONE_DISPLAY_NAME, type ConferenceRoomsService } from '../conferences/conference-rooms.service.js';
 import type { JanusClient } from '../janus/janus-client.js';
 import { JanusError } from '../janus/janus-error.js';
 import type { JanusHandle } from '../janus/janus-handle.js';
 import type { JanusSession } from '../janus/janus-session.js';
+import { describeError } from '../logging/describe-error.js';
 import type { SipDialog } from './sip/sip-dialog.js';
-import { correctPayloadType } from './sip/sip-sdp.js';
+import { correctPayloadType, removeCandidates } from './sip/sip-sdp.js';
 import type { ActivePhone } from './telephony.repository.js';
 
 const logger = new Logger('Telephony');
@@ -51,7 +52,7 @@ export class PhoneLeg {
       await this.dialog.sendInvite(
         phoneNumber,
         callerExtension,
-        correctPayloadType(jsep.sdp, this.dialog.codec),
+        removeCandidates(correctPayloadType(jsep.sdp, this.dialog.codec)),
       );
     });
   }
@@ -59,14 +60,15 @@ export class PhoneLeg {
   /** A ringing phone stays muted, which keeps the PBX's ringback and announcements out of the call. */
   applyStoredPhone({ state, callState, media, roomId }: ActivePhone): void {
     const offerSdp = this.pendingOfferSdp;
-    if (offerSdp !== null && callState === 'connected') {
+    const isConnected = state === 'joined' && callState === 'connected';
+    if (offerSdp !== null && isConnected) {
       this.pendingOfferSdp = null;
       this.enqueueOperation(async () => {
         const mixerHandle = await this.joinRoom(roomId);
         await this.dialog.acceptInvite(await mixerHandle.sendOffer({ request: 'configure' }, offerSdp));
       });
     }
-    const muted = state === 'ringing' || callState === 'ringing' || !media.isMicrophoneOn;
+    const muted = !isConnected || !media.isMicrophoneOn;
     if (muted !== this.isMuted) {
       this.isMuted = muted;
       this.enqueueOperation(async () => this.mixerHandle?.sendMessage({ request: 'configure', muted }));
@@ -75,7 +77,7 @@ export class PhoneLeg {
 
   sendDtmf(digit: string): void {
     this.limitConcurrency(() => this.dialog.sendDtmf(digit)).catch((error: unknown) =>
-      logger.warn(`cannot send DTMF in call ${this.phone.callId}: ${String(error)}`),
+      logger.warn(`cannot send DTMF in call ${this.phone.callId}: ${describeError(error)}`),
     );
   }
 
@@ -87,8 +89,14 @@ export class PhoneLeg {
     await this.rooms.createRoomsIfAbsent(room);
     this.mixerSession = await this.janus.createSession(() => this.dialog.abort());
     this.mixerHandle = await this.mixerSession.attachPlugin('janus.plugin.audiobridge');
-    const id = String(this.phone.generation);
-    await this.mixerHandle.sendMessage({ request: 'join', room, id, codec: this.dialog.codec, muted: true });
+    await this.mixerHandle.sendMessage({
+      request: 'join',
+      room,
+      id: String(this.phone.generation),
+      display: PHONE_DISPLAY_NAME,
+      codec: this.dialog.codec,
+      muted: true,
+    });
     return this.mixerHandle;
   }
 
@@ -101,7 +109,7 @@ export class PhoneLeg {
       try {
         await operation();
       } catch (error) {
-        logger.warn(`aborting a phone leg of call ${this.phone.callId}: ${String(error)}`);
+        logger.warn(`aborting a phone leg of call ${this.phone.callId}: ${describeError(error)}`);
         this.dialog.abort();
       }
     });

@@ -35,7 +35,15 @@ export class PhoneLegsService {
     this.findLeg(phone)?.sendDtmf(digit);
   }
 
-  async applyStoredPhones(trunk: SipTrunk | null): Promise<void> {
+  /** Call before opening a trunk. Janus keeps the legs of a frozen node in their rooms until its sessions expire. */
+  async kickOrphanedPhones(): Promise<void> {
+    for (const roomId of await this.repository.findPhoneRoomIds()) {
+      await this.rooms.kickPhones(roomId);
+    }
+  }
+
+  /** Throws once `ownershipSignal` is aborted, since the phones without a leg may then be another node's. */
+  async applyStoredPhones(trunk: SipTrunk | null, ownershipSignal: AbortSignal): Promise<void> {
     const phones = await this.repository.findActivePhones();
     for (const leg of this.legs) {
       if (!phones.some((phone) => isSamePhone(phone, leg.phone))) {
@@ -45,6 +53,7 @@ export class PhoneLegsService {
       }
     }
     for (const phone of phones) {
+      ownershipSignal.throwIfAborted();
       const leg = this.findLeg(phone);
       await (leg ? this.synchroniseLeg(leg, phone) : this.dialPhone(phone, trunk));
     }

@@ -61,6 +61,24 @@ export class TelephonyRepository {
     );
   }
 
+  /** Returns the rooms of the running calls that have or had a phone. */
+  async findPhoneRoomIds(): Promise<string[]> {
+    const rows = await this.database.query<{ roomId: string }>(
+      `SELECT room_id AS "roomId" FROM calls
+       WHERE ended_at IS NULL AND EXISTS (SELECT FROM call_participants WHERE call_id = calls.id AND user_id IS NULL)`,
+    );
+    return rows.map((row) => row.roomId);
+  }
+
+  async countActivePhones(transaction: Queryable, inviterId: string): Promise<number> {
+    const { count } = await transaction.queryOne<{ count: number }>(
+      `SELECT count(*) FROM call_participants
+       WHERE user_id IS NULL AND state IN ('ringing', 'joined') AND inviter_id = $1`,
+      [inviterId],
+    );
+    return count;
+  }
+
   /** Returns null unless both the phone and `deviceId` are in the call. */
   findJoinedPhone(callId: string, participantId: string, deviceId: string): Promise<PhoneReference | null> {
     return this.database.queryOptional<PhoneReference>(

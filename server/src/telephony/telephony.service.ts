@@ -22,6 +22,10 @@ import { TelephonyRepository } from './telephony.repository.js';
 @Injectable()
 export class TelephonyService implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly task = new PeriodicTask(TelephonyService.name, SECOND_MS, () => this.reconcileCalls());
+  /** Separate from `task`, which can wait for Janus or PostgreSQL longer than the lock lasts. */
+  private readonly lockTask = new PeriodicTask(TelephonyService.name, SECOND_MS, () => this.renewOwnership());
+  /** Set while this node holds the lock, and aborted when it loses it. */
+  private ownership: AbortController | null = null;
   private trunk: SipTrunk | null = null;
   private isStopped = false;
 
@@ -48,12 +52,14 @@ export class TelephonyService implements OnApplicationBootstrap, OnModuleDestroy
     });
     this.server.on('telephony:changed', () => void this.task.run());
     this.server.on('telephony:dtmf', (phone, digit) => this.legs.sendDtmf(phone, digit));
+    this.lockTask.start();
     this.task.start();
   }
 
   async onModuleDestroy(): Promise<void> {
     this.isStopped = true;
     await this.task.stop();
+    await this.lockTask.stop();
     this.trunk?.close();
   }
 
@@ -68,38 +74,50 @@ export class TelephonyService implements OnApplicationBootstrap, OnModuleDestroy
 
   private async reconcileCalls(): Promise<void> {
     const { sip } = this.config;
-    if (sip === null || this.isStopped || !(await this.renewOwnership())) {
+    if (sip === null || this.isStopped) {
+      return;
+    }
+    // A node that resumes after a freeze must not act on its last renewal.
+    await this.lockTask.run();
+    const ownershipSignal = this.ownership?.signal;
+    if (!ownershipSignal) {
       return;
     }
     try {
-      await this.maintainTrunk(sip);
+      await this.maintainTrunk(sip, ownershipSignal);
       await this.incomingCalls.routeCalls();
     } finally {
-      await this.legs.applyStoredPhones(this.trunk);
+      await this.legs.applyStoredPhones(this.trunk, ownershipSignal);
+      ownershipSignal.throwIfAborted();
       await this.repository.setRegistrationState(this.trunk?.state ?? 'janus_unavailable');
     }
   }
 
   /** A node that cannot confirm the lock hangs up, so no phone call runs without supervision. */
-  private async renewOwnership(): Promise<boolean> {
+  private async renewOwnership(): Promise<void> {
     let isOwner = false;
     try {
       isOwner = await this.lock.tryAcquireLock();
-      return isOwner;
     } finally {
-      if (!isOwner) {
+      if (isOwner) {
+        this.ownership ??= new AbortController();
+      } else {
+        this.ownership?.abort(new Error('this node lost the lock of the SIP registration'));
+        this.ownership = null;
         this.trunk?.close();
       }
     }
   }
 
-  private async maintainTrunk(settings: SipSettings): Promise<void> {
+  private async maintainTrunk(settings: SipSettings, ownershipSignal: AbortSignal): Promise<void> {
     if (this.trunk === null || this.trunk.state === 'janus_unavailable') {
+      await this.legs.kickOrphanedPhones();
       this.trunk = await SipTrunk.open(this.janus, settings, this.clock, {
         onIncomingCall: (call) => this.incomingCalls.enqueueCall(call),
         onChanged: () => void this.task.run(),
       });
     }
+    ownershipSignal.throwIfAborted();
     await this.trunk.maintainRegistration();
   }
 }

@@ -75,6 +75,13 @@ class StubJanus {
       this.roomIds.delete(body.room);
     }
     const data = { exists: this.roomIds.has(body?.room), list: [...this.roomIds].map((room) => ({ room })) };
+    if (body?.request === 'listparticipants') {
+      // Nobody leaves a room, as if every node had frozen.
+      const joins = this.requests.filter(
+        (other) => other.body?.request === 'join' && other.body.room === body.room,
+      );
+      return { plugindata: { data: { participants: joins.map((join) => join.body) } } };
+    }
     if (body?.generate_offer) {
       return { plugindata: { data }, jsep: { type: 'offer', sdp: 'offer-sdp' } };
     }

@@ -16,6 +16,12 @@ describe('scheduling', () => {
     expect(body.items).toEqual([{ ...meeting, code: expect.stringMatching(/^\d{9}$/) }]);
   });
 
+  it('removes control characters from the title', async () => {
+    const { meeting } = await createMeeting(server, { title: 'Atlas\u0007\n\u202Esigning' });
+
+    expect(meeting.title).toBe('Atlas signing');
+  });
+
   it('hides the meeting from other members', async () => {
     const { path } = await createMeeting(server);
     const outsider = await server.createAdmin();

@@ -1,8 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { CallsRepository } from '../../src/calls/calls.repository.js';
 import type { Call } from '../../src/calls/calls.schemas.js';
+import { PhoneCallsService } from '../../src/calls/phone-calls.service.js';
 import { MEETING_WAIT_TIMEOUT_MS } from '../../src/telephony/incoming-calls.service.js';
 import { createConnectedCall, createParty } from '../calls/call-party.js';
-import { useTelephonyServer } from './telephony-fixture.js';
+import { expectCall, useTelephonyServer } from './telephony-fixture.js';
 
 const { server, exchange } = await useTelephonyServer();
 
@@ -131,6 +133,33 @@ describe('a phone that dials a meeting code', () => {
     exchange.dialNumber(code);
 
     await expectDeclined(403);
+  });
+
+  it('is accepted only once the host admits it, when it withholds its number after a removal', async () => {
+    const { host, call, code, phonePath } = await dialIntoMeeting();
+    await host.postAction(call, `${phonePath}/remove`);
+    await exchange.waitForRequest('hangup');
+    exchange.dialNumber(code, { username: 'sip:anonymous@anonymous.invalid' });
+    await expectCall(host, call, { participants: [{}, { state: 'removed' }, { state: 'ringing' }] });
+    const waitingPhone = (await host.getCall(call)).participants[2];
+    expect(exchange.getRequests('accept')).toHaveLength(1);
+
+    await host.postAction(call, `participants/${String(waitingPhone?.id)}/admit`);
+
+    await exchange.waitForRequest('accept', 2);
+  });
+
+  it('keeps waiting when the call ends just before it joins', async () => {
+    const { host, joinMeeting } = await createMeeting();
+    const call = await joinMeeting();
+    const calls = server.app.get(CallsRepository);
+    const runningCall = await calls.findCall(server.database, call.id);
+    await host.postAction(call, 'leave');
+    vi.spyOn(calls, 'findMeetingCall').mockResolvedValueOnce(runningCall);
+
+    const phone = await server.app.get(PhoneCallsService).joinMeetingCall('3001', String(call.meetingId));
+
+    expect(phone).toBeNull();
   });
 
   it('is refused after 10 unknown codes, even with a valid one', async () => {

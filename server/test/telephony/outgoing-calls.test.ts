@@ -1,6 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { RING_TIMEOUT_MS } from '../../src/calls/call-state-machine.js';
+import { RegistrationLockRepository } from '../../src/telephony/registration-lock.repository.js';
 import { RETRY_DELAYS_MS } from '../../src/telephony/sip/sip-trunk.js';
+import { TelephonyRepository } from '../../src/telephony/telephony.repository.js';
 import { getPhoneCallLimit } from '../../src/throttle/throttle-limits.js';
 import { createConnectedCall, createParty } from '../calls/call-party.js';
 import { expectCall, expectTelephony, useTelephonyServer } from './telephony-fixture.js';
@@ -122,6 +124,14 @@ describe('a call to a phone', () => {
     ]);
   });
 
+  it.each([404, 503])('appears in the history as unreachable after SIP status %i', async (code) => {
+    const { anna, invite } = await dialPhone();
+
+    invite.sendEvent({ event: 'hangup', code });
+
+    await expect.poll(() => anna.getHistory()).toMatchObject({ items: [{ outcome: 'unreachable' }] });
+  });
+
   it('takes DTMF only from its participants', async () => {
     const { anna, dtmfPath } = await connectPhone();
 
@@ -174,11 +184,36 @@ describe('an added phone', () => {
   it('is unreachable while every line is in use', async () => {
     const { anna, call } = await connectPhone();
     await anna.api.post(`/calls/${call.id}/phones`, { number: '3002' }).expect(204);
+    const ben = await createParty(server);
+    const benCall = await ben.startCall({ extension: '3003' });
+    await exchange.waitForRequest('call', 3);
+
+    await ben.api.post(`/calls/${benCall.id}/phones`, { number: '3004' }).expect(204);
+
+    await expectCall(ben, benCall, { participants: [{}, { state: 'ringing' }, { state: 'unreachable' }] });
+  });
+
+  it("is refused beyond the member's share of the lines, also in concurrent requests", async () => {
+    const { anna, call } = await connectPhone();
+
+    const responses = await Promise.all(
+      ['3002', '3003'].map((number) => anna.api.post(`/calls/${call.id}/phones`, { number })),
+    );
+
+    expect(responses.flatMap(({ body }) => body.code ?? [])).toEqual(['phone_limit_reached']);
     await exchange.waitForRequest('call', 2);
+  });
 
-    await anna.api.post(`/calls/${call.id}/phones`, { number: '3003' }).expect(204);
+  it('is hung up by another member, and the call continues', async () => {
+    const { anna, ben, call } = await createConnectedCall(server);
+    await anna.api.post(`/calls/${call.id}/phones`, { number: '3001' }).expect(204);
+    await exchange.waitForRequest('call');
+    const phone = (await ben.getCall(call)).participants[2];
 
-    await expectCall(anna, call, { participants: [{}, {}, { state: 'ringing' }, { state: 'unreachable' }] });
+    await ben.api.post(`/calls/${call.id}/participants/${String(phone?.id)}/hang-up`).expect(204);
+
+    await exchange.waitForRequest('hangup');
+    await expectCall(anna, call, { state: 'connected', participants: [{}, {}, { state: 'left' }] });
   });
 
   it('cannot come from someone outside the call', async () => {
@@ -205,13 +240,32 @@ describe('the registration', () => {
     await expectTelephony(server, { state: 'registered' });
   });
 
+  it('is given up when the lock is lost during a slow query', async () => {
+    const sessionId = janus.requests.findLast(({ body }) => body?.request === 'register')?.session_id;
+    let finishQuery: ((phones: []) => void) | undefined;
+    vi.spyOn(server.app.get(TelephonyRepository), 'findActivePhones').mockImplementationOnce(
+      () => new Promise((resolve) => (finishQuery = resolve)),
+    );
+    await expect.poll(() => finishQuery).toBeDefined();
+
+    const renewal = vi
+      .spyOn(server.app.get(RegistrationLockRepository), 'tryAcquireLock')
+      .mockResolvedValue(false);
+
+    await expect.poll(() => janus.sessionIds).not.toContain(sessionId);
+    renewal.mockRestore();
+    finishQuery?.([]);
+    await exchange.acceptRegistration();
+    await expectTelephony(server, { state: 'registered' });
+  });
+
   it("carries another node's call", async () => {
     await connectPhone(await server.startNode());
 
     expect(exchange.getRequests('register')).toEqual([]);
   });
 
-  it("moves to another node, which ends the first one's calls without dialling again", async () => {
+  it("moves to another node, which disconnects the first one's phones without dialling again", async () => {
     const node = await server.startNode();
     const { anna, call } = await connectPhone(node);
 
@@ -220,6 +274,9 @@ describe('the registration', () => {
     await server.start();
 
     await expectCall(anna, call, { endReason: 'connection_lost' });
+    expect(exchange.getRequests('kick')).toMatchObject([
+      { body: { room: call.roomId, id: String(call.participants[1]?.generation) } },
+    ]);
     expect(exchange.getRequests('call')).toHaveLength(1);
   });
 });

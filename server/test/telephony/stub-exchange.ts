@@ -30,7 +30,10 @@ export class StubExchange {
   async waitForRequest(name: string, expectedCount = 1) {
     await vi.waitFor(() => expect(this.getRequests(name)).toHaveLength(expectedCount), WAIT_OPTIONS);
     const request = this.getRequests(name).at(-1);
-    return { body: request?.body, sendEvent: (result: object) => this.publishEvent(request, { result }) };
+    return {
+      body: request?.body,
+      sendEvent: (result: object, jsep?: object) => this.publishEvent(request, { result }, jsep),
+    };
   }
 
   /** Sends an event on the registered handle. */

@@ -9,14 +9,14 @@ import { useTestServer, type TestServer } from '../support/test-server.js';
 import { StubExchange, WAIT_OPTIONS } from './stub-exchange.js';
 
 /** Only the stub receives this URL. */
-const SIP_SETTINGS: SipSettings = {
+export const SIP_SETTINGS: SipSettings = {
   url: 'sips:pbx.example',
   isSecure: true,
   domain: 'pbx.example',
   username: 'sotto',
   password: 'sip-test-password',
   codec: 'pcma',
-  maxCallCount: 2,
+  maxCallCount: 3,
 };
 
 export function expectTelephony(server: TestServer, expected: Partial<TelephonySettings>) {

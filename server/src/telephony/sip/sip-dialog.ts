@@ -23,17 +23,23 @@ export class SipDialog {
 
   private isInviteSent = false;
   private hasRung = false;
+  private answerSdp: string | null = null;
   private listener: DialogListener | null = null;
 
   /** `offerSdp` is null for an outgoing call. */
   constructor(
-    private readonly handle: JanusHandle,
+    private handle: JanusHandle,
     private readonly settings: SipSettings,
     readonly offerSdp: string | null,
   ) {}
 
   get codec(): SipSettings['codec'] {
     return this.settings.codec;
+  }
+
+  /** True for an outgoing call that has not used its handle yet. */
+  get isReserved(): boolean {
+    return !this.isIncoming && !this.isInviteSent && !this.isReleased;
   }
 
   private get isIncoming(): boolean {
@@ -46,6 +52,11 @@ export class SipDialog {
 
   setListener(listener: DialogListener): void {
     this.listener = listener;
+  }
+
+  /** Valid only while `isReserved`. */
+  setHandle(handle: JanusHandle): void {
+    this.handle = handle;
   }
 
   async sendInvite(phoneNumber: string, callerExtension: string, sdp: string): Promise<void> {
@@ -96,10 +107,14 @@ export class SipDialog {
       return;
     }
     this.hasRung = true;
-    this.isAnswered ||= event.event === 'accepted';
-    // With early media the answer arrives with `progress`, and `accepted` has none.
-    if (jsep) {
-      this.listener?.onAnswerSdp(jsep.sdp);
+    // With early media the SDP arrives with `progress`, and `accepted` has none. Applying it at once would send
+    // the call's audio to a phone that still rings.
+    this.answerSdp = jsep?.sdp ?? this.answerSdp;
+    if (event.event === 'accepted' && !this.isAnswered) {
+      this.isAnswered = true;
+      if (this.answerSdp !== null) {
+        this.listener?.onAnswerSdp(this.answerSdp);
+      }
     }
   }
 
@@ -115,7 +130,7 @@ export class SipDialog {
     if (this.endReason !== null) {
       return;
     }
-    if (!this.isIncoming && !this.isInviteSent) {
+    if (this.isReserved) {
       this.release(reason);
       return;
     }

@@ -11,3 +11,11 @@ export function hasCodec(sdp: string, codec: SipSettings['codec']): boolean {
 export function correctPayloadType(sdp: string, codec: SipSettings['codec']): string {
   return sdp.replace(/(?<=^m=audio \S+ \S+ |^a=rtpmap:)111\b/gm, String(PAYLOAD_TYPES[codec]));
 }
+
+/**
+ * Makes the SIP plug-in wait for AudioBridge's ICE checks, which start when the phone answers. With candidates it
+ * would start its own at early media, and hang up when they time out.
+ */
+export function removeCandidates(sdp: string): string {
+  return sdp.replace(/^a=(candidate:.*|end-of-candidates)\r\n/gm, '');
+}

@@ -98,13 +98,8 @@ export class SipTrunk {
     if (this.state !== 'registered') {
       return null;
     }
-    for (const [handle, dialog] of this.dialogs) {
-      if (dialog === null || dialog.isReleased) {
-        return this.assignDialog(handle, new SipDialog(handle, this.settings, null));
-      }
-    }
-    logger.warn(`refusing an outgoing call: SIP_MAX_CALLS ${this.settings.maxCallCount} is reached`);
-    return null;
+    const handle = this.findIdleHandle();
+    return handle && this.assignDialog(handle, new SipDialog(handle, this.settings, null));
   }
 
   /** Janus hangs up every call and removes the registration. */
@@ -134,6 +129,26 @@ export class SipTrunk {
     await handle.sendMessage({ request: 'register', type: 'helper', username, master_id: masterId });
   }
 
+  private findIdleHandle(): JanusHandle | null {
+    for (const [handle, dialog] of this.dialogs) {
+      if (dialog === null || dialog.isReleased) {
+        return handle;
+      }
+    }
+    logger.warn(`refusing an outgoing call: SIP_MAX_CALLS ${this.settings.maxCallCount} is reached`);
+    return null;
+  }
+
+  /** Janus picks the handle of an incoming call, and can pick one that an outgoing call has only reserved. */
+  private evictDialog(dialog: SipDialog): void {
+    const idleHandle = dialog.isReserved ? this.findIdleHandle() : null;
+    if (idleHandle) {
+      this.assignDialog(idleHandle, dialog).setHandle(idleHandle);
+    } else {
+      dialog.release();
+    }
+  }
+
   /** Moves `handle` to the end of the order, because Janus takes up to a second to clean up after a call. */
   private assignDialog(handle: JanusHandle, dialog: SipDialog): SipDialog {
     this.dialogs.delete(handle);
@@ -153,8 +168,9 @@ export class SipTrunk {
     } else if (event.event === 'registration_failed') {
       this.scheduleRegistration(event.code);
     } else if (event.event === 'incomingcall') {
-      // Janus picks the handle, and can pick one that an outgoing call has only reserved.
-      dialog?.release();
+      if (dialog) {
+        this.evictDialog(dialog);
+      }
       this.receiveCall(handle, event, jsep?.sdp ?? '');
     } else if (dialog) {
       this.assignDialog(handle, dialog).applyEvent(event, jsep);
