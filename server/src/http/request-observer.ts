@@ -1,7 +1,7 @@
 import { Logger } from '@nestjs/common';
 import type { Request, RequestHandler, Response } from 'express';
 import { randomUUID } from 'node:crypto';
-import type { AuthenticatedRequest } from '../access/access.decorators.js';
+import type { Caller } from '../access/caller.js';
 import { SECOND_MS } from '../common/clock.js';
 import type { ErrorCode } from '../errors/errors.schemas.js';
 import type { Metrics } from '../metrics/metrics.js';
@@ -28,7 +28,7 @@ function getRoutePattern({ route }: { route?: { path: string } }): string {
   return route?.path ?? 'other';
 }
 
-function getUserId({ caller }: Partial<AuthenticatedRequest>): string | undefined {
+function getUserId({ caller }: Request & { caller?: Caller }): string | undefined {
   return caller?.userId;
 }
 
