@@ -1,4 +1,4 @@
-const { readdirSync } = require('node:fs');
+const { existsSync, readdirSync } = require('node:fs');
 const path = require('node:path');
 
 const LOCALES_DIRECTORY = path.join(__dirname, '../src/infrastructure/i18n/locales');
@@ -9,13 +9,15 @@ const NATIVE_LANGUAGE_TAGS = { pt: 'pt-PT', 'zh-CN': 'zh-Hans', 'zh-TW': 'zh-Han
 /** Returns Expo's `locales` setting: each language's permission prompts, by Info.plist key. */
 function readNativeLocales() {
   return Object.fromEntries(
-    readdirSync(LOCALES_DIRECTORY, { withFileTypes: true })
-      .filter((entry) => entry.isDirectory())
-      .map(({ name: code }) => [NATIVE_LANGUAGE_TAGS[code] ?? code, { ios: readPermissionPrompts(code) }]),
+    readdirSync(LOCALES_DIRECTORY)
+      .filter((code) => existsSync(path.join(LOCALES_DIRECTORY, code, 'index.ts')))
+      .map((code) => [NATIVE_LANGUAGE_TAGS[code] ?? code, { ios: readPermissionPrompts(code) }]),
   );
 }
 
 function readPermissionPrompts(code) {
+  const translationPath = path.join(LOCALES_DIRECTORY, code, 'translation.json');
+  if (existsSync(translationPath)) return require(translationPath).permissionPrompts;
   return require(path.join(LOCALES_DIRECTORY, code, 'permission-prompts.json'));
 }
 
