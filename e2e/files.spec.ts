@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import {
+  chooseFiles,
   createDirectChat,
   type DirectChat,
   expectDeliveryState,
@@ -27,13 +28,6 @@ test.beforeEach(async ({ organisation, openApp }) => {
   chat = await createDirectChat(organisation);
   page = await openApp({ email: chat.anna.user.email, path: chat.path });
 });
-
-async function attachFiles(menuLabel: string, files: string[] | (typeof PDF_FILE)[]) {
-  await getButton(page, 'Attach').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, menuLabel).click();
-  await (await fileChooser).setFiles(files);
-}
 
 async function submitPreview() {
   await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
@@ -59,7 +53,7 @@ test('a 150 MB document is refused and nothing is uploaded', async () => {
   const requestedUrls: string[] = [];
   page.on('request', (request) => requestedUrls.push(request.url()));
 
-  await attachFiles('Document', [path]);
+  await chooseFiles(page, 'Document', [path]);
 
   await expect(page.getByRole('alert')).toHaveText('Documents up to 100 MB');
   expect(requestedUrls.filter((url) => /\/(attachments|files)/.test(url))).toEqual([]);
@@ -67,7 +61,7 @@ test('a 150 MB document is refused and nothing is uploaded', async () => {
 
 test('the recipient downloads a document with its name and its bytes', async ({ openApp }) => {
   const benPage = await openApp({ email: chat.ben.user.email, path: chat.path });
-  await attachFiles('Document', [PDF_FILE]);
+  await chooseFiles(page, 'Document', [PDF_FILE]);
   await page.getByRole('textbox', { name: 'Add a caption' }).fill('For your signature');
 
   await submitPreview();
@@ -77,7 +71,7 @@ test('the recipient downloads a document with its name and its bytes', async ({ 
 });
 
 test('a small photo loses its GPS tags and is not enlarged', async () => {
-  await attachFiles('Photo or video', [GPS_PHOTO_PATH]);
+  await chooseFiles(page, 'Photo or video', [GPS_PHOTO_PATH]);
   await submitPreview();
   await getButton(page, 'Photo').click();
 
@@ -89,7 +83,7 @@ test('a small photo loses its GPS tags and is not enlarged', async () => {
 });
 
 test('a large photo with an orientation tag is sent upright with a 2,560 px long edge', async () => {
-  await attachFiles('Photo or video', [ROTATED_PHOTO_PATH]);
+  await chooseFiles(page, 'Photo or video', [ROTATED_PHOTO_PATH]);
 
   await submitPreview();
 
@@ -97,7 +91,7 @@ test('a large photo with an orientation tag is sent upright with a 2,560 px long
 });
 
 test('a video plays with a new link when its first link is refused', async () => {
-  await attachFiles('Photo or video', [VIDEO_PATH]);
+  await chooseFiles(page, 'Photo or video', [VIDEO_PATH]);
   await submitPreview();
   await expectDeliveryState(getBubble(page, '0:30'), 'Sent');
   await page.route(CONTENT_URL_PATTERN, (route) => route.fulfill({ status: 403 }), { times: 1 });
@@ -110,7 +104,7 @@ test('a video plays with a new link when its first link is refused', async () =>
 });
 
 test('a video that fails in the middle continues there with a new link', async () => {
-  await attachFiles('Photo or video', [VIDEO_PATH]);
+  await chooseFiles(page, 'Photo or video', [VIDEO_PATH]);
   await submitPreview();
   await getButton(page, 'Video').click();
   const player = page.locator('video');
@@ -129,7 +123,7 @@ test('a file sent offline makes the browser warn before closing, and arrives aft
   await sendText(page, 'Coming');
   await expectDeliveryState(getBubble(page, 'Coming'), 'Sent');
   await page.context().setOffline(true);
-  await attachFiles('Document', [PDF_FILE]);
+  await chooseFiles(page, 'Document', [PDF_FILE]);
   await submitPreview();
   await expect(getButton(page, 'Cancel upload')).toBeVisible();
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 import type { TestMember, TestOrganisation } from './test-organisation';
 
@@ -80,16 +80,32 @@ export async function startTouch(target: Locator) {
   };
 }
 
-/** Long-presses `bubble` on a touch screen and right-clicks it otherwise. */
-export async function openMessageActions(bubble: Locator) {
-  const page = bubble.page();
-  const copyButton = getButton(page, 'Copy');
+export async function closeSheet(page: Page) {
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function chooseFiles(page: Page, option: string, files: Parameters<FileChooser['setFiles']>[0]) {
+  await getButton(page, 'Attach').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, option).click();
+  await (await fileChooser).setFiles(files);
+}
+
+/** Long-presses `target` on a touch screen and right-clicks it otherwise. */
+export async function openMenu(target: Locator, actionName: string | RegExp) {
+  const page = target.page();
+  const action = page.getByRole('dialog').getByRole('button', { name: actionName, exact: true });
   if (await page.evaluate(() => navigator.maxTouchPoints === 0)) {
-    await bubble.click({ button: 'right' });
-    await expect(copyButton).toBeInViewport();
+    await target.click({ button: 'right' });
+    await expect(action).toBeInViewport();
     return;
   }
-  const touch = await startTouch(bubble);
-  await expect(copyButton).toBeInViewport();
+  const touch = await startTouch(target);
+  await expect(action).toBeInViewport();
   await touch.endTouch();
+}
+
+export function openMessageActions(bubble: Locator) {
+  return openMenu(bubble, 'Copy');
 }

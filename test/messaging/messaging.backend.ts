@@ -155,6 +155,8 @@ export class MessagingBackend {
     const deletedAt = new Date().toISOString();
     return this.reviseMessage(userId, messageId, {
       body: null,
+      attachment: null,
+      attachmentId: null,
       replyToId: null,
       mentions: [],
       reactions: [],

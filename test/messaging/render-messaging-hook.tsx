@@ -6,6 +6,7 @@ import { MessagingProvider } from '@/domains/messaging/messaging.provider';
 import { SessionProvider, useSessionState } from '@/domains/session/session.provider';
 import { SessionRepository } from '@/domains/session/session.repository';
 import { DependenciesContext } from '@/infrastructure/dependencies/dependencies.context';
+import { LanguageProvider } from '@/infrastructure/i18n/language.provider';
 
 import { buildUser } from '../account.builders';
 import { createFakeDependencies } from '../fake-dependencies';
@@ -32,9 +33,11 @@ export async function renderMessagingHook<Result>(
   return renderHookAsync(useHook, {
     wrapper: ({ children }: PropsWithChildren) => (
       <DependenciesContext value={dependencies}>
-        <SessionProvider>
-          <SignedInProviders>{children}</SignedInProviders>
-        </SessionProvider>
+        <LanguageProvider>
+          <SessionProvider>
+            <SignedInProviders>{children}</SignedInProviders>
+          </SessionProvider>
+        </LanguageProvider>
       </DependenciesContext>
     ),
   });

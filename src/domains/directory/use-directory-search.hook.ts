@@ -4,6 +4,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { NetworkError } from '@/infrastructure/api/api.errors';
 import type { User } from '@/infrastructure/api/api.generated';
+import { useLanguage } from '@/infrastructure/i18n/language.provider';
+import { getCollator } from '@/infrastructure/text/collation.utils';
+import { normaliseDigits } from '@/infrastructure/text/digits.utils';
 import { matchesQuery } from '@/infrastructure/text/text-match.utils';
 
 import { useDirectory } from './directory.provider';
@@ -16,8 +19,8 @@ function isActiveMember(user: User): boolean {
   return user.active && hasMemberRole(user);
 }
 
-function searchKnownUsers(users: User[], query: string): User[] {
-  const { compare } = new Intl.Collator();
+function searchKnownUsers(users: User[], query: string, language: string): User[] {
+  const { compare } = getCollator(language);
   return users
     .filter(isActiveMember)
     .filter(({ displayName, title, department, email, extension }) =>
@@ -26,14 +29,16 @@ function searchKnownUsers(users: User[], query: string): User[] {
     .sort((first, second) => compare(first.displayName, second.displayName));
 }
 
-/** Searches the active members; an empty `query` lists them all. Offline, it searches the users already known. */
-export function useDirectorySearch(query: string): PagedSearchState & { users: User[] } {
+/** Searches the active members; an empty query lists them all. Offline, it searches the users already known. */
+export function useDirectorySearch(typedQuery: string): PagedSearchState & { users: User[] } {
   const { users } = useDirectory();
+  const { language } = useLanguage();
+  const query = normaliseDigits(typedQuery);
   const { items, ...search } = usePagedSearch({
-    queryKey: ['directory', 'search'],
+    queryKey: ['directory', 'search', language],
     query,
     staleTimeMs: STALE_TIME_MS,
-    fetchPage: (debouncedQuery, cursor) => users.fetchUsers({ query: debouncedQuery, cursor }),
+    fetchPage: (debouncedQuery, cursor) => users.fetchUsers({ query: debouncedQuery, cursor, language }),
   });
 
   const currentItems = useStore(
@@ -44,8 +49,8 @@ export function useDirectorySearch(query: string): PagedSearchState & { users: U
   const isUnreachable = items.length === 0 && search.error instanceof NetworkError;
   const knownUsers = useStore(users.state, (state) => (isUnreachable ? state.users : null));
   const knownMatches = useMemo(
-    () => (knownUsers ? searchKnownUsers([...knownUsers.values()], query) : []),
-    [knownUsers, query],
+    () => (knownUsers ? searchKnownUsers([...knownUsers.values()], query, language) : []),
+    [knownUsers, query, language],
   );
 
   // Without a known match the error stays, because "nobody found" could be untrue.

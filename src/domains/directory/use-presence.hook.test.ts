@@ -1,8 +1,10 @@
+import { buildUser } from '@test/account.builders';
 import { createFakeDependencies } from '@test/fake-dependencies';
 import { renderMessagingHook } from '@test/messaging/render-messaging-hook';
 import { startStubServer } from '@test/stub-server';
 import { act, waitFor } from '@testing-library/react-native';
 
+import { PresenceService } from './presence.service';
 import { usePresence } from './use-presence.hook';
 
 const useTwoPresences = () => [usePresence('user-2'), usePresence('user-3')];
@@ -54,4 +56,14 @@ it.each(['idle', 'background'] as const)('reports away when the app is %s', asyn
       { presence: 'away' },
     ]),
   );
+});
+
+it('does not follow anyone for an auditor-only account', async () => {
+  const watchPresence = jest.spyOn(PresenceService.prototype, 'watchPresence');
+  const user = buildUser({ roles: ['auditor'] });
+
+  const { result } = await renderMessagingHook(await startStubServer(), useTwoPresences, { user });
+
+  await waitFor(() => expect(result.current).toEqual([undefined, undefined]));
+  expect(watchPresence).not.toHaveBeenCalled();
 });

@@ -64,7 +64,9 @@ export class UserService {
     return this.watchers.retainIds(userIds);
   }
 
-  async fetchUsers(query: { ids: string } | { query: string; cursor?: string }): Promise<UserList> {
+  async fetchUsers(
+    query: { ids: string } | { query: string; cursor?: string; language: string },
+  ): Promise<UserList> {
     const { api, realtime } = this.dependencies;
     // A change that arrives while the response is in flight may be newer than the response.
     const changedIds = new Set<string>();

@@ -1,8 +1,9 @@
 import type { User } from '@/infrastructure/api/api.generated';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 /** "Director · M&A"; empty when the user has neither a title nor a department. */
 export function formatJobDescription({ title, department }: User): string {
-  return [title, department].filter((part) => part !== null).join(' · ');
+  return joinDetails([title, department]);
 }
 
 export function hasMemberRole({ roles }: User): boolean {

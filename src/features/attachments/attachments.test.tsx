@@ -98,7 +98,9 @@ it('names the chosen files that keep their location tags', async () => {
 
   await selectAttachOption('Photo or video');
 
-  expect(await screen.findByText('a.heic, c.mp4 can reveal where they were taken.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('2 files can reveal where they were recorded: a.heic, c.mp4'),
+  ).toBeOnTheScreen();
 });
 
 describe("a download from the message's actions", () => {

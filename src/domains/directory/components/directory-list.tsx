@@ -6,6 +6,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { VirtualList } from '@/components/ui/virtual-list';
 import type { User } from '@/infrastructure/api/api.generated';
+import { PageError } from '@/infrastructure/feedback/page-error';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 
@@ -44,6 +45,7 @@ export function DirectoryList({ query, renderUser }: DirectoryListProps): ReactE
       keyExtractor={(user) => user.id}
       renderItem={({ item, index, data }) => renderUser(item, data[index - 1])}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+      ListFooterComponent={<PageError list={{ error, refetch }} />}
       onEndReached={() => loadMore()}
       onEndReachedThreshold={1}
       refreshing={refresh.isRunning}

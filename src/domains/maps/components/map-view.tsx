@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { DirectionView } from '@/components/ui/direction-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { MAX_ZOOM, MIN_ZOOM, OUTLINE_MAX_ZOOM } from '@/infrastructure/maps/map-geometry';
@@ -30,11 +31,13 @@ export function MapView({ controls, ...canvasProps }: MapViewProps): ReactElemen
   return (
     <View className="flex-1 overflow-hidden" style={{ backgroundColor: mapColors.land }}>
       {tileSource !== undefined && (
-        <MapCanvas
-          {...canvasProps}
-          tileSource={tileSource}
-          labels={{ map: t('location.map.label'), pin: t('location.map.pin') }}
-        />
+        <DirectionView direction="ltr" className="flex-1">
+          <MapCanvas
+            {...canvasProps}
+            tileSource={tileSource}
+            labels={{ map: t('location.map.label'), pin: t('location.map.pin') }}
+          />
+        </DirectionView>
       )}
       {tileSource !== undefined && !hasStreetMap(tileSource, zoom > OUTLINE_MAX_ZOOM ? area : pin) && (
         <View className="pointer-events-none absolute inset-x-3 top-3 items-center">

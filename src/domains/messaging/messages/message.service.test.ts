@@ -1,6 +1,9 @@
-import { flushPromises, PEER_ID, setUpChat, USER_ID } from '@test/messaging/test-device';
+import { flushPromises, PEER_ID, setUpChat, setUpOpenChat, USER_ID } from '@test/messaging/test-device';
+
+import { NetworkError } from '@/infrastructure/api/api.errors';
 
 import { messagingQueryKeys } from '../messaging.query-keys';
+import { applyMessageChange } from './message-change.rules';
 
 async function setUpSearchResults() {
   const { backend, device } = await setUpChat();
@@ -28,4 +31,50 @@ it('invalidates search results when a sync reveals a missed deletion', async () 
   await device.client.sync.synchronise();
 
   expect(isSearchInvalidated()).toBe(true);
+});
+
+describe('a reaction', () => {
+  async function setUpMessage() {
+    const { backend, chatId, device } = await setUpOpenChat(1);
+    const { messages } = device.client;
+    const getShownMessage = () =>
+      messages.pendingChanges.getState().reduce(applyMessageChange, device.getMessages(chatId)[0]!);
+    const toggleReaction = () => messages.toggleReaction(getShownMessage(), '👍');
+    return { backend, chatId, device, getShownMessage, toggleReaction };
+  }
+
+  it('shows before its request is sent', async () => {
+    const { getShownMessage, toggleReaction } = await setUpMessage();
+
+    void toggleReaction();
+
+    expect(getShownMessage().reactions).toEqual([{ emoji: '👍', userIds: [USER_ID] }]);
+  });
+
+  it('counts once when its event arrives before its response', async () => {
+    const { device, getShownMessage, toggleReaction } = await setUpMessage();
+    device.network.isHoldingResponses = true;
+
+    void toggleReaction();
+    await flushPromises();
+
+    expect(getShownMessage().reactions).toEqual([{ emoji: '👍', userIds: [USER_ID] }]);
+  });
+
+  it('is rolled back when its request fails', async () => {
+    const { device, getShownMessage, toggleReaction } = await setUpMessage();
+    await device.setOnline(false);
+
+    await expect(toggleReaction()).rejects.toThrow(NetworkError);
+
+    expect(getShownMessage().reactions).toEqual([]);
+  });
+
+  it('is undone by a second press before the first response', async () => {
+    const { backend, chatId, toggleReaction } = await setUpMessage();
+
+    await Promise.all([toggleReaction(), toggleReaction()]);
+
+    expect(backend.listMessages(PEER_ID, chatId)[0]?.reactions).toEqual([]);
+  });
 });

@@ -1,13 +1,22 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Mention, Message } from '@/infrastructure/api/api.generated';
-import type { Unsubscribe } from '@/infrastructure/observable.types';
+import type { Observable, Unsubscribe } from '@/infrastructure/observable.types';
+import { SerialQueue } from '@/infrastructure/storage/serial.queue';
 
 import { receiveMessage } from '../conversations/conversation.reducers';
 import { messagingQueryKeys } from '../messaging.query-keys';
 import type { MessagingStore } from '../messaging.store';
 import type { MessagingDependencies } from '../messaging.types';
+import { hasReaction, type MessageChange } from './message-change.rules';
 
 /** Receives messages, and changes those that the server already has. New ones leave through the outbox. */
 export class MessageService {
+  private readonly changeQueue = new SerialQueue();
+  private readonly changeStore = createStore<MessageChange[]>(() => []);
+  /** Kept apart from the messages, so that neither the cache nor a cursor holds what the server may refuse. */
+  readonly pendingChanges: Observable<MessageChange[]> = this.changeStore;
+
   constructor(
     private readonly store: MessagingStore,
     private readonly dependencies: MessagingDependencies,
@@ -27,26 +36,38 @@ export class MessageService {
     return [unsubscribe, ...eventSubscriptions];
   }
 
-  async editMessage(id: string, body: string, mentions: Mention[]): Promise<void> {
-    const { api } = this.dependencies;
-    this.storeMessage(await api.patch('/messages/{id}', { path: { id }, body: { body, mentions } }));
+  editMessage(id: string, body: string, mentions: Mention[]): Promise<void> {
+    const editedAt = new Date().toISOString();
+    return this.submitChange({ type: 'edit', messageId: id, body, mentions, editedAt }, () =>
+      this.dependencies.api.patch('/messages/{id}', { path: { id }, body: { body, mentions } }),
+    );
   }
 
+  /** Not optimistic: a message must not look deleted while others can still read it. */
   async deleteMessage(id: string): Promise<void> {
     this.storeMessage(await this.dependencies.api.delete('/messages/{id}', { path: { id } }));
   }
 
-  async toggleReaction({ id, reactions }: Message, emoji: string): Promise<void> {
+  /** `message` must include the pending changes, so that a second press undoes the first. */
+  toggleReaction(message: Message, emoji: string): Promise<void> {
     const { api, userId } = this.dependencies;
-    const hasReacted = reactions.some(
-      (reaction) => reaction.emoji === emoji && reaction.userIds.includes(userId),
+    const isAdded = !hasReaction(message, userId, emoji);
+    const options = { path: { id: message.id, emoji } };
+    return this.submitChange({ type: 'reaction', messageId: message.id, userId, emoji, isAdded }, () =>
+      isAdded
+        ? api.put('/messages/{id}/reactions/{emoji}', options)
+        : api.delete('/messages/{id}/reactions/{emoji}', options),
     );
-    const options = { path: { id, emoji } };
-    this.storeMessage(
-      hasReacted
-        ? await api.delete('/messages/{id}/reactions/{emoji}', options)
-        : await api.put('/messages/{id}/reactions/{emoji}', options),
-    );
+  }
+
+  /** Lists `change` as pending until its request settles. Requests run in order, so the last change wins. */
+  private async submitChange(change: MessageChange, sendRequest: () => Promise<Message>): Promise<void> {
+    this.changeStore.setState((changes) => [...changes, change], true);
+    try {
+      this.storeMessage(await this.changeQueue.enqueue(sendRequest));
+    } finally {
+      this.changeStore.setState((changes) => changes.filter((pending) => pending !== change), true);
+    }
   }
 
   private storeMessage(message: Message): void {

@@ -9,7 +9,7 @@ interface AttachmentImageProps {
   onError?: () => void;
 }
 
-/** Fills its parent. The decrypted image is cached in memory only. */
+/** Fills its parent, which has the accessible name. The decrypted image is cached in memory only. */
 export function AttachmentImage({
   url,
   thumbhash,
@@ -18,6 +18,7 @@ export function AttachmentImage({
 }: AttachmentImageProps): ReactElement {
   return (
     <Image
+      accessibilityLabel=""
       source={url === null ? null : { uri: url }}
       placeholder={thumbhash ? { thumbhash } : null}
       contentFit={contentFit}

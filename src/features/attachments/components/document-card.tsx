@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { formatFileSize, splitFileName } from '@/infrastructure/files/file-format.utils';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
+import { formatFileSize } from '@/infrastructure/i18n/format-file-size';
+import { splitFileName } from '@/infrastructure/files/file-format.utils';
 import type { LocalFile } from '@/infrastructure/files/files.types';
 import { useDownload } from '@/infrastructure/files/use-download.hook';
 
@@ -21,17 +23,17 @@ interface DocumentCardProps {
 }
 
 export function DocumentCard({ file, getUrl, upload, isOwn = false }: DocumentCardProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const download = useDownload();
   const { fileName, mime, sizeBytes } = file;
   const transfer = upload ?? describeDownload(t, download);
-  const total = formatFileSize(sizeBytes, i18n.language);
+  const total = formatFileSize(t, sizeBytes);
   const details = transfer
     ? t('attachments.transferred', {
-        transferred: formatFileSize(transfer.fraction * sizeBytes, i18n.language),
+        transferred: formatFileSize(t, transfer.fraction * sizeBytes),
         total,
       })
-    : [splitFileName(fileName).extension.toUpperCase(), total].filter(Boolean).join(' · ');
+    : joinDetails([splitFileName(fileName).extension.toUpperCase(), total]);
 
   const card = (
     <View

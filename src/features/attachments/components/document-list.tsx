@@ -11,6 +11,7 @@ import { fetchAttachmentUrl } from '@/domains/messaging/attachments/attachment-l
 import { useSession } from '@/domains/session/session.provider';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import type { FileMessage } from '../file-message.rules';
 import { DocumentCard } from './document-card';
@@ -27,7 +28,7 @@ function DocumentRow({ message }: { message: FileMessage }): ReactElement {
   return (
     <View className="max-w-content gap-1 py-2 pe-2 ps-4">
       <AppText variant="caption" color="foreground-muted" numberOfLines={1}>
-        {[getUserName(sender), dateFormat.formatRecency(createdAt)].join(' · ')}
+        {joinDetails([getUserName(sender), dateFormat.formatRecency(createdAt)])}
       </AppText>
       <View className="flex-row items-center gap-1">
         <View className="flex-1">

@@ -12,7 +12,7 @@ import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
 import { DocumentList } from '../components/document-list';
-import { MediaGrid } from '../components/media-grid';
+import { MediaGrid, MediaGridSkeleton } from '../components/media-grid';
 import { useFileMessages } from '../hooks/use-file-messages.hook';
 
 const FILE_CATEGORIES: FileCategory[] = ['media', 'documents'];
@@ -24,7 +24,12 @@ export function SharedFilesScreen({ route }: StaticScreenProps<{ conversationId:
   const files = useFileMessages(route.params.conversationId, category);
 
   function renderList(): ReactElement {
-    if (files.messages === undefined) return <QueryFallback query={files} />;
+    if (files.messages === undefined)
+      return category === 'media' && files.error === null ? (
+        <MediaGridSkeleton />
+      ) : (
+        <QueryFallback query={files} />
+      );
     if (files.messages.length === 0) {
       return (
         <EmptyState

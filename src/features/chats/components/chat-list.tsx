@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -14,6 +14,7 @@ import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook'
 import { useSelectedRouteParam } from '@/infrastructure/navigation/use-selected-route.hook';
 
 import { type ChatFilter, matchesChatFilter } from '../chat-filter.rules';
+import { ChatActionSheet, type ChatMenu } from './chat-action-sheet';
 import { CHAT_ROW_HEIGHT_PX, ChatRow } from './chat-row';
 
 const EMPTY_STATE_ICONS: Record<ChatFilter, IconName> = {
@@ -34,6 +35,7 @@ export function ChatList({ filter, onShowAll }: ChatListProps): ReactElement {
   const selectedId = useSelectedRouteParam('conversationId');
   const { conversations, status, error, refresh } = useConversationList();
   const refreshList = useAction(refresh);
+  const [menu, setMenu] = useState<ChatMenu | null>(null);
   // The open conversation stays listed, although reading it takes it out of Unread and Mentions.
   const listedConversations = useMemo(
     () =>
@@ -57,14 +59,17 @@ export function ChatList({ filter, onShowAll }: ChatListProps): ReactElement {
     return <EmptyState icon={EMPTY_STATE_ICONS[filter]} title={t(`chats.empty.${filter}`)} action={action} />;
   }
   return (
-    <VirtualList
-      data={listedConversations}
-      dataKey={filter}
-      keyExtractor={(conversation) => conversation.id}
-      renderItem={({ item }) => <ChatRow conversation={item} />}
-      estimatedItemSize={CHAT_ROW_HEIGHT_PX}
-      refreshing={refreshList.isRunning}
-      onRefresh={() => refreshList.run()}
-    />
+    <>
+      <VirtualList
+        data={listedConversations}
+        dataKey={filter}
+        keyExtractor={(conversation) => conversation.id}
+        renderItem={({ item }) => <ChatRow conversation={item} onOpenMenu={setMenu} />}
+        estimatedItemSize={CHAT_ROW_HEIGHT_PX}
+        refreshing={refreshList.isRunning}
+        onRefresh={() => refreshList.run()}
+      />
+      {menu !== null && <ChatActionSheet {...menu} onClosed={() => setMenu(null)} />}
+    </>
   );
 }

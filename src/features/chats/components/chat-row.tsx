@@ -1,24 +1,32 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { PressableRow } from '@/components/ui/pressable-row';
+import { getAnchorPoint } from '@/components/ui/sheet/popover-panel';
 import { ConversationAvatar } from '@/domains/messaging/components/conversation-avatar';
 import { useConversationTitle } from '@/domains/messaging/hooks/use-conversation-title.hook';
 import { useOutboxEntries } from '@/domains/messaging/hooks/use-outbox-entries.hook';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
+import { playGestureHaptic } from '@/infrastructure/feedback/haptics';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 import { useSelectedRouteParam } from '@/infrastructure/navigation/use-selected-route.hook';
 
+import type { ChatMenu } from './chat-action-sheet';
 import { ChatPreview } from './chat-preview';
 
 export const CHAT_ROW_HEIGHT_PX = 72;
 
-export const ChatRow = memo(function ChatRow({ conversation }: { conversation: Conversation }): ReactElement {
+interface ChatRowProps {
+  conversation: Conversation;
+  onOpenMenu?: (menu: ChatMenu) => void;
+}
+
+export const ChatRow = memo(function ChatRow({ conversation, onOpenMenu }: ChatRowProps): ReactElement {
   const { t } = useTranslation();
   const dateFormat = useDateFormat();
   const openDetail = useOpenDetail();
@@ -29,8 +37,18 @@ export const ChatRow = memo(function ChatRow({ conversation }: { conversation: C
   const { unreadCount, membership } = conversation;
   const isEmphasised = unreadCount > 0 && !membership.muted;
 
+  function openMenu(event: GestureResponderEvent): void {
+    event.preventDefault();
+    playGestureHaptic();
+    onOpenMenu?.({ conversation, anchor: getAnchorPoint(event) });
+  }
+
+  // Only browsers have a context menu, so React Native's types lack the prop.
+  const menuProps = onOpenMenu && { onLongPress: openMenu, onContextMenu: openMenu };
+
   return (
     <PressableRow
+      {...menuProps}
       isSelected={isSelected}
       onPress={() => openDetail('Chats', 'Conversation', { conversationId: conversation.id })}
       className="py-3"

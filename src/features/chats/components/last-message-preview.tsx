@@ -6,6 +6,7 @@ import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { DeliveryIcon } from '@/domains/messaging/components/delivery-icon';
 import { MessageSummary } from '@/domains/messaging/components/message-summary';
 import { SystemEventText } from '@/domains/messaging/components/system-event-text';
+import { useOptimisticMessage } from '@/domains/messaging/hooks/use-optimistic-message.hook';
 import { getDeliveryState } from '@/domains/messaging/message.rules';
 import { useSession } from '@/domains/session/session.provider';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
@@ -22,6 +23,7 @@ export function LastMessagePreview({ conversation, message }: LastMessagePreview
   const getUserName = useUserName();
   const ownUserId = useSession().user.id;
   const sender = useUser(message.senderId);
+  const content = useOptimisticMessage(message);
 
   if (message.systemEvent !== null) {
     return (
@@ -31,7 +33,7 @@ export function LastMessagePreview({ conversation, message }: LastMessagePreview
     );
   }
 
-  const summary = <MessageSummary content={message} />;
+  const summary = <MessageSummary content={content} />;
   if (message.senderId === ownUserId) {
     const icon = message.deletedAt === null && (
       <DeliveryIcon state={getDeliveryState(message, conversation)} />
@@ -44,8 +46,7 @@ export function LastMessagePreview({ conversation, message }: LastMessagePreview
   const shortName = sender?.active === true ? senderName.replace(/ .*/, '') : senderName;
   return (
     <PreviewLine>
-      {t('chats.senderPrefix', { sender: shortName })}
-      {summary}
+      {t('chats.senderPrefix', { sender: shortName })} {summary}
     </PreviewLine>
   );
 }

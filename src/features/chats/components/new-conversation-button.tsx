@@ -21,7 +21,7 @@ export function NewConversationButton(): ReactElement {
         onPress={(event) => setMenu({ anchor: getAnchorPoint(event) })}
       />
       {menu !== null && (
-        <Sheet title={t('chats.newConversation')} anchor={menu.anchor} onClosed={() => setMenu(null)}>
+        <Sheet title={t('chats.startChat')} anchor={menu.anchor} onClosed={() => setMenu(null)}>
           <SheetAction
             icon="chatbubble-outline"
             label={t('chats.newChat')}

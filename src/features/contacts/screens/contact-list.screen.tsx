@@ -8,25 +8,24 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { TitleHeader } from '@/components/ui/title-header';
 import { DirectoryList } from '@/domains/directory/components/directory-list';
 import { UserRow } from '@/domains/directory/components/user-row';
+import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import type { User } from '@/infrastructure/api/api.generated';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 import { useSelectedRouteParam } from '@/infrastructure/navigation/use-selected-route.hook';
-import { foldText } from '@/infrastructure/text/text-match.utils';
-
-function getIndexLetter(user: User): string {
-  const [firstCharacter = ''] = foldText(user.displayName);
-  return firstCharacter.toUpperCase();
-}
+import { useLanguage } from '@/infrastructure/i18n/language.provider';
+import { getIndexLetter } from '@/infrastructure/text/collation.utils';
 
 export function ContactListScreen(): ReactElement {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const openDetail = useOpenDetail();
   const selectedUserId = useSelectedRouteParam('userId');
   const [query, setQuery] = useState('');
 
   function renderUser(user: User, previousUser: User | undefined): ReactElement {
-    const indexLetter = getIndexLetter(user);
-    const startsSection = previousUser === undefined || getIndexLetter(previousUser) !== indexLetter;
+    const indexLetter = getIndexLetter(user.displayName, language);
+    const startsSection =
+      previousUser === undefined || getIndexLetter(previousUser.displayName, language) !== indexLetter;
     return (
       <>
         {query.trim() === '' && startsSection && <SectionLabel label={indexLetter} />}
@@ -55,6 +54,7 @@ export function ContactListScreen(): ReactElement {
         placeholder={t('contacts.search')}
         className="mx-4 mb-1"
       />
+      <ConnectionBanner offlineMessage={t('contacts.offline')} />
       <DirectoryList query={query} renderUser={renderUser} />
     </Screen>
   );

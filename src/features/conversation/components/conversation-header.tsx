@@ -15,6 +15,7 @@ import { useConversationTitle } from '@/domains/messaging/hooks/use-conversation
 import { useTypingLabel } from '@/domains/messaging/hooks/use-typing-label.hook';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
 interface ConversationHeaderProps {
@@ -37,7 +38,7 @@ export function ConversationHeader({ conversation, onShowInfo }: ConversationHea
       ? t('groups.memberCount', { count: conversation.memberCount })
       : peerDescription,
   ];
-  const subtitle = typingLabel ?? description.filter((part) => part !== '').join(' · ');
+  const subtitle = typingLabel ?? joinDetails(description);
   const infoLabel = t(`conversation.info.${conversation.type}`);
 
   return (

@@ -2,9 +2,11 @@ import { useState } from 'react';
 
 import type { AttachableFile } from '@/domains/messaging/attachments/attachment.rules';
 import { adjustMentions, type MentionText, trimBody } from '@/domains/messaging/mention.rules';
-import { createQuote, MAX_MESSAGE_LENGTH } from '@/domains/messaging/message.rules';
+import { canEditMessage, createQuote, MAX_MESSAGE_LENGTH } from '@/domains/messaging/message.rules';
+import { applyMessageChange } from '@/domains/messaging/messages/message-change.rules';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import type { Draft } from '@/domains/messaging/messaging.store';
+import { useSession } from '@/domains/session/session.provider';
 import type { Message, Quote } from '@/infrastructure/api/api.generated';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
@@ -29,6 +31,8 @@ export interface ComposerState {
   setBody: (body: string) => void;
   startReply: (message: Message) => void;
   startEdit: (message: Message) => void;
+  /** Returns the latest loaded message that the user can still edit. */
+  findEditableMessage: () => Message | undefined;
   /** Ends the edit, which brings the draft back, or else removes the quote. */
   cancelContext: () => void;
   submitText: () => void;
@@ -37,7 +41,8 @@ export interface ComposerState {
 }
 
 export function useComposer(conversationId: string, onSent: () => void): ComposerState {
-  const { messages, outbox, typing } = useMessaging();
+  const { messages, outbox, store, typing } = useMessaging();
+  const ownUserId = useSession().user.id;
   const { appActivity } = useDependencies();
   const [draft, setDraft] = useDraftState(conversationId);
   const [edit, setEdit] = useState<Edit | null>(null);
@@ -59,13 +64,18 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
 
   const sendText = useAction(enqueueDraft);
 
-  const saveEdit = useAction(async (message: Message) => {
-    if (trimmedText.body !== message.body)
-      await messages.editMessage(message.id, trimmedText.body, trimmedText.mentions);
-    setEdit(null);
+  const saveEdit = useAction(async (savedEdit: Edit) => {
+    const { body, mentions } = trimBody(savedEdit);
+    if (body === savedEdit.message.body) return;
+    try {
+      await messages.editMessage(savedEdit.message.id, body, mentions);
+    } catch (error) {
+      setEdit((laterEdit) => laterEdit ?? savedEdit);
+      throw error;
+    }
   });
 
-  const canSubmit = trimmedText.body !== '' && remainingLength >= 0 && !saveEdit.isRunning;
+  const canSubmit = trimmedText.body !== '' && remainingLength >= 0;
 
   function setText({ body, mentions }: MentionText): void {
     // Touches on a phone's keyboard never reach the root view, which records all other activity.
@@ -83,10 +93,24 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
     setDraft({ ...draft, quote: createQuote(message) });
   }
 
+  function startEdit(message: Message): void {
+    setEdit({ message, body: message.body ?? '', mentions: message.mentions });
+  }
+
+  function findEditableMessage(): Message | undefined {
+    const { timelines, serverClockOffsetMs } = store.getState();
+    const now = Date.now() + serverClockOffsetMs;
+    const message = timelines[conversationId]?.messages.findLast((candidate) =>
+      canEditMessage(candidate, ownUserId, now),
+    );
+    return message && messages.pendingChanges.getState().reduce(applyMessageChange, message);
+  }
+
   function submitText(): void {
     if (!canSubmit) return;
     if (edit !== null) {
-      saveEdit.run(edit.message);
+      setEdit(null);
+      saveEdit.run(edit);
       return;
     }
     // Cleared before the outbox has stored it, so that text typed meanwhile starts the next message.
@@ -108,7 +132,8 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
     setText,
     setBody: (body) => setText({ body, mentions: adjustMentions(text.body, body, text.mentions) }),
     startReply,
-    startEdit: (message) => setEdit({ message, body: message.body ?? '', mentions: message.mentions }),
+    startEdit,
+    findEditableMessage,
     cancelContext: () => (edit === null ? setDraft({ ...draft, quote: null }) : setEdit(null)),
     submitText,
     sendFiles,

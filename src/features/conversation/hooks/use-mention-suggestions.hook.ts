@@ -13,6 +13,8 @@ interface MentionSuggestions {
   /** The suggestion that Enter selects. */
   activeUser: User | undefined;
   moveActiveIndex: (offset: number) => void;
+  /** Hides the suggestions until the query changes. */
+  dismissSuggestions: () => void;
 }
 
 /** Suggests the other active members of a group whose name matches the mention being typed. */
@@ -23,21 +25,26 @@ export function useMentionSuggestions(
   const ownUserId = useSession().user.id;
   const members = useConversationMembers(conversation.id).data ?? [];
   const query = conversation.type === 'group' ? mentionQuery?.query : undefined;
-  const [active, setActive] = useState({ query, index: 0 });
-  const activeIndex = active.query === query ? active.index : 0;
+  const [selection, setSelection] = useState({ query, index: 0, isDismissed: false });
+  if (selection.query !== query) setSelection({ query, index: 0, isDismissed: false });
 
   const users = members
     .map((member) => member.user)
     .filter(
       (user) =>
-        query !== undefined && user.active && user.id !== ownUserId && matchesQuery(user.displayName, query),
+        query !== undefined &&
+        !selection.isDismissed &&
+        user.active &&
+        user.id !== ownUserId &&
+        matchesQuery(user.displayName, query),
     )
     .slice(0, MAX_SUGGESTION_COUNT);
 
   return {
     users,
-    activeUser: users[activeIndex],
+    activeUser: users[selection.index],
     moveActiveIndex: (offset) =>
-      setActive({ query, index: (activeIndex + offset + users.length) % users.length }),
+      setSelection({ ...selection, index: (selection.index + offset + users.length) % users.length }),
+    dismissSuggestions: () => setSelection({ ...selection, isDismissed: true }),
   };
 }

@@ -1,4 +1,4 @@
-import { getTextDirection, splitMessageText } from './message-text.rules';
+import { getTextDirection, isEmojiOnly, splitMessageText } from './message-text.rules';
 
 function findUrls(body: string) {
   return splitMessageText(body, []).flatMap(({ range }) => (range && 'url' in range ? range.url : []));
@@ -42,5 +42,15 @@ describe('getTextDirection', () => {
     ['👍', 'ltr'],
   ])('follows the first letter of %s', (body, expectedDirection) => {
     expect(getTextDirection(splitMessageText(body, []))).toBe(expectedDirection);
+  });
+});
+
+describe('isEmojiOnly', () => {
+  it.each(['👍', '👍🏽❤️🇫🇮', '👩‍⚖️'])('accepts %s', (body) => {
+    expect(isEmojiOnly(body)).toBe(true);
+  });
+
+  it.each(['', '100', 'Done 👍', '🎉🎉🎉🎉'])('rejects "%s"', (body) => {
+    expect(isEmojiOnly(body)).toBe(false);
   });
 });

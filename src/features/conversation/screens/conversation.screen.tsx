@@ -38,7 +38,7 @@ export function ConversationScreen({ route }: ConversationScreenProps): ReactEle
         <KeyboardSpacer />
       </Screen>
       {infoPanel.isOpen && (
-        <View role="complementary" className="w-info border-s border-divider">
+        <View role="complementary" className="w-info border-divider" style={{ borderStartWidth: 1 }}>
           <Screen>
             <ConversationInfo conversation={conversation} />
           </Screen>

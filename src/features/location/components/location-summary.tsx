@@ -28,7 +28,7 @@ export function LocationSummary({ title, coordinates, action }: LocationSummaryP
             variant="secondary"
             color="foreground-muted"
             className="self-start"
-            style={{ writingDirection: 'ltr' }}
+            direction="ltr"
           >
             {formatCoordinates(coordinates)}
           </AppText>

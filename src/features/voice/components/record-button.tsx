@@ -1,5 +1,5 @@
-import { useLocale } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import { useDirectionSign } from '@/theme/direction.context';
+import { type ReactElement, type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -19,6 +19,7 @@ export type HoldOutcome = 'tapped' | 'released' | 'cancelled' | 'locked' | 'inte
 export type RecordButtonMode = 'record' | 'held' | 'send' | 'busy';
 
 interface RecordButtonProps {
+  ref: Ref<View>;
   mode: RecordButtonMode;
   onHoldStart: () => void;
   onHoldEnd: (outcome: HoldOutcome) => void;
@@ -30,11 +31,17 @@ interface RecordButtonProps {
  * Records while held. Sliding towards the message field cancels, and sliding up locks. It is the same element
  * in every mode, so that it keeps the touch and the keyboard focus.
  */
-export function RecordButton({ mode, onHoldStart, onHoldEnd, onActivate }: RecordButtonProps): ReactElement {
+export function RecordButton({
+  ref,
+  mode,
+  onHoldStart,
+  onHoldEnd,
+  onActivate,
+}: RecordButtonProps): ReactElement {
   const { t } = useTranslation();
   const isHeld = mode === 'held';
   const canHold = isHeld || mode === 'record';
-  const cancelDirectionSign = useLocale().direction === 'rtl' ? 1 : -1;
+  const cancelDirectionSign = -useDirectionSign();
   const holdRef = useRef<{ pageX: number; pageY: number; startTimeMs: number }>(null);
   const releaseTimeMsRef = useRef(0);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -106,12 +113,13 @@ export function RecordButton({ mode, onHoldStart, onHoldEnd, onActivate }: Recor
       )}
       <Animated.View style={buttonStyle}>
         <Pressable
+          ref={ref}
           role="button"
           aria-label={canHold ? t('voice.record') : t('voice.send')}
           aria-busy={mode === 'busy'}
           onPress={handlePress}
           onAccessibilityTap={onActivate}
-          className="h-11 w-11 items-center justify-center rounded-full bg-primary hover:bg-primary/90 active:opacity-80"
+          className="h-11 w-11 items-center justify-center rounded-full bg-primary hover:bg-primary/90 active:opacity-80 web:focus-visible:outline-offset-2"
         >
           {mode === 'busy' ? (
             <Spinner color="on-primary" />

@@ -1,4 +1,3 @@
-import { useLocale } from '@react-navigation/native';
 import { range } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +16,6 @@ const COUNTDOWN_DURATION_MS = 30_000;
 /** The timer and the live input level of a running recording. */
 export function RecordingStatus({ recorder }: { recorder: VoiceRecorder }): ReactElement {
   const { t } = useTranslation();
-  const { direction } = useLocale();
   const { durationMs, levels, isLocked } = useStore(recorder.state);
   const [barCount, setBarCount] = useState(0);
   const latestLevels = range(barCount).map((index) => levels[levels.length - barCount + index] ?? 0);
@@ -51,7 +49,7 @@ export function RecordingStatus({ recorder }: { recorder: VoiceRecorder }): Reac
       </View>
       {!isLocked && (
         <View className="shrink flex-row items-center">
-          <Icon name={direction === 'rtl' ? 'chevron-forward' : 'chevron-back'} size={16} />
+          <Icon name="chevron-back" size={16} />
           <AppText
             variant="secondary"
             color="foreground-muted"

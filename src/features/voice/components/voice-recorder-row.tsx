@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -42,12 +42,18 @@ export function VoiceRecorderRow({
   const phase = useStore(recorder.state, (state) => state.phase);
   const isLocked = useStore(recorder.state, (state) => state.isLocked);
   const draft = useStore(recorder.state, (state) => state.draft);
+  const recordButtonRef = useRef<View>(null);
   const isOpen = phase !== 'idle' && phase !== 'starting';
   const isHandsFree = isOpen && (isLocked || phase === 'review');
 
   useEffect(() => {
     if (isHandsFree) Keyboard.dismiss();
   }, [isHandsFree]);
+
+  // Stopping or deleting a recording removes the button that has the keyboard focus.
+  function focusRecordButton(): void {
+    if (hasHoverPointer()) recordButtonRef.current?.focus();
+  }
 
   function startRecording(options: { isLocked: boolean }): void {
     client.player.pausePlayback();
@@ -89,7 +95,13 @@ export function VoiceRecorderRow({
           </View>
           {isOpen && (
             <View className="absolute inset-x-0 bottom-0 flex-row items-end gap-2">
-              {isHandsFree && <DiscardButton recorder={recorder} isDisabled={phase === 'processing'} />}
+              {isHandsFree && (
+                <DiscardButton
+                  recorder={recorder}
+                  isDisabled={phase === 'processing'}
+                  onDiscarded={focusRecordButton}
+                />
+              )}
               {draft === null ? <RecordingStatus recorder={recorder} /> : <DraftPlayer draft={draft} />}
               {isHandsFree && draft === null && (
                 <IconButton
@@ -97,7 +109,10 @@ export function VoiceRecorderRow({
                   icon="stop"
                   iconSize={18}
                   label={t('voice.stop')}
-                  onPress={() => void recorder.stopRecording()}
+                  onPress={() => {
+                    focusRecordButton();
+                    void recorder.stopRecording();
+                  }}
                 />
               )}
             </View>
@@ -105,6 +120,7 @@ export function VoiceRecorderRow({
         </View>
         {(canRecord || phase !== 'idle') && (
           <RecordButton
+            ref={recordButtonRef}
             mode={getButtonMode()}
             onHoldStart={() => startRecording({ isLocked: false })}
             onHoldEnd={(outcome) => void endHold(outcome)}
@@ -118,13 +134,13 @@ export function VoiceRecorderRow({
   );
 }
 
-function DiscardButton({
-  recorder,
-  isDisabled,
-}: {
+interface DiscardButtonProps {
   recorder: VoiceRecorder;
   isDisabled: boolean;
-}): ReactElement {
+  onDiscarded: () => void;
+}
+
+function DiscardButton({ recorder, isDisabled, onDiscarded }: DiscardButtonProps): ReactElement {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
 
@@ -138,7 +154,9 @@ function DiscardButton({
         confirmLabel: t('voice.discard'),
         isDestructive: true,
       }));
-    if (isConfirmed) await recorder.discardRecording();
+    if (!isConfirmed) return;
+    await recorder.discardRecording();
+    onDiscarded();
   }
 
   return (

@@ -37,7 +37,7 @@ export function Waveform({ levels, highlightedCount, highlightColor, color }: Wa
     <Svg
       width={levels.length * BAR_STEP_PX}
       height={HEIGHT_PX}
-      style={{ position: 'absolute', pointerEvents: 'none' }}
+      style={{ position: 'absolute', alignSelf: 'center', pointerEvents: 'none' }}
     >
       <Path {...strokeProps} d={bars.slice(0, highlightedCount).join('')} stroke={colors[highlightColor]} />
       <Path

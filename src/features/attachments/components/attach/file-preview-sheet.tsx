@@ -44,7 +44,7 @@ export function FilePreviewSheet({
               icon="location-outline"
               message={t('attachments.preview.metadata', {
                 count: namesWithMetadata.length,
-                fileNames: namesWithMetadata.join(', '),
+                fileNames: namesWithMetadata.join(t('ui.listSeparator')),
               })}
             />
           </View>

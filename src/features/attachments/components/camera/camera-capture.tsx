@@ -2,6 +2,8 @@ import { lazy, type ReactElement, Suspense, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { InlineAlert } from '@/components/ui/inline-alert';
+import { useHasCall } from '@/domains/calling/hooks/use-has-call.hook';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import { PermissionNotice } from '@/infrastructure/permissions/permission-notice';
@@ -17,6 +19,8 @@ export const IS_CAMERA_OFFERED: boolean = true;
 export function CameraCapture({ onFinish }: CameraCaptureProps): ReactElement {
   const { t } = useTranslation();
   const { permissions } = useDependencies();
+  // The viewfinder would take the camera and the audio session from the call.
+  const hasCall = useHasCall();
   const status = usePermissionStatus('camera');
 
   useEffect(() => {
@@ -30,7 +34,12 @@ export function CameraCapture({ onFinish }: CameraCaptureProps): ReactElement {
           <PermissionNotice message={t('attachments.camera.denied')} />
         </View>
       )}
-      {status === 'granted' && (
+      {status === 'granted' && hasCall && (
+        <View className="flex-1 justify-center p-4">
+          <InlineAlert tone="warning" message={t('attachments.camera.unavailableInCall')} />
+        </View>
+      )}
+      {status === 'granted' && !hasCall && (
         <Suspense>
           <Viewfinder onFinish={onFinish} />
         </Suspense>

@@ -92,7 +92,7 @@ export default function Viewfinder({ onFinish }: CameraCaptureProps): ReactEleme
         {capture.recordedMs === null ? (
           <ShutterButton
             action={mode === 'image' ? 'takePhoto' : 'startRecording'}
-            isDisabled={capture.isCapturing}
+            isDisabled={capture.isCapturing || device === undefined}
             onPress={capture.startCapture}
           />
         ) : (

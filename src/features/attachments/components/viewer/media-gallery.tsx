@@ -1,8 +1,10 @@
-import { useLocale } from '@react-navigation/native';
+import { useLayoutDirection } from '@/theme/direction.context';
+import { useHasCall } from '@/domains/calling/hooks/use-has-call.hook';
+import { InlineAlert } from '@/components/ui/inline-alert';
 import { clsx } from 'clsx';
 import { lazy, type ReactElement, Suspense, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -43,7 +45,8 @@ export default function MediaGallery({
   onClose,
 }: MediaGalleryProps): ReactElement {
   const { t } = useTranslation();
-  const isRtl = useLocale().direction === 'rtl';
+  const isRtl = useLayoutDirection() === 'rtl';
+  const hasCall = useHasCall();
   const galleryRef = useRef<GalleryRefType>(null);
   const [bounds, setBounds] = useState<Dimensions>({ width: 0, height: 0 });
   const content = useAttachmentUrl(activeMessage.attachment);
@@ -62,6 +65,14 @@ export default function MediaGallery({
     if (content.hasFailed) return <LoadFailure onRetry={content.retry} />;
     if (content.url === null) return <Spinner color="on-primary" />;
     if (activeMessage.kind !== 'video') return null;
+    // A phone's player changes the audio session, which would cut off the call's microphone.
+    if (hasCall && Platform.OS !== 'web') {
+      return (
+        <View className="w-full max-w-content px-14">
+          <InlineAlert tone="warning" message={t('attachments.viewer.unavailableInCall')} />
+        </View>
+      );
+    }
     if (!isPlaying) {
       return (
         <Pressable

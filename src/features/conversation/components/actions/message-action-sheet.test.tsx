@@ -119,19 +119,28 @@ describe('Edit', () => {
     expect(thread.getByText(/Pay 25/)).toBeOnTheScreen();
   });
 
+  it('shows the new text before the server has answered', async () => {
+    fixture.server.handle('patch', '/messages/{id}', () => new Promise(() => {}));
+
+    await submitEdit();
+
+    expect(await (await findThread()).findByText(/Pay 25/)).toBeOnTheScreen();
+  });
+
   it('restores the draft afterwards', async () => {
     await submitEdit();
 
     expect(await screen.findByDisplayValue('Unsent draft')).toBeOnTheScreen();
   });
 
-  it('keeps the new text when the server refuses it', async () => {
+  it('moves the new text back to the composer when the server refuses it', async () => {
     fixture.server.reject('patch', '/messages/{id}', buildApiError('edit_window_expired'));
 
     await submitEdit();
 
     await screen.findByText('Messages can only be edited or deleted for 15 minutes.');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Pay 25');
+    expect((await findThread()).getByText(/Pay 100/)).toBeOnTheScreen();
   });
 });
 
@@ -160,6 +169,32 @@ it('adds a reaction', async () => {
   await pressByRole('checkbox', '👍');
 
   expect(await screen.findByLabelText('👍 from 1 person')).toBeChecked();
+});
+
+describe('the emoji picker', () => {
+  async function openEmojiPicker() {
+    await selectMessageAction('More reactions');
+    await screen.findByText('Smileys and people');
+  }
+
+  beforeEach(async () => {
+    await openChatWithMessage(jonas.id);
+    await openEmojiPicker();
+    await fillField('Search emoji', 'rocket');
+    await pressButton('🚀');
+    await waitUntil(() => screen.queryByLabelText('Search emoji') === null);
+  });
+
+  it('reacts with an emoji found by its name', async () => {
+    expect(await screen.findByLabelText('🚀 from 1 person')).toBeChecked();
+  });
+
+  it('lists that emoji as recently used', async () => {
+    await openEmojiPicker();
+
+    expect(screen.getByText('Recently used')).toBeOnTheScreen();
+    expect(screen.getByLabelText('🚀')).toBeOnTheScreen();
+  });
 });
 
 it('removes an own reaction when it is pressed', async () => {

@@ -6,10 +6,12 @@ import { AppText } from '@/components/ui/app-text';
 import type { AnchorPoint } from '@/components/ui/sheet/popover-panel';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { MessageSummary } from '@/domains/messaging/components/message-summary';
+import { EmojiPicker } from '@/features/emoji/components/emoji-picker';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 
+import { useThreadActions } from '../../thread.context';
 import { MessageActionList } from './message-action-list';
-import { ReactionPicker } from './reaction-picker';
+import { QuickReactions } from './quick-reactions';
 
 interface MessageActionSheetProps {
   message: Message;
@@ -25,26 +27,32 @@ export function MessageActionSheet({
   onClosed,
 }: MessageActionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [isPickerExpanded, setIsPickerExpanded] = useState(false);
+  const { toggleReaction } = useThreadActions();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectEmoji(emoji: string): void {
+    toggleReaction({ message, emoji });
+  }
+
   return (
     <Sheet title={t('conversation.actions.title')} isTitleHidden anchor={anchor} onClosed={onClosed}>
-      <ScrollView className="grow-0">
-        {/* A bottom sheet may cover the bubble that it belongs to. */}
-        <AppText
-          variant="secondary"
-          color="foreground-muted"
-          numberOfLines={1}
-          className="px-6 pb-1.5 text-center medium:hidden"
-        >
-          <MessageSummary content={message} />
-        </AppText>
-        <ReactionPicker
-          message={message}
-          isExpanded={isPickerExpanded}
-          onExpand={() => setIsPickerExpanded(true)}
-        />
-        {!isPickerExpanded && <MessageActionList message={message} conversation={conversation} />}
-      </ScrollView>
+      {isPickerOpen ? (
+        <EmojiPicker onSelect={selectEmoji} />
+      ) : (
+        <ScrollView className="grow-0">
+          {/* A bottom sheet may cover the bubble that it belongs to. */}
+          <AppText
+            variant="secondary"
+            color="foreground-muted"
+            numberOfLines={1}
+            className="px-6 pb-1.5 text-center medium:hidden"
+          >
+            <MessageSummary content={message} />
+          </AppText>
+          <QuickReactions message={message} onSelect={selectEmoji} onShowAll={() => setIsPickerOpen(true)} />
+          <MessageActionList message={message} conversation={conversation} />
+        </ScrollView>
+      )}
     </Sheet>
   );
 }

@@ -13,8 +13,8 @@ export interface BubbleFooterProps {
 
 export function BubbleFooter({ label, color, deliveryState }: BubbleFooterProps): ReactElement {
   return (
-    <View className="ms-auto flex-row items-center gap-1 self-end">
-      <AppText variant="caption" color={color} className="select-none">
+    <View className="ms-auto max-w-full flex-row items-center gap-1 self-end">
+      <AppText variant="caption" color={color} className="shrink select-none">
         {label}
       </AppText>
       {deliveryState !== null && <DeliveryIcon state={deliveryState} isInBubble />}

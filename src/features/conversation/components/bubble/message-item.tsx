@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { UserAvatar } from '@/domains/directory/components/user-avatar';
 import { useUser } from '@/domains/directory/use-user.hook';
 import { useUserName } from '@/domains/directory/use-user-name.hook';
+import { useOptimisticMessage } from '@/domains/messaging/hooks/use-optimistic-message.hook';
 import type { DeliveryState, Message } from '@/infrastructure/api/api.generated';
 
 import type { ClusterPosition } from '../../rules/thread-rows.rules';
@@ -23,13 +24,14 @@ interface MessageItemProps extends ClusterPosition {
 }
 
 export const MessageItem = memo(function MessageItem({
-  message,
+  message: storedMessage,
   deliveryState,
   isGroup,
   isHighlighted,
   startsCluster,
   endsCluster,
 }: MessageItemProps): ReactElement {
+  const message = useOptimisticMessage(storedMessage);
   const { openSheet, startReply } = useThreadActions();
   const getUserName = useUserName();
   const isOwn = deliveryState !== null;

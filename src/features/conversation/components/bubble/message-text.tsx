@@ -1,11 +1,17 @@
-import { useLocale } from '@react-navigation/native';
+import { DirectionView } from '@/components/ui/direction-view';
+import { useLayoutDirection } from '@/theme/direction.context';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import type { Mention } from '@/infrastructure/api/api.generated';
 
-import { getTextDirection, type MessageSegment, splitMessageText } from '../../rules/message-text.rules';
+import {
+  getTextDirection,
+  isEmojiOnly,
+  type MessageSegment,
+  splitMessageText,
+} from '../../rules/message-text.rules';
 import type { BubbleColors } from './bubble.styles';
 import { BubbleFooter, type BubbleFooterProps } from './bubble-footer';
 import { MentionLink, UrlLink } from './text-links';
@@ -32,7 +38,7 @@ interface MessageTextProps {
 export function MessageText({ body, mentions, colors, footer }: MessageTextProps): ReactElement {
   const segments = useMemo(() => splitMessageText(body, mentions), [body, mentions]);
   const textDirection = getTextDirection(segments);
-  const isFooterInline = textDirection === useLocale().direction;
+  const isFooterInline = textDirection === useLayoutDirection();
 
   function renderSegment({ start, text, range }: MessageSegment): ReactElement | string {
     if (range === undefined) return text;
@@ -42,8 +48,12 @@ export function MessageText({ body, mentions, colors, footer }: MessageTextProps
 
   return (
     <View>
-      <View style={{ direction: textDirection }}>
-        <AppText color={colors.text} style={{ writingDirection: textDirection }}>
+      <DirectionView direction={textDirection}>
+        <AppText
+          variant={isEmojiOnly(body) ? 'display' : 'body'}
+          color={colors.text}
+          direction={textDirection}
+        >
           {segments.map(renderSegment)}
           {isFooterInline && (
             <AppText variant="caption" className="select-none">
@@ -51,7 +61,7 @@ export function MessageText({ body, mentions, colors, footer }: MessageTextProps
             </AppText>
           )}
         </AppText>
-      </View>
+      </DirectionView>
       <View className={isFooterInline ? 'absolute bottom-0 end-0' : 'relative'}>
         <BubbleFooter {...footer} />
       </View>

@@ -5,12 +5,8 @@ import { Linking } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { useToast } from '@/components/ui/toast.provider';
+import { isolateDirection } from '@/infrastructure/text/bidi.utils';
 import type { ColorToken } from '@/theme/tokens';
-
-/** Wraps `text` in Unicode's isolate marks, so that its direction does not reorder the sentence around it. */
-function isolateDirection(text: string): string {
-  return `\u2068${text}\u2069`;
-}
 
 interface TextLinkProps {
   text: string;

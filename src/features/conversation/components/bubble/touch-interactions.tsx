@@ -1,4 +1,4 @@
-import { useLocale } from '@react-navigation/native';
+import { useDirectionSign } from '@/theme/direction.context';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -28,7 +28,7 @@ export function TouchInteractions({
   children,
 }: MessageInteractionsProps): ReactElement {
   const { t } = useTranslation();
-  const directionSign = useLocale().direction === 'rtl' ? -1 : 1;
+  const directionSign = useDirectionSign();
   const swipeDistance = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: swipeDistance.get() * directionSign }],

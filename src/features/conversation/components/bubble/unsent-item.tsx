@@ -68,7 +68,7 @@ export const UnsentItem = memo(function UnsentItem({ entry, startsCluster }: Uns
             size="compact"
             variant="plain"
             icon="refresh"
-            label={t('conversation.retry')}
+            label={t('common.retry')}
             onPress={() => retryMessage.run()}
           />
         </View>

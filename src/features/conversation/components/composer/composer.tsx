@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
+import type { AttachableFile } from '@/domains/messaging/attachments/attachment.rules';
 import { findMentionQuery, insertMention } from '@/domains/messaging/mention.rules';
 import { AttachButton } from '@/features/attachments/components/attach/attach-button';
 import { VoiceRecorderRow } from '@/features/voice/components/voice-recorder-row';
-import type { Conversation, User } from '@/infrastructure/api/api.generated';
+import type { Conversation, Message, User } from '@/infrastructure/api/api.generated';
+import { hasHoverPointer } from '@/infrastructure/feedback/pointer';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
+import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
 import { type ComposerState, useComposer } from '../../hooks/use-composer.hook';
 import { useMentionSuggestions } from '../../hooks/use-mention-suggestions.hook';
@@ -15,6 +18,7 @@ import { CaptionRow } from './caption-row';
 import { ComposerContextBar } from './composer-context-bar';
 import { ComposerField } from './composer-field';
 import type { KeyCommands } from './composer-input.types';
+import { InsertEmojiButton } from './insert-emoji-button';
 import { LengthCounter } from './length-counter';
 import { MentionPicker } from './mention-picker';
 
@@ -28,12 +32,16 @@ interface ComposerProps {
 
 export function Composer({ ref, conversation, onSent }: ComposerProps): ReactElement {
   const { t } = useTranslation();
+  const isWide = useBreakpoint('medium');
   const inputRef = useRef<TextInput>(null);
   const composer = useComposer(conversation.id, onSent);
-  const sendFiles = useAction(composer.sendFiles);
+  const sendFiles = useAction(async (files: AttachableFile[]) => {
+    await composer.sendFiles(files);
+    if (hasHoverPointer()) inputRef.current?.focus();
+  });
   const { text } = composer;
   const isEditing = composer.editedMessage !== null;
-  const canRecord = text.body === '' && !isEditing;
+  const isEmpty = text.body === '' && !isEditing;
   // The input controls its own selection, except directly after the composer has moved the cursor.
   const [cursor, setCursor] = useState({ index: text.body.length, isControlled: true });
   const mentionQuery = findMentionQuery(text.body, cursor.index, text.mentions);
@@ -41,6 +49,7 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
     users: suggestedUsers,
     activeUser,
     moveActiveIndex,
+    dismissSuggestions,
   } = useMentionSuggestions(conversation, mentionQuery);
 
   function focusInput(cursorIndex?: number): void {
@@ -48,20 +57,29 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
     inputRef.current?.focus();
   }
 
+  function startEdit(message: Message | undefined): void {
+    if (message === undefined) return;
+    composer.startEdit(message);
+    focusInput(message.body?.length);
+  }
+
   useImperativeHandle(ref, () => ({
     startReply: (message) => {
       composer.startReply(message);
       focusInput();
     },
-    startEdit: (message) => {
-      composer.startEdit(message);
-      focusInput(message.body?.length);
-    },
+    startEdit,
   }));
 
   function changeBody(body: string): void {
     setCursor({ ...cursor, isControlled: false });
     composer.setBody(body);
+  }
+
+  function insertEmoji(emoji: string): void {
+    const textThroughEmoji = text.body.slice(0, cursor.index) + emoji;
+    composer.setBody(textThroughEmoji + text.body.slice(cursor.index));
+    setCursor({ index: textThroughEmoji.length, isControlled: true });
   }
 
   function selectMention(user: User): void {
@@ -73,10 +91,15 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
 
   const keyCommands: KeyCommands =
     activeUser === undefined
-      ? { Enter: composer.submitText, Escape: composer.cancelContext }
+      ? {
+          Enter: composer.submitText,
+          Escape: composer.cancelContext,
+          ArrowUp: isEmpty ? () => startEdit(composer.findEditableMessage()) : undefined,
+        }
       : {
           Enter: () => selectMention(activeUser),
           Tab: () => selectMention(activeUser),
+          Escape: dismissSuggestions,
           ArrowUp: () => moveActiveIndex(-1),
           ArrowDown: () => moveActiveIndex(1),
         };
@@ -90,7 +113,7 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
       <LengthCounter remainingLength={composer.remainingLength} />
       <VoiceRecorderRow
         conversationId={conversation.id}
-        canRecord={canRecord}
+        canRecord={isEmpty}
         onSend={(file) => composer.sendFiles([file])}
       >
         {!isEditing && (
@@ -111,7 +134,9 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
           }
           keyCommands={keyCommands}
         />
-        {!canRecord && (
+        {/* A phone's keyboard has its own emoji. */}
+        {isWide && <InsertEmojiButton onSelect={insertEmoji} onClosed={focusInput} />}
+        {!isEmpty && (
           <IconButton
             variant="primary"
             icon={isEditing ? 'checkmark' : 'arrow-up'}

@@ -25,14 +25,14 @@ export function DatePill({ date, isFloating = false }: DatePillProps): ReactElem
       role="button"
       aria-label={t('conversation.dateJump.open', { day })}
       onPress={() => openSheet({ type: 'calendar', date })}
-      className="-mb-1.5 mt-1 min-h-11 justify-center self-center rounded-full active:opacity-60"
+      className="-mb-1.5 mt-1 min-h-11 max-w-full justify-center self-center rounded-full active:opacity-60"
     >
       <View
         className="flex-row items-center gap-1.5 rounded-full bg-surface-elevated px-3 py-1.5"
         style={{ boxShadow: isFloating ? shadows.floating : shadows.raised }}
       >
         <Icon name="calendar-outline" size={13} />
-        <AppText variant="caption" weight="semibold" color="foreground-muted">
+        <AppText variant="caption" weight="semibold" color="foreground-muted" className="shrink text-center">
           {day}
         </AppText>
         <Icon name="chevron-down" size={12} />
