@@ -91,7 +91,7 @@ export const directChatScripts: ConversationScript[] = [
       ],
       4: [
         ['09:20', 'sofia', 'The regulator’s team is here. I will bring them up.'],
-        ['09:21', 'sofia', '', { location: { lat: 60.16757, lng: 24.94755, placeLabel: 'Helsinki office' } }],
+        ['09:21', 'sofia', '', { location: { lat: 37.77012, lng: -122.44535, placeLabel: 'Reception' } }],
       ],
     },
   },

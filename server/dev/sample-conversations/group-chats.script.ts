@@ -42,7 +42,7 @@ export const groupChatScripts: ConversationScript[] = [
     },
   },
   {
-    title: 'Helsinki Office',
+    title: 'San Francisco Office',
     members: [
       'claire',
       'elena',
@@ -68,7 +68,7 @@ export const groupChatScripts: ConversationScript[] = [
         [
           '09:20',
           'hanna',
-          'It has been in the Aalto room since June.',
+          'It has been in the Presidio room since June.',
           { reactions: { '😂': ['zoe', 'oliver'] } },
         ],
       ],
@@ -81,12 +81,12 @@ export const groupChatScripts: ConversationScript[] = [
         [
           '16:20',
           'noah',
-          'Kiitos kaikille! Three very good years.',
+          'Thank you, everyone! Three very good years.',
           { reactions: { '❤️': ['elena', 'hanna'] } },
         ],
       ],
       14: [
-        ['08:35', 'claire', 'Fire drill at 11:00. We meet in Esplanadi park, by the statue.'],
+        ['08:35', 'claire', 'Fire drill at 11:00. We meet in the Panhandle, by the statue.'],
         ['11:25', 'claire', 'Four minutes and ten seconds. Our best yet.'],
       ],
       2: [
@@ -125,7 +125,7 @@ export const groupChatScripts: ConversationScript[] = [
         ],
       ],
       18: [
-        ['10:05', 'aisha', 'The dental chain went for 15× to a US fund.'],
+        ['10:05', 'aisha', 'The dental chain went for 15× to a New York fund.'],
         ['10:09', 'elena', 'We were right to stop at 12×. Good discipline.'],
       ],
       6: [
@@ -152,7 +152,7 @@ export const groupChatScripts: ConversationScript[] = [
       17: [
         ['11:10', 'wei', 'I can do the market outlook in 15 minutes.'],
         ['11:25', 'omar', 'The Abu Dhabi delegation has confirmed. Their reply:'],
-        ['11:26', 'omar', 'يسعدنا حضور الاجتماع السنوي في هلسنكي'],
+        ['11:26', 'omar', 'يسعدنا حضور الاجتماع السنوي في سان فرانسيسكو'],
         ['11:31', 'charlotte', 'Wonderful. Claire, could you book an interpreter?'],
         ['11:50', 'claire', 'Booked.'],
       ],

@@ -79,7 +79,11 @@ export const projectAtlasScript: ConversationScript = {
       ['15:53', 'priya', 'A pension fund. They consented to a similar sale two years ago.'],
     ],
     46: [
-      ['08:15', 'jonas', 'The site visit is confirmed for tomorrow. Bring a real coat: it is −24 °C inside.'],
+      [
+        '08:15',
+        'jonas',
+        'We have landed, and the site visit is tomorrow. Bring a real coat: it is −24 °C inside.',
+      ],
       [
         '08:21',
         'lucas',
@@ -89,7 +93,11 @@ export const projectAtlasScript: ConversationScript = {
       ['08:40', 'elena', 'Please ask to see the maintenance logs, and not only the new hall.'],
     ],
     45: [
-      ['17:05', 'jonas', 'Back from Vantaa. A very well-run site, and the operations director is excellent.'],
+      [
+        '17:05',
+        'jonas',
+        'We have seen Vantaa. A very well-run site, and the operations director is excellent.',
+      ],
       ['17:09', 'lucas', 'Four older sites still use a refrigerant that is being phased out.'],
       ['17:10', 'lucas', 'None of that is in the capex plan.'],
       ['17:18', 'elena', 'How much?', { replyTo: 'Four older sites' }],
