@@ -2,19 +2,19 @@ import { Injectable } from '@nestjs/common';
 import { createPage, decodeCursor } from '../common/pagination.js';
 import { getQueryTerms } from '../search/search-tokenizer.js';
 import { UsersRepository } from './users.repository.js';
-import { userSortKeySchema, type UserList, type UserSearchQuery } from './users.schemas.js';
+import { userSortKeySchema, type DirectoryQuery, type UserList } from './users.schemas.js';
 
 @Injectable()
 export class DirectoryService {
   constructor(private readonly usersRepository: UsersRepository) {}
 
-  async searchUsers({ query = '', cursor, limit }: UserSearchQuery): Promise<UserList> {
+  async searchUsers({ query = '', cursor, limit, language }: DirectoryQuery): Promise<UserList> {
     const terms = getQueryTerms(query);
     if (query !== '' && terms.length === 0) {
       return { items: [], nextCursor: null };
     }
     const after = decodeCursor(cursor, userSortKeySchema);
-    const users = await this.usersRepository.findMatching({ terms, after, limit: limit + 1 });
+    const users = await this.usersRepository.findMatching({ terms, after, language, limit: limit + 1 });
     return createPage(users, limit, (user) => [user.displayName, user.id]);
   }
 

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
 import { formatTsQuery, getIndexTokens } from '../search/search-tokenizer.js';
+import { getNameCollation } from './name-collation.js';
 import { toUser, USER_COLUMNS, type UserRow } from './user-row.js';
 import type { User } from './users.schemas.js';
 
@@ -15,6 +16,8 @@ interface UserFilter {
   /** Each must be the prefix of a word; an empty list matches everyone. */
   terms: string[];
   after: UserSortKey | null;
+  /** Decides the order of names. */
+  language?: string;
   limit: number;
 }
 
@@ -58,17 +61,18 @@ export class UsersRepository {
   }
 
   /** The subquery keeps PostgreSQL from computing the presence of every match before it applies `limit`. */
-  async findMatching({ terms, after, limit }: UserFilter): Promise<User[]> {
+  async findMatching({ terms, after, language, limit }: UserFilter): Promise<User[]> {
+    const collatedName = `display_name COLLATE "${getNameCollation(language)}"`;
     const rows = await this.database.query<UserRow>(
       `SELECT ${USER_COLUMNS} FROM (
          SELECT * FROM users
          WHERE is_active_member
            AND ($1::tsquery IS NULL OR search_vector @@ $1)
-           AND ($2::text IS NULL OR (display_name, id) > ($2, $3::uuid))
-         ORDER BY display_name, id
+           AND ($2::text IS NULL OR (${collatedName}, id) > ($2, $3::uuid))
+         ORDER BY ${collatedName}, id
          LIMIT $4
        ) AS users
-       ORDER BY display_name, id`,
+       ORDER BY ${collatedName}, id`,
       [terms.length > 0 ? formatTsQuery(terms) : null, after?.[0], after?.[1], limit],
     );
     return rows.map(toUser);

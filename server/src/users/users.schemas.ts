@@ -79,7 +79,10 @@ export const userSearchQuerySchema = pageQuerySchema.extend({
 });
 export type UserSearchQuery = z.infer<typeof userSearchQuerySchema>;
 
-export const directoryQuerySchema = userSearchQuerySchema.extend({ ids: idListSchema.optional() });
+export const directoryQuerySchema = userSearchQuerySchema.extend({
+  ids: idListSchema.optional(),
+  language: languageSchema.optional().describe('The language in whose alphabetical order names are listed'),
+});
 export type DirectoryQuery = z.infer<typeof directoryQuerySchema>;
 
 export const updateProfileRequestSchema = z

@@ -105,3 +105,21 @@ describe('GET /admin/users', () => {
     expect(await getNames('/admin/users')).toEqual(expect.arrayContaining(['Noah Fischer', 'Ruth Keller']));
   });
 });
+
+describe('the order of names', () => {
+  beforeAll(async () => {
+    await server.createMember({ displayName: 'Östberg', department: 'Nordics' });
+    await server.createMember({ displayName: 'Zetter', department: 'Nordics' });
+  });
+
+  it.each([
+    ['sv', ['Zetter', 'Östberg']],
+    ['de', ['Östberg', 'Zetter']],
+  ])('follows the language %s, also across a cursor', async (language, expectedNames) => {
+    const query = { query: 'nordics', language };
+    const { nextCursor } = (await admin.get('/users').query({ ...query, limit: 1 })).body;
+
+    expect(await getNames('/users', query)).toEqual(expectedNames);
+    expect(await getNames('/users', { ...query, cursor: nextCursor })).toEqual(expectedNames.slice(1));
+  });
+});
