@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { Participant } from '../messaging/participants.js';
 import type { TestMember } from '../support/test-member.js';
@@ -41,6 +42,16 @@ describe("an admin's change to a group", () => {
     const { group } = await createGroup();
 
     expect(group).toMatchObject({ ownerId: owner.id, members: [{ id: colleague.id }, { id: owner.id }] });
+  });
+
+  it('refuses an owner who does not exist', async () => {
+    const response = await admin.post('/admin/groups', {
+      title: 'Atlas',
+      ownerId: randomUUID(),
+      memberIds: [],
+    });
+
+    expect(response.body.code).toBe('member_unavailable');
   });
 
   it('removes control characters from the title', async () => {
@@ -161,6 +172,15 @@ describe('GET /admin/conversations', () => {
     const { body } = await admin.get('/admin/conversations').query({ query: 'fund', cursor: nextCursor });
 
     expect(body.items).toMatchObject([{ name: 'fund b' }, { name: 'Fund C' }]);
+  });
+
+  it('continues from the last group to the direct chats', async () => {
+    await Promise.all([createGroup('Janssen estate'), createDirectChat()]);
+    const { nextCursor } = (await admin.get('/admin/conversations?query=janssen&limit=1')).body;
+
+    const { body } = await admin.get('/admin/conversations').query({ query: 'janssen', cursor: nextCursor });
+
+    expect(body).toMatchObject({ items: [{ type: 'direct' }], totalCount: 2 });
   });
 
   it('filters by archiving', async () => {

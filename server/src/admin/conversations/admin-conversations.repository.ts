@@ -11,15 +11,7 @@ interface ConversationRow extends Omit<AdminConversation, 'createdAt'> {
   createdAt: Date;
 }
 
-/** A group is searched by its title, and a direct chat by the accounts of its two members. */
-const NAMED_CONVERSATIONS = `(
-  SELECT conversations.id, type, archived, conversations.created_at, name,
-    coalesce(first.search_vector || second.search_vector, title_search_vector) AS search_vector
-  FROM conversations
-    JOIN conversation_names ON conversation_id = conversations.id
-    LEFT JOIN users AS first ON first.id = direct_member_ids[1]
-    LEFT JOIN users AS second ON second.id = direct_member_ids[2]
-) AS named`;
+const NAMED_CONVERSATIONS = 'conversations AS named JOIN conversation_names ON conversation_id = named.id';
 
 const CONVERSATION_COLUMNS = `named.id, type, name, archived, named.created_at AS "createdAt",
   owner.id AS "ownerId", owner.display_name AS "ownerName",
@@ -28,12 +20,23 @@ const CONVERSATION_COLUMNS = `named.id, type, name, archived, named.created_at A
 const JOIN_OWNER = `LEFT JOIN users AS owner
   ON owner.id = (SELECT user_id FROM conversation_owners WHERE conversation_id = named.id)`;
 
-const MATCHES_FILTER = `($1::text IS NULL OR type = $1)
-  AND ($2::text IS NULL OR archived = ($2 = 'on'))
-  AND ($3::tsquery IS NULL OR search_vector @@ $3)`;
+/**
+ * Returns the condition for `getFilterValues`. A group is searched by its title, and a direct chat by the
+ * accounts of its two members. Each term's accounts are looked up once, instead of joined to every chat.
+ */
+function formatFilterCondition({ terms }: ConversationFilter): string {
+  const termConditions = terms.map((_, index) => {
+    const term = `($3::tsquery[])[${index + 1}]`;
+    const userIds = `SELECT id FROM users WHERE search_vector @@ ${term}`;
+    return `CASE WHEN type = 'group' THEN title_search_vector @@ ${term}
+      ELSE direct_member_ids[1] IN (${userIds}) OR direct_member_ids[2] IN (${userIds}) END`;
+  });
+  return `($1::text IS NULL OR type = $1) AND ($2::text IS NULL OR archived = ($2 = 'on'))
+    AND (cardinality($3::tsquery[]) = 0 OR ${['true', ...termConditions].join(' AND ')})`;
+}
 
 function getFilterValues({ type, archiving, terms }: ConversationFilter): unknown[] {
-  return [type, archiving, terms.length > 0 ? formatTsQuery(terms) : null];
+  return [type, archiving, terms.map((term) => formatTsQuery([term]))];
 }
 
 function toConversation(row: ConversationRow): AdminConversation {
@@ -44,20 +47,21 @@ function toConversation(row: ConversationRow): AdminConversation {
 export class AdminConversationsRepository {
   constructor(private readonly database: Database) {}
 
-  /** Returns the groups by name, then the direct chats by name. */
+  /** Returns the conversations of `filter.type`, ordered by name. */
   async findConversations(
-    filter: ConversationFilter,
+    filter: ConversationFilter & { type: AdminConversation['type'] },
     after: [isDirect: boolean, name: string, id: string] | null,
     limit: number,
   ): Promise<AdminConversation[]> {
     const rows = await this.database.query<ConversationRow>(
       `SELECT ${CONVERSATION_COLUMNS} FROM (
          SELECT id, type, name, archived, created_at FROM ${NAMED_CONVERSATIONS}
-         WHERE ${MATCHES_FILTER} AND ($4::boolean IS NULL OR (type = 'direct', name, id) > ($4, $5, $6::uuid))
-         ORDER BY type = 'direct', name, id
+         WHERE ${formatFilterCondition(filter)}
+           AND ($4::boolean IS NULL OR (type = 'direct', name, id) > ($4, $5, $6::uuid))
+         ORDER BY name, id
          LIMIT $7
        ) AS named ${JOIN_OWNER}
-       ORDER BY type = 'direct', name, named.id`,
+       ORDER BY name, named.id`,
       [...getFilterValues(filter), after?.[0], after?.[1], after?.[2], limit],
     );
     return rows.map(toConversation);
@@ -65,7 +69,7 @@ export class AdminConversationsRepository {
 
   async countConversations(filter: ConversationFilter): Promise<number> {
     const { count } = await this.database.queryOne<{ count: number }>(
-      `SELECT count(*) FROM ${NAMED_CONVERSATIONS} WHERE ${MATCHES_FILTER}`,
+      `SELECT count(*) FROM conversations WHERE ${formatFilterCondition(filter)}`,
       getFilterValues(filter),
     );
     return count;

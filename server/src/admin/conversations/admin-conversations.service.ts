@@ -8,12 +8,14 @@ import { Database } from '../../database/database.js';
 import { getQueryTerms } from '../../search/search-tokenizer.js';
 import { AdminConversationsRepository } from './admin-conversations.repository.js';
 import type {
+  AdminConversation,
   AdminConversationList,
   AdminConversationQuery,
   AdminGroup,
 } from './admin-conversations.schemas.js';
 
 const MAX_CONVERSATION_NAME_LENGTH = 256;
+const LIST_ORDER = ['group', 'direct'] as const;
 
 const sortKeySchema = z.tuple([
   z.boolean(),
@@ -38,7 +40,16 @@ export class AdminConversationsService {
   }: AdminConversationQuery): Promise<AdminConversationList> {
     const filter = { ...options, terms: getQueryTerms(query) };
     const after = decodeCursor(cursor, sortKeySchema);
-    const conversations = await this.repository.findConversations(filter, after, limit + 1);
+    const conversations: AdminConversation[] = [];
+    // Sorting direct chats needs their members' names, so a page of groups does not query them.
+    for (const type of filter.type ? [filter.type] : LIST_ORDER) {
+      if (conversations.length <= limit) {
+        const remainingCount = limit + 1 - conversations.length;
+        conversations.push(
+          ...(await this.repository.findConversations({ ...filter, type }, after, remainingCount)),
+        );
+      }
+    }
     return {
       ...createPage(conversations, limit, ({ type, name, id }) => [type === 'direct', name, id]),
       totalCount: await this.repository.countConversations(filter),

@@ -7,7 +7,9 @@ import { ConversationWriter } from '../../conversation-store/conversation-writer
 import type { LockedConversation } from '../../conversation-store/locked-conversation.js';
 import { createConversationNotFoundError } from '../../conversation-store/member.js';
 import { GroupEditor } from '../../conversations/group-editor.js';
+import { isForeignKeyViolation } from '../../database/database-errors.js';
 import type { Queryable } from '../../database/database.js';
+import { ApiError } from '../../errors/api-error.js';
 import { OrganisationService } from '../../organisation/organisation.service.js';
 import { UsersRepository } from '../../users/users.repository.js';
 import type { CreateGroupRequest } from './admin-conversations.schemas.js';
@@ -31,18 +33,25 @@ export class AdminGroupsService {
   async createGroup(actor: UserActor, { title, ownerId, memberIds }: CreateGroupRequest): Promise<string> {
     const { id: orgId } = await this.organisationService.getOrganisation();
     const userIds = [ownerId, ...memberIds];
-    return this.writer.createConversation(
-      { orgId, createdBy: actor.userId, type: 'group', title, ownerId },
-      async (group, transaction) => {
-        await this.groupEditor.addInitialMembers(transaction, group, actor.userId, userIds);
-        await this.auditLogService.recordEvent(transaction, actor, {
-          type: 'group_created',
-          group: toGroupSubject(group),
-          members: await this.findMemberSubjects(transaction, userIds),
-        });
-        return group.id;
-      },
-    );
+    return this.writer
+      .createConversation(
+        { orgId, createdBy: actor.userId, type: 'group', title, ownerId },
+        async (group, transaction) => {
+          await this.groupEditor.addInitialMembers(transaction, group, actor.userId, userIds);
+          await this.auditLogService.recordEvent(transaction, actor, {
+            type: 'group_created',
+            group: toGroupSubject(group),
+            members: await this.findMemberSubjects(transaction, userIds),
+          });
+          return group.id;
+        },
+      )
+      .catch((error: unknown) => {
+        // The group's row refers to its owner, and is inserted before the members are checked.
+        throw isForeignKeyViolation(error)
+          ? new ApiError('member_unavailable', `ownerId ${ownerId} is not an active member`)
+          : error;
+      });
   }
 
   renameGroup(actor: UserActor, groupId: string, title: string): Promise<void> {
