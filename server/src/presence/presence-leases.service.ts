@@ -3,10 +3,13 @@ import { Clock, SECOND_MS } from '../common/clock.js';
 import { PeriodicTask } from '../common/periodic-task.js';
 import { NodeBus } from '../realtime/node-bus.js';
 import { RealtimeServer, type RealtimeSocket } from '../realtime/realtime.server.js';
+import { EventBudget } from './event-budget.js';
 import { PresenceSubscriptionsService } from './presence-subscriptions.service.js';
 import { PresenceRepository, type Lease } from './presence.repository.js';
 
 const FLUSH_INTERVAL_MS = 250;
+/** When thousands connect at once, their changes accumulate into fewer events, which leaves time for handshakes. */
+const EVENTS_PER_FLUSH = 250;
 const RENEWAL_INTERVAL_MS = 30 * SECOND_MS;
 /** Outlasts one missed renewal. */
 export const LEASE_DURATION_MS = 75 * SECOND_MS;
@@ -17,9 +20,10 @@ export class PresenceLeasesService implements OnModuleInit, OnApplicationShutdow
   private readonly leases = new Map<string, Lease>();
   /** Leases that were changed or released since the last write, by socket id. */
   private readonly dirtyLeases = new Map<string, Lease>();
+  private readonly eventBudget = new EventBudget(EVENTS_PER_FLUSH);
   private readonly flushTask = new PeriodicTask('PresenceFlush', FLUSH_INTERVAL_MS, async () => {
     await this.writeDirtyLeases();
-    await this.subscriptions.publishChanges();
+    await this.eventBudget.runInterval(() => this.subscriptions.publishChanges());
   });
   private readonly renewalTask = new PeriodicTask('PresenceRenewal', RENEWAL_INTERVAL_MS, () =>
     this.renewLeases(),

@@ -70,10 +70,10 @@ export class PresenceSubscriptionsService {
     this.invalidateUsers(this.subscribersByUserId.keys());
   }
 
-  /** Reads the invalidated users and sends each socket one event with the values that are new to it. */
-  async publishChanges(): Promise<void> {
+  /** Sends each socket one event with the invalidated values that are new to it. Returns the event count. */
+  async publishChanges(): Promise<number> {
     if (this.staleUserIds.size === 0) {
-      return;
+      return 0;
     }
     const userIds = [...this.staleUserIds];
     this.staleUserIds.clear();
@@ -91,6 +91,7 @@ export class PresenceSubscriptionsService {
     itemsBySocket.forEach((items, socket) =>
       this.publisher.publishToSocket(socket, 'presence:changed', { items }),
     );
+    return itemsBySocket.size;
   }
 
   /** A change that was published while `entry` was loading takes precedence over it. */

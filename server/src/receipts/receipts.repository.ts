@@ -14,6 +14,19 @@ interface AdvancedMember extends Member {
   newReadMessageId: string | null;
 }
 
+const FIND_SEQUENCES = {
+  name: 'find_receipt_sequences',
+  // LIMIT keeps the lookup by id; while the table is small, a plan could read a whole conversation instead.
+  text: `SELECT (
+      SELECT sequence FROM (SELECT conversation_id, sequence FROM messages WHERE id = message_id LIMIT 1) message
+      WHERE conversation_id = input.conversation_id AND sequence >= (
+        SELECT joined_sequence FROM memberships WHERE conversation_id = input.conversation_id AND user_id = input.user_id)
+    )
+    FROM unnest($1::uuid[], $2::uuid[], $3::uuid[]) WITH ORDINALITY
+      AS input (conversation_id, user_id, message_id, ordinal)
+    ORDER BY ordinal`,
+};
+
 const ADVANCE_WATERMARKS = {
   name: 'advance_watermarks',
   // `previous` locks in key order, so batches on two nodes cannot deadlock.
@@ -42,6 +55,16 @@ const ADVANCE_WATERMARKS = {
 @Injectable()
 export class ReceiptsRepository {
   constructor(private readonly database: Database) {}
+
+  /** Returns the sequence of each request's message; null unless its user can read it in that conversation. */
+  async findSequences(requests: ReceiptRequest[]): Promise<(number | null)[]> {
+    const rows = await this.database.query<{ sequence: number | null }>(FIND_SEQUENCES, [
+      requests.map((request) => request.conversationId),
+      requests.map((request) => request.userId),
+      requests.map((request) => request.messageId),
+    ]);
+    return rows.map((row) => row.sequence);
+  }
 
   /** Raises watermarks and never lowers one. A read is also a delivery. Returns the members that advanced. */
   advanceWatermarks(receipts: (ReceiptRequest & { sequence: number })[]): Promise<AdvancedMember[]> {

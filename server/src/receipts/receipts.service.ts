@@ -50,12 +50,10 @@ export class ReceiptsService {
   }
 
   private async commitBatch(requests: ReceiptRequest[]): Promise<(ApiError | undefined)[]> {
-    const messages = await this.messages.findReadableMessages(this.database, requests);
+    const sequences = await this.repository.findSequences(requests);
     const receipts = requests.map((request, index) => {
-      const message = messages.get(index);
-      return message?.conversationId === request.conversationId
-        ? { sequence: message.sequence, ...request }
-        : null;
+      const sequence = sequences[index];
+      return sequence ? { sequence, ...request } : null;
     });
     const advancedMembers = await this.repository.advanceWatermarks(
       receipts.filter((receipt) => receipt !== null),

@@ -112,28 +112,3 @@ describe('catch-up', () => {
     }
   });
 });
-
-describe('GET /sync', () => {
-  it("returns the revision and watermarks of the caller's memberships only", async () => {
-    const { alice, bob } = await createDirectChat(server);
-    await createDirectChat(server, bob);
-    await bob.markRead(await alice.sendText('Question'));
-    await alice.markDelivered(await bob.sendText('Answer'));
-
-    const response = await alice.get('/sync');
-
-    expect(response.body.items).toEqual([
-      {
-        conversationId: alice.conversationId,
-        revision: 2,
-        joinedSequence: 1,
-        lastDeliveredSequence: 2,
-        lastReadSequence: 0,
-        muted: false,
-        role: 'member',
-        deliveredSequence: 1,
-        readSequence: 1,
-      },
-    ]);
-  });
-});

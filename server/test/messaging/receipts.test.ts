@@ -1,5 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { MembersRepository } from '../../src/conversation-store/members.repository.js';
+import { ReceiptsRepository } from '../../src/receipts/receipts.repository.js';
+import { ReceiptsService } from '../../src/receipts/receipts.service.js';
 import { useTestServer } from '../support/test-server.js';
 import {
   connectDevice,
@@ -142,6 +144,17 @@ describe('receipts in a group', () => {
     return { ...group, message };
   }
 
+  async function createMessageInLargeGroup() {
+    const { owner, alice, bob } = await createGroup(server);
+    const others = await Promise.all(
+      getRange(1, 20).map(async () => Participant.connect(await server.createMember(), owner.conversationId)),
+    );
+    await owner.post(`${owner.conversationPath}/members`, { userIds: others.map((other) => other.id) });
+    const participants = [owner, alice, bob, ...others];
+    const message = await owner.sendText('Please confirm');
+    return { participants, message };
+  }
+
   it('show the state of the slowest other member', async () => {
     const { owner } = await createPartlyReadMessage();
 
@@ -175,13 +188,7 @@ describe('receipts in a group', () => {
   });
 
   it('send each member one event when all read one after another', async () => {
-    const { owner, alice, bob } = await createGroup(server);
-    const others = await Promise.all(
-      getRange(1, 20).map(async () => Participant.connect(await server.createMember(), owner.conversationId)),
-    );
-    await owner.post(`${owner.conversationPath}/members`, { userIds: others.map((other) => other.id) });
-    const participants = [owner, alice, bob, ...others];
-    const message = await owner.sendText('Please confirm');
+    const { participants, message } = await createMessageInLargeGroup();
 
     for (const participant of participants.toReversed()) {
       await participant.markRead(message);
@@ -191,6 +198,18 @@ describe('receipts in a group', () => {
 
     const eventCounts = participants.map(({ socket }) => socket.getEvents('message:state').length);
     expect(eventCounts).toEqual(Array(23).fill(1));
+  });
+
+  it('share one update when they arrive while another is in flight', async () => {
+    const { participants, message } = await createMessageInLargeGroup();
+    const receipt = { conversationId: message.conversationId, messageId: message.id, state: 'read' } as const;
+    const advanceWatermarks = vi.spyOn(server.app.get(ReceiptsRepository), 'advanceWatermarks');
+
+    await Promise.all(
+      participants.map(({ id }) => server.app.get(ReceiptsService).recordReceipt({ ...receipt, userId: id })),
+    );
+
+    expect(advanceWatermarks.mock.calls.map(([receipts]) => receipts.length)).toEqual([1, 22]);
   });
 
   it('are listed by recipient for the author', async () => {
