@@ -3,16 +3,13 @@ import { Platform, type TextStyle } from 'react-native';
 
 import { fontFamilies, type FontWeight, textSizesPx, type TextVariant } from './tokens';
 
-/** Fits stacked vowel and tone marks above a line, and conjuncts and descenders below it. */
-const TALL_LINE_HEIGHT_RATIO = 1.6;
-
 /** A bundled font for a script that Inter lacks. */
 export interface ScriptFont {
   name: string;
   regular: FontSource;
   semibold: FontSource;
-  /** The script needs more height than the lines of `textSizesPx` have. */
-  isTall?: boolean;
+  /** For a script whose stacked marks and descenders the lines of `textSizesPx` would clip. */
+  lineHeightEm?: number;
 }
 
 function getFamilyName({ name }: ScriptFont, weight: FontWeight): string {
@@ -42,6 +39,7 @@ export function getScriptTextStyle(
       : families[0];
   // Letter spacing turns off ligatures and separates joined letters.
   const style = { fontFamily, letterSpacing: 0 };
-  if (!fonts[0]?.isTall || variant === undefined) return style;
-  return { ...style, lineHeight: Math.ceil(textSizesPx[variant].fontSize * TALL_LINE_HEIGHT_RATIO) };
+  const lineHeightEm = fonts[0]?.lineHeightEm;
+  if (lineHeightEm === undefined || variant === undefined) return style;
+  return { ...style, lineHeight: Math.ceil(textSizesPx[variant].fontSize * lineHeightEm) };
 }

@@ -4,7 +4,7 @@ import { format, formatDistance } from 'date-fns';
 import { range } from 'es-toolkit';
 
 import type { DateLocale } from '@/infrastructure/dates/date-locale';
-import { getLanguageTag, LANGUAGE_CODES, LANGUAGES } from '@/infrastructure/i18n/language.catalog';
+import { getNumberLocale, LANGUAGE_CODES, LANGUAGES } from '@/infrastructure/i18n/language.catalog';
 import { translation as englishTranslation } from '@/infrastructure/i18n/locales/en';
 
 import { findMissingCharacters, getFontPath } from './font-coverage';
@@ -33,12 +33,12 @@ describe.each(LANGUAGE_CODES)('%s', (code) => {
   it("has the app's keys, plural forms and placeholders", async () => {
     const { translation } = await LANGUAGES[code].loadLocale();
 
-    expect(findStructureProblems(translation, englishTranslation, getLanguageTag(code))).toEqual([]);
+    expect(findStructureProblems(translation, englishTranslation, getNumberLocale(code))).toEqual([]);
   });
 
   it("has the server's keys and placeholders", () => {
     expect(
-      findStructureProblems(readServerTranslation(code), readServerTranslation('en'), getLanguageTag(code)),
+      findStructureProblems(readServerTranslation(code), readServerTranslation('en'), getNumberLocale(code)),
     ).toEqual([]);
   });
 

@@ -20,6 +20,12 @@ it.each([
   expect(t('ui.clearFilter', { label })).toBe(expected);
 });
 
+it('uses the general plural form when the rules select a missing one', async () => {
+  const t = await createTranslator('de', { groups: { memberCount_other: '{{count}} Mitglieder' } });
+
+  expect(t('groups.memberCount', { count: 1 })).toBe('1 Mitglieder');
+});
+
 it.each([
   ['de', 512, '512 B'],
   ['de', 2_516_582, '2,4 MB'],

@@ -1,7 +1,7 @@
 import './plural-rules.polyfill';
 
 import { memoize } from 'es-toolkit';
-import { createInstance, type i18n as I18n } from 'i18next';
+import { createInstance, type i18n as I18n, type TOptions } from 'i18next';
 
 import { hasRightToLeftText, isolateDirection } from '@/infrastructure/text/bidi.utils';
 import { normaliseDigits } from '@/infrastructure/text/digits.utils';
@@ -25,7 +25,18 @@ export function createI18n(): I18n {
     return needsIsolation ? isolateDirection(value) : value;
   }
 
-  void i18n.init({ resources: {}, fallbackLng: false, interpolation: { escape: isolateValue } });
+  // A browser's plural rules can be older or newer than the strings, and select a form that they lack.
+  function translateOtherForm(key: string, _defaultValue?: string, options?: TOptions): string {
+    const otherKey = `${key}_other`;
+    return i18n.exists(otherKey) ? i18n.t(otherKey, { replace: options, defaultValue: key }) : key;
+  }
+
+  void i18n.init({
+    resources: {},
+    fallbackLng: false,
+    parseMissingKeyHandler: translateOtherForm,
+    interpolation: { escape: isolateValue },
+  });
   // Hermes ignores the `numberingSystem` option on iOS.
   i18n.services.formatter?.add('number', (value: number, languageTag) =>
     normaliseDigits(getNumberFormat(languageTag).format(value)),

@@ -36,9 +36,16 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
 /** In locale data, a plain `pt` is Brazilian. */
 const REGIONAL_TAGS: Record<string, string> = { pt: 'pt-PT' };
 
-/** Returns the tag that selects the plural rules and number format of `language`. */
-export function getLanguageTag(language: Language): string {
+/** The plural polyfill has Chinese only as `zh`, which it does not choose for `zh-TW`. */
+const NUMBER_LOCALES: Record<string, string> = { ...REGIONAL_TAGS, 'zh-TW': 'zh' };
+
+function getLanguageTag(language: Language): string {
   return REGIONAL_TAGS[language] ?? language;
+}
+
+/** Returns the locale that has the plural rules and the number format of `language`. */
+export function getNumberLocale(language: Language): string {
+  return NUMBER_LOCALES[language] ?? language;
 }
 
 /** Returns the language for the first of `languageTags` that has one: `de` for `de-AT`, `zh-TW` for `zh-HK`. */

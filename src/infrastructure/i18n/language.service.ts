@@ -13,7 +13,7 @@ import { getFontSources, type ScriptFont } from '@/theme/script-font';
 import { createI18n } from './create-i18n';
 import {
   FALLBACK_LANGUAGE,
-  getLanguageTag,
+  getNumberLocale,
   type Language,
   LANGUAGES,
   selectLanguage,
@@ -69,9 +69,9 @@ export class LanguageService {
     const fonts = font ? [font] : [];
     // After a failure the system's font shows.
     await loadFonts(getFontSources(fonts)).catch(logBackgroundError);
-    const languageTag = getLanguageTag(language);
-    this.i18n.addResourceBundle(languageTag, 'translation', translation);
-    await this.i18n.changeLanguage(languageTag);
-    this.store.setState({ language, direction: this.i18n.dir(languageTag), dateLocale, fonts });
+    const locale = getNumberLocale(language);
+    this.i18n.addResourceBundle(locale, 'translation', translation);
+    await this.i18n.changeLanguage(locale);
+    this.store.setState({ language, direction: this.i18n.dir(locale), dateLocale, fonts });
   }
 }

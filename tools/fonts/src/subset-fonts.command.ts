@@ -36,7 +36,7 @@ function readPackageFile(familySuffix: string, filePath: string): Promise<Buffer
 
 async function createSubset(familySuffix: string, weight: string, text: string): Promise<Buffer> {
   const font = await readPackageFile(familySuffix, `${weight}/NotoSans${familySuffix}_${weight}.ttf`);
-  return subsetFont(font, text, { targetFormat: 'sfnt', preserveNameIds: LICENCE_NAME_IDS, noHinting: true });
+  return subsetFont(font, text, { targetFormat: 'sfnt', preserveNameIds: LICENCE_NAME_IDS });
 }
 
 /** Returns the sources of all that the interface writes in `language`: its strings, and the words of dates. */

@@ -26,5 +26,5 @@ export const font: ScriptFont = {
   name: 'NotoSansArabic',
   regular: NotoSansArabic_400Regular,
   semibold: NotoSansArabic_600SemiBold,
-  isTall: true,
+  lineHeightEm: 1.8,
 };
