@@ -7,6 +7,7 @@ import {
 } from '../conversation-store/message-row.js';
 import type { StoredMessage } from '../conversation-store/stored-message.js';
 import type { Queryable } from '../database/database.js';
+import type { TermCount } from './search-plan.js';
 import { formatTsQuery } from './search-tokenizer.js';
 
 type MatchSortKey = [monotonicCreatedAt: Date, sequence: number, id: string];
@@ -56,12 +57,19 @@ const FIND_MATCHES = `WITH candidates AS (
     OFFSET 0
   ), matches AS (
     SELECT id, joined_sequence FROM candidates JOIN memberships USING (conversation_id)
-    WHERE user_id = $8 AND sequence >= joined_sequence AND search_vector @@ $9::tsquery
+    WHERE user_id = $8 AND sequence >= joined_sequence AND ($9::tsquery IS NULL OR search_vector @@ $9)
     ORDER BY monotonic_created_at DESC, sequence DESC, id DESC LIMIT $10
   )
   SELECT ${MESSAGE_COLUMNS}, monotonic_created_at, joined_sequence
   FROM matches JOIN messages USING (id)
   ORDER BY monotonic_created_at DESC, sequence DESC, id DESC`;
+
+const COUNT_TERMS = `WITH recent AS MATERIALIZED (
+    SELECT search_vector FROM messages
+    WHERE conversation_id = ANY ($1) AND monotonic_created_at BETWEEN $2 AND coalesce($3::timestamptz, 'infinity')
+  )
+  SELECT term, (SELECT count(*) FROM recent WHERE search_vector @@ query) AS "messageCount"
+  FROM unnest($4::text[], $5::tsquery[]) AS input (term, query)`;
 
 @Injectable()
 export class SearchRepository {
@@ -90,6 +98,24 @@ export class SearchRepository {
     return start?.time ?? null;
   }
 
+  /** Counts each term's matches between `from` and the cursor. */
+  countTermsSince(transaction: Queryable, criteria: SearchCriteria, from: Date): Promise<TermCount[]> {
+    const { conversationIds, before, terms } = criteria;
+    const queries = terms.map((term) => formatTsQuery([term]));
+    return transaction.query<TermCount>(COUNT_TERMS, [conversationIds, from, before?.[0], terms, queries]);
+  }
+
+  /**
+   * Until the end of `transaction`, makes the planner intersect the search index with the conversations' index
+   * before it reads rows. By default it prices a row at two index entries, but a scattered row costs about
+   * a hundred. The higher costs would also start parallel workers, which takes longer than it saves.
+   */
+  async preferIndexIntersection(transaction: Queryable): Promise<void> {
+    await transaction.query(
+      "SET LOCAL cpu_tuple_cost = 0.5; SET LOCAL max_parallel_workers_per_gather = 0; SET LOCAL work_mem = '32MB'",
+    );
+  }
+
   /** Returns the readable matches among the candidates, the newest first. */
   async findMatches(
     transaction: Queryable,
@@ -98,6 +124,7 @@ export class SearchRepository {
     limit: number,
   ): Promise<StoredMatch[]> {
     const [beforeTime, beforeSequence, beforeId] = criteria.before ?? [];
+    const remainingTerms = criteria.terms.filter((term) => !filter.indexTerms?.includes(term));
     const rows = await transaction.query<
       MessageRow & { monotonic_created_at: Date; joined_sequence: number }
     >(FIND_MATCHES, [
@@ -109,7 +136,7 @@ export class SearchRepository {
       beforeSequence,
       beforeId,
       criteria.userId,
-      formatTsQuery(criteria.terms),
+      remainingTerms.length > 0 ? formatTsQuery(remainingTerms) : null,
       limit,
     ]);
     return rows.map((row) => ({

@@ -1,29 +1,23 @@
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
+import { Clock } from '../common/clock.js';
 import { timestampSchema, uuidSchema } from '../common/common.schemas.js';
 import { createPage, decodeCursor } from '../common/pagination.js';
 import { createConversationNotFoundError } from '../conversation-store/member.js';
 import { MembersRepository } from '../conversation-store/members.repository.js';
 import { getSearchText, toMessage } from '../conversation-store/stored-message.js';
 import { Database, type Queryable } from '../database/database.js';
+import { extrapolateRangeStart, RECENT_MESSAGE_COUNT, selectIndexTerms } from './search-plan.js';
 import { findHighlights, getQueryTerms } from './search-tokenizer.js';
 import { SearchRepository, type SearchCriteria, type StoredMatch } from './search.repository.js';
 import type { MessageSearchPage, MessageSearchQuery } from './search.schemas.js';
 
-const RECENT_MESSAGE_COUNT = 2000;
-const MIN_INDEX_TERM_BYTES = 4;
-
 const sortKeySchema = z.tuple([timestampSchema.transform((text) => new Date(text)), z.int32(), uuidSchema]);
-
-/** A short prefix can match most of the index, so it is looked up only when there is no longer term. */
-function selectIndexTerms(terms: string[]): string[] {
-  const longTerms = terms.filter((term) => Buffer.byteLength(term) >= MIN_INDEX_TERM_BYTES);
-  return longTerms.length > 0 ? longTerms : terms;
-}
 
 @Injectable()
 export class SearchService {
   constructor(
+    private readonly clock: Clock,
     private readonly database: Database,
     private readonly repository: SearchRepository,
     private readonly members: MembersRepository,
@@ -65,25 +59,33 @@ export class SearchService {
 
   /**
    * The search index returns matches unordered, and a common word has too many to sort. So this first reads
-   * the newest messages, among which a common word fills the page, and uses the index only for the rest.
+   * the newest messages, among which a common word fills the page. It then uses the index: for the period
+   * that should fill the page at the rate of matches so far, and only after that for all older messages.
    */
   private async findNewestMatches(
     snapshot: Queryable,
     criteria: SearchCriteria,
     limit: number,
   ): Promise<StoredMatch[]> {
-    const from = await this.repository.findRangeStart(snapshot, criteria, RECENT_MESSAGE_COUNT);
-    const recentMatches = await this.repository.findMatches(snapshot, criteria, { from }, limit);
-    if (from === null || recentMatches.length === limit) {
-      return recentMatches;
+    let until = await this.repository.findRangeStart(snapshot, criteria, RECENT_MESSAGE_COUNT);
+    const matches = await this.repository.findMatches(snapshot, criteria, { from: until }, limit);
+    if (until === null || matches.length === limit) {
+      return matches;
     }
-    const filter = { until: from, indexTerms: selectIndexTerms(criteria.terms) };
-    const olderMatches = await this.repository.findMatches(
-      snapshot,
-      criteria,
-      filter,
-      limit - recentMatches.length,
-    );
-    return [...recentMatches, ...olderMatches];
+    const indexTerms =
+      criteria.terms.length > 1
+        ? selectIndexTerms(await this.repository.countTermsSince(snapshot, criteria, until))
+        : criteria.terms;
+    await this.repository.preferIndexIntersection(snapshot);
+    let from = extrapolateRangeStart(until, criteria.before?.[0] ?? this.clock.now(), matches.length, limit);
+    while (until !== null && matches.length < limit) {
+      const filter = { from, until, indexTerms };
+      matches.push(
+        ...(await this.repository.findMatches(snapshot, criteria, filter, limit - matches.length)),
+      );
+      until = from;
+      from = null;
+    }
+    return matches;
   }
 }
