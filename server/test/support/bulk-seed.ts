@@ -2,13 +2,22 @@ import { randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
 import type { ConversationType } from '../../src/conversations/conversations.schemas.js';
 import { generateToken, hashToken } from '../../src/keys/tokens.js';
+import { getIndexTokens } from '../../src/search/search-tokenizer.js';
 import type { Role } from '../../src/users/users.schemas.js';
 
 export interface SeededAccount {
   id: string;
   accessToken: string;
-  /** `seedConversations` appends to this. */
+  /** `insertConversations` appends to this. */
   conversationIds: string[];
+}
+
+export interface SeededConversation {
+  id: string;
+  type: ConversationType;
+  title: string | null;
+  /** The first is the creator, and the owner of a group. */
+  members: SeededAccount[];
 }
 
 /** Inserts signed-in accounts directly, because signing thousands in would hash as many passwords. */
@@ -42,6 +51,42 @@ export async function seedAccounts(
   return accounts;
 }
 
+/** Inserts `conversations` and their memberships, without messages. One member's rows are scattered, as in use. */
+export async function insertConversations(
+  database: Pool,
+  conversations: SeededConversation[],
+): Promise<void> {
+  for (const { id, members } of conversations) {
+    members.forEach((member) => member.conversationIds.push(id));
+  }
+  const records = conversations.map(({ id, type, title, members }) => ({
+    id,
+    type,
+    title,
+    title_tokens: getIndexTokens(title ?? ''),
+    creator_id: members[0]?.id,
+    member_ids: members.map((member) => member.id).sort(),
+  }));
+  await database.query(
+    `WITH input AS (
+       SELECT * FROM json_to_recordset($1)
+         AS input (id uuid, type text, title text, title_tokens text[], creator_id uuid, member_ids uuid[])
+       ORDER BY id
+     ), inserted AS (
+       INSERT INTO conversations (id, org_id, type, title, title_search_vector, direct_member_ids, owner_id,
+         created_by, created_at, last_message_at)
+       SELECT input.id, organisations.id, type, title, array_to_tsvector(title_tokens),
+         CASE WHEN type = 'direct' THEN member_ids END, CASE WHEN type = 'group' THEN creator_id END,
+         creator_id, now(), now()
+       FROM input, organisations
+     )
+     INSERT INTO memberships
+       (conversation_id, user_id, joined_sequence, last_delivered_sequence, last_read_sequence)
+     SELECT id, unnest(member_ids), 1, 0, 0 FROM input`,
+    [JSON.stringify(records)],
+  );
+}
+
 /** Inserts one empty conversation for every `memberCount` consecutive accounts. */
 export async function seedConversations(
   database: Pool,
@@ -49,26 +94,15 @@ export async function seedConversations(
   type: ConversationType,
   memberCount: number,
 ): Promise<void> {
+  const title = type === 'group' ? 'Group' : null;
   const conversations = [];
   for (let index = 0; index < accounts.length; index += memberCount) {
-    const id = randomUUID();
-    const members = accounts.slice(index, index + memberCount);
-    members.forEach((member) => member.conversationIds.push(id));
-    conversations.push({ id, member_ids: members.map((member) => member.id).sort() });
+    conversations.push({
+      id: randomUUID(),
+      type,
+      title,
+      members: accounts.slice(index, index + memberCount),
+    });
   }
-  await database.query(
-    `WITH input AS (
-       SELECT * FROM json_to_recordset($1) AS input (id uuid, member_ids uuid[])
-     ), inserted AS (
-       INSERT INTO conversations
-         (id, org_id, type, title, direct_member_ids, created_by, created_at, last_message_at)
-       SELECT input.id, organisations.id, $2::text, CASE WHEN $2 = 'group' THEN 'Group' END,
-         CASE WHEN $2 = 'direct' THEN member_ids END, member_ids[1], now(), now()
-       FROM input, organisations
-     )
-     INSERT INTO memberships
-       (conversation_id, user_id, joined_sequence, last_delivered_sequence, last_read_sequence)
-     SELECT id, unnest(member_ids), 1, 0, 0 FROM input`,
-    [JSON.stringify(conversations), type],
-  );
+  await insertConversations(database, conversations);
 }
