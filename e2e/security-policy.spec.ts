@@ -1,0 +1,78 @@
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import { DEVICE_POSITION, expectStreetTiles, getMap, openLocationPicker } from './support/location.actions';
+import { createDirectChat, expectDeliveryState, getButton, sendText } from './support/messaging.actions';
+import { DESKTOP } from './support/viewports';
+import { MICROPHONE_LAUNCH_OPTIONS, waitForRecordingTime } from './support/voice.actions';
+
+test.use({
+  launchOptions: MICROPHONE_LAUNCH_OPTIONS,
+  geolocation: DEVICE_POSITION,
+  permissions: ['geolocation', 'microphone'],
+});
+
+/** Reloads `page`, and records from its start. The policy blocks a request before Playwright sees it. */
+async function observePage(page: Page) {
+  const origins = new Set<string>();
+  const violations: string[] = [];
+  page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
+  page.on('websocket', (socket) => origins.add(new URL(socket.url().replace(/^ws/, 'http')).origin));
+  await page.exposeFunction('reportViolation', (violation: string) => violations.push(violation));
+  await page.addInitScript(
+    "addEventListener('securitypolicyviolation', (event) => reportViolation(`${event.effectiveDirective} ${event.blockedURI}`))",
+  );
+  await page.reload();
+  return { origins, violations };
+}
+
+async function sendPhoto(page: Page) {
+  await getButton(page, 'Attach').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Photo or video').click();
+  await (await fileChooser).setFiles(join(__dirname, 'files/gps-800x600.jpg'));
+  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+}
+
+async function sendLocation(page: Page) {
+  await openLocationPicker(page);
+  await expectStreetTiles(getMap(page));
+  await getButton(page, 'Send location').click();
+}
+
+async function sendVoiceNote(page: Page) {
+  await getButton(page, 'Record voice message').click();
+  await waitForRecordingTime(page, '0:01');
+  await getButton(page, 'Send voice message').click();
+}
+
+test('the web app requests nothing from another host and raises no policy violation', async ({
+  openApp,
+  organisation,
+}) => {
+  const chat = await createDirectChat(organisation);
+  const page = await openApp({ ...DESKTOP, email: chat.anna.user.email, path: chat.path });
+  const { origins, violations } = await observePage(page);
+
+  await sendText(page, 'See https://other.example/logo.png 👍');
+  await sendPhoto(page);
+  await sendLocation(page);
+  await sendVoiceNote(page);
+  await expectDeliveryState(page.getByRole('article').nth(3), 'Sent');
+
+  expect([...origins]).toEqual([organisation.server.url]);
+  expect(violations).toEqual([]);
+});
+
+test('the policy blocks an inline script', async ({ openApp }) => {
+  const page = await openApp();
+  const { violations } = await observePage(page);
+
+  await page.evaluate(() => {
+    document.head.append(Object.assign(document.createElement('script'), { text: 'document.title = ""' }));
+  });
+
+  await expect.poll(() => violations).toEqual(['script-src-elem inline']);
+});

@@ -1,0 +1,71 @@
+import { encodeCursor } from '../../../src/common/pagination.js';
+import type { Schema } from './operations.js';
+
+const NESTING_DEPTH = 20_000;
+const MAX_TEXT_LENGTH = 4000;
+
+/** JSON that `JSON.stringify` cannot produce, by the placeholder that stands for it. */
+export const RAW_JSON: Record<string, string> = {
+  '@deepArray': '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH),
+  '@deepObject': `${'{"a":'.repeat(NESTING_DEPTH)}1${'}'.repeat(NESTING_DEPTH)}`,
+  '@infinity': '1e999',
+  '@prototype': '{"__proto__":null,"constructor":1,"toString":1}',
+};
+
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+const UNSTORABLE_TEXTS = ['a\0b', 'a\ud800'];
+const TEXTS = [...UNSTORABLE_TEXTS, '', `'\\%_:*&|!("\r\n`];
+const NUMBERS = [-1, 2 ** 31, Number.MAX_SAFE_INTEGER, 5e-324, '@infinity'];
+const OUT_OF_RANGE_TIMES = ['0000-01-01T00:00:00Z', '0001-01-01T00:00:00+23:59', '9999-12-31T23:59:59-23:59'];
+const TIME = '2027-01-01T00:00:00Z';
+
+/** Each shape of sort key that a list uses, with a value that PostgreSQL refuses. */
+const CURSORS = [
+  ...UNSTORABLE_TEXTS.flatMap((text) => [
+    [text, UNKNOWN_ID],
+    [true, text, UNKNOWN_ID],
+  ]),
+  ...OUT_OF_RANGE_TIMES.flatMap((time) => [
+    [time, UNKNOWN_ID],
+    [time, 1, UNKNOWN_ID],
+    { fromTimestamp: time },
+  ]),
+  ...[-(2 ** 31), Number.MAX_SAFE_INTEGER].flatMap((number) => [
+    number,
+    [TIME, number, UNKNOWN_ID],
+    { beforeSequence: number },
+  ]),
+].map(encodeCursor);
+
+const TEXTS_BY_FORMAT: Record<string, string[]> = {
+  uuid: [UNKNOWN_ID, 'a\0b'],
+  'date-time': [...OUT_OF_RANGE_TIMES, '9999-12-31T23:59:59Z', '2027-02-30T00:00:00Z'],
+};
+
+const EXTRA_TEXTS_BY_FIELD: Record<string, string[]> = {
+  cursor: CURSORS,
+  month: ['0000-01', '9999-12'],
+  timeZone: ['+23:59', 'Factory'],
+};
+
+function getMalformedTexts({ format = '', maxLength = 1000 }: Schema, fieldName: string) {
+  // U+FDFA has the longest NFKC expansion, 18 code points.
+  const longestText = 'ﷺ'.repeat(Math.min(maxLength, MAX_TEXT_LENGTH));
+  return TEXTS_BY_FORMAT[format] ?? [...TEXTS, longestText, ...(EXTRA_TEXTS_BY_FIELD[fieldName] ?? [])];
+}
+
+/** Returns values of the wrong type, and values at and beyond the bounds of `schema`. */
+export function getMalformedValues(schema: Schema, fieldName: string): unknown[] {
+  if (schema.enum ?? schema.type === 'boolean') {
+    return [null, '__proto__'];
+  }
+  switch (schema.type) {
+    case 'string':
+      return [null, [1, 2], ...getMalformedTexts(schema, fieldName)];
+    case 'integer':
+    case 'number':
+      return [...new Set(['NaN', schema.minimum, schema.maximum, ...NUMBERS])];
+    default:
+      return [null, undefined, [], ...(fieldName === 'content' ? Object.keys(RAW_JSON) : ['@deepArray'])];
+  }
+}
