@@ -18,8 +18,11 @@ export const aesGcmEncryption: CacheEncryption = {
       },
       decrypt: async (ciphertext) => {
         // Android's fromCombined takes only bytes, although its type also allows base64.
-        const bytes = await aesDecryptAsync(AESSealedData.fromCombined(toByteArray(ciphertext)), key);
-        return new TextDecoder().decode(bytes);
+        const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
+        const bytes = await aesDecryptAsync(sealedData, key);
+        // Android returns its cipher's whole output buffer, which can be longer than the plaintext.
+        const plaintextSizeBytes = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+        return new TextDecoder().decode(bytes.slice(0, plaintextSizeBytes));
       },
     };
   },
