@@ -13,11 +13,16 @@ const RELEASE_SOURCE_SETS = ['main', 'release'];
 
 /** Passes on none of the caller's build settings, so that the result is that of the defaults. */
 function runExpoTool(toolName, toolArguments, workingDirectory) {
-  const { HOME, PATH } = process.env;
   return execFileSync(process.execPath, [require.resolve(`expo/bin/${toolName}`), ...toolArguments], {
     cwd: workingDirectory,
     encoding: 'utf8',
-    env: { HOME, PATH, CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    env: {
+      HOME: process.env.HOME,
+      PATH: process.env.PATH,
+      CI: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+    },
     stdio: 'pipe',
   });
 }
