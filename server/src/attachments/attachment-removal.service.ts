@@ -43,7 +43,9 @@ export class AttachmentRemovalService implements OnModuleInit {
 
   async removeAbandonedUploads(): Promise<void> {
     const now = this.clock.now();
-    await this.repository.clearExpiryOfSentAttachments(now);
+    for (const id of await this.repository.clearExpiryOfSentAttachments(now)) {
+      await this.fileStorage.removePartialFiles(id);
+    }
     for (const id of await this.repository.findExpiredIds(now)) {
       await this.removeIfUnreferenced(id);
     }

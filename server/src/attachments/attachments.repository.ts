@@ -145,12 +145,15 @@ export class AttachmentsRepository {
     );
   }
 
-  async clearExpiryOfSentAttachments(now: Date): Promise<void> {
-    await this.database.query(
+  /** Returns the ids of those attachments. */
+  async clearExpiryOfSentAttachments(now: Date): Promise<string[]> {
+    const rows = await this.database.query<{ id: string }>(
       `UPDATE attachments SET expires_at = NULL
-       WHERE expires_at <= $1 AND EXISTS (SELECT FROM messages WHERE attachment_id = attachments.id)`,
+       WHERE expires_at <= $1 AND EXISTS (SELECT FROM messages WHERE attachment_id = attachments.id)
+       RETURNING id`,
       [now],
     );
+    return rows.map((row) => row.id);
   }
 
   async findExpiredIds(now: Date): Promise<string[]> {

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { AttachmentRemovalService } from '../../src/attachments/attachment-removal.service.js';
 import { MINUTE_MS } from '../../src/common/clock.js';
@@ -195,6 +196,17 @@ describe('removal', () => {
 
     expect(await downloadFile(recipient, message.attachmentId)).toEqual(DEFAULT_CONTENT);
     expect((await alice.get(`/attachments/${message.attachmentId}/link`)).status).toBe(404);
+  });
+
+  it('takes the partial file that a crashed node left beside a sent one', async () => {
+    const { attachmentId } = (await shareFileInGroup()).message;
+    const storedPaths = await listStoredPaths(server, attachmentId);
+    await writeFile(`${String(storedPaths[0])}.partial`, DEFAULT_CONTENT);
+    server.clock.advanceDays(2);
+
+    await server.app.get(AttachmentRemovalService).removeAbandonedUploads();
+
+    expect(await listStoredPaths(server, attachmentId)).toEqual(storedPaths);
   });
 
   it('takes only the uploads that stayed unsent for two days', async () => {

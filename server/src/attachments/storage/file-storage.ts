@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createWriteStream, statSync } from 'node:fs';
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -16,6 +16,7 @@ import {
   SEGMENT_SIZE_BYTES,
 } from './file-cipher.js';
 
+const PARTIAL_SUFFIX = '.partial';
 const WRITE_BUFFER_SIZE_BYTES = 8 * SEGMENT_SIZE_BYTES;
 
 /** Plaintext offsets; `end` is inclusive, as in HTTP. */
@@ -45,7 +46,7 @@ export class FileStorage {
   async writeFile(attachmentId: string, content: AsyncIterable<Buffer> | Iterable<Buffer>): Promise<string> {
     const storageKey = `${attachmentId}/${randomUUID()}`;
     const path = this.getPath(storageKey);
-    const partialPath = `${path}.partial`;
+    const partialPath = path + PARTIAL_SUFFIX;
     const directory = dirname(path);
     const cipher = FileCipher.generate(this.keyStore.getKey('file'), storageKey);
     await mkdir(directory, { recursive: true });
@@ -90,6 +91,14 @@ export class FileStorage {
 
   removeFile(storageKey: string): Promise<void> {
     return rm(this.getPath(storageKey), { force: true });
+  }
+
+  /** Removes what a node left behind when it crashed during an upload that a retry then completed. */
+  async removePartialFiles(attachmentId: string): Promise<void> {
+    const fileNames = this.hasFile(attachmentId) ? await readdir(this.getPath(attachmentId)) : [];
+    for (const fileName of fileNames.filter((name) => name.endsWith(PARTIAL_SUFFIX))) {
+      await this.removeFile(`${attachmentId}/${fileName}`);
+    }
   }
 
   /** Also removes what a node left behind when it crashed during an upload. */
