@@ -2,11 +2,17 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Pool } from 'pg';
+import type { SeededAccount } from '../../support/bulk-seed.js';
 import { PostgresCluster } from '../../support/postgres-cluster.js';
 import { RedisServer } from '../../support/redis-server.js';
 import { buildServer, ServerProcess } from '../../support/server-process.js';
+import { RestClient } from '../../support/test-member.js';
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
+
+export function createRestClient(nodeUrl: string, { accessToken }: SeededAccount) {
+  return new RestClient(nodeUrl, { Authorization: `Bearer ${accessToken}` });
+}
 
 /** Two server processes with their own PostgreSQL and Redis, each of which a test can stop and start. */
 export async function createDeployment() {
@@ -31,5 +37,14 @@ export async function createDeployment() {
     await Promise.all([postgres.destroy(), redis.stop(), rm(storageDirectory, { recursive: true })]);
   }
 
-  return { postgres, redis, firstNode, secondNode, database, startServices, destroyServices };
+  return {
+    postgres,
+    redis,
+    firstNode,
+    secondNode,
+    database,
+    storageDirectory,
+    startServices,
+    destroyServices,
+  };
 }
