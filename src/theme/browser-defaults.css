@@ -55,7 +55,10 @@ textarea:focus-visible {
   text-align: var(--end-side);
 }
 
-/* Tailwind's reset overrides `placeholderTextColor` with a grey of too little contrast. */
+/* Tailwind's reset overrides `placeholderTextColor` with a grey of too little contrast. Its prefixed
+   variant is minified to `:placeholder-shown`. */
+:root input:placeholder-shown,
+:root textarea:placeholder-shown,
 :root input::placeholder,
 :root textarea::placeholder {
   color: rgb(var(--color-foreground-muted));
