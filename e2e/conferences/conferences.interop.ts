@@ -256,12 +256,12 @@ test('the 17th camera joins as audio, and takes a tile when one is free', async 
   );
 
   await joinMeeting(excessParticipantPage);
-  await expect(excessParticipantPage.getByText('All 16 video tiles are in use')).toBeVisible();
+  await expect(excessParticipantPage.getByText('no room for more video')).toBeVisible();
   await expect.poll(() => isReceivingSound(viewerPage)).toBe(true);
   await expect(getTiles(viewerPage)).toHaveCount(16);
 
   await participants[0]!.setMedia(MUTED);
-  await getButton(excessParticipantPage, 'Use it').click();
+  await getButton(excessParticipantPage, 'Turn on').click();
   await expectTilePicture(viewerPage, 'Guest 2', { greyLevel: 4 });
 });
 

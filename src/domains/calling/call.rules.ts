@@ -22,6 +22,17 @@ export function isActiveParticipant(participant: CallParticipant | undefined): b
   return participant?.state === 'ringing' || participant?.state === 'joined';
 }
 
+/** A phone that dialled in and rings until the host admits it. */
+export function isWaitingPhone({ userId, inviterId, state }: CallParticipant): boolean {
+  return userId === null && inviterId === null && state === 'ringing';
+}
+
+/** In a meeting, only the host and the member who added a phone may hang it up. */
+export function canHangUpPhone({ hostId }: Call, participant: CallParticipant, userId: string): boolean {
+  const isPermitted = hostId === null || hostId === userId || participant.inviterId === userId;
+  return participant.userId === null && isActiveParticipant(participant) && isPermitted;
+}
+
 /** Returns the phone that started `call`, if one did. */
 export function findCallingPhone(call: Call): CallParticipant | undefined {
   return call.initiatorId === null ? call.participants[0] : undefined;

@@ -52,7 +52,7 @@ export function CallButton({
       disabled={isDisabled}
       onPress={onPress}
       className={clsx(
-        'items-center gap-1.5 rounded-md hover:opacity-90 active:opacity-60',
+        'items-center gap-1.5 rounded-md hover:opacity-90 active:opacity-60 web:focus-visible:outline-offset-2',
         isDisabled && 'opacity-40',
         className,
       )}
@@ -73,7 +73,13 @@ export function CallButton({
         </View>
       </View>
       {caption !== undefined && (
-        <AppText variant="caption" color="on-primary-muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="caption"
+          color="on-primary-muted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+        >
           {caption}
         </AppText>
       )}

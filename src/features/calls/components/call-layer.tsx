@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { ConfirmProvider } from '@/components/ui/confirm.provider';
 import { ModalSuspensionContext } from '@/components/ui/modal-suspension.context';
 import { useCalling } from '@/domains/calling/calling.provider';
 import { useIncomingCall } from '@/domains/calling/hooks/use-incoming-call.hook';
 import { useIsCallScreenOpen } from '@/domains/calling/hooks/use-is-call-screen-open.hook';
+import { useLockSuspension } from '@/features/settings/lock-suspension.context';
 
 import { CallScreen } from '../screens/call.screen';
 import { IncomingCallScreen } from '../screens/incoming-call.screen';
@@ -17,14 +19,21 @@ import { MinimisedCallBar } from './minimised-call-bar';
 export function CallLayer({ children }: PropsWithChildren): ReactElement {
   const { activeCall, isMinimised, refusal } = useStore(useCalling().calls.state);
   const incomingCall = useIncomingCall();
-  const isCovered = useIsCallScreenOpen();
+  // A locked app shows who is calling and nothing else. The lock screen returns when the ringing ends.
+  const isLocked = useLockSuspension(incomingCall !== undefined);
+  const isCallScreenOpen = useIsCallScreenOpen();
+  const isCovered = isCallScreenOpen || isLocked;
   const insets = useSafeAreaInsets();
   const contentInsets = useMemo(() => (isMinimised ? { ...insets, top: 0 } : insets), [insets, isMinimised]);
 
   function renderCallScreen(): ReactElement | null {
     if (incomingCall !== undefined) return <IncomingCallScreen key={incomingCall.id} call={incomingCall} />;
     if (activeCall === null || isMinimised) return null;
-    return <CallScreen key={activeCall.callId} activeCall={activeCall} />;
+    return (
+      <ConfirmProvider key={activeCall.callId}>
+        <CallScreen activeCall={activeCall} />
+      </ConfirmProvider>
+    );
   }
 
   return (
@@ -36,7 +45,9 @@ export function CallLayer({ children }: PropsWithChildren): ReactElement {
         className={isCovered ? 'invisible flex-1' : 'visible flex-1'}
       >
         <SafeAreaInsetsContext value={contentInsets}>
-          <ModalSuspensionContext value={isCovered}>{children}</ModalSuspensionContext>
+          <ModalSuspensionContext value={isCallScreenOpen}>
+            <ConfirmProvider>{children}</ConfirmProvider>
+          </ModalSuspensionContext>
         </SafeAreaInsetsContext>
       </View>
       {renderCallScreen()}

@@ -11,6 +11,7 @@ import type { ActiveCall } from '@/domains/calling/active-call';
 import { useCalling } from '@/domains/calling/calling.provider';
 import { CallButton } from '@/domains/calling/components/call-button';
 import { useSession } from '@/domains/session/session.provider';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { useCallStatusText } from '../hooks/use-call-status-text.hook';
 import { useCallSubject } from '../hooks/use-call-subject.hook';
@@ -23,12 +24,12 @@ export function MinimisedCallBar({ activeCall }: { activeCall: ActiveCall }): Re
   const insets = useSafeAreaInsets();
   const { call, status } = useStore(activeCall.state);
   const videoSource = useStore(activeCall.localMedia.state, (state) => state.videoSource);
-  const { title } = useCallSubject(getCallTarget(call, useSession().user.id));
+  const { title, titleDirection } = useCallSubject(getCallTarget(call, useSession().user.id));
   const statusText = useCallStatusText(activeCall);
 
   return (
     <View
-      className="bg-call-background"
+      className="bg-call-background web:[--color-accent:var(--color-highlight)]"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <StatusBar style="light" />
@@ -43,11 +44,17 @@ export function MinimisedCallBar({ activeCall }: { activeCall: ActiveCall }): Re
             <Icon name={videoSource === 'none' ? 'call' : 'videocam'} size={16} color="on-primary" />
           </View>
           <View className="flex-1">
-            <AppText variant="secondary" weight="semibold" color="on-primary" numberOfLines={1}>
+            <AppText
+              variant="secondary"
+              weight="semibold"
+              direction={titleDirection}
+              color="on-primary"
+              numberOfLines={1}
+            >
               {title}
             </AppText>
             <AppText variant="caption" color="on-primary-muted" numberOfLines={1} className="tabular-nums">
-              {videoSource === 'none' ? statusText : `${statusText} · ${t(`calls.sending.${videoSource}`)}`}
+              {joinDetails([statusText, videoSource !== 'none' && t(`calls.sending.${videoSource}`)])}
             </AppText>
           </View>
         </Pressable>

@@ -7,7 +7,7 @@ import { useSession } from '@/domains/session/session.provider';
 import type { User } from '@/infrastructure/api/api.generated';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 
-import { isExtension, normaliseDialledNumber } from '../rules/dialled-number.rules';
+import { isExtension, normaliseTypedNumber } from '../rules/dialled-number.rules';
 
 interface DialPad {
   dialledNumber: string;
@@ -43,7 +43,7 @@ export function useDialPad(): DialPad {
     dialledNumber: extension,
     changeNumber(text) {
       dialling.reset();
-      setExtension(normaliseDialledNumber(text, organisation.hasPhoneExchange));
+      setExtension(normaliseTypedNumber(text, organisation.hasPhoneExchange));
     },
     member,
     errorMessage: getDialError(),

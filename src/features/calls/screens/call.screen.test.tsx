@@ -7,9 +7,9 @@ import {
   mei,
   type MessagingFixture,
 } from '@test/messaging/screen.actions';
-import { pressButton } from '@test/user-actions';
+import { pressButton, pressByRole } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
-import { screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import type { Call } from '@/infrastructure/api/api.generated';
 
@@ -71,6 +71,33 @@ it('hides an open sheet until the incoming call has ended', async () => {
 
   callBackend.endCall('cancelled');
   expect(await screen.findByText('New group')).toBeOnTheScreen();
+});
+
+it('hides an open question while a call rings', async () => {
+  await fixture.openChats();
+  await pressByRole('tab', 'Settings');
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Cancel' });
+
+  createGroupCallBackend({}).ring();
+
+  await screen.findByText('Jonas Weber is calling');
+  expect(screen.queryByText('Cancel', { includeHiddenElements: true })).toBeNull();
+});
+
+it('rings above the app lock, which returns once the call is answered', async () => {
+  await fixture.openChats();
+  await pressByRole('tab', 'Settings');
+  await pressButton(/^Security/);
+  await fireEventAsync(await screen.findByLabelText('App lock'), 'valueChange', true);
+  await act(async () => fixture.dependencies.appActivity.state.setState('background'));
+  await screen.findByRole('button', { name: 'Unlock' });
+
+  createGroupCallBackend({}).ring();
+  await pressButton('Answer');
+
+  expect(await screen.findByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add participant' })).toBeNull();
 });
 
 it('keeps a minimised call running above the chat', async () => {
@@ -149,10 +176,40 @@ it('offers the camera again when a full conference has a free tile', async () =>
     buildRingingParticipant(elena.id, jonas.id),
   ];
   const callBackend = await answerGroupCall({ transport: 'conference', maxVideoCount: 1, participants });
-  await screen.findByText(/You’re on audio until one is free/);
+  await screen.findByText(/no room for more video/);
 
   callBackend.updateParticipant(jonas.id, { media: { isMicrophoneOn: true, videoSource: 'none' } });
-  await pressButton('Use it');
+  await pressButton('Turn on');
 
   expect(await screen.findByLabelText('Turn camera off')).toBeOnTheScreen();
+});
+
+describe("a meeting's host", () => {
+  const MEETING_CALL = { hostId: elena.id, meetingId: 'meeting-1' };
+
+  it.each([
+    ['mute', ['Mute Jonas Weber']],
+    ['remove', ['Remove Jonas Weber', 'Remove from meeting']],
+  ] as const)('can %s a guest', async (action, buttonNames) => {
+    const path = `/calls/{id}/participants/{participantId}/${action}` as const;
+    const { call } = await answerGroupCall(MEETING_CALL);
+    fixture.server.handle('post', path, () => call);
+    await pressButton('3 participants');
+
+    for (const name of buttonNames) await pressButton(name);
+
+    await waitUntil(() => fixture.server.getRequests('post', path).length === 1);
+    expect(fixture.server.getRequests('post', path)[0]?.path.participantId).toBe(call.participants[0]?.id);
+  });
+
+  it('ends the meeting for all', async () => {
+    const callBackend = await answerGroupCall(MEETING_CALL);
+    fixture.server.handle('post', '/calls/{id}/end', () => callBackend.endCall('ended_by_host'));
+    await pressButton('End call');
+
+    await pressButton('End meeting for all');
+
+    expect(await screen.findByText('Call ended')).toBeOnTheScreen();
+    expect(callBackend.call.endReason).toBe('ended_by_host');
+  });
 });

@@ -7,6 +7,7 @@ import { DetailHeader } from '@/components/ui/detail-header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { CallButton } from '@/domains/calling/components/call-button';
+import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import { useSession } from '@/domains/session/session.provider';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
@@ -41,6 +42,7 @@ export function DialPadScreen(): ReactElement {
   return (
     <Screen>
       <DetailHeader title={t('calls.dialPad.title')} onBack={goBack} />
+      <ConnectionBanner offlineMessage={t('calls.offline')} />
       <ScrollView keyboardShouldPersistTaps="always" contentContainerClassName="grow justify-center pb-6">
         <View className="max-h-64 grow justify-center px-4 py-2">
           <NumberField
@@ -52,7 +54,7 @@ export function DialPadScreen(): ReactElement {
           <View className="min-h-10 items-center justify-center">{renderFeedback()}</View>
         </View>
         <Keypad onPressKey={(key) => changeNumber(dialledNumber + key)}>
-          <View className="flex-row items-center rtl:flex-row-reverse">
+          <View className="flex-row items-center">
             <View className="flex-1 items-center">
               {hasPhoneExchange && dialledNumber === '' && (
                 <IconButton

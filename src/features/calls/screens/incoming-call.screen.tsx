@@ -15,6 +15,7 @@ import { useSession } from '@/domains/session/session.provider';
 import type { Call, User } from '@/infrastructure/api/api.generated';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { CallActionRow } from '../components/call/call-action-row';
 import { CallBackdrop } from '../components/call/call-backdrop';
@@ -39,7 +40,7 @@ export function IncomingCallScreen({ call }: { call: Call }): ReactElement {
 
   function describeCaller({ displayName, title, extension }: User): string {
     if (!isDirectCall(call)) return t('calls.incoming.from', { name: displayName });
-    return [title, t('contacts.extensionShort', { extension })].filter((part) => part !== null).join(' · ');
+    return joinDetails([title, t('contacts.extensionShort', { extension })]);
   }
 
   return (

@@ -3,6 +3,7 @@ import { CallBackend } from '@test/calling/call.backend';
 import {
   buildCall,
   buildHistoryEntry,
+  buildParticipant,
   buildPhone,
   buildRingingParticipant,
   CALL_ID,
@@ -10,7 +11,7 @@ import {
 import { createMessagingFixture, elena, jonas, type MessagingFixture } from '@test/messaging/screen.actions';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 const PHONE_NUMBER = '+442079460958';
 const PHONE_CALL = { kind: 'extension', conversationId: null, transport: 'conference' } as const;
@@ -99,4 +100,40 @@ it('sends the keys of the keypad in order', async () => {
     '2',
     '#',
   ]);
+});
+
+/** Elena answers a call in which Jonas and `phone` already are. */
+async function answerCallWithPhone(phone: ReturnType<typeof buildPhone>, hostId: string | null) {
+  await fixture.openChats();
+  const participants = [buildParticipant(jonas.id), phone, buildRingingParticipant(elena.id, jonas.id)];
+  const call = buildCall(participants, {
+    state: 'connected',
+    transport: 'conference',
+    title: 'Atlas',
+    hostId,
+  });
+  new CallBackend(fixture.server, elena.id, call).ring();
+  await pressButton('Answer');
+  return call;
+}
+
+it('hangs up a phone that another member added', async () => {
+  const path = '/calls/{id}/participants/{participantId}/hang-up';
+  fixture.server.handle('post', path, () => undefined);
+  await answerCallWithPhone(buildPhone(PHONE_NUMBER, { inviterId: jonas.id }), null);
+  await pressButton('3 participants');
+
+  await pressButton(`Disconnect ${PHONE_NUMBER}`);
+
+  await waitFor(() => expect(fixture.server.getRequests('post', path)).toHaveLength(1));
+});
+
+it('lets the host admit a waiting caller', async () => {
+  const path = '/calls/{id}/participants/{participantId}/admit';
+  const call = await answerCallWithPhone(buildPhone(null, { state: 'ringing' }), elena.id);
+  fixture.server.handle('post', path, () => call);
+
+  await pressButton('Let in');
+
+  await waitFor(() => expect(fixture.server.getRequests('post', path)).toHaveLength(1));
 });

@@ -67,7 +67,7 @@ export function DeviceCheck({ choice, isCapturing, onChange }: DeviceCheckProps)
   const { stream, isUnavailable } = useCameraPreview(isCapturing && isCameraOn);
 
   return (
-    <View className="min-h-[280px] grow overflow-hidden rounded-xl bg-call-background medium:max-h-[460px]">
+    <View className="min-h-[280px] grow overflow-hidden rounded-xl bg-call-background web:[--color-accent:var(--color-highlight)] medium:max-h-[460px]">
       <View className="flex-1 items-center justify-center gap-3 bg-call-tile">
         {stream ? (
           <View className="absolute inset-0">

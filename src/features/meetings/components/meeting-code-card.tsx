@@ -34,7 +34,7 @@ export function MeetingCodeCard({ meeting }: { meeting: Meeting }): ReactElement
         <AppText variant="secondary" color="foreground-muted">
           {t('meetings.code')}
         </AppText>
-        <AppText selectable variant="display" color="heading" maxFontSizeMultiplier={1.2}>
+        <AppText selectable direction="ltr" variant="display" color="heading" maxFontSizeMultiplier={1.2}>
           {code}
         </AppText>
         {hasPhoneExchange && (

@@ -1,9 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Skeleton } from '@/components/ui/skeleton';
 import { isRetryableError } from '@/infrastructure/api/api.errors';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
@@ -14,10 +16,25 @@ export function isRefused({ error }: UseQueryResult): boolean {
   return error !== null && !isRetryableError(error);
 }
 
+function MeetingSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <View className="w-full max-w-content items-center gap-4 self-center p-4 pt-6">
+        <View className="h-20 w-20 rounded-xl bg-divider" />
+        <View className="h-4 w-1/2 rounded-full bg-divider" />
+        <View className="h-3 w-2/5 rounded-full bg-divider/60" />
+        <View className="mt-6 h-12 w-full rounded-md bg-divider" />
+        <View className="h-40 w-full rounded-lg bg-divider/60" />
+      </View>
+    </Skeleton>
+  );
+}
+
 /** Takes the position of a meeting that is loading, failed to load or was refused. */
 export function MeetingFallback({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
   const openDetail = useOpenDetail();
+  if (query.error === null) return <MeetingSkeleton />;
   if (!isRefused(query)) return <QueryFallback query={query} />;
   return (
     <EmptyState

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import type { Meeting } from '@/infrastructure/api/api.generated';
 import { useToday } from '@/infrastructure/dates/use-today.hook';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { useMeetingFormat } from '../hooks/use-meeting-format.hook';
 import { formatMeetingCode } from '../rules/meeting-code.rules';
@@ -18,7 +19,7 @@ export function NextMeetingCard({ meeting }: { meeting: Meeting }): ReactElement
   const isToday = isSameDay(meeting.startAt, useToday());
 
   return (
-    <View className="mx-4 mb-1 flex-row items-center rounded-lg bg-primary pe-4">
+    <View className="mx-4 mb-1 flex-row items-center rounded-lg bg-primary pe-4 web:[--color-accent:var(--color-highlight)]">
       <Pressable
         role="button"
         onPress={() => openDetail('Calls', 'Meeting', { meetingId: meeting.id })}
@@ -28,14 +29,16 @@ export function NextMeetingCard({ meeting }: { meeting: Meeting }): ReactElement
           {meeting.title}
         </AppText>
         <AppText variant="secondary" color="on-primary">
-          {isToday ? `${formatHours(meeting)} · ${formatMeetingCode(meeting.code)}` : formatSchedule(meeting)}
+          {isToday
+            ? joinDetails([formatHours(meeting), formatMeetingCode(meeting.code)])
+            : formatSchedule(meeting)}
         </AppText>
       </Pressable>
       <Pressable
         role="button"
         aria-label={t('meetings.joinNamed', { title: meeting.title })}
         onPress={() => openDetail('Calls', 'MeetingLobby', { code: meeting.code })}
-        className="min-h-11 justify-center rounded-full bg-on-primary px-4 hover:opacity-90 active:opacity-70"
+        className="min-h-11 justify-center rounded-full bg-on-primary px-4 hover:opacity-90 active:opacity-70 web:focus-visible:outline-offset-2"
       >
         <AppText variant="secondary" weight="semibold" color="brand">
           {t('meetings.join')}

@@ -6,6 +6,7 @@ import type { DateValue } from '@/infrastructure/dates/date-format';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 import { useToday } from '@/infrastructure/dates/use-today.hook';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { getEndTime, type MeetingTime } from '../rules/meeting-schedule.rules';
 
@@ -37,7 +38,7 @@ export function useMeetingFormat(): MeetingFormat {
   return {
     formatDay,
     formatHours,
-    formatSchedule: (time) => `${formatDay(time.startAt)} · ${formatHours(time)}`,
+    formatSchedule: (time) => joinDetails([formatDay(time.startAt), formatHours(time)]),
     formatMinutes: (minuteCount) =>
       formatDuration(
         { hours: Math.floor(minuteCount / minutesInHour), minutes: minuteCount % minutesInHour },

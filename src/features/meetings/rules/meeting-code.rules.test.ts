@@ -5,6 +5,7 @@ it.each([
   ' 482 913 067 ',
   '482-913-067',
   '4829 13067',
+  '٤٨٢٩١٣٠٦٧',
   '４８２９１３０６７',
   formatMeetingCode('482913067'),
   'https://chat.bank.example:8443/app/meetings/join/482913067',

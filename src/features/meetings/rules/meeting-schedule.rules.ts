@@ -10,6 +10,7 @@ import {
 } from 'date-fns';
 
 import type { Meeting } from '@/infrastructure/api/api.generated';
+import { normaliseDigits } from '@/infrastructure/text/digits.utils';
 
 export const MAX_TITLE_LENGTH = 100;
 /** Including the host. */
@@ -48,7 +49,9 @@ export function combineDayAndTime(day: Date, time: Date): Date {
 
 /** Returns the typed time on REFERENCE_DAY, or undefined when `text` is not a time. */
 export function parseTime(text: string, locale: Locale): Date | undefined {
-  const paddedText = text.trim().replace(/^\d{3}$/, '0$&');
+  const paddedText = normaliseDigits(text)
+    .trim()
+    .replace(/^\d{3}$/, '0$&');
   return TIME_PATTERNS.map((pattern) => parse(paddedText, pattern, REFERENCE_DAY, { locale })).find(isValid);
 }
 

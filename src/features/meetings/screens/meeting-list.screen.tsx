@@ -7,6 +7,7 @@ import { DetailHeader } from '@/components/ui/detail-header';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { VirtualList } from '@/components/ui/virtual-list';
+import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
@@ -28,6 +29,7 @@ function MeetingList(): ReactElement {
       <EmptyState
         icon="calendar-outline"
         title={t('meetings.empty')}
+        description={t('meetings.emptyHint')}
         action={
           <Button
             size="compact"
@@ -59,6 +61,7 @@ export function MeetingListScreen(): ReactElement {
   return (
     <Screen>
       <DetailHeader title={t('meetings.list')} onBack={goBack} />
+      <ConnectionBanner offlineMessage={t('ui.offlineNotice')} />
       <MeetingList />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailHeader } from '@/components/ui/detail-header';
 import { Screen } from '@/components/ui/screen';
+import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
 import { isRefused, MeetingFallback } from '../components/meeting-fallback';
@@ -17,6 +18,7 @@ export function MeetingLobbyScreen({ route }: StaticScreenProps<{ code: string }
   return (
     <Screen>
       <DetailHeader title={t('meetings.lobby.title')} onBack={goBack} />
+      <ConnectionBanner offlineMessage={t('calls.offline')} />
       {query.data && !isRefused(query) ? (
         <MeetingLobby meeting={query.data} />
       ) : (

@@ -93,6 +93,18 @@ describe('scheduling', () => {
 });
 
 describe('the details', () => {
+  it('open from the list of all meetings', async () => {
+    const items = [buildMeeting({ id: 'earlier-meeting', title: 'Credit Committee' }), meeting];
+    fixture.server.handle('get', '/meetings', () => ({ items, nextCursor: null }));
+    await fixture.openChats();
+    await pressByRole('tab', 'Calls');
+    await pressByRole('link', 'Show all');
+
+    await pressButton(/Atlas signing call/);
+
+    expect(await screen.findByRole('heading', { name: 'Atlas signing call' })).toBeOnTheScreen();
+  });
+
   it('show an edit', async () => {
     await openFromCalls(/^Atlas signing call/);
     await pressButton('Edit meeting');
@@ -186,7 +198,7 @@ describe('joining', () => {
 
   it.each([
     ['camera', /you join with audio only/, false],
-    ['microphone', /Sotto needs it to join/, true],
+    ['microphone', /can’t join a meeting/, true],
   ] as const)('explains a denied %s', async (kind, notice, isDisabled) => {
     fixture.dependencies.permissions.setAllowed(kind, false);
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '@/components/ui/detail-header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
+import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import { useSession } from '@/domains/session/session.provider';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
@@ -46,6 +47,7 @@ export function MeetingScreen({ route }: StaticScreenProps<{ meetingId: string }
           )
         }
       />
+      <ConnectionBanner offlineMessage={t('ui.offlineNotice')} />
       <MeetingDetails meeting={meeting} status={status} canManage={canManage} />
     </Screen>
   );

@@ -16,7 +16,7 @@ const ESTIMATED_ROW_HEIGHT_PX = 80;
 
 function RosterRow({ tile }: { tile: Tile }): ReactElement {
   const { t } = useTranslation();
-  const { avatar, name, user } = useParty(tile);
+  const { avatar, name, nameDirection, user } = useParty(tile);
 
   function getDescription(): string {
     if (tile.isOwn) return t('contacts.you');
@@ -37,7 +37,7 @@ function RosterRow({ tile }: { tile: Tile }): ReactElement {
       >
         <Avatar {...avatar} isOnDark />
         <View className="flex-1">
-          <AppText weight="semibold" color="on-primary" numberOfLines={1}>
+          <AppText weight="semibold" direction={nameDirection} color="on-primary" numberOfLines={1}>
             {name}
           </AppText>
           <AppText variant="secondary" color="on-primary-muted" numberOfLines={1}>
@@ -54,6 +54,7 @@ function RosterRow({ tile }: { tile: Tile }): ReactElement {
 export function AudioRoster({ tiles }: { tiles: Tile[] }): ReactElement {
   return (
     <VirtualList
+      tabIndex={0}
       data={tiles}
       keyExtractor={(tile) => tile.participantId}
       renderItem={({ item }) => <RosterRow tile={item} />}

@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
+import { useFocusReturn } from '@/components/ui/keyboard/use-focus-return.hook';
 import { useTheme } from '@/theme/theme.provider';
 
 interface CallBackdropProps {
@@ -22,6 +23,7 @@ export function CallBackdrop({ hasGradient, onBack, children }: CallBackdropProp
     return true;
   });
 
+  useFocusReturn();
   useEffect(() => {
     Keyboard.dismiss();
     if (Platform.OS !== 'android') return undefined;

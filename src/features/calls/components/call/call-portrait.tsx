@@ -10,6 +10,7 @@ import type { CallSubject } from '../../hooks/use-call-subject.hook';
 const MAX_AVATAR_SIZE_PX = 120;
 const AVATAR_WINDOW_HEIGHT_RATIO = 0.15;
 const HALO_AVATAR_RATIO = 0.27;
+const MAX_LARGE_TITLE_LENGTH = 40;
 const PULSE_DURATION_MS = 900;
 
 interface CallPortraitProps {
@@ -46,7 +47,13 @@ export function CallPortrait({ subject, isPulsing = false, children }: CallPortr
         </Animated.View>
         <Avatar {...subject.avatar} size={avatarSize} isOnDark />
       </View>
-      <AppText role="heading" variant="title" color="on-primary" numberOfLines={3} className="text-center">
+      <AppText
+        role="heading"
+        variant={subject.title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'}
+        direction={subject.titleDirection}
+        color="on-primary"
+        className="max-w-full text-center"
+      >
         {subject.title}
       </AppText>
       {children}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useDirectionSign } from '@/theme/direction.context';
 import { MOTION_DURATION_MS, radiiPx, shadows } from '@/theme/tokens';
 
 import type { Size, Tile } from '../../rules/call-layout.rules';
@@ -9,9 +10,13 @@ import { ParticipantTile } from './participant-tile';
 
 const MARGIN_PX = 10;
 const MAX_HEIGHT_PX = 144;
+const SHAPES = {
+  landscape: { heightRatio: 0.36, aspectRatio: 16 / 10 },
+  portrait: { heightRatio: 0.23, aspectRatio: 3 / 4 },
+};
 const FRAME_STYLE = {
   position: 'absolute',
-  right: MARGIN_PX,
+  end: MARGIN_PX,
   bottom: MARGIN_PX,
   borderRadius: radiiPx.lg,
   boxShadow: shadows.floating,
@@ -19,11 +24,12 @@ const FRAME_STYLE = {
 
 /** The user's own picture above the stage. Dragging moves it to another corner. */
 export function FloatingSelfView({ tile, area }: { tile: Tile; area: Size }): ReactElement {
-  const height = Math.min(MAX_HEIGHT_PX, area.height * 0.36);
-  const width = height * (area.width > area.height ? 16 / 10 : 3 / 4);
-  const rangeX = area.width - width - 2 * MARGIN_PX;
+  const { heightRatio, aspectRatio } = SHAPES[area.width > area.height ? 'landscape' : 'portrait'];
+  const height = Math.min(MAX_HEIGHT_PX, area.height * heightRatio);
+  const width = height * aspectRatio;
+  const rangeX = (area.width - width - 2 * MARGIN_PX) * useDirectionSign();
   const rangeY = area.height - height - 2 * MARGIN_PX;
-  // Fractions of the range from the bottom right corner, so the view keeps its corner when the phone turns.
+  // Fractions of the range from the bottom end corner, so the view keeps its corner when the phone turns.
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const positionStyle = useAnimatedStyle(() => ({

@@ -16,6 +16,8 @@ import { AudioStateIcon } from './audio-state-icon';
 const MAX_AVATAR_SIZE_PX = 112;
 const AVATAR_TILE_RATIO = 0.4;
 const MAX_COMPACT_SIDE_PX = 130;
+/** A compact tile centres its avatar in the space above the name. */
+const COMPACT_LABEL_HEIGHT_PX = 22;
 /** Filling a wider tile with a phone's upright video would leave only part of the face. */
 const MAX_CROPPED_WIDTH_PX = 700;
 
@@ -28,7 +30,7 @@ interface ParticipantTileProps {
 export function ParticipantTile({ tile, size, isFloating = false }: ParticipantTileProps): ReactElement {
   const { t } = useTranslation();
   const { VideoView } = useDependencies().callMedia;
-  const { avatar, name } = useParty(tile);
+  const { avatar, name, nameDirection } = useParty(tile);
   const shortSide = Math.min(size.width, size.height);
   const isCompact = shortSide <= MAX_COMPACT_SIDE_PX;
   const avatarSize = Math.min(MAX_AVATAR_SIZE_PX, shortSide * AVATAR_TILE_RATIO);
@@ -63,7 +65,7 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
       role="group"
       aria-label={name}
       className="items-center justify-center gap-1 overflow-hidden rounded-lg bg-call-tile"
-      style={size}
+      style={[size, isCompact && { paddingBottom: COMPACT_LABEL_HEIGHT_PX }]}
     >
       {renderPicture()}
       {!tile.isConnected && isCompact && (
@@ -77,11 +79,17 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
         </AppText>
       )}
       <View className={clsx('absolute bottom-0 end-0 start-0 flex-row', isCompact ? 'p-1' : 'p-2')}>
-        <View className="shrink flex-row items-center gap-1 rounded-md bg-call-background/70 px-2 py-1">
+        <View
+          className={clsx(
+            'shrink flex-row items-center gap-1 rounded-md bg-call-background/70',
+            isCompact ? 'px-1.5 py-0.5' : 'px-2 py-1',
+          )}
+        >
           <AudioStateIcon tile={tile} size={13} />
           <AppText
             variant="caption"
             weight="semibold"
+            direction={nameDirection}
             color="on-primary"
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { DirectionView } from '@/components/ui/direction-view';
 import { playGestureHaptic } from '@/infrastructure/feedback/haptics';
 
 const KEYS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '*', '0', '#'];
@@ -32,9 +33,9 @@ export function Keypad({ onPressKey, children }: KeypadProps): ReactElement {
   }
 
   return (
-    <View className="w-[306px] self-center" style={{ rowGap }}>
+    <DirectionView direction="ltr" className="w-[306px] self-center" style={{ rowGap }}>
       {chunk(KEYS, 3).map((rowKeys) => (
-        <View key={rowKeys.join()} className="flex-row justify-around rtl:flex-row-reverse">
+        <View key={rowKeys.join()} className="flex-row justify-around">
           {rowKeys.map((key) => (
             <Pressable
               key={key}
@@ -52,6 +53,6 @@ export function Keypad({ onPressKey, children }: KeypadProps): ReactElement {
         </View>
       ))}
       {children}
-    </View>
+    </DirectionView>
   );
 }

@@ -12,11 +12,20 @@ import { useParty } from '../../hooks/use-party.hook';
 export function AddedPhoneRow({ phoneNumber }: { phoneNumber: string | null }): ReactElement {
   const { t } = useTranslation();
   const startCall = useStartCall();
-  const { name } = useParty({ userId: null, phoneNumber });
+  const { name, nameDirection } = useParty({ userId: null, phoneNumber });
   return (
     <View className="min-h-11 flex-row items-center gap-3 pe-1 ps-[38px]">
-      <View className="h-[22px] w-[22px] self-start rounded-bl-sm border-b border-l border-outline/50" />
-      <AppText variant="secondary" weight="medium" numberOfLines={1} className="flex-1">
+      <View
+        className="h-[22px] w-[22px] self-start rounded-es-sm border-b border-outline/50"
+        style={{ borderStartWidth: 1 }}
+      />
+      <AppText
+        variant="secondary"
+        weight="medium"
+        direction={nameDirection}
+        numberOfLines={1}
+        className="flex-1"
+      >
         {name}
       </AppText>
       {phoneNumber !== null && (

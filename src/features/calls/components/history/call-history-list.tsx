@@ -31,7 +31,7 @@ export function CallHistoryList({ header }: { header: ReactNode }): ReactElement
       ListHeaderComponent={
         <>
           {header}
-          {entries.length > 0 && <SectionLabel label={t('calls.history.recent')} />}
+          {(history.isPending || entries.length > 0) && <SectionLabel label={t('calls.history.recent')} />}
         </>
       }
       ListEmptyComponent={

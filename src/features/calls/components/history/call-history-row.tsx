@@ -47,7 +47,7 @@ function SubjectRow({ entry }: { entry: CallHistoryEntry }): ReactElement {
   const dateFormat = useDateFormat();
   const openDetail = useOpenDetail();
   const startCall = useStartCall();
-  const { avatar, title, peer } = useCallSubject(entry);
+  const { avatar, title, titleDirection, peer } = useCallSubject(entry);
   const request = getCallBackRequest(entry);
   const color = entry.direction === 'incoming' && entry.outcome === 'missed' ? 'danger' : 'foreground-muted';
 
@@ -66,7 +66,7 @@ function SubjectRow({ entry }: { entry: CallHistoryEntry }): ReactElement {
         <Avatar {...avatar} size={44} />
         <View className="flex-1 pe-9">
           <View className="flex-row items-baseline gap-2">
-            <AppText weight="semibold" numberOfLines={1} className="flex-1">
+            <AppText weight="semibold" direction={titleDirection} numberOfLines={1} className="flex-1">
               {title}
             </AppText>
             <AppText variant="caption" color="foreground-muted">

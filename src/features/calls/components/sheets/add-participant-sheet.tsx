@@ -67,7 +67,7 @@ export function AddParticipantSheet({ call, onClosed }: { call: Call; onClosed: 
         <InlineAlert
           shape="banner"
           tone="warning"
-          message={t('calls.participants.full', { limit: call.maxParticipantCount })}
+          message={t('calls.participants.full', { count: call.maxParticipantCount })}
         />
       )}
       {invitation.isError && <InlineAlert shape="banner" message={getErrorMessage(t, invitation.error)} />}

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/sheet/sheet';
 import { useSession } from '@/domains/session/session.provider';
 import type { CallParticipant } from '@/infrastructure/api/api.generated';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { normaliseDigits } from '@/infrastructure/text/digits.utils';
 
 import { Keypad } from '../dial-pad/keypad';
 import { NumberField } from '../dial-pad/number-field';
@@ -36,7 +37,7 @@ export function DtmfSheet({
   });
 
   function sendDigits(text: string): void {
-    const digits = text.match(/[\d*#]/g) ?? [];
+    const digits = normaliseDigits(text).match(/[\d*#]/g) ?? [];
     setEnteredDigits((previousDigits) => previousDigits + digits.join(''));
     digits.forEach((digit) => sending.mutate(digit));
   }

@@ -14,19 +14,19 @@ interface PhoneRowProps extends Omit<PressableRowProps, 'children'> {
 }
 
 export function PhoneRow({ phoneNumber, description, accessory, ...rowProps }: PhoneRowProps): ReactElement {
-  const { avatar, name } = useParty({ userId: null, phoneNumber });
+  const { avatar, name, nameDirection } = useParty({ userId: null, phoneNumber });
   return (
     <PressableRow className="min-h-[60px] py-2" {...rowProps}>
       <Avatar {...avatar} size={42} />
       <View className="flex-1">
-        <AppText weight="semibold" numberOfLines={1}>
+        <AppText weight="semibold" direction={nameDirection} numberOfLines={2}>
           {name}
         </AppText>
         <AppText variant="secondary" color="foreground-muted" numberOfLines={1}>
           {description}
         </AppText>
       </View>
-      <View className="flex-row items-center gap-0.5">{accessory}</View>
+      {accessory}
     </PressableRow>
   );
 }
