@@ -3,8 +3,8 @@ import { createContext, type ReactElement, type ReactNode, use, useEffect, useSt
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useLayoutDirection } from '@/theme/direction.context';
 import { DirectionView } from '@/components/ui/direction-view';
+import { useLayoutDirection } from '@/theme/direction.context';
 
 import { ModalSuspensionContext } from './modal-suspension.context';
 import { useIsAppInactive } from './sheet/use-is-app-inactive.hook';

@@ -1,8 +1,8 @@
 import { setTimeZone } from '@test/messaging/time-zone';
 import { act, renderHook } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { dateLocale } from '@/infrastructure/i18n/locales/en';
-import { AppState } from 'react-native';
 
 import { DateFormat } from './date-format';
 import { useToday } from './use-today.hook';

@@ -11,9 +11,10 @@ async function createTranslator(languageTag: string, translation: object) {
 it.each([
   ['en', 'R&D <b>', 'R&D <b>'],
   ['en', 'ليلى', '\u2068ليلى\u2069'],
-  ['ar', 'Ada (M&A)', '\u2068Ada (M&A)\u2069'],
-  ['ar', '+44 20 7946', '\u2068+44 20 7946\u2069'],
+  ['ar', 'Ada (M&A)', '\u200f\u2068Ada (M&A)\u2069'],
+  ['ar', '+44 20 7946', '\u200f\u2068+44 20 7946\u2069'],
   ['ar', '25', '25'],
+  ['ar', '0:05', '0:05'],
 ])('interpolates in %s the value %j as %j', async (languageTag, label, expected) => {
   const t = await createTranslator(languageTag, { ui: { clearFilter: '{{label}}' } });
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Direction } from '@/theme/direction.context';
 import { DirectionView } from '@/components/ui/direction-view';
+import type { Direction } from '@/theme/direction.context';
 
 export interface LanguageBoundaryProps {
   language: string;

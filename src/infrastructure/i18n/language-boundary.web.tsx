@@ -1,6 +1,7 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 
 import { DirectionView } from '@/components/ui/direction-view';
+
 import type { LanguageBoundaryProps } from './language-boundary';
 
 /** Also sets both on the document, which covers dialogs rendered outside the root element. */

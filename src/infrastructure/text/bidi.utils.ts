@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit';
 
 const DETAIL_SEPARATOR = ' · ';
-const RIGHT_TO_LEFT_MARK = '\u200f';
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
+export const RIGHT_TO_LEFT_MARK = '\u200f';
 export const ISOLATE_START = '\u2068';
 export const ISOLATE_END = '\u2069';
 
