@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { runTeardowns } from './teardown';
 
@@ -17,6 +18,9 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// React Native's mock window is 750 px wide, which selects the tablet layout.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // TanStack Query's garbage collection timers would keep the process alive for five minutes.
 timeoutManager.setTimeoutProvider({
