@@ -34,7 +34,7 @@ module.exports = {
       transparent: 'transparent',
       ...mapValues(tokens.colorPalettes.light, (_, token) => `rgb(var(--color-${token}) / <alpha-value>)`),
     },
-    fontFamily: mapValues(tokens.fontFamilies, (family) => [family, 'system-ui', 'sans-serif']),
+    fontFamily: mapValues(tokens.fontFamilies, (family) => [family, ...tokens.systemFontFamilies]),
     fontSize: mapValues(tokens.textSizesPx, (size) => [size.fontSize, size.lineHeight].map(formatPixels)),
     borderRadius: { none: '0px', ...mapValues(tokens.radiiPx, formatPixels) },
     screens: mapValues(tokens.breakpointsPx, formatPixels),

@@ -1,7 +1,7 @@
 import type { FontSource } from 'expo-font';
 import { Platform, type TextStyle } from 'react-native';
 
-import { fontFamilies, type FontWeight, textSizesPx, type TextVariant } from './tokens';
+import { fontFamilies, type FontWeight, systemFontFamilies, textSizesPx, type TextVariant } from './tokens';
 
 /** A bundled font for a script that Inter lacks. */
 export interface ScriptFont {
@@ -35,7 +35,7 @@ export function getScriptTextStyle(
   // A phone takes one family and draws the characters that it lacks in a system font.
   const fontFamily =
     Platform.OS === 'web'
-      ? [fontFamilies[weight], ...families, 'system-ui', 'sans-serif'].join(', ')
+      ? [fontFamilies[weight], ...families, ...systemFontFamilies].join(', ')
       : families[0];
   // Letter spacing turns off ligatures and separates joined letters.
   const style = { fontFamily, letterSpacing: 0 };

@@ -93,6 +93,9 @@ export const fontFamilies = {
   bold: 'Inter_700Bold',
 } as const;
 
+/** What a browser tries after the bundled fonts. Linux's `system-ui` has black outlines for some emoji. */
+export const systemFontFamilies = ['"Noto Color Emoji"', 'system-ui', 'sans-serif'];
+
 export type FontWeight = keyof typeof fontFamilies;
 
 export const textSizesPx = {
