@@ -85,10 +85,13 @@ describe('rotate-master-key', { timeout: COMMAND_TIMEOUT_MS }, () => {
   it('refuses a key as an argument, without repeating it', async () => {
     const key = randomBytes(32).toString('base64');
 
-    const { code, stderr } = await runOperatorCommand('rotate-master-key', [key]).catch((error) => error);
+    const result = runOperatorCommand('rotate-master-key', [key]);
 
-    expect({ code, stderr }).toEqual({ code: 1, stderr: expect.stringContaining('takes no arguments') });
-    expect(stderr).not.toContain(key);
+    await expect(result).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('takes no arguments'),
+    });
+    await expect(result).rejects.toMatchObject({ stderr: expect.not.stringContaining(key) });
   });
 
   it('refuses a NEW_MASTER_KEY of the wrong length', async () => {

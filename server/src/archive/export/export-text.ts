@@ -111,7 +111,7 @@ export function describeDiscontinuity(discontinuity: Discontinuity, timeZone: st
   const { from, until, lostEntryCount, unconfirmedEntryCount, lostFileCount } = discontinuity;
   const lastKeptEntry = `entry ${String(discontinuity.lastKeptEntryNumber)}`;
   return [
-    `A backup was restored: anything from ${formatReadableTime(from, timeZone)} to ${formatReadableTime(until, timeZone)} was lost.`,
+    `A backup was restored: everything from ${formatReadableTime(from, timeZone)} to ${formatReadableTime(until, timeZone)} was lost.`,
     lostEntryCount > 0 && `Signed entries lost after ${lastKeptEntry}: ${lostEntryCount}.`,
     unconfirmedEntryCount > 0 &&
       `Entries up to ${lastKeptEntry} that no checkpoint confirmed: ${unconfirmedEntryCount}.`,
