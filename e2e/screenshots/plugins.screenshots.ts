@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates, LONG_NAME, patchResponse, rejectRequests } from '../support/load-states';
-import { getBubble, getButton, openMessageActions } from '../support/messaging.actions';
+import { getBubble, getButton, openMenu } from '../support/messaging.actions';
 
 function openSampleChat(page: Page) {
   return getButton(page, /Project Atlas/)
@@ -94,7 +94,7 @@ for (const { name, action, submit } of [
     await openSampleChat(page);
     const fileName = getBubble(page, 'SPA redline').getByText('SPA redline').last();
     await fileName.click({ trial: true });
-    await openMessageActions(fileName);
+    await openMenu(fileName, action);
     await getButton(page, action).click();
     await getButton(page, submit).click({ trial: true });
     await captureScreen(page, name);

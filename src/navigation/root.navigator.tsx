@@ -6,6 +6,7 @@ import { useControlKeys } from '@/components/ui/keyboard/use-control-keys.hook';
 import { hasMemberRole } from '@/domains/directory/user.utils';
 import { useSessionState, useSignInState } from '@/domains/session/session.provider';
 import { AppLockProvider } from '@/features/settings/app-lock.provider';
+import { useLayoutDirection } from '@/theme/direction.context';
 import { useTheme } from '@/theme/theme.provider';
 
 import { getAuthScreens } from './auth.routes';
@@ -20,6 +21,7 @@ const pendingLink = new PendingLink();
 
 export function RootNavigator(): ReactElement | null {
   const { colorScheme, colors } = useTheme();
+  const direction = useLayoutDirection();
   const sessionState = useSessionState();
   const signInState = useSignInState();
   useControlKeys();
@@ -37,6 +39,7 @@ export function RootNavigator(): ReactElement | null {
   return (
     <NavigationContainer
       key={showsAuthScreens ? 'signedOut' : 'signedIn'}
+      direction={direction}
       theme={navigationTheme}
       linking={showsAuthScreens ? pendingLink.signedOutLinking : signedInLinking}
       initialState={showsAuthScreens ? undefined : pendingLink.getTargetState(signedInLinking)}

@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { useScriptTextStyle } from '@/theme/script-font.context';
 import { useTheme } from '@/theme/theme.provider';
 
 import { getAvatarColorPair, getInitials } from './avatar.utils';
@@ -32,6 +33,7 @@ export function Avatar({
 }: AvatarProps): ReactElement {
   const isDark = useTheme().colorScheme === 'dark' || isOnDark;
   const { pale, deep } = getAvatarColorPair(id);
+  const scriptStyle = useScriptTextStyle('semibold');
 
   return (
     <View
@@ -48,7 +50,10 @@ export function Avatar({
           aria-hidden
           allowFontScaling={false}
           className="select-none font-semibold"
-          style={{ color: isDark ? pale : deep, fontSize: Math.max(11, Math.round(size * 0.36)) }}
+          style={[
+            scriptStyle,
+            { color: isDark ? pale : deep, fontSize: Math.max(11, Math.round(size * 0.36)) },
+          ]}
         >
           {getInitials(name)}
         </Text>

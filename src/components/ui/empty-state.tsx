@@ -24,7 +24,7 @@ export function EmptyState({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-4 p-8"
+      contentContainerClassName="grow items-center justify-center gap-4 px-8 py-4"
     >
       <View
         className={clsx('h-20 w-20 items-center justify-center rounded-xl', TONE_STYLES[tone].tintClassName)}

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type GestureResponderEvent, useWindowDimensions, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
+import { useLayoutDirection } from '@/theme/direction.context';
 import { shadows } from '@/theme/tokens';
 
 import type { PanelProps } from './panel.types';
@@ -27,11 +28,12 @@ export function PopoverPanel({ progress, anchor, children }: PopoverPanelProps):
   const windowSize = useWindowDimensions();
   const [height, setHeight] = useState(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const preferredLeft = useLayoutDirection() === 'rtl' ? anchor.x - POPOVER_WIDTH_PX : anchor.x;
   const frameStyle = {
     position: 'absolute',
     width: POPOVER_WIDTH_PX,
     maxHeight: windowSize.height - 2 * WINDOW_MARGIN_PX,
-    left: clamp(anchor.x, WINDOW_MARGIN_PX, windowSize.width - POPOVER_WIDTH_PX - WINDOW_MARGIN_PX),
+    left: clamp(preferredLeft, WINDOW_MARGIN_PX, windowSize.width - POPOVER_WIDTH_PX - WINDOW_MARGIN_PX),
     top: clamp(anchor.y, WINDOW_MARGIN_PX, windowSize.height - height - WINDOW_MARGIN_PX),
   } as const;
 

@@ -9,5 +9,11 @@ import type { PagedTableProps } from './table.types';
 /** A table with pages in a large window, otherwise an endless list. A new `key` returns it to its start. */
 export function PagedTable<Item>(props: PagedTableProps<Item>): ReactElement {
   const isLarge = useBreakpoint('large');
-  return isLarge ? <ColumnTable {...props} /> : <RowList {...props} />;
+  if (!isLarge && props.items.length > 0) return <RowList {...props} />;
+  return (
+    <>
+      {props.header}
+      {isLarge ? <ColumnTable {...props} /> : props.fallback}
+    </>
+  );
 }

@@ -13,11 +13,10 @@ export function RowList<Item>({
   onLoadMore,
   onRefresh,
   onPressItem,
-  fallback,
+  header,
 }: PagedTableProps<Item>): ReactElement {
   const [isRefreshing, startRefresh] = useTransition();
 
-  if (items.length === 0) return fallback;
   return (
     <VirtualList
       tabIndex={onPressItem === undefined ? 0 : undefined}
@@ -30,6 +29,7 @@ export function RowList<Item>({
         </PressableRow>
       )}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+      ListHeaderComponent={header}
       onEndReached={() => onLoadMore()}
       onEndReachedThreshold={1}
       refreshing={isRefreshing}

@@ -21,6 +21,8 @@ export interface PagedTableProps<Item> {
   onLoadMore: () => void;
   onRefresh: () => Promise<unknown>;
   onPressItem?: (item: Item) => void;
+  /** Precedes the rows. In a list it scrolls away with them. */
+  header?: ReactElement;
   /** Shown in place of rows that are absent: the loading, error or empty state. */
   fallback: ReactElement;
 }

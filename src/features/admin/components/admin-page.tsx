@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { PageHeader } from '@/components/ui/page-header';
 import { Screen } from '@/components/ui/screen';
@@ -56,7 +56,15 @@ export function AdminPage({
         )}
         {search !== undefined && <SearchField {...search} className="mx-4 large:w-80" />}
       </View>
-      <View className="flex-row flex-wrap gap-x-2 px-4 pt-1 large:px-8">{filters}</View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="shrink-0 grow-0"
+        contentContainerClassName="gap-2 px-4 pt-1 large:px-8"
+      >
+        {filters}
+      </ScrollView>
       {children}
       <View className="mt-auto">
         <ConnectionBanner offlineMessage={t('ui.offlineNotice')} />

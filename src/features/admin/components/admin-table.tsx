@@ -11,7 +11,7 @@ import type { AdminList } from '../hooks/use-admin-lists.hook';
 
 interface AdminTableProps<Item> extends Pick<
   PagedTableProps<Item>,
-  'label' | 'columns' | 'renderListRow' | 'totalCount' | 'onPressItem'
+  'label' | 'header' | 'columns' | 'renderListRow' | 'totalCount' | 'onPressItem'
 > {
   list: AdminList<Item>;
   /** Replaces "Nothing matches" for a list that is empty without any filter. */

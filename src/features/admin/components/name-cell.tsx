@@ -19,7 +19,7 @@ export function NameCell({ description, ...avatarProps }: NameCellProps): ReactE
     <View className="shrink grow flex-row items-center gap-3">
       <Avatar {...avatarProps} size={isLarge ? 36 : 42} />
       <View className="flex-1">
-        <AppText variant={isLarge ? 'secondary' : 'body'} weight="semibold" numberOfLines={1}>
+        <AppText variant={isLarge ? 'secondary' : 'body'} weight="semibold" numberOfLines={2}>
           {avatarProps.name}
         </AppText>
         <AppText variant={isLarge ? 'caption' : 'secondary'} color="foreground-muted" numberOfLines={1}>

@@ -9,6 +9,7 @@ import type {
   AuditOrganisationValues,
 } from '@/infrastructure/api/api.generated';
 import type { DateFormat } from '@/infrastructure/dates/date-format';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { formatLanguage, formatRoles } from './value-format.rules';
 
@@ -68,7 +69,7 @@ export function getAuditDetails(t: TFunction, dateFormat: DateFormat, event: Aud
     case 'signed_in':
       return event.deviceName === null ? [] : [event.deviceName];
     case 'member_created':
-      return [`${event.email} · ${formatRoles(t, event.roles)}`];
+      return [joinDetails([event.email, formatRoles(t, event.roles)])];
     case 'invitation_sent':
     case 'password_reset_issued':
       return [event.email];

@@ -1,5 +1,6 @@
 import type { CreateUserRequest, Role, User } from '@/infrastructure/api/api.generated';
 import { type Language, selectLanguage } from '@/infrastructure/i18n/language.catalog';
+import { normaliseDigits } from '@/infrastructure/text/digits.utils';
 
 import { ROLES } from '../admin.constants';
 
@@ -38,5 +39,5 @@ export function isEmailAddress(text: string): boolean {
 }
 
 export function isExtension(text: string): boolean {
-  return /^\d{3,6}$/.test(text.trim());
+  return /^\d{3,6}$/.test(normaliseDigits(text).trim());
 }

@@ -1,8 +1,12 @@
+import { normaliseDigits } from '@/infrastructure/text/digits.utils';
+
 const NUMBER_PATTERN_SYNTAX = /^(\+?[\dX*#]+!?|\+?!)$/;
 const MAX_PATTERN_LENGTH = 32;
 
 export function normaliseNumberPattern(text: string): string {
-  return text.replace(/[\s()\-–]/g, '').toUpperCase();
+  return normaliseDigits(text)
+    .replace(/[\s()\-–]/g, '')
+    .toUpperCase();
 }
 
 export function isNumberPattern(text: string): boolean {

@@ -1,12 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Role } from '@/infrastructure/api/api.generated';
-import { findLanguage, LANGUAGE_CODES, LANGUAGES } from '@/infrastructure/i18n/language.catalog';
-
-export const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((code) => ({
-  value: code,
-  label: LANGUAGES[code].nativeName,
-}));
+import { findLanguage, LANGUAGES } from '@/infrastructure/i18n/language.catalog';
 
 export function formatRoles(t: TFunction, roles: Role[]): string {
   return roles.map((role) => t(`admin.roles.${role}`)).join(t('ui.listSeparator'));

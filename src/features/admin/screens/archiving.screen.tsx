@@ -79,9 +79,9 @@ export function ArchivingScreen(): ReactElement {
         </>
       }
     >
-      <ArchivingDefault />
       <AdminTable
         label={t('admin.sections.archiving')}
+        header={<ArchivingDefault />}
         list={conversations}
         totalCount={conversations.firstPage?.totalCount}
         columns={columns}

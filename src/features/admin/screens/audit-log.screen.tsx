@@ -10,6 +10,7 @@ import { DateRangeFilter } from '@/infrastructure/dates/date-range-filter';
 import { type DayRange, toTimeBounds } from '@/infrastructure/dates/day-range.rules';
 import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { AdminPage } from '../components/admin-page';
 import { AdminTable } from '../components/admin-table';
@@ -81,10 +82,7 @@ export function AuditLogScreen(): ReactElement {
         list={entries}
         columns={columns}
         renderListRow={(entry) => (
-          <AuditEventCell
-            entry={entry}
-            footnote={[formatTimestamp(entry)].concat(entry.ipAddress ?? []).join(' · ')}
-          />
+          <AuditEventCell entry={entry} footnote={joinDetails([formatTimestamp(entry), entry.ipAddress])} />
         )}
       />
     </AdminPage>

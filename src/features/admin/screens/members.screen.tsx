@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PageAction } from '@/components/ui/page-action';
 import { FilterSelect } from '@/components/ui/select/filter-select';
 import type { AccountStatus, AdminUser, Role } from '@/infrastructure/api/api.generated';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
+import { normaliseDigits } from '@/infrastructure/text/digits.utils';
 
 import { ROLES } from '../admin.constants';
 import { AdminPage } from '../components/admin-page';
@@ -22,13 +24,15 @@ export function MembersScreen(): ReactElement {
   const [role, setRole] = useState<Role>();
   const [status, setStatus] = useState<AccountStatus>();
   const [panel, setPanel] = useState<Panel | null>(null);
-  const accounts = useAccounts({ query, role, status });
+  const accounts = useAccounts({ query: normaliseDigits(query), role, status });
   const statusCounts = accounts.firstPage?.statusCounts;
 
   const subtitle = statusCounts
-    ? STATUSES.filter((name) => statusCounts[name] > 0)
-        .map((name) => t(`admin.members.statusCount.${name}`, { count: statusCounts[name] }))
-        .join(' · ')
+    ? joinDetails(
+        STATUSES.filter((name) => statusCounts[name] > 0).map((name) =>
+          t(`admin.members.statusCount.${name}`, { count: statusCounts[name] }),
+        ),
+      )
     : t('admin.members.subtitle');
 
   return (

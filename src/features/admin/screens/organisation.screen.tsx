@@ -9,10 +9,10 @@ import { FormField } from '@/components/form/form-field';
 import { FormScrollView } from '@/components/form/form-scroll-view';
 import { Button } from '@/components/ui/button';
 import { InlineAlert } from '@/components/ui/inline-alert';
-import { SelectField } from '@/components/ui/select/select-field';
 import { useToast } from '@/components/ui/toast.provider';
 import { useSession } from '@/domains/session/session.provider';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { LanguageField } from '@/infrastructure/i18n/picker/language-field';
 import { useDiscardConfirmation } from '@/infrastructure/navigation/use-discard-confirmation.hook';
 
 import { MAX_NAME_LENGTH } from '../admin.constants';
@@ -24,7 +24,6 @@ import {
   toOrganisationRequest,
   toOrganisationValues,
 } from '../rules/organisation-form.rules';
-import { LANGUAGE_OPTIONS } from '../rules/value-format.rules';
 
 export function OrganisationScreen(): ReactElement {
   const { t } = useTranslation();
@@ -83,10 +82,9 @@ export function OrganisationScreen(): ReactElement {
               />
             </View>
             <View className="large:flex-1">
-              <SelectField
+              <LanguageField
                 label={t('admin.fields.defaultLanguage')}
                 hint={t('admin.organisation.languageHint')}
-                options={LANGUAGE_OPTIONS}
                 selectedValue={languageField.value}
                 onSelect={languageField.onChange}
               />

@@ -40,7 +40,7 @@ export function ServicesScreen(): ReactElement {
       {services.data === undefined ? (
         <QueryFallback query={services} />
       ) : (
-        <ScrollView>
+        <ScrollView tabIndex={0}>
           <View className="gap-3 px-4 pb-6 pt-2 large:px-8">
             {services.data.items.map((status) => (
               <ServiceCard key={status.service} status={status} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PageAction } from '@/components/ui/page-action';
 import { PageHeader } from '@/components/ui/page-header';
 import type { ArchivePerson } from '@/infrastructure/api/api.generated';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { useArchiveOverview } from '../hooks/use-archive-overview.hook';
 import { ExportSheet } from './export/export-sheet';
@@ -25,7 +26,7 @@ export function ArchiveHeader({ onBack }: { onBack?: () => void }): ReactElement
       <PageHeader
         icon="file-tray-full"
         title={t('archive.title')}
-        subtitle={counts?.join(' · ')}
+        subtitle={counts && joinDetails(counts)}
         onBack={onBack}
         actions={
           <>

@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
 import { PressableRow } from '@/components/ui/pressable-row';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
@@ -37,12 +36,16 @@ export function RestoreNotice({ records }: { records: RestoreRecord[] }): ReactE
               {t('archive.restores.hint')}
             </AppText>
             {records.map((record) => (
-              <ListRow
-                key={record.until}
-                icon="time"
-                label={describeRestorePeriod(t, dateFormat, record)}
-                description={describeRestoreLosses(t, record).join('\n') || undefined}
-              />
+              <View key={record.until} className="mx-4 my-1.5 gap-2 rounded-md bg-warning-tint p-3">
+                <AppText variant="secondary" weight="semibold" color="warning">
+                  {describeRestorePeriod(t, dateFormat, record)}
+                </AppText>
+                {describeRestoreLosses(t, record).map((line, index) => (
+                  <AppText key={index} variant="secondary">
+                    {line}
+                  </AppText>
+                ))}
+              </View>
             ))}
           </ScrollView>
         </Sheet>

@@ -35,16 +35,19 @@ it('opens Chats once the code is complete', async () => {
   expect(await screen.findByText(/No conversations yet/)).toBeOnTheScreen();
 });
 
-it.each([' 042 817\n', '042-817', '０４２８１７'])('reads the pasted text %j as its digits', async (text) => {
-  const server = await openCodeScreen();
+it.each([' 042 817\n', '042-817', '０４２８１７', '٠٤٢ ٨١٧'])(
+  'reads the pasted text %j as its digits',
+  async (text) => {
+    const server = await openCodeScreen();
 
-  await fillField('One-time code', text);
-  await screen.findByText(/No conversations yet/);
+    await fillField('One-time code', text);
+    await screen.findByText(/No conversations yet/);
 
-  expect(server.getRequests('post', '/auth/verify')).toMatchObject([
-    { body: { oneTimeCode: '042817', platform: Platform.OS } },
-  ]);
-});
+    expect(server.getRequests('post', '/auth/verify')).toMatchObject([
+      { body: { oneTimeCode: '042817', platform: Platform.OS } },
+    ]);
+  },
+);
 
 it.each([
   ['invalid_one_time_code', /That code isn’t right/],

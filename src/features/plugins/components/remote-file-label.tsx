@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { FileTypeIcon } from '@/features/attachments/components/file-type-icon';
 import type { RemoteFile } from '@/infrastructure/api/api.generated';
-import { formatFileSize } from '@/infrastructure/files/file-format.utils';
+import { formatFileSize } from '@/infrastructure/i18n/format-file-size';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 interface RemoteFileLabelProps {
   file: RemoteFile;
@@ -17,7 +18,7 @@ interface RemoteFileLabelProps {
 
 /** The icon, name and size at the start of a file's row. */
 export function RemoteFileLabel({ file, detail, isDimmed }: RemoteFileLabelProps): ReactElement {
-  const { i18n } = useTranslation();
+  const { t } = useTranslation();
   return (
     <>
       <View className={clsx(isDimmed && 'opacity-50')}>
@@ -32,7 +33,7 @@ export function RemoteFileLabel({ file, detail, isDimmed }: RemoteFileLabelProps
           {file.fileName}
         </AppText>
         <AppText variant="secondary" color="foreground-muted">
-          {[formatFileSize(file.sizeBytes, i18n.language), detail].filter(Boolean).join(' · ')}
+          {joinDetails([formatFileSize(t, file.sizeBytes), detail])}
         </AppText>
       </View>
     </>

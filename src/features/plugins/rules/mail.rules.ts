@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type { MailAddress, MailDetails } from '@/infrastructure/api/api.generated';
 
 export const MAX_RECIPIENT_COUNT = 50;
@@ -22,11 +24,11 @@ export function findInvalidRecipient(recipients: string[]): string | undefined {
   return recipients.find((recipient) => !ADDRESS_PATTERN.test(recipient));
 }
 
-export function formatNames(addresses: MailAddress[]): string {
-  return addresses.map(({ name, address }) => name || address).join(', ');
+export function formatNames(t: TFunction, addresses: MailAddress[]): string {
+  return addresses.map(({ name, address }) => name || address).join(t('ui.listSeparator'));
 }
 
-export function formatAddresses(addresses: MailAddress[]): string {
+function formatAddresses(addresses: MailAddress[]): string {
   return addresses
     .map(({ name, address }) => (name && address ? `${name} <${address}>` : name || address))
     .join(', ');

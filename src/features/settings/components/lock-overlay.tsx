@@ -7,11 +7,13 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { DirectionView } from '@/components/ui/direction-view';
 import { Logo } from '@/components/ui/logo';
 import type { ConfirmOptions } from '@/components/ui/sheet/confirm-sheet';
 import { useSession } from '@/domains/session/session.provider';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
+import { useLayoutDirection } from '@/theme/direction.context';
 
 import { createSignOutConfirmation } from '../hooks/use-sign-out.hook';
 import type { AppLockService } from '../services/app-lock.service';
@@ -87,10 +89,15 @@ export function LockOverlay({ appLock }: { appLock: AppLockService }): ReactElem
 
 /** Covers open sheets too. iOS cannot present a second modal beside an open one. */
 function TopLayer({ children }: PropsWithChildren): ReactElement {
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  const content = (
+    <DirectionView direction={useLayoutDirection()} className="flex-1">
+      {children}
+    </DirectionView>
+  );
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => BackHandler.exitApp()}>
-      {children}
+      {content}
     </Modal>
   );
 }

@@ -11,6 +11,7 @@ import { PressableRow } from '@/components/ui/pressable-row';
 import { useSession } from '@/domains/session/session.provider';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 import { useSelectedRouteName } from '@/infrastructure/navigation/use-selected-route.hook';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
@@ -18,9 +19,10 @@ export function ProfileCard(): ReactElement {
   const isConnected = useStore(realtime.status) === 'connected';
   const openDetail = useOpenDetail();
   const isSelected = useSelectedRouteName() === 'ContactProfile';
-  const details = [user.title, user.extension && t('settings.extension', { extension: user.extension })]
-    .filter(Boolean)
-    .join(' · ');
+  const details = joinDetails([
+    user.title,
+    user.extension && t('settings.extension', { extension: user.extension }),
+  ]);
 
   return (
     <ListGroup>

@@ -62,9 +62,11 @@ export function ImportPreviewList({ fileName, preview }: Omit<PreviewedFile, 'cs
       ListHeaderComponent={<ImportSummary fileName={fileName} preview={preview} />}
       ListFooterComponent={
         unlistedCount > 0 ? (
-          <AppText variant="secondary" color="foreground-muted" className="p-4 text-center">
-            {t('admin.import.moreRows', { count: unlistedCount })}
-          </AppText>
+          <View className="items-center p-4">
+            <AppText variant="secondary" color="foreground-muted">
+              {t('admin.import.moreRows', { count: unlistedCount })}
+            </AppText>
+          </View>
         ) : null
       }
     />

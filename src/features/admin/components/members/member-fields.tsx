@@ -6,11 +6,10 @@ import { View } from 'react-native';
 import { NEXT_FIELD_PROPS, VERBATIM_FIELD_PROPS } from '@/components/form/field-presets';
 import { FormField } from '@/components/form/form-field';
 import { InlineAlert } from '@/components/ui/inline-alert';
-import { SelectField } from '@/components/ui/select/select-field';
+import { LanguageField } from '@/infrastructure/i18n/picker/language-field';
 
 import { MAX_NAME_LENGTH } from '../../admin.constants';
 import { isEmailAddress, isExtension, type MemberValues } from '../../rules/member-form.rules';
-import { LANGUAGE_OPTIONS } from '../../rules/value-format.rules';
 
 export function MemberFields({ isNew }: { isNew: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -57,9 +56,8 @@ export function MemberFields({ isNew }: { isNew: boolean }): ReactElement {
           />
         </View>
         <View className="medium:flex-1">
-          <SelectField
+          <LanguageField
             label={t('admin.fields.language')}
-            options={LANGUAGE_OPTIONS}
             selectedValue={languageField.value}
             onSelect={languageField.onChange}
           />

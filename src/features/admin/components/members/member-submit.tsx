@@ -10,6 +10,7 @@ import { useSession } from '@/domains/session/session.provider';
 import { ApiError } from '@/infrastructure/api/api.errors';
 import type { User } from '@/infrastructure/api/api.generated';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { normaliseDigits } from '@/infrastructure/text/digits.utils';
 
 import { useAdminMutation } from '../../hooks/use-admin-mutation.hook';
 import { getChangedValues } from '../../rules/form-changes.rules';
@@ -67,7 +68,10 @@ export function MemberSubmit({ userId, initialValues, onSaved }: MemberSubmitPro
 
   const submitForm = form.handleSubmit(async (values) => {
     if (!(await confirmLossOfAccess(values))) return;
-    save.mutate(values, { onSuccess: (user) => closePanel(() => onSaved(user)), onError: showError });
+    save.mutate(
+      { ...values, extension: normaliseDigits(values.extension) },
+      { onSuccess: (user) => closePanel(() => onSaved(user)), onError: showError },
+    );
   });
 
   return (

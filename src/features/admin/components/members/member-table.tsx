@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TableColumn } from '@/components/ui/table/table.types';
 import { TableText } from '@/components/ui/table/table-text';
 import type { AdminUser, AdminUserList } from '@/infrastructure/api/api.generated';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import type { AdminList } from '../../hooks/use-admin-lists.hook';
 import { formatRoles } from '../../rules/value-format.rules';
@@ -60,7 +61,11 @@ export function MemberTable({ accounts, onSelect }: MemberTableProps): ReactElem
       columns={columns}
       renderListRow={({ id, displayName, roles, extension, status }) => (
         <>
-          <NameCell id={id} name={displayName} description={`${extension} · ${formatRoles(t, roles)}`} />
+          <NameCell
+            id={id}
+            name={displayName}
+            description={joinDetails([extension, formatRoles(t, roles)])}
+          />
           {status !== 'active' && <AccountStatusBadge status={status} />}
         </>
       )}

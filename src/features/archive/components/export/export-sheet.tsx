@@ -12,7 +12,8 @@ import { Sheet } from '@/components/ui/sheet/sheet';
 import { useSession } from '@/domains/session/session.provider';
 import type { ExportFormat, ExportSummary } from '@/infrastructure/api/api.generated';
 import { PageError } from '@/infrastructure/feedback/page-error';
-import { formatFileSize } from '@/infrastructure/files/file-format.utils';
+import { formatFileSize } from '@/infrastructure/i18n/format-file-size';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import type { ExportSelection } from '../../archive.types';
 import { useExport } from '../../hooks/use-export.hook';
@@ -40,7 +41,7 @@ export function ExportSheet({
   initialFilter = {},
   onClosed,
 }: ExportSheetProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { api } = useSession();
   const [filter, setFilter] = useState(initialFilter);
   const [selectedFormat, setSelectedFormat] = useState<ExportFormat>('zip');
@@ -56,12 +57,11 @@ export function ExportSheet({
 
   function describeSummary({ folderCount, entryCount, attachmentBytes }: ExportSummary): string {
     const hasFiles = attachmentBytes > 0 && selectedFormat !== 'csv';
-    const parts = [
+    return joinDetails([
       scope === 'participant' && t('archive.folderCount', { count: folderCount }),
       t('archive.entryCount', { count: entryCount }),
-      hasFiles && t('archive.export.fileSize', { size: formatFileSize(attachmentBytes, i18n.language) }),
-    ];
-    return parts.filter(Boolean).join(' · ');
+      hasFiles && t('archive.export.fileSize', { size: formatFileSize(t, attachmentBytes) }),
+    ]);
   }
 
   if (file !== undefined && (exportState.status === 'running' || exportState.status === 'complete')) {

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { formatRelative } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -13,9 +13,12 @@ import type { ArchiveFolder } from '@/infrastructure/api/api.generated';
 import { useToday } from '@/infrastructure/dates/use-today.hook';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 /** A folder with millions of entries takes longer than an ordinary request may. */
 const CHECK_TIMEOUT_MS = 600_000;
+/** At the default text size. */
+const MIN_WIDTH_FOR_ACTION_LABEL_PX = 360;
 
 interface CardContent {
   tone: Tone;
@@ -29,6 +32,7 @@ export function IntegrityCard({ folder }: { folder: ArchiveFolder }): ReactEleme
   const { api, queryClient } = useSession();
   const { dateLocale } = useLanguage();
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
   const check = useAction(async () => {
     const lastCheck = await api.get('/archive/folders/{id}/integrity', {
       path: { id: folder.id },
@@ -63,6 +67,9 @@ export function IntegrityCard({ folder }: { folder: ArchiveFolder }): ReactEleme
 
   const { tone, icon, title, details } = getContent(folder);
   const actionLabel = t(folder.lastCheck === null ? 'archive.integrity.run' : 'archive.integrity.runAgain');
+  // A failure, a small phone and large text need the width for the result.
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ACTION_LABEL_PX;
+  const hasIconAction = tone === 'danger' || (isNarrow && folder.lastCheck !== null);
   return (
     <View
       className={clsx(
@@ -78,7 +85,7 @@ export function IntegrityCard({ folder }: { folder: ArchiveFolder }): ReactEleme
           {title}
         </AppText>
         <AppText variant="caption" color={tone}>
-          {details.join(' · ')}
+          {joinDetails(details)}
         </AppText>
       </View>
       <Pressable
@@ -88,8 +95,7 @@ export function IntegrityCard({ folder }: { folder: ArchiveFolder }): ReactEleme
         onPress={() => !check.isRunning && check.run()}
         className="min-h-11 min-w-11 max-w-[35%] items-center justify-center rounded-sm px-2 hover:opacity-80 active:opacity-60"
       >
-        {/* A failure needs the width for its explanation. */}
-        {tone === 'danger' ? (
+        {hasIconAction ? (
           <Icon name="refresh" color={tone} />
         ) : (
           <AppText

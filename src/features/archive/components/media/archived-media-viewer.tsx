@@ -12,6 +12,7 @@ import { describeDownload, TransferButton } from '@/features/attachments/compone
 import { LoadFailure } from '@/features/attachments/components/viewer/load-failure';
 import type { ArchivedAttachment, ArchiveEntry } from '@/infrastructure/api/api.generated';
 import { useDownload } from '@/infrastructure/files/use-download.hook';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { ZoomablePhoto } from './zoomable-photo';
 
@@ -84,7 +85,7 @@ export function ArchivedMediaViewer({
   return (
     <FullScreenModal
       title={entry.senderName}
-      subtitle={`#${entry.entryNumber} · ${file.fileName}`}
+      subtitle={joinDetails([`#${entry.entryNumber}`, file.fileName])}
       actions={transfer ? <TransferButton {...transfer} /> : saveButton}
       onClose={onClose}
     >

@@ -7,7 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { useSession } from '@/domains/session/session.provider';
 import { DocumentCard } from '@/features/attachments/components/document-card';
 import type { ArchivedAttachment, ArchiveEntry } from '@/infrastructure/api/api.generated';
-import { formatFileSize } from '@/infrastructure/files/file-format.utils';
+import { formatFileSize } from '@/infrastructure/i18n/format-file-size';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { ArchivedMediaViewer } from './archived-media-viewer';
 
@@ -20,7 +21,7 @@ interface EntryAttachmentProps {
 
 /** Shows no thumbnail, because the audit log records every link to a file as an opening of it. */
 export function EntryAttachment({ entry, file }: EntryAttachmentProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { api } = useSession();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { kind } = entry;
@@ -47,7 +48,7 @@ export function EntryAttachment({ entry, file }: EntryAttachmentProps): ReactEle
             {t(`archive.media.open.${kind}`)}
           </AppText>
           <AppText variant="caption" color="foreground-muted" numberOfLines={2}>
-            {`${file.fileName} · ${formatFileSize(file.sizeBytes, i18n.language)}`}
+            {joinDetails([file.fileName, formatFileSize(t, file.sizeBytes)])}
           </AppText>
         </View>
       </Pressable>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { PressableRow } from '@/components/ui/pressable-row';
+import { normaliseDigits } from '@/infrastructure/text/digits.utils';
 
 interface BranchRowProps {
   label: string;
@@ -21,7 +22,7 @@ export function BranchRow({ label, folderCount, isExpanded, onToggle }: BranchRo
         {label}
       </AppText>
       <AppText variant="secondary" color="foreground-muted">
-        {folderCount.toLocaleString(i18n.language)}
+        {normaliseDigits(folderCount.toLocaleString(i18n.language))}
       </AppText>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
     </PressableRow>

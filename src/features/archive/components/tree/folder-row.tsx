@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { PressableRow } from '@/components/ui/pressable-row';
 import type { ArchiveFolder } from '@/infrastructure/api/api.generated';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 interface FolderRowProps {
   folder: ArchiveFolder;
@@ -35,7 +36,7 @@ export function FolderRow({ folder, isIndented = false, isSelected, onPress }: F
           {folder.name}
         </AppText>
         <AppText variant="secondary" color="foreground-muted">
-          {folder.isRecording ? entryCount : `${entryCount} · ${t('archive.notRecording')}`}
+          {joinDetails([entryCount, !folder.isRecording && t('archive.notRecording')])}
         </AppText>
       </View>
       <View className="items-end gap-1">

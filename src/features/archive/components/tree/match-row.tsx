@@ -7,6 +7,7 @@ import { PressableRow } from '@/components/ui/pressable-row';
 import { MatchExcerpt } from '@/domains/messaging/components/match-excerpt';
 import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 interface MatchRowProps {
   entry: ArchiveEntry;
@@ -36,7 +37,7 @@ export function MatchRow({ entry, isSelected, onPress }: MatchRowProps): ReactEl
         </View>
         <MatchExcerpt text={text} highlights={entry.highlights} />
         <AppText variant="caption" weight="medium" color="accent" numberOfLines={1} className="pt-0.5">
-          {`${entry.folderName} · #${entry.entryNumber}`}
+          {joinDetails([entry.folderName, `#${entry.entryNumber}`])}
         </AppText>
       </View>
     </PressableRow>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -83,9 +84,11 @@ export function SearchResults({
       renderItem={({ item }) => renderRow(item)}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
       ListHeaderComponent={
-        <AppText variant="caption" color="foreground-muted" className="px-4">
-          {t('archive.searchScope', { timeZone: getTimeZoneLabel() })}
-        </AppText>
+        <View className="px-4">
+          <AppText variant="caption" color="foreground-muted">
+            {t('archive.searchScope', { timeZone: getTimeZoneLabel() })}
+          </AppText>
+        </View>
       }
       ListFooterComponent={<PageError list={search} />}
       onEndReached={() => (folders.hasMore ? folders : entries).loadMore()}

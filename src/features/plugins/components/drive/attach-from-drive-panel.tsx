@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { useCloseSheet } from '@/components/ui/sheet/sheet.context';
 import { SidePanel } from '@/components/ui/side-panel';
 import type { DriveEntry, DriveProviderId, RemoteFile } from '@/infrastructure/api/api.generated';
-import { formatFileSize } from '@/infrastructure/files/file-format.utils';
+import { formatFileSize } from '@/infrastructure/i18n/format-file-size';
 
 import { usePluginName } from '../../hooks/use-plugins.hook';
 import { getParentPath } from '../../rules/drive-path.rules';
@@ -32,7 +32,7 @@ function DrivePicker({
   renderCaptionRow,
   onSend,
 }: DrivePickerProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const closePanel = useCloseSheet();
   const [entries, setEntries] = useState<DriveEntry[]>([]);
@@ -55,7 +55,7 @@ function DrivePicker({
               <AppText aria-live="polite" variant="secondary" weight="medium" className="flex-1">
                 {t('plugins.drive.selection', {
                   count: files.length,
-                  size: formatFileSize(totalSizeBytes, i18n.language),
+                  size: formatFileSize(t, totalSizeBytes),
                 })}
               </AppText>
               <Button

@@ -23,16 +23,16 @@ export function MailContent({ mail, onShareAttachment }: MailContentProps): Reac
   const { t } = useTranslation();
   const dateFormat = useDateFormat();
   const { from, to, cc, receivedAt } = mail;
-  const senderName = formatNames(from) || t('plugins.mail.noName');
+  const senderName = formatNames(t, from) || t('plugins.mail.noName');
   const headerLines = [
     ...from.filter(({ name }) => name !== '').map(({ address }) => address),
-    to.length > 0 && t('plugins.mail.to', { names: formatNames(to) }),
-    cc.length > 0 && t('plugins.mail.cc', { names: formatNames(cc) }),
+    to.length > 0 && t('plugins.mail.to', { names: formatNames(t, to) }),
+    cc.length > 0 && t('plugins.mail.cc', { names: formatNames(t, cc) }),
     receivedAt && `${dateFormat.formatDay(receivedAt)} · ${dateFormat.formatTime(receivedAt)}`,
   ];
 
   return (
-    <ScrollView contentContainerClassName="gap-4 px-4 pb-6 pt-1">
+    <ScrollView tabIndex={0} contentContainerClassName="gap-4 px-4 pb-6 pt-4">
       <AppText role="heading" variant="subtitle" selectable>
         {mail.subject || t('plugins.mail.noSubject')}
       </AppText>

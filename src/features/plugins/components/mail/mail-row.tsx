@@ -22,7 +22,7 @@ export function MailRow({ mail, isOutgoing, onPress }: MailRowProps): ReactEleme
   const { t } = useTranslation();
   const dateFormat = useDateFormat();
   const { subject, receivedAt, isUnread, attachments } = mail;
-  const names = formatNames(isOutgoing ? mail.to : mail.from) || t('plugins.mail.noName');
+  const names = formatNames(t, isOutgoing ? mail.to : mail.from) || t('plugins.mail.noName');
 
   return (
     <PressableRow onPress={onPress} className="min-h-16 py-2.5">
