@@ -15,6 +15,9 @@ export interface KnownValues {
 /** The parameter objects are not values of their own in a request. */
 const PARAMETER_GROUPS = ['', 'pathParameters', 'queryParameters'];
 
+/** Of SQL, LIKE, tsquery, IMAP and mail headers. */
+const METACHARACTERS = `'\\%_:*&|!("\r\n`;
+
 function createValidProperties({ properties = {}, required = [] }: Schema, known: KnownValues) {
   return Object.fromEntries(
     Object.entries(properties)
@@ -72,7 +75,7 @@ export function createMalformedArbitraries(
   const malformedItems = schema.items ? createMalformedArbitraries(schema.items, known, 'item') : [];
   return [
     ...values.map((value) => fc.constant(value)),
-    ...(isFreeText ? [fc.string({ unit: 'binary' })] : []),
+    ...(isFreeText ? [fc.string({ unit: 'binary' }).map((text) => METACHARACTERS + text)] : []),
     ...malformedItems.map((item) => fc.tuple(item)),
     ...Object.entries(schema.properties ?? {}).flatMap(([name, property]) =>
       createMalformedArbitraries(property, known, name).map((malformed) =>

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { afterAll, onTestFinished } from 'vitest';
 import { startS3Server, startWebDavServer } from '../../../dev/sample-plugins/local-drives.js';
 import { startMailServer } from '../../../dev/sample-plugins/local-mail-server.js';
+import type { LocalServer } from '../../../dev/sample-plugins/local-server.js';
 import { DEFAULT_CONTENT, getLinkUrl, registerFile, sendFile } from '../../attachments/file-transfers.js';
 import { AUDIO_ONLY } from '../../calls/call-party.js';
 import { startStubJanus } from '../../conferences/stub-janus.js';
@@ -68,12 +69,17 @@ async function joinConference({ caller, peer }: Members) {
   return { id: callId, callId, participantId: participants[1].id, ...generations };
 }
 
-async function connectPlugins({ caller }: Members) {
-  for (const providerServer of providers) {
+function getPluginFields({ provider, address }: LocalServer) {
+  return { provider, name: provider, address, ...mailServer.address, ...address };
+}
+
+async function connectPlugins({ caller }: Members, providerServers: LocalServer[]) {
+  for (const providerServer of providerServers) {
     const { provider, address } = providerServer;
     await caller.patch(`/admin/plugins/${provider}`, { name: provider, address, enabled: true }).expect(204);
     await putLink(caller, providerServer).expect(200);
   }
+  return providerServers.map(({ provider, credentials }) => ({ provider, ...credentials }));
 }
 
 async function findMail({ caller }: Members) {
@@ -103,17 +109,8 @@ const SCENARIOS: [RegExp, Scenario][] = [
   ],
   [/admin\/users\/import/, () => [{ content: 'Name,Email,Extension\nAda Berg,ada@bank.example,2140' }]],
   [/admin\/users\//, ({ peer }) => [{ id: peer.id }]],
-  [
-    /admin\/plugins\//,
-    () =>
-      providers.map(({ provider, address }) => ({
-        provider,
-        name: provider,
-        address,
-        ...mailServer.address,
-        ...address,
-      })),
-  ],
+  [/connection-test/, () => drives.map(getPluginFields)],
+  [/admin\/plugins\//, () => [getPluginFields(mailServer)]],
   [/admin\/telephony/, () => [{ numberPatterns: ['3XXX'] }]],
   [/archive\/participants/, async (members) => [{ ...(await archiveGroup(members)), id: members.peer.id }]],
   [
@@ -147,17 +144,18 @@ const SCENARIOS: [RegExp, Scenario][] = [
       return [{ id, variant: 'content', token: getLinkToken(await getLinkUrl(caller, id)) }];
     },
   ],
+  [/plugins\/(drives|links)/, (members) => connectPlugins(members, drives)],
   [
-    /plugins\/(drives|links)/,
+    /plugins\/mail/,
     async (members) => {
-      await connectPlugins(members);
-      return providers.map(({ provider, credentials }) => ({ provider, ...credentials }));
+      await connectPlugins(members, [mailServer]);
+      return [await findMail(members)];
     },
   ],
   [
-    /plugins\/mail|PUT \/plugins\/transfers/,
+    /PUT \/plugins\/transfers/,
     async (members) => {
-      await connectPlugins(members);
+      await connectPlugins(members, providers);
       const { id: messageId } = await sendFile(members.caller);
       const targets = { path: 'a.txt', directoryPath: '', recipients: ['ben@bank.example'] };
       return [{ id: randomUUID, messageId, ...targets, ...(await findMail(members)) }];
@@ -166,7 +164,7 @@ const SCENARIOS: [RegExp, Scenario][] = [
   [
     /plugins\/transfers/,
     async (members) => {
-      await connectPlugins(members);
+      await connectPlugins(members, drives);
       const id = randomUUID();
       await attachFile(members.caller, { provider: 'drive_a', path: 'a.txt' }, id);
       return [{ id }];
