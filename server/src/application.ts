@@ -9,6 +9,7 @@ import type { Dependencies } from './core.module.js';
 import { migrateDatabase } from './database/migrate.js';
 import { OperatorError, rethrowListenError } from './errors/operator-error.js';
 import { ShutdownService } from './health/shutdown.service.js';
+import { BacklogExpressAdapter } from './http/backlog-express.adapter.js';
 import { configureHttp } from './http/configure-http.js';
 import { JobQueue } from './jobs/job-queue.js';
 import { SmtpMailer } from './mail/smtp-mailer.js';
@@ -39,6 +40,7 @@ export async function createApplication(dependencies: Dependencies): Promise<Nes
   await migrateDatabase(config.databaseUrl);
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.register(() => dependencies),
+    new BacklogExpressAdapter(),
     {
       abortOnError: false,
       bodyParser: false,
