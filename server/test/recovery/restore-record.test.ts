@@ -1,40 +1,16 @@
-import { appendFile, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { appendFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
-import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { CheckpointStore } from '../../src/archive/integrity/checkpoint-store.js';
-import { IntegrityJobs } from '../../src/archive/integrity/integrity-jobs.js';
-import { IntegrityService } from '../../src/archive/integrity/integrity.service.js';
-import { RestoreRecorder } from '../../src/archive/restores/restore-recorder.js';
-import { readZip, sendDocument, useArchiveFixture } from '../archive/archive-fixture.js';
-import { getLinkUrl, listStoredPaths } from '../attachments/file-transfers.js';
+import { readZip } from '../archive/archive-fixture.js';
 import { useTestServer } from '../support/test-server.js';
+import { useRestoreFixture } from './restore-fixture.js';
 
 const LOSS_NOTICE = 'Signed entries lost after entry 3: 3.';
 
 const server = useTestServer();
-const archive = useArchiveFixture(server);
-
-// Only `checkIntegrity` signs, so that each test decides where its checkpoints are.
-beforeAll(() => void vi.spyOn(server.app.get(IntegrityJobs), 'signCheckpoints').mockResolvedValue());
-beforeEach(() => server.clock.advanceMinutes(60));
-
-/** Returns a folder of six entries, with checkpoints at entries 3 and 6. */
-async function createSignedFolder() {
-  const group = await archive.createArchivedGroup();
-  await group.alice.sendNumbers(2, 3);
-  await archive.checkIntegrity(group.folderId);
-  await group.alice.sendNumbers(4, 6);
-  await archive.checkIntegrity(group.folderId);
-  return group;
-}
-
-/** Records that a backup of the present state was restored an hour later. */
-function recordRestore() {
-  const lastActivityAt = server.clock.now();
-  server.clock.advanceMinutes(60);
-  return server.app.get(RestoreRecorder).recordRestore(lastActivityAt);
-}
+const { archive, createSignedFolder, recordRestore } = useRestoreFixture(server);
 
 async function createRestoredFolder(keptEntryCount = 3) {
   const group = await createSignedFolder();
@@ -44,10 +20,6 @@ async function createRestoredFolder(keptEntryCount = 3) {
 
 async function getDiscontinuities(folderId: string) {
   return (await archive.getFolder(folderId)).discontinuities;
-}
-
-async function checkWithFiles(folderId: string) {
-  return (await server.app.get(IntegrityService).checkFolder(folderId, { includesFiles: true })).result;
 }
 
 function getRecordPath() {
@@ -133,7 +105,7 @@ describe('the record of a restore', () => {
     expect(await getDiscontinuities((await archive.createArchivedGroup()).folderId)).toEqual([]);
   });
 
-  it('outlasts a restore of an older database and then one of an older storage', async () => {
+  it('is kept after a restore of an older database and then of an older storage', async () => {
     const { folderId } = await createRestoredFolder();
 
     await archive.runAsSuperuser('DELETE FROM restores', []);
@@ -158,7 +130,7 @@ describe('the record of a restore', () => {
   });
 });
 
-describe('recording a restore does not excuse', () => {
+describe('after a restore, the check still fails for', () => {
   async function expectFailure(folderId: string, failureReason: string) {
     const { failedFolders } = await recordRestore();
 
@@ -215,79 +187,5 @@ describe('recording a restore does not excuse', () => {
     );
 
     await expectFailure(folderId, 'checkpoint_forged');
-  });
-});
-
-describe('an archived file', () => {
-  async function archiveUnsignedFile() {
-    const { alice, folderId } = await createSignedFolder();
-    const { attachmentId } = await sendDocument(alice);
-    const [path] = await listStoredPaths(server, attachmentId);
-    return { alice, folderId, attachmentId, path: String(path) };
-  }
-
-  async function createLostFile() {
-    const file = await archiveUnsignedFile();
-    await rename(file.path, `${file.path}.moved`);
-    await recordRestore();
-    return file;
-  }
-
-  it('that an older storage lacks is stated as lost, and the check passes', async () => {
-    const { folderId } = await createLostFile();
-
-    expect(await getDiscontinuities(folderId)).toMatchObject([{ lostFileCount: 1 }]);
-    expect((await checkWithFiles(folderId)).isValid).toBe(true);
-  });
-
-  it('that was lost is left out of a ZIP export that still verifies', async () => {
-    const { folderId } = await createLostFile();
-
-    expect((await archive.verifyFolderExport(folderId)).folders).toMatchObject([
-      { lostFileEntryNumbers: [7] },
-    ]);
-  });
-
-  it('that was lost is left out of an RSMF export', async () => {
-    const { folderId } = await createLostFile();
-
-    const rsmf = await archive.downloadExport(`folders/${folderId}`, { format: 'rsmf' });
-
-    expect(String(rsmf)).toContain('X-RSMF-AttachmentCount: 0');
-  });
-
-  it('that was lost is exported again once it is copied back', async () => {
-    const { folderId, path } = await createLostFile();
-
-    await rename(`${path}.moved`, path);
-
-    expect((await archive.verifyFolderExport(folderId)).folders).toMatchObject([
-      { lostFileEntryNumbers: [] },
-    ]);
-  });
-
-  it('that was lost gives a member not_found', async () => {
-    const { alice, attachmentId } = await createLostFile();
-
-    expect((await fetch(await getLinkUrl(alice, attachmentId))).status).toBe(404);
-  });
-
-  it('that is missing although its entry was signed still fails the check', async () => {
-    const { folderId, path } = await archiveUnsignedFile();
-    await archive.checkIntegrity(folderId);
-    await rm(path);
-
-    await recordRestore();
-
-    expect((await checkWithFiles(folderId)).failureReason).toBe('attachment_changed');
-  });
-
-  it('that was changed still fails the check', async () => {
-    const { folderId, path } = await archiveUnsignedFile();
-    await writeFile(path, (await readFile(path)).reverse());
-
-    await recordRestore();
-
-    expect((await checkWithFiles(folderId)).failureReason).toBe('attachment_changed');
   });
 });
