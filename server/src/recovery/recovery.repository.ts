@@ -6,13 +6,16 @@ import { Database, type Queryable } from '../database/database.js';
 export class RecoveryRepository {
   constructor(private readonly database: Database) {}
 
-  /** A dump is one snapshot, so it holds everything that was committed before this time. */
+  /**
+   * A dump is one snapshot, so it holds everything that was committed before this time. An operator's audit
+   * events, which have neither actor nor address, are ignored, because a command may have run after pg_restore.
+   */
   async getLastActivityTime(): Promise<Date> {
     const { time } = await this.database.queryOne<{ time: Date }>(
       `SELECT greatest(
          created_at,
          (SELECT max(last_message_at) FROM conversations),
-         (SELECT max(created_at) FROM audit_entries),
+         (SELECT max(created_at) FROM audit_entries WHERE actor_id IS NOT NULL OR ip_address IS NOT NULL),
          (SELECT max((SELECT max(recorded_at) FROM archive_entries WHERE folder_id = archive_folders.id))
           FROM archive_folders)
        ) AS time FROM organisations`,

@@ -6,6 +6,7 @@ import { Config } from '../../src/config/config.js';
 import { KeyStore } from '../../src/keys/key-store.js';
 import { KeysRepository } from '../../src/keys/keys.repository.js';
 import { KeyRotationService } from '../../src/recovery/key-rotation.service.js';
+import { RecoveryRepository } from '../../src/recovery/recovery.repository.js';
 import { DOCUMENT_BYTES, sendDocument, useArchiveFixture } from '../archive/archive-fixture.js';
 import { downloadFile } from '../attachments/file-transfers.js';
 import { connectDevice, type Participant } from '../messaging/participants.js';
@@ -23,6 +24,8 @@ const NEW_MASTER_KEY = randomBytes(32);
 const WRONG_KEY_MESSAGE = 'MASTER_KEY does not decrypt';
 
 const server = useTestServer();
+// rotate-master-key reads the system's clock, so everything before it happens in the past.
+server.clock.advanceDays(-1);
 const archive = useArchiveFixture(server);
 const drive = await startWebDavServer(useTemporaryDirectory(), CREDENTIALS);
 afterAll(() => drive.stop());
@@ -109,6 +112,10 @@ describe('after rotate-master-key', () => {
 
   it('the old key cannot rotate again', async () => {
     await expect(rotateMasterKey(randomBytes(32))).rejects.toThrow(WRONG_KEY_MESSAGE);
+  });
+
+  it("the rotation does not count as a backup's last activity", async () => {
+    expect(await new RecoveryRepository(server.database).getLastActivityTime()).toEqual(server.clock.now());
   });
 
   it('the audit log has the rotation', async () => {
