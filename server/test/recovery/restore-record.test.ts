@@ -1,7 +1,7 @@
-import { appendFile, rm } from 'node:fs/promises';
+import { appendFile, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { CheckpointStore } from '../../src/archive/integrity/checkpoint-store.js';
 import { readZip } from '../archive/archive-fixture.js';
 import { useTestServer } from '../support/test-server.js';
@@ -127,6 +127,50 @@ describe('the record of a restore', () => {
     ]);
 
     expect(await getDiscontinuities(folderId)).toMatchObject([{ lostEntryCount: 3 }]);
+  });
+});
+
+describe('the checkpoints of entries that an earlier record states as lost', () => {
+  it('are superseded by the next run when the first was interrupted', async () => {
+    const { folderId } = await createSignedFolder();
+    await archive.truncateChain(folderId, 5);
+    vi.spyOn(server.app.get(CheckpointStore), 'supersedeCheckpointsAfter').mockRejectedValueOnce(
+      new Error('disk full'),
+    );
+    await expect(recordRestore()).rejects.toThrow('disk full');
+
+    await recordRestore();
+
+    expect((await archive.checkIntegrity(folderId)).isValid).toBe(true);
+    expect(await getDiscontinuities(folderId)).toMatchObject([
+      { lostEntryCount: 1, unconfirmedEntryCount: 2 },
+      { lostEntryCount: 0, unconfirmedEntryCount: 0 },
+    ]);
+  });
+
+  it('are superseded again when a storage from before that restore is restored', async () => {
+    const { alice, folderId } = await createSignedFolder();
+    const olderCheckpoints = await readFile(archive.getCheckpointPath(folderId));
+    await archive.truncateChain(folderId, 3);
+    await recordRestore();
+    await alice.sendNumbers(104, 107);
+    await writeFile(archive.getCheckpointPath(folderId), olderCheckpoints);
+
+    await recordRestore();
+
+    expect(await archive.checkIntegrity(folderId)).toMatchObject({ isValid: true, entryCount: 7 });
+  });
+
+  it('are distinguished from later checkpoints with the same entry numbers', async () => {
+    const { alice, folderId } = await createRestoredFolder();
+    await alice.sendNumbers(104, 106);
+    await archive.checkIntegrity(folderId);
+    await archive.changeBody(folderId, 5);
+    await archive.recomputeChain(folderId);
+
+    await recordRestore();
+
+    expect((await archive.checkIntegrity(folderId)).failureReason).toBe('checkpoint_mismatch');
   });
 });
 

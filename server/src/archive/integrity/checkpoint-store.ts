@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, open, readdir, rename } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
@@ -31,7 +31,7 @@ function encodeSignedValues(checkpoint: Omit<Checkpoint, 'signature'>): Buffer {
   );
 }
 
-/** Signed chain heads, in one append-only file for each folder, out of the database's reach. */
+/** Signed chain heads, in one append-only file for each folder, outside the database. */
 @Injectable()
 export class CheckpointStore {
   private readonly directory: string;
@@ -51,17 +51,17 @@ export class CheckpointStore {
     await appendJsonLines(this.getPath(folderId), [{ ...values, signature }]);
   }
 
-  /** Drops the checkpoints of entries that a restore lost. The previous file stays beside the new one. */
+  /** Moves the checkpoints of entries that a restore lost to a file of their own. Safe to repeat after a crash. */
   async supersedeCheckpointsAfter({ folderId, entryNumber }: ChainHead, restoreId: string): Promise<void> {
-    const { reached } = await this.splitCheckpoints(folderId, entryNumber);
+    const { reached, unreached } = await this.splitCheckpoints(folderId, entryNumber);
+    await appendJsonLines(this.getPath(`${folderId}.before-${restoreId}`), unreached);
     const path = this.getPath(folderId);
-    const supersededPath = this.getPath(`${folderId}.before-${restoreId}`);
     if (reached.length === 0) {
-      await rename(path, supersededPath);
+      await rm(path);
       return;
     }
-    const partialPath = `${path}.${restoreId}.partial`;
-    await copyFile(path, supersededPath);
+    const partialPath = `${path}.partial`;
+    await rm(partialPath, { force: true });
     await appendJsonLines(partialPath, reached);
     await rename(partialPath, path);
   }

@@ -38,6 +38,7 @@ export class RestoreRecorder {
   ) {}
 
   async recordRestore(lastActivityAt: Date): Promise<RestoreReport> {
+    await this.reapplyEarlierRecords();
     const folderIds = new Set([
       ...(await this.folders.findFolderIds()),
       ...(await this.checkpoints.listFolderIds()),
@@ -51,7 +52,7 @@ export class RestoreRecorder {
         losses.push(loss);
       }
     }
-    // The record comes first, so that a crash cannot leave a loss without a trace.
+    // The record comes first, so that a crash cannot leave a loss unrecorded.
     const record = await this.restores.addRecord({
       from: lastActivityAt.toISOString(),
       until: this.clock.now().toISOString(),
@@ -61,6 +62,18 @@ export class RestoreRecorder {
       await this.resumeChain(loss, record.id);
     }
     return { restore: summarizeRestore(record), failedFolders: await this.integrity.findFailedFolders() };
+  }
+
+  /** An interrupted run, or a storage from before a record, still has the checkpoints that it states as lost. */
+  private async reapplyEarlierRecords(): Promise<void> {
+    for (const record of await this.restores.readRecords()) {
+      for (const loss of record.folders) {
+        const { unreached } = await this.checkpoints.splitCheckpoints(loss.id, loss.lastKeptEntryNumber);
+        if (unreached.some(({ signature }) => signature === loss.firstLostSignature)) {
+          await this.resumeChain(loss, record.id);
+        }
+      }
+    }
   }
 
   /** Returns null when the folder was changed, or lacks entries that the backup must have had. */
@@ -84,6 +97,7 @@ export class RestoreRecorder {
       name: folder?.name ?? lastLost?.folderName ?? folderId,
       lastKeptEntryNumber: head.entryNumber,
       lastKeptHash: head.hash,
+      firstLostSignature: firstLost?.signature ?? null,
       lostEntryCount: Math.max(signedEntryCount - head.entryNumber, 0),
       unconfirmedEntryCount: head.entryNumber - (lastReached?.entryNumber ?? 0),
       // A file is stored before its entry is signed, so a copy that has the checkpoint had the file too.
@@ -112,11 +126,12 @@ export class RestoreRecorder {
   /** Makes the last kept entry the folder's latest checkpoint, from which new entries continue. */
   private async resumeChain(loss: FolderLoss, restoreId: string): Promise<void> {
     const head = { folderId: loss.id, entryNumber: loss.lastKeptEntryNumber, hash: loss.lastKeptHash };
-    if (loss.lostEntryCount > 0) {
-      await this.checkpoints.supersedeCheckpointsAfter(head, restoreId);
-    }
     if (loss.unconfirmedEntryCount > 0) {
       await this.checkpoints.appendCheckpoint(head, loss.name);
+    }
+    // This comes last, because `reapplyEarlierRecords` recognises an unfinished folder by these checkpoints.
+    if (loss.lostEntryCount > 0) {
+      await this.checkpoints.supersedeCheckpointsAfter(head, restoreId);
     }
   }
 }

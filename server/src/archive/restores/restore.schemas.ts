@@ -31,6 +31,8 @@ const folderLossSchema = z.object({
   /** 0 for a folder that the backup does not have. */
   lastKeptEntryNumber: z.int(),
   lastKeptHash: z.string(),
+  /** Identifies the first checkpoint after the last kept entry. Null when `lostEntryCount` is 0. */
+  firstLostSignature: z.string().nullable(),
   lostEntryCount: z.int(),
   unconfirmedEntryCount: z.int(),
   lostStorageKeys: z.array(z.string()),
