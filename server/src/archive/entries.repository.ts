@@ -106,6 +106,15 @@ export class EntriesRepository {
     return new Set(numbers);
   }
 
+  /** Returns the storage key of each attachment that no entry refers to. */
+  async findUnarchivedStorageKeys(): Promise<string[]> {
+    const rows = await this.database.query<{ storage_key: string }>(
+      `SELECT storage_key FROM attachments WHERE storage_key IS NOT NULL
+       EXCEPT SELECT attachment_key FROM archive_entries`,
+    );
+    return rows.map((row) => row.storage_key);
+  }
+
   /** Unlike a selection, this includes rows that are numbered below 1. */
   async countRows(folderId: string, throughEntryNumber: number): Promise<number> {
     const { count } = await this.database.queryOne<{ count: number }>(

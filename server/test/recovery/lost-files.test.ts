@@ -3,11 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { IntegrityService } from '../../src/archive/integrity/integrity.service.js';
 import { sendDocument } from '../archive/archive-fixture.js';
 import { getLinkUrl, listStoredPaths } from '../attachments/file-transfers.js';
+import { createDirectChat } from '../messaging/participants.js';
 import { useTestServer } from '../support/test-server.js';
 import { useRestoreFixture } from './restore-fixture.js';
 
 const server = useTestServer();
-const { archive, createSignedFolder, recordRestore } = useRestoreFixture(server);
+const { archive, createSignedFolder, recordRestore, getDiscontinuities } = useRestoreFixture(server);
 
 async function checkWithFiles(folderId: string) {
   return (await server.app.get(IntegrityService).checkFolder(folderId, { includesFiles: true })).result;
@@ -84,5 +85,22 @@ describe('an archived file', () => {
     await recordRestore();
 
     expect((await checkWithFiles(folderId)).failureReason).toBe('attachment_changed');
+  });
+});
+
+describe('an unarchived file that the storage lacks after a restore', () => {
+  it('counts as lost when it is forwarded to an archived conversation', async () => {
+    const { alice, folderId } = await createSignedFolder();
+    const message = await sendDocument((await createDirectChat(server, alice)).alice);
+    const [path] = await listStoredPaths(server, message.attachmentId);
+    await rm(String(path));
+    await recordRestore();
+
+    await alice.sendText('', { forwardedFromId: message.id });
+
+    expect((await checkWithFiles(folderId)).isValid).toBe(true);
+    expect((await archive.verifyFolderExport(folderId)).folders).toMatchObject([
+      { lostFileEntryNumbers: [7] },
+    ]);
   });
 });

@@ -29,5 +29,9 @@ export function useRestoreFixture(server: TestServer) {
     return server.app.get(RestoreRecorder).recordRestore(lastActivityAt);
   }
 
-  return { archive, createSignedFolder, recordRestore };
+  async function getDiscontinuities(folderId: string) {
+    return (await archive.getFolder(folderId)).discontinuities;
+  }
+
+  return { archive, createSignedFolder, recordRestore, getDiscontinuities };
 }

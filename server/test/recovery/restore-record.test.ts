@@ -10,16 +10,12 @@ import { useRestoreFixture } from './restore-fixture.js';
 const LOSS_NOTICE = 'Signed entries lost after entry 3: 3.';
 
 const server = useTestServer();
-const { archive, createSignedFolder, recordRestore } = useRestoreFixture(server);
+const { archive, createSignedFolder, recordRestore, getDiscontinuities } = useRestoreFixture(server);
 
 async function createRestoredFolder(keptEntryCount = 3) {
   const group = await createSignedFolder();
   await archive.truncateChain(group.folderId, keptEntryCount);
   return { ...group, ...(await recordRestore()) };
-}
-
-async function getDiscontinuities(folderId: string) {
-  return (await archive.getFolder(folderId)).discontinuities;
 }
 
 function getRecordPath() {

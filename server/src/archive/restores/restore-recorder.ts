@@ -52,11 +52,13 @@ export class RestoreRecorder {
         losses.push(loss);
       }
     }
+    const unarchivedKeys = await this.entries.findUnarchivedStorageKeys();
     // The record comes first, so that a crash cannot leave a loss unrecorded.
     const record = await this.restores.addRecord({
       from: lastActivityAt.toISOString(),
       until: this.clock.now().toISOString(),
       folders: losses,
+      lostUnarchivedKeys: unarchivedKeys.filter((storageKey) => !this.fileStorage.hasFile(storageKey)),
     });
     for (const loss of losses) {
       await this.resumeChain(loss, record.id);

@@ -14,13 +14,16 @@ import { summarizeRestore } from './restore-summaries.js';
 import { restoreRecordSchema, type RestoreRecord } from './restore.schemas.js';
 import { RestoresRepository } from './restores.repository.js';
 
-function encodeSignedValues({ id, from, until, folders }: Omit<RestoreRecord, 'signature'>): Buffer {
-  return Buffer.from(stringifySorted(['sotto-archive-restore', id, from, until, folders]));
+function encodeSignedValues(record: Omit<RestoreRecord, 'signature'>): Buffer {
+  const { id, from, until, folders, lostUnarchivedKeys } = record;
+  return Buffer.from(
+    stringifySorted(['sotto-archive-restore', id, from, until, folders, lostUnarchivedKeys]),
+  );
 }
 
 /**
- * The signed records of restores. The database and STORAGE_DIRECTORY each hold a copy, so a record outlasts
- * its removal from one of them, and a later restore of one of them.
+ * The signed records of restores. The database and STORAGE_DIRECTORY each hold a copy, so a record is kept
+ * when one of them is changed or restored.
  */
 @Injectable()
 export class RestoreStore {

@@ -25,7 +25,7 @@ function toDiscontinuity({ from, until, folders }: RestoreRecord, folderId: stri
   };
 }
 
-/** Every folder that existed gets a discontinuity, because an entry that was never signed leaves no trace. */
+/** Every folder that existed gets a discontinuity, because the loss of an unsigned entry is undetectable. */
 export function addDiscontinuities(folder: StoredFolder, records: RestoreRecord[]): Folder {
   const discontinuities = records
     .filter(({ until }) => folder.createdAt <= until)
@@ -34,5 +34,10 @@ export function addDiscontinuities(folder: StoredFolder, records: RestoreRecord[
 }
 
 export function getLostStorageKeys(records: RestoreRecord[]): Set<string> {
-  return new Set(records.flatMap(({ folders }) => folders.flatMap((folder) => folder.lostStorageKeys)));
+  return new Set(
+    records.flatMap(({ folders, lostUnarchivedKeys }) => [
+      ...folders.flatMap((folder) => folder.lostStorageKeys),
+      ...lostUnarchivedKeys,
+    ]),
+  );
 }

@@ -43,6 +43,8 @@ export const restoreRecordSchema = lostPeriodSchema.extend({
   id: uuidSchema,
   /** Only the folders with a lost or unconfirmed entry. */
   folders: z.array(folderLossSchema),
+  /** Missing files without an entry. A later send or forward can still give them one. */
+  lostUnarchivedKeys: z.array(z.string()),
   signature: z.string(),
 });
 export type RestoreRecord = z.infer<typeof restoreRecordSchema>;
