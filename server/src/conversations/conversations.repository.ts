@@ -26,18 +26,21 @@ export class ConversationsRepository {
     filter: ConversationFilter,
   ): Promise<ConversationSummary[]> {
     const rows = await transaction.query<ConversationRow>(
-      `SELECT page.*, unread.*,
+      `SELECT page.*, unread_count,
          (SELECT user_id FROM conversation_owners WHERE conversation_id = page.id) AS current_owner_id,
-         (SELECT count(*) FROM memberships WHERE conversation_id = page.id) AS member_count
+         (SELECT count(*) FROM memberships WHERE conversation_id = page.id) AS member_count,
+         (SELECT count(*) FROM messages
+          WHERE conversation_id = page.id AND sequence >= first_unread_sequence AND sender_id <> $1
+            AND mentions <> '[]' AND mentions @> $6) AS unread_mention_count
        FROM (
          SELECT * FROM memberships JOIN conversations ON id = conversation_id
          WHERE user_id = $1 AND ($2::uuid[] IS NULL OR conversation_id = ANY ($2))
            AND ($3::timestamptz IS NULL OR (last_message_at, id) < ($3, $4::uuid))
          ORDER BY last_message_at DESC, id DESC LIMIT $5
        ) page, LATERAL (
-         SELECT count(*) AS unread_count, count(*) FILTER (WHERE mentions @> $6) AS unread_mention_count
+         SELECT count(*) AS unread_count, min(sequence) AS first_unread_sequence
          FROM (
-           SELECT mentions FROM messages
+           SELECT sequence FROM messages
            WHERE conversation_id = page.id AND sequence > page.last_read_sequence
              AND sender_id <> $1 AND kind <> 'system' AND deleted_at IS NULL
            ORDER BY sequence DESC ${formatOpaqueLimit('$7')}

@@ -1,0 +1,21 @@
+-- Up Migration
+
+-- The chat list counts unread messages from this index alone.
+ALTER TABLE messages
+  DROP CONSTRAINT messages_conversation_id_sequence_key,
+  ADD CONSTRAINT messages_conversation_id_sequence_key UNIQUE (conversation_id, sequence)
+    INCLUDE (sender_id, kind, deleted_at);
+
+-- An index-only scan reads the rows that were inserted since the last vacuum: by default up to a fifth of the table.
+ALTER TABLE messages SET (autovacuum_vacuum_insert_scale_factor = 0.01);
+
+-- Partial, so that a message without a mention does not write it.
+CREATE INDEX messages_with_mention_idx ON messages (conversation_id, sequence) WHERE mentions <> '[]';
+
+-- Down Migration
+
+DROP INDEX messages_with_mention_idx;
+ALTER TABLE messages RESET (autovacuum_vacuum_insert_scale_factor);
+ALTER TABLE messages
+  DROP CONSTRAINT messages_conversation_id_sequence_key,
+  ADD CONSTRAINT messages_conversation_id_sequence_key UNIQUE (conversation_id, sequence);
