@@ -1,43 +1,58 @@
-import { CALL_TEST_OPTIONS, expectConnected } from '../support/call.actions';
+import { CALL_TEST_OPTIONS } from '../support/call.actions';
 import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates, LONG_NAME, patchResponse } from '../support/load-states';
 import { getButton } from '../support/messaging.actions';
 
 test.use(CALL_TEST_OPTIONS);
 
-test('calls and dial pad', async ({ openApp }) => {
+test('call history', async ({ openApp }) => {
   const page = await openApp({ email: SAMPLE_MEMBER_EMAIL, path: 'calls' });
-  await expect(getButton(page, 'Call Jonas Weber')).toBeVisible();
+  await expect(getButton(page, 'Call Jonas Weber').first()).toBeVisible();
   await captureScreen(page, 'calls');
 
-  await getButton(page, 'Dial pad').click();
+  await patchResponse(page, '/calls', ({ items }) => ({
+    items: items.map((entry) => ({ ...entry, title: LONG_NAME, phoneNumbers: ['+442079460958', null] })),
+  }));
+  await patchResponse(page, '/meetings', ({ items }) => ({
+    items: items.map((meeting) => ({ ...meeting, title: LONG_NAME })),
+  }));
+  await page.reload();
+  await expect(page.getByText('Unknown number').first()).toBeVisible();
+  await captureScreen(page, 'calls-long');
+
+  await patchResponse(page, '/calls', () => ({ items: [] }));
+  await patchResponse(page, '/meetings', () => ({ items: [] }));
+  await page.reload();
+  await expect(page.getByText('No calls yet')).toBeVisible();
+  await captureScreen(page, 'calls-empty');
+
+  await captureLoadStates(page, 'calls', '/calls');
+});
+
+test('calls without the microphone', async ({ openApp }) => {
+  const page = await openApp({ email: SAMPLE_MEMBER_EMAIL, path: 'calls', permissions: ['camera'] });
+  await expect(page.getByText('Microphone access is off')).toBeVisible();
+  await captureScreen(page, 'calls-microphone-denied');
+
+  await getButton(page, 'Call Jonas Weber').first().click();
+  await expect(page.getByText('Calls need the microphone')).toBeVisible();
+  await captureScreen(page, 'calls-microphone-refusal');
+});
+
+test('dial pad', async ({ openApp }) => {
+  const page = await openApp({ email: SAMPLE_MEMBER_EMAIL, path: 'calls/dial-pad' });
   await page.getByLabel('Extension').fill('2140');
   await expect(page.getByText('Jonas Weber · M&A')).toBeVisible();
   await captureScreen(page, 'dial-pad');
-});
 
-test('incoming call and call grid', async ({ openApp }) => {
-  const page = await openApp({ email: SAMPLE_MEMBER_EMAIL });
-  const amaraPage = await openApp({ email: 'amara.okafor@halden.example' });
-  const jonasPage = await openApp({ email: 'jonas.weber@halden.example' });
-  const priyaPage = await openApp({ email: 'priya.nair@halden.example' });
-  await getButton(priyaPage, /Project Atlas/).click();
-  await getButton(priyaPage, 'Video call').click();
-  await getButton(priyaPage, 'Turn camera off').click();
-  await expect(page.getByText('Priya Nair is calling')).toBeVisible();
-  await captureScreen(page, 'call-incoming');
+  await page.getByLabel('Extension').fill('9999');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('No member with this extension')).toBeVisible();
+  await captureScreen(page, 'dial-pad-unknown');
 
-  for (const calleePage of [amaraPage, jonasPage, page]) {
-    await getButton(calleePage, 'Voice only').click();
-    await expectConnected(calleePage);
-  }
-  await getButton(jonasPage, 'Mute').click();
-  await expect(page.getByRole('img', { name: 'Muted' })).toBeVisible();
-  await expect(page.getByText('Connecting…')).toHaveCount(0);
-  await expect(page.getByRole('img', { name: 'Speaking' })).toBeVisible();
-  await captureScreen(page, 'call-grid');
-
-  for (const participantPage of [amaraPage, jonasPage, priyaPage, page]) {
-    await getButton(participantPage, 'End call').click();
-  }
+  await page.getByLabel('Extension').clear();
+  await page.context().setOffline(true);
+  await expect(page.getByText('Calls need a connection').last()).toBeVisible();
+  await captureScreen(page, 'dial-pad-offline');
 });

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import { CHROMIUM_ARGUMENTS, findChromium } from './chromium';
 import { getButton } from './messaging.actions';
 
@@ -88,4 +89,9 @@ export async function expectConnected(page: Page) {
 export async function answerCall(page: Page) {
   await getButton(page, 'Answer').click();
   await expectConnected(page);
+}
+
+/** A call screen without a sheet or a notice is the same in both colour schemes. */
+export function captureCallScreen(page: Page, name: string) {
+  return captureScreen(page, name, { colorSchemes: ['light'] });
 }

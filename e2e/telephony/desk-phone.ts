@@ -13,6 +13,9 @@ export const PHONE_TONE_HZ = 1000;
 const CONTROL_PORT = 4444;
 const SAMPLE_RATE_HZ = 8000;
 
+/** With `early`, the phone sends its SDP while it still rings. */
+export type AnswerMode = 'manual' | 'early';
+
 /** baresip as phone 3001. It plays a tone, and writes what it hears to a file for each call. */
 export class DeskPhone extends SupervisedProcess {
   private controlSocket: Socket | undefined;
@@ -28,7 +31,7 @@ export class DeskPhone extends SupervisedProcess {
     });
   }
 
-  async configureAndStart({ hasSrtp }: { hasSrtp: boolean }) {
+  async configureAndStart({ hasSrtp, answerMode }: { hasSrtp: boolean; answerMode: AnswerMode }) {
     const address = getMediaAddress();
     const configLines = [
       `sip_listen ${address}:5070`,
@@ -45,7 +48,7 @@ export class DeskPhone extends SupervisedProcess {
       ...['g711', 'srtp', 'ausine', 'aubridge', 'sndfile'].map((name) => `module ${name}.so`),
       ...['account', 'menu', 'ctrl_tcp'].map((name) => `module_app ${name}.so`),
     ];
-    const account = `<sip:3001@${address}>;regint=0${hasSrtp ? ';mediaenc=srtp-mand' : ''}\n`;
+    const account = `<sip:3001@${address}>;regint=0;answermode=${answerMode}${hasSrtp ? ';mediaenc=srtp-mand' : ''}\n`;
     await writeFile(path.join(this.directory, 'config'), `${configLines.join('\n')}\n`);
     await writeFile(path.join(this.directory, 'accounts'), account);
     await this.start();

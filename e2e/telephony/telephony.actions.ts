@@ -21,6 +21,13 @@ export async function dialNumber(page: Page, text: string) {
   await getButton(page, 'Call').click();
 }
 
+/** Leaves the sheet open. */
+export async function addPhone(page: Page, text: string) {
+  await getButton(page, 'Add participant').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill(text);
+  await page.getByText('Call this number').click();
+}
+
 /** Returns the loudest frequency that `page` receives, or 0 for silence. */
 function measureFrequencyHz(page: Page) {
   return page.evaluate(async () => {

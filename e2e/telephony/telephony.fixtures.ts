@@ -12,7 +12,7 @@ import { test as conferenceTest } from '../conferences/conference.fixtures';
 import { installSyntheticMedia } from '../conferences/synthetic-media';
 import { getButton } from '../support/messaging.actions';
 import type { TestMember } from '../support/test-organisation';
-import { DeskPhone } from './desk-phone';
+import { type AnswerMode, DeskPhone } from './desk-phone';
 import { expectRegistrationState } from './telephony.actions';
 
 interface WorkerFixtures {
@@ -21,6 +21,7 @@ interface WorkerFixtures {
 }
 
 interface TestFixtures {
+  answerMode: AnswerMode;
   phone: DeskPhone;
   /** A member whose app shows the dial pad. */
   anna: TestMember & { page: Page };
@@ -87,11 +88,13 @@ export const test = conferenceTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  phone: async ({ deployDirectory, sipProfile, organisation }, provideFixture) => {
+  answerMode: ['manual', { option: true }],
+
+  phone: async ({ deployDirectory, sipProfile, answerMode, organisation }, provideFixture) => {
     await organisation.admin.api.put('/admin/telephony', { body: { numberPatterns: ['3XXX', '+44!'] } });
     await expectRegistrationState(organisation, 'registered');
     const phone = new DeskPhone(await mkdtemp(path.join(deployDirectory, 'phone-')));
-    await phone.configureAndStart({ hasSrtp: sipProfile.isSecure });
+    await phone.configureAndStart({ hasSrtp: sipProfile.isSecure, answerMode });
     await provideFixture(phone);
     await phone.stop();
   },

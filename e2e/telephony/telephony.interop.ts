@@ -9,7 +9,12 @@ import {
 } from '../support/call.actions';
 import { expect } from '../support/fixtures';
 import { getButton } from '../support/messaging.actions';
-import { dialNumber, expectRegistrationState, expectToneInBothDirections } from './telephony.actions';
+import {
+  addPhone,
+  dialNumber,
+  expectRegistrationState,
+  expectToneInBothDirections,
+} from './telephony.actions';
 import { test } from './telephony.fixtures';
 
 /** One for each of the two nodes, and one for the registration. */
@@ -102,9 +107,7 @@ test('an added phone stays when the member who added it leaves', async ({
   await getButton(benPage, 'Dial pad').first().click();
   await dialNumber(benPage, anna.user.extension);
   await answerCall(anna.page);
-  await getButton(benPage, 'Add participant').click();
-  await benPage.getByRole('dialog').getByRole('searchbox').fill('30 01');
-  await benPage.getByText('Call this number').click();
+  await addPhone(benPage, '30 01');
   await phone.answerCall();
   await benPage.keyboard.press('Escape');
   await expect(getTiles(anna.page, '3001')).toContainText('Phone');
@@ -115,6 +118,31 @@ test('an added phone stays when the member who added it leaves', async ({
   await expectToneInBothDirections(anna.page, phone);
   phone.sendCommand('hangup');
   await expectMediaReleased(anna.page);
+});
+
+test.describe('with early media', () => {
+  test.use({ answerMode: 'early' });
+
+  test('a phone hears the meeting only once it answers, however long it rang', async ({
+    anna,
+    openApp,
+    phone,
+  }) => {
+    const page = await openApp({ email: anna.user.email, path: (await createMeeting(anna)).path });
+    await installSyntheticMedia(page);
+    await joinMeeting(page);
+
+    await addPhone(page, '3001');
+    await page.keyboard.press('Escape');
+    // Janus gives up an unanswered ICE check within this time.
+    await expect(page.getByText(/^Connected · 0:2[5-9]/)).toBeVisible();
+    expect(await phone.measureFrequencyHz()).toBe(0);
+    phone.sendCommand('accept');
+
+    await expectToneInBothDirections(page, phone);
+    phone.sendCommand('hangup');
+    await expect(page.getByText('Waiting for others to join')).toBeVisible();
+  });
 });
 
 test('calls work again after an outage of Janus and the PBX', async ({
@@ -137,4 +165,30 @@ test('calls work again after an outage of Janus and the PBX', async ({
   await dialNumber(page, '3001');
   await phone.answerCall();
   await expectToneInBothDirections(page, phone);
+});
+
+test('a phone is disconnected when the node that carries it freezes', async ({
+  anna,
+  openApp,
+  phone,
+  organisation: { server },
+  secondNodeUrl,
+}) => {
+  const { code, path } = await createMeeting(anna);
+  const page = await openApp({ email: anna.user.email, path, nodeUrl: secondNodeUrl });
+  await installSyntheticMedia(page);
+  await joinMeeting(page);
+  phone.sendCommand('dial', code);
+  await expectToneInBothDirections(page, phone);
+  const firstNode = server.processesByUrl.get(server.url)!;
+
+  firstNode.kill('SIGSTOP');
+
+  try {
+    // Janus itself would keep the frozen node's session for longer than this.
+    await expect.poll(() => phone.getOutput(), { timeout: 30_000 }).toContain('terminated');
+    await expect(page.getByText('Waiting for others to join')).toBeVisible();
+  } finally {
+    firstNode.kill('SIGCONT');
+  }
 });
