@@ -25,6 +25,15 @@ import { useTestServer } from '../support/test-server.js';
 const RESTORE_TIMEOUT_MS = 180_000;
 const MANUAL = await readFile(new URL('../../../docs/backup.md', import.meta.url), 'utf8');
 
+/** Runs the code block that contains `keyword`, and returns MASTER_KEY as the block leaves it. */
+async function runCodeBlock(keyword: string, variables: Record<string, string>) {
+  const blocks = [...MANUAL.matchAll(/```sh\n(.*?)```/gs)].map(([, block]) => block);
+  const script = blocks.find((block) => block?.includes(keyword));
+  assert(script, `docs/backup.md has no code block with ${keyword}`);
+  const env = { PATH: process.env.PATH, ...variables };
+  return (await promisify(execFile)('sh', ['-ec', `${script}\nprintf %s "$MASTER_KEY"`], { env })).stdout;
+}
+
 /** A server that is backed up and restored with the commands in docs/backup.md. */
 function useRestorableServer() {
   const masterKey = randomBytes(32);
@@ -35,23 +44,13 @@ function useRestorableServer() {
   const directory = useTemporaryDirectory();
   const settings = { DATABASE_URL: server.testDatabase.url, STORAGE_DIRECTORY: server.storageDirectory };
 
-  /** Runs the code block that contains `keyword`, and returns MASTER_KEY as the block leaves it. */
-  async function runCodeBlock(keyword: string, variables: Record<string, string> = {}) {
-    const blocks = [...MANUAL.matchAll(/```sh\n(.*?)```/gs)].map(([, block]) => block);
-    const script = blocks.find((block) => block?.includes(keyword));
-    assert(script, `docs/backup.md has no code block with ${keyword}`);
-    const env = {
-      PATH: process.env.PATH,
-      KEY_FILE: join(directory, 'master.key'),
-      ...settings,
-      ...variables,
-    };
-    return (await promisify(execFile)('sh', ['-ec', `${script}\nprintf %s "$MASTER_KEY"`], { env })).stdout;
+  function getBackupVariables(name: string) {
+    return { ...settings, BACKUP_DIRECTORY: join(directory, name), KEY_FILE: join(directory, `${name}.key`) };
   }
 
   async function createBackup(name: string) {
-    await runCodeBlock('pg_dump', { BACKUP_DIRECTORY: join(directory, name) });
-    await runCodeBlock('printenv', { MASTER_KEY: masterKey.toString('base64') });
+    await runCodeBlock('pg_dump', getBackupVariables(name));
+    await runCodeBlock('printenv', { ...getBackupVariables(name), MASTER_KEY: masterKey.toString('base64') });
     server.clock.advanceMinutes(60);
   }
 
@@ -60,12 +59,12 @@ function useRestorableServer() {
     await server.stop();
     await server.testDatabase.drop();
     await server.testDatabase.create();
-    await runCodeBlock('pg_restore', { BACKUP_DIRECTORY: join(directory, databaseBackupName) });
+    await runCodeBlock('pg_restore', getBackupVariables(databaseBackupName));
     if (storageBackupName) {
       await rm(server.storageDirectory, { recursive: true });
-      await runCodeBlock('tar --extract', { BACKUP_DIRECTORY: join(directory, storageBackupName) });
+      await runCodeBlock('tar --extract', getBackupVariables(storageBackupName));
     }
-    const MASTER_KEY = await runCodeBlock('export MASTER_KEY');
+    const MASTER_KEY = await runCodeBlock('export MASTER_KEY', getBackupVariables(databaseBackupName));
     const { stdout } = await runCommandProcess('complete-restore', [], { ...settings, MASTER_KEY });
     server.clock.set(new Date());
     await server.start();
@@ -206,11 +205,17 @@ describe('a restored database beside the newer storage', () => {
 });
 
 describe.each([
-  { storage: 'the storage of the same backup', storageBackupName: 'tuesday', lostFileCount: 0 },
-  { storage: 'an older storage', storageBackupName: 'monday', lostFileCount: 1 },
-])('a restored database beside $storage', ({ storageBackupName, lostFileCount }) => {
+  {
+    storage: 'the storage of the same backup',
+    storageBackupName: 'tuesday',
+    lostFileCount: 0,
+    unconfirmedCount: 0,
+  },
+  { storage: 'an older storage', storageBackupName: 'monday', lostFileCount: 1, unconfirmedCount: 1 },
+])('a restored database beside $storage', ({ storageBackupName, lostFileCount, unconfirmedCount }) => {
   const { server, archive, createBackup, restoreBackup, createSignedFolder } = useRestorableServer();
   let group: Awaited<ReturnType<typeof createSignedFolder>>;
+  let output: string;
 
   beforeAll(async () => {
     group = await createSignedFolder();
@@ -218,8 +223,12 @@ describe.each([
     await sendDocument(group.bob);
     await archive.checkIntegrity(group.folderId);
     await createBackup('tuesday');
-    await restoreBackup('tuesday', storageBackupName);
+    output = await restoreBackup('tuesday', storageBackupName);
   }, RESTORE_TIMEOUT_MS);
+
+  it(`tells the operator that ${unconfirmedCount} entries are unconfirmed`, () => {
+    expect(output).toContain(`Archive entries that no checkpoint confirms: ${unconfirmedCount}`);
+  });
 
   it('serves a file that both have', async () => {
     expect(await downloadFile(await server.addDevice(group.bob), group.attachmentId)).toEqual(DOCUMENT_BYTES);
@@ -229,5 +238,22 @@ describe.each([
     expect((await archive.verifyFolderExport(group.folderId)).folders).toMatchObject([
       { exportedEntryCount: 4, discontinuities: [{ lostEntryCount: 0, lostFileCount }] },
     ]);
+  });
+});
+
+describe('a documented command that writes a key file', () => {
+  const directory = useTemporaryDirectory();
+
+  it.each([
+    ['printenv', 'KEY_FILE'],
+    ['openssl rand', 'NEW_KEY_FILE'],
+  ])('with %s does not overwrite an existing %s', async (keyword, variableName) => {
+    const path = join(directory, variableName);
+    await writeFile(path, 'existing key');
+
+    const result = runCodeBlock(keyword, { [variableName]: path, MASTER_KEY: 'another key' });
+
+    await expect(result).rejects.toMatchObject({ stderr: expect.stringContaining(path) });
+    expect(await readFile(path, 'utf8')).toBe('existing key');
   });
 });

@@ -15,6 +15,7 @@ import type { FolderLoss, Restore } from './restore.schemas.js';
 
 export interface RestoreReport {
   restore: Restore;
+  unconfirmedEntryCount: number;
   /** Folders that differ from their checkpoints in a way that no restore explains. */
   failedFolders: FailedFolder[];
 }
@@ -39,6 +40,39 @@ export class RestoreRecorder {
 
   async recordRestore(lastActivityAt: Date): Promise<RestoreReport> {
     await this.reapplyEarlierRecords();
+    const losses = await this.measureLosses(lastActivityAt);
+    const unarchivedKeys = await this.entries.findUnarchivedStorageKeys();
+    // The record comes first, so that a crash cannot leave a loss unrecorded.
+    const record = await this.restores.addRecord({
+      from: lastActivityAt.toISOString(),
+      until: this.clock.now().toISOString(),
+      folders: losses,
+      lostUnarchivedKeys: unarchivedKeys.filter((storageKey) => !this.fileStorage.hasFile(storageKey)),
+    });
+    for (const loss of losses) {
+      await this.resumeChain(loss, record.id);
+    }
+    return {
+      restore: summarizeRestore(record),
+      unconfirmedEntryCount: losses.reduce((sum, loss) => sum + loss.unconfirmedEntryCount, 0),
+      failedFolders: await this.integrity.findFailedFolders(),
+    };
+  }
+
+  /** An interrupted run, or a storage from before a record, still has the checkpoints that it states as lost. */
+  private async reapplyEarlierRecords(): Promise<void> {
+    for (const record of await this.restores.readRecords()) {
+      for (const loss of record.folders) {
+        const { unreached } = await this.checkpoints.splitCheckpoints(loss.id, loss.lastKeptEntryNumber);
+        if (unreached.some(({ signature }) => signature === loss.firstLostSignature)) {
+          await this.resumeChain(loss, record.id);
+        }
+      }
+    }
+  }
+
+  /** Also stores the failed check of each folder whose state no restore explains. */
+  private async measureLosses(lastActivityAt: Date): Promise<FolderLoss[]> {
     const folderIds = new Set([
       ...(await this.folders.findFolderIds()),
       ...(await this.checkpoints.listFolderIds()),
@@ -52,30 +86,7 @@ export class RestoreRecorder {
         losses.push(loss);
       }
     }
-    const unarchivedKeys = await this.entries.findUnarchivedStorageKeys();
-    // The record comes first, so that a crash cannot leave a loss unrecorded.
-    const record = await this.restores.addRecord({
-      from: lastActivityAt.toISOString(),
-      until: this.clock.now().toISOString(),
-      folders: losses,
-      lostUnarchivedKeys: unarchivedKeys.filter((storageKey) => !this.fileStorage.hasFile(storageKey)),
-    });
-    for (const loss of losses) {
-      await this.resumeChain(loss, record.id);
-    }
-    return { restore: summarizeRestore(record), failedFolders: await this.integrity.findFailedFolders() };
-  }
-
-  /** An interrupted run, or a storage from before a record, still has the checkpoints that it states as lost. */
-  private async reapplyEarlierRecords(): Promise<void> {
-    for (const record of await this.restores.readRecords()) {
-      for (const loss of record.folders) {
-        const { unreached } = await this.checkpoints.splitCheckpoints(loss.id, loss.lastKeptEntryNumber);
-        if (unreached.some(({ signature }) => signature === loss.firstLostSignature)) {
-          await this.resumeChain(loss, record.id);
-        }
-      }
-    }
+    return losses;
   }
 
   /** Returns null when the folder was changed, or lacks entries that the backup must have had. */
