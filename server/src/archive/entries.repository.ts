@@ -19,6 +19,10 @@ export interface SelectionSize {
   attachmentBytes: number;
 }
 
+interface FileReference extends Pick<StoredEntry, 'folderId' | 'entryNumber'> {
+  storageKey: string;
+}
+
 export type ListedEntry = Omit<Entry, 'highlights'>;
 
 function formatTimestamp(column: string): string {
@@ -104,6 +108,14 @@ export class EntriesRepository {
       getSelectionValues(selection),
     );
     return new Set(numbers);
+  }
+
+  findFileReferences(storageKeys: string[]): Promise<FileReference[]> {
+    return this.database.query(
+      `SELECT folder_id AS "folderId", entry_number AS "entryNumber", attachment_key AS "storageKey"
+       FROM archive_entries WHERE attachment_key = ANY ($1)`,
+      [storageKeys],
+    );
   }
 
   /** Returns the storage key of each attachment that no entry refers to. */

@@ -17,9 +17,9 @@ async function checkWithFiles(folderId: string) {
 describe('an archived file', () => {
   async function archiveUnsignedFile() {
     const { alice, folderId } = await createSignedFolder();
-    const { attachmentId } = await sendDocument(alice);
+    const { id: messageId, attachmentId } = await sendDocument(alice);
     const [path] = await listStoredPaths(server, attachmentId);
-    return { alice, folderId, attachmentId, path: String(path) };
+    return { alice, folderId, messageId, attachmentId, path: String(path) };
   }
 
   async function createLostFile() {
@@ -71,6 +71,19 @@ describe('an archived file', () => {
   it('that is missing although its entry was signed still fails the check', async () => {
     const { folderId, path } = await archiveUnsignedFile();
     await archive.checkIntegrity(folderId);
+    await rm(path);
+
+    await recordRestore();
+
+    expect((await checkWithFiles(folderId)).failureReason).toBe('attachment_changed');
+  });
+
+  it('that is missing although its entry was signed is not recorded as lost for an unsigned forward', async () => {
+    const { alice, folderId, messageId, path } = await archiveUnsignedFile();
+    await archive.checkIntegrity(folderId);
+    const { alice: forwarder } = await createDirectChat(server, alice);
+    await archive.setArchiving(forwarder, true);
+    await forwarder.sendText('', { forwardedFromId: messageId });
     await rm(path);
 
     await recordRestore();

@@ -40,7 +40,7 @@ export class RestoreRecorder {
 
   async recordRestore(lastActivityAt: Date): Promise<RestoreReport> {
     await this.reapplyEarlierRecords();
-    const losses = await this.measureLosses(lastActivityAt);
+    const losses = await this.excludeDeletedFiles(await this.measureLosses(lastActivityAt));
     const unarchivedKeys = await this.entries.findUnarchivedStorageKeys();
     // The record comes first, so that a crash cannot leave a loss unrecorded.
     const record = await this.restores.addRecord({
@@ -113,7 +113,6 @@ export class RestoreRecorder {
       firstLostSignature: firstLost?.signature ?? null,
       lostEntryCount: Math.max(signedEntryCount - head.entryNumber, 0),
       unconfirmedEntryCount: head.entryNumber - (lastReached?.entryNumber ?? 0),
-      // A file is stored before its entry is signed, so a copy that has the checkpoint had the file too.
       lostStorageKeys: await this.findMissingStorageKeys(folderId, signedEntryCount + 1),
     };
   }
@@ -134,6 +133,22 @@ export class RestoreRecorder {
       getEntryFiles(batch).forEach(({ storageKey }) => storageKeys.add(storageKey));
     }
     return [...storageKeys].filter((storageKey) => !this.fileStorage.hasFile(storageKey));
+  }
+
+  /** A file is stored before any of its entries is signed, so a storage with such a checkpoint had the file. */
+  private async excludeDeletedFiles(losses: FolderLoss[]): Promise<FolderLoss[]> {
+    const references = await this.entries.findFileReferences(losses.flatMap((loss) => loss.lostStorageKeys));
+    const deletedKeys = new Set<string>();
+    for (const { folderId, entryNumber, storageKey } of references) {
+      const latest = await this.checkpoints.findLatestCheckpoint(folderId);
+      if (latest && entryNumber <= latest.entryNumber) {
+        deletedKeys.add(storageKey);
+      }
+    }
+    return losses.map((loss) => ({
+      ...loss,
+      lostStorageKeys: loss.lostStorageKeys.filter((storageKey) => !deletedKeys.has(storageKey)),
+    }));
   }
 
   /** Makes the last kept entry the folder's latest checkpoint, from which new entries continue. */
