@@ -13,7 +13,7 @@ function toSubject({ id, name }: AuditSubject): AuditSubject {
   return { id, name };
 }
 
-/** Writes each access to the audit log. Callers await it before they return anything of the archive. */
+/** Writes each access to the audit log. Callers await it before they return any archived content. */
 @Injectable()
 export class ArchiveAccessLog {
   constructor(
@@ -29,7 +29,7 @@ export class ArchiveAccessLog {
     entryFilter: EntryFilter = {},
   ): Promise<void> {
     const { query } = entryFilter;
-    const fields = { folder: scope && toSubject(scope), filter: await this.describeFilter(entryFilter) };
+    const fields = { folder: scope && toSubject(scope), filter: await this.createAuditFilter(entryFilter) };
     await this.recordEvent(
       actor,
       query ? { type: 'archive_searched', query, ...fields } : { type: 'archive_viewed', ...fields },
@@ -42,7 +42,7 @@ export class ArchiveAccessLog {
       scope: request.scope,
       subject: { id: request.id, name },
       format: request.format,
-      filter: { ...(await this.describeFilter(request)), query: request.query },
+      filter: { ...(await this.createAuditFilter(request)), query: request.query },
     });
   }
 
@@ -58,7 +58,7 @@ export class ArchiveAccessLog {
     return this.auditLog.recordEvent(this.database, actor, event);
   }
 
-  private async describeFilter({ from, until, senderId }: EntryFilter): Promise<AuditFilter> {
+  private async createAuditFilter({ from, until, senderId }: EntryFilter): Promise<AuditFilter> {
     if (!from && !until && !senderId) {
       return undefined;
     }

@@ -26,7 +26,7 @@ export function createAttachmentNotFoundError(attachmentId: string): ApiError {
   return new ApiError('not_found', `attachment ${attachmentId} was not found`);
 }
 
-/** Signs and checks links. A link names the policy that granted it, which is asked again on every use. */
+/** Signs and checks links. A link names the policy that granted it, which is evaluated again on every use. */
 @Injectable()
 export class AttachmentLinksService {
   private readonly policies = new Map<string, AccessPolicy>([
@@ -42,7 +42,7 @@ export class AttachmentLinksService {
     private readonly sessionsService: SessionsService,
   ) {}
 
-  /** Adds another reason to read a file. Call this in `onModuleInit`. */
+  /** Adds a policy that `createReadLink` accepts as `policyName`. Call this in `onModuleInit`. */
   registerReadPolicy(policyName: string, policy: AccessPolicy): void {
     this.policies.set(policyName, policy);
   }

@@ -9,7 +9,7 @@ import { AttachmentsRepository } from './attachments.repository.js';
 import { FileStorage } from './storage/file-storage.js';
 
 const REMOVAL_TASK_NAME = 'remove_attachment';
-/** After every mail. */
+/** Runs after all mail jobs. */
 const REMOVAL_PRIORITY = 20;
 
 const removalPayloadSchema = z.object({ attachmentId: uuidSchema });

@@ -93,7 +93,7 @@ export class AttachmentsRepository {
     return new Map(rows.map(({ ordinal, ...attachment }) => [ordinal - 1, attachment]));
   }
 
-  /** True while the attachment's uploader is a member and no message has carried it. */
+  /** True while the attachment's uploader is a member and no message has referred to it. */
   async isUnsentUpload(userId: string, id: string): Promise<boolean> {
     const row = await this.database.queryOptional(
       `SELECT 1 FROM attachments JOIN memberships USING (conversation_id)
@@ -145,7 +145,7 @@ export class AttachmentsRepository {
     );
   }
 
-  /** Returns the ids of those attachments. */
+  /** Returns the ids of the updated attachments. */
   async clearExpiryOfSentAttachments(now: Date): Promise<string[]> {
     const rows = await this.database.query<{ id: string }>(
       `UPDATE attachments SET expires_at = NULL

@@ -44,8 +44,8 @@ async function* limitSize(content: Content, maxSizeBytes: number): Content {
   }
 }
 
-/** Passes `content` on while adding it to `hash`, and fails unless it has exactly `expectedSizeBytes`. */
-async function* measureContent(content: Content, expectedSizeBytes: number, hash: Hash): Content {
+/** Yields `content` while adding it to `hash`, and fails unless it has exactly `expectedSizeBytes`. */
+async function* validateAndHashContent(content: Content, expectedSizeBytes: number, hash: Hash): Content {
   let sizeBytes = 0;
   for await (const chunk of limitSize(content, expectedSizeBytes)) {
     sizeBytes += chunk.length;
@@ -105,7 +105,7 @@ export class AttachmentsService {
     content: Content,
   ): Promise<Attachment> {
     const hash = createHash('sha256');
-    const storageKey = await this.writeFile(id, measureContent(content, sizeBytes, hash));
+    const storageKey = await this.writeFile(id, validateAndHashContent(content, sizeBytes, hash));
     const thumbnail = kind === 'image' ? await this.storePhotoThumbnail(id, storageKey) : null;
     const attachment = await this.repository.setContent(
       id,

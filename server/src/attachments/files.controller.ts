@@ -16,7 +16,7 @@ import { FileDownloadService } from './file-download.service.js';
 
 const BINARY_SCHEMA = { type: 'string', format: 'binary' } as const;
 
-/** The targets of signed links. The link's token takes the place of the access token. */
+/** The targets of signed links. The link's token replaces the access token. */
 @Controller(`${FILES_PATH}/:id/:variant`)
 @AllowPublic()
 export class FilesController {
@@ -38,7 +38,7 @@ export class FilesController {
     @Req() request: Request,
   ): Promise<void> {
     await this.linksService.authorizeLink({ method: 'PUT', attachmentId, variant }, token);
-    // A client reads the reason for a refusal only after it has sent the rest, so that is discarded.
+    // A client reads an error response only after it has sent the whole body, so `resume` discards the rest.
     await this.attachmentsService
       .storeUpload(attachmentId, variant, request.iterator({ destroyOnReturn: false }))
       .catch((error: unknown) => rethrowUnlessDisconnect(error, request))

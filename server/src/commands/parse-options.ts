@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { describeMissingValue } from '../common/common.schemas.js';
 import { OperatorError } from '../errors/operator-error.js';
 
-function describeError(error: unknown): string {
+function formatParseError(error: unknown): string {
   if (error instanceof z.ZodError) {
     return error.issues.map(({ path, message }) => `--${path.join('.')}: ${message}`).join('\n');
   }
@@ -18,6 +18,6 @@ export function parseOptions<Schema extends z.ZodObject>(schema: Schema, usage: 
   try {
     return schema.parse(parseArgs({ options }).values, { error: describeMissingValue });
   } catch (cause) {
-    throw new OperatorError(`${describeError(cause)}\nUsage: ${usage}`, { cause });
+    throw new OperatorError(`${formatParseError(cause)}\nUsage: ${usage}`, { cause });
   }
 }

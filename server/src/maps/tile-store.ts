@@ -43,7 +43,7 @@ export class TileStore implements OnModuleInit {
     try {
       return await readFile(join(this.config.mapTilesDirectory, `${zoom}/${x}/${y}.png`));
     } catch (error) {
-      // An unexpected error would be logged, and its path would show which place was viewed.
+      // An unexpected error would be logged, and its path would show which location was viewed.
       const { code } = error as NodeJS.ErrnoException;
       throw new ApiError(
         code === 'ENOENT' ? 'not_found' : 'internal_error',

@@ -5,7 +5,7 @@ import { KeyStore } from '../keys/key-store.js';
 
 /**
  * Map views cannot send headers, so a tile URL carries a token that grants nothing but tiles. Everyone gets
- * the same token within an hour, so that no URL shows which member viewed a place.
+ * the same token within an hour, so that no URL shows which member viewed a location.
  */
 @Injectable()
 export class TileTokenService {

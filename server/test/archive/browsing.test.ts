@@ -78,7 +78,7 @@ describe('the entries of a folder', () => {
   });
 
   it.each(['', '/entries', '/entries/1/attachment-link', '/integrity', '/export?format=csv'])(
-    'are closed to a member of the conversation at /archive/folders/ID%s',
+    'are forbidden to a member of the conversation at /archive/folders/ID%s',
     async (path) => {
       const { alice, folderId } = await archive.createArchivedGroup();
 

@@ -11,8 +11,6 @@ import { listStoredPaths } from '../attachments/file-transfers.js';
 import { useTestServer } from '../support/test-server.js';
 import { sendDocument, useArchiveFixture } from './archive-fixture.js';
 
-const MAIL_POLL_OPTIONS = { timeout: 10_000 };
-
 const server = useTestServer();
 const archive = useArchiveFixture(server);
 
@@ -36,7 +34,7 @@ async function createSignedFolder() {
   return group;
 }
 
-describe('an untouched folder', () => {
+describe('an unchanged folder', () => {
   it('passes the check', async () => {
     const { folderId } = await createSignedFolder();
 
@@ -47,7 +45,7 @@ describe('an untouched folder', () => {
     });
   });
 
-  it('passes while senders, checks and checkpoints run at once', async () => {
+  it('passes while senders, checks and checkpoints run concurrently', async () => {
     const { alice, folderId } = await createSignedFolder();
 
     const results = await Promise.all(
@@ -107,7 +105,7 @@ describe('the check detects that a superuser', () => {
     });
   });
 
-  it('cut off the tail', async () => {
+  it('truncated the chain', async () => {
     const { folderId } = await createSignedFolder();
 
     await archive.truncateChain(folderId, 4);
@@ -150,8 +148,7 @@ describe('the check detects that a superuser', () => {
 
     await archive.dropFolder(folderId);
 
-    const { body: overview } = await archive.auditor.get('/archive/overview');
-    expect(overview.failedFolders).toContainEqual({
+    expect((await archive.getOverview()).failedFolders).toContainEqual({
       id: folderId,
       name: 'Atlas',
       failedEntryNumber: 1,
@@ -236,7 +233,7 @@ describe('the daily check', () => {
 
     await runDailyCheck();
 
-    await expect.poll(() => getMailTexts(user.email), MAIL_POLL_OPTIONS).toContain(`For ${role} (#2)`);
+    await expect.poll(() => getMailTexts(user.email)).toContain(`For ${role} (#2)`);
   });
 
   it('finds a file whose row was changed, which then no longer opens', async () => {
@@ -259,7 +256,7 @@ describe('the daily check', () => {
 
     await runDailyCheck();
 
-    await expect.poll(() => getMailTexts(user.email), MAIL_POLL_OPTIONS).toContain(`${folderId} (#?)`);
+    await expect.poll(() => getMailTexts(user.email)).toContain(`${folderId} (#?)`);
   });
 
   it('finds a lost file, and a later check on request still reports it', async () => {

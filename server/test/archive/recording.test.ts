@@ -13,7 +13,7 @@ const server = useTestServer();
 const archive = useArchiveFixture(server);
 
 describe('turning archiving on', () => {
-  it('tells the members', async () => {
+  it('sends the members a system message', async () => {
     const { alice } = await archive.createArchivedGroup();
 
     const message = await alice.socket.waitForEvent('message:new');
@@ -232,7 +232,7 @@ describe('an archived conversation', () => {
     });
   });
 
-  it('records a message once when its send is retried twice at once', async () => {
+  it('records a message once when its send is retried twice concurrently', async () => {
     const { alice, folderId } = await archive.createArchivedGroup();
     const payload = alice.createPayload('Once');
 

@@ -65,7 +65,7 @@ describe('a ZIP export', () => {
     expect(transcript).not.toContain('<script>');
   });
 
-  it("keeps a group's name from leaving the export's directory", async () => {
+  it("replaces path separators in a group's name", async () => {
     const { owner, folderId } = await archive.createArchivedGroup();
     await owner.patch(owner.conversationPath, { title: '../../M&A: Q1/Q2' });
 
@@ -133,9 +133,9 @@ describe('verifyExport', () => {
 
   it('refuses an export of a folder that was changed in the database', async () => {
     const { alice, folderId } = await archive.createArchivedGroup();
-    const { id } = await alice.sendText('Pay 100');
+    await alice.sendText('Pay 100');
 
-    await archive.runAsSuperuser("UPDATE archive_entries SET body = 'Pay 10' WHERE message_id = $1", [id]);
+    await archive.changeBody(folderId, 2);
 
     await expect(archive.verifyZip(await exportZip(folderId))).rejects.toThrow(
       'Integrity check failed at entry 2',

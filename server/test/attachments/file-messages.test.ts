@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { AttachmentRemovalService } from '../../src/attachments/attachment-removal.service.js';
@@ -15,14 +16,15 @@ import {
   resolveLink,
   sendFile,
   uploadFile,
+  type FileFields,
 } from './file-transfers.js';
 
 const server = useTestServer();
 const LOCATION = { kind: 'location', lat: 60.16757, lng: 0, placeLabel: 'Client entrance' } as const;
 
-async function shareFileInGroup() {
+async function shareFileInGroup(fields?: FileFields) {
   const group = await createGroup(server);
-  const message = await sendFile(group.alice);
+  const message = await sendFile(group.alice, fields);
   return { ...group, message, url: await getLinkUrl(group.bob, message.attachmentId) };
 }
 
@@ -176,6 +178,55 @@ describe('a link', () => {
   });
 });
 
+describe('a download', () => {
+  it.each([
+    ['bytes=0-1', 1000, 0, 1],
+    ['bytes=900-', 1000, 900, 999],
+    ['bytes=-10', 1000, 990, 999],
+    ['bytes=65530-131080', 200_000, 65_530, 131_080],
+  ])('answers %s of %i bytes with that part', async (range, sizeBytes, start, end) => {
+    const content = randomBytes(sizeBytes);
+    const { url } = await shareFileInGroup({ content });
+
+    const response = await fetch(url, { headers: { range } });
+
+    expect(response.status).toBe(206);
+    expect(response.headers.get('content-range')).toBe(`bytes ${start}-${end}/${sizeBytes}`);
+    expect((await readBody(response)).equals(content.subarray(start, end + 1))).toBe(true);
+  });
+
+  it('answers a range that starts at the end with 416', async () => {
+    const { url } = await shareFileInGroup({ content: randomBytes(1000) });
+
+    const response = await fetch(url, { headers: { range: 'bytes=1000-' } });
+
+    expect([response.status, response.headers.get('content-range')]).toEqual([416, 'bytes */1000']);
+  });
+
+  it('keeps a non-ASCII file name', async () => {
+    const { url } = await shareFileInGroup({ fileName: '契約 v2.pdf' });
+
+    const { headers } = await fetch(url, { method: 'HEAD' });
+
+    expect(headers.get('content-disposition')).toContain("filename*=UTF-8''%E5%A5%91%E7%B4%84%20v2.pdf");
+  });
+
+  it.each([
+    ['document', 'text/html'],
+    ['document', 'image/svg+xml'],
+    ['image', 'image/svg+xml'],
+    ['video', 'text/html'],
+  ] as const)('never serves a %s of type %s inline', async (kind, mime) => {
+    const { url } = await shareFileInGroup({ kind, mime });
+
+    const { headers } = await fetch(url);
+
+    expect(headers.get('content-disposition')).toMatch(/^attachment;/);
+    expect(headers.get('content-type')).toBe('application/octet-stream');
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+  });
+});
+
 describe('removal', () => {
   it('follows the deletion of the message', async () => {
     const { alice, message } = await shareFileInGroup();
@@ -198,7 +249,7 @@ describe('removal', () => {
     expect((await alice.get(`/attachments/${message.attachmentId}/link`)).status).toBe(404);
   });
 
-  it('takes the partial file that a crashed node left beside a sent one', async () => {
+  it('deletes the partial file that a crashed node left beside a sent one', async () => {
     const { attachmentId } = (await shareFileInGroup()).message;
     const storedPaths = await listStoredPaths(server, attachmentId);
     await writeFile(`${String(storedPaths[0])}.partial`, DEFAULT_CONTENT);
@@ -209,7 +260,7 @@ describe('removal', () => {
     expect(await listStoredPaths(server, attachmentId)).toEqual(storedPaths);
   });
 
-  it('takes only the uploads that stayed unsent for two days', async () => {
+  it('deletes only the uploads that stayed unsent for two days', async () => {
     const { alice, message } = await shareFileInGroup();
     const abandonedId = await uploadFile(alice);
     server.clock.advanceDays(2);

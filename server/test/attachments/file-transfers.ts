@@ -13,7 +13,7 @@ import type { TestServer } from '../support/test-server.js';
 
 export const DEFAULT_CONTENT = Buffer.from('The purchase price is 480 million.');
 
-type FileFields = Partial<CreateAttachmentRequest> & { content?: Buffer };
+export type FileFields = Partial<CreateAttachmentRequest> & { content?: Buffer };
 
 /** Links name PUBLIC_URL, while a test server listens on a random port. */
 export function resolveLink({ serverUrl }: RestClient, url: string) {

@@ -43,7 +43,7 @@ function sumSizes(sizes: SelectionSize[]): SelectionSize {
   };
 }
 
-function describeFile(format: ExportFormatName, scopeName: string, sizes: SelectionSize[]): ExportFile {
+function toExportFile(format: ExportFormatName, scopeName: string, sizes: SelectionSize[]): ExportFile {
   const { extension, mime } = FORMATS[format].getFileType(sizes);
   return { format, fileName: `${toFileStem(scopeName)}.${extension}`, mime };
 }
@@ -69,7 +69,7 @@ export class ExportService {
     const { name, folders } = await this.resolveScope({ scope, id });
     await this.accessLog.recordRead(actor, scope === 'folder' ? { id, name } : null, filter);
     const sizes = await this.measureFolders(folders, filter);
-    const files = exportFormatSchema.options.map((format) => describeFile(format, name, sizes));
+    const files = exportFormatSchema.options.map((format) => toExportFile(format, name, sizes));
     const hasFailedCheck = folders.some(({ lastCheck }) => lastCheck?.isValid === false);
     return { folderCount: folders.length, hasFailedCheck, ...sumSizes(sizes), files };
   }
@@ -112,7 +112,7 @@ export class ExportService {
       readFile: ({ storageKey }) => progress.trackFile(() => this.fileStorage.readFile(storageKey)),
       signBytes: (bytes) => this.signer.signBytes(bytes),
     });
-    return { file: describeFile(request.format, name, sizes), content };
+    return { file: toExportFile(request.format, name, sizes), content };
   }
 
   private async measureFolders(folders: StoredFolder[], filter: EntryFilter): Promise<SelectionSize[]> {

@@ -17,7 +17,7 @@ export function getExportedFileName({ entryNumber, fileName }: EntryFile): strin
   return sanitizeFileName(toFileStem(`${entryNumber}-${name}`) + ext);
 }
 
-/** The position makes the name unique in the export. */
+/** `index` makes the name unique in the export. */
 export function getExportedFolderName({ folder }: FolderSource, index: number): string {
   return toFileStem(`${index + 1}-${folder.name}`);
 }

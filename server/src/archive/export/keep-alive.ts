@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND_MS, type Clock } from '../../common/clock.js';
 
-/** Android and many proxies close a download that is silent for 60 seconds. */
+/** Android and many proxies close a download that is idle for 60 seconds. */
 export const KEEP_ALIVE_INTERVAL_MS = 20 * SECOND_MS;
 const POLL_INTERVAL_MS = 250;
 

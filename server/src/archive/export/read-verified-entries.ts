@@ -4,8 +4,8 @@ import { createEmptyHead, type ChainHead } from '../integrity/entry-hash.js';
 import { verifyChain } from '../integrity/verify-chain.js';
 
 /**
- * Yields the entries of `selection`, after verifying that their batch still leads to the head that a check
- * saw. A download can last long, and a row that is changed meanwhile must not be exported as intact.
+ * Yields the entries of `selection`, after verifying that their batch still ends at its head in
+ * `batchHeads`. A download can take long, and a row that is changed meanwhile must not be exported as intact.
  */
 export async function* readVerifiedEntries(
   repository: EntriesRepository,

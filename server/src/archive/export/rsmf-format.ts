@@ -72,7 +72,7 @@ async function* createMessage(
     ...files.map((file) => ({
       path: getExportedFileName(file),
       content: source.readFile(file),
-      isStored: true,
+      skipsCompression: true,
     })),
   ]);
   const message = new MailComposer({

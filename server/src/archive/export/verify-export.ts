@@ -107,10 +107,10 @@ async function verifyFolder(
   hashesByPath: ReadonlyMap<string, string>,
   allowsSkips: boolean,
 ): Promise<void> {
-  const createFailure = (entryNumber: number): OperatorError =>
+  const createIntegrityError = (entryNumber: number): OperatorError =>
     new OperatorError(`${folder.name}: Integrity check failed at entry ${entryNumber}.`);
   if (folder.integrity.failedEntryNumber !== null) {
-    throw createFailure(folder.integrity.failedEntryNumber);
+    throw createIntegrityError(folder.integrity.failedEntryNumber);
   }
   const lostFileEntryNumbers = new Set(folder.lostFileEntryNumbers);
   const gaps: Gap[] = [];
@@ -125,9 +125,9 @@ async function verifyFolder(
         hashesByPath.get(`${folder.directory}/${ATTACHMENTS_DIRECTORY}/${getExportedFileName(file)}`) !==
           file.sha256,
     );
-    const failure = linkFailure ?? changedFile;
-    if (failure) {
-      throw createFailure(failure.entryNumber);
+    const failedEntryNumber = (linkFailure ?? changedFile)?.entryNumber;
+    if (failedEntryNumber !== undefined) {
+      throw createIntegrityError(failedEntryNumber);
     }
     updateGaps(gaps, entry);
     head = entry;

@@ -1,6 +1,6 @@
 import { createHash, type Hash } from 'node:crypto';
 import { getEntryFiles } from '../entry-file.js';
-import { type Content, type ExportFormat, type ExportSource, type FolderSource } from './export-source.js';
+import type { Content, ExportFormat, ExportSource, FolderSource } from './export-source.js';
 import {
   ATTACHMENTS_DIRECTORY,
   ENTRIES_FILE_NAME,
@@ -20,7 +20,7 @@ async function* formatJsonLines(source: FolderSource): AsyncGenerator<string> {
   }
 }
 
-/** Yields the folder's files, and returns what the manifest says about it. */
+/** Yields the folder's files, and returns its manifest item. */
 async function* listFolderFiles(
   source: ExportSource,
   folder: FolderSource,
@@ -35,7 +35,7 @@ async function* listFolderFiles(
         lostFileEntryNumbers.push(file.entryNumber);
       } else {
         const path = `${directory}/${ATTACHMENTS_DIRECTORY}/${getExportedFileName(file)}`;
-        yield { path, content: source.readFile(file), isStored: true };
+        yield { path, content: source.readFile(file), skipsCompression: true };
       }
     }
   }

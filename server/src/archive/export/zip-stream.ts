@@ -12,13 +12,13 @@ configure({ maxWorkers: Number.MAX_SAFE_INTEGER });
 export interface ZipFile {
   path: string;
   content: Content;
-  /** Skips compression, for content that is mostly compressed already. */
-  isStored?: boolean;
+  /** For content that is mostly compressed already. */
+  skipsCompression?: boolean;
 }
 
 type ZipFiles = AsyncIterable<ZipFile> | Iterable<ZipFile>;
 
-/** A file of its own, because zip.js holds back the content of an unfinished one. */
+/** Each notice is a separate file, because zip.js buffers the content of an unfinished one. */
 export function createKeepAliveFile(notice: string, noticeNumber: number): ZipFile {
   return { path: `progress/${noticeNumber}.txt`, content: [notice] };
 }
@@ -47,8 +47,8 @@ function toWebStream(chunks: AsyncGenerator<Uint8Array, void>): ReadableStream<U
 
 async function writeFiles(files: ZipFiles, output: WritableStream): Promise<void> {
   const writer = new ZipWriter(output);
-  for await (const { path, content, isStored } of files) {
-    await writer.add(path, toWebStream(encodeContent(content)), isStored ? { level: 0 } : {});
+  for await (const { path, content, skipsCompression } of files) {
+    await writer.add(path, toWebStream(encodeContent(content)), skipsCompression ? { level: 0 } : {});
   }
   await writer.close();
 }

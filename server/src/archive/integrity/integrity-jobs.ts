@@ -54,7 +54,7 @@ export class IntegrityJobs implements OnModuleInit {
   async signCheckpoints(): Promise<void> {
     const failures: Failure[] = [];
     for (const folder of await this.folders.findChangedFolders()) {
-      failures.push(...(await this.runIsolated(folder.name, () => this.signFolder(folder))));
+      failures.push(...(await this.runIsolatedCheck(folder.name, () => this.signFolder(folder))));
     }
     await this.reportFailures(failures);
   }
@@ -64,12 +64,12 @@ export class IntegrityJobs implements OnModuleInit {
     for (const folderId of await this.folders.findFolderIds()) {
       const checkFolder = async (): Promise<Failure[]> =>
         getFailures(await this.integrity.checkFolder(folderId, { includesFiles: true }));
-      failures.push(...(await this.runIsolated(folderId, checkFolder)));
+      failures.push(...(await this.runIsolatedCheck(folderId, checkFolder)));
     }
     await this.reportFailures(failures);
   }
 
-  /** Returns only a new failure, so that a broken folder does not cause a mail every minute. */
+  /** Returns only a new failure, so that a failed folder does not cause a mail every minute. */
   private async signFolder(
     folder: Pick<Folder, 'id' | 'name' | 'entryCount' | 'lastCheck'>,
   ): Promise<Failure[]> {
@@ -81,7 +81,7 @@ export class IntegrityJobs implements OnModuleInit {
   }
 
   /** Reports a folder that cannot be checked, so that it neither passes nor stops the check of the others. */
-  private async runIsolated(name: string, checkFolder: () => Promise<Failure[]>): Promise<Failure[]> {
+  private async runIsolatedCheck(name: string, checkFolder: () => Promise<Failure[]>): Promise<Failure[]> {
     try {
       return await checkFolder();
     } catch (error) {

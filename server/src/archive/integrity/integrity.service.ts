@@ -52,7 +52,7 @@ export class IntegrityService {
       }
       const folder = { id: folderId, name: latest.folderName, entryCount: latest.entryNumber };
       const failure: IntegrityFailure = { entryNumber: 1, reason: 'entry_missing' };
-      return this.describeCheck(folder, { head: createEmptyHead(folderId), failure });
+      return this.createFolderCheck(folder, { head: createEmptyHead(folderId), failure });
     }
     const checkpoints = this.checkpoints.readCheckpoints(folderId);
     const chain = await this.verifyAndSign(
@@ -72,7 +72,7 @@ export class IntegrityService {
     if (!chain.failure && (includesFiles || storedFolder.lastCheck?.failureReason === 'attachment_changed')) {
       chain.failure = await this.findChangedFile(folderId);
     }
-    const check = this.describeCheck(storedFolder, chain);
+    const check = this.createFolderCheck(storedFolder, chain);
     await this.folders.updateLastCheck(folderId, check.result);
     return check;
   }
@@ -89,7 +89,7 @@ export class IntegrityService {
     return [...(await this.findMissingFolders()), ...(await this.folders.findFailedFolders())];
   }
 
-  /** The predicate is true for a file that a restore recorded as lost and that has not been put back since. */
+  /** The predicate is true for a file that a restore recorded as lost and that is still missing. */
   async createLostFilePredicate(): Promise<(file: EntryFile) => boolean> {
     const lostStorageKeys = getLostStorageKeys(await this.restores.readRecords());
     return ({ storageKey }) => lostStorageKeys.has(storageKey) && !this.fileStorage.hasFile(storageKey);
@@ -166,7 +166,7 @@ export class IntegrityService {
     }
   }
 
-  private describeCheck(folder: CheckedFolder, { head, failure, batchHeads }: ChainResult): FolderCheck {
+  private createFolderCheck(folder: CheckedFolder, { head, failure, batchHeads }: ChainResult): FolderCheck {
     const result = {
       isValid: failure === null,
       entryCount: Math.max(head.entryNumber, folder.entryCount),

@@ -1,7 +1,7 @@
 import { appendFile } from 'node:fs/promises';
 import type { z } from 'zod';
 
-/** Returns null for part of a line, which a crash leaves and which a read from the middle starts with. */
+/** Returns null for an incomplete line, the result of a crash or of a read that starts at a byte offset. */
 export function parseJsonLine<Value>(line: string, schema: z.ZodType<Value>): Value | null {
   try {
     return schema.parse(JSON.parse(line));

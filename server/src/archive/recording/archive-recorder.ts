@@ -8,7 +8,7 @@ import { PeopleRepository } from '../people.repository.js';
 import { ArchiveRecorderRepository } from './archive-recorder.repository.js';
 import { draftEntries, type EntryDraft } from './entry-drafts.js';
 
-function getRequired<Value>(values: ReadonlyMap<string, Value>, id: string): Value {
+function getRequiredValue<Value>(values: ReadonlyMap<string, Value>, id: string): Value {
   const value = values.get(id);
   if (value === undefined) {
     throw new Error(`no user or archive folder exists for id ${id}`);
@@ -17,7 +17,7 @@ function getRequired<Value>(values: ReadonlyMap<string, Value>, id: string): Val
 }
 
 function toEntryContent(draft: EntryDraft, people: ReadonlyMap<string, Person>, now: Date): EntryContent {
-  const sender = getRequired(people, draft.actorId);
+  const sender = getRequiredValue(people, draft.actorId);
   return {
     action: draft.action,
     messageId: draft.message.id,
@@ -27,7 +27,7 @@ function toEntryContent(draft: EntryDraft, people: ReadonlyMap<string, Person>, 
     kind: draft.message.kind,
     body: draft.body ?? null,
     attachmentKey: draft.attachmentKey ?? null,
-    details: { people: draft.namedUserIds?.map((id) => getRequired(people, id)), ...draft.details },
+    details: { people: draft.namedUserIds?.map((id) => getRequiredValue(people, id)), ...draft.details },
     createdAt: draft.message.createdAt,
     recordedAt: now.toISOString(),
   };
@@ -81,7 +81,7 @@ export class ArchiveRecorder {
     );
     const entries = changes.flatMap(({ conversation, drafts }): StoredEntry[] =>
       linkEntries(
-        getRequired(heads, conversation.id),
+        getRequiredValue(heads, conversation.id),
         drafts.map((draft) => toEntryContent(draft, peopleById, conversation.now)),
       ),
     );
@@ -104,11 +104,11 @@ export class ArchiveRecorder {
       return;
     }
     const previousChangeAt = await this.repository.updateArchiving(transaction, conversation, folderId);
-    const start = drafts.find((draft) => draft.details?.systemEvent?.type === 'archiving_enabled');
+    const enablingDraft = drafts.find((draft) => draft.details?.systemEvent?.type === 'archiving_enabled');
     const isEmptyPeriod =
       conversation.initialState.revision === 0 || previousChangeAt.getTime() === conversation.now.getTime();
-    if (start && !isEmptyPeriod) {
-      start.details = { ...start.details, offSince: previousChangeAt.toISOString() };
+    if (enablingDraft && !isEmptyPeriod) {
+      enablingDraft.details = { ...enablingDraft.details, offSince: previousChangeAt.toISOString() };
     }
   }
 }

@@ -63,7 +63,7 @@ export class FileStorage {
     return storageKey;
   }
 
-  /** Returns the plaintext. A missing, changed or truncated file rejects, or fails the stream at the damage. */
+  /** Returns the plaintext. A missing file rejects. A changed or truncated one rejects or fails the stream at that segment. */
   async readFile(storageKey: string, range?: ByteRange): Promise<Readable> {
     const plaintext = Readable.from(this.decryptFile(storageKey, range), { objectMode: false });
     // Read-ahead can fail before the caller listens. `pipeline` and iteration still report that error.
@@ -72,7 +72,7 @@ export class FileStorage {
     return plaintext;
   }
 
-  /** Unlike `existsSync`, this throws when the directory cannot be read, which proves no loss. */
+  /** Unlike `existsSync`, this throws for an unreadable directory instead of reporting a missing file. */
   hasFile(storageKey: string): boolean {
     return statSync(this.getPath(storageKey), { throwIfNoEntry: false }) !== undefined;
   }
@@ -93,7 +93,7 @@ export class FileStorage {
     return rm(this.getPath(storageKey), { force: true });
   }
 
-  /** Removes what a node left behind when it crashed during an upload that a retry then completed. */
+  /** A node that crashes during an upload leaves a partial file, even if a retry completes the upload. */
   async removePartialFiles(attachmentId: string): Promise<void> {
     const fileNames = this.hasFile(attachmentId) ? await readdir(this.getPath(attachmentId)) : [];
     for (const fileName of fileNames.filter((name) => name.endsWith(PARTIAL_SUFFIX))) {
@@ -101,7 +101,7 @@ export class FileStorage {
     }
   }
 
-  /** Also removes what a node left behind when it crashed during an upload. */
+  /** Also removes partial files. */
   removeAttachmentFiles(attachmentId: string): Promise<void> {
     return rm(this.getPath(attachmentId), { force: true, recursive: true });
   }

@@ -13,7 +13,7 @@ import { createRestClient, type Deployment } from './deployment.js';
 const HALF_SIZE_BYTES = 4 * SEGMENT_SIZE_BYTES;
 const WAIT_OPTIONS = { interval: 50, timeout: 30_000 };
 
-/** An upload that pauses halfway, so that a fault falls into it. */
+/** An upload that pauses halfway, so that it is in progress during a fault. */
 export class InterruptedUpload {
   /** What each node answered to a download between a failed attempt and its retry. */
   statusesAfterFailure: number[] = [];
