@@ -15,6 +15,8 @@ interface ChipGroupProps<Value> {
   options: ChipOption<Value>[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
+  /** Wraps instead of scrolling, which a mouse cannot do sideways. */
+  isWrapped?: boolean;
 }
 
 /** A row of chips of which exactly one is selected. It scrolls when the labels do not fit. */
@@ -22,6 +24,7 @@ export function ChipGroup<Value extends string>({
   options,
   selectedValue,
   onSelect,
+  isWrapped = false,
 }: ChipGroupProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -44,12 +47,12 @@ export function ChipGroup<Value extends string>({
       ref={scrollViewRef}
       onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
       onContentSizeChange={(width) => setContentWidth(width)}
-      horizontal
+      horizontal={!isWrapped}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
     >
-      <View role="tablist" className="flex-row gap-2 px-4">
+      <View role="tablist" className={clsx('flex-row gap-x-2 px-4', isWrapped && 'flex-wrap')}>
         {options.map(({ value, label }) => {
           const isSelected = value === selectedValue;
           return (
@@ -61,12 +64,14 @@ export function ChipGroup<Value extends string>({
               onLayout={({ nativeEvent: { layout } }) => {
                 if (isSelected) setSelectedCentre(layout.x + layout.width / 2);
               }}
-              className="min-h-11 min-w-11 justify-center rounded-full hover:opacity-80 active:opacity-60"
+              className="group min-h-11 min-w-11 justify-center rounded-full active:opacity-60"
             >
               <View
                 className={clsx(
                   'rounded-full px-3.5 py-1.5',
-                  isSelected ? 'bg-primary' : 'bg-input-background',
+                  isSelected
+                    ? 'bg-primary group-hover:bg-primary/90'
+                    : 'bg-input-background group-hover:bg-accent-tint',
                 )}
               >
                 <AppText

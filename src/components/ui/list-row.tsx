@@ -53,23 +53,23 @@ export function ListRow({
         </View>
       )}
       <View className="flex-1">
-        <AppText color={isDestructive ? 'danger' : 'foreground'}>{label}</AppText>
+        {/* The value moves below the label when both do not fit. */}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <AppText color={isDestructive ? 'danger' : 'foreground'} className="shrink">
+            {label}
+          </AppText>
+          {value !== undefined && (
+            <AppText variant="secondary" color="foreground-muted" className="shrink">
+              {value}
+            </AppText>
+          )}
+        </View>
         {description !== undefined && (
           <AppText variant="secondary" color="foreground-muted">
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText
-          variant="secondary"
-          color="foreground-muted"
-          numberOfLines={2}
-          className="max-w-[40%] text-right"
-        >
-          {value}
-        </AppText>
-      )}
       {accessory}
       {isChecked === true && <Icon name="checkmark" color="accent" />}
       {hasChevron && <Icon name="chevron-forward" size={16} />}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
-import { useBreakpoint } from '@/theme/use-breakpoint.hook';
-
 import { Button } from './button';
 import type { IconName } from './icon';
 import { IconButton } from './icon-button';
+import { useIsPageWide } from './use-is-page-wide.hook';
 
 interface PageActionProps {
   icon: IconName;
@@ -16,7 +15,7 @@ interface PageActionProps {
 
 /** An action of a `PageHeader`. It shows its label where there is room. */
 export function PageAction({ variant = 'primary', ...buttonProps }: PageActionProps): ReactElement {
-  const isLarge = useBreakpoint('large');
-  if (isLarge) return <Button size="compact" variant={variant} {...buttonProps} />;
+  const isWide = useIsPageWide();
+  if (isWide) return <Button size="compact" variant={variant} {...buttonProps} />;
   return <IconButton variant={variant === 'primary' ? 'primary' : 'plain'} {...buttonProps} />;
 }

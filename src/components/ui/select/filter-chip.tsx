@@ -32,7 +32,7 @@ export function FilterChip({ label, icon, onPress, onClear }: FilterChipProps): 
         role="button"
         onPress={onPress}
         className={clsx(
-          'min-h-11 shrink flex-row items-center gap-1.5 rounded-full py-3 ps-3.5 hover:opacity-80 active:opacity-60',
+          'min-h-11 shrink flex-row items-center gap-1.5 rounded-full py-3 ps-3.5 hover:opacity-90 active:opacity-60',
           isSet ? 'pe-0' : 'pe-3',
         )}
       >

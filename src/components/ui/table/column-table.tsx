@@ -3,6 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { useBreakpoint } from '@/theme/use-breakpoint.hook';
+
 import { AppText } from '../app-text';
 import { IconButton } from '../icon-button';
 import type { PagedTableProps } from './table.types';
@@ -22,6 +24,8 @@ export function ColumnTable<Item>({
   fallback,
 }: PagedTableProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const isLarge = useBreakpoint('large');
+  const visibleColumns = columns.filter(({ isSecondary }) => isLarge || !isSecondary);
   const [requestedPageIndex, setRequestedPageIndex] = useState(0);
   const lastPageIndex = Math.max(0, Math.ceil(items.length / PAGE_SIZE) - 1);
   const pageIndex = Math.min(requestedPageIndex, lastPageIndex);
@@ -36,7 +40,7 @@ export function ColumnTable<Item>({
 
   function renderRow(item: Item, rowIndex: number): ReactElement {
     const className = clsx(ROW_CLASS_NAME, 'min-h-14 border-divider py-1.5', rowIndex > 0 && 'border-t');
-    const cells = columns.map((column) => (
+    const cells = visibleColumns.map((column) => (
       <View key={column.title} role="cell" className={column.className}>
         {column.renderCell(item)}
       </View>
@@ -61,10 +65,10 @@ export function ColumnTable<Item>({
   }
 
   return (
-    <View className="mx-8 mb-6 mt-2 shrink overflow-hidden rounded-md border border-divider">
+    <View className="mx-4 mb-4 mt-2 shrink overflow-hidden rounded-md border border-divider large:mx-8 large:mb-6">
       <View role="table" aria-label={label} className="shrink">
         <View role="row" className={clsx(ROW_CLASS_NAME, 'min-h-12 border-b border-divider bg-surface')}>
-          {columns.map(({ title, className }) => (
+          {visibleColumns.map(({ title, className }) => (
             <View key={title} role="columnheader" className={className}>
               <AppText variant="secondary" weight="semibold" color="foreground-muted" numberOfLines={2}>
                 {title}

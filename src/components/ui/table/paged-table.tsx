@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { useBreakpoint } from '@/theme/use-breakpoint.hook';
-
 import { ColumnTable } from './column-table';
 import { RowList } from './row-list';
 import type { PagedTableProps } from './table.types';
+import { useIsPageWide } from '../use-is-page-wide.hook';
 
-/** A table with pages in a large window, otherwise an endless list. A new `key` returns it to its start. */
+/** A table with pages on a wide page, otherwise an endless list. A new `key` returns it to its start. */
 export function PagedTable<Item>(props: PagedTableProps<Item>): ReactElement {
-  const isLarge = useBreakpoint('large');
-  if (!isLarge && props.items.length > 0) return <RowList {...props} />;
+  const isWide = useIsPageWide();
+  if (!isWide && props.items.length > 0) return <RowList {...props} />;
   return (
     <>
       {props.header}
-      {isLarge ? <ColumnTable {...props} /> : props.fallback}
+      {isWide ? <ColumnTable {...props} /> : props.fallback}
     </>
   );
 }

@@ -4,6 +4,8 @@ export interface TableColumn<Item> {
   title: string;
   /** Sets the column's width, such as `flex-[2]` or `w-24`. */
   className: string;
+  /** Leaves the column out below the "large" breakpoint. */
+  isSecondary?: boolean;
   renderCell: (item: Item) => ReactNode;
 }
 

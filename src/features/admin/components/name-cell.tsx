@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
-import { useBreakpoint } from '@/theme/use-breakpoint.hook';
+import { useIsPageWide } from '@/components/ui/use-is-page-wide.hook';
 
 interface NameCellProps {
   id: string;
@@ -14,15 +14,15 @@ interface NameCellProps {
 
 /** The start of a row, in a table and in a list. */
 export function NameCell({ description, ...avatarProps }: NameCellProps): ReactElement {
-  const isLarge = useBreakpoint('large');
+  const isWide = useIsPageWide();
   return (
     <View className="shrink grow flex-row items-center gap-3">
-      <Avatar {...avatarProps} size={isLarge ? 36 : 42} />
+      <Avatar {...avatarProps} size={isWide ? 36 : 42} />
       <View className="flex-1">
-        <AppText variant={isLarge ? 'secondary' : 'body'} weight="semibold" numberOfLines={2}>
+        <AppText variant={isWide ? 'secondary' : 'body'} weight="semibold" numberOfLines={2}>
           {avatarProps.name}
         </AppText>
-        <AppText variant={isLarge ? 'caption' : 'secondary'} color="foreground-muted" numberOfLines={1}>
+        <AppText variant={isWide ? 'caption' : 'secondary'} color="foreground-muted" numberOfLines={1}>
           {description}
         </AppText>
       </View>

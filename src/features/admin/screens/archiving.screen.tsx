@@ -38,6 +38,7 @@ export function ArchivingScreen(): ReactElement {
     {
       title: t('admin.createdAt'),
       className: 'flex-1',
+      isSecondary: true,
       renderCell: ({ createdAt }) => <TableText text={dateFormat.formatDate(createdAt)} />,
     },
     {

@@ -45,6 +45,7 @@ export function AuditLogScreen(): ReactElement {
     {
       title: t('auditLog.account'),
       className: 'flex-1',
+      isSecondary: true,
       renderCell: ({ actor }) => <TableText text={actor?.email ?? null} />,
     },
     {

@@ -40,6 +40,7 @@ export function GroupsScreen(): ReactElement {
     {
       title: t('admin.createdAt'),
       className: 'flex-1',
+      isSecondary: true,
       renderCell: ({ createdAt }) => <TableText text={dateFormat.formatDate(createdAt)} />,
     },
     {

@@ -23,7 +23,7 @@ export function ArchiveWorkspace(): ReactElement {
     <Screen>
       <ArchiveHeader />
       <View className="mx-4 mb-4 mt-4 flex-1 flex-row overflow-hidden rounded-md border border-divider large:mx-8 large:mb-6">
-        <View className="w-list-narrow max-w-[42%] border-divider large:w-list" style={{ borderEndWidth: 1 }}>
+        <View className="w-list-narrow border-divider large:w-list" style={{ borderEndWidth: 1 }}>
           <FolderBrowser
             selection={{ folderId, entryNumber }}
             onSelect={(selection) => navigation.setParams({ entryNumber: undefined, ...selection })}

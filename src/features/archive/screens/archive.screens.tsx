@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/screen';
+import { useIsPageWide } from '@/components/ui/use-is-page-wide.hook';
 import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
-import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
 import { ArchiveHeader } from '../components/archive-header';
 import { ArchiveWorkspace } from '../components/archive-workspace';
@@ -16,7 +16,7 @@ export function ArchiveScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const onBack = useBackAction();
-  const isWide = useBreakpoint('medium');
+  const isWide = useIsPageWide();
   if (isWide) return <ArchiveWorkspace />;
   return (
     <Screen hasBottomInset={onBack !== undefined}>
@@ -31,7 +31,7 @@ export function ArchiveFolderScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<ReactNavigation.RootParamList, 'ArchiveFolder'>>();
-  const isWide = useBreakpoint('medium');
+  const isWide = useIsPageWide();
   if (isWide) return <ArchiveWorkspace />;
   return (
     <Screen>

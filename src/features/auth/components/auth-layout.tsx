@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormScrollView } from '@/components/form/form-scroll-view';
-import { useBreakpoint } from '@/theme/use-breakpoint.hook';
+import { useIsPageWide } from '@/components/ui/use-is-page-wide.hook';
 
 import { BrandHeader } from './brand-header';
 import { BrandPanel } from './brand-panel';
@@ -21,7 +21,7 @@ interface AuthLayoutProps {
 
 export function AuthLayout({ children, actions }: AuthLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isWide = useBreakpoint('large');
+  const isWide = useIsPageWide();
 
   return (
     <View className={clsx('flex-1 flex-row', isWide ? 'bg-background' : 'bg-brand')}>

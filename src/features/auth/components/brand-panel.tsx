@@ -18,7 +18,7 @@ const STATEMENTS = [
 export function BrandPanel(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="w-[45%] justify-end gap-8 bg-brand p-16">
+    <View className="w-[45%] justify-end gap-8 bg-brand p-8 large:p-16">
       <BrandRings size={720} />
       <BrandIdentity logoSize={96} />
       <View className="gap-4 border-t border-on-primary/15 pt-8">

@@ -33,7 +33,7 @@ export function AuditEventCell({ entry, footnote }: AuditEventCellProps): ReactE
   const { icon, tone } = CATEGORY_STYLES[entry.category];
 
   return (
-    <View className="shrink grow flex-row items-start gap-3 large:py-1">
+    <View className="shrink grow flex-row items-start gap-3 medium:py-1">
       <View
         className={clsx('h-9 w-9 items-center justify-center rounded-full', TONE_STYLES[tone].tintClassName)}
       >

@@ -30,6 +30,7 @@ export function MemberTable({ accounts, onSelect }: MemberTableProps): ReactElem
     {
       title: t('admin.fields.department'),
       className: 'flex-1',
+      isSecondary: true,
       renderCell: ({ department }) => <TableText text={department} />,
     },
     {
@@ -39,12 +40,12 @@ export function MemberTable({ accounts, onSelect }: MemberTableProps): ReactElem
     },
     {
       title: t('admin.fields.extension'),
-      className: 'w-28',
+      className: 'w-24 large:w-28',
       renderCell: ({ extension }) => <TableText text={extension} />,
     },
     {
       title: t('admin.fields.active'),
-      className: 'w-44',
+      className: 'w-36 large:w-44',
       renderCell: ({ status }) => (
         <EditableCell>
           <AccountStatusBadge status={status} />

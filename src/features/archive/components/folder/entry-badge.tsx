@@ -37,7 +37,7 @@ export function EntryBadge({
     <Pressable
       role="button"
       onPress={() => onShowEntry(target.entryNumber)}
-      className="-my-2.5 min-h-11 max-w-full justify-center rounded-full hover:opacity-80 active:opacity-60"
+      className="-my-2.5 min-h-11 max-w-full justify-center rounded-full hover:opacity-95 active:opacity-60"
     >
       <StatusBadge
         tone={tone}

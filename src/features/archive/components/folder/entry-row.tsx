@@ -45,7 +45,7 @@ export function EntryRow({ entry, isMarked, onInspectEntry, onShowEntry }: Entry
             role="button"
             aria-label={t('archive.entry.showDetails', { entryNumber, time })}
             onPress={() => onInspectEntry(entry)}
-            className="-my-3 min-h-11 justify-center rounded-sm hover:opacity-70 active:opacity-50"
+            className="-my-3 min-h-11 justify-center rounded-sm hover:bg-accent/5 active:opacity-50"
           >
             <AppText variant="caption" color="foreground-muted">
               {`#${entryNumber} · ${time}`}

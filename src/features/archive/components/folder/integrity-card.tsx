@@ -93,7 +93,7 @@ export function IntegrityCard({ folder }: { folder: ArchiveFolder }): ReactEleme
         aria-label={actionLabel}
         aria-busy={check.isRunning}
         onPress={() => !check.isRunning && check.run()}
-        className="min-h-11 min-w-11 max-w-[35%] items-center justify-center rounded-sm px-2 hover:opacity-80 active:opacity-60"
+        className="min-h-11 min-w-11 max-w-[35%] items-center justify-center rounded-sm px-2 hover:bg-background/60 active:opacity-60"
       >
         {hasIconAction ? (
           <Icon name="refresh" color={tone} />

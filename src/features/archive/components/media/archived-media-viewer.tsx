@@ -14,6 +14,7 @@ import type { ArchivedAttachment, ArchiveEntry } from '@/infrastructure/api/api.
 import { useDownload } from '@/infrastructure/files/use-download.hook';
 import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
+import { CallAudioGuard } from './call-audio-guard';
 import { ZoomablePhoto } from './zoomable-photo';
 
 const VideoPlayer = lazy(() => import('@/features/attachments/components/viewer/video-player'));
@@ -63,14 +64,16 @@ export function ArchivedMediaViewer({
     if (entry.kind === 'image')
       return <ZoomablePhoto url={link.data} label={file.fileName} onError={handleLoadError} />;
     return (
-      <Suspense fallback={<Spinner color="on-primary" />}>
-        <VideoPlayer url={link.data} onError={handleLoadError} />
-        {entry.kind === 'voice' && (
-          <View className="pointer-events-none absolute top-[20%]">
-            <Avatar id={entry.senderId} name={entry.senderName} icon="mic" size={112} isOnDark />
-          </View>
-        )}
-      </Suspense>
+      <CallAudioGuard>
+        <Suspense fallback={<Spinner color="on-primary" />}>
+          <VideoPlayer url={link.data} onError={handleLoadError} />
+          {entry.kind === 'voice' && (
+            <View className="pointer-events-none absolute top-[20%]">
+              <Avatar id={entry.senderId} name={entry.senderName} icon="mic" size={112} isOnDark />
+            </View>
+          )}
+        </Suspense>
+      </CallAudioGuard>
     );
   }
 
