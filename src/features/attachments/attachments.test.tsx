@@ -149,7 +149,7 @@ it('links to the settings when the camera is denied', async () => {
 it("lists the conversation's documents from its info screen", async () => {
   await openGroup();
   await pressButton(/Project Atlas/);
-  await pressButton('Media and files');
+  await pressButton('Files');
   await screen.findByText('No photos or videos yet');
 
   await userEvent.press(screen.getByText('Documents'));

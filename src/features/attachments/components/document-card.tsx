@@ -39,7 +39,7 @@ export function DocumentCard({ file, getUrl, upload, isOwn = false }: DocumentCa
     <View
       className={clsx(
         'flex-row items-center gap-2.5 rounded-md p-1.5 pe-3.5',
-        isOwn ? 'bg-on-primary/10' : 'bg-accent/5',
+        isOwn ? 'bg-on-primary/10 dark:bg-scrim/20' : 'bg-accent/5',
       )}
     >
       {transfer ? <TransferButton {...transfer} /> : <FileTypeIcon fileName={fileName} />}

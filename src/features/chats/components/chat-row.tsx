@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, View } from 'react-native';
 
@@ -35,12 +35,19 @@ export const ChatRow = memo(function ChatRow({ conversation, onOpenMenu }: ChatR
   const unsentEntry = useOutboxEntries(conversation.id).at(-1);
   const lastActivityAt = unsentEntry?.createdAt ?? conversation.lastMessageAt;
   const { unreadCount, membership } = conversation;
+  const hasOpenedMenuRef = useRef(false);
   const isEmphasised = unreadCount > 0 && !membership.muted;
 
   function openMenu(event: GestureResponderEvent): void {
     event.preventDefault();
+    hasOpenedMenuRef.current = true;
     playGestureHaptic();
     onOpenMenu?.({ conversation, anchor: getAnchorPoint(event) });
+  }
+
+  function handleTouchEnd(event: GestureResponderEvent): void {
+    // In a browser, lifting the finger would click the sheet that has opened below it.
+    if (hasOpenedMenuRef.current) event.preventDefault();
   }
 
   // Only browsers have a context menu, so React Native's types lack the prop.
@@ -49,6 +56,8 @@ export const ChatRow = memo(function ChatRow({ conversation, onOpenMenu }: ChatR
   return (
     <PressableRow
       {...menuProps}
+      onTouchStart={() => (hasOpenedMenuRef.current = false)}
+      onTouchEnd={handleTouchEnd}
       isSelected={isSelected}
       onPress={() => openDetail('Chats', 'Conversation', { conversationId: conversation.id })}
       className="py-3"

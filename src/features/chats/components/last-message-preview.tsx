@@ -44,9 +44,5 @@ export function LastMessagePreview({ conversation, message }: LastMessagePreview
 
   const senderName = getUserName(sender);
   const shortName = sender?.active === true ? senderName.replace(/ .*/, '') : senderName;
-  return (
-    <PreviewLine>
-      {t('chats.senderPrefix', { sender: shortName })} {summary}
-    </PreviewLine>
-  );
+  return <PreviewLine label={t('chats.senderPrefix', { sender: shortName })}>{summary}</PreviewLine>;
 }

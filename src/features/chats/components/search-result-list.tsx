@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/button';
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { SectionLabel } from '@/components/ui/section-label';
 import { VirtualList } from '@/components/ui/virtual-list';
@@ -53,7 +54,19 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
   return (
     <>
       {messageSearch.error !== null && (
-        <InlineAlert shape="banner" tone="warning" message={t('chats.search.messagesUnavailable')} />
+        <InlineAlert
+          shape="banner"
+          tone="warning"
+          message={t('chats.search.messagesUnavailable')}
+          action={
+            <Button
+              size="compact"
+              variant="plain"
+              label={t('common.retry')}
+              onPress={() => messageSearch.refetch()}
+            />
+          }
+        />
       )}
       <VirtualList
         data={rows}

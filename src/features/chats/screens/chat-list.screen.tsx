@@ -7,6 +7,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { TitleHeader } from '@/components/ui/title-header';
 import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import { NotificationsBanner } from '@/features/notifications/components/notifications-banner';
+import { useSelectedRouteParam } from '@/infrastructure/navigation/use-selected-route.hook';
 
 import { CHAT_FILTERS, type ChatFilter } from '../chat-filter.rules';
 import { ChatList } from '../components/chat-list';
@@ -18,6 +19,7 @@ export function ChatListScreen(): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ChatFilter>('all');
+  const hasConversationBeside = useSelectedRouteParam('conversationId') !== undefined;
   const isSearching = query.trim() !== '';
 
   return (
@@ -36,7 +38,7 @@ export function ChatListScreen(): ReactElement {
           onSelect={setFilter}
         />
       )}
-      <ConnectionBanner />
+      {!hasConversationBeside && <ConnectionBanner />}
       {!isSearching && <NotificationsBanner />}
       <UnsentMessageAlert />
       {isSearching ? (

@@ -77,7 +77,7 @@ describe('the owner', () => {
   beforeEach(() => openInfo());
 
   it('renames the group', async () => {
-    await pressButton('Rename');
+    await pressButton('Rename group');
     await fillField('Group name', 'Project Birch');
     await pressButton('Save');
 
@@ -124,7 +124,7 @@ describe('another member', () => {
   });
 
   it('can neither rename the group nor add members', () => {
-    expect(screen.queryByText(/^(Rename|Add members)$/)).toBeNull();
+    expect(screen.queryByText(/^(Rename group|Add members)$/)).toBeNull();
   });
 
   it('leaves the group and returns to Chats', async () => {

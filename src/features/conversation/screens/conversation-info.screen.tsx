@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DetailHeader } from '@/components/ui/detail-header';
 import { Screen } from '@/components/ui/screen';
@@ -21,7 +22,9 @@ export function ConversationInfoScreen({
   return (
     <Screen>
       <DetailHeader title={t(`conversation.info.${conversation.type}`)} onBack={goBack} />
-      <ConversationInfo conversation={conversation} />
+      <View className="w-full max-w-content flex-1 self-center">
+        <ConversationInfo conversation={conversation} />
+      </View>
     </Screen>
   );
 }

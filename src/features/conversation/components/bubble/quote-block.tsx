@@ -44,7 +44,7 @@ export function QuoteBlock({ quote, isOwn }: QuoteBlockProps): ReactElement {
       className={clsx(
         'my-0.5 overflow-hidden rounded-sm py-1.5 ps-3 active:opacity-70',
         quote?.attachment?.thumbhash ? 'pe-[60px]' : 'pe-2.5',
-        isOwn ? 'bg-on-primary/10' : 'bg-accent/5',
+        isOwn ? 'bg-on-primary/10 dark:bg-scrim/20' : 'bg-accent/5',
       )}
     >
       <View

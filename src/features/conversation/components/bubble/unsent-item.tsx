@@ -61,7 +61,13 @@ export const UnsentItem = memo(function UnsentItem({ entry, startsCluster }: Uns
       />
       {entry.state === 'failed' && (
         <View className="max-w-full flex-row items-center">
-          <AppText role="alert" variant="caption" weight="medium" color="danger" className="shrink">
+          <AppText
+            role="alert"
+            variant="caption"
+            weight="medium"
+            color="danger"
+            className="shrink text-right"
+          >
             {entry.errorCode === null ? t('conversation.delivery.failed') : t(`errors.${entry.errorCode}`)}
           </AppText>
           <Button

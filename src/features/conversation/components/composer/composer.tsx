@@ -35,10 +35,6 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
   const isWide = useBreakpoint('medium');
   const inputRef = useRef<TextInput>(null);
   const composer = useComposer(conversation.id, onSent);
-  const sendFiles = useAction(async (files: AttachableFile[]) => {
-    await composer.sendFiles(files);
-    if (hasHoverPointer()) inputRef.current?.focus();
-  });
   const { text } = composer;
   const isEditing = composer.editedMessage !== null;
   const isEmpty = text.body === '' && !isEditing;
@@ -56,6 +52,16 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
     if (cursorIndex !== undefined) setCursor({ index: cursorIndex, isControlled: true });
     inputRef.current?.focus();
   }
+
+  /** On a touch screen, the focus would open the keyboard. */
+  function focusInputOnDesktop(): void {
+    if (hasHoverPointer()) focusInput();
+  }
+
+  const sendFiles = useAction(async (files: AttachableFile[]) => {
+    await composer.sendFiles(files);
+    focusInputOnDesktop();
+  });
 
   function startEdit(message: Message | undefined): void {
     if (message === undefined) return;
@@ -135,7 +141,7 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
           keyCommands={keyCommands}
         />
         {/* A phone's keyboard has its own emoji. */}
-        {isWide && <InsertEmojiButton onSelect={insertEmoji} onClosed={focusInput} />}
+        {isWide && <InsertEmojiButton onSelect={insertEmoji} onOpen={focusInputOnDesktop} />}
         {!isEmpty && (
           <IconButton
             variant="primary"

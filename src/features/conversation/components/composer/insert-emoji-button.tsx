@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { GestureResponderEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { type AnchorPoint, getAnchorPoint } from '@/components/ui/sheet/popover-panel';
@@ -8,28 +9,24 @@ import { EmojiPicker } from '@/features/emoji/components/emoji-picker';
 
 interface InsertEmojiButtonProps {
   onSelect: (emoji: string) => void;
-  /** Called once the sheet has unmounted and no longer traps the focus. */
-  onClosed: () => void;
+  /** Called before the sheet opens, which later returns the focus to whatever has it then. */
+  onOpen: () => void;
 }
 
-export function InsertEmojiButton({ onSelect, onClosed }: InsertEmojiButtonProps): ReactElement {
+export function InsertEmojiButton({ onSelect, onOpen }: InsertEmojiButtonProps): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ anchor?: AnchorPoint } | null>(null);
 
-  function handleClosed(): void {
-    setSheet(null);
-    requestAnimationFrame(() => onClosed());
+  function openSheet(event: GestureResponderEvent): void {
+    onOpen();
+    setSheet({ anchor: getAnchorPoint(event) });
   }
 
   return (
     <>
-      <IconButton
-        icon="happy-outline"
-        label={t('conversation.emoji.insert')}
-        onPress={(event) => setSheet({ anchor: getAnchorPoint(event) })}
-      />
+      <IconButton icon="happy-outline" label={t('conversation.emoji.insert')} onPress={openSheet} />
       {sheet !== null && (
-        <Sheet title={t('conversation.emoji.insert')} anchor={sheet.anchor} onClosed={handleClosed}>
+        <Sheet title={t('conversation.emoji.insert')} anchor={sheet.anchor} onClosed={() => setSheet(null)}>
           <EmojiPicker onSelect={onSelect} />
         </Sheet>
       )}

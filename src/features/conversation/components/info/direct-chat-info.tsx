@@ -5,7 +5,6 @@ import { ContactDetails } from '@/domains/directory/components/contact-details';
 import { ContactSummary } from '@/domains/directory/components/contact-summary';
 import { MissingUser } from '@/domains/directory/components/missing-user';
 import { useUserLookup } from '@/domains/directory/use-user-lookup.hook';
-import { SharedFilesRow } from '@/features/attachments/components/shared-files-row';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 
 import { ArchiveStatus } from './archive-status';
@@ -29,7 +28,6 @@ export function DirectChatInfo({ conversation, peerId }: DirectChatInfoProps): R
       </View>
       <ContactDetails user={peer} />
       <View className="border-t border-divider">
-        <SharedFilesRow conversationId={conversation.id} />
         <ArchiveStatus conversation={conversation} />
       </View>
     </ScrollView>

@@ -8,17 +8,18 @@ import { ProfileHeader } from '@/components/ui/profile-header';
 import { SectionLabel } from '@/components/ui/section-label';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { ConversationAvatar } from '@/domains/messaging/components/conversation-avatar';
-import { SharedFilesRow } from '@/features/attachments/components/shared-files-row';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 
 import { InfoActions } from './info-actions';
+import { RenameGroupRow } from './rename-group-row';
 
 /** Everything above a group's member list. */
 export function GroupSummary({ group }: { group: Conversation }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dateFormat = useDateFormat();
+  const isOwner = group.membership.role === 'owner';
   return (
     <>
       <View className="gap-3 px-4 pb-2 pt-4">
@@ -32,14 +33,14 @@ export function GroupSummary({ group }: { group: Conversation }): ReactElement {
               label={t('conversation.archive.since', { date: dateFormat.formatDate(group.archivedSince) })}
             />
           ) : (
-            <StatusBadge icon="lock-open" tone="foreground-muted" label={t('conversation.archive.off')} />
+            <StatusBadge tone="foreground-muted" label={t('conversation.archive.off')} />
           )}
         </ProfileHeader>
         <InfoActions conversation={group} />
       </View>
-      <SharedFilesRow conversationId={group.id} />
+      {isOwner && <RenameGroupRow group={group} />}
       <SectionLabel label={t('groups.memberCount', { count: group.memberCount })} />
-      {group.membership.role === 'owner' && (
+      {isOwner && (
         <ActionRow
           icon="person-add-outline"
           label={t('groups.addMembers')}

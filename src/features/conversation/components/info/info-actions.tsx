@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionTile } from '@/components/ui/action-tile';
-import { GroupTitleSheet } from '@/domains/messaging/components/group-title-sheet';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
@@ -13,8 +12,7 @@ export function InfoActions({ conversation }: { conversation: Conversation }): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { conversations } = useMessaging();
-  const [isRenaming, setIsRenaming] = useState(false);
-  const { muted, role } = conversation.membership;
+  const { muted } = conversation.membership;
   const toggleMuted = useAction(() => conversations.setMuted(conversation.id, !muted));
 
   return (
@@ -25,21 +23,16 @@ export function InfoActions({ conversation }: { conversation: Conversation }): R
         onPress={() => navigation.navigate('ConversationSearch', { conversationId: conversation.id })}
       />
       <ActionTile
+        icon="folder-outline"
+        label={t('conversation.info.files')}
+        onPress={() => navigation.navigate('SharedFiles', { conversationId: conversation.id })}
+      />
+      <ActionTile
         icon={muted ? 'notifications-off-outline' : 'notifications-outline'}
         label={muted ? t('conversation.info.unmute') : t('conversation.info.mute')}
         isLoading={toggleMuted.isRunning}
         onPress={() => toggleMuted.run()}
       />
-      {conversation.type === 'group' && role === 'owner' && (
-        <ActionTile icon="create-outline" label={t('groups.rename')} onPress={() => setIsRenaming(true)} />
-      )}
-      {isRenaming && (
-        <GroupTitleSheet
-          initialTitle={conversation.title ?? ''}
-          onSave={(title) => conversations.renameGroup(conversation.id, title)}
-          onClosed={() => setIsRenaming(false)}
-        />
-      )}
     </View>
   );
 }
