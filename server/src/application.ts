@@ -1,10 +1,10 @@
-import type { INestApplicationContext, NestApplicationOptions } from '@nestjs/common';
+import type { INestApplicationContext } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { readFile } from 'node:fs/promises';
+import { AppModule } from './app.module.js';
 import { SystemClock } from './common/clock.js';
 import { Config, loadConfig } from './config/config.js';
-import { AppModule } from './app.module.js';
+import { prepareStorageDirectory, readTlsFiles } from './config/configured-files.js';
 import type { Dependencies } from './core.module.js';
 import { migrateDatabase } from './database/migrate.js';
 import { OperatorError, rethrowListenError } from './errors/operator-error.js';
@@ -21,31 +21,16 @@ export function createProductionDependencies(): Dependencies {
   return { config, clock: new SystemClock(), mailer: new SmtpMailer(config) };
 }
 
-async function readHttpsOptions({ tls }: Config): Promise<NestApplicationOptions['httpsOptions']> {
-  if (!tls) {
-    return undefined;
-  }
-  try {
-    return { cert: await readFile(tls.certificateFile), key: await readFile(tls.keyFile) };
-  } catch (cause) {
-    throw new OperatorError(`Cannot read TLS_CERTIFICATE_FILE or TLS_KEY_FILE (${String(cause)}).`, {
-      cause,
-    });
-  }
-}
-
 /** Migrates the database and returns the application, which does not listen yet. */
 export async function createApplication(dependencies: Dependencies): Promise<NestExpressApplication> {
   const { config } = dependencies;
+  const httpsOptions = await readTlsFiles(config);
+  await prepareStorageDirectory(config);
   await migrateDatabase(config.databaseUrl);
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.register(() => dependencies),
     new BacklogExpressAdapter(),
-    {
-      abortOnError: false,
-      bodyParser: false,
-      httpsOptions: await readHttpsOptions(config),
-    },
+    { abortOnError: false, bodyParser: false, httpsOptions },
   );
   configureHttp(app, config);
   app.useWebSocketAdapter(new RealtimeAdapter(app));

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
+import { join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { ShutdownService } from '../../src/health/shutdown.service.js';
@@ -25,6 +26,18 @@ describe('start', () => {
     const port = Number(new URL(server.url).port);
 
     await expect(server.startNode({ port })).rejects.toThrow(`Port ${port} is in use`);
+  });
+
+  it('names a STORAGE_DIRECTORY that it cannot write to', async () => {
+    const storageDirectory = join(import.meta.filename, 'storage');
+
+    await expect(server.startNode({ storageDirectory })).rejects.toThrow('Cannot write to STORAGE_DIRECTORY');
+  });
+
+  it('names TLS files that hold no certificate', async () => {
+    const tls = { certificateFile: import.meta.filename, keyFile: import.meta.filename };
+
+    await expect(server.startNode({ tls })).rejects.toThrow('TLS_CERTIFICATE_FILE');
   });
 
   it('gives two nodes that start together on an empty database the same keys', async () => {
