@@ -78,7 +78,12 @@ export const environmentSchema = z.object({
   TLS_CERTIFICATE_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TLS_PROXY_ADDRESSES: createCommaSeparatedSchema(
-    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or CIDR ranges'),
+    z
+      .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or CIDR ranges')
+      .refine(
+        (range) => !range.endsWith('/0'),
+        'must not cover every address, or clients could forge theirs',
+      ),
   ),
   ALLOWED_ORIGINS: createCommaSeparatedSchema(originSchema),
   WEB_DIRECTORY: z.string().optional(),

@@ -7,6 +7,7 @@ import { OperatorError } from '../errors/operator-error.js';
 import { environmentSchema, type Environment } from './config.schemas.js';
 import { getSipSettings, type SipSettings } from './sip-settings.js';
 
+const LOOPBACK_ADDRESS = '127.0.0.1';
 const DEFAULT_MAP_TILES_DIRECTORY = resolve(import.meta.dirname, '../../map-tiles');
 const DEFAULT_WEB_DIRECTORY = resolve(import.meta.dirname, '../../../dist');
 
@@ -95,21 +96,33 @@ function getMetricsAddress({ METRICS_HOST, METRICS_PORT, PORT }: Environment): C
   return METRICS_PORT === undefined ? null : { host: METRICS_HOST, port: METRICS_PORT };
 }
 
-/** Without TLS the server is reachable from its own host only. */
-function getListenHost(publicUrl: string, hasTls: boolean): string | null {
-  const { protocol, hostname } = new URL(publicUrl);
-  if (hasTls) {
-    if (protocol !== 'https:') {
-      throw new OperatorError(`PUBLIC_URL ${publicUrl} must use https when TLS is configured.`);
-    }
-    return null;
+function hasTls({ TLS_CERTIFICATE_FILE, TLS_PROXY_ADDRESSES }: Environment): boolean {
+  return TLS_CERTIFICATE_FILE !== undefined || TLS_PROXY_ADDRESSES.length > 0;
+}
+
+function getPublicUrl(environment: Environment): string {
+  const { protocol, hostname, origin } = new URL(environment.PUBLIC_URL);
+  if (hasTls(environment) && protocol !== 'https:') {
+    throw new OperatorError(`PUBLIC_URL ${origin} must use https when TLS is configured.`);
   }
-  if (!isLoopbackHost(hostname)) {
+  if (!hasTls(environment) && !isLoopbackHost(hostname)) {
     throw new OperatorError(
-      `PUBLIC_URL ${publicUrl} requires TLS: set TLS_CERTIFICATE_FILE and TLS_KEY_FILE, or TLS_PROXY_ADDRESSES.`,
+      `PUBLIC_URL ${origin} requires TLS: set TLS_CERTIFICATE_FILE and TLS_KEY_FILE, or TLS_PROXY_ADDRESSES.`,
     );
   }
-  return hostname === 'localhost' ? '127.0.0.1' : hostname.replace(/[[\]]/g, '');
+  return origin;
+}
+
+/** An unencrypted port is open to other hosts only if a proxy connects from one. */
+function getListenHost(environment: Environment): string | null {
+  if (!hasTls(environment)) {
+    const { hostname } = new URL(environment.PUBLIC_URL);
+    return hostname === 'localhost' ? LOOPBACK_ADDRESS : hostname.replace(/[[\]]/g, '');
+  }
+  const isBehindLocalProxy =
+    environment.TLS_CERTIFICATE_FILE === undefined &&
+    environment.TLS_PROXY_ADDRESSES.every((address) => address === LOOPBACK_ADDRESS);
+  return isBehindLocalProxy ? LOOPBACK_ADDRESS : null;
 }
 
 function findWebDirectory({ WEB_DIRECTORY }: Environment): string | null {
@@ -127,13 +140,12 @@ function findWebDirectory({ WEB_DIRECTORY }: Environment): string | null {
 export function loadConfig(variables: NodeJS.ProcessEnv): Config {
   const environment = parseEnvironment(variables);
   const tls = getTlsFiles(environment);
-  const hasTls = tls !== null || environment.TLS_PROXY_ADDRESSES.length > 0;
   return {
     databaseUrl: environment.DATABASE_URL,
     databasePoolSize: environment.DATABASE_POOL_SIZE,
     port: environment.PORT,
-    listenHost: getListenHost(environment.PUBLIC_URL, hasTls),
-    publicUrl: environment.PUBLIC_URL,
+    listenHost: getListenHost(environment),
+    publicUrl: getPublicUrl(environment),
     masterKey: environment.MASTER_KEY,
     storageDirectory: resolve(environment.STORAGE_DIRECTORY),
     smtpUrl: environment.SMTP_URL,

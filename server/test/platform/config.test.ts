@@ -31,6 +31,7 @@ describe('loadConfig', () => {
     [{ PUBLIC_URL: 'http://localhost.bank.example' }, 'requires TLS'],
     [{ TLS_PROXY_ADDRESSES: '10.0.0.1' }, 'must use https'],
     [{ PUBLIC_URL, TLS_PROXY_ADDRESSES: 'true' }, 'must be IP addresses or CIDR ranges'],
+    [{ PUBLIC_URL, TLS_PROXY_ADDRESSES: '0.0.0.0/0' }, 'must not cover every address'],
     [{ PUBLIC_URL, TLS_KEY_FILE: 'key.pem' }, 'must be set together'],
     [{ DATABASE_URL: 'postgres://db.bank.example/sotto' }, 'sslmode=verify-full'],
     [{ DATABASE_URL: 'postgres://localhost/sotto?host=db.bank.example' }, 'sslmode=verify-full'],
@@ -59,8 +60,13 @@ describe('loadConfig', () => {
     expect(loadSettings({}).listenHost).toBe('127.0.0.1');
   });
 
+  it('listens on loopback only behind a proxy on the same host', () => {
+    expect(loadSettings({ PUBLIC_URL, TLS_PROXY_ADDRESSES: '127.0.0.1' }).listenHost).toBe('127.0.0.1');
+  });
+
   it.each([
     { TLS_PROXY_ADDRESSES: '10.0.0.0/8, ::1' },
+    { TLS_PROXY_ADDRESSES: '127.0.0.1, 10.0.0.1' },
     { TLS_CERTIFICATE_FILE: 'cert.pem', TLS_KEY_FILE: 'key.pem' },
   ])('listens on every interface with %j', (overrides) => {
     expect(loadSettings({ PUBLIC_URL, ...overrides }).listenHost).toBeNull();
