@@ -80,7 +80,7 @@ export class ServiceStatusService {
       signal.throwIfAborted();
       return { address, state: 'reachable' };
     } catch (error) {
-      this.logger.warn(`the check of ${address} failed: ${String(error)}`);
+      this.logger.warn(`the check of ${address} failed`, error);
       return { address, state: getFailureState(error) };
     }
   }

@@ -146,6 +146,17 @@ describe('the log omits', () => {
     expectLogToOmit([SECRET_TEXT]);
   });
 
+  it('the input quoted by a failed service check', async () => {
+    vi.spyOn(server.mailer, 'verifyConnection').mockRejectedValueOnce(
+      new Error(`bad login "${SECRET_TEXT}"`),
+    );
+
+    await (await server.createAdmin()).get('/admin/services').expect(200);
+
+    await waitForEntry('context', 'ServiceStatusService');
+    expectLogToOmit([SECRET_TEXT]);
+  });
+
   it.each([
     new SyntaxError(`Unexpected token 't', "${SECRET_TEXT}" is not valid JSON`),
     new Error('fetch failed', { cause: new Error(`GET https://push.example/${SECRET_TEXT} failed`) }),
