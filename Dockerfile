@@ -7,7 +7,8 @@ WORKDIR /opt/sotto
 COPY package.json package-lock.json ./
 RUN npm ci
 COPY . .
-RUN npm run build:web
+# Files keep the modes of the checkout, which a strict umask makes unreadable for the user node.
+RUN npm run build:web && chmod -R a+rX dist
 
 FROM base AS server
 COPY server/package.json server/package-lock.json ./
@@ -15,16 +16,19 @@ RUN npm ci
 COPY server/tsconfig.json server/tsconfig.build.json ./
 COPY server/src src
 RUN npm run build && npm prune --omit=dev
+COPY server/migrations migrations
+COPY server/map-tiles map-tiles
+RUN chmod -R a+rX package.json migrations map-tiles
 
 FROM base
 ENV NODE_ENV=production PORT=3000 STORAGE_DIRECTORY=/var/lib/sotto WEB_DIRECTORY=/opt/sotto/dist
 RUN install --directory --owner=node --group=node --mode=0700 /var/lib/sotto
 COPY --from=server /opt/sotto/server/node_modules node_modules
 COPY --from=server /opt/sotto/server/dist dist
+COPY --from=server /opt/sotto/server/package.json ./
+COPY --from=server /opt/sotto/server/migrations migrations
+COPY --from=server /opt/sotto/server/map-tiles map-tiles
 COPY --from=web /opt/sotto/dist /opt/sotto/dist
-COPY server/package.json ./
-COPY server/migrations migrations
-COPY server/map-tiles map-tiles
 USER node
 VOLUME /var/lib/sotto
 EXPOSE 3000

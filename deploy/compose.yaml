@@ -3,11 +3,20 @@
 # without TLS only over loopback.
 name: sotto
 
+x-defaults: &defaults
+  restart: unless-stopped
+  # Docker's default log driver never rotates, and Sotto and nginx log every request.
+  logging:
+    driver: local
+  # An engine's default can be 1,024 open files, and every media port is one.
+  ulimits:
+    nofile: 65536
+
 services:
   sotto:
+    <<: *defaults
     build: ..
     network_mode: host
-    restart: unless-stopped
     init: true
     read_only: true
     cap_drop: [ALL]
@@ -28,16 +37,18 @@ services:
       - storage:/var/lib/sotto
 
   nginx:
+    <<: *defaults
     image: nginx:stable
     network_mode: host
-    restart: unless-stopped
     volumes:
       - ./nginx/nginx.conf:/etc/nginx/nginx.conf:ro
       - /etc/sotto/tls:/etc/sotto/tls:ro
 
   postgres:
+    <<: *defaults
     image: postgres:15
-    restart: unless-stopped
+    # Keeps rejected rows and statement parameters, and so message text, out of the log.
+    command: [postgres, -c, log_error_verbosity=terse, -c, log_parameter_max_length=0]
     shm_size: 256m
     ports: ['127.0.0.1:5432:5432']
     environment:
@@ -51,11 +62,11 @@ services:
       - database:/var/lib/postgresql/data
 
   janus:
+    <<: *defaults
     build:
       context: janus
       dockerfile: ../janus.Dockerfile
     network_mode: host
-    restart: unless-stopped
     command:
       - --apisecret=${JANUS_API_SECRET:?}
       - --ice-enforce-list=${MEDIA_INTERFACE:?}
@@ -63,9 +74,9 @@ services:
       - ./janus:/etc/janus:ro
 
   coturn:
+    <<: *defaults
     image: coturn/coturn:4.6
     network_mode: host
-    restart: unless-stopped
     command:
       - -c
       - /etc/coturn/turnserver.conf

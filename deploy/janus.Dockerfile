@@ -10,7 +10,7 @@ RUN apt-get update && apt-get install --yes --no-install-recommends \
 
 WORKDIR /usr/src/janus
 RUN git clone --depth=1 --branch="v${JANUS_VERSION}" https://github.com/meetecho/janus-gateway.git . \
-  && ./autogen.sh \
+  && sh autogen.sh \
   && ./configure --prefix=/opt/janus --enable-websockets --enable-plugin-audiobridge --enable-plugin-sip \
   && make --jobs="$(nproc)" \
   && make install

@@ -26,7 +26,7 @@ groups:
         labels: { severity: critical }
         annotations: { summary: 'Sends or call events fail with a server error.' }
       - alert: SottoMailFailing
-        expr: sotto_jobs_failed{task="send_mail"} > 5
+        expr: sotto_jobs_failed{task="send_mail"} > 0
         for: 5m
         labels: { severity: critical }
         annotations: { summary: 'Mail fails, so members may get no sign-in code.' }
