@@ -12,7 +12,7 @@ afterAll(() => dovecot.stop());
 describe('Dovecot', () => {
   defineMailTests(server, dovecot);
 
-  it('reports a mailbox that has vanished', async () => {
+  it('reports a mailbox that does not exist', async () => {
     const { alice } = await createConnectedChat(server, dovecot);
 
     const { body } = await alice.get('/plugins/mail/messages').query({ mailbox: 'Missing' });

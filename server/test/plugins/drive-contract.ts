@@ -99,14 +99,14 @@ export function defineDriveTests(server: TestServer, drive: LocalDrive) {
     expect(content.equals(await downloadFile(bob, String(message.attachmentId)))).toBe(true);
   });
 
-  it('reports a file that has vanished', async () => {
-    const status = await attachFile(alice, { provider, path: 'Vanished.pdf' });
+  it('reports a file that does not exist', async () => {
+    const status = await attachFile(alice, { provider, path: 'Missing.pdf' });
 
     expect(status).toMatchObject({ state: 'failed', errorCode: 'plugin_item_missing' });
   });
 
-  it('reports a directory that has vanished', async () => {
-    const { body } = await alice.get(`/plugins/drives/${provider}/entries`).query({ path: 'Vanished' });
+  it('reports a directory that does not exist', async () => {
+    const { body } = await alice.get(`/plugins/drives/${provider}/entries`).query({ path: 'Missing' });
 
     expect(body.code).toBe('plugin_item_missing');
   });

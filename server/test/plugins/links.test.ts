@@ -1,35 +1,22 @@
-import { once } from 'node:events';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startWebDavServer } from '../../dev/sample-plugins/local-drives.js';
-import { startMailServer } from '../../dev/sample-plugins/local-mail-server.js';
-import { LOOPBACK_HOST } from '../../dev/sample-plugins/local-server.js';
-import type { PluginAddress, ProviderId } from '../../src/plugins/plugins.schemas.js';
-import { findFreePort } from '../support/free-port.js';
 import { useTestServer } from '../support/test-server.js';
 import { listNames } from './drive-contract.js';
 import {
   createConnectedChat,
-  createMultistatus,
   CREDENTIALS,
   enablePlugin,
   putLink,
-  startHttpServer,
   useTemporaryDirectory,
 } from './plugin-actions.js';
+import { createMultistatus, startHttpServer } from './stub-servers.js';
 
 const ENTRIES_PATH = '/plugins/drives/drive_a/entries';
 const ADMIN_PATH = '/admin/plugins/drive_a';
-const DRIVE_PROVIDERS = ['drive_a', 'drive_b'] as const;
 
 const server = useTestServer();
 const drive = await startWebDavServer(useTemporaryDirectory(), CREDENTIALS);
 afterAll(() => drive.stop());
-
-async function testConnection(provider: ProviderId, address: PluginAddress) {
-  const admin = await server.createAdmin();
-  return admin.post(`/admin/plugins/${provider}/connection-test`, { address });
-}
 
 describe('a link', () => {
   it('shows its account label and no address or password', async () => {
@@ -134,7 +121,7 @@ describe('a link', () => {
 
 describe('the root of a drive', () => {
   it.each(['..', 'Deals/../..', '/../other', '.. ', '..\\other', 'a\nb'])(
-    'is not left by the path %j',
+    'cannot be escaped with the path %j',
     async (path) => {
       const member = await server.createMember();
 
@@ -155,7 +142,7 @@ describe('the root of a drive', () => {
     expect(await listNames(alice, drive, {})).toEqual(['Own.pdf']);
   });
 
-  it('is not left by the username', async () => {
+  it('cannot be escaped with the username', async () => {
     const url = await startHttpServer((_request, response) => response.end(createMultistatus(0)));
     const member = await enablePlugin(server, { ...drive, address: { url: `${url}/homes/{username}` } });
 
@@ -172,12 +159,19 @@ describe('an update of a plug-in', () => {
     expect((await member.patch(ADMIN_PATH, { address: drive.address })).status).toBe(403);
   });
 
-  it('disables it at once, and tells the members', async () => {
+  it('disables it at once', async () => {
     const { admin, alice } = await createConnectedChat(server, drive);
 
     await admin.patch(ADMIN_PATH, { enabled: false });
 
     expect((await alice.get(ENTRIES_PATH)).body.code).toBe('plugin_disabled');
+  });
+
+  it('is published to the members', async () => {
+    const { admin, alice } = await createConnectedChat(server, drive);
+
+    await admin.patch(ADMIN_PATH, { enabled: false });
+
     expect(await alice.socket.waitForEvent('organisation:changed')).toMatchObject({ pluginsEnabled: [] });
   });
 
@@ -224,87 +218,5 @@ describe('an update of a plug-in', () => {
       change: 'disabled',
       urls: [drive.address.url],
     });
-  });
-});
-
-describe('a connection', () => {
-  it.each(DRIVE_PROVIDERS)('of %s follows no redirect to another origin', async (provider) => {
-    const handleRequest = vi.fn();
-    const location = await startHttpServer(handleRequest);
-    const url = await startHttpServer((_request, response) => response.writeHead(307, { location }).end());
-
-    const { body } = await testConnection(provider, { url: `${url}/files` });
-
-    expect(body.code).toBe('plugin_redirected');
-    expect(handleRequest).not.toHaveBeenCalled();
-  });
-
-  it('follows a redirect within the origin', async () => {
-    const url = await startHttpServer((request, response) =>
-      request.url === '/dav/'
-        ? response.end(createMultistatus(0))
-        : response.writeHead(301, { location: '/dav/' }).end(),
-    );
-
-    expect((await testConnection('drive_a', { url })).status).toBe(204);
-  });
-
-  it.each(DRIVE_PROVIDERS)('of %s reports a server that speaks another protocol', async (provider) => {
-    const url = await startHttpServer((_request, response) =>
-      response.end('<html><body>Welcome</body></html>'),
-    );
-
-    expect((await testConnection(provider, { url: `${url}/files` })).body.code).toBe('plugin_bad_response');
-  });
-
-  it.each(DRIVE_PROVIDERS)('of %s reports a server that drops it', async (provider) => {
-    const url = await startHttpServer((request) => request.socket.destroy());
-
-    expect((await testConnection(provider, { url: `${url}/files` })).body.code).toBe('plugin_unreachable');
-  });
-
-  it.each(DRIVE_PROVIDERS)('of %s is closed at the timeout', async (provider) => {
-    const timeout = new AbortController();
-    vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeout.signal);
-    const handleClose = vi.fn();
-    const url = await startHttpServer((_request, response) => {
-      response.on('close', handleClose);
-      timeout.abort();
-    });
-
-    expect((await testConnection(provider, { url: `${url}/files` })).body.code).toBe('plugin_timeout');
-    await expect.poll(() => handleClose).toHaveBeenCalled();
-  });
-
-  it.each([
-    ['drive_a', 'https'],
-    ['drive_b', 'https'],
-    ['mail', 'imaps'],
-  ] as const)('of %s rejects an untrusted certificate', async (provider, scheme) => {
-    // smtp-server brings a self-signed certificate, and the handshake precedes any protocol.
-    const tlsServer = new SMTPServer({ secure: true }).on('error', vi.fn());
-    const port = await findFreePort();
-    await once(tlsServer.listen(port, LOOPBACK_HOST), 'listening');
-    onTestFinished(() => new Promise<void>((resolve) => tlsServer.close(resolve)));
-    const host = `${LOOPBACK_HOST}:${port}`;
-
-    const { body } = await testConnection(provider, {
-      url: `${scheme}://${host}/files`,
-      smtpUrl: `smtps://${host}`,
-    });
-
-    expect(body.code).toBe('plugin_tls_failed');
-  });
-
-  it('names the SMTP address when only that server is down', async () => {
-    const mailServer = await startMailServer(CREDENTIALS);
-    onTestFinished(() => mailServer.stop());
-
-    const { body } = await testConnection('mail', {
-      ...mailServer.address,
-      smtpUrl: `127.0.0.1:${await findFreePort()}`,
-    });
-
-    expect(body).toMatchObject({ code: 'plugin_unreachable', field: 'address.smtpUrl' });
   });
 });

@@ -111,7 +111,7 @@ export function defineMailTests(server: TestServer, mailServer: LocalMailServer)
   });
 
   it.each([{ uid: 999_999 }, { uidValidity: '7' }])(
-    'reports a mail that has vanished: %o',
+    'reports a mail that does not exist: %o',
     async (change) => {
       const mail = await receiveMail({ text: 'Text' });
 

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { createServer, type RequestListener } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, expect, onTestFinished, vi } from 'vitest';
-import { listenOnLoopback, type LocalServer } from '../../dev/sample-plugins/local-server.js';
+import { afterAll, expect, vi } from 'vitest';
+import type { LocalServer } from '../../dev/sample-plugins/local-server.js';
 import type { RemoteSource } from '../../src/plugins/remote-file.schemas.js';
 import type { TransferRequest, TransferStatus } from '../../src/plugins/transfers/transfers.schemas.js';
 import { downloadFile } from '../attachments/file-transfers.js';
@@ -22,17 +21,6 @@ export function useTemporaryDirectory() {
   const directory = mkdtempSync(join(tmpdir(), 'sotto-plugins-'));
   afterAll(() => rm(directory, { recursive: true, force: true }));
   return directory;
-}
-
-/** Runs an HTTP server on loopback until the calling test ends, and returns its URL. */
-export async function startHttpServer(listener: RequestListener) {
-  const { host, stop } = await listenOnLoopback(createServer(listener), 0);
-  onTestFinished(stop);
-  return `http://${host}`;
-}
-
-export function createMultistatus(sizeBytes: number) {
-  return `<multistatus xmlns="DAV:"><response><href>/</href><propstat><prop><getcontentlength>${sizeBytes}</getcontentlength></prop></propstat></response></multistatus>`;
 }
 
 export function putLink(member: RestClient, { provider, credentials }: Omit<ProviderServer, 'address'>) {

@@ -8,14 +8,13 @@ import { createDirectChat } from '../messaging/participants.js';
 import { useTestServer } from '../support/test-server.js';
 import {
   createConnectedChat,
-  createMultistatus,
   CREDENTIALS,
   getTransferStatus,
   runTransfer,
-  startHttpServer,
   startTransfer,
   waitForTransfer,
 } from './plugin-actions.js';
+import { createMultistatus, startHttpServer } from './stub-servers.js';
 
 const HALF_CONTENT = Buffer.alloc(1000);
 
@@ -84,7 +83,7 @@ describe.each(['drive_a', 'drive_b'] as const)('a transfer with %s', (provider) 
     expect((await waitForTransfer(alice, id)).state).toBe('cancelled');
   });
 
-  it('fails when the download breaks off', async () => {
+  it('fails when the download is interrupted', async () => {
     const { alice, responses, transferFirstHalf } = await connectSlowDrive(provider);
     const id = await transferFirstHalf();
 
@@ -134,7 +133,7 @@ describe('a transfer', () => {
     expect((await waitForTransfer(alice, id)).state).toBe('completed');
   });
 
-  it('is taken over once the node that claimed it has stopped reporting', async () => {
+  it('restarts once the lease of its previous attempt has expired', async () => {
     const { alice, transferFirstHalf, responses } = await connectSlowDrive();
     const id = randomUUID();
     await server.app.get(TransfersRepository).claimTransfer(server.database, alice.id, id);
