@@ -17,6 +17,8 @@ const ERROR_CODE_BY_STATUS: Record<number, ErrorCode> = {
   403: 'plugin_access_denied',
   404: 'plugin_item_missing',
   408: 'plugin_timeout',
+  // WebDAV: the parent directory of a PUT or MOVE does not exist.
+  409: 'plugin_item_missing',
   412: 'plugin_name_taken',
   413: 'payload_too_large',
   423: 'plugin_access_denied',

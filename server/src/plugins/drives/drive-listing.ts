@@ -5,7 +5,7 @@ import { isValidSegment } from './drive-path.js';
 import type { DriveItem } from './drive-provider.js';
 import type { DriveEntryQuery } from './drives.schemas.js';
 
-/** Leaves room for a copy number and an extension within a name's 255 bytes. */
+/** A name has at most 255 bytes, including its copy number and extension. */
 const MAX_STEM_SIZE_BYTES = 230;
 const EXTENSION_PATTERN = /\.\w{1,15}$/;
 

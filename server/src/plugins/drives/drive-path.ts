@@ -6,7 +6,7 @@ import type { ProviderConnection } from '../provider-connection.js';
 const INVALID_SEGMENT_PATTERN = /^[. ]*$|[/\\\p{Cc}]/u;
 const USERNAME_PLACEHOLDER = encodeURIComponent('{username}');
 
-/** Stands in for a member in an admin's connection test. */
+/** The username of an admin's connection test, which has no credentials. */
 export const TEST_USERNAME = 'sotto-connection-test';
 
 /** The names from the member's root to an item, each of which satisfies `isValidSegment`. */

@@ -16,7 +16,7 @@ export interface DriveItem {
  * an `ApiError`. The callers validate paths, sort, filter, page, limit sizes and time out.
  */
 export interface DriveProvider {
-  /** Rejects unless the root can be read. Without credentials, a request for them counts as success. */
+  /** Rejects unless the root can be read. Without credentials, an authentication error counts as success. */
   checkConnection(): Promise<void>;
   /** Returns all direct children, in any order. */
   listDirectory(path: DrivePath): Promise<DriveItem[]>;

@@ -11,28 +11,42 @@ import {
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ApiError } from '../../errors/api-error.js';
+import type { ErrorCode } from '../../errors/errors.schemas.js';
 import type { ProviderConnection } from '../provider-connection.js';
 import { createStatusError, mapStreamErrors, toProviderError } from '../provider-errors.js';
 import type { FileContent } from '../remote-file.js';
 import { getRootUrl, splitUrlPath, TEST_USERNAME, type DrivePath } from './drive-path.js';
 import { assertItemCount, type DriveItem, type DriveProvider } from './drive-provider.js';
 
-const CREDENTIAL_ERROR_NAMES = [
-  'InvalidAccessKeyId',
-  'SignatureDoesNotMatch',
-  'ExpiredToken',
-  'InvalidToken',
-];
-/** Some servers do not reveal that an access key is unknown. */
-const UNKNOWN_KEY_ERROR_NAMES = [...CREDENTIAL_ERROR_NAMES, 'AccessDenied'];
+/** The errors whose HTTP status is ambiguous. */
+const ERROR_CODE_BY_NAME: Record<string, ErrorCode> = {
+  InvalidAccessKeyId: 'plugin_credentials_rejected',
+  SignatureDoesNotMatch: 'plugin_credentials_rejected',
+  ExpiredToken: 'plugin_credentials_rejected',
+  InvalidToken: 'plugin_credentials_rejected',
+  ConditionalRequestConflict: 'plugin_name_taken',
+  EntityTooLarge: 'payload_too_large',
+  RequestTimeout: 'plugin_timeout',
+  QuotaExceeded: 'plugin_storage_full',
+  XMinioAdminBucketQuotaExceeded: 'plugin_storage_full',
+};
 
 function throwS3Error(error: unknown): never {
   if (!(error instanceof S3ServiceException)) {
     throw toProviderError(error);
   }
-  throw CREDENTIAL_ERROR_NAMES.includes(error.name)
-    ? new ApiError('plugin_credentials_rejected', `provider answered with ${error.name}`)
+  const code = ERROR_CODE_BY_NAME[error.name];
+  throw code
+    ? new ApiError(code, `provider answered with ${error.name}`)
     : createStatusError(error.$metadata.httpStatusCode ?? 0);
+}
+
+/** Some servers answer an unknown access key with AccessDenied. */
+function isAuthenticationError(error: unknown): error is S3ServiceException {
+  return (
+    error instanceof S3ServiceException &&
+    (error.name === 'AccessDenied' || ERROR_CODE_BY_NAME[error.name] === 'plugin_credentials_rejected')
+  );
 }
 
 function toItems({ CommonPrefixes = [], Contents = [] }: ListObjectsV2Output, prefix: string): DriveItem[] {
@@ -64,7 +78,7 @@ export class S3Drive implements DriveProvider {
     const rootUrl = new URL(getRootUrl(connection));
     [this.bucket, ...this.rootPath] = splitUrlPath(rootUrl);
     this.requestOptions = { abortSignal: signal };
-    // With all of these given, the SDK looks nothing up. It follows no redirect.
+    // With these options set, the SDK reads no credentials or region from its environment. It follows no redirect.
     this.client = new S3Client({
       endpoint: rootUrl.origin,
       region: address.region,
@@ -92,7 +106,7 @@ export class S3Drive implements DriveProvider {
         throw new ApiError('plugin_bad_response', 'provider answered without a bucket listing');
       }
     } catch (error) {
-      if (!(error instanceof S3ServiceException && UNKNOWN_KEY_ERROR_NAMES.includes(error.name))) {
+      if (!isAuthenticationError(error)) {
         throwS3Error(error);
       }
       if (this.connection.credentials) {
@@ -148,7 +162,7 @@ export class S3Drive implements DriveProvider {
       ContentType: mime,
       IfNoneMatch: '*',
     });
-    // The SDK does not listen for the errors of `body`.
+    // The SDK listens for the errors of `body` only once it writes the request.
     await Promise.all([finished(body), this.client.send(command, this.requestOptions)]).catch(throwS3Error);
   }
 

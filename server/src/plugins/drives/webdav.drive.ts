@@ -1,18 +1,16 @@
 import { Logger } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
-import getRawBody from 'raw-body';
-import { parseXML, prepareFileFromProps } from 'webdav';
 import { ApiError } from '../../errors/api-error.js';
 import { describeError } from '../../logging/describe-error.js';
 import { runWithTimeout, type ProviderConnection } from '../provider-connection.js';
 import { hasErrorCode, mapStreamErrors, toProviderError } from '../provider-errors.js';
 import type { FileContent } from '../remote-file.js';
-import { getRootUrl, splitUrlPath, type DrivePath } from './drive-path.js';
+import { getRootUrl, type DrivePath } from './drive-path.js';
 import { assertItemCount, type DriveItem, type DriveProvider } from './drive-provider.js';
 import { sendHttpRequest, type HttpRequest } from './http-request.js';
+import { readMultistatus, type WebDavResource } from './webdav-multistatus.js';
 
-const MAX_LISTING_SIZE_BYTES = 16 * 1024 * 1024;
 const PROPFIND_BODY = Buffer.from(
   '<?xml version="1.0" encoding="utf-8"?><d:propfind xmlns:d="DAV:">' +
     '<d:prop><d:resourcetype/><d:getcontentlength/><d:getlastmodified/></d:prop></d:propfind>',
@@ -20,42 +18,7 @@ const PROPFIND_BODY = Buffer.from(
 
 const logger = new Logger('WebDavDrive');
 
-interface Resource extends DriveItem {
-  segmentCount: number;
-}
-
-async function parseResources(response: IncomingMessage, baseUrl: URL): Promise<Resource[]> {
-  try {
-    const { multistatus } = await parseXML(
-      await getRawBody(response, { encoding: true, limit: MAX_LISTING_SIZE_BYTES }),
-    );
-    return multistatus.response.flatMap(({ href, propstat }) => {
-      if (!propstat) {
-        return [];
-      }
-      // Some servers leave these two characters of a name unescaped.
-      const segments = splitUrlPath(new URL(href.replace(/[#?]/g, encodeURIComponent), baseUrl));
-      const { type, size, lastmod } = prepareFileFromProps(propstat.prop, href);
-      return {
-        name: segments.at(-1) ?? '',
-        segmentCount: segments.length,
-        isDirectory: type === 'directory',
-        sizeBytes: size || 0,
-        modifiedAt: Date.parse(lastmod) ? new Date(lastmod) : null,
-      };
-    });
-  } catch (error) {
-    if (error instanceof Error && 'type' in error && error.type === 'entity.too.large') {
-      throw new ApiError(
-        'plugin_directory_too_large',
-        `listing exceeds limit of ${MAX_LISTING_SIZE_BYTES} bytes`,
-      );
-    }
-    throw toProviderError(error);
-  }
-}
-
-/** Uses only the parser of the `webdav` package, because its client follows redirects to any host. */
+/** Does not use the `webdav` package, whose client follows redirects to any host. */
 export class WebDavDrive implements DriveProvider {
   constructor(private readonly connection: ProviderConnection) {}
 
@@ -72,7 +35,7 @@ export class WebDavDrive implements DriveProvider {
   async listDirectory(path: DrivePath): Promise<DriveItem[]> {
     const resources = await this.findResources(this.getDirectoryUrl(path), 1);
     assertItemCount(resources.length - 1);
-    // The answer includes the directory itself, under a path that a proxy may have rewritten.
+    // The response includes the directory itself, under a path that a proxy may have rewritten.
     const ownSegmentCount = Math.min(...resources.map((resource) => resource.segmentCount));
     return resources.filter((resource) => resource.segmentCount > ownSegmentCount);
   }
@@ -88,26 +51,27 @@ export class WebDavDrive implements DriveProvider {
     return { sizeBytes: resource.sizeBytes, content };
   }
 
-  /** Some servers ignore If-None-Match or keep a broken upload, so only a complete file is moved to `path`. */
+  /** Some servers ignore If-None-Match or keep a partial upload, so only a complete file is moved to `path`. */
   async createFile(path: DrivePath, { sizeBytes, content }: FileContent, mime: string): Promise<void> {
     const temporaryUrl = this.getUrl(path.with(-1, `sotto-${randomUUID()}.tmp`));
     const headers = { 'Content-Length': sizeBytes, 'Content-Type': mime };
     try {
       await this.sendRequest(temporaryUrl, { method: 'PUT', headers, body: content });
-      await this.sendFinalRequest(temporaryUrl, {
+      await this.sendUncancellableRequest(temporaryUrl, {
         method: 'MOVE',
         headers: { Destination: this.getUrl(path).href, Overwrite: 'F' },
       });
     } catch (error) {
-      await this.sendFinalRequest(temporaryUrl, { method: 'DELETE' }).catch((deleteError: unknown) => {
-        logger.debug(`temporary file was not deleted: ${describeError(deleteError)}`);
-      });
+      await this.sendUncancellableRequest(temporaryUrl, { method: 'DELETE' }).catch(
+        (deleteError: unknown) => {
+          logger.debug(`temporary file was not deleted: ${describeError(deleteError)}`);
+        },
+      );
       throw error;
     }
   }
 
-  /** Runs even when the operation has been cancelled. */
-  private async sendFinalRequest(url: URL, request: HttpRequest): Promise<void> {
+  private async sendUncancellableRequest(url: URL, request: HttpRequest): Promise<void> {
     await runWithTimeout((signal) => this.sendRequest(url, { ...request, signal }));
   }
 
@@ -119,13 +83,13 @@ export class WebDavDrive implements DriveProvider {
     return this.getUrl([...path, '']);
   }
 
-  private async findResources(url: URL, depth: 0 | 1): Promise<Resource[]> {
+  private async findResources(url: URL, depth: 0 | 1): Promise<WebDavResource[]> {
     const headers = {
       Depth: depth,
       'Content-Length': PROPFIND_BODY.length,
       'Content-Type': 'application/xml',
     };
-    return parseResources(
+    return readMultistatus(
       await this.sendRequest(url, { method: 'PROPFIND', headers, body: [PROPFIND_BODY] }),
       url,
     );
