@@ -10,5 +10,6 @@ declare module 'hoodiecrow-imap' {
     plugins: string[];
     users: Record<string, { password: string }>;
     storage: object;
+    credentials?: { cert: string; key: string };
   }): ImapServer;
 }

@@ -12,6 +12,19 @@ export interface LocalMail extends MailComposerOptions {
   isUnread?: boolean;
 }
 
+/** In PEM format. */
+interface Certificate {
+  cert: string;
+  key: string;
+}
+
+interface MailServerOptions {
+  imapPort?: number;
+  smtpPort?: number;
+  /** With it, both servers accept a login only after STARTTLS. */
+  certificate?: Certificate;
+}
+
 interface SubmissionServer {
   url: string;
   receivedMails: ParsedMail[];
@@ -27,10 +40,15 @@ export function composeMail(mail: LocalMail): Promise<Buffer> {
 }
 
 /** An SMTP server that keeps each mail and delivers none. It refuses recipients under `.invalid`. */
-export async function startSubmissionServer(credentials: Credentials, port = 0): Promise<SubmissionServer> {
+export async function startSubmissionServer(
+  credentials: Credentials,
+  port = 0,
+  certificate?: Certificate,
+): Promise<SubmissionServer> {
   const receivedMails: ParsedMail[] = [];
   const smtpServer = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    ...certificate,
+    disabledCommands: certificate ? [] : ['STARTTLS'],
     disableReverseLookup: true,
     onAuth: ({ username, password }, _session, callback) => {
       const isValid = username === credentials.username && password === credentials.password;
@@ -53,18 +71,18 @@ export async function startSubmissionServer(credentials: Credentials, port = 0):
 /** A change to the returned `credentials.password` takes effect at once. */
 export async function startMailServer(
   initialCredentials: Credentials,
-  imapPort = 0,
-  smtpPort = 0,
+  { imapPort = 0, smtpPort = 0, certificate }: MailServerOptions = {},
 ): Promise<LocalMailServer> {
   const credentials = { ...initialCredentials };
   const folders = { Sent: { 'special-use': '\\Sent' }, Archive: { 'special-use': '\\Archive' } };
   const imapServer = createImapServer({
-    plugins: ['NAMESPACE', 'SPECIAL-USE', 'UIDPLUS'],
+    plugins: ['NAMESPACE', 'SPECIAL-USE', 'UIDPLUS', ...(certificate ? ['STARTTLS', 'LOGINDISABLED'] : [])],
+    credentials: certificate,
     users: { [credentials.username]: credentials },
     storage: { INBOX: {}, '': { separator: '/', folders } },
   });
   const imap = await listenOnLoopback(imapServer.server, imapPort);
-  const smtp = await startSubmissionServer(credentials, smtpPort);
+  const smtp = await startSubmissionServer(credentials, smtpPort, certificate);
   return {
     provider: 'mail',
     address: { url: `imap://${imap.host}`, smtpUrl: smtp.url },

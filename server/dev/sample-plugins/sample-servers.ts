@@ -35,11 +35,10 @@ export async function startSampleServers(
   await writeDocuments(webDavServer, DRIVE_DOCUMENTS);
   const s3Server = await startS3Server(join(directory, 's3'), await choosePort(s3Address?.url));
   await writeDocuments(s3Server, RECORD_DOCUMENTS);
-  const mailServer = await startMailServer(
-    CREDENTIALS,
-    await choosePort(mailAddress?.url),
-    await choosePort(mailAddress?.smtpUrl),
-  );
+  const mailServer = await startMailServer(CREDENTIALS, {
+    imapPort: await choosePort(mailAddress?.url),
+    smtpPort: await choosePort(mailAddress?.smtpUrl),
+  });
   for (const mail of await createSampleMails()) {
     await mailServer.addMail(mail);
   }

@@ -44,7 +44,7 @@ export function createSmtpTransport({
 }: ProviderConnection): Mail<SMTPSentMessageInfo> {
   signal.throwIfAborted();
   const socket = new Socket();
-  // A half-close still lets the server confirm a mail whose last byte has left.
+  // A half-close still lets the server confirm a mail whose last byte has been sent.
   signal.addEventListener('abort', () => socket.end());
   return createTransport({
     ...TIMEOUTS,

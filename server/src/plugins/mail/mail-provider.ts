@@ -20,7 +20,7 @@ export class MailProvider {
   /** Without credentials, reaching the IMAP login counts as success. */
   async checkConnection(): Promise<void> {
     try {
-      await this.useImap((client) => client.logout());
+      await this.runImapOperation((client) => client.logout());
     } catch (error) {
       if (this.connection.credentials || !hasErrorCode(error, 'plugin_credentials_rejected')) {
         throw error;
@@ -30,13 +30,13 @@ export class MailProvider {
   }
 
   async listMailboxes(): Promise<Mailbox[]> {
-    const mailboxes = await this.useImap((client) => client.list());
+    const mailboxes = await this.runImapOperation((client) => client.list());
     return mailboxes.filter(({ flags }) => !flags.has('\\Noselect')).map(toMailbox);
   }
 
   /** Opens the mailbox read-only, so that no mail is marked as read. */
   readMailbox<Result>(path: string, callback: (reader: MailboxReader) => Promise<Result>): Promise<Result> {
-    return this.useImap(async (client) => {
+    return this.runImapOperation(async (client) => {
       const { uidValidity } = await client.mailboxOpen(path, { readOnly: true });
       return callback(new MailboxReader(client, path, String(uidValidity)));
     });
@@ -53,7 +53,7 @@ export class MailProvider {
 
   /** Does nothing for an account without a mailbox for sent mail. */
   storeSentMail(source: Buffer): Promise<void> {
-    return this.useImap(async (client) => {
+    return this.runImapOperation(async (client) => {
       const mailbox = (await client.list()).map(toMailbox).find(({ role }) => role === 'sent');
       if (mailbox) {
         await client.append(mailbox.path, source, ['\\Seen']);
@@ -61,7 +61,7 @@ export class MailProvider {
     });
   }
 
-  private async useImap<Result>(callback: (client: ImapFlow) => Promise<Result>): Promise<Result> {
+  private async runImapOperation<Result>(callback: (client: ImapFlow) => Promise<Result>): Promise<Result> {
     const client = createImapClient(this.connection);
     try {
       await client.connect();

@@ -12,24 +12,24 @@ export class MailboxService {
 
   async listMailboxes(userId: string): Promise<MailboxList> {
     return {
-      items: await this.useProvider(userId, (provider) => provider.listMailboxes()),
+      items: await this.runOperation(userId, (provider) => provider.listMailboxes()),
       nextCursor: null,
     };
   }
 
   listMails(userId: string, query: MailListQuery): Promise<MailList> {
-    return this.useProvider(userId, (provider) =>
+    return this.runOperation(userId, (provider) =>
       provider.readMailbox(query.mailbox, (reader) => reader.listMails(query)),
     );
   }
 
   getMail(userId: string, reference: MailReference): Promise<MailDetails> {
-    return this.useProvider(userId, (provider) =>
+    return this.runOperation(userId, (provider) =>
       provider.readMailbox(reference.mailbox, (reader) => reader.getMail(reference)),
     );
   }
 
-  private async useProvider<Result>(
+  private async runOperation<Result>(
     userId: string,
     callback: (provider: MailProvider) => Promise<Result>,
   ): Promise<Result> {
