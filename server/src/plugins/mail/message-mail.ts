@@ -5,6 +5,7 @@ import type { User } from '../../users/users.schemas.js';
 import type { SendMailRequest } from '../transfers/transfers.schemas.js';
 
 interface MessageMail extends SendMailRequest {
+  transferId: string;
   sender: User;
   senderAddress: string;
   message: StoredMessage;
@@ -13,7 +14,7 @@ interface MessageMail extends SendMailRequest {
   content: Readable | null;
 }
 
-/** The text has no words of its own, since the recipients' language is unknown. */
+/** Adds no label or greeting, because the recipients' language is unknown. */
 function renderText({ note, message, authorName, sender }: MessageMail): string {
   const { body, placeLabel, lat, lng, attachment, createdAt } = message;
   const sentAt = new Date(createdAt).toLocaleString(sender.language, {
@@ -36,6 +37,8 @@ export function composeMessageMail(mail: MessageMail): Promise<Buffer> {
     content,
   } = mail;
   return new MailComposer({
+    // Each attempt has the same Message-ID, by which a recipient's server can detect a duplicate.
+    messageId: `<${mail.transferId}@${mail.senderAddress.split('@').at(-1)}>`,
     from: { name: mail.sender.displayName, address: mail.senderAddress },
     to: mail.recipients,
     subject: mail.subject,

@@ -23,7 +23,7 @@ import type { SaveToDriveRequest, SendMailRequest, TransferResult } from './tran
 const MAX_MAIL_ATTACHMENT_SIZE_BYTES = 25 * 1024 * 1024;
 /** For all mails on this node. IMAP's APPEND needs each one in memory. */
 const MAX_BUFFERED_SIZE_BYTES = 4 * MAX_MAIL_ATTACHMENT_SIZE_BYTES;
-const MAX_NAME_COUNT = 10;
+const MAX_CANDIDATE_NAME_COUNT = 10;
 const CHUNK_SIZE_BYTES = 64 * 1024;
 
 function* splitIntoChunks(content: Buffer): Generator<Buffer> {
@@ -47,7 +47,7 @@ async function createFileIfAbsent(
   }
 }
 
-/** Sends a message or its file out of Sotto. An archive's entry commits before the first byte leaves. */
+/** Exports a message or its file. The archive entry is committed before the first byte is sent. */
 @Injectable()
 export class MessageExportService {
   private readonly logger = new Logger(MessageExportService.name);
@@ -73,7 +73,7 @@ export class MessageExportService {
     // Some S3 servers ignore the precondition of `createFile`, so the name is chosen from a listing.
     const takenNames = (await drive.listDirectory(directory)).map((item) => item.name);
 
-    for (let nameCount = 0; nameCount < MAX_NAME_COUNT; nameCount += 1) {
+    for (let candidateCount = 0; candidateCount < MAX_CANDIDATE_NAME_COUNT; candidateCount += 1) {
       const fileName = findAvailableName(preferredName, takenNames);
       takenNames.push(fileName);
       const path = [...directory, fileName];
@@ -87,7 +87,7 @@ export class MessageExportService {
         }
       }
     }
-    throw new ApiError('plugin_name_taken', `all of ${MAX_NAME_COUNT} unlisted names were taken`);
+    throw new ApiError('plugin_name_taken', `all of ${MAX_CANDIDATE_NAME_COUNT} unlisted names were taken`);
   }
 
   async sendMail(attempt: TransferAttempt, request: SendMailRequest): Promise<TransferResult> {
@@ -117,13 +117,14 @@ export class MessageExportService {
   ): Promise<TransferResult> {
     const { attachment } = message;
     const provider = await createMailProvider(attempt.connection);
-    // A wrong password or a server that is down then leaves no archive entry.
+    // Checked first, so that rejected credentials or an unreachable server cause no archive entry.
     await provider.checkConnection();
 
     const sender = await this.users.getById(attempt.userId);
     const senderAddress = emailSchema.catch(sender.email).parse(attempt.account.credentials.username);
     const source = await composeMessageMail({
       ...request,
+      transferId: attempt.transferId,
       sender,
       senderAddress,
       message,
@@ -135,11 +136,15 @@ export class MessageExportService {
       { from: senderAddress, to: request.recipients },
       attempt.trackContent(splitIntoChunks(source), source.length),
     );
-    // The mail has left, so reporting a failure now would only make the member send it again.
-    await provider.storeSentMail(source).catch((error: unknown) => {
-      this.logger.warn(`sent mail of attempt ${attempt.id} was not stored: ${describeError(error)}`);
-    });
-    return { rejectedRecipients };
+    // The SMTP server has accepted the mail, so reporting a failure now would cause a duplicate.
+    const logFailure = (error: unknown): void =>
+      this.logger.warn(
+        `result or sent copy of attempt ${attempt.id} was not stored: ${describeError(error)}`,
+      );
+    const result = { rejectedRecipients };
+    await this.transfers.storeResult(attempt.id, result).catch(logFailure);
+    await provider.storeSentMail(source).catch(logFailure);
+    return result;
   }
 
   private async getMessage(userId: string, messageId: string): Promise<StoredMessage> {

@@ -15,6 +15,7 @@ export class TransferAttempt {
 
   constructor(
     readonly id: string,
+    readonly transferId: string,
     readonly userId: string,
     readonly provider: ProviderId,
     readonly account: LinkedAccount,

@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { Clock, MINUTE_MS, SECOND_MS } from '../../common/clock.js';
 import { Database, type Queryable } from '../../database/database.js';
-import type { TransferStatus } from './transfers.schemas.js';
+import type { TransferResult, TransferStatus } from './transfers.schemas.js';
 
-/** An attempt that has not reported for this long has lost its node. */
+/** The node of an attempt that has not renewed its lease for this long is presumed dead. */
 const LEASE_MS = 30 * SECOND_MS;
 /** A completed save keeps its reservation until every listing from before its file existed has timed out. */
 const RESERVATION_MS = 2 * MINUTE_MS;
@@ -16,20 +16,20 @@ export class TransfersRepository {
     private readonly database: Database,
   ) {}
 
-  /** Returns the new attempt's id, or null when the transfer is active or completed. */
+  /** Returns the new attempt's id, or null when the transfer is active or has a result. */
   async claimTransfer(transaction: Queryable, userId: string, id: string): Promise<string | null> {
     const row = await transaction.queryOptional<{ attemptId: string }>(
       `INSERT INTO plugin_transfers (user_id, id, updated_at) VALUES ($1, $2, $3)
        ON CONFLICT (user_id, id) DO UPDATE
          SET attempt_id = DEFAULT, state = DEFAULT, progress = DEFAULT, error_code = NULL, updated_at = $3
-         WHERE plugin_transfers.state IN ('failed', 'cancelled') OR (${IS_ACTIVE} AND plugin_transfers.updated_at < $4)
+         WHERE plugin_transfers.result IS NULL AND (NOT ${IS_ACTIVE} OR plugin_transfers.updated_at < $4)
        RETURNING attempt_id AS "attemptId"`,
       [userId, id, this.clock.now(), this.clock.getOffsetTime(-LEASE_MS)],
     );
     return row?.attemptId ?? null;
   }
 
-  /** A transfer whose lease has expired is reported as failed. */
+  /** A transfer whose lease has expired is reported as failed, unless it has stored its result. */
   async findStatus(userId: string, id: string): Promise<TransferStatus | null> {
     const row = await this.database.queryOptional<TransferStatus & { isExpired: boolean }>(
       `SELECT state, progress, result, error_code AS "errorCode", ${IS_ACTIVE} AND updated_at < $3 AS "isExpired"
@@ -40,7 +40,12 @@ export class TransfersRepository {
       return null;
     }
     const { isExpired, ...status } = row;
-    return isExpired ? { ...status, state: 'failed', errorCode: 'service_unavailable' } : status;
+    if (!isExpired) {
+      return status;
+    }
+    return status.result
+      ? { ...status, state: 'completed', progress: 1 }
+      : { ...status, state: 'failed', errorCode: 'service_unavailable' };
   }
 
   async lockUser(transaction: Queryable, userId: string): Promise<void> {
@@ -62,6 +67,14 @@ export class TransfersRepository {
       [attemptId, progress, this.clock.now()],
     );
     return row?.state === 'running';
+  }
+
+  /** Prevents a restart of the transfer, even if its node dies before `finishAttempt`. */
+  async storeResult(attemptId: string, result: TransferResult): Promise<void> {
+    await this.database.query('UPDATE plugin_transfers SET result = $2 WHERE attempt_id = $1', [
+      attemptId,
+      result,
+    ]);
   }
 
   async finishAttempt(

@@ -58,7 +58,7 @@ export class TransfersService implements OnModuleInit {
       return this.repository.claimTransfer(transaction, userId, id);
     });
     if (attemptId !== null) {
-      const attempt = new TransferAttempt(attemptId, userId, provider, account, this.clock);
+      const attempt = new TransferAttempt(attemptId, id, userId, provider, account, this.clock);
       this.runner.startAttempt(attempt, () => this.performRequest(attempt, request));
     }
     return this.getStatus(userId, id);
@@ -72,7 +72,7 @@ export class TransfersService implements OnModuleInit {
     return status;
   }
 
-  /** A transfer whose last byte has already left still completes. */
+  /** A transfer whose last byte has already been sent still completes. */
   async cancelTransfer(userId: string, id: string): Promise<TransferStatus> {
     await this.repository.requestCancellation(userId, id);
     return this.getStatus(userId, id);
