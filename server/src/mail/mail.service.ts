@@ -1,4 +1,5 @@
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { Clock } from '../common/clock.js';
 import type { Queryable } from '../database/database.js';
@@ -7,7 +8,7 @@ import { decryptBytes, encryptBytes } from '../keys/encryption.js';
 import { KeyStore } from '../keys/key-store.js';
 import { OrganisationService } from '../organisation/organisation.service.js';
 import type { MailTemplate } from './mail-template.js';
-import { Mailer, type Mail } from './mailer.js';
+import { Mailer, UnknownRecipientError, type Mail } from './mailer.js';
 import { renderMail, type Recipient } from './render-mail.js';
 
 export const SEND_MAIL_TASK = 'send_mail';
@@ -35,7 +36,11 @@ export class MailService implements OnModuleInit {
 
   /** Queues a mail that is sent once `transaction` commits. It is encrypted, since it can hold a secret. */
   async queueMail(transaction: Queryable, recipient: Recipient, template: MailTemplate): Promise<void> {
-    const mail = renderMail(template, recipient, await this.organisationService.getOrganisation(transaction));
+    const organisation = await this.organisationService.getOrganisation(transaction);
+    const mail: Mail = {
+      ...renderMail(template, recipient, organisation),
+      messageId: `<${randomUUID()}@${new URL(organisation.serverUrl).hostname}>`,
+    };
     const encryptedMail = encryptBytes(
       this.keyStore.getKey('mail'),
       Buffer.from(JSON.stringify(mail)),
@@ -60,6 +65,13 @@ export class MailService implements OnModuleInit {
       Buffer.from(encryptedMail, 'base64'),
       SEND_MAIL_TASK,
     );
-    await this.mailer.sendMail(JSON.parse(json.toString()) as Mail);
+    try {
+      await this.mailer.sendMail(JSON.parse(json.toString()) as Mail);
+    } catch (error) {
+      if (!(error instanceof UnknownRecipientError)) {
+        throw error;
+      }
+      this.logger.warn(`discarded a mail: ${error.message}`);
+    }
   }
 }
