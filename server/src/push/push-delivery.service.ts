@@ -1,7 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { z } from 'zod';
 import { RING_TIMEOUT_MS } from '../calls/call-state-machine.js';
-import { Clock, DAY_MS, MINUTE_MS, SECOND_MS } from '../common/clock.js';
+import { Clock, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/clock.js';
 import { uuidSchema } from '../common/common.schemas.js';
 import { Database, type Queryable } from '../database/database.js';
 import { SESSION_IDLE_TIMEOUT_MS } from '../devices/sessions.service.js';
@@ -18,6 +18,7 @@ export const SEND_PUSH_TASK = 'send_push';
 const MAX_BATCH_SIZE = 100;
 /** The delay doubles from 2 s, so the last attempt follows the first by 17 minutes. */
 const MAX_ATTEMPT_COUNT = 10;
+const MAX_RETRY_DELAY_MS = HOUR_MS;
 const CALL_PRIORITY = -1;
 /** Below mail and timers, which must not wait for a slow push service. */
 const DEFAULT_PRIORITY = 1;
@@ -36,7 +37,12 @@ const pushJobSchema = z.object({
   attemptNumber: z.int(),
 });
 
-/** Queues notifications in batches, sends them, retries those that failed and removes dead endpoints. */
+interface FailedDelivery {
+  delivery: PushDelivery;
+  retryAfterMs: number;
+}
+
+/** Queues notifications in batches, sends them, retries those that failed and removes expired endpoints. */
 @Injectable()
 export class PushDeliveryService implements OnModuleInit {
   constructor(
@@ -88,34 +94,42 @@ export class PushDeliveryService implements OnModuleInit {
       this.sendDeliveries(this.webPush, browserDeliveries),
       this.sendDeliveries(this.relay, phoneDeliveries),
     ]);
-    const retryJob = { deliveries: failures.flat(), attemptNumber: attemptNumber + 1 };
-    if (retryJob.deliveries.length > 0 && attemptNumber < MAX_ATTEMPT_COUNT) {
-      const runAt = this.clock.getOffsetTime(2 ** attemptNumber * SECOND_MS);
-      await this.jobQueue.addJob(
-        this.database,
-        SEND_PUSH_TASK,
-        retryJob,
-        getPriority(retryJob.deliveries),
-        runAt,
-      );
+    if (attemptNumber < MAX_ATTEMPT_COUNT) {
+      await this.queueRetries(failures.flat(), attemptNumber);
     }
   }
 
-  /** Returns the deliveries that failed. */
-  private async sendDeliveries(sender: PushSender, deliveries: AddressedDelivery[]): Promise<PushDelivery[]> {
+  /** Queues one job for each `retryAfterMs`, so that a throttled service does not delay the others. */
+  private async queueRetries(failures: FailedDelivery[], attemptNumber: number): Promise<void> {
+    const backoffMs = 2 ** attemptNumber * SECOND_MS;
+    for (const retryAfterMs of new Set(failures.map((failure) => failure.retryAfterMs))) {
+      const deliveries = failures
+        .filter((failure) => failure.retryAfterMs === retryAfterMs)
+        .map(({ delivery }) => delivery);
+      const runAt = this.clock.getOffsetTime(Math.min(Math.max(backoffMs, retryAfterMs), MAX_RETRY_DELAY_MS));
+      const job = { deliveries, attemptNumber: attemptNumber + 1 };
+      await this.jobQueue.addJob(this.database, SEND_PUSH_TASK, job, getPriority(deliveries), runAt);
+    }
+  }
+
+  private async sendDeliveries(
+    sender: PushSender,
+    deliveries: AddressedDelivery[],
+  ): Promise<FailedDelivery[]> {
     if (!sender.isEnabled || deliveries.length === 0) {
       return [];
     }
     const outcomes = await sender.sendBatch(deliveries.map(createPushRequest));
     const goneEndpoints = deliveries
-      .filter((_delivery, index) => outcomes[index] === 'endpointGone')
+      .filter((_delivery, index) => outcomes[index]?.status === 'endpointGone')
       .map(({ pushEndpoint }) => pushEndpoint);
     if (goneEndpoints.length > 0) {
       await this.repository.clearEndpoints(this.database, goneEndpoints);
     }
-    return deliveries
-      .filter((_delivery, index) => outcomes[index] === 'failed')
-      .map(({ deviceId, notification }) => ({ deviceId, notification }));
+    return deliveries.flatMap(({ deviceId, notification }, index) => {
+      const { status, retryAfterMs = 0 } = outcomes[index] ?? {};
+      return status === 'failed' ? { delivery: { deviceId, notification }, retryAfterMs } : [];
+    });
   }
 }
 

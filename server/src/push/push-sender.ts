@@ -1,10 +1,6 @@
-import { SECOND_MS } from '../common/clock.js';
 import type { Device } from '../devices/devices.schemas.js';
 import { ApiError } from '../errors/api-error.js';
 import type { PushMessage } from './push.schemas.js';
-
-/** Short, because a request occupies one of the few job workers. */
-const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface PushRequest {
   platform: Device['platform'];
@@ -13,8 +9,12 @@ export interface PushRequest {
   timeToLiveSeconds: number;
 }
 
-/** `failed` is retried; `endpointGone` removes the endpoint. */
-export type PushOutcome = 'sent' | 'failed' | 'endpointGone';
+export interface PushOutcome {
+  /** Only `failed` is retried, and only `endpointGone` removes the endpoint. */
+  status: 'sent' | 'failed' | 'rejected' | 'endpointGone';
+  /** The minimum delay before a retry, if the service states one. */
+  retryAfterMs?: number;
+}
 
 export interface PushSender {
   readonly isEnabled: boolean;
@@ -32,11 +32,12 @@ export function createEndpointError(reason: string): ApiError {
 export function postToPushService(
   url: string | URL,
   request: Pick<RequestInit, 'headers' | 'body'>,
+  timeoutMs: number,
 ): Promise<Response> {
   return fetch(url, {
     ...request,
     method: 'POST',
     redirect: 'error',
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    signal: AbortSignal.timeout(timeoutMs),
   });
 }

@@ -1,4 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
+import { posix } from 'node:path';
 import { z } from 'zod';
 import { Clock, SECOND_MS } from '../common/clock.js';
 import { Config } from '../config/config.js';
@@ -13,6 +14,12 @@ import {
 
 const GORUSH_PLATFORM_IOS = 1;
 const GORUSH_PLATFORM_ANDROID = 2;
+const BASE_TIMEOUT_MS = 5 * SECOND_MS;
+/**
+ * gorush replies after it has sent every notification, by default one per CPU at a time. It continues after
+ * a client's timeout, so a retry would notify each device again.
+ */
+const TIMEOUT_PER_NOTIFICATION_MS = 250;
 const DEVICE_TOKEN_PATTERN = /^[\w:-]+$/;
 /** gorush passes on APNs's reason and FCM's error message as text. */
 const ENDPOINT_GONE_PATTERN =
@@ -20,8 +27,16 @@ const ENDPOINT_GONE_PATTERN =
 
 /** gorush lists only failures, and those of APNs and FCM only with `core.sync: true`. */
 const relayResponseSchema = z.object({
+  counts: z.int(),
   logs: z.array(z.object({ notif_id: z.string().optional(), error: z.string() })).default([]),
 });
+
+/** Appends `path` to `relayUrl`, which has a path of its own when a proxy serves the relay under one. */
+export function getRelayEndpointUrl(relayUrl: string, path: string): URL {
+  const url = new URL(relayUrl);
+  url.pathname = posix.join(url.pathname, path);
+  return url;
+}
 
 /**
  * A data-only message, which expo-notifications displays itself with the buttons of `categoryId`. With a
@@ -67,14 +82,19 @@ export class RelaySender implements PushSender {
 
   async sendBatch(requests: PushRequest[]): Promise<PushOutcome[]> {
     try {
-      const { logs } = await this.postNotifications(requests);
+      const { counts: acceptedCount, logs } = await this.postNotifications(requests);
+      if (acceptedCount < requests.length) {
+        this.logger.warn(
+          `push relay skipped ${requests.length - acceptedCount} of ${requests.length} notifications: check its ios.enabled and android.enabled`,
+        );
+      }
       return requests.map((_request, index) => {
         const failure = logs.find((entry) => entry.notif_id === String(index));
-        return failure ? this.classifyFailure(failure.error) : 'sent';
+        return { status: failure ? this.classifyFailure(failure.error) : 'sent' };
       });
     } catch (error) {
       this.logger.warn(error);
-      return requests.map(() => 'failed');
+      return requests.map(() => ({ status: 'failed' }));
     }
   }
 
@@ -85,10 +105,11 @@ export class RelaySender implements PushSender {
       tokens: [request.pushEndpoint],
       ...(request.platform === 'ios' ? this.getIosFields(request) : getAndroidFields(request)),
     }));
-    const response = await postToPushService(new URL('/api/push', this.config.pushRelayUrl ?? undefined), {
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ notifications }),
-    });
+    const response = await postToPushService(
+      getRelayEndpointUrl(this.config.pushRelayUrl ?? '', 'api/push'),
+      { headers: { 'Content-Type': 'application/json' }, body: JSON.stringify({ notifications }) },
+      BASE_TIMEOUT_MS + notifications.length * TIMEOUT_PER_NOTIFICATION_MS,
+    );
     if (!response.ok) {
       throw new Error(`push relay replied with status ${response.status}`);
     }
@@ -112,7 +133,7 @@ export class RelaySender implements PushSender {
     };
   }
 
-  private classifyFailure(reason: string): PushOutcome {
+  private classifyFailure(reason: string): PushOutcome['status'] {
     if (ENDPOINT_GONE_PATTERN.test(reason)) {
       return 'endpointGone';
     }

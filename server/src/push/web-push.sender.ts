@@ -1,7 +1,8 @@
 import { HttpStatus, Injectable, Logger } from '@nestjs/common';
-import { createECDH } from 'node:crypto';
+import { createECDH, createHmac } from 'node:crypto';
 import { encrypt, generateRequestDetails, type PushSubscription } from 'web-push';
 import { z } from 'zod';
+import { SECOND_MS } from '../common/clock.js';
 import { isLoopbackHost } from '../common/network.js';
 import { Config } from '../config/config.js';
 import { KeyStore } from '../keys/key-store.js';
@@ -14,6 +15,15 @@ import {
 } from './push-sender.js';
 
 const ENDPOINT_GONE_STATUSES: number[] = [HttpStatus.NOT_FOUND, HttpStatus.GONE];
+const REJECTED_STATUSES: number[] = [
+  HttpStatus.BAD_REQUEST,
+  HttpStatus.UNAUTHORIZED,
+  HttpStatus.FORBIDDEN,
+  HttpStatus.PAYLOAD_TOO_LARGE,
+];
+/** Short, because a request occupies one of the few job workers. */
+const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
+const MAX_TOPIC_LENGTH = 32;
 
 const subscriptionSchema = z.object({
   endpoint: z.url({ protocol: /^https?$/ }),
@@ -22,6 +32,11 @@ const subscriptionSchema = z.object({
 
 function parseSubscription(pushEndpoint: string): PushSubscription {
   return subscriptionSchema.parse(JSON.parse(pushEndpoint));
+}
+
+/** The push service reads the Topic header, so `tag` is hashed with a secret of the subscription. */
+function createTopicHeader({ keys }: PushSubscription, tag: string): string {
+  return createHmac('sha256', keys.auth).update(tag).digest('base64url').slice(0, MAX_TOPIC_LENGTH);
 }
 
 /** An entry of `allowedHosts` is a host with an optional port; a leading `*.` matches its subdomains. */
@@ -72,7 +87,7 @@ export class WebPushSender implements PushSender {
       requests.map((request) =>
         this.sendRequest(request).catch((error: unknown): PushOutcome => {
           this.logger.warn(error);
-          return 'failed';
+          return { status: 'failed' };
         }),
       ),
     );
@@ -82,26 +97,37 @@ export class WebPushSender implements PushSender {
     const subscription = parseSubscription(pushEndpoint);
     // The operator may have removed the host since the registration.
     if (!isAllowedPushUrl(subscription.endpoint, this.config.webPushHosts)) {
-      return 'endpointGone';
+      return { status: 'endpointGone' };
     }
     const { headers, body } = generateRequestDetails(subscription, JSON.stringify(message), {
       TTL: timeToLiveSeconds,
       urgency: 'high',
-      topic: message.tag.replaceAll('-', ''),
+      topic: createTopicHeader(subscription, message.tag),
       vapidDetails: {
         subject: `https://${new URL(this.config.publicUrl).host}`,
         publicKey: this.getPublicKey(),
         privateKey: this.keyStore.getKey('web-push').toString('base64url'),
       },
     });
-    const response = await postToPushService(subscription.endpoint, { headers, body: new Uint8Array(body) });
+    const response = await postToPushService(
+      subscription.endpoint,
+      { headers, body: new Uint8Array(body) },
+      REQUEST_TIMEOUT_MS,
+    );
     await response.body?.cancel();
-    if (ENDPOINT_GONE_STATUSES.includes(response.status)) {
-      return 'endpointGone';
+    return this.classifyResponse(response);
+  }
+
+  private classifyResponse({ ok, status, url, headers }: Response): PushOutcome {
+    if (ok) {
+      return { status: 'sent' };
     }
-    if (!response.ok) {
-      throw new Error(`push service ${new URL(response.url).host} replied with status ${response.status}`);
+    if (ENDPOINT_GONE_STATUSES.includes(status)) {
+      return { status: 'endpointGone' };
     }
-    return 'sent';
+    this.logger.warn(`push service ${new URL(url).host} replied with status ${status}`);
+    return REJECTED_STATUSES.includes(status)
+      ? { status: 'rejected' }
+      : { status: 'failed', retryAfterMs: (Number(headers.get('Retry-After')) || 0) * SECOND_MS };
   }
 }

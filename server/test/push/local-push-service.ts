@@ -5,9 +5,12 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import type { PushMessage } from '../../src/push/push.schemas.js';
 
+export const RETRY_AFTER_SECONDS = 120;
+
 interface RelayNotification {
   notif_id: string;
   tokens: [string];
+  platform: number;
 }
 
 /** A browser's push subscription, which decrypts its messages as RFC 8291 specifies. */
@@ -53,20 +56,24 @@ export class LocalPushService {
   readonly relayBatches: RelayNotification[][] = [];
   /** The errors that the relay reports for the next notifications to a token. */
   readonly relayErrors = new Map<string, string[]>();
+  /** gorush skips the notifications of these platforms without an error. */
+  readonly disabledRelayPlatforms = new Set<number>();
   readonly requestedPaths: string[] = [];
   private readonly subscriptions = new Map<string, BrowserSubscription>();
   private readonly httpServer = createServer((request, response) => {
     const path = request.url ?? '/';
     this.requestedPaths.push(path);
     void buffer(request).then((body) => {
-      if (path === '/api/push') {
+      if (path.endsWith('/api/push')) {
         return response.end(
           JSON.stringify(this.receiveRelayBatch(JSON.parse(body.toString()).notifications)),
         );
       }
       const subscription = this.subscriptions.get(path);
       subscription?.requests.push({ headers: request.headers, message: subscription.decryptMessage(body) });
-      return response.writeHead(subscription?.statuses.shift() ?? 201, { Location: '/redirected' }).end();
+      const status = subscription?.statuses.shift() ?? 201;
+      const headers = status === 429 ? { 'Retry-After': RETRY_AFTER_SECONDS } : { Location: '/redirected' };
+      return response.writeHead(status, headers).end();
     });
   });
 
@@ -102,6 +109,7 @@ export class LocalPushService {
         ? [{ notif_id, type: 'failed-push', platform: 'ios', token: '****', message: '', error }]
         : [];
     });
-    return { success: 'ok', counts: notifications.length, logs };
+    const counts = notifications.filter(({ platform }) => !this.disabledRelayPlatforms.has(platform)).length;
+    return { success: 'ok', counts, logs };
   }
 }

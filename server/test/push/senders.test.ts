@@ -1,11 +1,19 @@
+import { Logger } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { SECOND_MS } from '../../src/common/clock.js';
+import { Config } from '../../src/config/config.js';
 import { JobQueue } from '../../src/jobs/job-queue.js';
+import { RelaySender } from '../../src/push/relay.sender.js';
+import { renderPushMessage } from '../../src/push/render-push-message.js';
 import { isAllowedPushUrl } from '../../src/push/web-push.sender.js';
 import { createDirectChat, createGroup } from '../messaging/participants.js';
+import { RETRY_AFTER_SECONDS } from './local-push-service.js';
 import { getStoredEndpoint, usePushFixture } from './push-fixture.js';
 
 const { server, pushService, addBrowser, addPhone, deliverPending } = await usePushFixture();
+afterEach(() => void vi.restoreAllMocks());
 
 describe('Web Push', () => {
   async function pushMessage(statuses: number[] = []) {
@@ -14,7 +22,7 @@ describe('Web Push', () => {
     browser.statuses.push(...statuses);
     const message = await alice.sendText('Pay 100');
     await deliverPending();
-    return { browser, message };
+    return { alice, browser, message };
   }
 
   it('encrypts a payload that has no text or name', async () => {
@@ -38,19 +46,56 @@ describe('Web Push', () => {
     expect(browser.requests[0]?.headers.authorization).toContain(`k=${config.webPushPublicKey}`);
   });
 
+  it("gives a conversation's notifications to one browser the same Topic", async () => {
+    const { alice, browser } = await pushMessage();
+
+    await alice.sendText('Pay 200');
+    await deliverPending();
+
+    const [firstTopic, secondTopic] = browser.requests.map(({ headers }) => headers.topic);
+    expect(firstTopic).toMatch(/^[\w-]{32}$/);
+    expect(secondTopic).toBe(firstTopic);
+  });
+
+  it('sends no Topic that links the members of a conversation', async () => {
+    const { owner, alice, bob } = await createGroup(server);
+    const browsers = [await addBrowser(alice), await addBrowser(bob)];
+
+    await owner.sendText('Pay 100');
+    await deliverPending();
+
+    const topics = browsers.flatMap(({ requests }) => requests.map(({ headers }) => headers.topic));
+    expect(new Set(topics).size).toBe(2);
+  });
+
+  it('delays a retry by Retry-After', async () => {
+    const addJob = vi.spyOn(server.app.get(JobQueue), 'addJob');
+
+    await pushMessage([429]);
+
+    expect(addJob.mock.lastCall?.at(-1)).toEqual(server.clock.getOffsetTime(RETRY_AFTER_SECONDS * SECOND_MS));
+  });
+
+  it.each([400, 403, 413])('keeps the endpoint and does not retry after status %i', async (status) => {
+    const { browser } = await pushMessage([status]);
+
+    expect(browser.requests).toHaveLength(1);
+    expect(await getStoredEndpoint(browser.device)).not.toBeNull();
+  });
+
   it('retries until the push service accepts', async () => {
     const { browser } = await pushMessage([503, 429]);
 
     expect(browser.requests).toHaveLength(3);
   });
 
-  it('gives up after 10 attempts', async () => {
+  it('stops after 10 attempts', async () => {
     const { browser } = await pushMessage(Array.from({ length: 20 }, () => 503));
 
     expect(browser.requests).toHaveLength(10);
   });
 
-  it.each([404, 410])('drops the endpoint after status %i', async (status) => {
+  it.each([404, 410])('removes the endpoint after status %i', async (status) => {
     const { browser } = await pushMessage([status]);
 
     expect(await getStoredEndpoint(browser.device)).toBeNull();
@@ -99,6 +144,48 @@ describe('the relay', () => {
     await deliverPending();
     return { device, token, body: { kind: 'message', conversationId, sequence } };
   }
+
+  function sendBatch(notificationCount: number, path = '') {
+    const config = Object.assign({}, server.app.get(Config), {
+      pushRelayUrl: `http://${pushService.host}${path}`,
+    });
+    const message = renderPushMessage(
+      { kind: 'meetingReminder', meetingId: randomUUID() },
+      { language: 'en', hasSound: true },
+    );
+    return new RelaySender(server.clock, config).sendBatch(
+      Array.from({ length: notificationCount }, () => ({
+        platform: 'ios',
+        pushEndpoint: randomUUID(),
+        message,
+        timeToLiveSeconds: 60,
+      })),
+    );
+  }
+
+  it.each(['/gorush', '/gorush/'])('is reached under the path %s of its URL', async (path) => {
+    await sendBatch(1, path);
+
+    expect(pushService.requestedPaths.at(-1)).toBe('/gorush/api/push');
+  });
+
+  it('has 30 s to deliver a full batch', async () => {
+    const createTimeout = vi.spyOn(AbortSignal, 'timeout');
+
+    await sendBatch(100);
+
+    expect(createTimeout).toHaveBeenCalledWith(30 * SECOND_MS);
+  });
+
+  it('causes a warning when it skips a disabled platform', async () => {
+    const logWarning = vi.spyOn(Logger.prototype, 'warn');
+    pushService.disabledRelayPlatforms.add(1);
+    onTestFinished(() => pushService.disabledRelayPlatforms.clear());
+
+    await sendBatch(2);
+
+    expect(logWarning).toHaveBeenCalledWith(expect.stringContaining('skipped 2 of 2 notifications'));
+  });
 
   it('gets an alert without text or name for iOS', async () => {
     const { token, body } = await pushMessage('ios');
@@ -168,7 +255,7 @@ describe('the relay', () => {
   it.each([
     ['ios', 'Unregistered'],
     ['android', 'Requested entity was not found.'],
-  ] as const)('loses an %s token after the error "%s"', async (platform, error) => {
+  ] as const)('causes the removal of an %s token with the error "%s"', async (platform, error) => {
     const { device } = await pushMessage(platform, [error]);
 
     expect(await getStoredEndpoint(device)).toBeNull();
