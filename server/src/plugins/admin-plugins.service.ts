@@ -82,7 +82,7 @@ export class AdminPluginsService {
       await this.repository.upsertPlugin(transaction, plugin);
       const discardedLinkCount = isDeepStrictEqual(plugin.address, current?.address)
         ? 0
-        : await this.repository.deleteAllLinks(transaction, provider);
+        : await this.repository.deleteProviderLinks(transaction, provider);
       const event = createAuditEvent(plugin, current?.enabled ?? false, discardedLinkCount);
       await this.auditLogService.recordEvent(transaction, actor, event);
       const organisation = await this.organisationService.getOrganisation(transaction);

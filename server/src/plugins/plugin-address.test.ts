@@ -46,7 +46,7 @@ describe('normaliseAddress', () => {
     );
   });
 
-  it('lets no username into the host', () => {
+  it('substitutes the username in the path but not in the host', () => {
     const address = normaliseAddress('drive_a', { url: 'https://%7Busername%7D.bank.example/{username}' });
 
     const rootUrl = getRootUrl({ address, credentials: { username: 'alice', password: 'secret' }, signal });

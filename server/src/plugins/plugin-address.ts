@@ -34,7 +34,7 @@ function normaliseUrl(field: AddressField, text: string, protocols: readonly [st
   return `${url.protocol}//${url.host.toLowerCase()}${url.pathname.replace(/\/+$/, '')}`;
 }
 
-/** Validates `address` and returns its one spelling, so that retyping it does not count as a change. */
+/** Validates `address` and returns its canonical form, so that an equivalent URL does not count as a change. */
 export function normaliseAddress(provider: ProviderId, address: PluginAddress): PluginAddress {
   if (provider === 'mail') {
     return {

@@ -141,7 +141,7 @@ export class PluginLinksService implements OnModuleInit {
     }
   }
 
-  /** Throttled, because the provider sees every member's guesses come from this server's address. */
+  /** Throttled, because a provider can block this server's IP address after one member's failed logins. */
   private async verifyCredentials(
     userId: string,
     { provider, address }: StoredPlugin,

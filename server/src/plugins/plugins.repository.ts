@@ -107,7 +107,7 @@ export class PluginsRepository {
   }
 
   /** Returns the number of deleted links. */
-  async deleteAllLinks(transaction: Queryable, provider: ProviderId): Promise<number> {
+  async deleteProviderLinks(transaction: Queryable, provider: ProviderId): Promise<number> {
     const rows = await transaction.query('DELETE FROM plugin_links WHERE provider = $1 RETURNING id', [
       provider,
     ]);

@@ -5,7 +5,7 @@ import type { ProviderConnection } from './provider-connection.js';
 
 type DriveClass = new (connection: ProviderConnection) => DriveProvider;
 
-// Each client library loads at its first use, so a server without plug-ins does not pay for them.
+// Each client library loads at its first use, which saves memory and start-up time without plug-ins.
 const DRIVE_LOADERS: Record<DriveProviderId, () => Promise<DriveClass>> = {
   drive_a: async () => (await import('./drives/webdav.drive.js')).WebDavDrive,
   drive_b: async () => (await import('./drives/s3.drive.js')).S3Drive,
@@ -24,7 +24,7 @@ export async function createMailProvider(connection: ProviderConnection): Promis
   return new MailProvider(connection);
 }
 
-/** Rejects unless the server speaks the provider's protocol and accepts the credentials, if there are any. */
+/** Rejects unless the server implements the provider's protocol and accepts the credentials, if there are any. */
 export async function checkConnection(provider: ProviderId, connection: ProviderConnection): Promise<void> {
   const client = await (provider === 'mail'
     ? createMailProvider(connection)

@@ -8,7 +8,7 @@ export interface FileContent {
   content: AsyncIterable<Buffer>;
 }
 
-/** The bytes are attached unchanged, so a picture is a document: a photo is resized and loses its metadata. */
+/** An image gets the kind `document`, because a photo attachment is resized and stripped of its metadata. */
 export function describeFile(fileName: string, sizeBytes: number): Omit<RemoteFile, 'remoteSource'> {
   const mime = lookup(fileName) || 'application/octet-stream';
   return { kind: PLAYABLE_VIDEO_MIMES.includes(mime) ? 'video' : 'document', fileName, mime, sizeBytes };
