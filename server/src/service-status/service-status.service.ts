@@ -5,6 +5,7 @@ import { ConferenceRoomsService } from '../conferences/conference-rooms.service.
 import { Config } from '../config/config.js';
 import { JanusConfigurationError, JanusError } from '../janus/janus-error.js';
 import { Mailer } from '../mail/mailer.js';
+import { getRelayEndpointUrl } from '../push/relay.sender.js';
 import type { EndpointState, EndpointStatus, ServiceStatusList } from './service-status.schemas.js';
 import { probeTurnServer } from './turn-probe.js';
 
@@ -21,7 +22,7 @@ function getFailureState(error: unknown): EndpointState {
 }
 
 async function probePushRelay(relayUrl: string, signal: AbortSignal): Promise<void> {
-  const response = await fetch(new URL('/healthz', relayUrl), { redirect: 'error', signal });
+  const response = await fetch(getRelayEndpointUrl(relayUrl, 'healthz'), { redirect: 'error', signal });
   await response.body?.cancel();
   if (!response.ok) {
     throw new Error(`GET /healthz replied with status ${response.status}`);
