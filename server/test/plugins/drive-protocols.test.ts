@@ -1,10 +1,16 @@
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { startWebDavServer } from '../../dev/sample-plugins/local-drives.js';
+import { ApiError } from '../../src/errors/api-error.js';
+import { WebDavDrive } from '../../src/plugins/drives/webdav.drive.js';
 import type { DriveProviderId } from '../../src/plugins/plugins.schemas.js';
 import { createDriveProvider } from '../../src/plugins/providers.js';
+import { CREDENTIALS, useTemporaryDirectory } from './plugin-actions.js';
 import { startHttpServer } from './stub-servers.js';
 
 const MODIFIED_AT = 'Mon, 12 Jan 2026 09:25:56 GMT';
+
+const directory = useTemporaryDirectory();
 
 /** Returns a drive whose server answers every request with `status` and `body`. */
 async function createStubDrive(provider: DriveProviderId, status: number, body = '') {
@@ -82,6 +88,26 @@ describe('a WebDAV drive', () => {
 
   it('omits a child that has only an error status', async () => {
     expect(await listChild('/files/Private/', '<d:status>HTTP/1.1 403 Forbidden</d:status>')).toEqual([]);
+  });
+
+  it('leaves no partial file when its content stream fails', async () => {
+    const drive = await startWebDavServer(directory, CREDENTIALS);
+    onTestFinished(() => drive.stop());
+    const provider = new WebDavDrive({ ...drive, signal: new AbortController().signal });
+    await drive.writeFile('Stopped/Other.pdf', 'other');
+    const content = new PassThrough();
+    const saving = provider.createFile(
+      ['Stopped', 'Memo.pdf'],
+      { sizeBytes: 1000, content },
+      'application/pdf',
+    );
+    content.write('first part');
+    await expect.poll(() => provider.listDirectory(['Stopped'])).toHaveLength(2);
+
+    content.destroy();
+
+    await expect(saving).rejects.toThrow(ApiError);
+    expect(await provider.listDirectory(['Stopped'])).toMatchObject([{ name: 'Other.pdf' }]);
   });
 
   it('reports status 409 of an upload as a missing directory', async () => {

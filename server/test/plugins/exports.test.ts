@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { PassThrough } from 'node:stream';
 import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { startWebDavServer } from '../../dev/sample-plugins/local-drives.js';
 import { startMailServer } from '../../dev/sample-plugins/local-mail-server.js';
@@ -205,24 +204,6 @@ describe('saving to a drive', () => {
     );
 
     expect(result).toEqual({ fileName: 'Memo (2).pdf' });
-  });
-
-  it('leaves no partial file when its content stream fails', async () => {
-    const provider = new WebDavDrive({ ...drive, signal: new AbortController().signal });
-    await drive.writeFile('Stopped/Other.pdf', 'other');
-    const content = new PassThrough();
-    const saving = provider.createFile(
-      ['Stopped', 'Memo.pdf'],
-      { sizeBytes: 1000, content },
-      'application/pdf',
-    );
-    content.write('first part');
-    await expect.poll(() => provider.listDirectory(['Stopped'])).toHaveLength(2);
-
-    content.destroy();
-
-    await expect(saving).rejects.toThrow(ApiError);
-    expect(await provider.listDirectory(['Stopped'])).toMatchObject([{ name: 'Other.pdf' }]);
   });
 
   it('shortens a long name but keeps its extension', async () => {
