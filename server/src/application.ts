@@ -7,7 +7,7 @@ import { Config, loadConfig } from './config/config.js';
 import { prepareStorageDirectory, readTlsFiles } from './config/configured-files.js';
 import type { Dependencies } from './core.module.js';
 import { migrateDatabase } from './database/migrate.js';
-import { OperatorError, rethrowListenError } from './errors/operator-error.js';
+import { rethrowListenError } from './errors/operator-error.js';
 import { ShutdownService } from './health/shutdown.service.js';
 import { BacklogExpressAdapter } from './http/backlog-express.adapter.js';
 import { configureHttp } from './http/configure-http.js';
