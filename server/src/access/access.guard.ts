@@ -1,10 +1,16 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { Clock } from '../common/clock.js';
+import { getClientNetwork } from '../common/network.js';
 import { SessionsService } from '../devices/sessions.service.js';
 import { ApiError } from '../errors/api-error.js';
 import type { RealtimeSocket } from '../realtime/realtime.server.js';
-import { MAX_EVENTS_PER_WINDOW, MAX_REQUESTS_PER_WINDOW, RateLimiter } from '../throttle/rate-limiter.js';
+import {
+  MAX_EVENTS_PER_WINDOW,
+  MAX_REQUESTS_PER_WINDOW,
+  MAX_SIGN_IN_REQUESTS_PER_WINDOW,
+  RateLimiter,
+} from '../throttle/rate-limiter.js';
 import { ACCESS_RULE_KEY, type AccessRule, type AuthenticatedRequest } from './access.decorators.js';
 import type { Caller } from './caller.js';
 
@@ -30,6 +36,7 @@ export function authorizeCaller({ roles }: Caller, rule: AccessRule | undefined,
 export class AccessGuard implements CanActivate {
   private readonly eventLimiter: RateLimiter;
   private readonly requestLimiter: RateLimiter;
+  private readonly signInLimiter: RateLimiter;
 
   constructor(
     clock: Clock,
@@ -38,6 +45,7 @@ export class AccessGuard implements CanActivate {
   ) {
     this.eventLimiter = new RateLimiter(clock, MAX_EVENTS_PER_WINDOW);
     this.requestLimiter = new RateLimiter(clock, MAX_REQUESTS_PER_WINDOW);
+    this.signInLimiter = new RateLimiter(clock, MAX_SIGN_IN_REQUESTS_PER_WINDOW);
   }
 
   canActivate(context: ExecutionContext): true | Promise<true> {
@@ -58,13 +66,16 @@ export class AccessGuard implements CanActivate {
   }
 
   private async authorizeRequest(request: AuthenticatedRequest, rule: AccessRule | undefined): Promise<true> {
+    const isAccountRoute = request.path.toLowerCase().startsWith(OWN_ACCOUNT_PATH_PREFIX);
     if (rule !== 'public') {
       const accessToken = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
       request.caller = await this.sessionsService.authenticateToken(accessToken);
       this.requestLimiter.consumeOperation(request.caller.userId);
-      const isWrite =
-        !READ_METHODS.includes(request.method) && !request.path.startsWith(OWN_ACCOUNT_PATH_PREFIX);
+      const isWrite = !READ_METHODS.includes(request.method) && !isAccountRoute;
       authorizeCaller(request.caller, rule, isWrite);
+    } else if (isAccountRoute) {
+      // These routes write to the database without a token or a signed link, even to refuse an attempt.
+      this.signInLimiter.consumeOperation(getClientNetwork(request.ip ?? ''));
     }
     return true;
   }

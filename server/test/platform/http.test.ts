@@ -2,14 +2,19 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { MAX_BODY_SIZE_BYTES } from '../../src/http/configure-http.js';
-import { MAX_REQUESTS_PER_WINDOW, RATE_WINDOW_MS } from '../../src/throttle/rate-limiter.js';
+import {
+  MAX_REQUESTS_PER_WINDOW,
+  MAX_SIGN_IN_REQUESTS_PER_WINDOW,
+  RATE_WINDOW_MS,
+} from '../../src/throttle/rate-limiter.js';
 import { useTestServer } from '../support/test-server.js';
 
 vi.mock('../../src/throttle/rate-limiter.js', async (importOriginal) => ({
   ...(await importOriginal<object>()),
   MAX_REQUESTS_PER_WINDOW: 5,
+  MAX_SIGN_IN_REQUESTS_PER_WINDOW: 10,
 }));
 
 const INDEX_HTML = '<!doctype html><title>Sotto</title>';
@@ -21,18 +26,25 @@ await writeFile(join(webDirectory, 'index.html'), INDEX_HTML);
 await writeFile(join(webDirectory, '_expo/static/index-1a2b.js'), 'start();'.repeat(1000));
 afterAll(() => rm(webDirectory, { recursive: true }));
 
-const server = useTestServer({ webDirectory, allowedOrigins: [ALLOWED_ORIGIN] });
+const server = useTestServer({
+  webDirectory,
+  allowedOrigins: [ALLOWED_ORIGIN],
+  tlsProxyAddresses: ['127.0.0.1'],
+});
 
 describe('errors', () => {
   it('answers an unknown route with not_found', async () => {
     expect((await server.api.get('/unknown').expect(404)).body.code).toBe('not_found');
   });
 
-  it.each(['{"username":', '[]', 'null', ''])('answers the body %j with validation_failed', async (body) => {
-    const response = await server.api.post('/auth/login').type('json').send(body).expect(400);
+  it.each(['{"username":', '\0', '[]', 'null', ''])(
+    'answers the body %j with validation_failed',
+    async (body) => {
+      const response = await server.api.post('/auth/login').type('json').send(body).expect(400);
 
-    expect(response.body.code).toBe('validation_failed');
-  });
+      expect(response.body.code).toBe('validation_failed');
+    },
+  );
 
   it('answers a malformed path with validation_failed', async () => {
     expect((await server.api.delete('/auth/devices/%E0%A4%A')).body.code).toBe('validation_failed');
@@ -83,6 +95,38 @@ describe('limits', () => {
     await otherMember.get('/auth/me').expect(200);
     server.clock.advance(RATE_WINDOW_MS);
     await member.get('/auth/me').expect(200);
+  });
+});
+
+describe('an address that has reached the sign-in request rate', () => {
+  const OFFICE_ADDRESS = '192.0.2.1';
+
+  function postEmptyBody(ipAddress: string, path = '/auth/login') {
+    return server.api.post(path, {}).set('X-Forwarded-For', ipAddress);
+  }
+
+  beforeEach(async () => {
+    server.clock.advance(RATE_WINDOW_MS);
+    await Promise.all(
+      Array.from({ length: MAX_SIGN_IN_REQUESTS_PER_WINDOW }, () =>
+        postEmptyBody(OFFICE_ADDRESS).expect(400),
+      ),
+    );
+  });
+
+  it.each(['/auth/login', '/AUTH/login', '/auth/verify', '/auth/set-password'])(
+    'is refused at %s',
+    async (path) => {
+      await postEmptyBody(OFFICE_ADDRESS, path).expect(429).expect('Retry-After', /^\d+$/);
+    },
+  );
+
+  it('does not affect another address', async () => {
+    await postEmptyBody('192.0.2.2').expect(400);
+  });
+
+  it('does not affect the members who are signed in from it', async () => {
+    await (await server.createMember()).get('/auth/me').set('X-Forwarded-For', OFFICE_ADDRESS).expect(200);
   });
 });
 
