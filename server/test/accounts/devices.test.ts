@@ -25,7 +25,7 @@ describe('GET /auth/devices', () => {
     ]);
   });
 
-  it('leaves out expired devices', async () => {
+  it('omits expired devices', async () => {
     const expiredDevice = await server.createMember();
     server.clock.advanceDays(30);
     const device = await server.addDevice(expiredDevice);
@@ -78,7 +78,7 @@ describe('revocation', () => {
 });
 
 describe('an access token', () => {
-  it.each([undefined, '', 'unknown', 42, { token: 'nested' }])(
+  it.each([undefined, null, '', 'unknown', 'a\0b', 'a\ud800', 42, ['a'], { toString: 1 }])(
     'refuses the handshake token %j',
     async (token) => {
       await expect(TestSocket.connect(server.url, token)).rejects.toMatchObject({

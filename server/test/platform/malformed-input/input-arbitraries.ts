@@ -15,8 +15,11 @@ export interface KnownValues {
 /** The parameter objects are not values of their own in a request. */
 const PARAMETER_GROUPS = ['', 'pathParameters', 'queryParameters'];
 
-/** Of SQL, LIKE, tsquery, IMAP and mail headers. */
+/** The metacharacters of SQL, LIKE, tsquery, IMAP and mail headers. */
 const METACHARACTERS = `'\\%_:*&|!("\r\n`;
+const MALFORMED_TEXT = fc.string({ unit: 'binary' }).map((text) => METACHARACTERS + text);
+const VALID_TEXT = fc.stringMatching(/^[a-z]{12}$/);
+const UUID = fc.uuid();
 
 function createValidProperties({ properties = {}, required = [] }: Schema, known: KnownValues) {
   return Object.fromEntries(
@@ -54,7 +57,7 @@ export function createValidArbitrary(
     case 'number':
       return fc.integer({ min: Math.max(schema.minimum ?? 1, 1), max: Math.min(schema.maximum ?? 99, 99) });
     default:
-      return schema.format === 'uuid' ? fc.uuid() : fc.stringMatching(/^[a-z]{12}$/);
+      return schema.format === 'uuid' ? UUID : VALID_TEXT;
   }
 }
 
@@ -75,7 +78,7 @@ export function createMalformedArbitraries(
   const malformedItems = schema.items ? createMalformedArbitraries(schema.items, known, 'item') : [];
   return [
     ...values.map((value) => fc.constant(value)),
-    ...(isFreeText ? [fc.string({ unit: 'binary' }).map((text) => METACHARACTERS + text)] : []),
+    ...(isFreeText ? [MALFORMED_TEXT] : []),
     ...malformedItems.map((item) => fc.tuple(item)),
     ...Object.entries(schema.properties ?? {}).flatMap(([name, property]) =>
       createMalformedArbitraries(property, known, name).map((malformed) =>

@@ -1,13 +1,13 @@
 import { encodeCursor } from '../../../src/common/pagination.js';
 import type { Schema } from './operations.js';
 
+/** Deeper than Node's call stack. */
 const NESTING_DEPTH = 20_000;
 const MAX_TEXT_LENGTH = 4000;
 
 /** JSON that `JSON.stringify` cannot produce, by the placeholder that stands for it. */
 export const RAW_JSON: Record<string, string> = {
-  '@deepArray': '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH),
-  '@deepObject': `${'{"a":'.repeat(NESTING_DEPTH)}1${'}'.repeat(NESTING_DEPTH)}`,
+  '@deepNesting': `${'{"a":['.repeat(NESTING_DEPTH / 2)}${']}'.repeat(NESTING_DEPTH / 2)}`,
   '@infinity': '1e999',
   '@prototype': '{"__proto__":null,"constructor":1,"toString":1}',
 };
@@ -15,6 +15,7 @@ export const RAW_JSON: Record<string, string> = {
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const NUL_TEXT = 'a\0b';
 const TEXTS = [NUL_TEXT, 'a\ud800', ''];
+const EMPTY_STRUCTURES = [null, undefined, []];
 const NUMBERS = [-1, 2 ** 31, Number.MAX_SAFE_INTEGER, Number.MIN_VALUE];
 const OUT_OF_RANGE_TIMES = ['0000-01-01T00:00:00Z', '0001-01-01T00:00:00+23:59', '9999-12-31T23:59:59-23:59'];
 const TIME = '2027-01-01T00:00:00Z';
@@ -46,12 +47,22 @@ const EXTRA_TEXTS_BY_FIELD: Record<string, string[]> = {
 function getMalformedTexts({ format = '', maxLength = 1000 }: Schema, fieldName: string) {
   // U+FDFA has the longest NFKC expansion, 18 code points.
   const longestText = 'ﷺ'.repeat(Math.min(maxLength, MAX_TEXT_LENGTH));
-  return TEXTS_BY_FORMAT[format] ?? [...TEXTS, longestText, ...(EXTRA_TEXTS_BY_FIELD[fieldName] ?? [])];
+  return (
+    TEXTS_BY_FORMAT[format] ?? [[1, 2], ...TEXTS, longestText, ...(EXTRA_TEXTS_BY_FIELD[fieldName] ?? [])]
+  );
 }
 
 /** Only a number within the bounds passes validation and reaches PostgreSQL. */
 function getExtremeNumbers({ minimum = -Number.MAX_VALUE, maximum = Number.MAX_VALUE }: Schema) {
   return [minimum, maximum, ...NUMBERS.filter((number) => number > minimum && number < maximum)];
+}
+
+/** Deep nesting is slow to parse. Validation removes it from a field that declares its properties or items. */
+function getMalformedStructures({ properties, items }: Schema, fieldName: string) {
+  if (fieldName === 'content') {
+    return [...EMPTY_STRUCTURES, '@deepNesting', '@prototype'];
+  }
+  return (properties ?? items) ? EMPTY_STRUCTURES : [...EMPTY_STRUCTURES, '@deepNesting'];
 }
 
 /** Returns values of the wrong type, and values at and beyond the bounds of `schema`. */
@@ -61,11 +72,11 @@ export function getMalformedValues(schema: Schema, fieldName: string): unknown[]
   }
   switch (schema.type) {
     case 'string':
-      return [[1, 2], ...getMalformedTexts(schema, fieldName)];
+      return getMalformedTexts(schema, fieldName);
     case 'integer':
     case 'number':
       return ['NaN', '@infinity', ...getExtremeNumbers(schema)];
     default:
-      return [null, undefined, [], ...(fieldName === 'content' ? Object.keys(RAW_JSON) : ['@deepArray'])];
+      return getMalformedStructures(schema, fieldName);
   }
 }
