@@ -12,6 +12,7 @@ export class ConferenceLink {
 
   private descriptionDelivery: Promise<unknown> = Promise.resolve();
   private timeoutTimer: ReturnType<typeof setTimeout> | undefined;
+  private isClosed = false;
 
   constructor(
     private readonly context: ConferenceContext,
@@ -41,6 +42,8 @@ export class ConferenceLink {
       delivery,
       this.connection.setLocalDescription({ type: 'offer', sdp }),
     ]);
+    // On Android, `setRemoteDescription` on a closed connection crashes the app instead of rejecting.
+    if (this.isClosed) return;
     await this.connection.setRemoteDescription({ type: 'answer', sdp: answer.sdp });
   }
 
@@ -52,6 +55,7 @@ export class ConferenceLink {
   }
 
   close(): void {
+    this.isClosed = true;
     clearTimeout(this.timeoutTimer);
     this.connection.close();
   }
