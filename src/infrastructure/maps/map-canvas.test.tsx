@@ -1,8 +1,9 @@
 import { DEVICE_COORDINATES, TILE_SOURCE } from '@test/fake-maps';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { intersection, sortBy } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import PlatformMap, { Marker, UrlTile } from 'react-native-maps';
+import PlatformMap, { Marker, Polygon, UrlTile } from 'react-native-maps';
 
 import LeafletDomMap from './leaflet/leaflet-map.dom';
 import { MapCanvas } from './map-canvas';
@@ -19,9 +20,10 @@ jest.mock('react-native-maps', () => ({
 jest.mock('./leaflet/leaflet-map.dom', () => 'LeafletDomMap');
 jest.mock('./use-world-outline.hook', () => ({ useWorldOutline: jest.fn() }));
 
-function renderMap(platform: 'ios' | 'android', props: Partial<MapCanvasProps> = {}) {
-  jest.replaceProperty(Platform, 'OS', platform);
-  render(
+const AREA_WITHOUT_TILES = { lat: 10, lng: 10, zoom: 16 };
+
+function createMap(props: Partial<MapCanvasProps>) {
+  return (
     <MapCanvas
       area={{ ...DEVICE_COORDINATES, zoom: 16 }}
       onAreaChange={jest.fn()}
@@ -29,8 +31,13 @@ function renderMap(platform: 'ios' | 'android', props: Partial<MapCanvasProps> =
       tileSource={TILE_SOURCE}
       labels={{ map: 'Map', pin: 'Pin' }}
       {...props}
-    />,
+    />
   );
+}
+
+function renderMap(platform: 'ios' | 'android', props: Partial<MapCanvasProps> = {}) {
+  jest.replaceProperty(Platform, 'OS', platform);
+  render(createMap(props));
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
 }
 
@@ -53,6 +60,39 @@ describe('on Android', () => {
     renderMap('android');
 
     expect(screen.UNSAFE_getByType(PlatformMap).props.mapType).toBe('none');
+  });
+
+  it("sets no minimumZ, below which the library's tile provider throws", () => {
+    setHasGoogleMapsApiKey(true);
+
+    renderMap('android');
+
+    expect(screen.UNSAFE_getAllByType(UrlTile).map(({ props }) => props.minimumZ)).toEqual([
+      undefined,
+      undefined,
+    ]);
+  });
+
+  it('mounts the polygons after the tile layers and the pin', () => {
+    setHasGoogleMapsApiKey(true);
+
+    renderMap('android', { area: AREA_WITHOUT_TILES });
+
+    const features = screen.root.findAll(({ type }) =>
+      ['UrlTile', 'Marker', 'Polygon'].includes(String(type)),
+    );
+    const mountOrder = sortBy(features, [({ props }) => props.zIndex ?? 0]).map(({ type }) => type);
+    expect(mountOrder.slice(0, 4)).toEqual([UrlTile, UrlTile, Marker, Polygon]);
+  });
+
+  it('replaces every polygon after a pan', () => {
+    setHasGoogleMapsApiKey(true);
+    renderMap('android', { area: AREA_WITHOUT_TILES });
+    const previousPolygons = screen.UNSAFE_getAllByType(Polygon);
+
+    screen.rerender(createMap({ area: { ...AREA_WITHOUT_TILES, lng: 9.995 } }));
+
+    expect(intersection(screen.UNSAFE_getAllByType(Polygon), previousPolygons).length).toBe(0);
   });
 });
 

@@ -27,6 +27,12 @@ export function NativeMap({
   const shownAreaRef = useRef(area);
   const [size, setSize] = useState<Size | null>(null);
   const [isMapReady, setIsMapReady] = useState(false);
+  const isAndroid = Platform.OS === 'android';
+  // On Android, inserting a child overwrites the one at its index, so children must only be appended. They
+  // mount in zIndex order; the background is last, and this key replaces all of its polygons together.
+  const backgroundKey = isAndroid ? JSON.stringify([area, size, tileSource.version]) : undefined;
+  // Android's tile provider throws a NullPointerException for a tile below minimumZ.
+  const serverMinZoom = isAndroid ? undefined : tileSource.minZoom;
   const tileLayerProps = {
     urlTemplate: tileSource.urlTemplate,
     maximumNativeZ: tileSource.maxZoom,
@@ -45,7 +51,7 @@ export function NativeMap({
         <PlatformMap
           ref={mapRef}
           style={StyleSheet.absoluteFill}
-          mapType={Platform.OS === 'android' ? 'none' : 'standard'}
+          mapType={isAndroid ? 'none' : 'standard'}
           userInterfaceStyle="light"
           initialRegion={toRegion(area, size)}
           rotateEnabled={false}
@@ -65,11 +71,10 @@ export function NativeMap({
             offlineMode
             tileCachePath={getTileDirectory(tileSource).uri}
             shouldReplaceMapContent
-            zIndex={2}
+            zIndex={-2}
           />
           {/* The server's tiles. Without tileCachePath, they are not added to the stored tiles. */}
-          <UrlTile {...tileLayerProps} minimumZ={tileSource.minZoom} zIndex={3} />
-          <MapBackground area={area} size={size} tileSource={tileSource} />
+          <UrlTile {...tileLayerProps} minimumZ={serverMinZoom} zIndex={-1} />
           <Marker
             accessibilityLabel={labels.pin}
             coordinate={toLatLng(pin)}
@@ -79,6 +84,7 @@ export function NativeMap({
           >
             <MapPin />
           </Marker>
+          <MapBackground key={backgroundKey} area={area} size={size} tileSource={tileSource} />
         </PlatformMap>
       )}
     </View>
