@@ -9,6 +9,7 @@ import { Config } from '../config/config.js';
 import { ApiError } from '../errors/api-error.js';
 import { isUpgradeAllowed } from '../http/connection-policy.js';
 import { RealtimeServer } from './realtime.server.js';
+import { StalledConnectionMonitor } from './stalled-connection-monitor.js';
 
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -35,6 +36,7 @@ function rejectUnknownEvents(socket: Socket): void {
 export class RealtimeAdapter extends IoAdapter {
   protected override readonly logger = new Logger(RealtimeAdapter.name);
   private readonly pendingEvents = new Set<Promise<void>>();
+  private readonly stalledConnectionMonitor = new StalledConnectionMonitor();
   private isClosing = false;
 
   constructor(private readonly app: INestApplication<HttpServer>) {
@@ -44,6 +46,7 @@ export class RealtimeAdapter extends IoAdapter {
   override createIOServer(): Server {
     const server = this.app.get(RealtimeServer);
     server.on('connection', rejectUnknownEvents);
+    this.stalledConnectionMonitor.start(server);
     const config = this.app.get(Config);
     return server.attach(this.app.getHttpServer(), {
       allowRequest: (request, callback) => callback(null, isUpgradeAllowed(request, config)),
@@ -64,6 +67,7 @@ export class RealtimeAdapter extends IoAdapter {
   override async close(server: Server): Promise<void> {
     this.isClosing = true;
     await Promise.race([Promise.all(this.pendingEvents), delay(DRAIN_TIMEOUT_MS, null, { ref: false })]);
+    this.stalledConnectionMonitor.stop();
     await super.close(server);
   }
 
