@@ -2,7 +2,7 @@ import { Logger, type INestApplication } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import type { MessageMappingProperties } from '@nestjs/websockets';
 import type { Server as HttpServer } from 'node:http';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setImmediate, setTimeout as delay } from 'node:timers/promises';
 import type { Server, Socket } from 'socket.io';
 import { SECOND_MS } from '../common/clock.js';
 import { Config } from '../config/config.js';
@@ -67,6 +67,8 @@ export class RealtimeAdapter extends IoAdapter {
   override async close(server: Server): Promise<void> {
     this.isClosing = true;
     await Promise.race([Promise.all(this.pendingEvents), delay(DRAIN_TIMEOUT_MS, null, { ref: false })]);
+    // Closing discards the packets that Engine.IO buffers until the previous write's callback has run.
+    await setImmediate();
     this.stalledConnectionMonitor.stop();
     await super.close(server);
   }

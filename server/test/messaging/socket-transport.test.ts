@@ -71,3 +71,24 @@ describe('the packet size limit', () => {
     await expect(alice.emitText('x'.repeat(256 * 1024))).rejects.toThrow('socket has been disconnected');
   });
 });
+
+describe('shutdown', () => {
+  it("writes every acknowledgement of a socket's last batch before closing it", async () => {
+    const node = await server.startNode();
+    const { alice } = await createDirectChat(node);
+
+    const { sends, shutdown } = await server.database.runTransaction(async (transaction) => {
+      await transaction.query('SELECT FROM conversations WHERE id = $1 FOR UPDATE', [alice.conversationId]);
+      const sends = alice.sendNumbers(1, 5);
+      await alice.socket.flush();
+      const shutdown = node.stop();
+      await expect
+        .poll(() => alice.socket.emit('presence:set', null))
+        .toMatchObject({ error: { code: 'service_unavailable' } });
+      return { sends, shutdown };
+    });
+
+    await expect(sends).resolves.toHaveLength(5);
+    await shutdown;
+  });
+});
