@@ -5,7 +5,7 @@ import type { RealtimeSocket } from '../realtime/realtime.server.js';
 import { PresenceRepository } from './presence.repository.js';
 import type { Presence, PresenceEntry } from './presence.schemas.js';
 
-/** The sockets that follow one user, each with the presence that it was last sent. */
+/** The sockets that subscribe to one user, each with the presence that it was last sent. */
 type Subscribers = Map<RealtimeSocket, Presence | null>;
 
 /**
@@ -77,8 +77,12 @@ export class PresenceSubscriptionsService {
     }
     const userIds = [...this.staleUserIds];
     this.staleUserIds.clear();
+    const entries = await this.repository.findPresences(userIds).catch((error: unknown) => {
+      this.invalidateUsers(userIds);
+      throw error;
+    });
     const itemsBySocket = new Map<RealtimeSocket, PresenceEntry[]>();
-    for (const entry of await this.repository.findPresences(userIds)) {
+    for (const entry of entries) {
       this.subscribersByUserId.get(entry.userId)?.forEach((sentPresence, socket, subscribers) => {
         if (sentPresence !== entry.presence) {
           subscribers.set(socket, entry.presence);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { LEASE_DURATION_MS, PresenceLeasesService } from '../../src/presence/presence-leases.service.js';
+import { PresenceSubscriptionsService } from '../../src/presence/presence-subscriptions.service.js';
 import { PresenceRepository } from '../../src/presence/presence.repository.js';
 import type { TestMember } from '../support/test-member.js';
 import { useTestServer } from '../support/test-server.js';
@@ -85,6 +86,25 @@ describe('presence:changed', () => {
     expect(await waitForPresence(subscriber)).toBe('away');
     socket.close();
     expect(await waitForPresence(subscriber)).toBe('offline');
+  });
+
+  it('is published after a failed query', async () => {
+    const member = await server.createMember();
+    const subscriber = await createSubscriber(member);
+    await writeForeignLeases(member);
+    vi.spyOn(server.app.get(PresenceRepository), 'findPresences').mockRejectedValueOnce(
+      new Error('simulated query failure'),
+    );
+    const subscriptionsService = server.app.get(PresenceSubscriptionsService);
+    subscriptionsService.invalidateUsers([member.id]);
+    await expect(subscriptionsService.publishChanges()).rejects.toThrow('simulated query failure');
+
+    await subscriptionsService.publishChanges();
+
+    await subscriber.flush();
+    expect(subscriber.getEvents('presence:changed')).toEqual([
+      { items: [{ userId: member.id, presence: 'online' }] },
+    ]);
   });
 
   it('stays online while any device is online', async () => {
