@@ -3,7 +3,7 @@ import { createProductionDependencies, runWithServices } from '../application.js
 import type { RestoreReport } from '../archive/restores/restore-recorder.js';
 import { OperatorError } from '../errors/operator-error.js';
 import { RecoveryModule } from '../recovery/recovery.module.js';
-import { assertRestoreCanComplete } from '../recovery/restore-preconditions.js';
+import { assertRestoreCanComplete } from '../recovery/preconditions.js';
 import { RestoreService } from '../recovery/restore.service.js';
 import { parseOptions } from './parse-options.js';
 import { runCommand } from './run-command.js';

@@ -2,6 +2,7 @@ import { createProductionDependencies, runWithServices } from '../application.js
 import { environmentSchema } from '../config/config.schemas.js';
 import { OperatorError } from '../errors/operator-error.js';
 import { KeyRotationService } from '../recovery/key-rotation.service.js';
+import { assertKeyCanRotate } from '../recovery/preconditions.js';
 import { RecoveryModule } from '../recovery/recovery.module.js';
 import { runCommand } from './run-command.js';
 
@@ -23,8 +24,10 @@ function readNewMasterKey(): Buffer {
 
 await runCommand(async () => {
   const newMasterKey = readNewMasterKey();
+  const dependencies = createProductionDependencies();
+  await assertKeyCanRotate(dependencies.config);
   await runWithServices(
-    createProductionDependencies(),
+    dependencies,
     (app) => app.get(KeyRotationService).rotateMasterKey(newMasterKey),
     RecoveryModule,
   );

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { assert, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -9,7 +9,7 @@ import { DAY_MS } from '../../src/common/clock.js';
 import { Config } from '../../src/config/config.js';
 import { SEND_MAIL_TASK } from '../../src/mail/mail.service.js';
 import { SEND_REMINDER_TASK } from '../../src/meetings/meeting-reminder.service.js';
-import { assertRestoreCanComplete } from '../../src/recovery/restore-preconditions.js';
+import { assertRestoreCanComplete } from '../../src/recovery/preconditions.js';
 import { DOCUMENT_BYTES, sendDocument, useArchiveFixture } from '../archive/archive-fixture.js';
 import { downloadFile } from '../attachments/file-transfers.js';
 import { createMeeting } from '../meetings/meeting-fixture.js';
@@ -191,6 +191,15 @@ describe('a restored database beside the newer storage', () => {
       const config = { ...server.app.get(Config), storageDirectory: join(directory, 'missing') };
 
       await expect(assertRestoreCanComplete(config)).rejects.toThrow('does not exist');
+    });
+
+    it('an empty STORAGE_DIRECTORY', async () => {
+      const config = {
+        ...server.app.get(Config),
+        storageDirectory: await mkdtemp(join(directory, 'empty-')),
+      };
+
+      await expect(assertRestoreCanComplete(config)).rejects.toThrow('is empty: mount or restore it');
     });
 
     it('an empty database', async () => {

@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startWebDavServer } from '../../dev/sample-plugins/local-drives.js';
 import { AuditLogService } from '../../src/audit-log/audit-log.service.js';
 import { Config } from '../../src/config/config.js';
 import { KeyStore } from '../../src/keys/key-store.js';
 import { KeysRepository } from '../../src/keys/keys.repository.js';
 import { KeyRotationService } from '../../src/recovery/key-rotation.service.js';
+import { assertKeyCanRotate } from '../../src/recovery/preconditions.js';
 import { RecoveryRepository } from '../../src/recovery/recovery.repository.js';
 import { DOCUMENT_BYTES, sendDocument, useArchiveFixture } from '../archive/archive-fixture.js';
 import { downloadFile } from '../attachments/file-transfers.js';
@@ -17,6 +18,7 @@ import {
   useTemporaryDirectory,
 } from '../plugins/plugin-actions.js';
 import { runCommandProcess } from '../support/command-process.js';
+import { TestDatabase } from '../support/test-database.js';
 import { useTestServer } from '../support/test-server.js';
 
 const COMMAND_TIMEOUT_MS = 120_000;
@@ -49,6 +51,15 @@ function findWrappedKeys() {
 describe('a rotation', () => {
   it('refuses the current key as the new one', async () => {
     await expect(rotateMasterKey(server.app.get(Config).masterKey)).rejects.toThrow('must differ');
+  });
+
+  it('refuses an empty database', async () => {
+    const database = new TestDatabase();
+    await database.create();
+    onTestFinished(() => database.drop());
+    const config = { ...server.app.get(Config), databaseUrl: database.url };
+
+    await expect(assertKeyCanRotate(config)).rejects.toThrow('no key to rotate');
   });
 
   it('changes no key when it fails halfway', async () => {
