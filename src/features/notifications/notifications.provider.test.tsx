@@ -138,6 +138,18 @@ describe('a missed call', () => {
     ]);
   });
 
+  it("isolates the caller's name from a right-to-left title", async () => {
+    await fixture.openChats();
+
+    fixture.server.realtime.publish('call:ring-ended', {
+      outcome: 'missed',
+      callerId: jonas.id,
+      call: buildCall([buildParticipant(jonas.id)], { state: 'missed', title: 'أطلس' }),
+    });
+
+    await expectDisplayedMessages([{ title: '\u200f\u2068Jonas Weber\u2069 · \u2068أطلس\u2069' }]);
+  });
+
   it.each([
     ['callBack', 'voice'],
     ['videoCall', 'video'],

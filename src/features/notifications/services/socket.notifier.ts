@@ -13,6 +13,7 @@ import type { AppDependencies } from '@/infrastructure/dependencies/dependencies
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import type { Unsubscribe } from '@/infrastructure/observable.types';
 import { SerialQueue } from '@/infrastructure/storage/serial.queue';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { createPushMessage, type NotificationContent } from '../rules/notification-content.rules';
 import { classifyMessage, getEnabledTopics } from '../rules/notification-preferences.rules';
@@ -30,7 +31,7 @@ interface NotifierDependencies
 
 /** Raises notifications from the socket's events, and removes them once they are obsolete. */
 export class SocketNotifier {
-  /** Keeps a dismissal from overtaking a notification that is still loading its names. */
+  /** Orders a dismissal after a notification that is still loading its names. */
   private readonly queue = new SerialQueue();
   /** By conversation id. */
   private readonly displayedMessageIds = new Map<string, string>();
@@ -120,7 +121,7 @@ export class SocketNotifier {
         : await this.loadUserName(callerId);
     await this.showContent({
       notification: { kind, callId: call.id, callerId },
-      title: call.title === null ? name : `${name} · ${call.title}`,
+      title: call.title === null ? name : joinDetails([name, call.title]),
       body: t(`notifications.${kind}.${call.kind === 'video' ? 'video' : 'voice'}`),
     });
   }
