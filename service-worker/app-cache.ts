@@ -7,7 +7,7 @@ declare const self: ServiceWorkerGlobalScope;
 
 /** Expo puts a content hash in the name of every file in these directories. */
 const IMMUTABLE_DIRECTORIES = ['_expo/static/', 'assets/'];
-/** More than one release uses. The files of earlier releases are the least recently used and go first. */
+/** Exceeds one release's file count. Earlier releases' files are the least recently used, so they are evicted first. */
 const MAX_FILE_COUNT = 100;
 const MIN_SERVER_ERROR_STATUS = 500;
 const MATCH_OPTIONS = { ignoreVary: true };

@@ -5,7 +5,7 @@ import { SerialQueue } from '@/infrastructure/storage/serial.queue';
 
 declare const self: ServiceWorkerGlobalScope;
 
-/** Keeps a dismissal from overtaking the display that precedes it. */
+/** Runs displays and dismissals in the order of their events. */
 const displayQueue = new SerialQueue();
 
 /** Returns the app's tabs, the most recently focused first. */

@@ -5,6 +5,6 @@ it.each([
   [12, null],
   [256, null],
   [257, 'tooLong'],
-])('judges a password of %i code points as %s', (length, expected) => {
+])('maps a password of %i code points to the error code %s', (length, expected) => {
   expect(findPasswordErrorCode('🔑'.repeat(length))).toBe(expected);
 });

@@ -18,19 +18,19 @@ async function beginSession() {
   const session = await manager.beginSession(credentials, profile);
   await waitUntil(() => server.getRequests('get', '/auth/me').length > 0);
 
-  async function refuseToken(code: ErrorCode) {
+  async function rejectToken(code: ErrorCode) {
     server.reject('get', '/users', buildApiError(code));
     await expect(session.api.get('/users')).rejects.toThrow();
     await waitUntil(() => manager.state.getState().status === 'signedOut');
   }
 
-  async function launchAgain() {
+  async function startNewManager() {
     const nextManager = createSessionManager(dependencies);
     await nextManager.start();
     return nextManager;
   }
 
-  return { server, dependencies, user, manager, session, refuseToken, launchAgain };
+  return { server, dependencies, user, manager, session, rejectToken, startNewManager };
 }
 
 function expectState(manager: SessionManager, expected: object) {
@@ -39,24 +39,24 @@ function expectState(manager: SessionManager, expected: object) {
 
 describe('restoring', () => {
   it('restores the session while the server is unreachable', async () => {
-    const { server, user, launchAgain } = await beginSession();
+    const { server, user, startNewManager } = await beginSession();
     server.setReachable(false);
 
-    await expectState(await launchAgain(), { status: 'signedIn', session: { user } });
+    await expectState(await startNewManager(), { status: 'signedIn', session: { user } });
   });
 
   it('is signed out after a reinstallation that kept only the keychain', async () => {
-    const { dependencies, launchAgain } = await beginSession();
+    const { dependencies, startNewManager } = await beginSession();
     dependencies.keyValueStorage.values.clear();
 
-    await expectState(await launchAgain(), { status: 'signedOut' });
+    await expectState(await startNewManager(), { status: 'signedOut' });
   });
 
-  it('picks up a profile change that was made while the app was closed', async () => {
-    const { server, user, launchAgain } = await beginSession();
+  it('fetches a profile change that was made while the app was closed', async () => {
+    const { server, user, startNewManager } = await beginSession();
     stubAccount(server, { ...user, title: 'Chair' });
 
-    await expectState(await launchAgain(), { session: { user: { title: 'Chair' } } });
+    await expectState(await startNewManager(), { session: { user: { title: 'Chair' } } });
   });
 });
 
@@ -88,8 +88,8 @@ describe('signing out', () => {
   });
 
   it('signs out another browser tab', async () => {
-    const { session, launchAgain } = await beginSession();
-    const otherTab = await launchAgain();
+    const { session, startNewManager } = await beginSession();
+    const otherTab = await startNewManager();
 
     await session.signOut();
 
@@ -109,21 +109,21 @@ describe('ended by the server', () => {
   it.each(['token_invalid', 'account_deactivated'] as const)(
     'deletes the outbox after a 401 with %s',
     async (code) => {
-      const { session, dependencies, refuseToken } = await beginSession();
+      const { session, dependencies, rejectToken } = await beginSession();
       await session.cache.set('outbox:1', 'unsent');
 
-      await refuseToken(code);
+      await rejectToken(code);
 
       expect(dependencies.keyValueStorage.values.size).toBe(0);
     },
   );
 
   it('keeps only the outbox after token_expired, also across a restart', async () => {
-    const { server, session, user, dependencies, refuseToken, launchAgain } = await beginSession();
+    const { server, session, user, dependencies, rejectToken, startNewManager } = await beginSession();
     await session.cache.set('outbox:1', 'unsent');
     await session.cache.set('draft:1', 'draft');
-    await refuseToken('token_expired');
-    await launchAgain();
+    await rejectToken('token_expired');
+    await startNewManager();
 
     const { cache } = await createTestSession(server, { user, dependencies });
 
@@ -131,9 +131,9 @@ describe('ended by the server', () => {
   });
 
   it('deletes the kept outbox when another user signs in', async () => {
-    const { server, session, dependencies, refuseToken } = await beginSession();
+    const { server, session, dependencies, rejectToken } = await beginSession();
     await session.cache.set('outbox:1', 'unsent');
-    await refuseToken('token_expired');
+    await rejectToken('token_expired');
 
     await createTestSession(server, { user: buildUser(), dependencies });
 
@@ -143,9 +143,9 @@ describe('ended by the server', () => {
   });
 
   it('deletes the kept outbox when the same user id signs in to another server', async () => {
-    const { session, user, dependencies, refuseToken } = await beginSession();
+    const { session, user, dependencies, rejectToken } = await beginSession();
     await session.cache.set('outbox:1', 'unsent');
-    await refuseToken('token_expired');
+    await rejectToken('token_expired');
 
     const { cache } = await createTestSession(await startStubServer(), { user, dependencies });
 

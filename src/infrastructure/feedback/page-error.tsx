@@ -9,7 +9,7 @@ interface PageErrorProps {
   list: { error: unknown; refetch: () => unknown };
 }
 
-/** Shows that part of a list failed to load, so that nobody takes the rest for all there is. */
+/** Shows that part of a list failed to load, so that the loaded rows do not appear complete. */
 export function PageError({ list }: PageErrorProps): ReactElement | null {
   const { t } = useTranslation();
   if (list.error === null) return null;

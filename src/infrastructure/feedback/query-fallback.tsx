@@ -9,7 +9,7 @@ interface QueryFallbackProps {
   query: { error: unknown; refetch: () => unknown };
 }
 
-/** Takes the position of a list whose query has no data: a skeleton, or the failure with a retry. */
+/** Replaces a list whose query has no data: a skeleton, or the failure with a retry. */
 export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
   if (query.error === null) return <ListSkeleton />;

@@ -60,7 +60,7 @@ export function drawLabels(context: SKRSContext2D, candidates: Label[], area: Re
     );
   }
 
-  function isFree(point: Point): boolean {
+  function isUnoccupied(point: Point): boolean {
     return (
       isInside(point, area) && occupiedPoints.every((other) => getDistance(point, other) > MIN_CLEARANCE_PX)
     );
@@ -71,7 +71,7 @@ export function drawLabels(context: SKRSContext2D, candidates: Label[], area: Re
     context.font = `${label.fontSizePx}px "${label.fontFamily}"`;
     const widthPx = Math.max(...label.lines.map((line) => context.measureText(line).width));
     const points = sampleLabel(label, widthPx);
-    if (widthPx > label.maxWidthPx || !points.every(isFree)) continue;
+    if (widthPx > label.maxWidthPx || !points.every(isUnoccupied)) continue;
     drawLabel(context, label);
     drawnLabels.push(label);
     occupiedPoints.push(...points);

@@ -10,7 +10,7 @@ import type { Session } from '../session.types';
 
 const CACHE_KEY = 'reported-language';
 
-/** A device reports each language once, so that two devices in different languages do not take turns. */
+/** A device reports each language once, so that two devices in different languages do not keep overwriting it. */
 async function reportLanguage({ api, cache, user }: Session, language: Language): Promise<void> {
   const reportedLanguage = await cache.get<Language>(CACHE_KEY);
   if (reportedLanguage === language) return;

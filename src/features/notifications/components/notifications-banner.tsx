@@ -25,8 +25,8 @@ export function NotificationsBanner(): ReactElement | null {
     return openSettings ? openSettings() : openDetail('Settings', 'Notifications');
   });
 
-  const isRefused = permission === 'prompt' || permission === 'denied';
-  if (!isRefused || !preferences.isEnabled || preferences.isBannerDismissed) return null;
+  const needsPermission = permission === 'prompt' || permission === 'denied';
+  if (!needsPermission || !preferences.isEnabled || preferences.isBannerDismissed) return null;
   return (
     <View className="mx-4 my-1.5 flex-row items-center rounded-md bg-warning-tint pe-1">
       <Pressable

@@ -12,7 +12,7 @@ import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 import type { PushAction } from '@/infrastructure/push/push.types';
 
-import { getTag } from '../rules/notification-content.rules';
+import { getNotificationTag } from '../rules/notification-content.rules';
 
 /** Responds to presses on notifications and their buttons. */
 export function useNotificationActions(): void {
@@ -39,7 +39,7 @@ export function useNotificationActions(): void {
 
   const { run: runAction } = useAction(async ({ type, notification }: PushAction) => {
     // Android keeps a notification after a press on one of its buttons.
-    pushGateway.dismissNotification(getTag(notification)).catch(logBackgroundError);
+    pushGateway.dismissNotification(getNotificationTag(notification)).catch(logBackgroundError);
     if (type === 'open' || !('callId' in notification)) return openSubject(notification);
     if (type === 'answer') return calls.answerCall(notification.callId, { isCameraOn: false });
     if (type === 'decline') return calls.declineCall(notification.callId);

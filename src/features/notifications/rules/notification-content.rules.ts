@@ -30,7 +30,7 @@ export interface NotificationContent {
 }
 
 /** The server uses the same tags, so a pushed notification and one from the socket replace each other. */
-export function getTag(notification: PushNotification): string {
+export function getNotificationTag(notification: PushNotification): string {
   if ('conversationId' in notification) return notification.conversationId;
   return 'callId' in notification ? notification.callId : notification.meetingId;
 }
@@ -62,7 +62,7 @@ export function createPushMessage(
 ): PushMessage {
   return {
     notification,
-    tag: getTag(notification),
+    tag: getNotificationTag(notification),
     title: previewLevel === 'none' ? t('common.appName') : title,
     body: previewLevel === 'full' ? body : t(`notifications.generic.${notification.kind}`),
     channel: hasSound ? CHANNEL_BY_KIND[notification.kind] : 'silent',

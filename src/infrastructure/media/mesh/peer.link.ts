@@ -7,7 +7,7 @@ import type { PeerConnection, SessionDescription, Stream, Track } from '../webrt
 import type { VideoEncoding } from './video-encoding.rules';
 
 export const FIRST_ATTEMPT_TIMEOUT_MS = 10_000;
-/** Longer, so that a slow network or device does not start over for ever. */
+/** Longer, so that a slow network or device does not retry indefinitely. */
 const RETRY_TIMEOUT_MS = 20_000;
 
 export interface PeerLinkOptions {
