@@ -84,7 +84,7 @@ it('delivers the press that started the app once', () => {
   expect(handler.mock.calls).toEqual([[{ type: 'callBack', notification: MISSED_CALL }]]);
 });
 
-it('discards a press that found no signed-in member for 30 s', () => {
+it('discards a press that has had no handler for 30 s', () => {
   jest.useFakeTimers();
   const gateway = launchWithAction('callBack');
   const handler = jest.fn();
