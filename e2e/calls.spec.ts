@@ -104,3 +104,18 @@ test('a host mutes a guest, removes them, and ends the meeting for all', async (
     .poll(() => organisation.admin.api.get('/calls/{id}', { path: { id } }))
     .toMatchObject({ endReason: 'ended_by_host' });
 });
+
+test('a member answers, mutes and hangs up by keyboard alone', async ({ organisation, openApp }) => {
+  const { anna, ben } = await createDirectChat(organisation);
+  const page = await openApp({ email: ben.user.email });
+  await anna.api.post('/calls', { body: { kind: 'voice', userId: ben.user.id } });
+
+  for (const name of ['Answer', 'Mute', 'Unmute', 'End call']) {
+    const button = getButton(page, name);
+    while (!(await button.evaluate((element) => element === document.activeElement)))
+      await page.keyboard.press('Tab');
+    await page.keyboard.press('Enter');
+  }
+
+  await expect.poll(() => anna.api.get('/calls')).toMatchObject({ items: [{ outcome: 'answered' }] });
+});

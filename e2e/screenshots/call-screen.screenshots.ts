@@ -1,3 +1,4 @@
+import { installSyntheticMedia } from '../conferences/synthetic-media';
 import {
   answerCall,
   CALL_TEST_OPTIONS,
@@ -5,7 +6,6 @@ import {
   expectConnected,
   observeMedia,
 } from '../support/call.actions';
-import { installSyntheticMedia } from '../conferences/synthetic-media';
 import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { LONG_NAME } from '../support/load-states';

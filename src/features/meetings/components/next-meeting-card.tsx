@@ -23,7 +23,7 @@ export function NextMeetingCard({ meeting }: { meeting: Meeting }): ReactElement
       <Pressable
         role="button"
         onPress={() => openDetail('Calls', 'Meeting', { meetingId: meeting.id })}
-        className="flex-1 rounded-lg py-3.5 pe-2 ps-4 hover:opacity-90 active:opacity-60"
+        className="flex-1 rounded-lg py-3.5 pe-2 ps-4 hover:bg-scrim/10 active:opacity-60"
       >
         <AppText weight="semibold" color="on-primary" numberOfLines={2}>
           {meeting.title}

@@ -25,7 +25,7 @@ export function UpcomingMeetings(): ReactElement | null {
           tone="warning"
           message={t('meetings.loadFailed')}
           action={
-            <Button variant="plain" size="compact" label={t('common.retry')} onPress={() => void refetch()} />
+            <Button variant="tonal" size="compact" label={t('common.retry')} onPress={() => void refetch()} />
           }
         />
       </View>

@@ -68,6 +68,11 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
       style={[size, isCompact && { paddingBottom: COMPACT_LABEL_HEIGHT_PX }]}
     >
       {renderPicture()}
+      {isCompact && (!tile.isMicrophoneOn || tile.isSpeaking) && (
+        <View className="absolute start-1 top-1 rounded-full bg-call-background/70 p-0.5">
+          <AudioStateIcon tile={tile} size={13} />
+        </View>
+      )}
       {!tile.isConnected && isCompact && (
         <View className="absolute end-1.5 top-1.5">
           <Icon name="sync" size={14} color="on-primary-muted" label={t('calls.status.connecting')} />
@@ -85,7 +90,7 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
             isCompact ? 'px-1.5 py-0.5' : 'px-2 py-1',
           )}
         >
-          <AudioStateIcon tile={tile} size={13} />
+          {!isCompact && <AudioStateIcon tile={tile} size={13} />}
           <AppText
             variant="caption"
             weight="semibold"

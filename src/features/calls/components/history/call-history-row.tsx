@@ -81,7 +81,7 @@ function SubjectRow({ entry }: { entry: CallHistoryEntry }): ReactElement {
                 color={color}
               />
             </View>
-            <AppText variant="secondary" color={color} numberOfLines={1} className="flex-1">
+            <AppText variant="secondary" color={color} numberOfLines={2} className="flex-1">
               {describeEntry(t, entry, peer)}
             </AppText>
           </View>
