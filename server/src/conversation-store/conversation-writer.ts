@@ -45,7 +45,7 @@ export class ConversationWriter {
     private readonly publisher: RealtimePublisher,
     private readonly watermarkPublisher: WatermarkPublisher,
     private readonly repository: ConversationWriterRepository,
-    private readonly members: MembersRepository,
+    private readonly membersRepository: MembersRepository,
     private readonly archiveRecorder: ArchiveRecorder,
   ) {}
 
@@ -107,7 +107,7 @@ export class ConversationWriter {
   private async lockConversations(transaction: Queryable, ids: string[]): Promise<LockedConversations> {
     const states = await this.repository.lockConversations(transaction, ids);
     // A separate statement: the locking statement's snapshot predates the commit for which it waited.
-    const members = groupByConversation(await this.members.findMembers(transaction, ids));
+    const members = groupByConversation(await this.membersRepository.findMembers(transaction, ids));
     const now = this.clock.now();
     return new Map(
       states.map((state) => [state.id, new LockedConversation(state, members.get(state.id) ?? [], now)]),
@@ -166,7 +166,7 @@ export class ConversationWriter {
     for (const group of readerGroups) {
       const [reader] = group;
       if (reader) {
-        const payload = conversation.presentMessage(message, reader);
+        const payload = conversation.getMessageForReader(message, reader);
         this.publisher.publishToUsers(getActiveUserIds(group), event, payload, {
           exceptSocketId: originSocketId,
         });

@@ -200,7 +200,7 @@ export class LockedConversation {
   }
 
   /** Returns `message` as `reader` sees it. */
-  presentMessage(message: StoredMessage, reader: Member): Message {
+  getMessageForReader(message: StoredMessage, reader: Member): Message {
     return toMessage(message, reader, this.progress);
   }
 }

@@ -34,7 +34,7 @@ export class WatermarkPublisher implements OnModuleInit, OnModuleDestroy {
     private readonly database: Database,
     private readonly publisher: RealtimePublisher,
     private readonly userEvents: UserEvents,
-    private readonly members: MembersRepository,
+    private readonly membersRepository: MembersRepository,
   ) {}
 
   onModuleInit(): void {
@@ -55,7 +55,7 @@ export class WatermarkPublisher implements OnModuleInit, OnModuleDestroy {
   }
 
   private async recordAvailabilityChange({ userId, isActiveMember }: AvailabilityChange): Promise<void> {
-    for (const member of await this.members.findMemberships(this.database, userId)) {
+    for (const member of await this.membersRepository.findMemberships(this.database, userId)) {
       this.recordMemberChange({ ...member, isActive: !isActiveMember });
     }
   }
@@ -67,7 +67,7 @@ export class WatermarkPublisher implements OnModuleInit, OnModuleDestroy {
     }
     this.previousMembers = new Map();
     const conversationIds = new Set(Array.from(previousMembers.values(), (member) => member.conversationId));
-    const members = await this.members
+    const members = await this.membersRepository
       .findMembers(this.database, [...conversationIds])
       .catch((error: unknown) => {
         // The next run publishes these changes. Of two states of one member, the earlier is kept.

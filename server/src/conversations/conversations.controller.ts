@@ -20,7 +20,7 @@ import { ConversationsService } from './conversations.service.js';
 @Controller('conversations')
 @AllowRoles('member')
 export class ConversationsController {
-  constructor(private readonly conversations: ConversationsService) {}
+  constructor(private readonly conversationsService: ConversationsService) {}
 
   @Get()
   @ApiOkResponse({ standardSchema: conversationListSchema })
@@ -28,7 +28,7 @@ export class ConversationsController {
     @CurrentCaller() caller: Caller,
     @Query({ schema: conversationListQuerySchema }) query: ConversationListQuery,
   ): Promise<ConversationList> {
-    return this.conversations.listConversations(caller.userId, query);
+    return this.conversationsService.listConversations(caller.userId, query);
   }
 
   @Get(':id')
@@ -37,7 +37,7 @@ export class ConversationsController {
     @CurrentCaller() caller: Caller,
     @Param('id', { schema: uuidSchema }) id: string,
   ): Promise<Conversation> {
-    return this.conversations.getConversation(caller.userId, id);
+    return this.conversationsService.getConversation(caller.userId, id);
   }
 
   @Get(':id/members')
@@ -46,7 +46,7 @@ export class ConversationsController {
     @CurrentCaller() caller: Caller,
     @Param('id', { schema: uuidSchema }) id: string,
   ): Promise<MemberList> {
-    return this.conversations.listMembers(caller.userId, id);
+    return this.conversationsService.listMembers(caller.userId, id);
   }
 
   @Put(':id/mute')
@@ -56,6 +56,6 @@ export class ConversationsController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Body({ schema: setMutedRequestSchema }) request: SetMutedRequest,
   ): Promise<Conversation> {
-    return this.conversations.setMuted(caller.userId, id, request.muted);
+    return this.conversationsService.setMuted(caller.userId, id, request.muted);
   }
 }

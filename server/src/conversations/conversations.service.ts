@@ -25,9 +25,9 @@ export class ConversationsService {
   constructor(
     private readonly database: Database,
     private readonly publisher: RealtimePublisher,
-    private readonly conversations: ConversationsRepository,
-    private readonly management: ConversationManagementRepository,
-    private readonly members: MembersRepository,
+    private readonly conversationsRepository: ConversationsRepository,
+    private readonly managementRepository: ConversationManagementRepository,
+    private readonly membersRepository: MembersRepository,
   ) {}
 
   async listConversations(
@@ -53,11 +53,11 @@ export class ConversationsService {
   /** Returns every member: the owner first, then by name. */
   listMembers(userId: string, conversationId: string): Promise<MemberList> {
     return this.database.readSnapshot(async (snapshot) => {
-      const memberUsers = await this.members.findMemberUsers(snapshot, conversationId);
+      const memberUsers = await this.membersRepository.findMemberUsers(snapshot, conversationId);
       if (!memberUsers.some(({ user }) => user.id === userId)) {
         throw createConversationNotFoundError(conversationId);
       }
-      const ownerId = await this.management.findOwnerId(snapshot, conversationId);
+      const ownerId = await this.managementRepository.findOwnerId(snapshot, conversationId);
       const items = memberUsers
         .map(({ user }): ConversationMember => ({ user, role: user.id === ownerId ? 'owner' : 'member' }))
         .sort((left, right) => Number(right.role === 'owner') - Number(left.role === 'owner'));
@@ -66,7 +66,7 @@ export class ConversationsService {
   }
 
   async setMuted(userId: string, conversationId: string, muted: boolean): Promise<Conversation> {
-    if (await this.conversations.updateMuted(this.database, userId, conversationId, muted)) {
+    if (await this.conversationsRepository.updateMuted(this.database, userId, conversationId, muted)) {
       this.publisher.publishToUsers([userId], 'conversation:changed', { conversationId });
     }
     return this.getConversation(userId, conversationId);
@@ -75,10 +75,10 @@ export class ConversationsService {
   /** Reads one snapshot, so that a client can apply the events after `revision` to the counts and preview. */
   private readConversations(userId: string, filter: ConversationFilter): Promise<Conversation[]> {
     return this.database.readSnapshot(async (snapshot) => {
-      const summaries = await this.conversations.findConversations(snapshot, userId, filter);
+      const summaries = await this.conversationsRepository.findConversations(snapshot, userId, filter);
       const ids = summaries.map((summary) => summary.id);
-      const lastMessages = await this.conversations.findLastMessages(snapshot, userId, ids);
-      const progress = await this.members.getDeliveryProgress(snapshot, ids);
+      const lastMessages = await this.conversationsRepository.findLastMessages(snapshot, userId, ids);
+      const progress = await this.membersRepository.getDeliveryProgress(snapshot, ids);
       return summaries.map((summary) => {
         const lastMessage = lastMessages.get(summary.id);
         return {

@@ -15,7 +15,7 @@ import {
 @Controller('messages/:id')
 @AllowRoles('member')
 export class MessageActionsController {
-  constructor(private readonly actions: MessageActionsService) {}
+  constructor(private readonly actionsService: MessageActionsService) {}
 
   @Patch()
   @ApiOkResponse({ standardSchema: messageSchema })
@@ -24,7 +24,7 @@ export class MessageActionsController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Body({ schema: editMessageRequestSchema }) request: EditMessageRequest,
   ): Promise<Message> {
-    return this.actions.editMessage(caller.userId, id, request);
+    return this.actionsService.editMessage(caller.userId, id, request);
   }
 
   @Delete()
@@ -33,7 +33,7 @@ export class MessageActionsController {
     @CurrentCaller() caller: Caller,
     @Param('id', { schema: uuidSchema }) id: string,
   ): Promise<Message> {
-    return this.actions.deleteMessage(caller.userId, id);
+    return this.actionsService.deleteMessage(caller.userId, id);
   }
 
   @Put('reactions/:emoji')
@@ -43,7 +43,7 @@ export class MessageActionsController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Param('emoji', { schema: emojiSchema }) emoji: string,
   ): Promise<Message> {
-    return this.actions.addReaction(caller.userId, id, emoji);
+    return this.actionsService.addReaction(caller.userId, id, emoji);
   }
 
   @Delete('reactions/:emoji')
@@ -53,6 +53,6 @@ export class MessageActionsController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Param('emoji', { schema: emojiSchema }) emoji: string,
   ): Promise<Message> {
-    return this.actions.removeReaction(caller.userId, id, emoji);
+    return this.actionsService.removeReaction(caller.userId, id, emoji);
   }
 }

@@ -45,7 +45,7 @@ export class MessageActionsService {
   constructor(
     private readonly database: Database,
     private readonly writer: ConversationWriter,
-    private readonly messages: MessagesRepository,
+    private readonly messagesRepository: MessagesRepository,
     private readonly attachmentRemovalService: AttachmentRemovalService,
   ) {}
 
@@ -108,15 +108,19 @@ export class MessageActionsService {
     messageId: string,
     getUpdate: (message: StoredMessage, conversation: LockedConversation) => MessageUpdate | null,
   ): Promise<Message> {
-    const { conversationId } = await this.messages.getReadableMessage(this.database, userId, messageId);
+    const { conversationId } = await this.messagesRepository.getReadableMessage(
+      this.database,
+      userId,
+      messageId,
+    );
     return this.writer.changeConversation(conversationId, async (conversation, transaction) => {
       const member = conversation.getActiveMember(userId);
-      const message = await this.messages.getReadableMessage(transaction, userId, messageId);
+      const message = await this.messagesRepository.getReadableMessage(transaction, userId, messageId);
       const update = getUpdate(message, conversation);
       if (update?.deletedAt && message.attachmentId) {
         await this.attachmentRemovalService.scheduleRemoval(transaction, message.attachmentId);
       }
-      return conversation.presentMessage(
+      return conversation.getMessageForReader(
         update ? conversation.reviseMessage(message, update) : message,
         member,
       );

@@ -22,7 +22,7 @@ import { MessageHistoryService } from './message-history.service.js';
 @Controller('conversations/:id')
 @AllowRoles('member')
 export class MessageHistoryController {
-  constructor(private readonly history: MessageHistoryService) {}
+  constructor(private readonly historyService: MessageHistoryService) {}
 
   @Get('messages')
   @ApiOkResponse({ standardSchema: messagePageSchema })
@@ -31,7 +31,7 @@ export class MessageHistoryController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Query({ schema: messagePageQuerySchema }) query: MessagePageQuery,
   ): Promise<MessagePage> {
-    return this.history.getPage(caller.userId, id, query);
+    return this.historyService.getPage(caller.userId, id, query);
   }
 
   @Get('files')
@@ -41,7 +41,7 @@ export class MessageHistoryController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Query({ schema: fileMessageQuerySchema }) query: FileMessageQuery,
   ): Promise<FileMessagePage> {
-    return this.history.getFileMessages(caller.userId, id, query);
+    return this.historyService.getFileMessages(caller.userId, id, query);
   }
 
   @Get('message-days')
@@ -51,6 +51,6 @@ export class MessageHistoryController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Query({ schema: messageDaysQuerySchema }) query: MessageDaysQuery,
   ): Promise<MessageDays> {
-    return this.history.getMessageDays(caller.userId, id, query);
+    return this.historyService.getMessageDays(caller.userId, id, query);
   }
 }

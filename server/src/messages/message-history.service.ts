@@ -32,15 +32,15 @@ interface PageRange {
 export class MessageHistoryService {
   constructor(
     private readonly database: Database,
-    private readonly history: MessageHistoryRepository,
-    private readonly members: MembersRepository,
+    private readonly historyRepository: MessageHistoryRepository,
+    private readonly membersRepository: MembersRepository,
   ) {}
 
   /** Reads one snapshot, so that `throughRevision` never covers a change that the items lack. */
   getPage(userId: string, conversationId: string, query: MessagePageQuery): Promise<MessagePage> {
     const position = decodeCursor(query.cursor, pagePositionSchema) ?? query;
     return this.database.readSnapshot(async (snapshot) => {
-      const scope = await this.history.getScope(snapshot, userId, conversationId);
+      const scope = await this.historyRepository.getScope(snapshot, userId, conversationId);
       const page =
         position.after === undefined
           ? await this.readRange(
@@ -49,7 +49,7 @@ export class MessageHistoryService {
               await this.resolveRange(snapshot, scope, position, query.limit),
             )
           : await this.readChanges(snapshot, scope, position.after, query.limit);
-      const progress = await this.members.getDeliveryProgress(snapshot, [conversationId]);
+      const progress = await this.membersRepository.getDeliveryProgress(snapshot, [conversationId]);
       return { ...page, items: page.items.map((message) => toMessage(message, scope, progress)) };
     });
   }
@@ -59,17 +59,17 @@ export class MessageHistoryService {
     conversationId: string,
     { category, cursor, limit }: FileMessageQuery,
   ): Promise<FileMessagePage> {
-    const scope = await this.history.getScope(this.database, userId, conversationId);
+    const scope = await this.historyRepository.getScope(this.database, userId, conversationId);
     const beforeSequence = decodeCursor(cursor, z.int32()) ?? scope.revision + 1;
     const kinds = KINDS_BY_CATEGORY[category];
-    const messages = await this.history.findFileMessages(
+    const messages = await this.historyRepository.findFileMessages(
       this.database,
       scope,
       kinds,
       beforeSequence,
       limit + 1,
     );
-    const progress = await this.members.getDeliveryProgress(this.database, [conversationId]);
+    const progress = await this.membersRepository.getDeliveryProgress(this.database, [conversationId]);
     const items = messages.map((message) => toMessage(message, scope, progress));
     return createPage(items, limit, (message) => message.sequence);
   }
@@ -79,9 +79,9 @@ export class MessageHistoryService {
     conversationId: string,
     query: MessageDaysQuery,
   ): Promise<MessageDays> {
-    const scope = await this.history.getScope(this.database, userId, conversationId);
+    const scope = await this.historyRepository.getScope(this.database, userId, conversationId);
     const calendarDays = getCalendarDays(query.month, query.timeZone);
-    return { days: await this.history.findDatesWithMessages(this.database, scope, calendarDays) };
+    return { days: await this.historyRepository.findDatesWithMessages(this.database, scope, calendarDays) };
   }
 
   private async resolveRange(
@@ -100,7 +100,7 @@ export class MessageHistoryService {
     }
     if (position.fromTimestamp !== undefined) {
       const time = new Date(position.fromTimestamp);
-      const sequence = await this.history.findSequenceAt(snapshot, scope.conversationId, time);
+      const sequence = await this.historyRepository.findSequenceAt(snapshot, scope.conversationId, time);
       return { sequence: sequence ?? endSequence, olderCount: 0, newerCount: limit };
     }
     return { sequence: position.beforeSequence ?? endSequence, olderCount: limit, newerCount: 0 };
@@ -109,14 +109,20 @@ export class MessageHistoryService {
   private async readRange(snapshot: Queryable, scope: HistoryScope, range: PageRange): Promise<StoredPage> {
     const { sequence, olderCount, newerCount } = range;
     // One extra row in each direction shows whether there are more.
-    const older = await this.history.findMessages(
+    const older = await this.historyRepository.findMessages(
       snapshot,
       scope,
       'beforeSequence',
       sequence,
       olderCount + 1,
     );
-    const newer = await this.history.findMessages(snapshot, scope, 'fromSequence', sequence, newerCount + 1);
+    const newer = await this.historyRepository.findMessages(
+      snapshot,
+      scope,
+      'fromSequence',
+      sequence,
+      newerCount + 1,
+    );
     const items = [...older.slice(0, olderCount).reverse(), ...newer.slice(0, newerCount)];
     const hasOlder = older.length > olderCount;
     const hasNewer = newer.length > newerCount;
@@ -132,7 +138,7 @@ export class MessageHistoryService {
     afterRevision: number,
     limit: number,
   ): Promise<StoredPage> {
-    const changed = await this.history.findMessages(
+    const changed = await this.historyRepository.findMessages(
       snapshot,
       scope,
       'afterRevision',

@@ -112,7 +112,7 @@ function applyRequest(
       field: 'clientId',
     });
   }
-  return conversation.presentMessage(message, sender);
+  return conversation.getMessageForReader(message, sender);
 }
 
 @Injectable()
@@ -126,7 +126,7 @@ export class MessageSendService {
   constructor(
     private readonly database: Database,
     private readonly writer: ConversationWriter,
-    private readonly messages: MessagesRepository,
+    private readonly messagesRepository: MessagesRepository,
     private readonly attachmentsRepository: AttachmentsRepository,
     private readonly metrics: Metrics,
   ) {}
@@ -142,16 +142,16 @@ export class MessageSendService {
       messageId: request.forwardedFromId,
     }));
     // A forward's source is locked too, because its archive records the forward.
-    const sources = await this.messages.findReadableMessages(this.database, forwardReferences);
+    const sources = await this.messagesRepository.findReadableMessages(this.database, forwardReferences);
     const conversationIds = [...requests, ...sources.values()].map(({ conversationId }) => conversationId);
     return this.writer.changeConversations(conversationIds, async (conversations, transaction) => {
-      const duplicates = await this.messages.findSentMessages(transaction, requests);
+      const duplicates = await this.messagesRepository.findSentMessages(transaction, requests);
       const sentMessages = new Map(duplicates.map((message) => [getDeduplicationKey(message), message]));
-      const quoted = await this.messages.findReadableMessages(
+      const quoted = await this.messagesRepository.findReadableMessages(
         transaction,
         requests.map((request) => ({ userId: request.senderId, messageId: request.replyToId })),
       );
-      const forwarded = await this.messages.findReadableMessages(transaction, forwardReferences);
+      const forwarded = await this.messagesRepository.findReadableMessages(transaction, forwardReferences);
       const uploads = await this.attachmentsRepository.findUploads(transaction, requests);
       return requests.map((request, index) => {
         try {

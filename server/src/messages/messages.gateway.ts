@@ -12,7 +12,7 @@ import {
 @RealtimeGateway()
 @AllowRoles('member')
 export class MessagesGateway {
-  constructor(private readonly sender: MessageSendService) {}
+  constructor(private readonly sendService: MessageSendService) {}
 
   @SubscribeMessage('message:send')
   async sendMessage(
@@ -20,6 +20,6 @@ export class MessagesGateway {
     @MessageBody({ schema: sendMessagePayloadSchema }) payload: SendMessagePayload,
   ): Promise<SendMessageResult> {
     const request = { senderId: socket.data.caller.userId, originSocketId: socket.id, ...payload };
-    return { ok: true, message: await this.sender.sendMessage(request) };
+    return { ok: true, message: await this.sendService.sendMessage(request) };
   }
 }

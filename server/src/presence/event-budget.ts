@@ -6,7 +6,9 @@ export class EventBudget {
 
   /** Call it once in each interval. `publishEvents` returns the number of events that it sent. */
   async runInterval(publishEvents: () => Promise<number>): Promise<void> {
-    const eventCount = this.excessEventCount > 0 ? this.excessEventCount : await publishEvents();
-    this.excessEventCount = eventCount - this.eventsPerInterval;
+    if (this.excessEventCount <= 0) {
+      this.excessEventCount = await publishEvents();
+    }
+    this.excessEventCount -= this.eventsPerInterval;
   }
 }

@@ -23,7 +23,7 @@ export class PresenceLeasesService implements OnModuleInit, OnApplicationShutdow
   private readonly eventBudget = new EventBudget(EVENTS_PER_FLUSH);
   private readonly flushTask = new PeriodicTask('PresenceFlush', FLUSH_INTERVAL_MS, async () => {
     await this.writeDirtyLeases();
-    await this.eventBudget.runInterval(() => this.subscriptions.publishChanges());
+    await this.eventBudget.runInterval(() => this.subscriptionsService.publishChanges());
   });
   private readonly renewalTask = new PeriodicTask('PresenceRenewal', RENEWAL_INTERVAL_MS, () =>
     this.renewLeases(),
@@ -34,14 +34,14 @@ export class PresenceLeasesService implements OnModuleInit, OnApplicationShutdow
     private readonly nodeBus: NodeBus,
     private readonly repository: PresenceRepository,
     private readonly server: RealtimeServer,
-    private readonly subscriptions: PresenceSubscriptionsService,
+    private readonly subscriptionsService: PresenceSubscriptionsService,
   ) {}
 
   async onModuleInit(): Promise<void> {
     // The leases of a crashed node would otherwise count as online until the first renewal.
     await this.repository.deleteExpiredLeases(this.clock.now());
-    this.server.on('presence:invalidated', (userIds) => this.subscriptions.invalidateUsers(userIds));
-    this.nodeBus.onConnected(() => this.subscriptions.invalidateAllUsers());
+    this.server.on('presence:invalidated', (userIds) => this.subscriptionsService.invalidateUsers(userIds));
+    this.nodeBus.onConnected(() => this.subscriptionsService.invalidateAllUsers());
     this.flushTask.start();
     this.renewalTask.start();
   }
@@ -76,7 +76,7 @@ export class PresenceLeasesService implements OnModuleInit, OnApplicationShutdow
     this.markDirty(this.leases.values());
     await this.flushTask.run();
     await this.repository.deleteExpiredLeases(this.clock.now());
-    this.subscriptions.invalidateAllUsers();
+    this.subscriptionsService.invalidateAllUsers();
     await this.flushTask.run();
   }
 
@@ -104,7 +104,7 @@ export class PresenceLeasesService implements OnModuleInit, OnApplicationShutdow
       throw error;
     }
     const userIds = dirtyLeases.map((lease) => lease.userId);
-    this.subscriptions.invalidateUsers(userIds);
+    this.subscriptionsService.invalidateUsers(userIds);
     this.nodeBus.emitToOtherNodes('presence:invalidated', userIds);
   }
 }

@@ -9,7 +9,7 @@ import type { Presence, PresenceEntry } from './presence.schemas.js';
 type Subscribers = Map<RealtimeSocket, Presence | null>;
 
 /**
- * Sends presence changes to this node's subscribers. Nodes tell each other only whose presence is stale;
+ * Sends presence changes to this node's subscribers. Node events carry only the ids of stale users;
  * the value always comes from the database, so the order of their events does not matter.
  */
 @Injectable()

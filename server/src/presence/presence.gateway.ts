@@ -23,17 +23,17 @@ import {
 @AllowSignedIn()
 export class PresenceGateway implements OnGatewayConnection, OnGatewayDisconnect {
   constructor(
-    private readonly leases: PresenceLeasesService,
-    private readonly subscriptions: PresenceSubscriptionsService,
+    private readonly leasesService: PresenceLeasesService,
+    private readonly subscriptionsService: PresenceSubscriptionsService,
   ) {}
 
   handleConnection(socket: RealtimeSocket): void {
-    this.leases.holdLease(socket, 'online');
+    this.leasesService.holdLease(socket, 'online');
   }
 
   handleDisconnect(socket: RealtimeSocket): void {
-    this.leases.releaseLease(socket);
-    this.subscriptions.unsubscribeSocket(socket);
+    this.leasesService.releaseLease(socket);
+    this.subscriptionsService.unsubscribeSocket(socket);
   }
 
   @SubscribeMessage('presence:set')
@@ -41,7 +41,7 @@ export class PresenceGateway implements OnGatewayConnection, OnGatewayDisconnect
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: setPresencePayloadSchema }) payload: SetPresencePayload,
   ): Acknowledgement {
-    this.leases.holdLease(socket, payload.presence);
+    this.leasesService.holdLease(socket, payload.presence);
     return { ok: true };
   }
 
@@ -50,6 +50,6 @@ export class PresenceGateway implements OnGatewayConnection, OnGatewayDisconnect
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: subscribePresencePayloadSchema }) payload: SubscribePresencePayload,
   ): Promise<SubscribePresenceResult> {
-    return { ok: true, items: await this.subscriptions.subscribeSocket(socket, payload.userIds) };
+    return { ok: true, items: await this.subscriptionsService.subscribeSocket(socket, payload.userIds) };
   }
 }

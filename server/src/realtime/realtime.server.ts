@@ -9,7 +9,7 @@ const MAX_PACKET_SIZE_BYTES = 256 * 1024;
 export interface NodeEvents {
   'devices:revoked': (userId: string, deviceIds: string[], code: ErrorCode) => void;
   'telephony:changed': () => void;
-  /** The exception: a lost key press is not repeated. */
+  /** Has no fallback: a lost `digit` is not sent again. */
   'telephony:dtmf': (phone: { callId: string; generation: number }, digit: string) => void;
   'node:connected': () => void;
   'roles:changed': () => void;

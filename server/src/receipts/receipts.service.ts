@@ -23,8 +23,8 @@ export class ReceiptsService {
     private readonly publisher: RealtimePublisher,
     private readonly watermarkPublisher: WatermarkPublisher,
     private readonly repository: ReceiptsRepository,
-    private readonly members: MembersRepository,
-    private readonly messages: MessagesRepository,
+    private readonly membersRepository: MembersRepository,
+    private readonly messagesRepository: MessagesRepository,
   ) {}
 
   /** Marks the message and all before it. Receipts take no revision, so they need no conversation lock. */
@@ -34,9 +34,9 @@ export class ReceiptsService {
 
   /** Returns each recipient's delivery state. `userId` must be the message's author. */
   async listReceipts(userId: string, messageId: string): Promise<ReceiptList> {
-    const message = await this.messages.getReadableMessage(this.database, userId, messageId);
+    const message = await this.messagesRepository.getReadableMessage(this.database, userId, messageId);
     assertMessageAuthor(message, userId);
-    const memberUsers = await this.members.findMemberUsers(this.database, message.conversationId);
+    const memberUsers = await this.membersRepository.findMemberUsers(this.database, message.conversationId);
     const items = memberUsers
       .filter(({ member }) => member.userId !== userId && canReadMessage(member, message))
       .map(({ member, user }) => ({

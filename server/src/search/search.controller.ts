@@ -13,7 +13,7 @@ import { SearchService } from './search.service.js';
 @Controller('search')
 @AllowRoles('member')
 export class SearchController {
-  constructor(private readonly search: SearchService) {}
+  constructor(private readonly searchService: SearchService) {}
 
   @Get('messages')
   @ApiOkResponse({ standardSchema: messageSearchPageSchema })
@@ -21,6 +21,6 @@ export class SearchController {
     @CurrentCaller() caller: Caller,
     @Query({ schema: messageSearchQuerySchema }) query: MessageSearchQuery,
   ): Promise<MessageSearchPage> {
-    return this.search.searchMessages(caller.userId, query);
+    return this.searchService.searchMessages(caller.userId, query);
   }
 }

@@ -20,7 +20,7 @@ export class SearchService {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly repository: SearchRepository,
-    private readonly members: MembersRepository,
+    private readonly membersRepository: MembersRepository,
   ) {}
 
   searchMessages(
@@ -30,7 +30,7 @@ export class SearchService {
     const terms = getQueryTerms(query);
     const before = decodeCursor(cursor, sortKeySchema);
     return this.database.readSnapshot(async (snapshot) => {
-      const memberships = await this.members.findMemberships(snapshot, userId, conversationId);
+      const memberships = await this.membersRepository.findMemberships(snapshot, userId, conversationId);
       if (conversationId && memberships.length === 0) {
         throw createConversationNotFoundError(conversationId);
       }
@@ -44,7 +44,7 @@ export class SearchService {
         limit + 1,
       );
       const page = createPage(matches, limit, (match) => match.sortKey);
-      const progress = await this.members.getDeliveryProgress(
+      const progress = await this.membersRepository.getDeliveryProgress(
         snapshot,
         page.items.map((match) => match.message.conversationId),
       );
@@ -67,24 +67,24 @@ export class SearchService {
     criteria: SearchCriteria,
     limit: number,
   ): Promise<StoredMatch[]> {
-    let until = await this.repository.findRangeStart(snapshot, criteria, RECENT_MESSAGE_COUNT);
-    const matches = await this.repository.findMatches(snapshot, criteria, { from: until }, limit);
-    if (until === null || matches.length === limit) {
+    const recentStart = await this.repository.findRangeStart(snapshot, criteria, RECENT_MESSAGE_COUNT);
+    const matches = await this.repository.findMatches(snapshot, criteria, { from: recentStart }, limit);
+    if (recentStart === null || matches.length === limit) {
       return matches;
     }
     const indexTerms =
       criteria.terms.length > 1
-        ? selectIndexTerms(await this.repository.countTermsSince(snapshot, criteria, until))
+        ? selectIndexTerms(await this.repository.countTermsSince(snapshot, criteria, recentStart))
         : criteria.terms;
+    const findIndexedMatches = (from: Date | null, until: Date): Promise<StoredMatch[]> =>
+      this.repository.findMatches(snapshot, criteria, { from, until, indexTerms }, limit - matches.length);
+
     await this.repository.preferIndexIntersection(snapshot);
-    let from = extrapolateRangeStart(until, criteria.before?.[0] ?? this.clock.now(), matches.length, limit);
-    while (until !== null && matches.length < limit) {
-      const filter = { from, until, indexTerms };
-      matches.push(
-        ...(await this.repository.findMatches(snapshot, criteria, filter, limit - matches.length)),
-      );
-      until = from;
-      from = null;
+    const recentEnd = criteria.before?.[0] ?? this.clock.now();
+    const estimatedStart = extrapolateRangeStart(recentStart, recentEnd, matches.length, limit);
+    matches.push(...(await findIndexedMatches(estimatedStart, recentStart)));
+    if (estimatedStart !== null && matches.length < limit) {
+      matches.push(...(await findIndexedMatches(null, estimatedStart)));
     }
     return matches;
   }

@@ -8,11 +8,11 @@ import { SyncService } from './sync.service.js';
 @Controller('sync')
 @AllowRoles('member')
 export class SyncController {
-  constructor(private readonly sync: SyncService) {}
+  constructor(private readonly syncService: SyncService) {}
 
   @Get()
   @ApiOkResponse({ standardSchema: syncStateSchema })
   getSyncState(@CurrentCaller() caller: Caller): Promise<SyncState> {
-    return this.sync.getSyncState(caller.userId);
+    return this.syncService.getSyncState(caller.userId);
   }
 }

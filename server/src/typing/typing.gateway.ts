@@ -9,14 +9,14 @@ import { TypingService } from './typing.service.js';
 @RealtimeGateway()
 @AllowRoles('member')
 export class TypingGateway {
-  constructor(private readonly typing: TypingService) {}
+  constructor(private readonly typingService: TypingService) {}
 
   @SubscribeMessage('typing:set')
   async setTyping(
     @CurrentCaller() caller: Caller,
     @MessageBody({ schema: typingPayloadSchema }) payload: TypingPayload,
   ): Promise<Acknowledgement> {
-    await this.typing.publishTyping(caller.userId, payload.conversationId);
+    await this.typingService.publishTyping(caller.userId, payload.conversationId);
     return { ok: true };
   }
 }

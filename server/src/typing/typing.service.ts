@@ -14,10 +14,10 @@ export class TypingService {
   constructor(
     private readonly database: Database,
     private readonly publisher: RealtimePublisher,
-    private readonly members: MembersRepository,
+    private readonly membersRepository: MembersRepository,
   ) {}
 
-  /** Tells the other members. Nothing is stored: their apps expire the indicator. */
+  /** Publishes `typing:changed` to the other members. Nothing is stored: their apps expire the indicator. */
   async publishTyping(userId: string, conversationId: string): Promise<void> {
     // Each event takes a query and a packet for every member, so the socket rate limit is too high for it.
     if (this.throttledUserIds.has(userId)) {
@@ -26,7 +26,9 @@ export class TypingService {
     this.throttledUserIds.add(userId);
     setTimeout(() => this.throttledUserIds.delete(userId), MIN_PUBLISH_INTERVAL_MS).unref();
 
-    const memberIds = getActiveUserIds(await this.members.findMembers(this.database, [conversationId]));
+    const memberIds = getActiveUserIds(
+      await this.membersRepository.findMembers(this.database, [conversationId]),
+    );
     if (!memberIds.includes(userId)) {
       throw createConversationNotFoundError(conversationId);
     }

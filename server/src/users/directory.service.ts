@@ -14,7 +14,7 @@ export class DirectoryService {
       return { items: [], nextCursor: null };
     }
     const after = decodeCursor(cursor, userSortKeySchema);
-    const users = await this.usersRepository.findMatching({ terms, after, language, limit: limit + 1 });
+    const users = await this.usersRepository.findMatchingUsers({ terms, after, language, limit: limit + 1 });
     return createPage(users, limit, (user) => [user.displayName, user.id]);
   }
 

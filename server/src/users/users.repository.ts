@@ -61,7 +61,7 @@ export class UsersRepository {
   }
 
   /** The subquery keeps PostgreSQL from computing the presence of every match before it applies `limit`. */
-  async findMatching({ terms, after, language, limit }: UserFilter): Promise<User[]> {
+  async findMatchingUsers({ terms, after, language, limit }: UserFilter): Promise<User[]> {
     const collatedName = `display_name COLLATE "${getNameCollation(language)}"`;
     const rows = await this.database.query<UserRow>(
       `SELECT ${USER_COLUMNS} FROM (

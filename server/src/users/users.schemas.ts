@@ -77,7 +77,6 @@ export const userSortKeySchema = z.tuple([nameSchema, uuidSchema]);
 export const userSearchQuerySchema = pageQuerySchema.extend({
   query: createTextSchema({ minLength: 0, maxLength: MAX_QUERY_LENGTH, trim: true }).optional(),
 });
-export type UserSearchQuery = z.infer<typeof userSearchQuerySchema>;
 
 export const directoryQuerySchema = userSearchQuerySchema.extend({
   ids: idListSchema.optional(),

@@ -149,7 +149,7 @@ describe('PATCH /admin/users/:id', () => {
     await member.get('/auth/me').expect(401);
   });
 
-  it('tells listeners when a user stops or resumes being an active member', async () => {
+  it('calls listeners when a user stops or resumes being an active member', async () => {
     const member = await server.createMember();
     const changes: AvailabilityChange[] = [];
     server.app.get(UserEvents).onAvailabilityChanged((change) => void changes.push(change));

@@ -155,7 +155,7 @@ describe('typing:set', () => {
     expect(bob.socket.getEvents('typing:changed')).toHaveLength(1);
   });
 
-  it('reaches the other members and not the typist', async () => {
+  it('reaches the other members and not the sender', async () => {
     const { alice, bob } = await createGroup(server);
     const { conversationId } = alice;
 

@@ -10,7 +10,7 @@ async function waitForSystemEvent(participant: Participant) {
 }
 
 describe('creating a group', () => {
-  it('makes the caller its owner and tells the members', async () => {
+  it('makes the caller its owner and publishes group_created', async () => {
     const { alice, bob } = await createGroup(server);
 
     const response = await alice.post('/conversations', {
@@ -120,7 +120,7 @@ describe("a group's owner", () => {
     expect(bob.socket.getEvents('message:new')).toEqual([]);
   });
 
-  it('hands over ownership', async () => {
+  it('transfers ownership', async () => {
     const { owner, bob } = await createGroup(server);
 
     const response = await owner.put(`${owner.conversationPath}/owner`, { userId: bob.id });
@@ -134,7 +134,7 @@ describe("a group's owner", () => {
     });
   });
 
-  it('cannot hand over ownership to a non-member', async () => {
+  it('cannot transfer ownership to a non-member', async () => {
     const { owner, outsider } = await createGroup(server);
 
     const response = await owner.put(`${owner.conversationPath}/owner`, { userId: outsider.id });
@@ -168,7 +168,7 @@ describe("a group's owner", () => {
 });
 
 describe('leaving a group', () => {
-  it('tells the others', async () => {
+  it('publishes member_left to the other members', async () => {
     const { alice, bob } = await createGroup(server);
 
     await bob.removeMember(bob).expect(204);

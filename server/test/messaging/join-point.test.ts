@@ -11,16 +11,16 @@ describe.each([
 ] as const)('a member who was %s', (_description, name) => {
   let owner: Participant;
   let alice: Participant;
-  let newcomer: Participant;
+  let addedMember: Participant;
   let earlierMessage: Message;
 
   beforeEach(async () => {
     server.clock.set(new Date('2026-03-01T12:00Z'));
-    ({ owner, alice, [name]: newcomer } = await createGroup(server));
+    ({ owner, alice, [name]: addedMember } = await createGroup(server));
     earlierMessage = await owner.sendText('Secret price');
     server.clock.advanceMinutes(1);
-    await owner.removeMember(newcomer);
-    await owner.addMember(newcomer);
+    await owner.removeMember(addedMember);
+    await owner.addMember(addedMember);
   });
 
   it.each([
@@ -30,19 +30,19 @@ describe.each([
     { aroundSequence: 2 },
     { fromTimestamp: '2026-01-01T00:00:00Z' },
   ])('reads the history from the join on with %j', async (position) => {
-    const page = await newcomer.getPage(position);
+    const page = await addedMember.getPage(position);
 
     expect(page).toMatchObject({ items: [{ systemEvent: { type: 'members_added' } }], hasOlder: false });
   });
 
   it('gets no event for the edit of an earlier message, and catches up past its revision', async () => {
-    const { revision } = await newcomer.getConversation();
+    const { revision } = await addedMember.getConversation();
 
     await owner.editMessage(earlierMessage, 'Secret bid').expect(200);
-    await newcomer.socket.flush();
+    await addedMember.socket.flush();
 
-    expect(newcomer.socket.getEvents('message:edited')).toEqual([]);
-    expect(await newcomer.getPage({ after: revision })).toMatchObject({
+    expect(addedMember.socket.getEvents('message:edited')).toEqual([]);
+    expect(await addedMember.getPage({ after: revision })).toMatchObject({
       items: [],
       throughRevision: revision + 1,
     });
@@ -52,7 +52,7 @@ describe.each([
     const reply = await owner.sendText('Agreed', { replyToId: earlierMessage.id });
 
     const isReply = (message: Message) => message.id === reply.id;
-    expect(await newcomer.socket.waitForEvent('message:new', isReply)).toEqual({ ...reply, quote: null });
+    expect(await addedMember.socket.waitForEvent('message:new', isReply)).toEqual({ ...reply, quote: null });
     expect((await alice.socket.waitForEvent('message:new', isReply)).quote?.body).toBe('Secret price');
   });
 
@@ -60,12 +60,12 @@ describe.each([
     const reply = await owner.sendText('Agreed', { replyToId: earlierMessage.id });
 
     const copies = [
-      (await newcomer.getPage()).items.at(-1),
-      (await newcomer.getPage({ after: 0 })).items.at(-1),
-      (await newcomer.getConversation()).lastMessage,
-      (await newcomer.searchMessages('agreed')).items[0],
-      (await newcomer.addReaction(reply, '👍')).body,
-      await newcomer.socket.waitForEvent('message:edited'),
+      (await addedMember.getPage()).items.at(-1),
+      (await addedMember.getPage({ after: 0 })).items.at(-1),
+      (await addedMember.getConversation()).lastMessage,
+      (await addedMember.searchMessages('agreed')).items[0],
+      (await addedMember.addReaction(reply, '👍')).body,
+      await addedMember.socket.waitForEvent('message:edited'),
     ];
 
     expect(copies).toMatchObject(Array(6).fill({ id: reply.id, quote: null }));
@@ -74,23 +74,23 @@ describe.each([
   it('finds no earlier message by search', async () => {
     await owner.sendText('Public price');
 
-    expect(getBodies(await newcomer.searchMessages('price'))).toEqual(['Public price']);
+    expect(getBodies(await addedMember.searchMessages('price'))).toEqual(['Public price']);
   });
 
   it.each(['replyToId', 'forwardedFromId'])('cannot name an earlier message as %s', async (field) => {
-    const result = await newcomer.emitText('Hello', { [field]: earlierMessage.id });
+    const result = await addedMember.emitText('Hello', { [field]: earlierMessage.id });
 
     expect(result).toMatchObject({ error: { code: 'not_found' } });
   });
 
   it('cannot react to an earlier message', async () => {
-    expect((await newcomer.addReaction(earlierMessage, '👍')).body.code).toBe('not_found');
+    expect((await addedMember.addReaction(earlierMessage, '👍')).body.code).toBe('not_found');
   });
 
   it("is not among an earlier message's receipts", async () => {
     const response = await owner.get(`/messages/${earlierMessage.id}/receipts`).expect(200);
 
-    expect(response.text).not.toContain(newcomer.id);
+    expect(response.text).not.toContain(addedMember.id);
   });
 });
 

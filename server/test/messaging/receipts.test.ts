@@ -28,7 +28,7 @@ describe('receipts in a direct chat', () => {
     expect((await alice.socket.waitForEvent('message:state')).readSequence).toBe(message.sequence);
   });
 
-  it('tell the sender delivered, then read', async () => {
+  it('publish the delivered and then the read watermark to the sender', async () => {
     const { alice, bob } = await createDirectChat(server);
     const message = await alice.sendText('Draft ready');
 
@@ -155,13 +155,13 @@ describe('receipts in a group', () => {
     return { participants, message };
   }
 
-  it('show the state of the slowest other member', async () => {
+  it('show the lowest state among the other members', async () => {
     const { owner } = await createPartlyReadMessage();
 
     expect((await owner.getConversation()).lastMessage?.state).toBe('delivered');
   });
 
-  it('are not held back by a deactivated member', async () => {
+  it('ignore a deactivated member', async () => {
     const { owner, bob, message } = await createPartlyReadMessage();
 
     await server.updateUser(bob.id, { active: false });
@@ -170,7 +170,7 @@ describe('receipts in a group', () => {
     expect((await owner.getConversation()).lastMessage?.state).toBe('read');
   });
 
-  it('are not held back by a removed member', async () => {
+  it('ignore a removed member', async () => {
     const { owner, bob, message } = await createPartlyReadMessage();
 
     await owner.removeMember(bob);
@@ -178,7 +178,7 @@ describe('receipts in a group', () => {
     expect((await owner.socket.waitForEvent('message:state')).readSequence).toBe(message.sequence);
   });
 
-  it('are not held back by a member who joined later', async () => {
+  it('ignore a member who joined later', async () => {
     const { owner, bob, outsider, message } = await createPartlyReadMessage();
     await owner.addMember(outsider);
 

@@ -31,6 +31,7 @@ function formatFilterCondition({ terms }: ConversationFilter): string {
     return `CASE WHEN type = 'group' THEN title_search_vector @@ ${term}
       ELSE direct_member_ids[1] IN (${userIds}) OR direct_member_ids[2] IN (${userIds}) END`;
   });
+  // PostgreSQL cannot infer the type of an unused parameter, so $3 also appears when there are no terms.
   return `($1::text IS NULL OR type = $1) AND ($2::text IS NULL OR archived = ($2 = 'on'))
     AND (cardinality($3::tsquery[]) = 0 OR ${['true', ...termConditions].join(' AND ')})`;
 }
