@@ -30,5 +30,9 @@ test('a date in the middle month of three scrolls to the first message of that d
   await getButton(page, 'Previous month').click();
   await getButton(page, `${format(firstMessage.createdAt, 'd MMM yyyy')}, has messages`).click();
 
-  await expect(getBubble(page, firstMessage.body!).first()).toBeInViewport({ ratio: 1 });
+  const bubble = getBubble(page, firstMessage.body!).first();
+  await expect(bubble).toBeInViewport({ ratio: 1 });
+  await expect
+    .poll(async () => (await bubble.boundingBox())?.y)
+    .toBeLessThan(page.viewportSize()!.height / 4);
 });

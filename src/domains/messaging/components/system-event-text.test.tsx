@@ -19,5 +19,5 @@ it('addresses the member who became the owner', async () => {
 
   await openChats();
 
-  expect(await screen.findByText('You are now the owner')).toBeOnTheScreen();
+  expect(await screen.findByText('You’re now the owner')).toBeOnTheScreen();
 });

@@ -74,7 +74,11 @@ export function useCameraCapture({ mode, usesFlash, hasAudio, onCaptured }: Capt
       maxFileSize: MAX_RECORDING_SIZE_BYTES,
     });
     recorderRef.current = recorder;
-    const timer = setInterval(() => setRecordedMs(recorder.recordedDuration * 1000), TIMER_INTERVAL_MS);
+    // iOS can report NaN until the first frame is written.
+    const timer = setInterval(
+      () => setRecordedMs((recorder.recordedDuration || 0) * 1000),
+      TIMER_INTERVAL_MS,
+    );
     try {
       return await new Promise((resolve, reject) => {
         recorder.startRecording(resolve, reject).catch(reject);

@@ -46,14 +46,15 @@ export function useScrollTarget(
   const [initial] = useState(() => ({ target, markerKey, position: findScrollPosition(rows, target) }));
   const [expiredTarget, setExpiredTarget] = useState<ScrollTarget | null>(null);
 
-  const scrollToTarget = useEffectEvent(() => {
+  const scrollToTarget = useEffectEvent(async () => {
     const position = findScrollPosition(rows, target);
-    if (position === undefined) void listRef.current?.scrollToEnd({ animated: false });
-    else void listRef.current?.scrollToIndex({ ...position, animated: false });
+    if (position === undefined) await listRef.current?.scrollToEnd({ animated: false });
+    else await listRef.current?.scrollToIndex({ ...position, animated: false });
   });
 
   useLayoutEffect(() => {
-    if (target !== initial.target) scrollToTarget();
+    // The first scroll uses estimated row heights. It gets the rows measured, so the second is exact.
+    if (target !== initial.target) void scrollToTarget().then(() => scrollToTarget());
   }, [initial, target]);
 
   const scrollToMarker = useEffectEvent(() => {

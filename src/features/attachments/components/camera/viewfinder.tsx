@@ -27,11 +27,12 @@ export default function Viewfinder({ onFinish }: CameraCaptureProps): ReactEleme
   const microphoneStatus = usePermissionStatus('microphone');
   const [mode, setMode] = useState<CaptureMode>('image');
   const [isFrontFacing, setIsFrontFacing] = useState(false);
-  const [isFlashRequested, setIsFlashRequested] = useState(false);
+  // Null until the user chooses, because Android rejects a torch mode that is set before the camera has started.
+  const [isFlashRequested, setIsFlashRequested] = useState<boolean | null>(null);
   const [hasSessionFailed, setHasSessionFailed] = useState(false);
   const device = useCameraDevice(isFrontFacing ? 'front' : 'back');
   const supportsFlash = (mode === 'image' ? device?.hasFlash : device?.hasTorch) === true;
-  const usesFlash = supportsFlash && isFlashRequested;
+  const usesFlash = supportsFlash && isFlashRequested === true;
   const torchMode = usesFlash && mode === 'video' ? 'on' : 'off';
   const capture = useCameraCapture({
     mode,
@@ -53,7 +54,7 @@ export default function Viewfinder({ onFinish }: CameraCaptureProps): ReactEleme
             device={device}
             outputs={[capture.output]}
             isActive={isInForeground}
-            torchMode={device.hasTorch ? torchMode : undefined}
+            torchMode={device.hasTorch && isFlashRequested !== null ? torchMode : undefined}
             enableNativeZoomGesture
             enableNativeTapToFocusGesture
             onStarted={() => setHasSessionFailed(false)}
