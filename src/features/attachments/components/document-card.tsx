@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { joinDetails } from '@/infrastructure/text/bidi.utils';
-import { formatFileSize } from '@/infrastructure/i18n/format-file-size';
 import { splitFileName } from '@/infrastructure/files/file-format.utils';
 import type { LocalFile } from '@/infrastructure/files/files.types';
 import { useDownload } from '@/infrastructure/files/use-download.hook';
+import { formatFileSize } from '@/infrastructure/i18n/format-file-size';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { FileTypeIcon } from './file-type-icon';
 import { describeDownload, type Transfer, TransferButton } from './transfer-button';

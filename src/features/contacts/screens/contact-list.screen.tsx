@@ -10,9 +10,9 @@ import { DirectoryList } from '@/domains/directory/components/directory-list';
 import { UserRow } from '@/domains/directory/components/user-row';
 import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import type { User } from '@/infrastructure/api/api.generated';
+import { useLanguage } from '@/infrastructure/i18n/language.provider';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 import { useSelectedRouteParam } from '@/infrastructure/navigation/use-selected-route.hook';
-import { useLanguage } from '@/infrastructure/i18n/language.provider';
 import { getIndexLetter } from '@/infrastructure/text/collation.utils';
 
 export function ContactListScreen(): ReactElement {

@@ -1,4 +1,3 @@
-import { useDirectionSign } from '@/theme/direction.context';
 import { type ReactElement, type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, Pressable, View } from 'react-native';
@@ -7,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { Icon } from '@/components/ui/icon';
 import { Spinner } from '@/components/ui/spinner';
 import { playGestureHaptic } from '@/infrastructure/feedback/haptics';
+import { useDirectionSign } from '@/theme/direction.context';
 import { MOTION_DURATION_MS, shadows } from '@/theme/tokens';
 
 const MAX_TAP_DURATION_MS = 400;

@@ -1,6 +1,3 @@
-import { useLayoutDirection } from '@/theme/direction.context';
-import { useHasCall } from '@/domains/calling/hooks/use-has-call.hook';
-import { InlineAlert } from '@/components/ui/inline-alert';
 import { clsx } from 'clsx';
 import { lazy, type ReactElement, Suspense, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +5,12 @@ import { Platform, Pressable, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { InlineAlert } from '@/components/ui/inline-alert';
 import { Spinner } from '@/components/ui/spinner';
+import { useHasCall } from '@/domains/calling/hooks/use-has-call.hook';
 import { useAttachmentUrl } from '@/domains/messaging/attachments/use-attachment-url.hook';
 import type { Dimensions } from '@/infrastructure/files/files.types';
+import { useLayoutDirection } from '@/theme/direction.context';
 
 import type { FileMessage } from '../../file-message.rules';
 import { PlayBadge } from '../play-badge';

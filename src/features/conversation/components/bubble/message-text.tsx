@@ -1,10 +1,10 @@
-import { DirectionView } from '@/components/ui/direction-view';
-import { useLayoutDirection } from '@/theme/direction.context';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { DirectionView } from '@/components/ui/direction-view';
 import type { Mention } from '@/infrastructure/api/api.generated';
+import { useLayoutDirection } from '@/theme/direction.context';
 
 import {
   getTextDirection,

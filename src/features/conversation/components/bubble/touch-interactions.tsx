@@ -1,4 +1,3 @@
-import { useDirectionSign } from '@/theme/direction.context';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -8,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/icon';
 import { playGestureHaptic } from '@/infrastructure/feedback/haptics';
+import { useDirectionSign } from '@/theme/direction.context';
 import { MOTION_DURATION_MS } from '@/theme/tokens';
 
 import type { MessageInteractionsProps } from './message-interactions.types';
