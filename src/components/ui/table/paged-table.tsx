@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useIsPageWide } from '../use-is-page-wide.hook';
 import { ColumnTable } from './column-table';
 import { RowList } from './row-list';
 import type { PagedTableProps } from './table.types';
-import { useIsPageWide } from '../use-is-page-wide.hook';
 
 /** A table with pages on a wide page, otherwise an endless list. A new `key` returns it to its start. */
 export function PagedTable<Item>(props: PagedTableProps<Item>): ReactElement {

@@ -24,6 +24,18 @@ describe('the list', () => {
     expect(screen.getByText('Mei Tanaka')).toBeOnTheScreen();
   });
 
+  it('refreshes without a pull for a screen reader', async () => {
+    const accounts = [jonas];
+    const { openSection } = await createAdminFixture(accounts);
+    await openSection('Members');
+    await screen.findByText('Jonas Weber');
+    accounts.push(invitedMei);
+
+    await pressButton('Refresh');
+
+    expect(await screen.findByText('Mei Tanaka')).toBeOnTheScreen();
+  });
+
   it('shows why it did not load', async () => {
     const { server, openSection } = await createAdminFixture();
     server.reject('get', '/admin/users', buildApiError('service_unavailable'));

@@ -38,12 +38,12 @@ export function SendMailFields({ form, message, authorName }: SendMailFieldsProp
     if (invalidRecipient !== undefined) return t('plugins.send.recipientInvalid', { text: invalidRecipient });
     return (
       recipients.length <= MAX_RECIPIENT_COUNT ||
-      t('plugins.send.recipientLimit', { limit: MAX_RECIPIENT_COUNT })
+      t('plugins.send.recipientLimit', { count: MAX_RECIPIENT_COUNT })
     );
   }
 
   function validateLength(text: string, limit: number): string | true {
-    return text.length <= limit || t('plugins.send.lengthLimit', { limit });
+    return text.length <= limit || t('plugins.send.lengthLimit', { count: limit });
   }
 
   return (
