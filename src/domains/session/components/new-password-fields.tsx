@@ -7,7 +7,7 @@ import { FormField } from '@/components/form/form-field';
 
 import { findPasswordErrorCode, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../password.rules';
 
-const LENGTH_LIMITS = { minLength: MIN_PASSWORD_LENGTH, maxLength: MAX_PASSWORD_LENGTH };
+const LENGTH_LIMITS = { tooShort: MIN_PASSWORD_LENGTH, tooLong: MAX_PASSWORD_LENGTH };
 
 export interface NewPasswordValues {
   newPassword: string;
@@ -21,7 +21,7 @@ export function NewPasswordFields({ onSubmit }: { onSubmit: () => void }): React
 
   function validatePassword(password: string): string | true {
     const errorCode = findPasswordErrorCode(password);
-    return errorCode === null || t(`auth.newPassword.${errorCode}`, LENGTH_LIMITS);
+    return errorCode === null || t(`auth.newPassword.${errorCode}`, { count: LENGTH_LIMITS[errorCode] });
   }
 
   return (
@@ -32,7 +32,7 @@ export function NewPasswordFields({ onSubmit }: { onSubmit: () => void }): React
         control={control}
         name="newPassword"
         label={t('auth.newPassword.label')}
-        hint={t('auth.newPassword.hint', LENGTH_LIMITS)}
+        hint={t('auth.newPassword.hint', { count: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
         validate={validatePassword}
         onSubmitEditing={() => setFocus('repeatedPassword')}
