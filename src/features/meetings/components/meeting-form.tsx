@@ -62,7 +62,7 @@ export function MeetingForm({ mode, initialValues, onSubmit }: MeetingFormProps)
   function validateTitle(title: string): string | true {
     const { length } = [...title.trim()];
     if (length === 0) return t('meetings.form.titleRequired');
-    return length <= MAX_TITLE_LENGTH || t('meetings.form.titleTooLong', { maxLength: MAX_TITLE_LENGTH });
+    return length <= MAX_TITLE_LENGTH || t('meetings.form.titleTooLong', { count: MAX_TITLE_LENGTH });
   }
 
   function validateStart(startAt: string): string | true {

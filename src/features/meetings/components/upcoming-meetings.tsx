@@ -24,9 +24,7 @@ export function UpcomingMeetings(): ReactElement | null {
         <InlineAlert
           tone="warning"
           message={t('meetings.loadFailed')}
-          action={
-            <Button variant="tonal" size="compact" label={t('common.retry')} onPress={() => void refetch()} />
-          }
+          action={<Button size="compact" label={t('common.retry')} onPress={() => void refetch()} />}
         />
       </View>
     );
