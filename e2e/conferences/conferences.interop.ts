@@ -293,7 +293,7 @@ test('Admin shows whether each service is set up and reachable', async ({
   const page = await openApp({ email: organisation.admin.user.email, path: 'admin/services' });
   const getBadges = (name: string, state: string) =>
     page.getByRole('group', { name }).getByText(state, { exact: true });
-  await expect(getBadges('Mail', 'Reachable')).toBeVisible();
+  await expect(getBadges('System email', 'Reachable')).toBeVisible();
   await expect(getBadges('Push to phones', 'Not set up')).toBeVisible();
   await expect(getBadges('Conferencing', 'Reachable')).toBeVisible();
   await expect(getBadges('Call relay', 'Reachable')).toHaveCount(2);
