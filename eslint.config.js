@@ -108,7 +108,7 @@ module.exports = defineConfig([
           message: 'Shipped code does not branch on the environment. Hand the stand-in in from dev/.',
         },
         {
-          selector: `JSXAttribute[name.name=/^(${VISIBLE_TEXT_PROPS.join('|')})$/] > Literal`,
+          selector: `JSXAttribute[name.name=/^(${VISIBLE_TEXT_PROPS.join('|')})$/] > Literal[value=/./]`,
           message: 'Visible text comes from t().',
         },
       ],
