@@ -17,6 +17,8 @@ interface MemberPickerProps {
   /** Users who already take part: shown as checked and counted towards `maxUserCount`. */
   fixedUserIds: string[];
   maxUserCount: number;
+  /** Replaces the sentence about a group's limit. */
+  limitMessage?: string;
 }
 
 export function MemberPicker({
@@ -24,6 +26,7 @@ export function MemberPicker({
   onChange,
   fixedUserIds,
   maxUserCount,
+  limitMessage,
 }: MemberPickerProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -31,7 +34,7 @@ export function MemberPicker({
 
   function addUser(user: User): void {
     if (fixedUserIds.length + selectedUsers.length >= maxUserCount) {
-      showToast(t('contacts.selectionLimit', { count: maxUserCount }), 'warning');
+      showToast(limitMessage ?? t('contacts.selectionLimit', { count: maxUserCount }), 'warning');
       return;
     }
     onChange([user, ...selectedUsers]);

@@ -80,7 +80,7 @@ function StreetTiles({ pin, size, tileSource, onError }: StreetTilesProps): Reac
   return findAvailableTiles(tileSource, area, size).map((tile) => (
     <Image
       key={getTileKey(tile)}
-      alt=""
+      accessibilityLabel=""
       source={{ uri: getTileUri(tileSource, tile) }}
       cachePolicy="memory"
       onError={onError}

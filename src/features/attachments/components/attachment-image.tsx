@@ -18,7 +18,7 @@ export function AttachmentImage({
 }: AttachmentImageProps): ReactElement {
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={url === null ? null : { uri: url }}
       placeholder={thumbhash ? { thumbhash } : null}
       contentFit={contentFit}
