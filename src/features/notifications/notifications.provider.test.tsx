@@ -205,6 +205,23 @@ describe('registration', () => {
     await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
   });
 
+  it('that is refused after the banner was hidden shows the banner again', async () => {
+    const { appActivity, pushGateway } = fixture.dependencies;
+    const changePermission = async (permission: 'prompt' | 'denied') => {
+      await act(async () => appActivity.state.setState('background'));
+      pushGateway.permission = permission;
+      await act(async () => appActivity.state.setState('active'));
+    };
+    await fixture.openChats();
+    await changePermission('prompt');
+    await pressButton('Hide this notice');
+    await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+
+    await changePermission('denied');
+
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+
   it('gives the relay the topics that the member keeps on', async () => {
     const { server } = fixture;
     server.handle('get', '/push/config', () => ({ hasRelay: true, webPushPublicKey: null }));

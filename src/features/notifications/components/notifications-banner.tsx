@@ -19,14 +19,15 @@ export function NotificationsBanner(): ReactElement | null {
   const { openSettings } = useDependencies().permissions;
   const settings = useNotificationSettings();
   const { permission, preferences } = useStore(settings.state);
-  const dismissal = useAction(() => settings.updatePreferences({ isBannerDismissed: true }));
+  const dismissal = useAction(() => settings.updatePreferences({ dismissedPermission: permission }));
   const activation = useAction(async () => {
     if (permission === 'prompt') return settings.requestPermission();
     return openSettings ? openSettings() : openDetail('Settings', 'Notifications');
   });
 
   const needsPermission = permission === 'prompt' || permission === 'denied';
-  if (!needsPermission || !preferences.isEnabled || preferences.isBannerDismissed) return null;
+  if (!needsPermission || !preferences.isEnabled || preferences.dismissedPermission === permission)
+    return null;
   return (
     <View className="mx-4 my-1.5 flex-row items-center rounded-md bg-warning-tint pe-1">
       <Pressable

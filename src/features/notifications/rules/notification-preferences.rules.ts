@@ -1,4 +1,5 @@
 import type { Conversation, Message, PushTopic } from '@/infrastructure/api/api.generated';
+import type { PushPermission } from '@/infrastructure/push/push.types';
 
 export const PUSH_TOPICS: PushTopic[] = ['directMessages', 'groupMessages', 'mentions', 'calls', 'meetings'];
 
@@ -8,7 +9,8 @@ export interface NotificationPreferences extends Record<PushTopic, boolean> {
   isEnabled: boolean;
   hasSound: boolean;
   previewLevel: (typeof PREVIEW_LEVELS)[number];
-  isBannerDismissed: boolean;
+  /** The permission for which the user hid the banner in Chats. */
+  dismissedPermission: PushPermission | null;
 }
 
 export const DEFAULT_PREFERENCES: NotificationPreferences = {
@@ -20,7 +22,7 @@ export const DEFAULT_PREFERENCES: NotificationPreferences = {
   meetings: true,
   hasSound: true,
   previewLevel: 'full',
-  isBannerDismissed: false,
+  dismissedPermission: null,
 };
 
 export function getEnabledTopics(preferences: NotificationPreferences): PushTopic[] {
