@@ -14,6 +14,6 @@ const COLLATIONS = new Map([
 ]);
 
 /** Returns the PostgreSQL collation that sorts names for `language`. It is a constant, so SQL may embed it. */
-export function getNameCollation(language: string = 'en'): string {
+export function getNameCollation(language = 'en'): string {
   return COLLATIONS.get(language) ?? ROOT_COLLATION;
 }

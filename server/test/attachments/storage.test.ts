@@ -128,6 +128,16 @@ describe('an upload', () => {
     expect([atLimit.status, aboveLimit.status]).toEqual([201, 413]);
   });
 
+  it('of a voice note is limited to 10 minutes, with 2 s of tolerance for the recorder', async () => {
+    const { alice } = await createDirectChat(server);
+    const voiceNote = { kind: 'voice', mime: 'audio/mp4', sizeBytes: 1000 } as const;
+
+    const atLimit = await postAttachment(alice, { ...voiceNote, durationMs: 602_000 });
+    const aboveLimit = await postAttachment(alice, { ...voiceNote, durationMs: 602_001 });
+
+    expect([atLimit.status, aboveLimit.status]).toEqual([201, 400]);
+  });
+
   it.each([
     ['more', 2 * MEGABYTE_BYTES, 413],
     ['fewer', 99_999, 400],
