@@ -184,6 +184,34 @@ it('offers the camera again when a full conference has a free tile', async () =>
   expect(await screen.findByLabelText('Turn camera off')).toBeOnTheScreen();
 });
 
+it('lists a voice conference as a roster, which shows who is still connecting', async () => {
+  const participants = [
+    buildParticipant(jonas.id, { generation: 2 }),
+    buildParticipant(mei.id),
+    buildRingingParticipant(elena.id, jonas.id),
+  ];
+
+  await answerGroupCall({ kind: 'voice', participants });
+
+  expect(await screen.findByLabelText('Mei Tanaka')).toHaveTextContent(/Mei TanakaConnecting…/);
+});
+
+it('rings the colleague who is chosen in Add participant', async () => {
+  const inviteUser = jest.fn((_payload: object) => ({ ok: true }) as const);
+  fixture.server.realtime.handle('call:invite', inviteUser);
+  const participants = [
+    buildParticipant(jonas.id, { generation: 2 }),
+    buildRingingParticipant(elena.id, jonas.id),
+  ];
+  const { call } = await answerGroupCall({ participants });
+  await pressButton('Add participant');
+
+  await pressButton(/Mei Tanaka/);
+
+  await waitUntil(() => inviteUser.mock.calls.length === 1);
+  expect(inviteUser.mock.calls[0]?.[0]).toEqual({ callId: call.id, userId: mei.id });
+});
+
 describe("a meeting's host", () => {
   const MEETING_CALL = { hostId: elena.id, meetingId: 'meeting-1' };
 

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { ActionRow } from '@/components/ui/action-row';
 import { AppText } from '@/components/ui/app-text';
-import { IconButton } from '@/components/ui/icon-button';
 import { SidePanel } from '@/components/ui/side-panel';
 import { MemberPicker } from '@/domains/directory/components/member-picker';
-import { UserRow } from '@/domains/directory/components/user-row';
+import { SelectedUserStrip } from '@/domains/directory/components/selected-user-strip';
 import { useUsers } from '@/domains/directory/use-user.hook';
 import { useSession } from '@/domains/session/session.provider';
 
@@ -37,21 +36,10 @@ export function InviteeField({ inviteeIds, onChange }: InviteeFieldProps): React
         label={t('meetings.form.invitePeople')}
         onPress={() => setIsPickerOpen(true)}
       />
-      {invitees.map((user) => (
-        <UserRow
-          key={user.id}
-          user={user}
-          accessory={
-            <IconButton
-              icon="close"
-              iconSize={20}
-              iconColor="foreground-muted"
-              label={t('contacts.deselect', { name: user.displayName })}
-              onPress={() => onChange(inviteeIds.filter((id) => id !== user.id))}
-            />
-          }
-        />
-      ))}
+      <SelectedUserStrip
+        users={invitees}
+        onRemove={(user) => onChange(inviteeIds.filter((id) => id !== user.id))}
+      />
       {isPickerOpen && (
         <SidePanel
           title={t('meetings.form.invitePeople')}
@@ -63,6 +51,7 @@ export function InviteeField({ inviteeIds, onChange }: InviteeFieldProps): React
             onChange={(selectedUsers) => onChange([...selectedUsers.map(({ id }) => id), ...loadingIds])}
             fixedUserIds={[hostId]}
             maxUserCount={MAX_PARTICIPANT_COUNT}
+            limitMessage={t('errors.conference_full')}
           />
         </SidePanel>
       )}
