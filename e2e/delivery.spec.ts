@@ -45,6 +45,8 @@ test('a message written offline is pending, then sent exactly once', async ({ op
 
   await expectDeliveryState(getBubble(page, 'On my way'), 'Sent');
   expect(await chat.fetchBodies()).toEqual(['On my way']);
+  const benPage = await openApp({ email: chat.ben.user.email, path: chat.path });
+  await expect(getBubble(benPage, 'On my way')).toHaveCount(1);
 });
 
 test('a cold start with the server unreachable shows the history and the pending message', async ({

@@ -7,8 +7,6 @@ import type { ScrollTarget } from './use-thread-jump.hook';
 const HIGHLIGHT_DURATION_MS = 2500;
 /** Leaves room above a row for its date separator. */
 const TOP_OFFSET_PX = 56;
-/** The first pass uses estimated row heights, and each one gets more rows near the target measured. */
-const SCROLL_PASS_COUNT = 4;
 
 interface ScrollPosition {
   index: number;
@@ -55,13 +53,8 @@ export function useScrollTarget(
   });
 
   useLayoutEffect(() => {
-    async function scrollInPasses(): Promise<void> {
-      for (let passIndex = 0; passIndex < SCROLL_PASS_COUNT; passIndex += 1) {
-        await scrollToTarget();
-        await new Promise(requestAnimationFrame);
-      }
-    }
-    if (target !== initial.target) void scrollInPasses();
+    // The first scroll uses estimated row heights. It gets the rows measured, so the second is exact.
+    if (target !== initial.target) void scrollToTarget().then(() => scrollToTarget());
   }, [initial, target]);
 
   const scrollToMarker = useEffectEvent(() => {
