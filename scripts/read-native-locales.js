@@ -16,9 +16,7 @@ function readNativeLocales() {
 }
 
 function readPermissionPrompts(code) {
-  const translationPath = path.join(LOCALES_DIRECTORY, code, 'translation.json');
-  if (existsSync(translationPath)) return require(translationPath).permissionPrompts;
-  return require(path.join(LOCALES_DIRECTORY, code, 'permission-prompts.json'));
+  return require(path.join(LOCALES_DIRECTORY, code, 'translation.json')).permissionPrompts;
 }
 
 module.exports = { readNativeLocales };
