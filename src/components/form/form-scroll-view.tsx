@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-/** Room for the focused field's error message. */
-const KEYBOARD_CLEARANCE_PX = 72;
+/** Room for the focused field's error message and a side panel's footer. */
+const KEYBOARD_CLEARANCE_PX = 150;
 
 /** Scrolls the focused field clear of the keyboard. Its content fills at least the available height. */
 export function FormScrollView({ children }: PropsWithChildren): ReactElement {

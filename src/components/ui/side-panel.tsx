@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDirectionSign } from '@/theme/direction.context';
 import { shadows } from '@/theme/tokens';
@@ -10,6 +11,7 @@ import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 import { ConfirmProvider } from './confirm.provider';
 import { DetailHeader } from './detail-header';
 import { IconButton } from './icon-button';
+import { KeyboardSpacer } from './keyboard-spacer';
 import { Screen } from './screen';
 import { ConfirmSheet, getDiscardOptions } from './sheet/confirm-sheet';
 import { SheetModal } from './sheet/sheet-modal';
@@ -43,7 +45,10 @@ export function SidePanel({
   const isWide = useBreakpoint('medium');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { progress, closeSheet } = useSheetTransition(onClosed);
-  const closedOffsetPercent = 100 * useDirectionSign();
+  const directionSign = useDirectionSign();
+  const insets = useSafeAreaInsets();
+  const endInset = directionSign === 1 ? insets.right : insets.left;
+  const closedOffsetPercent = 100 * directionSign;
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${(1 - progress.get()) * closedOffsetPercent}%` as const }],
   }));
@@ -81,13 +86,16 @@ export function SidePanel({
         {/* The modal covers the app's toasts, and iOS presents a second modal only from inside the first. */}
         <ToastProvider>
           <ConfirmProvider>
-            <Screen>
-              <DetailHeader title={title} onBack={onBack} actions={closeButton} />
-              <View className="flex-1">{children}</View>
-              {footer !== undefined && (
-                <View className="gap-2 border-t border-divider px-4 py-3">{footer}</View>
-              )}
-            </Screen>
+            <View className="flex-1 bg-background" style={{ paddingEnd: endInset }}>
+              <Screen>
+                <DetailHeader title={title} onBack={onBack} actions={closeButton} />
+                <View className="flex-1">{children}</View>
+                {footer !== undefined && (
+                  <View className="gap-2 border-t border-divider px-4 py-3">{footer}</View>
+                )}
+                <KeyboardSpacer />
+              </Screen>
+            </View>
           </ConfirmProvider>
         </ToastProvider>
       </Animated.View>

@@ -121,6 +121,20 @@ it('turns archiving on after a confirmation', async () => {
   expect(await screen.findByRole('switch', { name: 'Archive Deal team', checked: true })).toBeOnTheScreen();
 });
 
+it('turns archiving off after a confirmation', async () => {
+  const path = '/admin/conversations/{id}/archiving';
+  const { server, openSection } = await createAdminFixture();
+  const items = [{ ...dealTeam, archived: true }];
+  server.handle('get', '/admin/conversations', () => ({ items, nextCursor: null, totalCount: 1 }));
+  server.handle('put', path, () => ({ archived: false, archivedSince: null, archiveFolderId: null }));
+  await openSection('Archiving');
+
+  fireEvent(await screen.findByLabelText('Archive Deal team'), 'valueChange', false);
+  await pressButton('Turn archiving off');
+
+  await waitFor(() => expect(server.getRequests('put', path)).toMatchObject([{ body: { enabled: false } }]));
+});
+
 it('turns archiving on for every new conversation', async () => {
   const name = 'Archive every new conversation';
   const { openSection } = await createAdminFixture();

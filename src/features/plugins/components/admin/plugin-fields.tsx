@@ -37,6 +37,7 @@ export function PluginFields({ provider, control }: PluginFieldsProps): ReactEle
       <FormField
         control={control}
         name="name"
+        enterKeyHint="done"
         label={t('plugins.admin.name')}
         hint={t('plugins.admin.nameHint')}
         icon="pricetag-outline"

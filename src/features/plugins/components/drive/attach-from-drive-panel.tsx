@@ -1,8 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -33,7 +31,6 @@ function DrivePicker({
   onSend,
 }: DrivePickerProps): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const closePanel = useCloseSheet();
   const [entries, setEntries] = useState<DriveEntry[]>([]);
   const files = entries.flatMap(({ file }) => file ?? []);
@@ -49,25 +46,23 @@ function DrivePicker({
         selection={{ entries, onChange: setEntries }}
       />
       {files.length > 0 && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View className="border-t border-divider bg-background pb-1">
-            <View className="-mb-2 flex-row items-center ps-4">
-              <AppText aria-live="polite" variant="secondary" weight="medium" className="flex-1">
-                {t('plugins.drive.selection', {
-                  count: files.length,
-                  size: formatFileSize(t, totalSizeBytes),
-                })}
-              </AppText>
-              <Button
-                label={t('plugins.drive.clearSelection')}
-                variant="plain"
-                size="compact"
-                onPress={() => setEntries([])}
-              />
-            </View>
-            {renderCaptionRow(() => closePanel(() => onSend(files)))}
+        <View className="border-t border-divider bg-background pb-1">
+          <View className="-mb-2 flex-row items-center ps-4">
+            <AppText aria-live="polite" variant="secondary" weight="medium" className="flex-1">
+              {t('plugins.drive.selection', {
+                count: files.length,
+                size: formatFileSize(t, totalSizeBytes),
+              })}
+            </AppText>
+            <Button
+              label={t('plugins.drive.clearSelection')}
+              variant="plain"
+              size="compact"
+              onPress={() => setEntries([])}
+            />
           </View>
-        </KeyboardStickyView>
+          {renderCaptionRow(() => closePanel(() => onSend(files)))}
+        </View>
       )}
     </>
   );
