@@ -10,7 +10,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { createDirectChat, getButton } from './support/messaging.actions';
 
-test.use({ ...CALL_TEST_OPTIONS, deviceScaleFactor: 1 });
+test.use(CALL_TEST_OPTIONS);
 
 test('four members see and hear each other, and see who is muted', async ({ organisation, openApp }) => {
   test.slow();

@@ -11,12 +11,12 @@ import {
   getComposer,
 } from './support/messaging.actions';
 import { DESKTOP } from './support/viewports';
-import { MICROPHONE_LAUNCH_OPTIONS, waitForRecordingTime } from './support/voice.actions';
+import { waitForRecordingTime } from './support/voice.actions';
 
 const QUESTION = 'Is the draft ready?';
 const MAX_TAB_COUNT = 60;
 
-test.use({ launchOptions: MICROPHONE_LAUNCH_OPTIONS, permissions: ['microphone', 'notifications'] });
+test.use({ permissions: ['microphone', 'notifications'] });
 
 let chat: DirectChat;
 let page: Page;

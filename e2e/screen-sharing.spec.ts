@@ -5,16 +5,18 @@ import {
   getTiles,
   observeMedia,
 } from './support/call.actions';
+import { CHROMIUM_ARGUMENTS, findChromium } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { createDirectChat, getButton } from './support/messaging.actions';
 import { DESKTOP } from './support/viewports';
 
-const { launchOptions } = CALL_TEST_OPTIONS;
-
 // The flag answers the screen picker. It also grants every permission, so the other call tests go without it.
 test.use({
   ...CALL_TEST_OPTIONS,
-  launchOptions: { ...launchOptions, args: [...launchOptions.args, '--use-fake-ui-for-media-stream'] },
+  launchOptions: {
+    executablePath: findChromium(),
+    args: [...CHROMIUM_ARGUMENTS, '--use-fake-ui-for-media-stream'],
+  },
 });
 
 test('a screen shared from a desktop reaches a phone', async ({ organisation, openApp }) => {

@@ -6,13 +6,9 @@ import { expect, test } from './support/fixtures';
 import { DEVICE_POSITION, expectStreetTiles, getMap, openLocationPicker } from './support/location.actions';
 import { createDirectChat, expectDeliveryState, getButton, sendText } from './support/messaging.actions';
 import { DESKTOP } from './support/viewports';
-import { MICROPHONE_LAUNCH_OPTIONS, waitForRecordingTime } from './support/voice.actions';
+import { waitForRecordingTime } from './support/voice.actions';
 
-test.use({
-  launchOptions: MICROPHONE_LAUNCH_OPTIONS,
-  geolocation: DEVICE_POSITION,
-  permissions: ['geolocation', 'microphone'],
-});
+test.use({ geolocation: DEVICE_POSITION, permissions: ['geolocation', 'microphone'] });
 
 /** Reloads `page`, and records from its start. The policy blocks a request before Playwright sees it. */
 async function observePage(page: Page) {

@@ -11,13 +11,9 @@ import {
   getComposer,
 } from './support/messaging.actions';
 import { DESKTOP } from './support/viewports';
-import {
-  holdMicrophoneUntil,
-  MICROPHONE_LAUNCH_OPTIONS,
-  waitForRecordingTime,
-} from './support/voice.actions';
+import { holdMicrophoneUntil, waitForRecordingTime } from './support/voice.actions';
 
-test.use({ launchOptions: MICROPHONE_LAUNCH_OPTIONS, permissions: ['microphone'] });
+test.use({ permissions: ['microphone'] });
 
 let chat: DirectChat;
 

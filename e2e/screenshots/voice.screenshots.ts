@@ -1,9 +1,7 @@
 import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { getButton, startTouch } from '../support/messaging.actions';
-import { MICROPHONE_LAUNCH_OPTIONS, waitForRecordingTime } from '../support/voice.actions';
-
-test.use({ launchOptions: MICROPHONE_LAUNCH_OPTIONS });
+import { waitForRecordingTime } from '../support/voice.actions';
 
 test('a received note and a held button', async ({ openApp, hasTouch }) => {
   const page = await openApp({ email: SAMPLE_MEMBER_EMAIL, permissions: ['microphone', 'notifications'] });
