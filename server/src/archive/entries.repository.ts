@@ -38,6 +38,7 @@ const STORED_COLUMNS = `version, folder_id AS "folderId", entry_number AS "entry
 
 const LISTED_COLUMNS = `id, ${STORED_COLUMNS},
   (SELECT name FROM archive_folders WHERE id = folder_id) AS "folderName",
+  coalesce((SELECT active FROM users WHERE users.id = sender_id), false) AS "isSenderActive",
   (SELECT json_build_object('entryNumber', entry_number, 'senderName', sender_name,
      'text', coalesce(body, details #>> '{attachment,fileName}', details #>> '{location,placeLabel}'))
    FROM archive_entries target

@@ -83,6 +83,7 @@ const entrySchema = storedEntrySchema
   .extend({
     id: z.int(),
     folderName: z.string(),
+    isSenderActive: z.boolean().describe('The current state of the account, which `hash` does not cover'),
     target: z
       .object({ entryNumber: z.int(), senderName: z.string(), text: z.string().nullable() })
       .nullable()

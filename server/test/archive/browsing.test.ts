@@ -67,6 +67,18 @@ describe('the entries of a folder', () => {
     expect(await archive.getEntries(folderId, { senderId: bob.id })).toMatchObject([{ body: 'From Bob' }]);
   });
 
+  it('say whether their sender is still active', async () => {
+    const { bob, folderId } = await archive.createArchivedGroup();
+    await bob.sendText('From Bob');
+
+    await server.updateUser(bob.id, { active: false });
+
+    expect(await archive.getEntries(folderId)).toMatchObject([
+      { isSenderActive: true },
+      { senderId: bob.id, isSenderActive: false },
+    ]);
+  });
+
   it('offer a deactivated member as a sender', async () => {
     const { bob, folderId } = await archive.createArchivedGroup();
 
