@@ -27,6 +27,10 @@ it.each([
   expect(english.formatRecency(date)).toBe(expected);
 });
 
+it('formats a date with its time', () => {
+  expect(english.formatDateTime('2026-11-02T09:38')).toBe('2 Nov 2026, 09:38');
+});
+
 it('names a month in the given locale', () => {
   const german = new DateFormat(germanLocale, TODAY, { today: 'Heute', yesterday: 'Gestern' });
 

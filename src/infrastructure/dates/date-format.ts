@@ -29,6 +29,11 @@ export class DateFormat {
     return format(date, 'PP', { locale: this.locale });
   }
 
+  /** "2 Nov 2026, 09:38" */
+  formatDateTime(date: DateValue): string {
+    return format(date, 'PPp', { locale: this.locale });
+  }
+
   /** "December 2026" */
   formatMonth(date: DateValue): string {
     return this.formatPattern(date, 'monthYear');

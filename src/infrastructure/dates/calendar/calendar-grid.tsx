@@ -1,0 +1,1 @@
+export { Calendar as CalendarGrid } from 'react-native-calendars';
