@@ -56,9 +56,10 @@ export default function MediaGallery({
     galleryRef.current?.setIndex(activeIndex + offset);
   }
 
+  // The gallery keeps the callback of its first render, so this must not read `activeIndex`.
   function handleIndexChange(index: number): void {
     const message = messages[index];
-    if (message !== undefined && index !== activeIndex) onActivate(message);
+    if (message !== undefined) onActivate(message);
   }
 
   function renderOverlay(): ReactElement | null {

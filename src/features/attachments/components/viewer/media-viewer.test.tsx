@@ -1,4 +1,5 @@
 import { createMessagingFixture, elena, findThread, jonas } from '@test/messaging/screen.actions';
+import { pressButton } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -31,6 +32,15 @@ it('saves the photo that it shows', async () => {
     action: 'save',
     fileName: 'Harbour.jpg',
   });
+});
+
+it('returns to the photo that it opened at', async () => {
+  await openFirstOfTwoPhotos();
+  await pressButton('Next');
+
+  await pressButton('Previous');
+
+  expect(await screen.findByLabelText('Next')).toBeOnTheScreen();
 });
 
 it('closes when its message is deleted', async () => {

@@ -40,6 +40,10 @@ export function MediaViewer({ messages, initialMessageId, onClose }: MediaViewer
     <IconButton key={label} icon={icon} iconColor="on-primary" label={label} onPress={run} />
   ));
 
+  function activatePage(messageId: string): void {
+    setPage((current) => (current.messageId === messageId ? current : { messageId, isPlaying: false }));
+  }
+
   return (
     <FullScreenModal
       title={getUserName(sender)}
@@ -63,7 +67,7 @@ export function MediaViewer({ messages, initialMessageId, onClose }: MediaViewer
           messages={messages}
           activeMessage={message}
           isPlaying={page.isPlaying}
-          onActivate={({ id }) => setPage({ messageId: id, isPlaying: false })}
+          onActivate={({ id }) => activatePage(id)}
           onPlay={() => setPage({ ...page, isPlaying: true })}
           onClose={onClose}
         />
