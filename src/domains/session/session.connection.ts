@@ -40,8 +40,9 @@ export class SessionConnection {
       this.listeners.onProfileChanged({ organisation }),
     );
     this.realtime.status.subscribe((status) => {
-      if (status === 'connected') this.refreshServerData().catch(logBackgroundError);
+      if (status === 'connected') this.retryFailedQueries();
     });
+    this.realtime.revalidation.subscribe(() => void this.refreshServerData().catch(logBackgroundError));
     this.realtime.open();
   }
 
@@ -53,7 +54,14 @@ export class SessionConnection {
     return pendingWrites;
   }
 
-  /** Fetches what may have changed, or failed to load, while the socket was disconnected. */
+  private retryFailedQueries(): void {
+    void this.queryClient.refetchQueries(
+      { type: 'active', predicate: (query) => query.state.status === 'error' },
+      { cancelRefetch: false },
+    );
+  }
+
+  /** Fetches what may have changed while the socket was disconnected. */
   private async refreshServerData(): Promise<void> {
     void this.queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
     const [user, organisation] = await Promise.all([this.api.get('/auth/me'), this.api.get('/org')]);
