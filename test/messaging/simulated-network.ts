@@ -5,7 +5,8 @@ import { createStore } from 'zustand';
 import type { MessagingDependencies } from '@/domains/messaging/messaging.types';
 import { NetworkError } from '@/infrastructure/api/api.errors';
 import type { HttpMethod, RequestOptions } from '@/infrastructure/api/api.types';
-import type { RealtimeStatus } from '@/infrastructure/realtime/realtime.connection';
+import type { RealtimeConnection, RealtimeStatus } from '@/infrastructure/realtime/realtime.connection';
+import { RevalidationScheduler } from '@/infrastructure/realtime/revalidation.scheduler';
 
 import type { BackendHost } from './mount-backend';
 
@@ -52,8 +53,9 @@ export class SimulatedNetwork {
     resolveUrl: (url) => url,
   };
 
-  readonly realtime: MessagingDependencies['realtime'] = {
+  readonly realtime: Pick<RealtimeConnection, 'status' | 'revalidation' | 'emit' | 'subscribe'> = {
     status: this.status,
+    revalidation: new RevalidationScheduler(),
     emit: (event, payload) => this.sendCall(event, payload),
     subscribe: (event, listener) => {
       this.events.on(event, listener);

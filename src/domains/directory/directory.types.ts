@@ -3,6 +3,6 @@ import type { AppActivity } from '@/infrastructure/app-activity/app-activity.typ
 
 export interface DirectoryDependencies extends Pick<Session, 'cache'> {
   api: Pick<Session['api'], 'get'>;
-  realtime: Pick<Session['realtime'], 'status' | 'emit' | 'subscribe'>;
+  realtime: Pick<Session['realtime'], 'status' | 'revalidation' | 'emit' | 'subscribe'>;
   appActivity: AppActivity;
 }

@@ -37,11 +37,11 @@ it("follows an admin's edit", async () => {
 });
 
 it('revalidates after a reconnect and keeps the identity of an unchanged user', async () => {
-  const { server, result } = await setUpLoadedUsers();
+  const { server, dependencies, result } = await setUpLoadedUsers();
   const [, loadedJonas] = result.current;
   server.handle('get', '/users', () => ({ items: [inactiveAda, jonas], nextCursor: null }));
 
-  server.realtime.dropConnections();
+  await act(async () => dependencies.connectivity.networkType.setState('cellular'));
 
   await waitFor(() => expect(result.current[0]).toEqual(inactiveAda));
   expect(result.current[1]).toBe(loadedJonas);

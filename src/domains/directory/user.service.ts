@@ -34,7 +34,7 @@ export class UserService {
   private readonly scheduleSave = throttle(() => this.saveUsers(), SAVE_INTERVAL_MS, { edges: ['trailing'] });
   private readonly watchers = new ReferenceCounter(this.scheduleLoad);
   private readonly displayedIds = new Set<string>();
-  /** The ids requested since the socket connected; `user:changed` keeps these users current. */
+  /** The ids requested since the last revalidation; `user:changed` keeps these users current. */
   private readonly requestedIds = new Set<string>();
 
   constructor(private readonly dependencies: DirectoryDependencies) {}
@@ -45,7 +45,9 @@ export class UserService {
     return [
       realtime.subscribe('user:changed', (user) => this.storeUsers([user])),
       realtime.status.subscribe((status) => {
-        if (status !== 'connected') return;
+        if (status === 'connected') this.scheduleLoad();
+      }),
+      realtime.revalidation.subscribe(() => {
         this.requestedIds.clear();
         this.scheduleLoad();
       }),

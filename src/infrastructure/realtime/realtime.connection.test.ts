@@ -11,6 +11,7 @@ import {
   type RealtimeConnectionOptions,
   type RealtimeStatus,
 } from './realtime.connection';
+import { RevalidationScheduler } from './revalidation.scheduler';
 
 async function openConnection(options: Partial<RealtimeConnectionOptions> = {}) {
   const server = await startStubServer();
@@ -172,5 +173,35 @@ describe('reconnection', () => {
     connectivity.isOnline.setState(true);
 
     await expect(waitForStatusChange(connection)).resolves.toBe('connected');
+  });
+});
+
+describe('revalidation', () => {
+  async function openObservedConnection() {
+    const fixture = await openConnection();
+    const listener = jest.fn();
+    fixture.connection.revalidation.subscribe(listener);
+    return { ...fixture, listener };
+  }
+
+  it('is immediate after the device changes its network', async () => {
+    const { connectivity, waitForStatus, listener } = await openObservedConnection();
+
+    connectivity.networkType.setState('cellular');
+    await waitForStatus('connected');
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('is scheduled with jitter after the server drops the connection', async () => {
+    const { server, connection, waitForStatus, listener } = await openObservedConnection();
+    const scheduleWithJitter = jest.spyOn(RevalidationScheduler.prototype, 'scheduleWithJitter');
+
+    server.realtime.dropConnections();
+    await waitForStatusChange(connection);
+    await waitForStatus('connected');
+
+    expect(scheduleWithJitter).toHaveBeenCalledTimes(1);
+    expect(listener).not.toHaveBeenCalled();
   });
 });

@@ -7,6 +7,8 @@ import type { AppActivity } from '@/infrastructure/app-activity/app-activity.typ
 import type { Connectivity } from '@/infrastructure/connectivity/connectivity.types';
 import type { Observable, Unsubscribe } from '@/infrastructure/observable.types';
 
+import { RevalidationScheduler } from './revalidation.scheduler';
+
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const INITIAL_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 10_000;
@@ -30,11 +32,19 @@ export class RealtimeConnection {
   private readonly statusStore = createStore<RealtimeStatus>(() => 'connecting');
   readonly status: Observable<RealtimeStatus> = this.statusStore;
 
+  private readonly revalidationScheduler = new RevalidationScheduler();
+  /**
+   * Notifies after each connection, for requests that can wait: at once when this device caused it, and with
+   * jitter otherwise, because a server restart reconnects every device at the same time.
+   */
+  readonly revalidation: Pick<RevalidationScheduler, 'subscribe'> = this.revalidationScheduler;
+
   private readonly socket: Socket;
   private subscriptions: Unsubscribe[] = [];
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private refusalCount = 0;
   private receivedPacketCount = 0;
+  private isLocallyInitiated = false;
 
   constructor(private readonly options: RealtimeConnectionOptions) {
     this.socket = io(options.serverUrl, {
@@ -58,20 +68,21 @@ export class RealtimeConnection {
     const { connectivity, appActivity } = this.options;
     this.subscriptions = [
       // Also when the network is lost: the socket would otherwise look connected until its ping timeout.
-      connectivity.isOnline.subscribe(() => this.reconnect()),
+      connectivity.isOnline.subscribe(() => this.reconnectAfterDeviceEvent()),
       connectivity.networkType.subscribe(() => {
-        if (this.socket.connected) this.reconnect();
+        if (this.socket.connected) this.reconnectAfterDeviceEvent();
       }),
       appActivity.state.subscribe((_state, previousState) => {
-        if (previousState === 'background' && !this.socket.connected) this.reconnect();
+        if (previousState === 'background' && !this.socket.connected) this.reconnectAfterDeviceEvent();
       }),
     ];
-    this.reconnect();
+    this.reconnectAfterDeviceEvent();
   }
 
   close(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     clearTimeout(this.reconnectTimer);
+    this.revalidationScheduler.cancelTimer();
     this.socket.disconnect();
   }
 
@@ -116,9 +127,17 @@ export class RealtimeConnection {
     this.publishDisconnectedStatus();
   }
 
+  private reconnectAfterDeviceEvent(): void {
+    this.isLocallyInitiated = true;
+    this.reconnect();
+  }
+
   private handleConnect(): void {
     this.refusalCount = 0;
     this.statusStore.setState('connected');
+    if (this.isLocallyInitiated) this.revalidationScheduler.notifyListeners();
+    else this.revalidationScheduler.scheduleWithJitter();
+    this.isLocallyInitiated = false;
   }
 
   private handleDisconnect(reason: Socket.DisconnectReason): void {
@@ -129,6 +148,7 @@ export class RealtimeConnection {
   }
 
   private handleConnectError(error: Error): void {
+    this.isLocallyInitiated = false;
     const refusal = 'data' in error && isApiErrorBody(error.data) ? new ApiError(error.data) : null;
     if (refusal && isSessionEndError(refusal)) this.options.onSessionEnded(refusal.code);
     else if (!this.socket.active) this.scheduleReconnect();
