@@ -1,3 +1,35 @@
-module.exports = {
+const TOOLKIT_CATEGORIES = [
+  'array',
+  'error',
+  'function',
+  'math',
+  'object',
+  'predicate',
+  'promise',
+  'string',
+  'util',
+];
+
+function getToolkitModule(exportName) {
+  const category = TOOLKIT_CATEGORIES.find((name) => exportName in require(`es-toolkit/${name}`));
+  return `es-toolkit/${category}/${exportName}`;
+}
+
+/** These only make the download smaller. scripts/check-bundles.mjs enforces its limit. */
+const WEB_PLUGINS = [
+  // Metro does no tree shaking, so an import from a library's index would bundle all of its functions.
+  [
+    'transform-imports',
+    {
+      'date-fns': { transform: (exportName) => `date-fns/${exportName}`, skipDefaultConversion: true },
+      '^es-toolkit(/\\w+)?$': { transform: getToolkitModule, skipDefaultConversion: true },
+    },
+  ],
+  // Omits the copy of each worklet's source, which only a phone's UI runtime evaluates.
+  ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+];
+
+module.exports = (api) => ({
   presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-};
+  plugins: api.caller((caller) => caller?.platform === 'web') ? WEB_PLUGINS : [],
+});

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmProvider } from '@/components/ui/confirm.provider';
+import { KeyboardProvider } from '@/components/ui/keyboard/keyboard-controller';
 import { ToastProvider } from '@/components/ui/toast.provider';
 import { LanguageSync } from '@/domains/session/components/language-sync';
 import { SessionProvider, useSessionState, useSignInState } from '@/domains/session/session.provider';

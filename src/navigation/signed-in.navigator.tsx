@@ -26,8 +26,8 @@ import { getStackedPages } from './tabs.config';
 
 export function SignedInNavigator(): ReactElement {
   const isWide = useBreakpoint('medium');
-  const canReadArchive = useSession().user.roles.some((role) => ARCHIVE_ROLES.includes(role));
   const { user } = useSession();
+  const canReadArchive = user.roles.some((role) => ARCHIVE_ROLES.includes(role));
   const isMember = hasMemberRole(user);
 
   const stack = (
