@@ -36,7 +36,10 @@ test('archived photo', async ({ openApp }) => {
   await page.getByRole('searchbox', { name: 'Search this folder' }).fill('Whiteboard');
   await expect(page.getByRole('article')).toHaveCount(1);
   await getButton(page, /View photo/).click();
-  await expect(page.getByRole('img', { name: 'Whiteboard.jpg' })).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(page.getByRole('img', { name: 'Whiteboard.jpg' }).locator('img')).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
   await captureScreen(page, 'archive-photo');
 });
 
