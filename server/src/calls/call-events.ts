@@ -21,12 +21,12 @@ type RingListener = (event: RingEvent) => Promise<void> | void;
 @Injectable()
 export class CallEvents {
   private readonly logger = new Logger(CallEvents.name);
-  private readonly listeners: RingListener[] = [];
+  private readonly ringListeners: RingListener[] = [];
   private readonly phoneCallListeners: (() => void)[] = [];
 
   /** Calls `listener` when a user starts or stops ringing: after the commit, on the node that made the change. */
   onRingChanged(listener: RingListener): void {
-    this.listeners.push(listener);
+    this.ringListeners.push(listener);
   }
 
   /** Calls `listener` after each committed change to a call that has had a phone, on the node that made it. */
@@ -40,7 +40,7 @@ export class CallEvents {
 
   /** A listener's failure is logged and not thrown, because the change is already committed. */
   async emitRingChanged(event: RingEvent): Promise<void> {
-    const results = await Promise.allSettled(this.listeners.map(async (listener) => listener(event)));
+    const results = await Promise.allSettled(this.ringListeners.map(async (listener) => listener(event)));
     for (const result of results) {
       if (result.status === 'rejected') {
         this.logger.error(result.reason);

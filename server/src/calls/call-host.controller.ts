@@ -41,7 +41,7 @@ export class CallHostController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Param('participantId', { schema: uuidSchema }) participantId: string,
   ): Promise<Call> {
-    return this.host.admitPhone(caller, id, participantId);
+    return this.host.admitWaitingPhone(caller, id, participantId);
   }
 
   @Post('participants/:participantId/remove')

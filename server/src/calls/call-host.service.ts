@@ -18,7 +18,7 @@ export class CallHostService {
     return this.writer.changeCall(callId, (machine) => unmutePhone(machine, host, participantId));
   }
 
-  admitPhone(host: Caller, callId: string, participantId: string): Promise<Call> {
+  admitWaitingPhone(host: Caller, callId: string, participantId: string): Promise<Call> {
     return this.writer.changeCall(callId, (machine) => admitWaitingPhone(machine, host, participantId));
   }
 

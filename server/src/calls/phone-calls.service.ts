@@ -19,13 +19,13 @@ import {
 } from './phone-transitions.js';
 import { createStoredCall, isActiveParticipant } from './stored-call.js';
 
-/** Names one connection of a phone. */
+/** Identifies one connection of a phone. */
 export interface PhoneReference {
   callId: string;
   generation: number;
 }
 
-/** Stores what phones do in calls. The node that owns the SIP registration makes the PBX follow it. */
+/** Stores the transitions of phones. The node that owns the SIP registration applies them at the PBX. */
 @Injectable()
 export class PhoneCallsService {
   constructor(
@@ -49,7 +49,7 @@ export class PhoneCallsService {
       if (runningCall) {
         return new CallStateMachine(runningCall, this.clock.now());
       }
-      const machine = this.createMachine(caller.userId);
+      const machine = this.createPhoneCallMachine(caller.userId);
       machine.join(caller);
       await this.ringWithinLimit(transaction, machine, caller, phoneNumber);
       return machine;
@@ -63,14 +63,14 @@ export class PhoneCallsService {
     );
   }
 
-  async disconnectPhone(caller: Caller, callId: string, participantId: string): Promise<void> {
+  async hangUpPhone(caller: Caller, callId: string, participantId: string): Promise<void> {
     await this.writer.changeCall(callId, (machine) => hangUpPhone(machine, caller, participantId));
   }
 
   async startIncomingCall(phoneNumber: string | null, calleeId: string): Promise<PhoneReference> {
     const call = await this.writer.changeStandaloneCall(calleeId, async (transaction) => {
       const participations = await this.participants.findActiveParticipations(transaction, [calleeId]);
-      const machine = this.createMachine(null);
+      const machine = this.createPhoneCallMachine(null);
       admitPhone(machine, phoneNumber);
       machine.start([calleeId], participations.length > 0 ? [calleeId] : []);
       return machine;
@@ -114,7 +114,7 @@ export class PhoneCallsService {
     }
   }
 
-  private createMachine(initiatorId: string | null): CallStateMachine {
+  private createPhoneCallMachine(initiatorId: string | null): CallStateMachine {
     const now = this.clock.now();
     const attributes = { conversationId: null, meetingId: null, title: null, hostId: null, initiatorId };
     return new CallStateMachine(createStoredCall({ ...attributes, kind: 'extension' }, now), now);

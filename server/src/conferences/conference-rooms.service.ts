@@ -135,7 +135,7 @@ export class ConferenceRoomsService implements OnModuleInit, OnModuleDestroy {
     }
   }
 
-  /** Reconnects first if needed. It leaves alone a room that belongs to no call of this organisation. */
+  /** Reconnects first if needed. Skips a room that belongs to no call of this organisation. */
   private async destroyEndedRooms(): Promise<void> {
     if (!this.control?.session.isOpen) {
       this.control = await this.openControlSession();

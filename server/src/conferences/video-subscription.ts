@@ -8,7 +8,7 @@ import { subscriptionSchema, type SubscriberEvent, type VideoRoomEvent } from '.
 
 const NO_SUCH_FEED_ERROR_CODE = 428;
 const SUBSTREAM_BY_LAYER: Record<VideoLayer, number> = { paused: 0, low: 0, medium: 1, high: 2 };
-/** How long a layer may be silent before Janus forwards a lower one. Its default is shorter than a stutter. */
+/** How long a layer may send no packet before Janus forwards a lower one. The default is 250 ms. */
 const LAYER_FALLBACK_MICROSECONDS = 1_000_000;
 /** Encoders ignore a request for a key frame within 300 ms of another viewer's, and Janus does not repeat it. */
 const KEY_FRAME_RETRY_DELAY_MS = 500;
@@ -22,7 +22,7 @@ interface StreamSettings {
 
 interface SubscriptionListener {
   onOffer: (offer: VideoOffer) => void;
-  /** Gets the failures that no caller waits for. */
+  /** Receives the errors of operations that no caller awaits. */
   onFailed: (error: unknown) => void;
 }
 
@@ -32,7 +32,7 @@ interface SubscriptionListener {
  */
 export class VideoSubscription {
   private readonly enqueueOperation = pLimit(1);
-  /** The mid of each publisher's video, by generation. Naming it keeps any audio of theirs in the mixer. */
+  /** The mid of each publisher's video, by generation. Subscribing by mid excludes audio that bypasses the mixer. */
   private readonly publishedMids = new Map<number, string>();
   /** Keyed by generation. */
   private readonly appliedLayers = new Map<number, VideoLayer>();
@@ -62,7 +62,7 @@ export class VideoSubscription {
     if (endedGeneration !== undefined) {
       this.publishedMids.delete(endedGeneration);
     }
-    this.enqueueOperation(() => this.updateSubscription()).catch(this.listener.onFailed);
+    this.scheduleUpdate();
   }
 
   applySubscriberEvent({ mid, substream }: SubscriberEvent): void {
@@ -74,14 +74,14 @@ export class VideoSubscription {
   /** Key frames from before the peer connection was established did not reach the device. */
   handleConnected(): void {
     this.appliedLayers.clear();
-    this.enqueueOperation(() => this.updateSubscription()).catch(this.listener.onFailed);
+    this.scheduleUpdate();
   }
 
   /** Only the videos that the stored call lists are forwarded, whatever a device publishes or selects. */
   setGrantedGenerations(generations: Set<number>): void {
     if (!isDeepStrictEqual(generations, this.grantedGenerations)) {
       this.grantedGenerations = generations;
-      this.enqueueOperation(() => this.updateSubscription()).catch(this.listener.onFailed);
+      this.scheduleUpdate();
     }
   }
 
@@ -99,6 +99,10 @@ export class VideoSubscription {
         await this.updateSubscription();
       }
     });
+  }
+
+  private scheduleUpdate(): void {
+    this.enqueueOperation(() => this.updateSubscription()).catch(this.listener.onFailed);
   }
 
   private async updateSubscription(): Promise<void> {

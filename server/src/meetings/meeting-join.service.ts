@@ -10,7 +10,7 @@ import { assertMeetingOpen } from './meeting-rules.js';
 import { MeetingsRepository } from './meetings.repository.js';
 import { meetingSummarySchema, type Meeting, type MeetingSummary } from './meetings.schemas.js';
 
-/** Access by code, which every member has who knows it. */
+/** Resolves meeting codes. A member or a phone with the code needs no invitation. */
 @Injectable()
 export class MeetingJoinService {
   constructor(

@@ -32,7 +32,7 @@ export class MeetingReminderService implements OnModuleInit {
     this.jobQueue.registerTask(SEND_REMINDER_TASK, (payload) => this.sendReminder(payload));
   }
 
-  /** A meeting that starts within REMINDER_LEAD_MS is reminded of at once. The job of an earlier start does nothing. */
+  /** The job runs at once when `startAt` is within REMINDER_LEAD_MS. A job for a previous `startAt` does nothing. */
   async scheduleReminder(transaction: Queryable, { id, startAt }: Meeting): Promise<void> {
     const runAt = new Date(Date.parse(startAt) - REMINDER_LEAD_MS);
     await this.jobQueue.addJob(

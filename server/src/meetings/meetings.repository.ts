@@ -115,7 +115,7 @@ export class MeetingsRepository {
     return toMeeting(row);
   }
 
-  /** Returns null when the meeting was reminded of, cancelled or moved from `startAt`, or is over. */
+  /** Returns null when the reminder was already sent, or the meeting was cancelled, moved from `startAt` or has ended. */
   async markReminded(
     transaction: Queryable,
     id: string,

@@ -38,7 +38,7 @@ export class CallPhonesController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Param('participantId', { schema: uuidSchema }) participantId: string,
   ): Promise<void> {
-    return this.phoneCalls.disconnectPhone(caller, id, participantId);
+    return this.phoneCalls.hangUpPhone(caller, id, participantId);
   }
 
   @Post('participants/:participantId/dtmf')

@@ -27,7 +27,7 @@ interface PendingCall extends IncomingCall {
   meetingId?: string;
 }
 
-/** Takes each call from the PBX to the member or the meeting whose number it dialled. */
+/** Routes each call from the PBX to the member or the meeting whose number it dialled. */
 @Injectable()
 export class IncomingCallsService {
   private readonly logger = new Logger(IncomingCallsService.name);

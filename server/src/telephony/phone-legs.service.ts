@@ -12,7 +12,7 @@ function isSamePhone(left: PhoneReference, right: PhoneReference): boolean {
   return left.callId === right.callId && left.generation === right.generation;
 }
 
-/** Holds the legs of the phones in calls, and keeps them and the stored calls equal. */
+/** Holds this node's phone legs and synchronises them with the stored calls. */
 @Injectable()
 export class PhoneLegsService {
   private readonly legs = new Set<PhoneLeg>();

@@ -6,7 +6,7 @@ import { createPool } from '../database/pool.js';
 
 /** PostgreSQL releases the lock of a node that froze or lost its network for this long. */
 const IDLE_SESSION_TIMEOUT_MS = 15 * SECOND_MS;
-/** Shorter, so that such a node gives the registration up before another takes it. */
+/** Shorter, so that such a node closes its SIP trunk before another node acquires the lock. */
 const QUERY_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** The advisory lock whose holder registers at the PBX. It lasts as long as a connection of its own. */

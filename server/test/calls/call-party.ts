@@ -27,6 +27,16 @@ export class CallParty {
     return (await this.api.post('/calls', { kind: 'voice', ...target }).expect(201)).body as Call;
   }
 
+  /** Returns the code of a meeting that starts now. */
+  async createMeeting(server: TestServer) {
+    const meeting = { title: 'Signing', startAt: server.clock.now().toISOString(), durationMin: 30 };
+    return (await this.api.post('/meetings', meeting).expect(201)).body.code as string;
+  }
+
+  async joinMeeting(code: string) {
+    return (await this.api.post('/meetings/join', { code }).expect(201)).body as Call;
+  }
+
   async postAction({ id }: Call, action: string) {
     return (await this.api.post(`/calls/${id}/${action}`).expect(200)).body as Call;
   }

@@ -215,7 +215,7 @@ describe('a meeting', () => {
     return { host, guest, call, guestPath };
   }
 
-  it('tells a guest whom the host mutes', async () => {
+  it('notifies a guest whom the host mutes', async () => {
     const { host, guest, call, guestPath } = await startMeeting();
 
     const { revision } = await host.postAction(call, `${guestPath}/mute`);
@@ -227,7 +227,7 @@ describe('a meeting', () => {
     expect(participants.find(({ userId }) => userId === guest.id)?.hostMuteRevision).toBe(revision);
   });
 
-  it('cuts off a guest whom the host removes', async () => {
+  it('refuses the heartbeat of a guest whom the host has removed', async () => {
     const { host, guest, call, guestPath } = await startMeeting();
     await guest.connectMedia(call);
 

@@ -1,29 +1,23 @@
 import { describe, expect, it } from 'vitest';
-import type { Call } from '../../src/calls/calls.schemas.js';
 import { ConferenceRoomsService } from '../../src/conferences/conference-rooms.service.js';
-import { AUDIO_ONLY, createConnectedCall, createParty, type CallParty } from '../calls/call-party.js';
+import { AUDIO_ONLY, createConnectedCall, createParty } from '../calls/call-party.js';
 import { useTestServer } from '../support/test-server.js';
 import { startStubJanus } from './stub-janus.js';
 
 const janus = await startStubJanus();
 const server = useTestServer({ janus: janus.settings });
 
-async function joinMeeting(party: CallParty, code: string) {
-  return (await party.api.post('/meetings/join', { code })).body as Call;
-}
-
 async function startMeeting() {
   const host = await createParty(server);
-  const meeting = { title: 'Signing', startAt: server.clock.now().toISOString(), durationMin: 30 };
-  const code = (await host.api.post('/meetings', meeting).expect(201)).body.code as string;
-  return { host, code, call: await joinMeeting(host, code) };
+  const code = await host.createMeeting(server);
+  return { host, code, call: await host.joinMeeting(code) };
 }
 
 /** The guest has a session in Janus. */
 async function startMeetingWithGuest() {
   const { host, code } = await startMeeting();
   const guest = await createParty(server);
-  const call = await joinMeeting(guest, code);
+  const call = await guest.joinMeeting(code);
   const reference = { callId: call.id, generation: (await guest.connectMedia(call)).generation };
   await guest.socket.emitOk('conference:join', { ...reference, sdp: 'offer-sdp' });
   const guestPath = `participants/${String(call.participants[1]?.id)}`;
@@ -161,7 +155,7 @@ describe('an outage of Janus', () => {
     const { call, code } = await startMeeting();
     await setJanusRunning(true);
 
-    const laterCall = await joinMeeting(await createParty(server), code);
+    const laterCall = await (await createParty(server)).joinMeeting(code);
 
     expect([call.transport, laterCall.transport]).toEqual(['mesh', 'conference']);
   });

@@ -54,7 +54,7 @@ it('does not check a wildcard host', async () => {
   expect(await getEndpoints('web_push')).toEqual([{ address: '*.push.example', state: 'unchecked' }]);
 });
 
-it('tells a wrong Janus secret from an outage', async () => {
+it('reports a wrong Janus secret as rejected', async () => {
   expect(await getEndpoints('conferencing')).toMatchObject([{ state: 'rejected' }]);
 });
 

@@ -1,6 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
 import { CallsRepository } from '../../src/calls/calls.repository.js';
-import type { Call } from '../../src/calls/calls.schemas.js';
 import { PhoneCallsService } from '../../src/calls/phone-calls.service.js';
 import { MEETING_WAIT_TIMEOUT_MS } from '../../src/telephony/incoming-calls.service.js';
 import { createConnectedCall, createParty } from '../calls/call-party.js';
@@ -16,16 +15,13 @@ async function ringMember(overrides: object = {}) {
 
 async function createMeeting() {
   const host = await createParty(server);
-  const meeting = { title: 'Signing', startAt: server.clock.now().toISOString(), durationMin: 30 };
-  const code = (await host.api.post('/meetings', meeting).expect(201)).body.code as string;
-  const joinMeeting = async () => (await host.api.post('/meetings/join', { code })).body as Call;
-  return { host, code, joinMeeting };
+  return { host, code: await host.createMeeting(server) };
 }
 
 async function dialIntoMeeting() {
-  const { host, code, joinMeeting } = await createMeeting();
+  const { host, code } = await createMeeting();
   exchange.dialNumber(code);
-  const call = await joinMeeting();
+  const call = await host.joinMeeting(code);
   (await exchange.waitForRequest('accept')).sendEvent({ event: 'accepted' });
   const phone = (await host.getCall(call)).participants[1];
   return { host, code, call, phone, phonePath: `participants/${String(phone?.id)}` };
@@ -150,8 +146,8 @@ describe('a phone that dials a meeting code', () => {
   });
 
   it('keeps waiting when the call ends just before it joins', async () => {
-    const { host, joinMeeting } = await createMeeting();
-    const call = await joinMeeting();
+    const { host, code } = await createMeeting();
+    const call = await host.joinMeeting(code);
     const calls = server.app.get(CallsRepository);
     const runningCall = await calls.findCall(server.database, call.id);
     await host.postAction(call, 'leave');

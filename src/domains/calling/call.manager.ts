@@ -168,7 +168,7 @@ export class CallManager {
     }, logBackgroundError);
   }
 
-  /** An ordinary end closes by itself. Any other stays on the call screen, where the user can call again. */
+  /** After a normal end the call screen closes by itself. Otherwise it stays open and offers to call again. */
   private handleEnd(reason: LocalEndReason): void {
     this.store.setState({ phase: 'idle' });
     if (isNormalEndReason(reason) || this.store.getState().isMinimised) {

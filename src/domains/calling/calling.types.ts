@@ -19,7 +19,7 @@ export interface MediaChoice {
   isCameraOn: boolean;
 }
 
-/** The call as this device experiences it. */
+/** The state of this device's connection to a call. */
 export type CallStatus = 'ringing' | 'connecting' | 'connected' | 'reconnecting' | 'ended';
 
 /** Why the call ended on this device. After `removed` and `moved` it continues without this device. */

@@ -82,7 +82,7 @@ export class LocalMedia {
     );
   }
 
-  /** The screen takes the camera's position until the sharing stops. */
+  /** The screen replaces the camera until the sharing stops. */
   startScreenSharing(): Promise<void> {
     return this.operations.enqueue(async () => {
       try {

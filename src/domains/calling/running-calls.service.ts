@@ -66,7 +66,7 @@ export class RunningCallsService {
     this.store.setState({ ringingCallIds: [...this.ringTimers.keys()] });
   }
 
-  /** The timer stops the ringing on a device that loses its connection and never hears of the end. */
+  /** The timer stops the ringing on a device that loses its connection and never receives `call:ended`. */
   private startRinging(callId: string, timeoutMs: number): void {
     clearTimeout(this.ringTimers.get(callId));
     const timer = setTimeout(() => this.stopRinging(callId), timeoutMs);

@@ -6,7 +6,7 @@ export function formatSipUri(user: string, domain: string): string {
   return `sip:${user.replaceAll('#', '%23')}@${domain}`;
 }
 
-/** Returns null unless the URI's user is a number. The caller chooses that text, so it must not pass for a name. */
+/** Returns null unless the URI's user is a number. The caller controls that text and could impersonate a member. */
 export function parsePhoneNumber(uri: string): string | null {
   const user = /^(?:sips?|tel):([^@;]*)/i.exec(uri)?.[1] ?? '';
   return dialledNumberSchema.safeParse(unescape(user)).data ?? null;

@@ -17,22 +17,24 @@ interface DialPad {
   /** Why the last attempt to call `dialledNumber` failed. */
   errorMessage: string | null;
   canDial: boolean;
-  dial: () => void;
+  dialNumber: () => void;
 }
 
 export function useDialPad(): DialPad {
   const { t } = useTranslation();
   const { api, organisation, user } = useSession();
   const { calls } = useCalling();
-  const [extension, setExtension] = useState('');
+  const [dialledNumber, setDialledNumber] = useState('');
   const { data: member } = useQuery({
-    queryKey: ['calls', 'extension', extension],
-    queryFn: () => api.get('/calls/extensions/{extension}', { path: { extension } }),
-    enabled: isExtension(extension),
+    queryKey: ['calls', 'extension', dialledNumber],
+    queryFn: () => api.get('/calls/extensions/{extension}', { path: { extension: dialledNumber } }),
+    enabled: isExtension(dialledNumber),
   });
-  const dialling = useMutation({ mutationFn: () => calls.startCall({ kind: 'extension', extension }) });
-  const isOwnExtension = extension === user.extension;
-  const canDial = extension !== '' && !dialling.isPending;
+  const dialling = useMutation({
+    mutationFn: () => calls.startCall({ kind: 'extension', extension: dialledNumber }),
+  });
+  const isOwnExtension = dialledNumber === user.extension;
+  const canDial = dialledNumber !== '' && !dialling.isPending;
 
   function getDialError(): string | null {
     if (!dialling.isError) return null;
@@ -40,15 +42,15 @@ export function useDialPad(): DialPad {
   }
 
   return {
-    dialledNumber: extension,
+    dialledNumber,
     changeNumber(text) {
       dialling.reset();
-      setExtension(normaliseTypedNumber(text, organisation.hasPhoneExchange));
+      setDialledNumber(normaliseTypedNumber(text, organisation.hasPhoneExchange));
     },
     member,
     errorMessage: getDialError(),
     canDial,
-    dial() {
+    dialNumber() {
       if (canDial) dialling.mutate();
     },
   };

@@ -1,7 +1,7 @@
 import { findParticipant, isDirectCall } from '@/domains/calling/call.rules';
 import type { Call, CallHistoryEntry, StartCallRequest } from '@/infrastructure/api/api.generated';
 
-/** What names a call and lets the user repeat it. */
+/** The fields that a call's title and its call-back request derive from. */
 export type CallTarget = Pick<
   CallHistoryEntry,
   'id' | 'kind' | 'title' | 'conversationId' | 'meetingId' | 'peerId' | 'phoneNumbers'

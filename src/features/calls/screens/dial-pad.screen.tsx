@@ -20,7 +20,7 @@ export function DialPadScreen(): ReactElement {
   const { t } = useTranslation();
   const goBack = useBackAction();
   const { hasPhoneExchange } = useSession().organisation;
-  const { dialledNumber, changeNumber, member, errorMessage, canDial, dial } = useDialPad();
+  const { dialledNumber, changeNumber, member, errorMessage, canDial, dialNumber } = useDialPad();
 
   function renderFeedback(): ReactElement | null {
     if (errorMessage !== null) {
@@ -49,7 +49,7 @@ export function DialPadScreen(): ReactElement {
             label={hasPhoneExchange ? t('telephony.numberLabel') : t('contacts.extension')}
             value={dialledNumber}
             onChangeText={changeNumber}
-            onSubmit={dial}
+            onSubmit={dialNumber}
           />
           <View className="min-h-10 items-center justify-center">{renderFeedback()}</View>
         </View>
@@ -73,7 +73,7 @@ export function DialPadScreen(): ReactElement {
                 tone="success"
                 label={t('calls.call')}
                 isDisabled={!canDial}
-                onPress={dial}
+                onPress={dialNumber}
               />
             </View>
             <View className="flex-1 items-center">

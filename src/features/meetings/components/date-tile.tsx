@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
-/** A calendar leaf, in the position that an avatar has for a person. */
+/** The month and day of `date`, shown in place of an avatar. */
 export function DateTile({ date, isLarge = false }: { date: string; isLarge?: boolean }): ReactElement {
   const options = { locale: useLanguage().dateLocale };
   return (

@@ -11,8 +11,8 @@ import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 
-/** A refusal, as after the user was removed or the meeting cancelled, also invalidates the data that is loaded. */
-export function isRefused({ error }: UseQueryResult): boolean {
+/** Such an error, as after a removal or a cancellation, also invalidates the query's cached data. */
+export function hasPermanentError({ error }: UseQueryResult): boolean {
   return error !== null && !isRetryableError(error);
 }
 
@@ -30,12 +30,12 @@ function MeetingSkeleton(): ReactElement {
   );
 }
 
-/** Takes the position of a meeting that is loading, failed to load or was refused. */
+/** Replaces a meeting that is loading, failed to load or was refused. */
 export function MeetingFallback({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
   const openDetail = useOpenDetail();
   if (query.error === null) return <MeetingSkeleton />;
-  if (!isRefused(query)) return <QueryFallback query={query} />;
+  if (!hasPermanentError(query)) return <QueryFallback query={query} />;
   return (
     <EmptyState
       icon="calendar-clear-outline"

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
-import { isRefused, MeetingFallback } from '../components/meeting-fallback';
+import { hasPermanentError, MeetingFallback } from '../components/meeting-fallback';
 import { MeetingLobby } from '../components/meeting-lobby';
 import { useMeetingSummary } from '../hooks/use-meetings.hook';
 
@@ -19,7 +19,7 @@ export function MeetingLobbyScreen({ route }: StaticScreenProps<{ code: string }
     <Screen>
       <DetailHeader title={t('meetings.lobby.title')} onBack={goBack} />
       <ConnectionBanner offlineMessage={t('calls.offline')} />
-      {query.data && !isRefused(query) ? (
+      {query.data && !hasPermanentError(query) ? (
         <MeetingLobby meeting={query.data} />
       ) : (
         <MeetingFallback query={query} />

@@ -10,7 +10,7 @@ import { useSession } from '@/domains/session/session.provider';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
 import { MeetingDetails } from '../components/meeting-details';
-import { isRefused, MeetingFallback } from '../components/meeting-fallback';
+import { hasPermanentError, MeetingFallback } from '../components/meeting-fallback';
 import { useMeeting } from '../hooks/use-meetings.hook';
 import { getMeetingStatus, isMeetingOpen } from '../rules/meeting-schedule.rules';
 
@@ -22,7 +22,7 @@ export function MeetingScreen({ route }: StaticScreenProps<{ meetingId: string }
   const query = useMeeting(route.params.meetingId);
   const meeting = query.data;
 
-  if (meeting === undefined || isRefused(query)) {
+  if (meeting === undefined || hasPermanentError(query)) {
     return (
       <Screen>
         <DetailHeader title={t('meetings.details')} onBack={goBack} />

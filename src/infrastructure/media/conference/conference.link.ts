@@ -26,8 +26,8 @@ export class ConferenceLink {
       const payload = { ...reference, linkName, candidate: candidate.candidate, sdpMLineIndex };
       this.descriptionDelivery.then(() => realtime.emit('conference:candidate', payload)).catch(onFailed);
     });
-    this.connection.addEventListener('connectionstatechange', () => this.restartTimeout());
-    this.restartTimeout();
+    this.connection.addEventListener('connectionstatechange', () => this.handleConnectionState());
+    this.handleConnectionState();
   }
 
   get isConnected(): boolean {
@@ -60,18 +60,13 @@ export class ConferenceLink {
     this.connection.close();
   }
 
-  private restartTimeout(): void {
+  private handleConnectionState(): void {
     clearTimeout(this.timeoutTimer);
     const { connectionState } = this.connection;
     if (connectionState === 'connected') this.context.onLinkConnected(this.linkName);
     if (connectionState === 'connected' || connectionState === 'closed') return;
-    this.timeoutTimer = setTimeout(
-      () =>
-        this.context.onFailed(
-          new Error(`conference link ${this.linkName} is ${connectionState}`),
-          this.linkName,
-        ),
-      connectionState === 'failed' ? 0 : LINK_TIMEOUT_MS,
-    );
+    const error = new Error(`conference link ${this.linkName} is ${connectionState}`);
+    const timeoutMs = connectionState === 'failed' ? 0 : LINK_TIMEOUT_MS;
+    this.timeoutTimer = setTimeout(() => this.context.onFailed(error, this.linkName), timeoutMs);
   }
 }

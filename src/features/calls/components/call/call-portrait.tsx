@@ -20,7 +20,7 @@ interface CallPortraitProps {
   children?: ReactNode;
 }
 
-/** Whom the call is with, centred and large. */
+/** The large avatar and the name of the call's `subject`. */
 export function CallPortrait({ subject, isPulsing = false, children }: CallPortraitProps): ReactElement {
   const avatarSize = Math.min(MAX_AVATAR_SIZE_PX, useWindowDimensions().height * AVATAR_WINDOW_HEIGHT_RATIO);
   const haloWidth = avatarSize * HALO_AVATAR_RATIO;

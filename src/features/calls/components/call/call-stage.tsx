@@ -75,7 +75,7 @@ interface CallStageProps {
   layout: StageLayout;
   tiles: Tile[];
   maxTileCount: number;
-  /** Takes the position of the other person's tile while they send no picture. */
+  /** Replaces the peer's tile while they send no video. */
   portrait: ReactElement | null;
 }
 
