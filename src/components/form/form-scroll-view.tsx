@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { KeyboardAwareScrollView } from '@/components/ui/keyboard/keyboard-controller';
 
 /** Room for the focused field's error message and a side panel's footer. */
 const KEYBOARD_CLEARANCE_PX = 150;

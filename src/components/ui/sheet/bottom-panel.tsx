@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION_DURATION_MS } from '@/theme/tokens';
 
+import { KeyboardAvoidingView } from '../keyboard/keyboard-controller';
 import type { PanelProps } from './panel.types';
 
 const DISMISS_DISTANCE_PX = 80;

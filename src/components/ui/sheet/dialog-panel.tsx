@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { shadows } from '@/theme/tokens';
 
 import { IconButton } from '../icon-button';
+import { KeyboardAvoidingView } from '../keyboard/keyboard-controller';
 import type { PanelProps } from './panel.types';
 
 export function DialogPanel({ progress, heading, onDismiss, children }: PanelProps): ReactElement {
