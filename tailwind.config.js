@@ -46,6 +46,10 @@ module.exports = {
         ':root': createColorVariables(tokens.colorPalettes.light),
         '.dark:root': createColorVariables(tokens.colorPalettes.dark),
       });
+      addUtilities({
+        '.scheme-light': createColorVariables(tokens.colorPalettes.light),
+        '.scheme-dark': createColorVariables(tokens.colorPalettes.dark),
+      });
       // On phones, NativeWind drops the `font-variant-numeric` of Tailwind's own class.
       addUtilities({ '.tabular-nums': { '-rn-font-variant': 'tabular-nums' } });
     }),

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect, useMemo } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { applyColorScheme } from './apply-color-scheme';
@@ -11,9 +11,16 @@ export type Appearance = ColorScheme | 'system';
 interface Theme {
   colorScheme: ColorScheme;
   colors: ColorPalette;
+  /** Declares the CSS variables that the colour classes of a view's subtree read. */
+  variablesClassName: string;
 }
 
-const ThemeContext = createContext<Theme>({ colorScheme: 'light', colors: colorPalettes.light });
+export const THEMES: Record<ColorScheme, Theme> = {
+  light: { colorScheme: 'light', colors: colorPalettes.light, variablesClassName: 'scheme-light' },
+  dark: { colorScheme: 'dark', colors: colorPalettes.dark, variablesClassName: 'scheme-dark' },
+};
+
+export const ThemeContext = createContext(THEMES.light);
 
 interface ThemeProviderProps {
   appearance: Appearance;
@@ -24,7 +31,6 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const followsSystem = appearance === 'system';
   const colorScheme = followsSystem ? systemColorScheme : appearance;
-  const theme = useMemo<Theme>(() => ({ colorScheme, colors: colorPalettes[colorScheme] }), [colorScheme]);
 
   useLayoutEffect(() => {
     applyColorScheme({ colorScheme, followsSystem });
@@ -32,7 +38,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   }, [colorScheme, followsSystem]);
 
   return (
-    <ThemeContext value={theme}>
+    <ThemeContext value={THEMES[colorScheme]}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       {children}
     </ThemeContext>

@@ -3,9 +3,10 @@ import { createContext, type ReactElement, type ReactNode, use, useEffect, useSt
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { DirectionView } from '@/components/ui/direction-view';
 import { useLayoutDirection } from '@/theme/direction.context';
+import { useTheme } from '@/theme/theme.provider';
 
+import { DirectionView } from './direction-view';
 import { ModalSuspensionContext } from './modal-suspension.context';
 import { useIsAppInactive } from './sheet/use-is-app-inactive.hook';
 
@@ -41,6 +42,7 @@ export function ModalWindow({
   const isHidden = useIsAppInactive() && Platform.OS === 'ios';
   const isSuspended = use(ModalSuspensionContext);
   const direction = useLayoutDirection();
+  const { variablesClassName } = useTheme();
   const [hasNestedModal, setHasNestedModal] = useState(false);
   return (
     <Modal
@@ -54,7 +56,11 @@ export function ModalWindow({
       onRequestClose={onDismiss}
     >
       <PresentationReporter />
-      <DirectionView direction={direction} className={clsx('flex-1', isOpaque && 'bg-scrim')}>
+      {/* A modal's window inherits neither the layout direction nor the CSS variables of its React parent. */}
+      <DirectionView
+        direction={direction}
+        className={clsx('flex-1', variablesClassName, isOpaque && 'bg-scrim')}
+      >
         {/* On Android a modal is a separate window, which the app's gesture root does not cover. */}
         <GestureHandlerRootView style={{ flex: 1, opacity: isHidden ? 0 : 1 }}>
           <NestedModalContext value={setHasNestedModal}>{children}</NestedModalContext>
