@@ -1,10 +1,10 @@
 import { addMonths, lightFormat } from 'date-fns';
 import type { ReactElement } from 'react';
-import { Calendar } from 'react-native-calendars';
 
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
 import { CalendarDay, type DayState, DayStateContext } from './calendar-day';
+import { CalendarGrid } from './calendar-grid';
 import { MonthHeader } from './month-header';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
@@ -38,7 +38,7 @@ export function MonthCalendar({
         hasYearButtons={hasYearButtons}
         onMove={(monthOffset) => onChangeMonth(addMonths(month, monthOffset))}
       />
-      <Calendar
+      <CalendarGrid
         initialDate={lightFormat(month, 'yyyy-MM-dd')}
         firstDay={dateLocale.options?.weekStartsOn}
         onDayPress={({ dateString }) => onSelectDay(dateString)}
