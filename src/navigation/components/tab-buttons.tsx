@@ -36,7 +36,8 @@ export function TabButtons({ tabs, selectedTab, onSelect, direction }: TabButton
             onPress={() => onSelect(tab.name)}
             className={clsx(
               'group items-center gap-0.5 rounded-md py-1.5 active:opacity-60',
-              direction === 'row' && 'flex-1',
+              // A tab is as wide as its label needs, and all share the remaining width.
+              direction === 'row' && 'shrink grow',
             )}
           >
             <View
