@@ -14,7 +14,10 @@ const TONE_CLASS_NAMES = {
 
 const SIZE_STYLES = {
   small: { className: 'h-11 w-11', iconSize: 20 },
-  regular: { className: 'h-12 w-12 medium:h-[52px] medium:w-[52px]', iconSize: 24 },
+  regular: {
+    className: 'h-11 w-11 min-[360px]:h-12 min-[360px]:w-12 medium:h-[52px] medium:w-[52px]',
+    iconSize: 24,
+  },
   large: { className: 'h-[72px] w-[72px]', iconSize: 28 },
 };
 
@@ -79,6 +82,7 @@ export function CallButton({
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
+          className="px-0.5"
         >
           {caption}
         </AppText>

@@ -11,7 +11,8 @@ import { useDependencies } from '@/infrastructure/dependencies/dependencies.cont
 import { MuteButton } from './mute-button';
 import { SpeakerButton } from './speaker-button';
 
-const CONTROL_CLASS_NAME = 'max-w-20 flex-1';
+/** A control is as wide as its caption needs, and all share the remaining width. */
+const CONTROL_CLASS_NAME = 'max-w-20 shrink grow';
 
 interface CallControlsProps {
   activeCall: ActiveCall;
