@@ -8,7 +8,7 @@ import type { RealtimeConnection } from '@/infrastructure/realtime/realtime.conn
 
 export interface CallingDependencies extends Pick<AppDependencies, 'callMedia' | 'permissions'> {
   api: Pick<ApiClient, 'get' | 'post'>;
-  realtime: Pick<RealtimeConnection, 'status' | 'emit' | 'subscribe'>;
+  realtime: Pick<RealtimeConnection, 'status' | 'revalidation' | 'emit' | 'subscribe'>;
   queryClient: QueryClient;
   userId: string;
   getNotificationText: () => AudioSessionOptions['notification'];

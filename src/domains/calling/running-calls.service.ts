@@ -29,15 +29,14 @@ export class RunningCallsService {
   start(): Unsubscribe {
     const { realtime } = this.dependencies;
     const synchroniseCalls = (): void => {
-      if (realtime.status.getState() !== 'connected') return;
-      this.refreshHistory();
-      this.fetchCalls().catch(logBackgroundError);
+      if (realtime.status.getState() === 'connected') this.fetchCalls().catch(logBackgroundError);
     };
     const subscriptions = [
       realtime.subscribe('call:ring', (call) => this.applyCall(call)),
       realtime.subscribe('call:updated', (call) => this.applyCall(call)),
       realtime.subscribe('call:ended', (call) => this.applyCall(call)),
       realtime.subscribe('call:history-changed', () => this.refreshHistory()),
+      realtime.revalidation.subscribe(() => this.refreshHistory()),
       realtime.status.subscribe(synchroniseCalls),
     ];
     synchroniseCalls();
