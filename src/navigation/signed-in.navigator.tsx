@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { CallingProvider } from '@/domains/calling/calling.provider';
 import { DirectoryProvider } from '@/domains/directory/directory.provider';
@@ -24,6 +25,12 @@ import { RootStack } from './root-stack';
 import { memberSettingsScreens, settingsScreens } from './settings.routes';
 import { getStackedPages } from './tabs.config';
 
+/**
+ * In a browser, a screen below a card gets `display: none`. A virtual list in it then measures each row as 0 px
+ * and renders all of them. A screen below a transparent one keeps its layout, and ScreenFocusScope hides it.
+ */
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
 export function SignedInNavigator(): ReactElement {
   const isWide = useBreakpoint('medium');
   const { user } = useSession();
@@ -32,7 +39,11 @@ export function SignedInNavigator(): ReactElement {
 
   const stack = (
     <RootStack.Navigator
-      screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        presentation: PRESENTATION,
+        animation: isWide ? 'none' : 'default',
+      }}
       screenLayout={renderScreenLayout}
       layout={({ state, children }) => <PaneLayout routes={state.routes}>{children}</PaneLayout>}
     >

@@ -1,10 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 
-import { DetailHeader } from '@/components/ui/detail-header';
-import { Screen } from '@/components/ui/screen';
-import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
-import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 import { useLazyImport } from '@/infrastructure/use-lazy-import.hook';
+
+import { FallbackScreen } from './fallback-screen';
 
 /** Returns a screen whose code a browser downloads when it is first opened. */
 export function createLazyScreen<Props extends object>(
@@ -12,15 +10,7 @@ export function createLazyScreen<Props extends object>(
   loadScreen: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
   return function LazyScreen(props: Props): ReactElement {
-    const goBack = useBackAction();
-    const screenQuery = useLazyImport(routeName, loadScreen);
-
-    if (screenQuery.data !== undefined) return <screenQuery.data {...props} />;
-    return (
-      <Screen>
-        {goBack !== undefined && <DetailHeader title={<></>} onBack={goBack} />}
-        <QueryFallback query={screenQuery} />
-      </Screen>
-    );
+    const { data: LoadedScreen, error, refetch } = useLazyImport(routeName, loadScreen);
+    return LoadedScreen ? <LoadedScreen {...props} /> : <FallbackScreen error={error} onRetry={refetch} />;
   };
 }

@@ -6,8 +6,8 @@ function isFocusLost(): boolean {
 }
 
 /**
- * Makes a covered screen inert. A pushed screen takes the keyboard focus, and a screen that is uncovered
- * returns it to the element that had it.
+ * Makes a covered screen inert and invisible. A pushed screen takes the keyboard focus, and a screen that is
+ * uncovered returns it to the element that had it.
  */
 export function ScreenFocusScope({ children }: { children: ReactElement }): ReactElement {
   const isFocused = useIsFocused();
@@ -37,6 +37,7 @@ export function ScreenFocusScope({ children }: { children: ReactElement }): Reac
       inert={!isFocused}
       tabIndex={-1}
       onFocus={recordFocus}
+      style={{ visibility: isFocused ? undefined : 'hidden' }}
       className="flex min-h-0 flex-1 flex-col focus-visible:outline-none"
     >
       {children}

@@ -13,6 +13,7 @@ import {
 import { pressButton } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { uniq } from 'es-toolkit/array';
 
 import * as messageTextRules from '../rules/message-text.rules';
 
@@ -139,16 +140,36 @@ describe('unread marker', () => {
   });
 });
 
-it('renders no existing bubble again for a keystroke or a new message', async () => {
-  const thread = await openThread();
-  await waitUntilRead();
-  const renderBubble = jest.spyOn(messageTextRules, 'getTextDirection');
+describe('rendering', () => {
+  /** `getRenderedTexts` returns the text of each bubble that has rendered since the thread settled. */
+  async function openObservedThread() {
+    fixture.backend.sendText(elena.id, chatId, 'Draft ready', { createdAt: '2026-03-02T09:00:00Z' });
+    const thread = await openThread();
+    await waitUntilRead();
+    // MessageText calls this once in each render.
+    const spy = jest.spyOn(messageTextRules, 'getTextDirection').mockClear();
+    return { thread, getRenderedTexts: () => uniq(spy.mock.calls.map(([segments]) => segments[0]?.text)) };
+  }
 
-  await sendText('Draft ready');
-  await thread.findByLabelText('Sent');
+  it('renders only the new bubble when a message arrives', async () => {
+    const { thread, getRenderedTexts } = await openObservedThread();
 
-  const renderedTexts = renderBubble.mock.calls.map(([segments]) => segments[0]?.text);
-  expect(new Set(renderedTexts)).toEqual(new Set(['Draft ready']));
+    fixture.backend.sendText(jonas.id, chatId, 'Thank you');
+    await thread.findByText(/Thank you/);
+    await waitUntilRead();
+
+    expect(getRenderedTexts()).toEqual(['Thank you']);
+  });
+
+  it('renders only the new bubble while a message is typed and sent', async () => {
+    const { thread, getRenderedTexts } = await openObservedThread();
+
+    await userEvent.type(screen.getByLabelText('Message'), 'Yes');
+    await pressButton('Send');
+    await waitFor(() => expect(thread.getAllByLabelText('Sent')).toHaveLength(2));
+
+    expect(getRenderedTexts()).toEqual(['Yes']);
+  });
 });
 
 it('shows that the other member is typing', async () => {
@@ -174,6 +195,21 @@ it('loads the messages again after a failure', async () => {
   await fixture.openConversation(/Jonas Weber/);
   await screen.findByText('This didn’t load');
   mountBackend(fixture.server, fixture.backend, elena.id);
+
+  await pressButton('Retry');
+
+  expect(await (await findThread()).findByText(/Good morning/)).toBeOnTheScreen();
+});
+
+it('renders the screen again on Retry after a rendering error', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const getTextDirection = jest.spyOn(messageTextRules, 'getTextDirection').mockImplementation(() => {
+    throw new Error('rendering failed');
+  });
+  await fixture.openChats();
+  await pressButton(/Jonas Weber/);
+  await screen.findByText('This didn’t load');
+  getTextDirection.mockRestore();
 
   await pressButton('Retry');
 
