@@ -29,6 +29,14 @@ function formatSampleDates(locale: DateLocale) {
   return texts.join(' ');
 }
 
+it('offers the 44 supported languages', () => {
+  const expectedCodes =
+    `ar bg bn ca cs da de el en es et fa fi fr he hi hr hu id is it ja ko lt lv ms nb nl pl pt
+    pt-BR ro ru sk sl sr sv ta th tr uk vi zh-CN zh-TW`.split(/\s+/);
+
+  expect([...LANGUAGE_CODES].sort()).toEqual(expectedCodes);
+});
+
 describe.each(LANGUAGE_CODES)('%s', (code) => {
   it("has the app's keys, plural forms and placeholders", async () => {
     const { translation } = await LANGUAGES[code].loadLocale();

@@ -16,6 +16,7 @@ await i18n.init({
     zh: ['zh-CN'],
     'zh-Hant': ['zh-TW'],
     'zh-HK': ['zh-TW'],
+    'zh-MO': ['zh-TW'],
     default: ['en'],
   },
   // renderMailHtml escapes every part; plain text needs none.

@@ -7,6 +7,7 @@ import type { MailTemplate, MeetingDetails } from './mail-template.js';
 import type { Mail } from './mailer.js';
 
 export type Recipient = Pick<User, 'email' | 'displayName' | 'language'>;
+type Sender = Pick<Organisation, 'name' | 'serverUrl'>;
 
 /** Returns the locale that formats as the app does. In Intl, a plain `pt` is Brazilian. */
 function getFormatLocale(language: string): Intl.Locale {
@@ -41,21 +42,37 @@ function formatMeetingTime({ startAt, endAt, timeZone }: MeetingDetails, languag
   }).formatRange(startAt, endAt);
 }
 
-/** Renders `template` in the recipient's language, or in English when that has no translation. */
-export function renderMail(
+/** Returns the values of the placeholders in a mail's texts. */
+function getPlaceholderValues(
   template: MailTemplate,
   recipient: Recipient,
-  organisation: Pick<Organisation, 'name' | 'serverUrl'>,
-): Mail {
-  const language = i18n.t('greeting', { lng: recipient.language, returnDetails: true }).usedLng;
-  const values = {
+  organisation: Sender,
+  language: string,
+): Record<string, unknown> {
+  // Without Unicode's isolate marks, a right-to-left sentence reorders a name such as "Meyer & Co.".
+  // Addresses have none, because the recipient copies them.
+  const isolateName = (name: string): string => (i18n.dir(language) === 'rtl' ? `\u2068${name}\u2069` : name);
+  return {
     ...template,
-    name: recipient.displayName,
+    name: isolateName(recipient.displayName),
     email: recipient.email,
-    organisation: organisation.name,
+    organisation: isolateName(organisation.name),
     serverUrl: organisation.serverUrl,
-    validity: 'validityMs' in template ? formatDuration(template.validityMs, language) : undefined,
+    ...('validityMs' in template && { validity: formatDuration(template.validityMs, language) }),
+    ...('failures' in template && { failures: isolateName(template.failures) }),
+    ...('meeting' in template && {
+      meeting: {
+        title: isolateName(template.meeting.title),
+        hostName: isolateName(template.meeting.hostName),
+      },
+    }),
   };
+}
+
+/** Renders `template` in the recipient's language, or in English when that has no translation. */
+export function renderMail(template: MailTemplate, recipient: Recipient, organisation: Sender): Mail {
+  const language = i18n.t('greeting', { lng: recipient.language, returnDetails: true }).usedLng;
+  const values = getPlaceholderValues(template, recipient, organisation, language);
   const translateKey = (key: string): string => i18n.t(key, { lng: language, replace: values });
   const content: MailContent = {
     language,

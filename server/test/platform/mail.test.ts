@@ -37,6 +37,18 @@ describe('renderMail', () => {
     expect(renderMail(CODE_TEMPLATE, { ...RECIPIENT, language }, ORGANISATION).text).toContain(expectedText);
   });
 
+  it.each([
+    ['zh', 'zh-CN'],
+    ['zh-Hant-HK', 'zh-TW'],
+    ['zh-MO', 'zh-TW'],
+    ['pt-PT', 'pt'],
+    ['nn-NO', 'nb'],
+  ])('uses for the language %s the translation %s', (language, expectedLanguage) => {
+    const { html } = renderMail(CODE_TEMPLATE, { ...RECIPIENT, language }, ORGANISATION);
+
+    expect(html).toContain(`<html lang="${expectedLanguage}"`);
+  });
+
   it('has every language of the app', () => {
     const appLanguages = readdirSync(new URL('../../../src/infrastructure/i18n/locales', import.meta.url));
 
@@ -47,6 +59,14 @@ describe('renderMail', () => {
     const { html } = renderMail(CODE_TEMPLATE, { ...RECIPIENT, language: 'ar-EG' }, ORGANISATION);
 
     expect(html).toMatch(/<table [^>]*dir="rtl".*<p dir="ltr"[^>]*>012345</s);
+  });
+
+  it('isolates the names in a right-to-left mail, but not the addresses', () => {
+    const template: MailTemplate = { type: 'invitation', url: LINK, validityMs: DAY_MS };
+
+    const { text } = renderMail(template, { ...RECIPIENT, language: 'he' }, ORGANISATION);
+
+    expect(new Set(text.match(/(?<=\u2068).*?(?=\u2069)/g))).toEqual(new Set(['Ada', 'Meyer & Co']));
   });
 
   it('keeps markup and placeholders in a name as text', () => {
