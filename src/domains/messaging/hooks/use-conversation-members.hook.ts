@@ -5,10 +5,11 @@ import type { ConversationMember } from '@/infrastructure/api/api.generated';
 
 import { messagingQueryKeys } from '../messaging.query-keys';
 
-export function useConversationMembers(id: string): UseQueryResult<ConversationMember[]> {
+export function useConversationMembers(id: string, isEnabled = true): UseQueryResult<ConversationMember[]> {
   const { api } = useSession();
   return useQuery({
     queryKey: [...messagingQueryKeys.members, id],
     queryFn: async () => (await api.get('/conversations/{id}/members', { path: { id } })).items,
+    enabled: isEnabled,
   });
 }

@@ -10,6 +10,9 @@ import {
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { uniq } from 'es-toolkit/array';
+
+import * as titleHook from '@/domains/messaging/hooks/use-conversation-title.hook';
 
 let fixture: MessagingFixture;
 
@@ -76,6 +79,16 @@ describe('with conversations', () => {
 
   it('names the sender in the preview of a group', () => {
     expect(screen.getByRole('button', { name: /please sign/ })).toHaveTextContent(/Mei:@Elena please sign/);
+  });
+
+  it('renders no other row when a message arrives', async () => {
+    // ChatRow calls this once in each render.
+    const { mock } = jest.spyOn(titleHook, 'useConversationTitle');
+
+    fixture.backend.sendText(jonas.id, chatId, 'Thank you');
+    await screen.findByText('Thank you');
+
+    expect(uniq(mock.calls.map(([conversation]) => conversation?.id))).toEqual([chatId]);
   });
 
   it('updates the preview and the unread count when a message arrives', async () => {

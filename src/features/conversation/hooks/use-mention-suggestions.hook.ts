@@ -23,8 +23,8 @@ export function useMentionSuggestions(
   mentionQuery: MentionQuery | null,
 ): MentionSuggestions {
   const ownUserId = useSession().user.id;
-  const members = useConversationMembers(conversation.id).data ?? [];
   const query = conversation.type === 'group' ? mentionQuery?.query : undefined;
+  const members = useConversationMembers(conversation.id, query !== undefined).data ?? [];
   const [selection, setSelection] = useState({ query, index: 0, isDismissed: false });
   if (selection.query !== query) setSelection({ query, index: 0, isDismissed: false });
 
