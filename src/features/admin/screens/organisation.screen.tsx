@@ -78,7 +78,7 @@ export function OrganisationScreen(): ReactElement {
                 autoCapitalize="words"
                 autoComplete="organization"
                 enterKeyHint="done"
-                validate={(value) => value.trim() !== '' || t('admin.validation.displayName')}
+                validate={(value) => value.trim() !== '' || t('admin.validation.name')}
               />
             </View>
             <View className="large:flex-1">
