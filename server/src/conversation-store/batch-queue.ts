@@ -11,11 +11,11 @@ interface QueueEntry<Request, Result> {
 }
 
 /** Publishing a larger batch blocks the event loop for so long that the other partitions' connections idle. */
-const MAX_BATCH_SIZE = 128;
+const MAX_BATCH_SIZE = 64;
 /** Bounds one partition's memory while PostgreSQL does not answer. */
-export const MAX_QUEUE_LENGTH = 80 * MAX_BATCH_SIZE;
+export const MAX_QUEUE_LENGTH = 128 * MAX_BATCH_SIZE;
 /** While PostgreSQL commits one partition's batch, this process prepares or publishes another's. */
-const PARTITION_COUNT = 3;
+const PARTITION_COUNT = 4;
 
 /**
  * Group commit: the requests that arrive while a batch is in flight share the next one, so a busy server runs

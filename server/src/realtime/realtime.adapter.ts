@@ -9,6 +9,7 @@ import { Config } from '../config/config.js';
 import { ApiError } from '../errors/api-error.js';
 import { isUpgradeAllowed } from '../http/connection-policy.js';
 import { RealtimeServer } from './realtime.server.js';
+import { WriteCoalescer } from './write-coalescer.js';
 import { StalledConnectionMonitor } from './stalled-connection-monitor.js';
 
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
@@ -37,6 +38,7 @@ export class RealtimeAdapter extends IoAdapter {
   protected override readonly logger = new Logger(RealtimeAdapter.name);
   private readonly pendingEvents = new Set<Promise<void>>();
   private readonly stalledConnectionMonitor = new StalledConnectionMonitor();
+  private readonly writeCoalescer = new WriteCoalescer();
   private isClosing = false;
 
   constructor(private readonly app: INestApplication<HttpServer>) {
@@ -46,6 +48,7 @@ export class RealtimeAdapter extends IoAdapter {
   override createIOServer(): Server {
     const server = this.app.get(RealtimeServer);
     server.on('connection', rejectUnknownEvents);
+    server.on('connection', (socket) => this.writeCoalescer.addConnection(socket.conn));
     this.stalledConnectionMonitor.start(server);
     const config = this.app.get(Config);
     return server.attach(this.app.getHttpServer(), {

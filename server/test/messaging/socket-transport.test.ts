@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { RealtimePublisher } from '../../src/realtime/realtime.publisher.js';
 import { RealtimeServer, type RealtimeSocket } from '../../src/realtime/realtime.server.js';
 import { STALL_CHECK_INTERVAL_MS } from '../../src/realtime/stalled-connection-monitor.js';
 import { useTestServer } from '../support/test-server.js';
@@ -52,6 +53,23 @@ describe('a client with unread events', () => {
     vi.advanceTimersByTime(STALL_CHECK_INTERVAL_MS);
 
     expect(serverSocket.request.socket.destroyed).toBe(false);
+  });
+});
+
+describe('a burst of events', () => {
+  it("arrives whole and in order, although it exceeds the stream's buffer", async () => {
+    const { alice } = await createDirectChat(server);
+    const expectedIndexes = getRange(0, 99);
+
+    for (const index of expectedIndexes) {
+      server.app.get(RealtimePublisher).publishToUsers([alice.id], 'conversation:removed', {
+        conversationId: String(index).padEnd(2000),
+      });
+    }
+    await alice.socket.flush();
+
+    const events = alice.socket.getEvents('conversation:removed');
+    expect(events.map(({ conversationId }) => Number(conversationId))).toEqual(expectedIndexes);
   });
 });
 
