@@ -29,6 +29,8 @@ test('an admin sets a drive up, and a member connects to it', async ({ organisat
   const adminPage = await openApp({ email: organisation.admin.user.email, path: 'admin/plugins' });
 
   await getButton(adminPage, 'Set up').first().click();
+  await adminPage.getByLabel('Name', { exact: true }).press('Enter');
+  await expect(adminPage.getByLabel('Server address')).toBeFocused();
   await adminPage.getByLabel('Server address').fill(address.url);
   await getButton(adminPage, 'Test connection').click();
   await expect(adminPage.getByText('The connection works.')).toBeVisible();

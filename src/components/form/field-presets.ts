@@ -19,3 +19,10 @@ export const NEXT_FIELD_PROPS = {
   submitBehavior: 'submit',
   blurOnSubmit: false,
 } satisfies Partial<TextFieldProps>;
+
+/** The return key closes the keyboard. */
+export const LAST_FIELD_PROPS = {
+  enterKeyHint: 'done',
+  submitBehavior: 'blurAndSubmit',
+  blurOnSubmit: true,
+} satisfies Partial<TextFieldProps>;

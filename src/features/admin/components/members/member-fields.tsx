@@ -3,7 +3,7 @@ import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NEXT_FIELD_PROPS, VERBATIM_FIELD_PROPS } from '@/components/form/field-presets';
+import { LAST_FIELD_PROPS, NEXT_FIELD_PROPS, VERBATIM_FIELD_PROPS } from '@/components/form/field-presets';
 import { FormField } from '@/components/form/form-field';
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { LanguageField } from '@/infrastructure/i18n/picker/language-field';
@@ -76,11 +76,10 @@ export function MemberFields({ isNew }: { isNew: boolean }): ReactElement {
         <View className="medium:flex-1">
           <FormField
             {...nameFieldProps}
+            {...LAST_FIELD_PROPS}
             name="department"
             label={t('admin.fields.department')}
             placeholder={t('admin.optional')}
-            enterKeyHint="done"
-            submitBehavior="blurAndSubmit"
           />
         </View>
       </View>

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { createSubmitHandler } from '@/components/form/create-submit-handler';
 import { FormScrollView } from '@/components/form/form-scroll-view';
@@ -92,12 +92,12 @@ function PluginForm({ plugin, form, onSaved }: PluginFormProps): ReactElement {
     <>
       <FormScrollView>
         <View className="gap-4 p-4">
-          <PluginFields provider={plugin.provider} control={form.control} />
+          <PluginFields provider={plugin.provider} form={form} />
         </View>
       </FormScrollView>
       <View className="gap-2 border-t border-divider px-4 py-3">
         {errors.root?.message !== undefined && <InlineAlert message={errors.root.message} />}
-        {connectionTest.isSuccess && shallow(connectionTest.variables.address, typedAddress) && (
+        {connectionTest.isSuccess && isEqual(connectionTest.variables.address, typedAddress) && (
           <InlineAlert tone="success" message={t('plugins.admin.testPassed')} />
         )}
         <Button
