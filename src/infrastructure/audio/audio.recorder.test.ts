@@ -2,6 +2,8 @@ import { AudioModule } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { TEMPORARY_DIRECTORY_NAME } from '@/infrastructure/files/cache-directory';
+
 import { SILENCE_DB } from './audio.constants';
 import { audioRecorder } from './audio.recorder';
 
@@ -33,6 +35,7 @@ jest.mock('expo-audio', () => ({
     mockAllowsRecording = mode.allowsRecording;
   },
 }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('./screen-lock', () => ({ preventScreenLock: () => jest.fn() }));
 
 beforeEach(() => {
@@ -86,4 +89,13 @@ it('exports a copy that outlives the recording', async () => {
 
   expect(audioRecorder.hasRecording(recordedFile.uri)).toBe(false);
   expect({ text: await new File(uri).text(), sizeBytes }).toEqual({ text: 'audio', sizeBytes: 5 });
+});
+
+it('exports to the temporary directory, so that the copy of a failed send is deleted', async () => {
+  const recordedFile = new File(Paths.cache, 'recording.m4a');
+  recordedFile.write('audio');
+
+  const { uri } = await audioRecorder.exportRecording(recordedFile.uri);
+
+  expect(new File(uri).parentDirectory.name).toBe(TEMPORARY_DIRECTORY_NAME);
 });

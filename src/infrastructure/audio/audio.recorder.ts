@@ -1,6 +1,8 @@
 import { AudioModule, RecordingPresets, setAudioModeAsync } from 'expo-audio';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
+
+import { createTemporaryFile } from '@/infrastructure/files/cache-directory';
 
 import { BIT_RATE_BPS, SAMPLE_RATE_HZ, SILENCE_DB } from './audio.constants';
 import type { AudioRecorder, Recording, RecordingFile } from './audio.types';
@@ -50,9 +52,8 @@ async function startRecording(): Promise<Recording> {
 }
 
 async function exportRecording(uri: string): Promise<RecordingFile> {
-  const recordedFile = new File(uri);
-  const exportedFile = new File(Paths.cache, `export-${recordedFile.name}`);
-  await recordedFile.copy(exportedFile, { overwrite: true });
+  const exportedFile = createTemporaryFile('m4a');
+  await new File(uri).copy(exportedFile);
   return { uri: exportedFile.uri, sizeBytes: exportedFile.size };
 }
 

@@ -13,10 +13,14 @@ export function createCacheDirectory(...names: string[]): Directory {
   return directory;
 }
 
-/** Returns a path without a scheme, for a file that is deleted at the next start or sign-out at the latest. */
+/** Returns an unwritten file that is deleted at the next start or sign-out at the latest. */
+export function createTemporaryFile(extension: string): File {
+  return new File(createCacheDirectory(TEMPORARY_DIRECTORY_NAME), `${randomUUID()}.${extension}`);
+}
+
+/** Returns a temporary file's path without a scheme, for the libraries that take no URI. */
 export function createTemporaryPath(extension: string): string {
-  const { uri } = new File(createCacheDirectory(TEMPORARY_DIRECTORY_NAME), `${randomUUID()}.${extension}`);
-  return decodeURIComponent(new URL(uri).pathname);
+  return decodeURIComponent(new URL(createTemporaryFile(extension).uri).pathname);
 }
 
 export function deleteCacheEntries(shouldDelete: (name: string) => boolean): void {

@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
+import { File } from 'expo-file-system';
 import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { type CameraOutput, type Recorder, usePhotoOutput, useVideoOutput } from 'react-native-vision-camera';
 
 import { MAX_SIZE_MEGABYTES, MEGABYTE_BYTES } from '@/domains/messaging/attachments/attachment.rules';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
-import { createTemporaryPath } from '@/infrastructure/files/cache-directory';
+import { createTemporaryFile, createTemporaryPath } from '@/infrastructure/files/cache-directory';
 import type { LocalFile } from '@/infrastructure/files/files.types';
 import { logBackgroundError } from '@/infrastructure/logging/error.logger';
 
@@ -62,7 +63,10 @@ export function useCameraCapture({ mode, usesFlash, hasAudio, onCaptured }: Capt
 
   async function takePhoto(): Promise<string> {
     const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: usesFlash ? 'on' : 'off' }, {});
-    return filePath;
+    // iOS writes it to tmp/, where sign-out would not delete it.
+    const file = createTemporaryFile(FORMATS.image.extension);
+    await new File(`file://${filePath}`).move(file);
+    return file.uri;
   }
 
   async function recordVideo(): Promise<string> {
@@ -80,9 +84,10 @@ export function useCameraCapture({ mode, usesFlash, hasAudio, onCaptured }: Capt
       TIMER_INTERVAL_MS,
     );
     try {
-      return await new Promise((resolve, reject) => {
+      const filePath = await new Promise<string>((resolve, reject) => {
         recorder.startRecording(resolve, reject).catch(reject);
       });
+      return `file://${filePath}`;
     } finally {
       clearInterval(timer);
       setRecordedMs(null);
@@ -90,7 +95,7 @@ export function useCameraCapture({ mode, usesFlash, hasAudio, onCaptured }: Capt
   }
 
   async function captureFile(): Promise<LocalFile> {
-    const uri = `file://${await (mode === 'image' ? takePhoto() : recordVideo())}`;
+    const uri = await (mode === 'image' ? takePhoto() : recordVideo());
     const { extension, mime } = FORMATS[mode];
     const fileName = `${format(Date.now(), 'yyyy-MM-dd HH.mm.ss')}.${extension}`;
     return { uri, fileName, mime, sizeBytes: await fileStore.getSize(uri) };
