@@ -90,6 +90,19 @@ test('a large photo with an orientation tag is sent upright with a 2,560 px long
   await expect.poll(fetchAttachments).toMatchObject([{ mime: 'image/jpeg', width: 1920, height: 2560 }]);
 });
 
+test('a photo zooms with a button and pans with the arrow keys', async () => {
+  await chooseFiles(page, 'Photo or video', [GPS_PHOTO_PATH]);
+  await submitPreview();
+  await getButton(page, 'Photo').click();
+  const zoomedPhoto = page.getByTestId('zoom-layer').locator('img');
+  await expect(zoomedPhoto).toHaveJSProperty('naturalWidth', 800);
+
+  await getButton(page, 'Zoom in').click();
+  await page.keyboard.press('ArrowRight');
+
+  await expect.poll(() => zoomedPhoto.boundingBox()).toMatchObject({ width: 2 * 390, x: -390 / 2 - 80 });
+});
+
 test('a video plays with a new link when its first link is refused', async () => {
   await chooseFiles(page, 'Photo or video', [VIDEO_PATH]);
   await submitPreview();

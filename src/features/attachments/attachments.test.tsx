@@ -1,3 +1,4 @@
+import { startMinimisedCall } from '@test/call.actions';
 import { buildLocalFile } from '@test/fake-files';
 import { createMessagingFixture, elena, findThread, jonas } from '@test/messaging/screen.actions';
 import { fillField, pressButton } from '@test/user-actions';
@@ -144,6 +145,18 @@ it('links to the settings when the camera is denied', async () => {
 
   expect(screen.getByText(/Camera access is off/)).toBeOnTheScreen();
   expect(permissions.openSettings).toHaveBeenCalled();
+});
+
+it('does not open the camera during a call', async () => {
+  const { backend, server, openConversation } = await createMessagingFixture();
+  const chatId = backend.createDirectChat(jonas.id, elena.id);
+  backend.sendText(jonas.id, chatId, 'Call me');
+  await openConversation(/Jonas Weber/);
+  await startMinimisedCall(server, chatId);
+
+  await selectAttachOption('Camera');
+
+  expect(await screen.findByText('You can use the camera after the call.')).toBeOnTheScreen();
 });
 
 it("lists the conversation's documents from its info screen", async () => {

@@ -6,6 +6,8 @@ interface AttachmentImageProps {
   url: string | null;
   thumbhash?: string | null;
   contentFit?: ImageContentFit;
+  /** Lets a phone decode the image at the view's size. */
+  allowsDownscaling?: boolean;
   onError?: () => void;
 }
 
@@ -14,6 +16,7 @@ export function AttachmentImage({
   url,
   thumbhash,
   contentFit = 'cover',
+  allowsDownscaling = true,
   onError,
 }: AttachmentImageProps): ReactElement {
   return (
@@ -23,6 +26,7 @@ export function AttachmentImage({
       placeholder={thumbhash ? { thumbhash } : null}
       contentFit={contentFit}
       placeholderContentFit="fill"
+      allowDownscaling={allowsDownscaling}
       cachePolicy="memory"
       onError={onError}
       pointerEvents="none"

@@ -12,7 +12,7 @@ import { type Transfer, TransferButton } from './transfer-button';
 interface MediaContentProps {
   file: MessageFile;
   upload?: Transfer;
-  /** Shown on the picture when there is no caption to carry it. */
+  /** The time and the delivery state, shown over the image when there is no caption. */
   footer?: ReactNode;
   onOpen?: () => void;
 }

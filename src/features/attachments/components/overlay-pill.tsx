@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-/** A dark ground that keeps white text readable on any picture. `className` positions it. */
+/** A dark background that keeps white text readable on any image. `className` positions it. */
 export function OverlayPill({
   className,
   children,

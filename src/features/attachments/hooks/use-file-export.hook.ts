@@ -21,7 +21,7 @@ interface FileExportState {
   hasFailed: boolean;
 }
 
-/** The ways to take an attachment out of the app. Unmounting cancels a running download. */
+/** Returns the actions that save or share `attachment`. Unmounting cancels a running download. */
 export function useFileExport(attachment: Attachment | null, onEnd?: () => void): FileExportState {
   const { t } = useTranslation();
   const { api } = useSession();

@@ -24,7 +24,7 @@ export function useFileMessages(conversationId: string, category: FileCategory):
       api.get('/conversations/{id}/files', { path: { id: conversationId }, query: { category, cursor } }),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
-    // A kept list could show a file that has been deleted since.
+    // A cached list could show a file that has been deleted since.
     gcTime: 0,
   });
 

@@ -26,13 +26,13 @@ export interface FileSelectionState {
   selection: FileSelection | null;
   isPreparing: boolean;
   selectFiles: (picked: PickedFiles) => void;
-  /** Deletes the temporary copies of `files` and takes them out of the selection. */
+  /** Deletes the temporary copies of `files` and removes them from the selection. */
   discardFiles: (files: OutgoingFile[]) => void;
   /** Ends the selection without deleting its files. */
   clearSelection: () => void;
 }
 
-/** The files between being picked and being sent. */
+/** Prepares the picked files and holds them until they are sent or discarded. */
 export function useFileSelection(): FileSelectionState {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -45,7 +45,7 @@ export function useFileSelection(): FileSelectionState {
     return includesName ? t('attachments.refusal.withName', { fileName, reason: text }) : text;
   }
 
-  const selectFiles = useAction(async ({ source, files: pickedFiles }: PickedFiles) => {
+  const selectAction = useAction(async ({ source, files: pickedFiles }: PickedFiles) => {
     const files: OutgoingFile[] = [];
     const refusals: string[] = [];
     // One at a time, because a decoded photo takes about 50 MB.
@@ -77,8 +77,8 @@ export function useFileSelection(): FileSelectionState {
 
   return {
     selection,
-    isPreparing: selectFiles.isRunning,
-    selectFiles: selectFiles.run,
+    isPreparing: selectAction.isRunning,
+    selectFiles: selectAction.run,
     discardFiles,
     clearSelection: () => setSelection(null),
   };

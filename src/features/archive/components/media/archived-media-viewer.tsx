@@ -4,20 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
+import { DarkSchemeView } from '@/components/ui/dark-scheme-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { Spinner } from '@/components/ui/spinner';
 import { FullScreenModal } from '@/features/attachments/components/full-screen-modal';
 import { describeDownload, TransferButton } from '@/features/attachments/components/transfer-button';
 import { LoadFailure } from '@/features/attachments/components/viewer/load-failure';
+import { PhotoImage } from '@/features/attachments/components/viewer/photo-image';
 import type { ArchivedAttachment, ArchiveEntry } from '@/infrastructure/api/api.generated';
+import type { Dimensions } from '@/infrastructure/files/files.types';
 import { useDownload } from '@/infrastructure/files/use-download.hook';
 import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { CallAudioGuard } from './call-audio-guard';
-import { ZoomablePhoto } from './zoomable-photo';
 
 const VideoPlayer = lazy(() => import('@/features/attachments/components/viewer/video-player'));
+const ZoomableGallery = lazy(() => import('@/features/attachments/components/viewer/zoomable-gallery'));
 
 interface ArchivedMediaViewerProps {
   entry: ArchiveEntry;
@@ -58,21 +61,36 @@ export function ArchivedMediaViewer({
     void link.refetch();
   }
 
+  function renderPhoto(url: string): ReactElement {
+    // An entry records no dimensions.
+    const photo = { url, size: {} };
+    const render = (bounds: Dimensions): ReactElement => (
+      <View accessible role="img" aria-label={file.fileName} style={bounds}>
+        <PhotoImage {...photo} onError={handleLoadError} />
+      </View>
+    );
+    return (
+      <ZoomableGallery
+        pages={[{ id: file.id, render }]}
+        activePageId={file.id}
+        photo={photo}
+        onClose={onClose}
+      />
+    );
+  }
+
   function renderContent(): ReactElement {
     if (!link.isFetching && (link.isError || loadErrorCount > 1)) return <LoadFailure onRetry={retryLoad} />;
     if (link.isFetching || link.data === undefined) return <Spinner color="on-primary" />;
-    if (entry.kind === 'image')
-      return <ZoomablePhoto url={link.data} label={file.fileName} onError={handleLoadError} />;
+    if (entry.kind === 'image') return renderPhoto(link.data);
     return (
       <CallAudioGuard>
-        <Suspense fallback={<Spinner color="on-primary" />}>
-          <VideoPlayer url={link.data} onError={handleLoadError} />
-          {entry.kind === 'voice' && (
-            <View className="pointer-events-none absolute top-[20%]">
-              <Avatar id={entry.senderId} name={entry.senderName} icon="mic" size={112} isOnDark />
-            </View>
-          )}
-        </Suspense>
+        <VideoPlayer url={link.data} onError={handleLoadError} />
+        {entry.kind === 'voice' && (
+          <DarkSchemeView className="pointer-events-none absolute top-[20%]">
+            <Avatar id={entry.senderId} name={entry.senderName} icon="mic" size={112} />
+          </DarkSchemeView>
+        )}
       </CallAudioGuard>
     );
   }
@@ -93,7 +111,9 @@ export function ArchivedMediaViewer({
       onClose={onClose}
     >
       {download.hasFailed && <InlineAlert shape="banner" message={t('attachments.viewer.downloadFailed')} />}
-      <View className="flex-1 items-center justify-center overflow-hidden">{renderContent()}</View>
+      <View className="flex-1 items-center justify-center overflow-hidden">
+        <Suspense fallback={<Spinner color="on-primary" />}>{renderContent()}</Suspense>
+      </View>
     </FullScreenModal>
   );
 }

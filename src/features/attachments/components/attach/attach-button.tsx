@@ -29,7 +29,7 @@ interface AttachButtonProps {
   onSend: (files: AttachableFile[]) => void;
 }
 
-/** The attach menu and everything that it leads to, up to the preview of the chosen files. */
+/** The attach menu, with its pickers, the camera and the preview of the selected files. */
 export function AttachButton({ conversationId, renderCaptionRow, onSend }: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,7 +39,7 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [openProvider, setOpenProvider] = useState<ProviderId | null>(null);
 
-  const pickFiles = useAction(async (source: 'media' | 'document') => {
+  const pickAction = useAction(async (source: 'media' | 'document') => {
     const files = await (source === 'media'
       ? filePicker.pickMedia()
       : filePicker.pickDocuments({ allowsMultiple: true }));
@@ -47,7 +47,7 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
   });
 
   // A phone's picker copies and transcodes after it has closed. A browser's returns the focus to the button.
-  const isBusy = isPreparing || (pickFiles.isRunning && Platform.OS !== 'web');
+  const isBusy = isPreparing || (pickAction.isRunning && Platform.OS !== 'web');
 
   function openMenu(event: GestureResponderEvent): void {
     Keyboard.dismiss();
@@ -74,7 +74,7 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
             <SheetAction
               icon="images-outline"
               label={t('attachments.photoOrVideo')}
-              onSelect={() => pickFiles.run('media')}
+              onSelect={() => pickAction.run('media')}
             />
             {IS_CAMERA_OFFERED && (
               <SheetAction
@@ -86,7 +86,7 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
             <SheetAction
               icon="document-text-outline"
               label={t('attachments.kinds.document')}
-              onSelect={() => pickFiles.run('document')}
+              onSelect={() => pickAction.run('document')}
             />
             <SheetAction
               icon="location-outline"

@@ -1,4 +1,9 @@
+/** A unit vector in screen coordinates: `x` is 1 for the right arrow key, and `y` is 1 for the down arrow key. */
+export interface ArrowDirection {
+  x: number;
+  y: number;
+}
+
 export interface ArrowKeyListenerProps {
-  /** `offset` is -1 for the left arrow key and 1 for the right one. */
-  onPress: (offset: number) => void;
+  onPress: (direction: ArrowDirection) => void;
 }

@@ -1,13 +1,21 @@
+import { startMinimisedCall } from '@test/call.actions';
 import { createMessagingFixture, elena, findThread, jonas } from '@test/messaging/screen.actions';
 import { pressButton } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
 import { screen, userEvent } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 async function openFirstOfTwoPhotos() {
   const { backend, dependencies, openConversation } = await createMessagingFixture();
   const chatId = backend.createDirectChat(jonas.id, elena.id);
   const [message] = ['Harbour.jpg', 'Whiteboard.jpg'].map((fileName) =>
-    backend.sendFile(jonas.id, chatId, { kind: 'image', fileName, mime: 'image/jpeg' }),
+    backend.sendFile(jonas.id, chatId, {
+      kind: 'image',
+      fileName,
+      mime: 'image/jpeg',
+      width: 2560,
+      height: 1920,
+    }),
   );
   await openConversation(/Jonas Weber/);
   await userEvent.press((await findThread()).getAllByLabelText('Photo')[0]!);
@@ -43,6 +51,24 @@ it('returns to the photo that it opened at', async () => {
   expect(await screen.findByLabelText('Next')).toBeOnTheScreen();
 });
 
+it('decodes the photo at its full size, so that zooming shows its detail', async () => {
+  await openFirstOfTwoPhotos();
+  await screen.findByLabelText('Zoom in');
+
+  const photo = screen.getByLabelText('Harbour.jpg').findAllByType(Image).at(-1);
+
+  expect(photo?.props.allowDownscaling).toBe(false);
+});
+
+it('enables "Zoom out" after "Zoom in"', async () => {
+  await openFirstOfTwoPhotos();
+  expect(await screen.findByLabelText('Zoom out')).toBeDisabled();
+
+  await pressButton('Zoom in');
+
+  expect(screen.getByLabelText('Zoom out')).toBeEnabled();
+});
+
 it('closes when its message is deleted', async () => {
   const { backend, messageId } = await openFirstOfTwoPhotos();
 
@@ -50,4 +76,16 @@ it('closes when its message is deleted', async () => {
 
   await screen.findByText('Message deleted');
   expect(screen.queryByLabelText('Harbour.jpg')).toBeNull();
+});
+
+it('plays no video during a call', async () => {
+  const { backend, server, openConversation } = await createMessagingFixture();
+  const chatId = backend.createDirectChat(jonas.id, elena.id);
+  backend.sendFile(jonas.id, chatId, { kind: 'video', fileName: 'Site tour.mp4', mime: 'video/mp4' });
+  await openConversation(/Jonas Weber/);
+  await startMinimisedCall(server, chatId);
+
+  await userEvent.press((await findThread()).getByLabelText('Video'));
+
+  expect(await screen.findByText('You can play videos after the call.')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -14,8 +14,7 @@ import type { FileMessage } from '../../file-message.rules';
 import { useFileExport } from '../../hooks/use-file-export.hook';
 import { FullScreenModal } from '../full-screen-modal';
 import { TransferButton } from '../transfer-button';
-
-const MediaGallery = lazy(() => import('./media-gallery'));
+import { MediaGallery } from './media-gallery';
 
 interface MediaViewerProps {
   /** Photos and videos, in page order. */
@@ -67,7 +66,7 @@ export function MediaViewer({ messages, initialMessageId, onClose }: MediaViewer
           messages={messages}
           activeMessage={message}
           isPlaying={page.isPlaying}
-          onActivate={({ id }) => activatePage(id)}
+          onActivate={activatePage}
           onPlay={() => setPage({ ...page, isPlaying: true })}
           onClose={onClose}
         />

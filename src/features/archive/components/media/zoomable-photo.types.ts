@@ -1,6 +1,0 @@
-export interface ZoomablePhotoProps {
-  url: string;
-  /** The accessible name. */
-  label: string;
-  onError: () => void;
-}
