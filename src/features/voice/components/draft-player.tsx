@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { DirectionView } from '@/components/ui/direction-view';
 import { formatDuration } from '@/infrastructure/dates/format-duration';
 
 import { useNotePlayback, usePauseOnRemoval } from '../hooks/use-note-playback.hook';
@@ -9,13 +9,16 @@ import type { VoiceDraft } from '../services/voice.recorder';
 import { PlayButton } from './play-button';
 import { SeekBar } from './seek-bar';
 
-/** Plays a recording before it is sent. */
+/** Plays a recording before it is sent. Like every player, it runs left to right in all languages. */
 export function DraftPlayer({ draft }: { draft: VoiceDraft }): ReactElement {
   const playback = useNotePlayback({ id: draft.uri, getUri: async () => draft.uri });
   usePauseOnRemoval(draft.uri);
 
   return (
-    <View className="flex-1 flex-row items-center rounded-xl bg-input-background pe-4">
+    <DirectionView
+      direction="ltr"
+      className="flex-1 flex-row items-center rounded-xl bg-input-background pe-4"
+    >
       <PlayButton playback={playback} variant="plain" />
       <SeekBar playback={playback} waveform={draft.waveform} durationMs={draft.durationMs} />
       <AppText
@@ -26,6 +29,6 @@ export function DraftPlayer({ draft }: { draft: VoiceDraft }): ReactElement {
       >
         {formatDuration(playback.positionMs > 0 ? playback.positionMs : draft.durationMs)}
       </AppText>
-    </View>
+    </DirectionView>
   );
 }

@@ -28,7 +28,7 @@ interface SeekBarProps {
   isOnPrimary?: boolean;
 }
 
-/** A waveform that shows the progress, and seeks on a tap or a drag. */
+/** A waveform that shows the progress from left to right, and seeks on a tap or a drag. */
 export function SeekBar({ playback, waveform, durationMs, isOnPrimary = false }: SeekBarProps): ReactElement {
   const { t } = useTranslation();
   const [widthPx, setWidthPx] = useState(0);

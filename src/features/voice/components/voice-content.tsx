@@ -6,11 +6,13 @@ import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/app-text';
+import { DirectionView } from '@/components/ui/direction-view';
 import type { MessageFile } from '@/domains/messaging/attachments/attachment.rules';
 import { fetchAttachmentUrl } from '@/domains/messaging/attachments/attachment-link.service';
 import { useSession } from '@/domains/session/session.provider';
 import { type Transfer, TransferButton } from '@/features/attachments/components/transfer-button';
 import { formatDuration } from '@/infrastructure/dates/format-duration';
+import { useLayoutDirection } from '@/theme/direction.context';
 
 import { type NotePlayback, useNotePlayback, usePauseOnRemoval } from '../hooks/use-note-playback.hook';
 import { useVoice } from '../voice.provider';
@@ -36,20 +38,22 @@ function describeProgress(
   return t('voice.progress', { position: formatDuration(Math.min(positionMs, durationMs)), duration });
 }
 
-/** The content of a voice note's bubble. */
+/** The content of a voice note's bubble. The player runs left to right in all languages. */
 export function VoiceContent({ file, upload, isOwn, footer }: VoiceContentProps): ReactElement {
   const { t } = useTranslation();
   const { api } = useSession();
+  const layoutDirection = useLayoutDirection();
   const id = file.localUri ?? file.id ?? '';
   const playback = useNotePlayback({
     id,
     getUri: async () => file.localUri ?? fetchAttachmentUrl(api, id),
   });
   const durationMs = file.durationMs ?? 0;
+  const hasFailed = playback.status === 'failed';
   usePauseOnRemoval(file.localUri);
 
   return (
-    <View className="w-[240px] max-w-full">
+    <DirectionView direction="ltr" className="w-[240px] max-w-full">
       <View className="flex-row items-center gap-2">
         <PlayButton playback={playback} variant={isOwn ? 'inverted' : 'primary'} />
         <SeekBar
@@ -62,7 +66,8 @@ export function VoiceContent({ file, upload, isOwn, footer }: VoiceContentProps)
       </View>
       <View className="flex-row gap-2 ps-[53px]">
         <AppText
-          role={playback.status === 'failed' ? 'alert' : undefined}
+          role={hasFailed ? 'alert' : undefined}
+          direction={hasFailed ? undefined : 'ltr'}
           variant="caption"
           color={isOwn ? 'on-primary-muted' : 'foreground-muted'}
           className="flex-1 select-none"
@@ -70,9 +75,11 @@ export function VoiceContent({ file, upload, isOwn, footer }: VoiceContentProps)
         >
           {describeProgress(t, playback, durationMs)}
         </AppText>
-        {footer}
+        <DirectionView direction={layoutDirection} className="flex-row">
+          {footer}
+        </DirectionView>
       </View>
-    </View>
+    </DirectionView>
   );
 }
 

@@ -16,7 +16,7 @@ import { type HoldOutcome, RecordButton, type RecordButtonMode } from './record-
 import { RecorderNotice } from './recorder-notice';
 import { RecordingStatus } from './recording-status';
 
-/** A shorter recording is quicker to repeat than a question is to answer. */
+/** A shorter recording is deleted without a confirmation. */
 const MIN_CONFIRMED_DURATION_MS = 10_000;
 
 interface VoiceRecorderRowProps {

@@ -34,7 +34,7 @@ it('plays one note at a time', async () => {
   expect(audioPlayer.activePlaybacks).toMatchObject([{ uri: 'second/link-1' }]);
 });
 
-it('resumes a note where another one displaced it', async () => {
+it('resumes a note at its position after another note has played', async () => {
   await player.playNote(buildNote('first'));
   getPlayback().onProgress(9000);
   await player.playNote(buildNote('second'));
@@ -71,7 +71,7 @@ it('keeps the speed for the next note', async () => {
   expect(getPlayback().rate).toBe(1.5);
 });
 
-it('stays silent when paused before the link arrives', async () => {
+it('starts no playback when paused before the link arrives', async () => {
   const playing = player.playNote(buildNote('note'));
 
   player.pausePlayback();

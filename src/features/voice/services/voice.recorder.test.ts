@@ -32,7 +32,7 @@ function silenceNextWarning() {
 }
 
 describe('sending', () => {
-  it('hands over an M4A file with its duration and waveform', async () => {
+  it('sends an M4A file with its duration and waveform', async () => {
     await recordFor(5000);
 
     await recorder.sendRecording(sendVoiceNote);
