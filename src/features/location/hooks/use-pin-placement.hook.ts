@@ -20,7 +20,7 @@ export interface PinPlacement {
   accuracyMeters: number | null;
 }
 
-/** Starts on the organisation's default area and moves to the device's position, unless the user is faster. */
+/** Starts on the default area and moves to the device's position, unless the user has moved the pin. */
 export function usePinPlacement(tileSource: TileSource | null): PinPlacement {
   const { defaultMapArea } = useSession().organisation;
   const { maps, permissions } = useDependencies();

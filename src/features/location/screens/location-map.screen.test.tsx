@@ -8,9 +8,9 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue
 
 const PIN = { lat: 37.76975, lng: -122.44471 };
 
-beforeEach(async () => {
+async function openMap(tileSet = Promise.resolve(TILE_SET)) {
   const { backend, server, openConversation } = await createMessagingFixture();
-  server.handle('get', '/maps/tile-set', () => TILE_SET);
+  server.handle('get', '/maps/tile-set', () => tileSet);
   const chatId = backend.createDirectChat(jonas.id, elena.id);
   backend.sendText(jonas.id, chatId, '', {
     kind: 'location',
@@ -21,13 +21,22 @@ beforeEach(async () => {
   await openConversation(/Jonas Weber/);
   await findThread();
   await pressButton('Open map: Client entrance');
+}
+
+it('shows a skeleton until the tile set has arrived', async () => {
+  await openMap(new Promise(() => {}));
+
+  expect(await screen.findByRole('progressbar', { name: /^Loading/ })).toBeOnTheScreen();
 });
 
 it('shows the pin of a received location', async () => {
+  await openMap();
+
   expect(await screen.findByTestId('map-canvas')).toHaveProp('pin', PIN);
 });
 
 it('returns to the pin after the map was moved', async () => {
+  await openMap();
   await fireEventAsync(await screen.findByTestId('map-canvas'), 'areaChange', { lat: 0, lng: 0, zoom: 3 });
 
   await pressButton('Back to the pin');
@@ -36,6 +45,8 @@ it('returns to the pin after the map was moved', async () => {
 });
 
 it('copies the coordinates', async () => {
+  await openMap();
+
   await pressButton('Copy coordinates');
 
   await screen.findByText('Copied');

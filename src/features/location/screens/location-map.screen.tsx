@@ -14,6 +14,7 @@ import type { MapArea } from '@/infrastructure/maps/maps.types';
 import { getAreaAround } from '@/infrastructure/maps/tile.rules';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
+import { LocationSkeleton } from '../components/location-skeleton';
 import { LocationSummary } from '../components/location-summary';
 import { type SharedLocation, useOpenedLocation } from '../hooks/use-opened-location.hook';
 
@@ -31,7 +32,9 @@ export function LocationMapScreen(): ReactElement {
   return (
     <Screen>
       <DetailHeader title={t('location.title')} onBack={goBack} />
-      {sharedLocation !== undefined && tileSource !== undefined && (
+      {sharedLocation === undefined || tileSource === undefined ? (
+        <LocationSkeleton />
+      ) : (
         <LocationMap sharedLocation={sharedLocation} pinArea={getAreaAround(tileSource, sharedLocation)} />
       )}
     </Screen>

@@ -8,9 +8,11 @@ import {
   type MessagingFixture,
 } from '@test/messaging/screen.actions';
 import { fillField, pressButton } from '@test/user-actions';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { DevicePosition } from '@/infrastructure/maps/maps.types';
+
+import { LocationSkeleton } from '../components/location-skeleton';
 
 const MANUAL_PIN = { lat: 37.765, lng: -122.44 };
 
@@ -38,6 +40,15 @@ async function findSentMessage() {
   await (await findThread()).findByLabelText('Sent');
   return fixture.backend.listMessages(jonas.id, conversationId).at(-1);
 }
+
+it('shows a skeleton until the tile set has arrived', async () => {
+  fixture.server.handle('get', '/maps/tile-set', () => new Promise(() => {}));
+
+  await pressButton('Attach');
+  await pressButton('Location');
+
+  await waitFor(() => expect(screen.UNSAFE_getAllByType(LocationSkeleton)).toHaveLength(1));
+});
 
 it('sends the device position with the trimmed label', async () => {
   await openPicker();
