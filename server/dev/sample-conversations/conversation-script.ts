@@ -8,7 +8,6 @@ export interface MessageOptions {
   /** The first words of an earlier message. */
   replyTo?: string;
   editTo?: string;
-  isDeleted?: boolean;
   reactions?: Record<string, SamplePersonKey[]>;
 }
 

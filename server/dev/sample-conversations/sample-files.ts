@@ -29,13 +29,17 @@ const SAMPLE_FILES = {
 
 export type SampleFileName = keyof typeof SAMPLE_FILES;
 
+export function getSampleFilePath(name: SampleFileName): string {
+  return resolve(import.meta.dirname, '../sample-files', name);
+}
+
 export async function importSampleFile(
   attachmentsService: AttachmentsService,
   uploaderId: string,
   conversationId: string,
   name: SampleFileName,
 ): Promise<Attachment> {
-  const path = resolve(import.meta.dirname, '../sample-files', name);
+  const path = getSampleFilePath(name);
   const request = { ...SAMPLE_FILES[name], conversationId, sizeBytes: (await stat(path)).size };
   return attachmentsService.importFile(uploaderId, request, 'device', createReadStream(path));
 }

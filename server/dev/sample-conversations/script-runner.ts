@@ -84,9 +84,6 @@ async function sendMessage(
       await actions.addReaction(users[person].id, message.id, emoji);
     }
   }
-  if (options.isDeleted) {
-    await actions.deleteMessage(senderId, message.id);
-  }
 }
 
 async function applyGroupAction(context: ScriptContext, actorId: string, action: GroupAction): Promise<void> {

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { posix, resolve } from 'node:path';
+import { posix } from 'node:path';
 import { PDFDocument } from 'pdf-lib';
 import { DAY_MS } from '../../src/common/clock.js';
-import type { SampleFileName } from '../sample-conversations/sample-files.js';
+import { getSampleFilePath, type SampleFileName } from '../sample-conversations/sample-files.js';
 import type { LocalDrive } from './local-server.js';
 
 /** `content` is the text of a PDF or text file, or a file in dev/sample-files. */
@@ -29,7 +29,7 @@ export const DRIVE_DOCUMENTS: SampleDocument[] = [
   ],
   ['Deals/Project Atlas/Funds flow.csv', 1, 'Payee,Amount (EUR)\nSeller,208800000\nEscrow,23200000\n'],
   ['Deals/Project Atlas/SPA redline v7.pdf', 0, { copyOf: 'spa-redline.pdf' }],
-  ['Deals/Project Atlas/Term sheet (signed).pdf', 58, 'The buyer has exclusivity until signing.'],
+  ['Deals/Project Atlas/Term sheet (signed).pdf', 29, 'The buyer has exclusivity until signing.'],
   ['Deals/Project Atlas/Whiteboard.jpg', 12, { copyOf: 'whiteboard.jpg' }],
   [
     'Deals/Project Atlas/Due diligence/Legal report.pdf',
@@ -38,7 +38,7 @@ export const DRIVE_DOCUMENTS: SampleDocument[] = [
   ],
   ['Deals/Project Atlas/Due diligence/Prüfbericht München.pdf', 31, 'Die Prüfung ergab keine Einwände.'],
   ['Deals/Project Atlas/Due diligence/Site visit.jpg', 33, { copyOf: 'harbour.jpg' }],
-  ['Deals/Project Borealis/Teaser.pdf', 9, 'A Nordic operator of cold stores, with 14 sites.'],
+  ['Deals/Project Borealis/Teaser.pdf', 9, 'A Nordic maker of heat pumps, with three factories.'],
   ['Investment committee/Atlas final memo.pdf', 5, 'The deal team recommends signing on the agreed terms.'],
   ['Investor relations/Quarterly letter.pdf', 22, 'Net asset value rose by 3.1% in the quarter.'],
 ];
@@ -50,7 +50,7 @@ export const RECORD_DOCUMENTS: SampleDocument[] = [
 ];
 
 export function readSampleFile(name: SampleFileName): Promise<Buffer> {
-  return readFile(resolve(import.meta.dirname, '../sample-files', name));
+  return readFile(getSampleFilePath(name));
 }
 
 export async function createPdf(title: string, text: string): Promise<Buffer> {

@@ -23,7 +23,7 @@ function createMail(ageHours: number, from: string, subject: string, fields: Loc
 export async function createSampleMails(): Promise<LocalMail[]> {
   const { amara, claire, elena, lucas, sofia } = SAMPLE_PEOPLE;
   return [
-    createMail(900, COUNSEL, 'Atlas: exclusivity confirmed', {
+    createMail(700, COUNSEL, 'Atlas: exclusivity confirmed', {
       mailbox: 'Archive',
       text: 'Dear Elena,\n\nOur client has countersigned the term sheet.\n\nCharlotte',
     }),
