@@ -21,6 +21,9 @@ const screenshotProjects = Object.entries({ phone: PHONE, wide: DESKTOP }).map((
   },
 }));
 
+/** Without a GPU, drawing takes CPU time for every pixel. */
+const LOW_DENSITY_PHONE = { ...PHONE, deviceScaleFactor: 1 };
+
 /** These run in a network namespace, where one worker owns the ports of Janus and coturn. */
 const MEDIA_SERVER_PROJECT = {
   workers: 1,
@@ -34,7 +37,8 @@ export default defineConfig<object, WorkerOptions>({
   forbidOnly: true,
   // Media tests depend on timing. The report lists a test that passed only on its retry as flaky.
   retries: process.env.CI ? 1 : 0,
-  workers: 2,
+  // One more than the two cores of a small machine, because recordings and a 45 s ring wait in real time.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
@@ -43,13 +47,20 @@ export default defineConfig<object, WorkerOptions>({
     permissions: ['notifications'],
     // Requests that a service worker handles bypass `page.route`. Its own tests allow it.
     serviceWorkers: 'block',
-    trace: 'retain-on-failure',
+    trace: 'on-first-retry',
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
-    { name: 'e2e', testMatch: '*.spec.ts', use: PHONE },
+    { name: 'e2e', testMatch: '*.spec.ts', use: LOW_DENSITY_PHONE },
     { name: 'interop', testMatch: '*.interop.ts', ...MEDIA_SERVER_PROJECT },
-    { name: 'bench', testMatch: '*.bench.ts', ...MEDIA_SERVER_PROJECT },
+    { name: 'bench', testMatch: 'conferences/*.bench.ts', ...MEDIA_SERVER_PROJECT },
+    {
+      name: 'bench-app',
+      testMatch: 'performance/*.bench.ts',
+      workers: 1,
+      timeout: 240_000,
+      use: LOW_DENSITY_PHONE,
+    },
     ...screenshotProjects,
   ],
 });
