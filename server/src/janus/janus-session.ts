@@ -27,7 +27,7 @@ export class JanusSession {
     private readonly onLost?: () => void,
   ) {
     connection.sessionListeners.set(id, {
-      onEvent: (event) => this.eventListeners.forEach((listener) => listener(event)),
+      onEvent: (event) => this.handleEvent(event),
       onDisconnected: () => this.abort(),
     });
     this.keepaliveTimer = setInterval(() => {
@@ -73,6 +73,15 @@ export class JanusSession {
     if (this.isOpen) {
       this.destroy();
       this.onLost?.();
+    }
+  }
+
+  /** Janus sends `timeout` when it has expired the session, and leaves the WebSocket open. */
+  private handleEvent(event: JanusMessage): void {
+    if (event.janus === 'timeout') {
+      this.abort();
+    } else {
+      this.eventListeners.forEach((listener) => listener(event));
     }
   }
 }

@@ -116,6 +116,14 @@ describe('state in Janus', () => {
     });
   });
 
+  it('interrupts a participant whose session Janus has expired', async () => {
+    const { guest, reference, sessionId } = await startMeetingWithGuest();
+
+    janus.publishEvent({ janus: 'timeout', session_id: sessionId });
+
+    expect(await guest.socket.waitForEvent('conference:interrupted')).toEqual(reference);
+  });
+
   it('ends the session of an earlier generation', async () => {
     const { guest, call, sessionId } = await startMeetingWithGuest();
     expect(janus.sessionIds).toContain(sessionId);
