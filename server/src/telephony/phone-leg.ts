@@ -88,6 +88,13 @@ export class PhoneLeg {
   private async joinRoom(room: string): Promise<JanusHandle> {
     await this.rooms.createRoomsIfAbsent(room);
     this.mixerSession = await this.janus.createSession(() => this.dialog.abort());
+    this.mixerSession.onEvent(({ janus }) => {
+      // In an outgoing call the SIP plug-in runs no ICE checks, so only AudioBridge reports their failure.
+      if (janus === 'hangup') {
+        logger.warn(`Janus closed the mixer connection of a phone in call ${this.phone.callId}`);
+        this.dialog.abort();
+      }
+    });
     this.mixerHandle = await this.mixerSession.attachPlugin('janus.plugin.audiobridge');
     await this.mixerHandle.sendMessage({
       request: 'join',

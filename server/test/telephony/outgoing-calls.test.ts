@@ -97,6 +97,15 @@ describe('a call to a phone', () => {
     await expect.poll(() => janus.sessionIds).not.toContain(janus.findSessionId(call.roomId));
   });
 
+  it('is hung up when Janus closes its connection to the mixer', async () => {
+    const { anna, call } = await connectPhone();
+
+    janus.publishEvent({ janus: 'hangup', session_id: janus.findSessionId(call.roomId) });
+
+    await exchange.waitForRequest('hangup');
+    await expectCall(anna, call, { endReason: 'connection_lost' });
+  });
+
   it('is not started again by a repeated request', async () => {
     const { anna, call } = await dialPhone();
 
