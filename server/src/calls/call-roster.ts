@@ -3,7 +3,12 @@ import type { Caller } from '../access/caller.js';
 import type { RingChange } from './call-events.js';
 import type { RingOutcome } from './call-socket.schemas.js';
 import type { ParticipantState } from './calls.schemas.js';
-import { createCallNotFoundError, type StoredCall, type StoredParticipant } from './stored-call.js';
+import {
+  createCallNotFoundError,
+  isActiveParticipant,
+  type StoredCall,
+  type StoredParticipant,
+} from './stored-call.js';
 
 export type CallDevice = Pick<Caller, 'userId' | 'deviceId'>;
 type FinalState = Exclude<ParticipantState, 'ringing' | 'joined'>;
@@ -28,6 +33,12 @@ export class CallRoster {
 
   countParticipants(state: ParticipantState): number {
     return this.call.participants.filter((participant) => participant.state === state).length;
+  }
+
+  countActivePhones(): number {
+    return this.call.participants.filter(
+      (participant) => participant.userId === null && isActiveParticipant(participant),
+    ).length;
   }
 
   hasMember(state: ParticipantState): boolean {

@@ -254,7 +254,7 @@ export class CallStateMachine {
     const joinedCount = this.roster.countParticipants('joined');
     const isJoinable = this.call.title !== null && this.call.state === 'connected';
     const expectsOthers = isJoinable || this.roster.countParticipants('ringing') > 0;
-    const canWaitForMember = this.call.title === null && joinedCount === 1;
+    const canWaitForMember = this.call.title === null && this.roster.countActivePhones() === 1;
     const hasMember =
       this.roster.hasMember('joined') || (canWaitForMember && this.roster.hasMember('ringing'));
     if (!hasMember || joinedCount === 0 || (joinedCount === 1 && !expectsOthers)) {

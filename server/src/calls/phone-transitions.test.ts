@@ -55,6 +55,16 @@ describe('when the last member leaves while another rings', () => {
 
     expect(machine.call.state).toBe('ended');
   });
+
+  it('a joined phone and a ringing phone are disconnected', () => {
+    const machine = startCall(DIRECT_CALL);
+    ringPhone(machine, anna, '3002');
+    machine.invite(anna, 'ben', false);
+
+    machine.leave(anna);
+
+    expect(machine.call.state).toBe('ended');
+  });
 });
 
 describe('a withheld number', () => {
