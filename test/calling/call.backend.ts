@@ -8,7 +8,7 @@ import type {
 import { buildApiError } from '../account.builders';
 import type { BackendHost } from '../messaging/mount-backend';
 
-/** Plays the server and the other participants of one call, towards one device of `userId`. */
+/** Simulates the server and the other participants of one call for one device of `userId`. */
 export class CallBackend {
   constructor(
     private readonly host: BackendHost,
@@ -52,7 +52,8 @@ export class CallBackend {
     return this.updateParticipant(userId, { state: 'joined', ringTimeoutMs: null });
   }
 
-  updateParticipant(userId: string, changes: Partial<CallParticipant>) {
+  /** A null `userId` selects the phones. */
+  updateParticipant(userId: string | null, changes: Partial<CallParticipant>) {
     const participants = this.call.participants.map((participant) =>
       participant.userId === userId ? { ...participant, ...changes } : participant,
     );

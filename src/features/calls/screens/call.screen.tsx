@@ -54,6 +54,9 @@ export function CallScreen({ activeCall }: { activeCall: ActiveCall }): ReactEle
   const isPortraitVisible = peerTile === undefined || (isOneToOne && peerTile.videoStream === null);
   const title = isOneToOne ? subject.title : (call.title ?? t('calls.conferenceCall'));
   const canEndForAll = call.hostId === userId && peerTile !== undefined;
+  // A later caller can reuse a phone's participant id, but not its generation.
+  const isKeypadOpen =
+    keypadPhone !== null && call.participants.some(({ generation }) => generation === keypadPhone.generation);
   const closeSheet = (): void => setSheet(null);
 
   return (
@@ -92,7 +95,7 @@ export function CallScreen({ activeCall }: { activeCall: ActiveCall }): ReactEle
         <ParticipantsSheet call={call} onShowKeypad={setKeypadPhone} onClosed={closeSheet} />
       )}
       {sheet === 'addParticipant' && <AddParticipantSheet call={call} onClosed={closeSheet} />}
-      {keypadPhone !== null && <DtmfSheet phone={keypadPhone} onClosed={() => setKeypadPhone(null)} />}
+      {isKeypadOpen && <DtmfSheet phone={keypadPhone} onClosed={() => setKeypadPhone(null)} />}
       {sheet === 'leaveMeeting' && <LeaveMeetingSheet activeCall={activeCall} onClosed={closeSheet} />}
     </CallBackdrop>
   );

@@ -112,10 +112,22 @@ async function answerCallWithPhone(phone: ReturnType<typeof buildPhone>, hostId:
     title: 'Atlas',
     hostId,
   });
-  new CallBackend(fixture.server, elena.id, call).ring();
+  const callBackend = new CallBackend(fixture.server, elena.id, call);
+  callBackend.ring();
   await pressButton('Answer');
-  return call;
+  return callBackend;
 }
+
+it('closes the keypad of a phone that hangs up', async () => {
+  const callBackend = await answerCallWithPhone(buildPhone(PHONE_NUMBER), null);
+  await pressButton('3 participants');
+  await pressButton(`Keypad for ${PHONE_NUMBER}`);
+  await screen.findByLabelText('Keys pressed');
+
+  callBackend.updateParticipant(null, { state: 'left', generation: null });
+
+  await waitFor(() => expect(screen.queryByLabelText('Keys pressed')).not.toBeOnTheScreen());
+});
 
 it('hangs up a phone that another member added', async () => {
   const path = '/calls/{id}/participants/{participantId}/hang-up';
@@ -130,7 +142,7 @@ it('hangs up a phone that another member added', async () => {
 
 it('lets the host admit a waiting caller', async () => {
   const path = '/calls/{id}/participants/{participantId}/admit';
-  const call = await answerCallWithPhone(buildPhone(null, { state: 'ringing' }), elena.id);
+  const { call } = await answerCallWithPhone(buildPhone(null, { state: 'ringing' }), elena.id);
   fixture.server.handle('post', path, () => call);
 
   await pressButton('Let in');
