@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useStore } from 'zustand';
 
 import { ConfirmProvider } from '@/components/ui/confirm.provider';
+import { DarkSchemeView } from '@/components/ui/dark-scheme-view';
 import { ModalSuspensionContext } from '@/components/ui/modal-suspension.context';
 import { useCalling } from '@/domains/calling/calling.provider';
 import { useIncomingCall } from '@/domains/calling/hooks/use-incoming-call.hook';
@@ -25,10 +26,11 @@ export function CallLayer({ children }: PropsWithChildren): ReactElement {
   const isCovered = isCallScreenOpen || isLocked;
   const insets = useSafeAreaInsets();
   const contentInsets = useMemo(() => (isMinimised ? { ...insets, top: 0 } : insets), [insets, isMinimised]);
+  const refusalSheet = refusal !== null && <CallRefusalSheet refusal={refusal} />;
 
   function renderCallScreen(): ReactElement | null {
     if (incomingCall !== undefined) return <IncomingCallScreen key={incomingCall.id} call={incomingCall} />;
-    if (activeCall === null || isMinimised) return null;
+    if (activeCall === null) return null;
     return (
       <ConfirmProvider key={activeCall.callId}>
         <CallScreen activeCall={activeCall} />
@@ -50,8 +52,14 @@ export function CallLayer({ children }: PropsWithChildren): ReactElement {
           </ModalSuspensionContext>
         </SafeAreaInsetsContext>
       </View>
-      {renderCallScreen()}
-      {refusal !== null && <CallRefusalSheet refusal={refusal} />}
+      {isCallScreenOpen ? (
+        <DarkSchemeView className="absolute inset-0">
+          {renderCallScreen()}
+          {refusalSheet}
+        </DarkSchemeView>
+      ) : (
+        refusalSheet
+      )}
     </View>
   );
 }

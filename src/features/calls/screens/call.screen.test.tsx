@@ -12,6 +12,7 @@ import { waitUntil } from '@test/wait-until';
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import type { Call } from '@/infrastructure/api/api.generated';
+import { colorPalettes } from '@/theme/tokens';
 
 let fixture: MessagingFixture;
 
@@ -73,7 +74,7 @@ it('hides an open sheet until the incoming call has ended', async () => {
   expect(await screen.findByText('New group')).toBeOnTheScreen();
 });
 
-it('hides an open question while a call rings', async () => {
+it('hides an open confirmation while a call rings', async () => {
   await fixture.openChats();
   await pressByRole('tab', 'Settings');
   await pressButton('Sign out');
@@ -228,6 +229,17 @@ describe("a meeting's host", () => {
 
     await waitUntil(() => fixture.server.getRequests('post', path).length === 1);
     expect(fixture.server.getRequests('post', path)[0]?.path.participantId).toBe(call.participants[0]?.id);
+  });
+
+  it('sees sheets and confirmations in the dark colours under the light theme', async () => {
+    const darkTextStyle = { color: colorPalettes.dark.foreground };
+    await answerGroupCall(MEETING_CALL);
+
+    await pressButton('3 participants');
+    expect(await screen.findByRole('heading', { name: '3 participants' })).toHaveStyle(darkTextStyle);
+
+    await pressButton('Remove Jonas Weber');
+    expect(await screen.findByRole('heading', { name: 'Remove Jonas Weber?' })).toHaveStyle(darkTextStyle);
   });
 
   it('ends the meeting for all', async () => {

@@ -35,7 +35,7 @@ function RosterRow({ tile }: { tile: Tile }): ReactElement {
           tile.isSpeaking ? 'border-highlight' : 'border-call-tile',
         )}
       >
-        <Avatar {...avatar} isOnDark />
+        <Avatar {...avatar} />
         <View className="flex-1">
           <AppText weight="semibold" direction={nameDirection} color="on-primary" numberOfLines={1}>
             {name}

@@ -14,7 +14,7 @@ interface CallBackdropProps {
   children: ReactNode;
 }
 
-/** The frame of a call screen. It covers the app and is dark in both themes. */
+/** The background and the safe area of a call screen. */
 export function CallBackdrop({ hasGradient, onBack, children }: CallBackdropProps): ReactElement {
   const { colors } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -32,8 +32,7 @@ export function CallBackdrop({ hasGradient, onBack, children }: CallBackdropProp
   }, []);
 
   return (
-    // A browser's focus ring has the accent colour, which is too dark here in the light theme.
-    <View className="absolute inset-0 bg-call-background web:[--color-accent:var(--color-highlight)]">
+    <View className="flex-1 bg-call-background">
       <StatusBar style="light" />
       {hasGradient && (
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>

@@ -45,7 +45,7 @@ export function CallPortrait({ subject, isPulsing = false, children }: CallPortr
             <View className="flex-1 bg-on-primary/10" style={{ borderRadius }} />
           </View>
         </Animated.View>
-        <Avatar {...subject.avatar} size={avatarSize} isOnDark />
+        <Avatar {...subject.avatar} size={avatarSize} />
       </View>
       <AppText
         role="heading"

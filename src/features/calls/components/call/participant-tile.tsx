@@ -47,7 +47,7 @@ export function ParticipantTile({ tile, size, isFloating = false }: ParticipantT
     // The avatar stays below the video, which is transparent until its first frame.
     return (
       <>
-        <Avatar {...avatar} size={avatarSize} isOnDark />
+        <Avatar {...avatar} size={avatarSize} />
         {tile.videoStream !== null && (
           <VideoView
             stream={tile.videoStream}
