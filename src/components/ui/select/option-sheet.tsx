@@ -5,10 +5,19 @@ import { ListRow } from '../list-row';
 import type { AnchorPoint } from '../sheet/popover-panel';
 import { Sheet } from '../sheet/sheet';
 import { useCloseSheet } from '../sheet/sheet.context';
+import { SheetList } from '../sheet/sheet-list';
+
+/** Up to this count the sheet takes the exact height of its rows, which a virtualised list only estimates. */
+const MAX_UNVIRTUALISED_OPTION_COUNT = 12;
+
+interface SelectOption<Value> {
+  value: Value;
+  label: string;
+}
 
 export interface SelectProps<Value> {
   label: string;
-  options: { value: Value; label: string }[];
+  options: SelectOption<Value>[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }
@@ -32,21 +41,28 @@ export function OptionSheet<Value>({
 
 function OptionList<Value>({ label, options, selectedValue, onSelect }: SelectProps<Value>): ReactElement {
   const closeSheet = useCloseSheet();
+
+  function renderOption(option: SelectOption<Value>): ReactElement {
+    return (
+      <ListRow
+        key={String(option.value)}
+        label={option.label}
+        isChecked={option.value === selectedValue}
+        onPress={() => {
+          onSelect(option.value);
+          closeSheet();
+        }}
+      />
+    );
+  }
+
   return (
-    <ScrollView>
-      <View role="radiogroup" aria-label={label}>
-        {options.map((option) => (
-          <ListRow
-            key={String(option.value)}
-            label={option.label}
-            isChecked={option.value === selectedValue}
-            onPress={() => {
-              onSelect(option.value);
-              closeSheet();
-            }}
-          />
-        ))}
-      </View>
-    </ScrollView>
+    <View role="radiogroup" aria-label={label} className="shrink">
+      {options.length > MAX_UNVIRTUALISED_OPTION_COUNT ? (
+        <SheetList items={options} getKey={({ value }) => String(value)} renderItem={renderOption} />
+      ) : (
+        <ScrollView>{options.map(renderOption)}</ScrollView>
+      )}
+    </View>
   );
 }

@@ -10,11 +10,12 @@ import { GroupTitleField } from '@/domains/messaging/components/group-title-fiel
 import { MAX_GROUP_MEMBER_COUNT } from '@/domains/messaging/conversations/group.constants';
 import { useSession } from '@/domains/session/session.provider';
 import type { AdminGroup, User } from '@/infrastructure/api/api.generated';
+import { getCollator } from '@/infrastructure/text/collation.utils';
 
 import { PanelSubmit } from '../panel-submit';
 
 export function NewGroupPanel({ onClosed }: { onClosed: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { api } = useSession();
   const showToast = useToast();
   const [title, setTitle] = useState('');
@@ -22,6 +23,9 @@ export function NewGroupPanel({ onClosed }: { onClosed: () => void }): ReactElem
   const [chosenOwnerId, setChosenOwnerId] = useState<string>();
   // The picker lists the member who was chosen first at the end.
   const owner = members.find(({ id }) => id === chosenOwnerId) ?? members.at(-1);
+  const ownerOptions = members
+    .map(({ id, displayName }) => ({ value: id, label: displayName }))
+    .sort((first, second) => getCollator(i18n.language).compare(first.label, second.label));
   const hasTitle = title.trim() !== '';
 
   function createGroup(ownerId: string): Promise<AdminGroup> {
@@ -33,7 +37,7 @@ export function NewGroupPanel({ onClosed }: { onClosed: () => void }): ReactElem
       {owner !== undefined && (
         <SelectField
           label={t('groups.owner')}
-          options={members.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+          options={ownerOptions}
           selectedValue={owner.id}
           onSelect={setChosenOwnerId}
         />
