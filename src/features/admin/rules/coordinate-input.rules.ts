@@ -1,5 +1,6 @@
 import type { MapArea } from '@/infrastructure/api/api.generated';
 import { normaliseDigits } from '@/infrastructure/text/digits.utils';
+import { normaliseSeparators } from '@/infrastructure/text/punctuation.utils';
 
 const DEGREES = String.raw`([-+]?\d+(?:[.,]\d+)?)\s*°?`;
 const COORDINATES_PATTERN = new RegExp(
@@ -13,7 +14,8 @@ function parseDegrees(digits: string, hemisphere: string | undefined): number {
 
 /** Reads decimal degrees as map apps copy them: "47.37, -8.54", "47,37; -8,54" or "47.37° N, 8.54° W". */
 export function parseCoordinates(text: string): Pick<MapArea, 'lat' | 'lng'> | null {
-  const match = COORDINATES_PATTERN.exec(normaliseDigits(text).trim().toUpperCase().replaceAll('−', '-'));
+  const asciiText = normaliseSeparators(normaliseDigits(text)).replaceAll('−', '-');
+  const match = COORDINATES_PATTERN.exec(asciiText.trim().toUpperCase());
   const [, latDigits, latHemisphere, lngDigits, lngHemisphere] = match ?? [];
   if (latDigits === undefined || lngDigits === undefined) return null;
   const lat = parseDegrees(latDigits, latHemisphere);

@@ -11,7 +11,13 @@ describe('parseRecipients', () => {
     expect(parseRecipients(text)).toEqual(['jonas@bank.example', 'mei@bank.example']);
   });
 
-  it('keeps a word that is no address, so that it can be reported', () => {
+  it.each(['،', '؛', '，', '；', '、'])('splits on %s', (separator) => {
+    const text = `jonas@bank.example${separator}Mei <mei@bank.example>`;
+
+    expect(parseRecipients(text)).toEqual(['jonas@bank.example', 'mei@bank.example']);
+  });
+
+  it('keeps a word that is not an address, so that it can be reported', () => {
     expect(findInvalidRecipient(parseRecipients('jonas@bank.example, mei'))).toBe('mei');
   });
 });

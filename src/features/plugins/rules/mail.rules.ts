@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { MailAddress, MailDetails } from '@/infrastructure/api/api.generated';
+import { normaliseSeparators } from '@/infrastructure/text/punctuation.utils';
 
 export const MAX_RECIPIENT_COUNT = 50;
 export const MAX_MAIL_FILE_MEGABYTES = 25;
@@ -12,7 +13,7 @@ const ADDRESS_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)*$/;
 
 /** Splits typed or pasted recipients. The result can contain words that are not addresses. */
 export function parseRecipients(text: string): string[] {
-  const words = text
+  const words = normaliseSeparators(text)
     .toLowerCase()
     .replace(NAMED_ADDRESS_PATTERN, ' $1 ')
     .replaceAll('mailto:', '')
