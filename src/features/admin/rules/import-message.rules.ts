@@ -42,7 +42,7 @@ export function describeRowError(t: TFunction, error: ImportRowError): string {
   const { value } = error;
   if (error.code === 'extra_cell') return t('admin.import.rowErrors.extra_cell', { value });
 
-  const field = t(`admin.fields.${error.column}`);
+  const field = IMPORT_HEADINGS[error.column];
   if (error.code === 'duplicate') {
     return t('admin.import.rowErrors.duplicate', { field, value, rowNumber: error.firstRowNumber });
   }
