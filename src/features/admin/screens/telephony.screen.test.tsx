@@ -1,8 +1,8 @@
-import { buildUser } from '@test/account.builders';
+import { buildApiError, buildUser } from '@test/account.builders';
 import { renderSignedInApp } from '@test/render-app';
 import { startStubServer } from '@test/stub-server';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { TelephonySettings } from '@/infrastructure/api/api.generated';
 
@@ -16,9 +16,12 @@ async function openTelephony(overrides: Partial<TelephonySettings> = {}) {
     ...overrides,
   };
   server.handle('get', '/admin/telephony', () => settings);
-  server.handle('put', '/admin/telephony', ({ body }) => Object.assign(settings, body));
+  const acceptUpdates = () =>
+    server.handle('put', '/admin/telephony', ({ body }) => Object.assign(settings, body));
+  acceptUpdates();
   await renderSignedInApp(server, { user: buildUser({ roles: ['admin'] }) });
   await pressByRole('tab', 'Telephony');
+  return { server, acceptUpdates };
 }
 
 it('names the missing settings while no exchange is set up', async () => {
@@ -43,4 +46,18 @@ it('explains the syntax of an invalid pattern', async () => {
   await pressButton('Add');
 
   expect(await screen.findByText(/a ! only last/)).toBeOnTheScreen();
+});
+
+it('clears the error of a failed addition after a successful removal', async () => {
+  const { server, acceptUpdates } = await openTelephony({ numberPatterns: ['3XXX'] });
+  server.reject('put', '/admin/telephony', buildApiError('service_unavailable'));
+  await fillField('Number or pattern', '4XXX');
+  await pressButton('Add');
+  await screen.findByText(/server is unavailable/);
+  acceptUpdates();
+
+  await pressButton('Remove 3XXX');
+
+  await waitFor(() => expect(screen.queryAllByText('3XXX').length).toBe(0));
+  expect(screen.queryByText(/server is unavailable/)).toBeNull();
 });

@@ -38,7 +38,7 @@ export function NumberPatternsCard({ patterns, form }: NumberPatternsCardProps):
   });
   const isSaving = addition.isPending || removal.isPending;
   const addPattern = createSubmitHandler(form, { isPending: isSaving, mutate: addition.mutate });
-  const error = addition.error ?? removal.error;
+  const { error } = addition.submittedAt > removal.submittedAt ? addition : removal;
 
   return (
     <View className="rounded-lg border border-divider">
@@ -52,7 +52,7 @@ export function NumberPatternsCard({ patterns, form }: NumberPatternsCardProps):
       </View>
       {patterns.map((pattern) => (
         <View key={pattern} className="flex-row items-center border-t border-divider py-0.5 pe-1 ps-4">
-          <AppText weight="medium" selectable className="flex-1 tracking-[1px]">
+          <AppText weight="medium" direction="ltr" selectable className="flex-1 tracking-[1px]">
             {pattern}
           </AppText>
           <IconButton
