@@ -18,6 +18,12 @@ it('normalises the username and sends the password as typed', async () => {
   ]);
 });
 
+it('fixes the writing direction of the username, which is an email address', async () => {
+  await renderSignedOutApp(await startStubServer());
+
+  expect(screen.getByLabelText('Username')).toHaveStyle({ writingDirection: 'ltr' });
+});
+
 it('names each empty field', async () => {
   await renderSignedOutApp(await startStubServer());
 

@@ -63,7 +63,7 @@ export function SignInScreen(): ReactElement {
         label={t('auth.signIn.username')}
         placeholder={t('auth.signIn.usernamePlaceholder')}
         icon="person-outline"
-        keyboardType="email-address"
+        inputMode="email"
         autoComplete="username"
         validate={(value) => value.includes('@') || t('auth.signIn.usernameRequired')}
         onSubmitEditing={() => form.setFocus('password')}
