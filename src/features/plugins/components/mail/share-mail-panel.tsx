@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -35,8 +34,11 @@ export function ShareMailPanel({ conversationId, onClosed }: ShareMailPanelProps
       onBack={openedMail === null ? undefined : () => setOpenedMail(null)}
       onClosed={onClosed}
     >
-      {/* The list stays mounted, so that going back keeps its search and position. */}
-      <View className={clsx('flex-1', openedMail !== null && 'hidden')}>
+      {/* The list keeps its search and position. Under `display: none` it would measure its rows as 0 px. */}
+      <View
+        aria-hidden={openedMail !== null}
+        className={openedMail === null ? 'flex-1' : 'pointer-events-none invisible absolute inset-0'}
+      >
         <MailboxBrowser onOpenMail={openMail} />
       </View>
       {openedMail !== null && <MailReader summary={openedMail} onShare={shareFile.run} />}
