@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { InlineAlert } from '@/components/ui/inline-alert';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 
 import type { TransferState } from '../hooks/use-transfer.hook';
@@ -35,23 +36,13 @@ export function TransferSubmit({
     );
   }
 
-  const percent = Math.round(transfer.progress * 100);
   return (
     <View className="min-h-[52px] flex-row items-center gap-4">
       <View className="flex-1 gap-2">
         <AppText variant="secondary" weight="medium">
           {progressLabel}
         </AppText>
-        <View
-          role="progressbar"
-          aria-label={progressLabel}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          className="h-1.5 rounded-full bg-divider"
-        >
-          <View className="h-1.5 min-w-1.5 rounded-full bg-accent" style={{ width: `${percent}%` }} />
-        </View>
+        <ProgressBar label={progressLabel} percent={Math.round(transfer.progress * 100)} />
       </View>
       <Button label={t('common.cancel')} variant="tonal" size="compact" onPress={transfer.cancel} />
     </View>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { useCloseSheet } from '@/components/ui/sheet/sheet.context';
 import { TONE_STYLES } from '@/components/ui/tone.styles';
 
@@ -49,17 +50,7 @@ export function ExportStatus({
         <Button label={t('common.done')} onPress={() => closeSheet()} />
       ) : (
         <>
-          <View
-            accessible
-            role="progressbar"
-            aria-label={fileName}
-            aria-valuenow={percent}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            className="h-2 overflow-hidden rounded-full bg-divider"
-          >
-            <View className="h-2 rounded-full bg-primary" style={{ width: `${percent}%` }} />
-          </View>
+          <ProgressBar label={fileName} percent={percent} />
           {cancelExport === undefined ? (
             <AppText variant="caption" color="foreground-muted" className="pb-2 text-center">
               {t('archive.export.browserHint')}
