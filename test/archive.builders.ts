@@ -49,6 +49,7 @@ export function buildArchiveEntry(overrides: Partial<ArchiveEntry> = {}): Archiv
     senderId: 'user-jonas',
     senderName: 'Jonas Weber',
     senderEmail: 'jonas.weber@halden.example',
+    isSenderActive: true,
     kind: 'text',
     body: 'We can accept 12%',
     attachmentKey: null,

@@ -12,9 +12,10 @@ export function describeRestorePeriod(
   dateFormat: DateFormat,
   { from, until }: RestoreRecord,
 ): string {
-  const formatTimestamp = (timestamp: string): string =>
-    `${dateFormat.formatDate(timestamp)} ${dateFormat.formatTime(timestamp)}`;
-  return t('archive.restores.period', { from: formatTimestamp(from), until: formatTimestamp(until) });
+  return t('archive.restores.period', {
+    from: dateFormat.formatDateTime(from),
+    until: dateFormat.formatDateTime(until),
+  });
 }
 
 /** Returns one line for each kind of loss that `record` has. */

@@ -4,10 +4,10 @@ import { diffArrays } from 'diff';
 const MAX_CHANGED_WORD_COUNT = 300;
 
 /** Chinese and Japanese have no spaces, so each of their characters counts as a word. */
-const UNSPACED = '\\u2E80-\\u9FFF\\uFF00-\\uFFEF';
+const CJK_RANGES = '\\u2E80-\\u9FFF\\uFF00-\\uFFEF';
 const CLOSING_PUNCTUATION = '[.,;:!?](?:\\s|$)';
 /** A word includes the white space before it, and signs such as those in "€1,200.50" and "12%". */
-const WORD_PATTERN = new RegExp(`\\s*(?:(?:(?!${CLOSING_PUNCTUATION})[^\\s${UNSPACED}])+|\\S|$)`, 'g');
+const WORD_PATTERN = new RegExp(`\\s*(?:(?:(?!${CLOSING_PUNCTUATION})[^\\s${CJK_RANGES}])+|\\S|$)`, 'g');
 
 export interface DifferenceSegment {
   change: 'none' | 'removed' | 'added';

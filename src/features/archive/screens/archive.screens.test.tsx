@@ -11,7 +11,8 @@ import { renderSignedInApp } from '@test/render-app';
 import { startStubServer, type StubServer } from '@test/stub-server';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setDate, startOfToday } from 'date-fns';
 import { omit } from 'es-toolkit';
 
 import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
@@ -78,7 +79,17 @@ describe('the folder tree', () => {
     expect(await screen.findByText(/The folder “Project Birch” was lost/)).toBeOnTheScreen();
   });
 
-  it('opens a search result among its neighbours', async () => {
+  it('marks the deactivated sender of a search result', async () => {
+    const items = [buildArchiveEntry({ isSenderActive: false })];
+    server.handle('get', '/archive/entries', () => ({ items, nextCursor: null }));
+    await openArchive();
+
+    await fillField('Search all folders', 'accept');
+
+    expect(await screen.findByText('Jonas Weber (inactive)')).toBeOnTheScreen();
+  });
+
+  it('opens a search result with the entries around it', async () => {
     server.handle('get', '/archive/entries', () => ({ items: [buildArchiveEntry()], nextCursor: null }));
     await openArchive();
     await fillField('Search all folders', 'accept');
@@ -99,6 +110,14 @@ describe('a folder', () => {
 
     expect(await screen.findByText('We can accept 15% 12%')).toBeOnTheScreen();
     expect(screen.getByText('Edit of #1281')).toBeOnTheScreen();
+  });
+
+  it('marks a deactivated sender', async () => {
+    stubEntries([buildArchiveEntry({ isSenderActive: false })]);
+
+    await openFolder();
+
+    expect(screen.getByText('Jonas Weber (inactive)')).toBeOnTheScreen();
   });
 
   it('names the entry at which the integrity check failed', async () => {
@@ -137,6 +156,20 @@ describe('a folder', () => {
 
     expect(await screen.findByText('No entries match')).toBeOnTheScreen();
     expect(getEntryQueries().at(-1)?.senderId).toBe('user-noah');
+  });
+
+  it('filters from the start of the first chosen day until the end of the last', async () => {
+    const getDayStart = (dayOfMonth: number) => setDate(startOfToday(), dayOfMonth).toISOString();
+    await openFolder();
+    await pressButton('Any date');
+    await userEvent.press(await screen.findByText('14'));
+    await userEvent.press(screen.getByText('16'));
+
+    await pressButton('Apply');
+
+    await waitFor(() =>
+      expect(getEntryQueries().at(-1)).toMatchObject({ from: getDayStart(14), until: getDayStart(17) }),
+    );
   });
 
   it('loads its entries again after a failure', async () => {

@@ -9,14 +9,15 @@ import { PressableRow } from '@/components/ui/pressable-row';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import type { ArchiveFolder } from '@/infrastructure/api/api.generated';
 import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
+import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 
-import { useGapText } from '../../hooks/use-gap-text.hook';
+import { describeGap } from '../../rules/gap-text.rules';
 import { RestoreNotice } from '../restore-notice';
 
 /** States the time zone, the restores and the periods when archiving was off, whatever the filter hides. */
 export function CoverageBar({ folder: { gaps, discontinuities } }: { folder: ArchiveFolder }): ReactElement {
   const { t } = useTranslation();
-  const getGapText = useGapText();
+  const dateFormat = useDateFormat();
   const [isOpen, setIsOpen] = useState(false);
   const hasGaps = gaps.length > 0;
   return (
@@ -42,7 +43,7 @@ export function CoverageBar({ folder: { gaps, discontinuities } }: { folder: Arc
           </AppText>
           <ScrollView tabIndex={0} className="grow-0">
             {gaps.map((gap) => (
-              <ListRow key={gap.from} icon="pause" label={getGapText(gap)} />
+              <ListRow key={gap.from} icon="pause" label={describeGap(t, dateFormat, gap)} />
             ))}
           </ScrollView>
         </Sheet>

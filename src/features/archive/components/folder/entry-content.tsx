@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
+import { formatCoordinates } from '@/domains/maps/coordinates.rules';
 import { SystemEventText } from '@/domains/messaging/components/system-event-text';
 import type { ArchiveEntry, SystemEvent } from '@/infrastructure/api/api.generated';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 import { splitByRanges } from '@/infrastructure/text/text-range.utils';
 
 import { EntryAttachment } from '../media/entry-attachment';
 import { EditDifference } from './edit-difference';
-
-const COORDINATE_DIGIT_COUNT = 5;
 
 function MessageContent({ entry }: { entry: ArchiveEntry }): ReactElement {
   const { attachment, location: archivedLocation } = entry.details;
@@ -27,10 +27,7 @@ function MessageContent({ entry }: { entry: ArchiveEntry }): ReactElement {
         <View className="flex-row items-center gap-1">
           <Icon name="location" size={16} color="accent" />
           <AppText selectable variant="secondary" className="flex-1">
-            {archivedLocation.placeLabel !== null && `${archivedLocation.placeLabel} · `}
-            {[archivedLocation.lat, archivedLocation.lng]
-              .map((degrees) => degrees.toFixed(COORDINATE_DIGIT_COUNT))
-              .join(', ')}
+            {joinDetails([archivedLocation.placeLabel, formatCoordinates(archivedLocation)])}
           </AppText>
         </View>
       )}
@@ -65,7 +62,7 @@ function SystemContent({ entry, event }: { entry: ArchiveEntry; event: SystemEve
   );
 }
 
-/** Quotes the message that was reacted to, passed on or nearly deleted. */
+/** Quotes the target of a reaction, a forward, a transfer or a rejected deletion. */
 function ActionContent({ entry: { details, target } }: { entry: ArchiveEntry }): ReactElement {
   const { t } = useTranslation();
   const { emoji, destination } = details;

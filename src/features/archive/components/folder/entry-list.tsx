@@ -8,14 +8,15 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { SectionLabel } from '@/components/ui/section-label';
 import { VirtualList } from '@/components/ui/virtual-list';
+import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 import { PageError } from '@/infrastructure/feedback/page-error';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
 import { useFolderEntries } from '../../hooks/use-folder-entries.hook';
-import { useGapText } from '../../hooks/use-gap-text.hook';
 import type { EntryFilter } from '../../rules/entry-filter.rules';
 import type { EntryListRow } from '../../rules/entry-rows.rules';
+import { describeGap } from '../../rules/gap-text.rules';
 import { type EntryActions, EntryRow } from './entry-row';
 
 const ESTIMATED_ROW_HEIGHT_PX = 72;
@@ -42,7 +43,7 @@ export function EntryList({
 }: EntryListProps): ReactElement {
   const { t } = useTranslation();
   const { dateLocale } = useLanguage();
-  const getGapText = useGapText();
+  const dateFormat = useDateFormat();
   const entries = useFolderEntries(folderId, filter, markedEntryNumber);
   const { rows } = entries;
   const dayRowIndices = useMemo(
@@ -64,7 +65,12 @@ export function EntryList({
         );
       case 'gap':
         return (
-          <InlineAlert tone="warning" shape="banner" icon="pause-circle" message={getGapText(row.gap)} />
+          <InlineAlert
+            tone="warning"
+            shape="banner"
+            icon="pause-circle"
+            message={describeGap(t, dateFormat, row.gap)}
+          />
         );
       case 'entry':
         return <EntryRow entry={row.entry} isMarked={isMarked(row)} {...entryActions} />;

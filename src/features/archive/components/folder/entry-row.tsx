@@ -7,7 +7,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
 import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
+import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
+import { formatSenderName } from '../../rules/sender-name.rules';
 import { EntryBadge } from './entry-badge';
 import { EntryContent } from './entry-content';
 
@@ -37,7 +39,7 @@ export function EntryRow({ entry, isMarked, onInspectEntry, onShowEntry }: Entry
         <View className="flex-row items-start gap-2">
           <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
             <AppText variant="secondary" weight="semibold" className="shrink">
-              {entry.senderName}
+              {formatSenderName(t, entry)}
             </AppText>
             <EntryBadge entry={entry} onShowEntry={onShowEntry} />
           </View>
@@ -48,7 +50,7 @@ export function EntryRow({ entry, isMarked, onInspectEntry, onShowEntry }: Entry
             className="-my-3 min-h-11 justify-center rounded-sm hover:bg-accent/5 active:opacity-50"
           >
             <AppText variant="caption" color="foreground-muted">
-              {`#${entryNumber} · ${time}`}
+              {joinDetails([`#${entryNumber}`, time])}
             </AppText>
           </Pressable>
         </View>

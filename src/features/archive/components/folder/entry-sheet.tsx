@@ -8,6 +8,7 @@ import { SheetAction } from '@/components/ui/sheet/sheet-action';
 import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
+import { formatSenderName } from '../../rules/sender-name.rules';
 import { formatFingerprint, LabelledValue } from '../labelled-value';
 
 interface EntrySheetProps {
@@ -25,7 +26,7 @@ export function EntrySheet({ entry, onShowEntry, onClosed }: EntrySheetProps): R
       <ScrollView className="grow-0">
         <LabelledValue
           label={t('archive.entry.sender')}
-          value={`${entry.senderName}\n${entry.senderEmail}`}
+          value={`${formatSenderName(t, entry)}\n${entry.senderEmail}`}
         />
         <LabelledValue
           label={t('archive.entry.time')}

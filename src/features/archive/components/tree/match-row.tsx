@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -9,6 +10,8 @@ import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
+import { formatSenderName } from '../../rules/sender-name.rules';
+
 interface MatchRowProps {
   entry: ArchiveEntry;
   isSelected: boolean;
@@ -16,8 +19,10 @@ interface MatchRowProps {
 }
 
 export function MatchRow({ entry, isSelected, onPress }: MatchRowProps): ReactElement {
+  const { t } = useTranslation();
   const dateFormat = useDateFormat();
   const { attachment, location, emoji, previousBody } = entry.details;
+  // The highlights are offsets into the body, which the direction marks of `joinDetails` would shift.
   const text = [entry.body, previousBody, attachment?.fileName, location?.placeLabel, emoji]
     .filter(Boolean)
     .join(' · ');
@@ -29,7 +34,7 @@ export function MatchRow({ entry, isSelected, onPress }: MatchRowProps): ReactEl
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <AppText weight="semibold" numberOfLines={1} className="flex-1">
-            {entry.senderName}
+            {formatSenderName(t, entry)}
           </AppText>
           <AppText variant="caption" color="foreground-muted">
             {dateFormat.formatRecency(entry.recordedAt)}
