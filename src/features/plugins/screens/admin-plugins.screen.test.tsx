@@ -2,25 +2,46 @@ import { buildApiError, buildUser } from '@test/account.builders';
 import { renderSignedInApp } from '@test/render-app';
 import { startStubServer } from '@test/stub-server';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { AdminPlugin } from '@/infrastructure/api/api.generated';
 
 const PLUGIN_PATH = '/admin/plugins/{provider}';
 const TEST_PATH = '/admin/plugins/{provider}/connection-test';
 
-async function openEditor() {
+async function openPlugins() {
   const server = await startStubServer();
-  const address = { url: 'https://cloud.halden.example' };
-  server.handle('get', '/admin/plugins', () => ({
-    items: [{ provider: 'drive_a' as const, name: 'Halden Drive', address, enabled: true, linkCount: 12 }],
-    nextCursor: null,
-  }));
-  server.handle('patch', PLUGIN_PATH, () => undefined);
+  const plugin: AdminPlugin = {
+    provider: 'drive_a',
+    name: 'Halden Drive',
+    address: { url: 'https://cloud.halden.example' },
+    enabled: true,
+    linkCount: 12,
+  };
+  server.handle('get', '/admin/plugins', () => ({ items: [plugin], nextCursor: null }));
+  server.handle('patch', PLUGIN_PATH, ({ body }) => {
+    Object.assign(plugin, body);
+  });
   server.handle('post', TEST_PATH, () => undefined);
   await renderSignedInApp(server, { user: buildUser({ roles: ['admin'] }) });
   await pressByRole('tab', 'Plug-ins');
+  return server;
+}
+
+async function openEditor() {
+  const server = await openPlugins();
   await pressButton('Edit');
   return server;
 }
+
+it('turns a plug-in off without sending its address', async () => {
+  const server = await openPlugins();
+
+  fireEvent(await screen.findByRole('switch', { name: 'Halden Drive', checked: true }), 'valueChange', false);
+
+  await screen.findByRole('switch', { name: 'Halden Drive', checked: false });
+  expect(server.getRequests('patch', PLUGIN_PATH).map(({ body }) => body)).toEqual([{ enabled: false }]);
+});
 
 it('asks before a new address disconnects the members', async () => {
   const server = await openEditor();
@@ -51,7 +72,7 @@ it('says why a connection test failed', async () => {
   expect(await screen.findByText(/No server answers at this address/)).toBeOnTheScreen();
 });
 
-it('withdraws a passed test when the address changes', async () => {
+it('hides the result of a connection test when the address changes', async () => {
   await openEditor();
   await pressButton('Test connection');
   await screen.findByText('The connection works.');

@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Switch } from '@/components/ui/switch';
 import { useSession } from '@/domains/session/session.provider';
-import { ADMIN_QUERY_KEY } from '@/features/admin/admin.constants';
+import { useAdminMutation } from '@/features/admin/hooks/use-admin-mutation.hook';
 import type { AdminPlugin } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
@@ -28,14 +28,14 @@ function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElem
 
 export function PluginCard({ plugin, onEdit }: { plugin: AdminPlugin; onEdit: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { api, queryClient } = useSession();
+  const { api } = useSession();
   const { provider, address, enabled, linkCount } = plugin;
   const name = plugin.name ?? t(`plugins.providers.${provider}.name`);
 
-  const setEnabled = useAction(async (isEnabled: boolean) => {
-    await api.patch('/admin/plugins/{provider}', { path: { provider }, body: { enabled: isEnabled } });
-    await queryClient.invalidateQueries({ queryKey: ADMIN_QUERY_KEY });
-  });
+  const update = useAdminMutation((isEnabled: boolean) =>
+    api.patch('/admin/plugins/{provider}', { path: { provider }, body: { enabled: isEnabled } }),
+  );
+  const setEnabled = useAction(update.mutateAsync);
 
   return (
     <View role="group" aria-label={name} className="rounded-lg border border-divider large:flex-1">
