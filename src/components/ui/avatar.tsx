@@ -18,20 +18,10 @@ interface AvatarProps {
   size?: number;
   shape?: 'circle' | 'square';
   presence?: PresenceState;
-  /** Selects the dark colours on a screen that is dark in both themes. */
-  isOnDark?: boolean;
 }
 
-export function Avatar({
-  id,
-  name,
-  icon,
-  size = 48,
-  shape = 'circle',
-  presence,
-  isOnDark = false,
-}: AvatarProps): ReactElement {
-  const isDark = useTheme().colorScheme === 'dark' || isOnDark;
+export function Avatar({ id, name, icon, size = 48, shape = 'circle', presence }: AvatarProps): ReactElement {
+  const isDark = useTheme().colorScheme === 'dark';
   const { pale, deep } = getAvatarColorPair(id);
   const scriptStyle = useScriptTextStyle('semibold');
 

@@ -3,7 +3,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/theme/theme.provider';
 
-/** The Sotto mark. On a `bg-brand` panel its square merges with the ground. */
+/** The Sotto mark. On a `bg-brand` panel its square has the colour of the background. */
 export function Logo({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   return (

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True while something that is no modal, such as a call, must show above the modals of this subtree. */
+/** True while a non-modal layer, such as a call, must show above the modals of this subtree. */
 export const ModalSuspensionContext = createContext(false);

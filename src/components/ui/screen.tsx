@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface ScreenProps {
   children: ReactNode;
-  /** "surface" is the ground for grouped lists. */
+  /** "surface" is the background of grouped lists. */
   background?: 'background' | 'surface';
   /** False when a tab bar or a composer already keeps clear of the home indicator. */
   hasBottomInset?: boolean;

@@ -1,8 +1,8 @@
 import { Dimensions, useWindowDimensions } from 'react-native';
 
-/** A tablet held upright, at the default text size. */
+/** A tablet in portrait orientation, at the default text size. */
 const MIN_WIDTH_PX = 800;
-/** Excludes a phone on its side. The window's height would not do, since a browser's keyboard reduces it. */
+/** Excludes a phone in landscape. It applies to the screen, since a browser's keyboard shrinks the window. */
 const MIN_SCREEN_HEIGHT_PX = 500;
 
 /** Returns whether a page has room for a table's columns and for labels on its actions. */

@@ -38,7 +38,7 @@ function expectTransfer(body: object) {
 }
 
 describe('the drive browser', () => {
-  it('attaches the selected file, and says in the chat when it has vanished', async () => {
+  it('attaches the selected file, and says in the chat when it no longer exists', async () => {
     stubRootDirectory([buildFileEntry('Memo.pdf')]);
     server.reject('put', TRANSFER_PATH, buildApiError('plugin_item_missing'));
     await openPlugin('Halden Drive');
@@ -181,7 +181,7 @@ describe('a message', () => {
     await expectTransfer({ type: 'save_to_drive', directoryPath: 'Deals' });
   });
 
-  it('is mailed under the same transfer id when the first try failed', async () => {
+  it('is mailed under the same transfer id when the first attempt failed', async () => {
     server.reject('put', TRANSFER_PATH, buildApiError('service_unavailable'));
     await sendMail('jk@counsel.example');
     await screen.findByText(/The server is unavailable/);
@@ -194,7 +194,7 @@ describe('a message', () => {
     expect(secondId).toBe(firstId);
   });
 
-  it('keeps the refused recipients of its mail for another try', async () => {
+  it('keeps the refused recipients of its mail for a retry', async () => {
     server.handle('put', TRANSFER_PATH, () =>
       buildTransferStatus({ result: { rejectedRecipients: ['typo@counsel.example'] } }),
     );

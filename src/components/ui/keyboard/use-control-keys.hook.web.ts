@@ -40,7 +40,7 @@ function handleKeyDown(event: KeyboardEvent): void {
   }
 }
 
-/** Gives every control on the page the keys that its ARIA role promises. */
+/** Handles the keys that WAI-ARIA specifies for each control's role, on the whole page. */
 export function useControlKeys(): void {
   useEffect(() => {
     // `Pressable` stops the propagation of Enter.

@@ -5,7 +5,7 @@ import { ColumnTable } from './column-table';
 import { RowList } from './row-list';
 import type { PagedTableProps } from './table.types';
 
-/** A table with pages on a wide page, otherwise an endless list. A new `key` returns it to its start. */
+/** A table with pages on a wide page, otherwise an infinite list. A new `key` returns it to its start. */
 export function PagedTable<Item>(props: PagedTableProps<Item>): ReactElement {
   const isWide = useIsPageWide();
   if (!isWide && props.items.length > 0) return <RowList {...props} />;

@@ -36,7 +36,7 @@ export function useImportFile(): ImportFile {
   const [choice, setChoice] = useState<FileChoice>({});
   const showError = (error: unknown): void => setChoice({ errorMessage: getErrorMessage(t, error) });
 
-  const check = useMutation({
+  const previewRequest = useMutation({
     mutationFn: async ({ uri, fileName, sizeBytes }: LocalFile): Promise<FileChoice> => {
       if (sizeBytes > MAX_IMPORT_SIZE_BYTES) return { errorMessage: t('admin.import.fileTooLarge') };
       const csvBytes = await fileStore.readBytes(uri);
@@ -55,8 +55,12 @@ export function useImportFile(): ImportFile {
   async function pickFile(): Promise<void> {
     // Platforms disagree on the MIME type of a CSV file, so a filter would hide valid ones.
     const [file] = await filePicker.pickDocuments({ allowsMultiple: false });
-    if (file) check.mutate(file);
+    if (file) previewRequest.mutate(file);
   }
 
-  return { ...choice, isLoading: check.isPending, chooseFile: () => void pickFile().catch(showError) };
+  return {
+    ...choice,
+    isLoading: previewRequest.isPending,
+    chooseFile: () => void pickFile().catch(showError),
+  };
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 
 import { formatCoordinates } from '@/domains/maps/coordinates.rules';
@@ -53,14 +54,12 @@ function describeChanges(t: TFunction, oldValues: AuditValues, newValues: AuditV
 
 function describeFilter(t: TFunction, dateFormat: DateFormat, filter: AuditArchiveFilter = {}): string[] {
   const { from, until, sender, query } = filter;
-  const formatTimestamp = (timestamp: string): string =>
-    `${dateFormat.formatDate(timestamp)} ${dateFormat.formatTime(timestamp)}`;
-  return [
-    from && t('auditLog.filter.from', { time: formatTimestamp(from) }),
-    until && t('auditLog.filter.until', { time: formatTimestamp(until) }),
+  return compact([
+    from && t('auditLog.filter.from', { time: dateFormat.formatDateTime(from) }),
+    until && t('auditLog.filter.until', { time: dateFormat.formatDateTime(until) }),
     sender && t('auditLog.filter.sender', { name: sender.name }),
     query && t('auditLog.filter.query', { query }),
-  ].filter((line) => line !== undefined);
+  ]);
 }
 
 /** Returns the lines below an entry's sentence: old and new values, members or filters. */

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 
-/** Only these are sent, so that saving does not undo what another admin changed in the meantime. */
+/** Returns the values that differ from `initialValues`, so that a save keeps another admin's concurrent edits. */
 export function getChangedValues<Values extends object>(
   initialValues: Values,
   values: Values,

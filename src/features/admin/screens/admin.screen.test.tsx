@@ -159,7 +159,7 @@ describe("the organisation's settings", () => {
     ]);
   });
 
-  it('are not discarded by another section without a question', async () => {
+  it('need a confirmation before another section discards them', async () => {
     const { openSection } = await createAdminFixture();
     await openSection('Organisation');
     await fillField('Organisation name', 'Halden Group');

@@ -25,7 +25,7 @@ interface ProviderFailureProps {
   onRetry: () => void;
 }
 
-/** Takes the position of content that failed to load. When credentials would help, it asks for them. */
+/** Replaces content that failed to load. When credentials would help, it asks for them. */
 export function ProviderFailure({ provider, error, onRetry }: ProviderFailureProps): ReactElement {
   const { t } = useTranslation();
   const plugin = usePlugins().data?.find((candidate) => candidate.provider === provider);

@@ -43,8 +43,8 @@ export function AuditEventCell({ entry, footnote }: AuditEventCellProps): ReactE
         <AppText variant="secondary" weight="medium" selectable>
           {getAuditSentence(t, entry)}
         </AppText>
-        {details.concat(footnote ?? []).map((line) => (
-          <AppText key={line} variant="caption" color="foreground-muted" selectable>
+        {details.concat(footnote ?? []).map((line, index) => (
+          <AppText key={index} variant="caption" color="foreground-muted" selectable>
             {line}
           </AppText>
         ))}
