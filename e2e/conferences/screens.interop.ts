@@ -1,5 +1,4 @@
 import { CALL_TEST_OPTIONS, captureCallScreen, getTiles } from '../support/call.actions';
-import { captureScreen } from '../support/capture-screen';
 import { expect } from '../support/fixtures';
 import { getButton } from '../support/messaging.actions';
 import { DESKTOP } from '../support/viewports';
@@ -21,12 +20,12 @@ test('the screens of a conference with every tile in use', async ({ organisation
   }
   await joinMeeting(page);
   await expect(getTiles(page)).toHaveCount(16);
-  await captureScreen(page, 'conference-video-limit');
+  await captureCallScreen(page, 'conference-video-limit');
 
   await getButton(page, 'Dismiss').click();
   await captureCallScreen(page, 'conference-grid');
   await getButton(page, '19 participants').click();
-  await captureScreen(page, 'conference-participants');
+  await captureCallScreen(page, 'conference-participants');
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.setViewportSize(DESKTOP.viewport);

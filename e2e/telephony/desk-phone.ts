@@ -16,7 +16,14 @@ const SAMPLE_RATE_HZ = 8000;
 /** With `early`, the phone sends its SDP while it still rings. */
 export type AnswerMode = 'manual' | 'early';
 
-/** baresip as phone 3001. It plays a tone, and writes what it hears to a file for each call. */
+interface DeskPhoneOptions {
+  /** The user part of the phone's SIP URI. */
+  sipUsername: string;
+  hasSrtp: boolean;
+  answerMode: AnswerMode;
+}
+
+/** baresip as a desk phone. It plays a tone, and writes the received audio to a file for each call. */
 export class DeskPhone extends SupervisedProcess {
   private controlSocket: Socket | undefined;
   private controlOutput = '';
@@ -31,7 +38,7 @@ export class DeskPhone extends SupervisedProcess {
     });
   }
 
-  async configureAndStart({ hasSrtp, answerMode }: { hasSrtp: boolean; answerMode: AnswerMode }) {
+  async configureAndStart({ sipUsername, hasSrtp, answerMode }: DeskPhoneOptions) {
     const address = getMediaAddress();
     const configLines = [
       `sip_listen ${address}:5070`,
@@ -48,7 +55,7 @@ export class DeskPhone extends SupervisedProcess {
       ...['g711', 'srtp', 'ausine', 'aubridge', 'sndfile'].map((name) => `module ${name}.so`),
       ...['account', 'menu', 'ctrl_tcp'].map((name) => `module_app ${name}.so`),
     ];
-    const account = `<sip:3001@${address}>;regint=0;answermode=${answerMode}${hasSrtp ? ';mediaenc=srtp-mand' : ''}\n`;
+    const account = `<sip:${sipUsername}@${address}>;regint=0;answermode=${answerMode}${hasSrtp ? ';mediaenc=srtp-mand' : ''}\n`;
     await writeFile(path.join(this.directory, 'config'), `${configLines.join('\n')}\n`);
     await writeFile(path.join(this.directory, 'accounts'), account);
     await this.start();
@@ -80,7 +87,7 @@ export class DeskPhone extends SupervisedProcess {
     await this.waitForEvent('CALL_ESTABLISHED');
   }
 
-  /** Counts the periods in the last second that the phone heard. Silence has none. */
+  /** Counts the periods in the last second of received audio. Silence has none. */
   async measureFrequencyHz() {
     const fileName = (await readdir(this.directory)).sort().findLast((name) => name.endsWith('-dec.wav'));
     if (fileName === undefined) return 0;

@@ -5,7 +5,7 @@ import { captureScreen } from '../support/capture-screen';
 import { expect } from '../support/fixtures';
 import { rejectRequests } from '../support/load-states';
 import { getButton } from '../support/messaging.actions';
-import { addPhone, dialNumber } from './telephony.actions';
+import { addPhone, dialNumber, expectToneInBothDirections } from './telephony.actions';
 import { test } from './telephony.fixtures';
 
 const OUTSIDE_NUMBER = '+442079460958';
@@ -45,7 +45,7 @@ test('the screens of a phone call', async ({ anna: { page, user }, phone }) => {
   await answerCall(page);
   await getButton(page, 'Keypad').click();
   await page.getByLabel('Keys pressed').fill('142#');
-  await captureScreen(page, 'phone-keypad');
+  await captureCallScreen(page, 'phone-keypad');
 
   phone.sendCommand('hangup');
   await expect(getButton(page, 'Call 3001')).toBeVisible();
@@ -59,7 +59,7 @@ test('the screens of a phone in a meeting', async ({ anna, openApp, phone }) => 
   await joinMeeting(page);
   await addPhone(page, '3001');
   await phone.waitForEvent('CALL_INCOMING');
-  await captureScreen(page, 'phone-add');
+  await captureCallScreen(page, 'phone-add');
   await page.keyboard.press('Escape');
 
   await getButton(page, '1 participant').click();
@@ -74,10 +74,39 @@ test('the screens of a phone in a meeting', async ({ anna, openApp, phone }) => 
   await captureCallScreen(page, 'phone-in-meeting');
 
   await getButton(page, '2 participants').click();
-  await captureScreen(page, 'phone-participants');
+  await captureCallScreen(page, 'phone-participants');
   phone.sendCommand('hangup');
   await expect(page.getByRole('dialog', { name: '1 participant' })).toBeVisible();
   await page.keyboard.press('Escape');
   await getButton(page, 'End call').click();
   await expect(page.getByText(/^Meeting · /)).toBeVisible();
+});
+
+test.describe('with a withheld number', () => {
+  test.use({ sipUsername: 'anonymous' });
+
+  test('the screens of a caller who waits for the host', async ({ anna, openApp, phone }) => {
+    const { code, path } = await createMeeting(anna);
+    const page = await openApp({ email: anna.user.email, path });
+    await installSyntheticMedia(page);
+    await getButton(page, 'Turn camera off').click();
+    await joinMeeting(page);
+    phone.sendCommand('dial', code);
+    await phone.waitForEvent('CALL_ESTABLISHED');
+    await getButton(page, '2 participants').click();
+    await getButton(page, 'Remove Unknown number').click();
+    await getButton(page, 'Remove from meeting').click();
+    await phone.waitForEvent('CALL_CLOSED');
+
+    phone.sendCommand('dial', code);
+    await expect(getButton(page, 'Let in')).toBeVisible();
+    await captureCallScreen(page, 'phone-waiting');
+    await getButton(page, 'Let in').click();
+
+    await phone.waitForEvent('CALL_ESTABLISHED');
+    await expectToneInBothDirections(page, phone);
+    await getButton(page, 'End call').click();
+    await getButton(page, 'End meeting for all').click();
+    await phone.waitForEvent('CALL_CLOSED');
+  });
 });

@@ -22,6 +22,8 @@ interface WorkerFixtures {
 
 interface TestFixtures {
   answerMode: AnswerMode;
+  /** `anonymous` withholds the phone's number. */
+  sipUsername: '3001' | 'anonymous';
   phone: DeskPhone;
   /** A member whose app shows the dial pad. */
   anna: TestMember & { page: Page };
@@ -90,11 +92,13 @@ export const test = conferenceTest.extend<TestFixtures, WorkerFixtures>({
 
   answerMode: ['manual', { option: true }],
 
-  phone: async ({ deployDirectory, sipProfile, answerMode, organisation }, provideFixture) => {
+  sipUsername: ['3001', { option: true }],
+
+  phone: async ({ deployDirectory, sipProfile, sipUsername, answerMode, organisation }, provideFixture) => {
     await organisation.admin.api.put('/admin/telephony', { body: { numberPatterns: ['3XXX', '+44!'] } });
     await expectRegistrationState(organisation, 'registered');
     const phone = new DeskPhone(await mkdtemp(path.join(deployDirectory, 'phone-')));
-    await phone.configureAndStart({ hasSrtp: sipProfile.isSecure, answerMode });
+    await phone.configureAndStart({ sipUsername, hasSrtp: sipProfile.isSecure, answerMode });
     await provideFixture(phone);
     await phone.stop();
   },
