@@ -49,7 +49,7 @@ export function ConversationHeader({ conversation, onShowInfo }: ConversationHea
           role="button"
           accessibilityHint={infoLabel}
           onPress={onShowInfo}
-          className="flex-row items-center gap-2.5 rounded-md py-1.5 active:opacity-60"
+          className="min-h-[54px] flex-row items-center gap-2.5 rounded-md active:opacity-60"
         >
           <ConversationAvatar conversation={conversation} size={40} />
           <View className="flex-1">
@@ -62,7 +62,7 @@ export function ConversationHeader({ conversation, onShowInfo }: ConversationHea
                 <AppText
                   variant="caption"
                   color={typingLabel === null ? 'foreground-muted' : 'accent'}
-                  numberOfLines={1}
+                  numberOfLines={typingLabel === null ? 2 : 1}
                   className="shrink"
                 >
                   {subtitle}
