@@ -30,7 +30,7 @@ export function ActionTile({ icon, label, onPress, isLoading = false }: ActionTi
       <View className="h-6 justify-center">
         {isLoading ? <Spinner /> : <Icon name={icon} color="accent" />}
       </View>
-      <AppText variant="secondary" weight="semibold" color="accent" className="text-center">
+      <AppText variant="secondary" weight="semibold" color="accent" className="max-w-full text-center">
         {label}
       </AppText>
     </Pressable>
