@@ -151,6 +151,31 @@ test('a long folder opens at its newest entry and scrolls back to its first', as
   }).toPass({ intervals: [0] });
 });
 
+test('a reply leads to its original a second time', async ({ organisation, openApp }) => {
+  const { anna, auditor, conversationId, folderPath } = await createArchivedGroup(
+    organisation,
+    'Project Hazel',
+  );
+  const socket = await organisation.connectSocket(anna);
+  const sendMessage = (body: string, replyToId?: string) =>
+    socket.emit('message:send', { conversationId, clientId: randomUUID(), kind: 'text', body, replyToId });
+  const { message: original } = await sendMessage('Is the cap agreed?');
+  await Promise.all(createNumberedBodies(20).map((body) => sendMessage(body)));
+  await sendMessage('Yes, at 12%', original.id);
+  const page = await openApp({ email: auditor.user.email, path: folderPath });
+  const replyBadge = getButton(page, 'Reply to #2');
+  await replyBadge.click();
+  await getBubble(page, 'Is the cap agreed?').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(replyBadge).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+
+  await replyBadge.click();
+
+  await expect(getBubble(page, 'Is the cap agreed?')).toBeInViewport();
+});
+
 test('verify-export accepts a downloaded export with the downloaded key', async ({
   organisation,
   openApp,

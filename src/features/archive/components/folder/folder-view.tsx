@@ -34,6 +34,8 @@ export function FolderView({ selection: { folderId, entryNumber }, onBack }: Fol
   const { api } = useSession();
   // A parameter from a URL is a string.
   const [markedEntryNumber, setMarkedEntryNumber] = useState(Number(entryNumber) || undefined);
+  // Part of the list's key, so that it also scrolls to an entry that is already marked.
+  const [jumpCount, setJumpCount] = useState(0);
   const [filter, setFilter] = useState<EntryFilter>({});
   const debouncedQuery = useDebouncedValue(filter.query?.trim() ?? '', SEARCH_DELAY_MS);
   const appliedFilter = { ...filter, query: filter.query ? debouncedQuery : '' };
@@ -48,6 +50,7 @@ export function FolderView({ selection: { folderId, entryNumber }, onBack }: Fol
 
   function showEntry(shownEntryNumber: number): void {
     setMarkedEntryNumber(shownEntryNumber);
+    setJumpCount((count) => count + 1);
     setFilter({});
   }
 
@@ -99,7 +102,7 @@ export function FolderView({ selection: { folderId, entryNumber }, onBack }: Fol
         </View>
       </View>
       <EntryList
-        key={JSON.stringify([appliedFilter, markedEntryNumber])}
+        key={JSON.stringify([appliedFilter, markedEntryNumber, jumpCount])}
         folderId={folderId}
         filter={appliedFilter}
         markedEntryNumber={markedEntryNumber}
