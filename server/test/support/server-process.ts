@@ -21,7 +21,7 @@ interface ServerSettings {
 
 /** Compiles the current source for `ServerProcess`. */
 export async function buildServer(): Promise<void> {
-  await promisify(execFile)('npm', ['run', 'build', '--', '--outDir', BUILD_DIRECTORY, '--noCheck'], {
+  await promisify(execFile)('npm', ['run', 'build', '--', '--outDir', BUILD_DIRECTORY], {
     cwd: SERVER_DIRECTORY,
   });
 }

@@ -1,4 +1,3 @@
-import { Logger } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
@@ -33,8 +32,6 @@ const TEST_CONFIG: Partial<Config> = {
   webDirectory: null,
   metricsAddress: null,
 };
-
-Logger.overrideLogger(['error', 'fatal']);
 
 let lastExtension = 900_000;
 
