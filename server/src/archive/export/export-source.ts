@@ -34,7 +34,7 @@ export interface ExportSource {
   signBytes(bytes: Buffer): Buffer;
 }
 
-export interface FileType {
+interface FileType {
   extension: string;
   mime: string;
 }
