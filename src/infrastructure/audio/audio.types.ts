@@ -1,4 +1,4 @@
-export interface RecordingProgress {
+interface RecordingProgress {
   durationMs: number;
   /** The input level in dBFS: 0 is the maximum. */
   levelDb: number;

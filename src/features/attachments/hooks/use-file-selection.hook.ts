@@ -9,7 +9,7 @@ import type { LocalFile } from '@/infrastructure/files/files.types';
 
 import { prepareDocument, prepareMedia, type RefusedFile } from '../services/file-preparation.service';
 
-export interface PickedFiles {
+interface PickedFiles {
   /** "media" also covers paste and drop. */
   source: 'media' | 'camera' | 'document';
   files: LocalFile[];
