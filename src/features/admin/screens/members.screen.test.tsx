@@ -158,7 +158,7 @@ describe('the import', () => {
 
     await pressButton('Import and invite 1 member');
 
-    await screen.findByText('1 member imported');
+    await screen.findByText('1 member imported. Invitations go out at 100 a minute.');
     expect(server.getRequests('post', '/admin/users/import')).toMatchObject([{ body: CSV }]);
   });
 
