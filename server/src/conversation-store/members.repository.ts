@@ -13,12 +13,12 @@ const FIND_MEMBERS = {
 /** Whichever member is left out, the lowest watermark of the others is one of the two lowest. */
 const FIND_LOWEST_WATERMARKS = {
   name: 'find_lowest_watermarks',
-  text: `SELECT ${MEMBER_COLUMNS}
+  text: `SELECT lowest.*
     FROM (SELECT DISTINCT unnest($1::uuid[]) AS id) input, LATERAL (
-      WITH members AS (SELECT * FROM ${BULK_CONVERSATION_MEMBERS} WHERE conversation_id = input.id)
-      (SELECT * FROM members ORDER BY is_active DESC, last_delivered_sequence LIMIT 2)
+      WITH members AS (SELECT ${MEMBER_COLUMNS} FROM ${BULK_CONVERSATION_MEMBERS} WHERE conversation_id = input.id)
+      (SELECT * FROM members ORDER BY "isActive" DESC, "lastDeliveredSequence" LIMIT 2)
       UNION
-      (SELECT * FROM members ORDER BY is_active DESC, last_read_sequence LIMIT 2)
+      (SELECT * FROM members ORDER BY "isActive" DESC, "lastReadSequence" LIMIT 2)
     ) lowest`,
 };
 
@@ -28,12 +28,10 @@ export class MembersRepository {
     return transaction.query<Member>(FIND_MEMBERS, [conversationIds]);
   }
 
-  /** Returns the user's membership in `conversationId`, or in every conversation when it is undefined. */
-  findMemberships(transaction: Queryable, userId: string, conversationId?: string): Promise<Member[]> {
+  findMemberships(transaction: Queryable, userId: string): Promise<Member[]> {
     return transaction.query<Member>(
-      `SELECT ${MEMBER_COLUMNS} FROM conversation_members
-       WHERE user_id = $1 AND ($2::uuid IS NULL OR conversation_id = $2)`,
-      [userId, conversationId],
+      `SELECT ${MEMBER_COLUMNS} FROM conversation_members WHERE user_id = $1`,
+      [userId],
     );
   }
 

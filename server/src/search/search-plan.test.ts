@@ -1,16 +1,28 @@
 import { describe, expect, it } from 'vitest';
-import { extrapolateRangeStart, selectIndexTerms } from './search-plan.js';
+import { extrapolateRangeStart, selectHistoryIndexTerms, selectRangeIndexTerms } from './search-plan.js';
 
-describe('selectIndexTerms', () => {
+function toTermCounts(counts: Record<string, number>) {
+  return Object.entries(counts).map(([term, messageCount]) => ({ term, messageCount }));
+}
+
+describe('selectRangeIndexTerms', () => {
+  it.each([
+    [{ report: 40, draft: 90 }, 3, ['report']],
+    [{ re: 150, dr: 200 }, 1, ['re']],
+    [{ re: 150, dr: 200 }, 20, []],
+  ])('given the counts %j and %i matches selects %j', (counts, matchCount, expectedTerms) => {
+    expect(selectRangeIndexTerms(toTermCounts(counts), matchCount)).toEqual(expectedTerms);
+  });
+});
+
+describe('selectHistoryIndexTerms', () => {
   it.each([
     [{ to: 600, q4: 2 }, ['q4']],
     [{ report: 40, draft: 90, atlas: 3 }, ['atlas', 'report']],
     [{ the: 700, that: 300 }, ['that']],
     [{ z: 0, zeppelin: 0, hangar: 0 }, ['zeppelin', 'hangar']],
   ])('given the counts %j selects %j', (counts, expectedTerms) => {
-    const termCounts = Object.entries(counts).map(([term, messageCount]) => ({ term, messageCount }));
-
-    expect(selectIndexTerms(termCounts)).toEqual(expectedTerms);
+    expect(selectHistoryIndexTerms(toTermCounts(counts))).toEqual(expectedTerms);
   });
 });
 

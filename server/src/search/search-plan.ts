@@ -4,6 +4,11 @@ export const RECENT_MESSAGE_COUNT = 1000;
 const MAX_SECOND_TERM_COUNT = RECENT_MESSAGE_COUNT / 10;
 /** A rate that comes from a few matches can be too high. */
 const RANGE_SAFETY_FACTOR = 2;
+/**
+ * A range shrinks with the number of recent matches, and a lookup grows with the term's count. From this product
+ * of the two, reading the range is faster. It was measured with 1,000,000 messages.
+ */
+const MIN_COUNT_PRODUCT_FOR_SCAN = 600;
 
 export interface TermCount {
   term: string;
@@ -11,10 +16,26 @@ export interface TermCount {
   messageCount: number;
 }
 
-/** Returns the terms to look up in the search index: the rarest, and the next unless it is frequent. */
-export function selectIndexTerms(termCounts: TermCount[]): string[] {
-  return termCounts
-    .toSorted((left, right) => left.messageCount - right.messageCount || right.term.length - left.term.length)
+function sortByRarity(termCounts: TermCount[]): TermCount[] {
+  return termCounts.toSorted(
+    (left, right) => left.messageCount - right.messageCount || right.term.length - left.term.length,
+  );
+}
+
+/**
+ * Returns the terms to look up in the search index for the range extrapolated from `matchCount` recent matches:
+ * the rarest, unless it is too frequent. The range has too few rows to repay a second lookup.
+ */
+export function selectRangeIndexTerms(termCounts: TermCount[], matchCount: number): string[] {
+  return sortByRarity(termCounts)
+    .slice(0, 1)
+    .filter(({ messageCount }) => messageCount * matchCount < MIN_COUNT_PRODUCT_FOR_SCAN)
+    .map(({ term }) => term);
+}
+
+/** Returns the terms to look up for the whole history: the rarest, and the next unless it is frequent. */
+export function selectHistoryIndexTerms(termCounts: TermCount[]): string[] {
+  return sortByRarity(termCounts)
     .slice(0, 2)
     .filter(({ messageCount }, index) => index === 0 || messageCount <= MAX_SECOND_TERM_COUNT)
     .map(({ term }) => term);

@@ -21,13 +21,13 @@ export interface SearchCriteria {
 }
 
 /** Selects the messages that are compared with the terms. */
-interface CandidateFilter {
+export interface CandidateFilter {
   /** Inclusive. */
-  from?: Date | null;
+  from: Date | null;
   /** Exclusive. */
   until?: Date;
-  /** The terms to look up in the search index. Without them, every message in the time range is read. */
-  indexTerms?: string[];
+  /** The terms to look up in the search index. With none, every message in the time range is read. */
+  indexTerms: string[];
 }
 
 export interface StoredMatch {
@@ -73,6 +73,19 @@ const COUNT_TERMS = `WITH recent AS MATERIALIZED (
 
 @Injectable()
 export class SearchRepository {
+  /** Returns the user's conversations, or at most `conversationId` when it is defined. */
+  async findConversationIds(
+    transaction: Queryable,
+    userId: string,
+    conversationId?: string,
+  ): Promise<string[]> {
+    const rows = await transaction.query<{ conversation_id: string }>(
+      'SELECT conversation_id FROM memberships WHERE user_id = $1 AND ($2::uuid IS NULL OR conversation_id = $2)',
+      [userId, conversationId],
+    );
+    return rows.map((row) => row.conversation_id);
+  }
+
   /**
    * Returns the time from which the conversations together have more than `messageCount` messages before the
    * cursor, or null when they have no more than that.
@@ -124,12 +137,12 @@ export class SearchRepository {
     limit: number,
   ): Promise<StoredMatch[]> {
     const [beforeTime, beforeSequence, beforeId] = criteria.before ?? [];
-    const remainingTerms = criteria.terms.filter((term) => !filter.indexTerms?.includes(term));
+    const remainingTerms = criteria.terms.filter((term) => !filter.indexTerms.includes(term));
     const rows = await transaction.query<
       MessageRow & { monotonic_created_at: Date; joined_sequence: number }
     >(FIND_MATCHES, [
       criteria.conversationIds,
-      filter.indexTerms && formatTsQuery(filter.indexTerms),
+      filter.indexTerms.length > 0 ? formatTsQuery(filter.indexTerms) : null,
       filter.from,
       filter.until,
       beforeTime,

@@ -7,9 +7,19 @@ import { createConversationNotFoundError } from '../conversation-store/member.js
 import { MembersRepository } from '../conversation-store/members.repository.js';
 import { getSearchText, toMessage } from '../conversation-store/stored-message.js';
 import { Database, type Queryable } from '../database/database.js';
-import { extrapolateRangeStart, RECENT_MESSAGE_COUNT, selectIndexTerms } from './search-plan.js';
+import {
+  extrapolateRangeStart,
+  RECENT_MESSAGE_COUNT,
+  selectHistoryIndexTerms,
+  selectRangeIndexTerms,
+} from './search-plan.js';
 import { findHighlights, getQueryTerms } from './search-tokenizer.js';
-import { SearchRepository, type SearchCriteria, type StoredMatch } from './search.repository.js';
+import {
+  SearchRepository,
+  type CandidateFilter,
+  type SearchCriteria,
+  type StoredMatch,
+} from './search.repository.js';
 import type { MessageSearchPage, MessageSearchQuery } from './search.schemas.js';
 
 const sortKeySchema = z.tuple([timestampSchema.transform((text) => new Date(text)), z.int32(), uuidSchema]);
@@ -30,14 +40,13 @@ export class SearchService {
     const terms = getQueryTerms(query);
     const before = decodeCursor(cursor, sortKeySchema);
     return this.database.readSnapshot(async (snapshot) => {
-      const memberships = await this.membersRepository.findMemberships(snapshot, userId, conversationId);
-      if (conversationId && memberships.length === 0) {
+      const conversationIds = await this.repository.findConversationIds(snapshot, userId, conversationId);
+      if (conversationId && conversationIds.length === 0) {
         throw createConversationNotFoundError(conversationId);
       }
-      if (terms.length === 0 || memberships.length === 0) {
+      if (terms.length === 0 || conversationIds.length === 0) {
         return { items: [], nextCursor: null };
       }
-      const conversationIds = memberships.map((membership) => membership.conversationId);
       const matches = await this.findNewestMatches(
         snapshot,
         { userId, conversationIds, terms, before },
@@ -59,8 +68,8 @@ export class SearchService {
 
   /**
    * The search index returns matches unordered, and a common word has too many to sort. So this first reads
-   * the newest messages, among which a common word fills the page. It then uses the index: for the period
-   * that should fill the page at the rate of matches so far, and only after that for all older messages.
+   * the newest messages, among which a common word fills the page. It then searches the period
+   * that should fill the page at the rate of matches so far, and only after that all older messages.
    */
   private async findNewestMatches(
     snapshot: Queryable,
@@ -68,23 +77,35 @@ export class SearchService {
     limit: number,
   ): Promise<StoredMatch[]> {
     const recentStart = await this.repository.findRangeStart(snapshot, criteria, RECENT_MESSAGE_COUNT);
-    const matches = await this.repository.findMatches(snapshot, criteria, { from: recentStart }, limit);
+    const matches = await this.repository.findMatches(
+      snapshot,
+      criteria,
+      { from: recentStart, indexTerms: [] },
+      limit,
+    );
     if (recentStart === null || matches.length === limit) {
       return matches;
     }
-    const indexTerms =
+    const termCounts =
       criteria.terms.length > 1
-        ? selectIndexTerms(await this.repository.countTermsSince(snapshot, criteria, recentStart))
-        : criteria.terms;
-    const findIndexedMatches = (from: Date | null, until: Date): Promise<StoredMatch[]> =>
-      this.repository.findMatches(snapshot, criteria, { from, until, indexTerms }, limit - matches.length);
+        ? await this.repository.countTermsSince(snapshot, criteria, recentStart)
+        : criteria.terms.map((term) => ({ term, messageCount: matches.length }));
+    const appendMatches = async (filter: CandidateFilter): Promise<void> => {
+      matches.push(
+        ...(await this.repository.findMatches(snapshot, criteria, filter, limit - matches.length)),
+      );
+    };
 
     await this.repository.preferIndexIntersection(snapshot);
     const recentEnd = criteria.before?.[0] ?? this.clock.now();
     const estimatedStart = extrapolateRangeStart(recentStart, recentEnd, matches.length, limit);
-    matches.push(...(await findIndexedMatches(estimatedStart, recentStart)));
-    if (estimatedStart !== null && matches.length < limit) {
-      matches.push(...(await findIndexedMatches(null, estimatedStart)));
+    if (estimatedStart !== null) {
+      const indexTerms = selectRangeIndexTerms(termCounts, matches.length);
+      await appendMatches({ from: estimatedStart, until: recentStart, indexTerms });
+    }
+    if (matches.length < limit) {
+      const indexTerms = selectHistoryIndexTerms(termCounts);
+      await appendMatches({ from: null, until: estimatedStart ?? recentStart, indexTerms });
     }
     return matches;
   }
