@@ -1,13 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
-import { formatTsQuery } from '../search/search-tokenizer.js';
+import { formatTsQuery, getQueryTerms } from '../search/search-tokenizer.js';
 import { toUser, USER_COLUMNS, type UserRow } from '../users/user-row.js';
 import type { UserSortKey } from '../users/users.repository.js';
-import type { AccountStatus, AdminUser, AdminUserList, AdminUserQuery } from './admin-users.schemas.js';
+import type { AccountStatus, AdminUser, AdminUserQuery } from './admin-users.schemas.js';
 
-interface AccountFilter extends Pick<AdminUserQuery, 'role' | 'status'> {
-  terms: string[];
-}
+type AccountFilter = Pick<AdminUserQuery, 'query' | 'role' | 'status'>;
 
 interface AccountPageOptions {
   after: UserSortKey | null;
@@ -17,19 +15,17 @@ interface AccountPageOptions {
 }
 
 interface AdminUserRow extends UserRow {
-  status: AccountStatus;
+  account_status: AccountStatus;
   device_count: number;
   last_seen_at: Date | null;
 }
 
-const ACCOUNT_STATUS = `CASE WHEN NOT active THEN 'inactive' WHEN password_hash IS NULL THEN 'invited' ELSE 'active' END`;
-
 const MATCHES_FILTER = `($1::tsquery IS NULL OR search_vector @@ $1)
   AND ($2::text IS NULL OR $2 = ANY (roles))
-  AND ($3::text IS NULL OR $3 = ${ACCOUNT_STATUS})`;
+  AND ($3::text IS NULL OR account_status = $3)`;
 
-function getFilterValues({ terms, role, status }: AccountFilter): unknown[] {
-  return [terms.length > 0 ? formatTsQuery(terms) : null, role, status];
+function getFilterValues({ query, role, status }: AccountFilter): unknown[] {
+  return [query ? formatTsQuery(getQueryTerms(query)) : null, role, status];
 }
 
 @Injectable()
@@ -41,7 +37,7 @@ export class AdminUsersRepository {
     { after, limit, deviceCutoff }: AccountPageOptions,
   ): Promise<AdminUser[]> {
     const rows = await this.database.query<AdminUserRow>(
-      `SELECT ${USER_COLUMNS}, ${ACCOUNT_STATUS} AS status, device_count, last_seen_at
+      `SELECT ${USER_COLUMNS}, account_status, device_count, last_seen_at
        FROM (
          SELECT * FROM users
          WHERE ${MATCHES_FILTER} AND ($4::text IS NULL OR (display_name, id) > ($4, $5::uuid))
@@ -56,24 +52,26 @@ export class AdminUsersRepository {
     );
     return rows.map((row) => ({
       ...toUser(row),
-      status: row.status,
+      status: row.account_status,
       deviceCount: row.device_count,
       lastSeen: row.last_seen_at?.toISOString() ?? null,
     }));
   }
 
-  async countAccounts(filter: AccountFilter): Promise<Pick<AdminUserList, 'totalCount' | 'statusCounts'>> {
-    const { totalCount, ...statusCounts } = await this.database.queryOne<
-      Record<AccountStatus | 'totalCount', number>
-    >(
-      `SELECT count(*) FILTER (WHERE is_match) AS "totalCount",
-         count(*) FILTER (WHERE status = 'active') AS active,
-         count(*) FILTER (WHERE status = 'invited') AS invited,
-         count(*) FILTER (WHERE status = 'inactive') AS inactive
-       FROM (SELECT ${MATCHES_FILTER} AS is_match, ${ACCOUNT_STATUS} AS status FROM users) AS accounts`,
+  async countAccounts(filter: AccountFilter): Promise<number> {
+    const { count } = await this.database.queryOne<{ count: number }>(
+      `SELECT count(*) FROM users WHERE ${MATCHES_FILTER}`,
       getFilterValues(filter),
     );
-    return { totalCount, statusCounts };
+    return count;
+  }
+
+  countAccountsByStatus(): Promise<Record<AccountStatus, number>> {
+    return this.database.queryOne(
+      `SELECT (SELECT count(*) FROM users WHERE account_status = 'active') AS active,
+         (SELECT count(*) FROM users WHERE account_status = 'invited') AS invited,
+         (SELECT count(*) FROM users WHERE account_status = 'inactive') AS inactive`,
+    );
   }
 
   findUniqueValues(queryable: Queryable): Promise<Pick<UserRow, 'email' | 'extension'>[]> {

@@ -60,18 +60,18 @@ export class UsersRepository {
     );
   }
 
-  /** The subquery keeps PostgreSQL from computing the presence of every match before it applies `limit`. */
+  /** Only the root collation has an index. For any other the subquery sorts every match, so it reads no other column. */
   async findMatchingUsers({ terms, after, language, limit }: UserFilter): Promise<User[]> {
     const collatedName = `display_name COLLATE "${getNameCollation(language)}"`;
     const rows = await this.database.query<UserRow>(
       `SELECT ${USER_COLUMNS} FROM (
-         SELECT * FROM users
+         SELECT id FROM users
          WHERE is_active_member
            AND ($1::tsquery IS NULL OR search_vector @@ $1)
            AND ($2::text IS NULL OR (${collatedName}, id) > ($2, $3::uuid))
          ORDER BY ${collatedName}, id
          LIMIT $4
-       ) AS users
+       ) AS page JOIN users USING (id)
        ORDER BY ${collatedName}, id`,
       [terms.length > 0 ? formatTsQuery(terms) : null, after?.[0], after?.[1], limit],
     );

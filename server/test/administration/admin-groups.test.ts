@@ -158,6 +158,14 @@ describe('GET /admin/conversations', () => {
     expect(body.items).toMatchObject([{ type: 'group' }, { type: 'direct' }]);
   });
 
+  it('finds nothing for a query of punctuation', async () => {
+    await createGroup();
+
+    const { body } = await admin.get('/admin/conversations?query=...');
+
+    expect(body).toMatchObject({ items: [], totalCount: 0 });
+  });
+
   it('finds a renamed group by its new title', async () => {
     const { group, path } = await createGroup();
     await admin.patch(path, { title: 'Łódź office' }).expect(204);

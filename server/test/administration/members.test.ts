@@ -29,6 +29,10 @@ describe('the member list', () => {
     expect(body).toMatchObject({ items: [{ displayName }], totalCount: 1 });
   });
 
+  it('finds nothing for a query of punctuation', async () => {
+    expect((await admin.get('/admin/users?query=...')).body).toMatchObject({ items: [], totalCount: 0 });
+  });
+
   it('continues after the cursor', async () => {
     const { nextCursor } = (await admin.get('/admin/users?query=tax&limit=2')).body;
 

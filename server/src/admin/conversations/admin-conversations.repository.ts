@@ -1,17 +1,28 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../../database/database.js';
 import { formatTsQuery } from '../../search/search-tokenizer.js';
+import { getNameCollation } from '../../users/name-collation.js';
 import type { AdminConversation, AdminConversationQuery } from './admin-conversations.schemas.js';
 
-interface ConversationFilter extends Pick<AdminConversationQuery, 'type' | 'archiving'> {
+export interface ConversationFilter extends Pick<AdminConversationQuery, 'archiving'> {
+  type: AdminConversation['type'];
   terms: string[];
 }
+
+export type ConversationSortKey = [isDirect: boolean, name: string, id: string];
 
 interface ConversationRow extends Omit<AdminConversation, 'createdAt'> {
   createdAt: Date;
 }
 
-const NAMED_CONVERSATIONS = 'conversations AS named JOIN conversation_names ON conversation_id = named.id';
+/** The same rows as `type = 'group'`, but an index covers this condition. */
+const IS_GROUP = 'direct_member_ids IS NULL';
+
+/** A group's name needs none of the joins in `conversation_names`. */
+const NAMED_CONVERSATIONS = {
+  group: `(SELECT *, title COLLATE "${getNameCollation()}" AS name FROM conversations) AS named`,
+  direct: 'conversations AS named JOIN conversation_names ON conversation_id = named.id',
+};
 
 const CONVERSATION_COLUMNS = `named.id, type, name, archived, named.created_at AS "createdAt",
   owner.id AS "ownerId", owner.display_name AS "ownerName",
@@ -22,22 +33,25 @@ const JOIN_OWNER = `LEFT JOIN users AS owner
 
 /**
  * Returns the condition for `getFilterValues`. A group is searched by its title, and a direct chat by the
- * accounts of its two members. Each term's accounts are looked up once, instead of joined to every chat.
+ * accounts of its two members.
  */
-function formatFilterCondition({ terms }: ConversationFilter): string {
-  const termConditions = terms.map((_, index) => {
-    const term = `($3::tsquery[])[${index + 1}]`;
-    const userIds = `SELECT id FROM users WHERE search_vector @@ ${term}`;
-    return `CASE WHEN type = 'group' THEN title_search_vector @@ ${term}
-      ELSE direct_member_ids[1] IN (${userIds}) OR direct_member_ids[2] IN (${userIds}) END`;
-  });
-  // PostgreSQL cannot infer the type of an unused parameter, so $3 also appears when there are no terms.
-  return `($1::text IS NULL OR type = $1) AND ($2::text IS NULL OR archived = ($2 = 'on'))
-    AND (cardinality($3::tsquery[]) = 0 OR ${['true', ...termConditions].join(' AND ')})`;
+function formatFilterCondition({ type, terms }: ConversationFilter): string {
+  const archivingCondition = "($1::text IS NULL OR archived = ($1 = 'on'))";
+  if (type === 'group') {
+    return `${archivingCondition} AND ${IS_GROUP} AND title_search_vector @@ ALL ($2::tsquery[])`;
+  }
+  const termConditions = terms.map(
+    (_, index) => `id IN (SELECT conversation_id FROM memberships JOIN users ON users.id = user_id
+      WHERE search_vector @@ ($2::tsquery[])[${index + 1}])`,
+  );
+  // PostgreSQL cannot infer the type of an unused parameter, so $2 also appears when there are no terms.
+  return [archivingCondition, `NOT ${IS_GROUP}`, '$2::tsquery[] IS NOT NULL', ...termConditions].join(
+    ' AND ',
+  );
 }
 
-function getFilterValues({ type, archiving, terms }: ConversationFilter): unknown[] {
-  return [type, archiving, terms.map((term) => formatTsQuery([term]))];
+function getFilterValues({ archiving, terms }: ConversationFilter): unknown[] {
+  return [archiving, terms.map((term) => formatTsQuery([term]))];
 }
 
 function toConversation(row: ConversationRow): AdminConversation {
@@ -50,17 +64,17 @@ export class AdminConversationsRepository {
 
   /** Returns the conversations of `filter.type`, ordered by name. */
   async findConversations(
-    filter: ConversationFilter & { type: AdminConversation['type'] },
-    after: [isDirect: boolean, name: string, id: string] | null,
+    filter: ConversationFilter,
+    after: ConversationSortKey | null,
     limit: number,
   ): Promise<AdminConversation[]> {
     const rows = await this.database.query<ConversationRow>(
       `SELECT ${CONVERSATION_COLUMNS} FROM (
-         SELECT id, type, name, archived, created_at FROM ${NAMED_CONVERSATIONS}
+         SELECT id, type, name, archived, created_at FROM ${NAMED_CONVERSATIONS[filter.type]}
          WHERE ${formatFilterCondition(filter)}
-           AND ($4::boolean IS NULL OR (type = 'direct', name, id) > ($4, $5, $6::uuid))
+           AND ($3::boolean IS NULL OR (type = 'direct', name, id) > ($3, $4, $5::uuid))
          ORDER BY name, id
-         LIMIT $7
+         LIMIT $6
        ) AS named ${JOIN_OWNER}
        ORDER BY name, named.id`,
       [...getFilterValues(filter), after?.[0], after?.[1], after?.[2], limit],
@@ -78,7 +92,7 @@ export class AdminConversationsRepository {
 
   async findGroup(queryable: Queryable, groupId: string): Promise<AdminConversation | null> {
     const row = await queryable.queryOptional<ConversationRow>(
-      `SELECT ${CONVERSATION_COLUMNS} FROM ${NAMED_CONVERSATIONS} ${JOIN_OWNER}
+      `SELECT ${CONVERSATION_COLUMNS} FROM ${NAMED_CONVERSATIONS.group} ${JOIN_OWNER}
        WHERE named.id = $1 AND type = 'group'`,
       [groupId],
     );

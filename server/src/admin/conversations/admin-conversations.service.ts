@@ -6,7 +6,11 @@ import { createConversationNotFoundError } from '../../conversation-store/member
 import { MembersRepository } from '../../conversation-store/members.repository.js';
 import { Database } from '../../database/database.js';
 import { getQueryTerms } from '../../search/search-tokenizer.js';
-import { AdminConversationsRepository } from './admin-conversations.repository.js';
+import {
+  AdminConversationsRepository,
+  type ConversationFilter,
+  type ConversationSortKey,
+} from './admin-conversations.repository.js';
 import type {
   AdminConversation,
   AdminConversationList,
@@ -38,21 +42,19 @@ export class AdminConversationsService {
     limit,
     ...options
   }: AdminConversationQuery): Promise<AdminConversationList> {
-    const filter = { ...options, terms: getQueryTerms(query) };
-    const after = decodeCursor(cursor, sortKeySchema);
-    const conversations: AdminConversation[] = [];
-    // Sorting direct chats needs their members' names, so a page of groups does not query them.
-    for (const type of filter.type ? [filter.type] : LIST_ORDER) {
-      if (conversations.length <= limit) {
-        const remainingCount = limit + 1 - conversations.length;
-        conversations.push(
-          ...(await this.repository.findConversations({ ...filter, type }, after, remainingCount)),
-        );
-      }
+    const terms = getQueryTerms(query);
+    if (query !== '' && terms.length === 0) {
+      return { items: [], nextCursor: null, totalCount: 0 };
     }
+    const types = options.type ? [options.type] : LIST_ORDER;
+    const filters = types.map((type) => ({ type, archiving: options.archiving, terms }));
+    const [conversations, ...counts] = await Promise.all([
+      this.findConversations(filters, decodeCursor(cursor, sortKeySchema), limit + 1),
+      ...filters.map((filter) => this.repository.countConversations(filter)),
+    ]);
     return {
       ...createPage(conversations, limit, ({ type, name, id }) => [type === 'direct', name, id]),
-      totalCount: await this.repository.countConversations(filter),
+      totalCount: counts.reduce((sum, count) => sum + count, 0),
     };
   }
 
@@ -65,5 +67,22 @@ export class AdminConversationsService {
       const memberUsers = await this.membersRepository.findMemberUsers(snapshot, groupId);
       return { ...group, members: memberUsers.map(({ user }) => user) };
     });
+  }
+
+  /** Sorting direct chats needs their members' names, so a page that is full of groups does not query them. */
+  private async findConversations(
+    filters: ConversationFilter[],
+    after: ConversationSortKey | null,
+    limit: number,
+  ): Promise<AdminConversation[]> {
+    const conversations: AdminConversation[] = [];
+    for (const filter of filters) {
+      if (conversations.length < limit) {
+        conversations.push(
+          ...(await this.repository.findConversations(filter, after, limit - conversations.length)),
+        );
+      }
+    }
+    return conversations;
   }
 }
