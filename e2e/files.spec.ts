@@ -41,6 +41,16 @@ async function saveDownload(activePage: Page, buttonName: string | RegExp) {
   return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 
+/** Returns the image that the zoom buttons scale. */
+async function openSentPhoto() {
+  await chooseFiles(page, 'Photo or video', [GPS_PHOTO_PATH]);
+  await submitPreview();
+  await getButton(page, 'Photo').click();
+  const zoomedPhoto = page.getByTestId('zoom-layer').locator('img');
+  await expect(zoomedPhoto).toHaveJSProperty('naturalWidth', 800);
+  return zoomedPhoto;
+}
+
 async function fetchAttachments() {
   const { items } = await chat.ben.api.get('/conversations');
   return items.map(({ lastMessage }) => lastMessage?.attachment);
@@ -91,16 +101,24 @@ test('a large photo with an orientation tag is sent upright with a 2,560 px long
 });
 
 test('a photo zooms with a button and pans with the arrow keys', async () => {
-  await chooseFiles(page, 'Photo or video', [GPS_PHOTO_PATH]);
-  await submitPreview();
-  await getButton(page, 'Photo').click();
-  const zoomedPhoto = page.getByTestId('zoom-layer').locator('img');
-  await expect(zoomedPhoto).toHaveJSProperty('naturalWidth', 800);
+  const zoomedPhoto = await openSentPhoto();
 
   await getButton(page, 'Zoom in').click();
   await page.keyboard.press('ArrowRight');
 
   await expect.poll(() => zoomedPhoto.boundingBox()).toMatchObject({ width: 2 * 390, x: -390 / 2 - 80 });
+});
+
+test('"Zoom out" continues from the scale of a double click', async () => {
+  const zoomedPhoto = await openSentPhoto();
+  await page.mouse.dblclick(200, 420);
+  await expect
+    .poll(() => page.getByRole('img', { name: 'gps-800x600.jpg' }).boundingBox())
+    .toMatchObject({ width: expect.closeTo(6 * 390) });
+
+  await getButton(page, 'Zoom out').click();
+
+  await expect.poll(() => zoomedPhoto.boundingBox()).toMatchObject({ width: expect.closeTo(5 * 390) });
 });
 
 test('a video plays with a new link when its first link is refused', async () => {

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { createStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/icon-button';
 import type { Dimensions } from '@/infrastructure/files/files.types';
@@ -44,7 +45,8 @@ export default function ZoomableGallery({
   const directionSign = useDirectionSign();
   const galleryRef = useRef<GalleryRefType>(null);
   const [bounds, setBounds] = useState<Dimensions>({ width: 0, height: 0 });
-  const [isZoomed, setIsZoomed] = useState(false);
+  // Not React state, because `Gallery` resets its scale whenever it renders.
+  const [isZoomedStore] = useState(() => createStore<boolean>(() => false));
   const pageIds = pages.map((page) => page.id);
   const activeIndex = pageIds.indexOf(activePageId);
 
@@ -80,8 +82,8 @@ export default function ZoomableGallery({
           rtl={directionSign === -1}
           tapOnEdgeToItem={false}
           onIndexChange={handleIndexChange}
-          onZoomBegin={() => setIsZoomed(true)}
-          onZoomEnd={() => setIsZoomed(false)}
+          onZoomBegin={() => isZoomedStore.setState(true)}
+          onZoomEnd={() => isZoomedStore.setState(false)}
           onSwipe={(direction) => direction === 'down' && onClose()}
         />
       </View>
@@ -93,7 +95,7 @@ export default function ZoomableGallery({
           photo={photo}
           bounds={bounds}
           galleryRef={galleryRef}
-          isGalleryZoomed={isZoomed}
+          isGalleryZoomed={isZoomedStore}
           onArrowKey={handleArrowKey}
         />
       )}
