@@ -6,7 +6,7 @@ import { useRequiredContext } from '@/infrastructure/use-required-context.hook';
 
 import { MessagingClient } from './messaging.client';
 
-export const MessagingContext = createContext<MessagingClient | null>(null);
+const MessagingContext = createContext<MessagingClient | null>(null);
 
 /** Mounted inside a signed-in session, and only for an account with the member role. */
 export function MessagingProvider({ children }: PropsWithChildren): ReactNode {
