@@ -68,13 +68,13 @@ describe.each(LANGUAGE_CODES)('%s', (code) => {
   });
 });
 
-it.each(TRANSLATED_CODES)('leaves nothing of the app English in %s', async (code) => {
+it.each(TRANSLATED_CODES)("translates the app's strings into %s", async (code) => {
   const { translation } = await LANGUAGES[code].loadLocale();
 
   expect(findEnglishText(translation, englishTranslation)).toEqual([]);
 });
 
-it.each(TRANSLATED_CODES)('leaves nothing of the mails and notifications English in %s', (code) => {
+it.each(TRANSLATED_CODES)('translates the mails and notifications into %s', (code) => {
   expect(findEnglishText(readServerTranslation(code), readServerTranslation('en'))).toEqual([]);
 });
 

@@ -4,7 +4,7 @@ import { DirectionView } from '@/components/ui/direction-view';
 
 import type { LanguageBoundaryProps } from './language-boundary';
 
-/** Also sets both on the document, which covers dialogs rendered outside the root element. */
+/** Also sets `language` and `direction` on the document, for dialogs rendered outside the root element. */
 export function LanguageBoundary({ language, direction, children }: LanguageBoundaryProps): ReactElement {
   useLayoutEffect(() => {
     document.documentElement.lang = language;

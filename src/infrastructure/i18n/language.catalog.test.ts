@@ -24,7 +24,7 @@ it.each([
 });
 
 it.each(['gd-GB', 'sw', 'tlh', 'en_US@posix', ''])(
-  'passes over %j for the next preference',
+  'skips %j and matches the next preference',
   (languageTag) => {
     expect(findLanguage([languageTag, 'de'])).toBe('de');
   },

@@ -8,7 +8,7 @@ import type { ScriptFont } from '@/theme/script-font';
 
 import * as english from './locales/en';
 
-export interface LocaleModule {
+interface LocaleModule {
   translation: english.Translation;
   dateLocale: DateLocale;
   /** Absent when Inter covers the language. */

@@ -67,7 +67,7 @@ export class LanguageService {
     if (this.store.getState()?.language === language) return;
     const { translation, dateLocale, font } = await LANGUAGES[language].loadLocale();
     const fonts = font ? [font] : [];
-    // After a failure the system's font shows.
+    // When a font fails to load, text falls back to the system's font.
     await loadFonts(getFontSources(fonts)).catch(logBackgroundError);
     const locale = getNumberLocale(language);
     this.i18n.addResourceBundle(locale, 'translation', translation);

@@ -24,7 +24,7 @@ const NAME_FONTS = Object.entries(FONT_SOURCES).map(([name, source]): ScriptFont
   semibold: source,
 }));
 
-/** A computer may have no font for a script. */
+/** Gives `children` a font for every language's name, because a computer's fonts may lack a script. */
 export function LanguageNameFonts({ children }: PropsWithChildren): ReactNode {
   const interfaceFonts = use(ScriptFontsContext);
   const fonts = useMemo(() => [...interfaceFonts, ...NAME_FONTS], [interfaceFonts]);

@@ -25,7 +25,7 @@ export function LanguageOptions({
   onSelect,
 }: LanguageOptionsProps): ReactElement {
   const { t } = useTranslation();
-  // It stays first after another is chosen, so that the rows do not move under the finger.
+  // `initialLanguage` stays first after a selection, so that the rows keep their order.
   const [initialLanguage] = useState(selectedLanguage);
   const matchingCodes = [...new Set([initialLanguage, ...LANGUAGE_CODES])].filter((code) =>
     matchesQuery(`${LANGUAGES[code].nativeName} ${LANGUAGES[code].englishName}`, query),
