@@ -61,7 +61,7 @@ export function TabButtons({ tabs, selectedTab, onSelect, direction }: TabButton
               weight={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'accent' : 'foreground-muted'}
               numberOfLines={direction === 'row' ? 1 : 2}
-              className="px-0.5 text-center"
+              className={clsx('text-center', direction === 'row' && 'px-0.5')}
               maxFontSizeMultiplier={1.4}
             >
               {t(`navigation.tabs.${tab.name}`)}
