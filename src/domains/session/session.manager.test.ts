@@ -176,6 +176,16 @@ describe('ended by the server', () => {
   });
 });
 
+it('deletes the files when the member role is removed', async () => {
+  const { server, dependencies, user } = await beginSession();
+
+  server.realtime.publish('user:changed', { ...user, roles: ['auditor'] });
+
+  await waitFor(() =>
+    expect(dependencies.fileStore.deleteFiles).toHaveBeenCalledWith({ keepsPendingFiles: false }),
+  );
+});
+
 it('deletes the chats when the member role is removed', async () => {
   const { server, session, user } = await beginSession();
   await session.cache.set('timeline:1', 'text');
