@@ -20,6 +20,7 @@ const PUBLIC_PATHS = [
 ];
 /** The token of a signed link takes the place of the access token. */
 const SIGNED_LINK_PATHS = ['/files/{id}/{variant}', '/archive/download', '/maps/tiles/{zoom}/{x}/{y}'];
+const AUDITOR_PATH_PATTERN = /^\/(archive|audit-log|auth|files|health|maps|org|users)(\/|$)/;
 
 const server = useTestServer();
 
@@ -27,6 +28,7 @@ const { paths } = await createOpenApiDocument();
 const routes = Object.entries(paths).flatMap(([path, operations]) =>
   Object.keys(operations).map((method) => ({ method: method as HttpMethod, path })),
 );
+const protectedRoutes = routes.filter(({ path }) => ![...PUBLIC_PATHS, ...SIGNED_LINK_PATHS].includes(path));
 const clientEventNames = clientEventsSchema.keyof().options;
 
 async function getErrorCode(client: RestClient, { method, path }: (typeof routes)[number]) {
@@ -43,12 +45,9 @@ beforeAll(async () => {
 });
 
 describe('without a token', () => {
-  it.each(routes.filter(({ path }) => ![...PUBLIC_PATHS, ...SIGNED_LINK_PATHS].includes(path)))(
-    '$method $path is refused',
-    async (route) => {
-      expect(await getErrorCode(server.api, route)).toBe('token_invalid');
-    },
-  );
+  it.each(protectedRoutes)('$method $path is refused', async (route) => {
+    expect(await getErrorCode(server.api, route)).toBe('token_invalid');
+  });
 
   it('GET /org names the organisation', async () => {
     const { body } = await server.api.get('/org');
@@ -59,6 +58,9 @@ describe('without a token', () => {
 
 describe('an auditor-only account', () => {
   const writeRoutes = routes.filter(({ method, path }) => method !== 'get' && !path.startsWith('/auth/'));
+  const memberReadRoutes = routes.filter(
+    ({ method, path }) => method === 'get' && !AUDITOR_PATH_PATTERN.test(path),
+  );
 
   it.each(writeRoutes)('cannot $method $path', async (route) => {
     const expectedCode = SIGNED_LINK_PATHS.includes(route.path) ? 'link_invalid' : 'read_only';
@@ -72,13 +74,22 @@ describe('an auditor-only account', () => {
     expect(await socket.emit(name, {})).toMatchObject({ ok: false, error: { code: 'read_only' } });
   });
 
-  it('has no chats', async () => {
-    expect(await getErrorCode(auditor, { method: 'get', path: '/conversations' })).toBe('forbidden');
+  it.each(memberReadRoutes)('cannot $method $path', async (route) => {
+    expect(await getErrorCode(auditor, route)).toBe('forbidden');
   });
 
   it('can change its own language', async () => {
     expect((await auditor.patch('/auth/me', { language: 'pt-BR' })).body.language).toBe('pt-BR');
   });
+});
+
+describe('a member without another role', () => {
+  it.each(protectedRoutes.filter(({ path }) => path.startsWith('/archive/')))(
+    'cannot $method $path',
+    async (route) => {
+      expect(await getErrorCode(await server.createMember(), route)).toBe('forbidden');
+    },
+  );
 });
 
 describe('a member who is also an auditor', () => {

@@ -146,6 +146,17 @@ describe('POST /auth/resend', () => {
     expect((await submitCode({ ...verification, ...body, oneTimeCode })).status).toBe(200);
   });
 
+  it('resets the attempt count', async () => {
+    const { member, verification, wrongVerification } = await createChallenge();
+    await Promise.all(Array.from({ length: 5 }, () => submitCode(wrongVerification)));
+    server.clock.advanceMinutes(1);
+
+    await resendCode(verification).expect(200);
+
+    const oneTimeCode = await server.mailer.waitForCode(member.user.email);
+    expect((await submitCode({ ...verification, oneTimeCode })).status).toBe(200);
+  });
+
   it('invalidates the previous code', async () => {
     const { verification } = await createChallenge();
     server.clock.advanceMinutes(1);

@@ -52,6 +52,18 @@ describe('a name and a body that look like formulas', () => {
   });
 });
 
+describe('a group title that looks like a formula', () => {
+  it('is text in the entry rows and notice rows of a CSV export', async () => {
+    const { owner, folderId } = await archive.createArchivedGroup();
+    await owner.patch(owner.conversationPath, { title: '=1+1' }).expect(200);
+
+    const bytes = await archive.downloadExport(`folders/${folderId}`, { format: 'csv' });
+
+    const rows = parseCsv<Record<string, string>>(bytes, { bom: true, columns: true });
+    expect(new Set(rows.map((row) => row.Folder))).toEqual(new Set(["'=1+1"]));
+  });
+});
+
 describe('an export', () => {
   it('states its time zone and every period when archiving was off', async () => {
     const { alice } = await createDirectChat(server);

@@ -129,6 +129,14 @@ describe('an archived conversation', () => {
     ]);
   });
 
+  it('refuses the deletion of a file message', async () => {
+    const { alice } = await archive.createArchivedGroup();
+
+    const response = await alice.deleteMessage(await sendDocument(alice));
+
+    expect(response.body.code).toBe('conversation_archived');
+  });
+
   it('records an edit with the previous text', async () => {
     const { alice, folderId } = await archive.createArchivedGroup();
 

@@ -156,6 +156,21 @@ describe('a link', () => {
     expect((await fetch(url)).status).toBe(403);
   });
 
+  it('stops working when its holder loses the member role', async () => {
+    const { bob, url } = await shareFileInGroup();
+
+    await server.updateUser(bob.id, { roles: ['auditor'] });
+
+    expect((await fetch(url)).status).toBe(403);
+  });
+
+  it('is refused when its expiry time was changed', async () => {
+    const { url } = await shareFileInGroup();
+    const expiresAtMs = server.clock.now().getTime() + 10 * MINUTE_MS;
+
+    expect((await fetch(url.replace(`.${expiresAtMs}.`, `.${expiresAtMs + 1}.`))).status).toBe(403);
+  });
+
   it('does not open another attachment', async () => {
     const { alice, message, url } = await shareFileInGroup();
     const other = await sendFile(alice);

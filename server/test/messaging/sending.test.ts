@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { MessageSendService } from '../../src/messages/message-send.service.js';
 import { useTestServer } from '../support/test-server.js';
 import { connectDevice, createDirectChat, createGroup, getBodies, getRange } from './participants.js';
 
@@ -156,6 +157,17 @@ describe('clientId', () => {
     });
   });
 
+  it("is rejected when its message precedes the sender's join point", async () => {
+    const { owner, alice } = await createGroup(server);
+    const { clientId } = await alice.sendText('Secret price');
+    await owner.removeMember(alice);
+    await owner.addMember(alice);
+
+    expect(await alice.emitText('Hello', { clientId })).toMatchObject({
+      error: { code: 'validation_failed', field: 'clientId' },
+    });
+  });
+
   it('is unique for each sender only', async () => {
     const { alice, bob } = await createDirectChat(server);
     const { clientId } = await alice.sendText('From Alice');
@@ -163,6 +175,21 @@ describe('clientId', () => {
     await bob.sendText('From Bob', { clientId });
 
     expect(getBodies(await alice.getPage())).toEqual(['From Alice', 'From Bob']);
+  });
+
+  it('is stored for both senders that use it in one batch', async () => {
+    const { alice, bob } = await createDirectChat(server);
+    const service = server.app.get(MessageSendService);
+    const { conversationId } = alice;
+    const payload = { conversationId, clientId: randomUUID(), kind: 'text' as const, mentions: [] };
+
+    await Promise.all([
+      service.sendMessage({ ...payload, senderId: alice.id, body: 'Starts a batch', clientId: randomUUID() }),
+      service.sendMessage({ ...payload, senderId: alice.id, body: 'From Alice' }),
+      service.sendMessage({ ...payload, senderId: bob.id, body: 'From Bob' }),
+    ]);
+
+    expect(getBodies(await alice.getPage())).toEqual(['Starts a batch', 'From Alice', 'From Bob']);
   });
 
   it('is rejected when its sender used it in another conversation', async () => {
