@@ -144,6 +144,14 @@ describe('search beyond the 1,000 newest messages', () => {
     expect(bodies).toEqual(sentBodies.filter((body) => body.startsWith('2')).reverse());
   });
 
+  it('completes a page of a frequent term with older matches', async () => {
+    const page = await reader.searchMessages('12', { limit: 200 });
+
+    expect(getBodies(page)).toEqual(
+      [12, ...getRange(120, 129), ...getRange(1200, 1299)].reverse().map(String),
+    );
+  });
+
   it('joins recent and older matches in one page', async () => {
     const page = await reader.searchMessages('123');
 

@@ -15,6 +15,9 @@ interface ConversationRow extends Omit<AdminConversation, 'createdAt'> {
   createdAt: Date;
 }
 
+/** A shorter term usually matches so many accounts that reading every direct chat is faster than looking theirs up. */
+const MIN_LOOKUP_TERM_LENGTH = 3;
+
 /** The same rows as `type = 'group'`, but an index covers this condition. */
 const IS_GROUP = 'direct_member_ids IS NULL';
 
@@ -28,8 +31,22 @@ const CONVERSATION_COLUMNS = `named.id, type, name, archived, named.created_at A
   owner.id AS "ownerId", owner.display_name AS "ownerName",
   (SELECT count(*) FROM memberships WHERE conversation_id = named.id) AS "memberCount"`;
 
-const JOIN_OWNER = `LEFT JOIN users AS owner
-  ON owner.id = (SELECT user_id FROM conversation_owners WHERE conversation_id = named.id)`;
+/** Without the LIMIT, PostgreSQL hashes every user to find the owners of one page. */
+const JOIN_OWNER = `LEFT JOIN LATERAL (
+  SELECT id, display_name FROM users
+  WHERE id = (SELECT user_id FROM conversation_owners WHERE conversation_id = named.id) LIMIT 1
+) AS owner ON true`;
+
+/** Returns a condition for each term: that it matches a member of the direct chat. Only the longest is looked up. */
+function formatMemberConditions(terms: string[]): string[] {
+  const [longestTerm] = terms.toSorted((left, right) => right.length - left.length);
+  return terms.map((term, index) => {
+    const userIds = `SELECT id FROM users WHERE search_vector @@ ($2::tsquery[])[${index + 1}]`;
+    return term === longestTerm && term.length >= MIN_LOOKUP_TERM_LENGTH
+      ? `id IN (SELECT conversation_id FROM memberships WHERE user_id IN (${userIds}))`
+      : `(direct_member_ids[1] IN (${userIds}) OR direct_member_ids[2] IN (${userIds}))`;
+  });
+}
 
 /**
  * Returns the condition for `getFilterValues`. A group is searched by its title, and a direct chat by the
@@ -40,10 +57,7 @@ function formatFilterCondition({ type, terms }: ConversationFilter): string {
   if (type === 'group') {
     return `${archivingCondition} AND ${IS_GROUP} AND title_search_vector @@ ALL ($2::tsquery[])`;
   }
-  const termConditions = terms.map(
-    (_, index) => `id IN (SELECT conversation_id FROM memberships JOIN users ON users.id = user_id
-      WHERE search_vector @@ ($2::tsquery[])[${index + 1}])`,
-  );
+  const termConditions = formatMemberConditions(terms);
   // PostgreSQL cannot infer the type of an unused parameter, so $2 also appears when there are no terms.
   return [archivingCondition, `NOT ${IS_GROUP}`, '$2::tsquery[] IS NOT NULL', ...termConditions].join(
     ' AND ',
