@@ -1,5 +1,5 @@
-import { createFakeDependencies } from '@test/fake-dependencies';
 import { FakeAudioPlayer } from '@test/fake-audio';
+import { createFakeDependencies } from '@test/fake-dependencies';
 import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
