@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { difference } from 'es-toolkit/array';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useSession } from '@/domains/session/session.provider';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
@@ -10,10 +10,17 @@ import { renderScreenLayout } from './components/render-screen-layout';
 import { TabBar } from './components/tab-bar';
 import type { TabParamList } from './routes.types';
 import { getStackedPages, getTabs } from './tabs.config';
+import type { TabDefinition } from './tabs.types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 /** In a wide window `PaneLayout` shows the lists, and a list tab's own screen is the empty detail pane. */
+const TabContent = memo(function TabContent({ tab }: { tab: TabDefinition }): ReactElement {
+  const isWide = useBreakpoint('medium');
+  if ('PageScreen' in tab) return <tab.PageScreen />;
+  return isWide ? <EmptyDetailPane tab={tab} /> : <tab.ListScreen />;
+});
+
 export function HomeNavigator(): ReactElement {
   const isWide = useBreakpoint('medium');
   const { roles } = useSession().user;
@@ -36,10 +43,7 @@ export function HomeNavigator(): ReactElement {
     >
       {tabs.map((tab) => (
         <Tab.Screen key={tab.name} name={tab.name}>
-          {() => {
-            if ('PageScreen' in tab) return <tab.PageScreen />;
-            return isWide ? <EmptyDetailPane tab={tab} /> : <tab.ListScreen />;
-          }}
+          {() => <TabContent tab={tab} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

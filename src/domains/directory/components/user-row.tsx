@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -14,11 +14,12 @@ interface UserRowProps extends Omit<PressableRowProps, 'children'> {
   accessory?: ReactNode;
 }
 
-export function UserRow({ user, accessory, ...rowProps }: UserRowProps): ReactElement {
+/** Memoised, because a list renders every row again for each keystroke and selection. */
+const UserIdentity = memo(function UserIdentity({ user }: { user: User }): ReactElement {
   const getUserName = useUserName();
   const jobDescription = formatJobDescription(user);
   return (
-    <PressableRow className="min-h-[60px] py-2" {...rowProps}>
+    <>
       <UserAvatar user={user} size={42} hasPresence />
       <View className="flex-1">
         <AppText weight="semibold" numberOfLines={1}>
@@ -30,6 +31,14 @@ export function UserRow({ user, accessory, ...rowProps }: UserRowProps): ReactEl
           </AppText>
         )}
       </View>
+    </>
+  );
+});
+
+export function UserRow({ user, accessory, ...rowProps }: UserRowProps): ReactElement {
+  return (
+    <PressableRow className="min-h-[60px] py-2" {...rowProps}>
+      <UserIdentity user={user} />
       {accessory}
     </PressableRow>
   );

@@ -102,6 +102,24 @@ describe('retrying', () => {
     expect(attemptSeconds).toEqual([0, 2, 6, 14, 30, 62, 122, 182]);
   });
 
+  it('resets the backoff after a successful send', async () => {
+    const { backend, device, chatId } = await setUpChat();
+    const sendMessage = backend.sendMessage.bind(backend);
+    jest
+      .spyOn(console, 'warn')
+      .mockImplementationOnce(() => {})
+      .mockImplementationOnce(() => {});
+    rejectNextSend(backend, buildApiError('service_unavailable'));
+    jest.spyOn(backend, 'sendMessage').mockImplementationOnce(sendMessage);
+    rejectNextSend(backend, buildApiError('service_unavailable'));
+    await device.sendText(chatId, 'First');
+    await device.sendText(chatId, 'Second');
+
+    await advanceTime(4000);
+
+    expect(getSentBodies(backend, chatId)).toEqual(['First', 'Second']);
+  });
+
   it('sends on reconnect without waiting for the backoff', async () => {
     const { backend, device, chatId } = await setUpChat();
     await device.setOnline(false);

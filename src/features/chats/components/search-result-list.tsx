@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -14,7 +14,7 @@ import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook'
 import { type SearchRow, useSearchResults } from '../hooks/use-search-results.hook';
 import { CHAT_ROW_HEIGHT_PX, ChatRow } from './chat-row';
 
-export function SearchResultList({ query }: { query: string }): ReactElement {
+export const SearchResultList = memo(function SearchResultList({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const openDetail = useOpenDetail();
   const openDirectChat = useOpenDirectChat();
@@ -78,4 +78,4 @@ export function SearchResultList({ query }: { query: string }): ReactElement {
       />
     </>
   );
-}
+});

@@ -7,6 +7,7 @@ import {
   mei,
   type MessagingFixture,
 } from '@test/messaging/screen.actions';
+import { addTeardown } from '@test/teardown';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
@@ -30,6 +31,8 @@ it('offers to start a chat when there is none', async () => {
 });
 
 it('loads the list again after a failure', async () => {
+  const warn = jest.spyOn(console, 'warn').mockReturnValue();
+  addTeardown(() => warn.mockRestore());
   fixture.server.reject('get', '/sync', buildApiError('internal_error'));
   await fixture.openChats();
   await screen.findByText('The server ran into a problem. Please try again.');
@@ -82,6 +85,12 @@ describe('with conversations', () => {
   });
 
   it('renders no other row when a message arrives', async () => {
+    // Receipts are sent in series, so after this one the earlier acknowledgements have updated their rows.
+    const { id } = fixture.backend.sendText(jonas.id, chatId, 'One moment');
+    await waitUntil(() =>
+      fixture.server.realtime.getPayloads('message:delivered').some(({ messageId }) => messageId === id),
+    );
+    await screen.findByText('One moment');
     // ChatRow calls this once in each render.
     const { mock } = jest.spyOn(titleHook, 'useConversationTitle');
 

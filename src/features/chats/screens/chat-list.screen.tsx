@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/chip-group';
@@ -20,7 +20,9 @@ export function ChatListScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ChatFilter>('all');
   const hasConversationBeside = useSelectedRouteParam('conversationId') !== undefined;
-  const isSearching = query.trim() !== '';
+  // Keeps typing responsive while the results render.
+  const deferredQuery = useDeferredValue(query);
+  const isSearching = deferredQuery.trim() !== '';
 
   return (
     <Screen hasBottomInset={false}>
@@ -42,7 +44,7 @@ export function ChatListScreen(): ReactElement {
       {!isSearching && <NotificationsBanner />}
       <UnsentMessageAlert />
       {isSearching ? (
-        <SearchResultList query={query} />
+        <SearchResultList query={deferredQuery} />
       ) : (
         <ChatList filter={filter} onShowAll={() => setFilter('all')} />
       )}

@@ -1,8 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/icon';
@@ -19,6 +25,15 @@ const MAX_SWIPE_DISTANCE_PX = 80;
 /** Left to the system's swipe-back gesture. */
 const SCREEN_EDGE_PX = 16;
 
+function ReplyIcon({ swipeDistance }: { swipeDistance: SharedValue<number> }): ReactElement {
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: swipeDistance.get() / REPLY_DISTANCE_PX }));
+  return (
+    <Animated.View style={[{ position: 'absolute', start: 8 }, fadeStyle]}>
+      <Icon name="arrow-undo" size={20} color="accent" />
+    </Animated.View>
+  );
+}
+
 /** Long-press opens a message's actions, and a swipe in the reading direction replies to it. */
 export function TouchInteractions({
   isOwn,
@@ -33,7 +48,8 @@ export function TouchInteractions({
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: swipeDistance.get() * directionSign }],
   }));
-  const replyIconStyle = useAnimatedStyle(() => ({ opacity: swipeDistance.get() / REPLY_DISTANCE_PX }));
+  // Most bubbles are never swiped, so they mount without the icon.
+  const [hasReplyIcon, setHasReplyIcon] = useState(false);
 
   const longPressGesture = Gesture.LongPress()
     .enabled(hasActions)
@@ -48,6 +64,9 @@ export function TouchInteractions({
     .hitSlop({ horizontal: -SCREEN_EDGE_PX })
     .activeOffsetX(SWIPE_ACTIVATION_PX * directionSign)
     .failOffsetY([-SWIPE_ACTIVATION_PX, SWIPE_ACTIVATION_PX])
+    .onStart(() => {
+      scheduleOnRN(setHasReplyIcon, true);
+    })
     .onUpdate((event) => {
       const distance = clamp(event.translationX * directionSign, 0, MAX_SWIPE_DISTANCE_PX);
       if (distance >= REPLY_DISTANCE_PX && swipeDistance.get() < REPLY_DISTANCE_PX)
@@ -63,9 +82,7 @@ export function TouchInteractions({
   return (
     <GestureDetector gesture={Gesture.Race(swipeGesture, longPressGesture)} touchAction="pan-y">
       <View collapsable={false} className="justify-center">
-        <Animated.View style={[{ position: 'absolute', start: 8 }, replyIconStyle]}>
-          <Icon name="arrow-undo" size={20} color="accent" />
-        </Animated.View>
+        {hasReplyIcon && <ReplyIcon swipeDistance={swipeDistance} />}
         <Animated.View style={[{ flexDirection: isOwn ? 'row-reverse' : 'row' }, slideStyle]}>
           {children}
         </Animated.View>

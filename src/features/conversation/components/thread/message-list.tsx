@@ -17,6 +17,10 @@ import { ScrollToLatestButton } from './scroll-to-latest-button';
 import { ThreadRowView } from './thread-row-view';
 
 const PREFETCH_ROW_COUNT = 20;
+/** An estimate that is too low makes the first render include bubbles outside the viewport. */
+const ESTIMATED_ROW_HEIGHT_PX = 96;
+/** How far beyond the viewport rows are rendered, once the visible ones have been painted. */
+const DRAW_DISTANCE_PX = 250;
 
 /** A row that only flashes past during a jump does not count as seen. */
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 80 };
@@ -81,7 +85,8 @@ export function MessageList({
           />
         )}
         recycleItems={false}
-        estimatedItemSize={64}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
+        drawDistance={viewport.rows.length === 0 ? 0 : DRAW_DISTANCE_PX}
         alignItemsAtEnd
         initialScrollAtEnd={initialPosition === undefined}
         initialScrollIndex={initialPosition}
