@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
 import { captureScreen } from './capture-screen';
-import { CHROMIUM_ARGUMENTS, findChromium } from './chromium';
 import { getButton } from './messaging.actions';
 
 declare global {
@@ -10,18 +9,9 @@ declare global {
   }
 }
 
-/** A synthetic camera and microphone. The low frame rate keeps a mesh of four browsers cheap. */
 export const CALL_TEST_OPTIONS = {
   permissions: ['microphone', 'camera'],
   contextOptions: { reducedMotion: 'reduce' as const },
-  launchOptions: {
-    executablePath: findChromium(),
-    args: [
-      ...CHROMIUM_ARGUMENTS,
-      '--use-fake-device-for-media-stream=fps=4',
-      '--allow-loopback-in-peer-connection',
-    ],
-  },
 };
 
 /** Records the peer connections and captures that `page` creates from now on, and makes its camera small. */
@@ -91,7 +81,7 @@ export async function answerCall(page: Page) {
   await expectConnected(page);
 }
 
-/** A call screen without a sheet or a notice is the same in both colour schemes. */
+/** A call screen and its sheets are the same in both colour schemes. */
 export function captureCallScreen(page: Page, name: string) {
   return captureScreen(page, name, { colorSchemes: ['light'] });
 }

@@ -23,11 +23,23 @@ const FEATURES_DISABLED_BY_PLAYWRIGHT = [
 /** Rendering the address bar's pop-ups takes about a second of CPU time for each browser context. */
 const ADDRESS_BAR_FEATURES = ['WebUIOmniboxAimPopup', 'WebUIOmniboxPopup'];
 
-/** Keeps the browser from contacting any host on its own. */
+/** Starts a second renderer process for each browser context, which no test uses. */
+const SPARE_RENDERER_FEATURE = 'SpareRendererForSitePerProcess';
+const DISABLED_FEATURES = [
+  ...FEATURES_DISABLED_BY_PLAYWRIGHT,
+  ...ADDRESS_BAR_FEATURES,
+  SPARE_RENDERER_FEATURE,
+];
+
+/** A file that sets other launch options gets a new worker, and with it a new browser and server. */
 export const CHROMIUM_ARGUMENTS = [
+  // A synthetic camera and a microphone that beeps. The low frame rate keeps a mesh of four browsers cheap.
+  '--use-fake-device-for-media-stream=fps=4',
+  '--allow-loopback-in-peer-connection',
+  // The others keep the browser from contacting any host on its own.
   '--disable-background-networking',
   '--disable-component-update',
-  `--disable-features=${[...FEATURES_DISABLED_BY_PLAYWRIGHT, ...ADDRESS_BAR_FEATURES].join(',')}`,
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
   '--disable-gpu',
   '--disable-quic',
   '--disable-sync',

@@ -6,7 +6,7 @@ import {
   test as baseTest,
 } from '@playwright/test';
 
-import { createSignedInStorageState } from './storage-state';
+import { openSignedInPage } from './signed-in-page';
 import { TestOrganisation } from './test-organisation';
 
 export interface WorkerOptions {
@@ -61,19 +61,14 @@ export const test = baseTest.extend<TestFixtures, WorkerOptions & { organisation
     await provideFixture(async ({ email, path = '', nodeUrl, ...contextOptions } = {}) => {
       const serverUrl = nodeUrl ?? organisation.server.url;
       const member = email ? await organisation.signIn(email, { platform: 'web' }) : undefined;
-      const storageState = member && (await createSignedInStorageState(serverUrl, member));
-      const context = await browser.newContext({
-        baseURL: `${serverUrl}/app/`,
-        storageState,
-        ...contextOptions,
-      });
+      const context = await browser.newContext({ baseURL: `${serverUrl}/app/`, ...contextOptions });
       contexts.push(context);
       context.on('weberror', (webError) => problems.push(`Uncaught ${webError.error().stack}`));
       context.on('request', (request) => {
         if (new URL(request.url()).origin !== serverUrl) problems.push(`Request to ${request.url()}`);
       });
       const page = await context.newPage();
-      await page.goto(path);
+      await (member ? openSignedInPage(page, { serverUrl, member, path }) : page.goto(path));
       return page;
     });
 

@@ -1,13 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { CHROMIUM_ARGUMENTS, findChromium } from './chromium';
 import { getButton, startTouch } from './messaging.actions';
-
-/** A microphone that beeps. Each browser context decides the permission itself. */
-export const MICROPHONE_LAUNCH_OPTIONS = {
-  executablePath: findChromium(),
-  args: [...CHROMIUM_ARGUMENTS, '--use-fake-device-for-media-stream'],
-};
 
 /** Checks on every frame, since a locator's polling interval can miss a whole second. */
 export async function waitForRecordingTime(page: Page, time: string) {
