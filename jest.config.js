@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -16,17 +18,31 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createProject(displayName, { watchPlugins, ...preset }) {
+/** Tests of logic that has no platform branch. They run under the iOS preset only. */
+const PLATFORM_INDEPENDENT_TESTS = [
+  '\\.(rules|utils)\\.test\\.ts$',
+  '<rootDir>/src/domains/.*\\.test\\.ts$',
+  '<rootDir>/src/infrastructure/(api|dates|realtime)/',
+  '<rootDir>/test/locales/',
+];
+
+function createProject(displayName, { watchPlugins, ...preset }, ignoredTests = []) {
   const [transformer, babelOptions] = preset.transform[SOURCE_PATTERN];
   return {
     ...preset,
     displayName,
     roots: ['<rootDir>/src', '<rootDir>/test'],
+    testPathIgnorePatterns: [...preset.testPathIgnorePatterns, ...ignoredTests],
     transform: {
       ...preset.transform,
       [SOURCE_PATTERN]: [
         transformer,
-        { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+        {
+          ...babelOptions,
+          // As in the phone bundles, classes and async functions then stay untransformed.
+          caller: { ...babelOptions.caller, engine: 'hermes' },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
       ],
     },
     transformIgnorePatterns: [
@@ -44,7 +60,12 @@ function createProject(displayName, { watchPlugins, ...preset }) {
 }
 
 module.exports = {
-  projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
+  projects: [
+    createProject('ios', iosPreset),
+    createProject('android', androidPreset, PLATFORM_INDEPENDENT_TESTS),
+  ],
+  // The default is one worker on two cores, and a worker is idle for 130 ms during each press.
+  maxWorkers: Math.max(3, availableParallelism() - 1),
   // The first screen test of a worker compiles React Native's lazily required modules.
   testTimeout: 60_000,
 };

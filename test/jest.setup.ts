@@ -1,3 +1,5 @@
+// The library's own clean-up lets timers update the tree outside `act` before it unmounts.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
 import { timeoutManager } from '@tanstack/react-query';
@@ -18,6 +20,12 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
+// React Native's preset uses `jest.fn(Date.now)`, which records each of React's calls.
+performance.now = Date.now;
 
 // React Native's mock window is 750 px wide, which selects the tablet layout.
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
