@@ -1,4 +1,8 @@
-import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import {
+  CommonActions,
+  getFocusedRouteNameFromRoute,
+  NavigationContainerRefContext,
+} from '@react-navigation/native';
 import { use, useCallback } from 'react';
 
 type RouteParams = ReactNavigation.RootParamList;
@@ -17,8 +21,11 @@ export function useOpenDetail(): OpenDetail {
     (tabName, routeName, ...params) => {
       const state = container?.getRootState();
       if (state === undefined) throw new Error('useOpenDetail requires a mounted root navigator');
+      const homeRoute = { ...state.routes[0], name: 'Home' };
+      // New `params` make the tab navigator navigate, which renders both navigators a second time.
+      const isTabFocused = getFocusedRouteNameFromRoute(homeRoute) === tabName;
       const routes = [
-        { ...state.routes[0], name: 'Home', params: { screen: tabName } },
+        isTabFocused ? homeRoute : { ...homeRoute, params: { screen: tabName } },
         { name: routeName, params: params[0] },
       ];
       // One action, so that a screen with unsaved input can prevent or resume the whole change.
