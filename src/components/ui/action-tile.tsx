@@ -30,7 +30,13 @@ export function ActionTile({ icon, label, onPress, isLoading = false }: ActionTi
       <View className="h-6 justify-center">
         {isLoading ? <Spinner /> : <Icon name={icon} color="accent" />}
       </View>
-      <AppText variant="secondary" weight="semibold" color="accent" className="max-w-full text-center">
+      <AppText
+        variant="secondary"
+        weight="semibold"
+        color="accent"
+        className="max-w-full text-center"
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </AppText>
     </Pressable>
