@@ -202,7 +202,7 @@ describe('registration', () => {
     pushGateway.permission = 'granted';
     await act(async () => appActivity.state.setState('active'));
 
-    await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen());
   });
 
   it('that is refused after the banner was hidden shows the banner again', async () => {
@@ -215,7 +215,7 @@ describe('registration', () => {
     await fixture.openChats();
     await changePermission('prompt');
     await pressButton('Hide this notice');
-    await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen());
 
     await changePermission('denied');
 
