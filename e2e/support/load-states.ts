@@ -55,7 +55,8 @@ export async function captureLoadStates(
 
   await page.unrouteAll();
   await page.context().setOffline(true);
-  await getButton(page, 'Retry').first().click();
+  // In a wide window, the list beside the captured screen can have a button of the same name.
+  await getButton(page, 'Retry').last().click();
   await expect(page.getByText('Can’t reach the server').first()).toBeVisible();
   await captureScreen(page, `${name}-offline`);
 }
