@@ -68,7 +68,7 @@ export function PaneLayout({ routes, children }: PaneLayoutProps): ReactElement 
         <View
           role="region"
           aria-label={t(`navigation.tabs.${selectedTab.name}`)}
-          className="w-list-narrow border-divider large:w-list"
+          className="w-[43%] min-w-list-narrow max-w-list border-divider"
           style={{ borderEndWidth: 1 }}
         >
           <SelectedRouteContext value={routes[1]}>
