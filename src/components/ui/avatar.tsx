@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { useScriptTextStyle } from '@/theme/script-font.context';
@@ -20,7 +20,14 @@ interface AvatarProps {
   presence?: PresenceState;
 }
 
-export function Avatar({ id, name, icon, size = 48, shape = 'circle', presence }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({
+  id,
+  name,
+  icon,
+  size = 48,
+  shape = 'circle',
+  presence,
+}: AvatarProps): ReactElement {
   const isDark = useTheme().colorScheme === 'dark';
   const { pale, deep } = getAvatarColorPair(id);
   const scriptStyle = useScriptTextStyle('semibold');
@@ -53,4 +60,4 @@ export function Avatar({ id, name, icon, size = 48, shape = 'circle', presence }
       {presence !== undefined && <PresenceDot presence={presence} avatarSize={size} />}
     </View>
   );
-}
+});

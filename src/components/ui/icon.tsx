@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useLayoutDirection } from '@/theme/direction.context';
 import { useTheme } from '@/theme/theme.provider';
@@ -20,10 +20,15 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 22, color = 'foreground-muted', label }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'foreground-muted',
+  label,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   const isMirrored = useLayoutDirection() === 'rtl' && DIRECTIONAL_ICON_PATTERN.test(name);
   const glyphProps = { name, size, color: colors[color], style: isMirrored ? MIRRORED_STYLE : undefined };
   if (label === undefined) return <Ionicons {...glyphProps} aria-hidden />;
   return <Ionicons {...glyphProps} role="img" aria-label={label} />;
-}
+});

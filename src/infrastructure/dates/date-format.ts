@@ -11,6 +11,11 @@ interface RelativeDayLabels {
   yesterday: string;
 }
 
+/** For a component that shows only a time, and so need not subscribe to the current day. */
+export function formatTime(date: DateValue, locale: DateLocale): string {
+  return format(date, 'p', { locale });
+}
+
 /** Formats dates in the device's time zone, for one locale and relative to one day. */
 export class DateFormat {
   constructor(
@@ -21,7 +26,7 @@ export class DateFormat {
 
   /** "09:38" */
   formatTime(date: DateValue): string {
-    return format(date, 'p', { locale: this.locale });
+    return formatTime(date, this.locale);
   }
 
   /** "2 Nov 2026" */

@@ -1,5 +1,8 @@
 import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
-import { type FocusEvent, type ReactElement, useEffect, useRef } from 'react';
+import { type CSSProperties, type FocusEvent, type ReactElement, useEffect, useRef } from 'react';
+
+/** `contentVisibility` skips the style and layout of the descendants, which keep their sizes and scroll offsets. */
+const COVERED_STYLE: CSSProperties = { visibility: 'hidden', contentVisibility: 'hidden' };
 
 function isFocusLost(): boolean {
   return document.activeElement === document.body || document.activeElement?.closest('[inert]') !== null;
@@ -37,7 +40,7 @@ export function ScreenFocusScope({ children }: { children: ReactElement }): Reac
       inert={!isFocused}
       tabIndex={-1}
       onFocus={recordFocus}
-      style={{ visibility: isFocused ? undefined : 'hidden' }}
+      style={isFocused ? undefined : COVERED_STYLE}
       className="flex min-h-0 flex-1 flex-col focus-visible:outline-none"
     >
       {children}

@@ -14,5 +14,7 @@ interface UserAvatarProps {
 
 export function UserAvatar({ user, size, hasPresence = false }: UserAvatarProps): ReactElement {
   const presence = usePresence(hasPresence && user !== undefined ? user.id : null);
-  return <Avatar id={user?.id ?? ''} name={user?.displayName ?? ''} size={size} presence={presence} />;
+  // Unknown and offline both show no dot, so the change between them need not render the memoised Avatar.
+  const visiblePresence = presence === 'offline' ? undefined : presence;
+  return <Avatar id={user?.id ?? ''} name={user?.displayName ?? ''} size={size} presence={visiblePresence} />;
 }

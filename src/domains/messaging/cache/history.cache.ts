@@ -29,12 +29,20 @@ interface CachedTimeline {
   timeline: Timeline;
 }
 
+/** The store's values are immutable, so each is measured once and not again for every save. */
+const jsonSizesBytes = new WeakMap<object, number>();
+
+function getJsonSizeBytes(value: object): number {
+  const sizeBytes = jsonSizesBytes.get(value) ?? new TextEncoder().encode(JSON.stringify(value)).length;
+  jsonSizesBytes.set(value, sizeBytes);
+  return sizeBytes;
+}
+
 /** Returns how many leading `values` fit into `maxSizeBytes` of JSON. */
-function countFittingValues(values: unknown[], maxSizeBytes: number): number {
-  const encoder = new TextEncoder();
+function countFittingValues(values: object[], maxSizeBytes: number): number {
   let sizeBytes = 0;
   for (const [index, value] of values.entries()) {
-    sizeBytes += encoder.encode(JSON.stringify(value)).length;
+    sizeBytes += getJsonSizeBytes(value);
     if (sizeBytes > maxSizeBytes) return index;
   }
   return values.length;

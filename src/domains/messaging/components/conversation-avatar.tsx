@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { UserAvatar } from '@/domains/directory/components/user-avatar';
 import { useUser } from '@/domains/directory/use-user.hook';
-import type { Conversation } from '@/infrastructure/api/api.generated';
+
+import type { ConversationIdentity } from '../messaging.types';
 
 interface ConversationAvatarProps {
-  conversation: Conversation;
+  conversation: ConversationIdentity;
   size?: number;
 }
 

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useUser } from '@/domains/directory/use-user.hook';
 import { useUserName } from '@/domains/directory/use-user-name.hook';
-import type { Conversation } from '@/infrastructure/api/api.generated';
 
+import type { ConversationIdentity } from '../messaging.types';
 import { useTypingUserIds } from './use-typing-user-ids.hook';
 
 /** Returns "typing…", with the name or the number of people in a group, or null when nobody is typing. */
-export function useTypingLabel(conversation: Conversation): string | null {
+export function useTypingLabel(conversation: ConversationIdentity): string | null {
   const { t } = useTranslation();
   const getUserName = useUserName();
   const userIds = useTypingUserIds(conversation.id);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -13,21 +13,25 @@ import { formatJobDescription } from '@/domains/directory/user.utils';
 import { ConversationAvatar } from '@/domains/messaging/components/conversation-avatar';
 import { useConversationTitle } from '@/domains/messaging/hooks/use-conversation-title.hook';
 import { useTypingLabel } from '@/domains/messaging/hooks/use-typing-label.hook';
+import type { ConversationIdentity } from '@/domains/messaging/messaging.types';
 import type { Conversation } from '@/infrastructure/api/api.generated';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 import { joinDetails } from '@/infrastructure/text/bidi.utils';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
-interface ConversationHeaderProps {
-  conversation: Conversation;
-  onShowInfo: () => void;
-}
+import { useInfoPanel } from '../hooks/use-info-panel.hook';
 
-export function ConversationHeader({ conversation, onShowInfo }: ConversationHeaderProps): ReactElement {
+type ConversationHeaderProps = ConversationIdentity & Pick<Conversation, 'archived' | 'memberCount'>;
+
+/** Takes single fields, because every message and receipt replaces the conversation object. */
+export const ConversationHeader = memo(function ConversationHeader(
+  conversation: ConversationHeaderProps,
+): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useBackAction();
   const isLarge = useBreakpoint('large');
+  const infoPanel = useInfoPanel();
   const title = useConversationTitle(conversation);
   const typingLabel = useTypingLabel(conversation);
   const peer = useUser(conversation.peerId);
@@ -41,6 +45,11 @@ export function ConversationHeader({ conversation, onShowInfo }: ConversationHea
   const subtitle = typingLabel ?? joinDetails(description);
   const infoLabel = t(`conversation.info.${conversation.type}`);
 
+  function showInfo(): void {
+    if (infoPanel.isAvailable) infoPanel.togglePanel();
+    else navigation.navigate('ConversationInfo', { conversationId: conversation.id });
+  }
+
   return (
     <DetailHeader
       onBack={goBack}
@@ -48,7 +57,7 @@ export function ConversationHeader({ conversation, onShowInfo }: ConversationHea
         <Pressable
           role="button"
           accessibilityHint={infoLabel}
-          onPress={onShowInfo}
+          onPress={showInfo}
           className="min-h-[54px] flex-row items-center gap-2.5 rounded-md active:opacity-60"
         >
           <ConversationAvatar conversation={conversation} size={40} />
@@ -82,9 +91,9 @@ export function ConversationHeader({ conversation, onShowInfo }: ConversationHea
               onPress={() => navigation.navigate('ConversationSearch', { conversationId: conversation.id })}
             />
           )}
-          {isLarge && <IconButton icon="information-circle-outline" label={infoLabel} onPress={onShowInfo} />}
+          {isLarge && <IconButton icon="information-circle-outline" label={infoLabel} onPress={showInfo} />}
         </>
       }
     />
   );
-}
+});

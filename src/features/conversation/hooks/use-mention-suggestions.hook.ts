@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useConversationMembers } from '@/domains/messaging/hooks/use-conversation-members.hook';
 import type { MentionQuery } from '@/domains/messaging/mention.rules';
 import { useSession } from '@/domains/session/session.provider';
-import type { Conversation, User } from '@/infrastructure/api/api.generated';
+import type { User } from '@/infrastructure/api/api.generated';
 import { matchesQuery } from '@/infrastructure/text/text-match.utils';
 
 const MAX_SUGGESTION_COUNT = 5;
@@ -19,12 +19,12 @@ interface MentionSuggestions {
 
 /** Suggests the other active members of a group whose name matches the mention being typed. */
 export function useMentionSuggestions(
-  conversation: Conversation,
+  conversationId: string,
   mentionQuery: MentionQuery | null,
 ): MentionSuggestions {
   const ownUserId = useSession().user.id;
-  const query = conversation.type === 'group' ? mentionQuery?.query : undefined;
-  const members = useConversationMembers(conversation.id, query !== undefined).data ?? [];
+  const query = mentionQuery?.query;
+  const members = useConversationMembers(conversationId, query !== undefined).data ?? [];
   const [selection, setSelection] = useState({ query, index: 0, isDismissed: false });
   if (selection.query !== query) setSelection({ query, index: 0, isDismissed: false });
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useMessagingState } from '@/domains/messaging/hooks/use-messaging-state.hook';
 import type { Conversation } from '@/infrastructure/api/api.generated';
@@ -33,5 +33,6 @@ export function useUnreadBoundary(conversation: Conversation): UnreadBoundarySta
     }
   }
 
-  return { unreadBoundary, clearUnreadBoundary: () => setUnreadBoundary(null) };
+  const clearUnreadBoundary = useCallback(() => setUnreadBoundary(null), []);
+  return { unreadBoundary, clearUnreadBoundary };
 }

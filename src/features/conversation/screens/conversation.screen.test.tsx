@@ -15,6 +15,10 @@ import { waitUntil } from '@test/wait-until';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { uniq } from 'es-toolkit/array';
 
+import * as userUtils from '@/domains/directory/user.utils';
+import * as mentionRules from '@/domains/messaging/mention.rules';
+import * as tabButtons from '@/navigation/components/tab-buttons';
+
 import * as messageTextRules from '../rules/message-text.rules';
 
 let fixture: MessagingFixture;
@@ -151,6 +155,17 @@ describe('rendering', () => {
     return { thread, getRenderedTexts: () => uniq(spy.mock.calls.map(([segments]) => segments[0]?.text)) };
   }
 
+  it('renders the covered tab bar at most once when the conversation opens', async () => {
+    const renderSpy = jest.spyOn(tabButtons, 'TabButtons');
+    await fixture.openChats();
+    renderSpy.mockClear();
+
+    await pressButton(/Jonas Weber/);
+    await findThread();
+
+    expect(renderSpy.mock.calls.length).toBeLessThanOrEqual(1);
+  });
+
   it('renders only the new bubble when a message arrives', async () => {
     const { thread, getRenderedTexts } = await openObservedThread();
 
@@ -159,6 +174,21 @@ describe('rendering', () => {
     await waitUntilRead();
 
     expect(getRenderedTexts()).toEqual(['Thank you']);
+  });
+
+  // Each part calls the observed function in every render.
+  it.each([
+    ['header', () => jest.spyOn(userUtils, 'formatJobDescription')],
+    ['composer', () => jest.spyOn(mentionRules, 'trimBody')],
+  ])('does not render the %s when a message arrives', async (_partName, createRenderSpy) => {
+    const { thread } = await openObservedThread();
+    const renderSpy = createRenderSpy();
+
+    fixture.backend.sendText(jonas.id, chatId, 'Thank you');
+    await thread.findByText(/Thank you/);
+    await waitUntilRead();
+
+    expect(renderSpy).not.toHaveBeenCalled();
   });
 
   it('renders only the new bubble while a message is typed and sent', async () => {
@@ -192,7 +222,10 @@ it('says when no message follows the chosen date', async () => {
 
 it('loads the messages again after a failure', async () => {
   fixture.server.reject('get', '/conversations/{id}/messages', buildApiError('internal_error'));
-  await fixture.openConversation(/Jonas Weber/);
+  await fixture.openChats();
+  // Each change of the conversation retries the load, so the start-up's receipt has to precede it.
+  await waitUntil(() => fixture.backend.getConversation(jonas.id, chatId).deliveredSequence > 0);
+  await pressButton(/Jonas Weber/);
   await screen.findByText('This didn’t load');
   mountBackend(fixture.server, fixture.backend, elena.id);
 

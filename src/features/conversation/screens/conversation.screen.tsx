@@ -1,4 +1,5 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { pick } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,20 +19,16 @@ type ConversationScreenProps = StaticScreenProps<{ conversationId: string; seque
 
 export function ConversationScreen({ route }: ConversationScreenProps): ReactElement {
   const { conversationId, sequence } = route.params;
-  const navigation = useNavigation();
   const conversation = useConversation(conversationId);
   const infoPanel = useInfoPanel();
   if (conversation === undefined) return <MissingConversation />;
 
-  function showInfo(): void {
-    if (infoPanel.isAvailable) infoPanel.togglePanel();
-    else navigation.navigate('ConversationInfo', { conversationId });
-  }
-
   return (
     <View key={conversationId} className="flex-1 flex-row">
       <Screen>
-        <ConversationHeader conversation={conversation} onShowInfo={showInfo} />
+        <ConversationHeader
+          {...pick(conversation, ['id', 'type', 'title', 'peerId', 'archived', 'memberCount'])}
+        />
         <ConnectionBanner />
         <RunningCallBanner conversationId={conversationId} />
         <Thread conversation={conversation} initialSequence={sequence} />

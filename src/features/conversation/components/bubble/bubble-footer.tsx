@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,11 +10,12 @@ export interface BubbleFooterProps {
   label: string;
   color: ColorToken;
   deliveryState: MessageState | null;
+  className?: string;
 }
 
-export function BubbleFooter({ label, color, deliveryState }: BubbleFooterProps): ReactElement {
+export function BubbleFooter({ label, color, deliveryState, className }: BubbleFooterProps): ReactElement {
   return (
-    <View className="ms-auto max-w-full flex-row items-center gap-1 self-end">
+    <View className={clsx('ms-auto max-w-full flex-row items-center gap-1 self-end', className)}>
       <AppText variant="caption" color={color} className="shrink select-none">
         {label}
       </AppText>

@@ -20,19 +20,25 @@ export function BubbleRow({
   ...interactionProps
 }: BubbleRowProps): ReactElement {
   return (
-    <View role="article" className={startsCluster ? 'pt-1.5' : 'pt-0'}>
-      <View className={clsx('px-3 py-px', isHighlighted ? 'bg-highlight/25' : 'bg-highlight/0')}>
-        <MessageInteractions {...interactionProps}>
-          <View className="max-w-[86%] shrink flex-row items-end gap-1.5 large:max-w-[76%]">
-            {avatar}
-            <View
-              className={clsx('max-w-content shrink', interactionProps.isOwn ? 'items-end' : 'items-start')}
-            >
-              {children}
-            </View>
+    <View
+      role="article"
+      className={clsx(
+        // The list toggles the inherited `pointer-events` after its first layout, which would restyle each descendant.
+        'px-3 py-px web:pointer-events-auto',
+        startsCluster ? 'mt-1.5' : 'mt-0',
+        isHighlighted ? 'bg-highlight/25' : 'bg-highlight/0',
+      )}
+    >
+      <MessageInteractions {...interactionProps}>
+        <View className="max-w-[86%] shrink flex-row items-end gap-1.5 large:max-w-[76%]">
+          {avatar}
+          <View
+            className={clsx('max-w-content shrink', interactionProps.isOwn ? 'items-end' : 'items-start')}
+          >
+            {children}
           </View>
-        </MessageInteractions>
-      </View>
+        </View>
+      </MessageInteractions>
     </View>
   );
 }

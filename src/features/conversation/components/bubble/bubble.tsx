@@ -8,7 +8,8 @@ import { Icon } from '@/components/ui/icon';
 import { isVisualMedia } from '@/domains/messaging/attachments/attachment.rules';
 import type { MessageState } from '@/domains/messaging/components/delivery-icon';
 import { getBubbleMediaSize } from '@/features/attachments/file-message.rules';
-import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
+import { formatTime } from '@/infrastructure/dates/date-format';
+import { useLanguage } from '@/infrastructure/i18n/language.provider';
 import { shadows } from '@/theme/tokens';
 
 import { getBubbleColors } from './bubble.styles';
@@ -19,7 +20,7 @@ import { QuoteBlock } from './quote-block';
 interface BubbleProps extends Pick<BubbleBodyProps, 'content' | 'upload' | 'onOpenMedia'> {
   /** Null for another member's message. */
   deliveryState: MessageState | null;
-  senderName?: string;
+  senderName?: ReactElement;
   startsCluster: boolean;
 }
 
@@ -31,7 +32,7 @@ export function Bubble({
 }: BubbleProps): ReactElement {
   const { t } = useTranslation();
   const { content } = bodyProps;
-  const time = useDateFormat().formatTime(content.createdAt);
+  const time = formatTime(content.createdAt, useLanguage().dateLocale);
   const isOwn = deliveryState !== null;
   const isDeleted = content.deletedAt !== null;
   const isForwarded = content.forwarded && !isDeleted;
@@ -56,11 +57,7 @@ export function Bubble({
     >
       {(senderName !== undefined || isForwarded || content.replyToId !== null) && (
         <View className={clsx('gap-0.5', hasPicture && 'px-[9px] pb-0.5 pt-[5px]')}>
-          {senderName !== undefined && (
-            <AppText variant="secondary" weight="semibold" color="accent" numberOfLines={1}>
-              {senderName}
-            </AppText>
-          )}
+          {senderName}
           {isForwarded && (
             <View className="flex-row items-center gap-1">
               <Icon name="arrow-redo" size={12} color={colors.muted} />

@@ -10,16 +10,14 @@ import type { MessageInteractionsProps } from './message-interactions.types';
 import { TouchInteractions } from './touch-interactions';
 
 /** With a mouse: buttons that appear on hover or focus, and the right-click menu. */
-export function MessageInteractions(props: MessageInteractionsProps): ReactElement {
+function HoverInteractions({
+  isOwn,
+  hasActions,
+  onOpenActions,
+  onReply,
+  children,
+}: MessageInteractionsProps): ReactElement {
   const { t } = useTranslation();
-  const { isOwn, hasActions, onOpenActions, onReply, children } = props;
-
-  function handleLongPress(anchor?: AnchorPoint): void {
-    // Lifting the finger would click the row of the sheet that has opened below it.
-    if (anchor !== undefined)
-      document.addEventListener('touchend', (event) => event.preventDefault(), { once: true, capture: true });
-    onOpenActions(anchor);
-  }
 
   function handleContextMenu(event: MouseEvent): void {
     // Selected text keeps the browser's own menu, which copies just that part.
@@ -27,8 +25,6 @@ export function MessageInteractions(props: MessageInteractionsProps): ReactEleme
     event.preventDefault();
     onOpenActions({ x: event.clientX, y: event.clientY });
   }
-
-  if (!hasHoverPointer()) return <TouchInteractions {...props} onOpenActions={handleLongPress} />;
 
   return (
     <div
@@ -63,4 +59,16 @@ export function MessageInteractions(props: MessageInteractionsProps): ReactEleme
       )}
     </div>
   );
+}
+
+export function MessageInteractions(props: MessageInteractionsProps): ReactElement {
+  function handleLongPress(anchor?: AnchorPoint): void {
+    // Lifting the finger would click the row of the sheet that has opened below it.
+    if (anchor !== undefined)
+      document.addEventListener('touchend', (event) => event.preventDefault(), { once: true, capture: true });
+    props.onOpenActions(anchor);
+  }
+
+  if (hasHoverPointer()) return <HoverInteractions {...props} />;
+  return <TouchInteractions {...props} onOpenActions={handleLongPress} />;
 }

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { UserAvatar } from '@/domains/directory/components/user-avatar';
 import { useUser } from '@/domains/directory/use-user.hook';
-import { useUserName } from '@/domains/directory/use-user-name.hook';
 import { useOptimisticMessage } from '@/domains/messaging/hooks/use-optimistic-message.hook';
 import type { DeliveryState, Message } from '@/infrastructure/api/api.generated';
 
@@ -12,6 +11,7 @@ import { useThreadActions } from '../../thread.context';
 import { Bubble } from './bubble';
 import { BubbleRow } from './bubble-row';
 import { ReactionBar } from './reaction-bar';
+import { SenderName } from './sender-name';
 
 const AVATAR_SIZE_PX = 28;
 
@@ -33,7 +33,6 @@ export const MessageItem = memo(function MessageItem({
 }: MessageItemProps): ReactElement {
   const message = useOptimisticMessage(storedMessage);
   const { openSheet, startReply } = useThreadActions();
-  const getUserName = useUserName();
   const isOwn = deliveryState !== null;
   const showsSender = isGroup && !isOwn;
   const sender = useUser(showsSender ? message.senderId : null);
@@ -57,7 +56,7 @@ export const MessageItem = memo(function MessageItem({
       <Bubble
         content={message}
         deliveryState={deliveryState}
-        senderName={showsSender && startsCluster ? getUserName(sender) : undefined}
+        senderName={showsSender && startsCluster ? <SenderName sender={sender} /> : undefined}
         startsCluster={startsCluster}
         onOpenMedia={() => openSheet({ type: 'media', message })}
       />

@@ -62,9 +62,7 @@ export function MessageText({ body, mentions, colors, footer }: MessageTextProps
           )}
         </AppText>
       </DirectionView>
-      <View className={isFooterInline ? 'absolute bottom-0 end-0' : 'relative'}>
-        <BubbleFooter {...footer} />
-      </View>
+      <BubbleFooter {...footer} className={isFooterInline ? 'absolute bottom-0 end-0' : 'relative'} />
     </View>
   );
 }

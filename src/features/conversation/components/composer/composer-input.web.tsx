@@ -10,7 +10,8 @@ const INPUT_METHOD_KEY_CODE = 229;
 
 function fitHeightToContent(textArea: HTMLTextAreaElement): void {
   textArea.style.height = 'auto';
-  textArea.style.height = `${textArea.scrollHeight}px`;
+  // Reading `scrollHeight` forces a layout, which an empty field does not need.
+  if (textArea.value !== '') textArea.style.height = `${textArea.scrollHeight}px`;
 }
 
 export function ComposerInput({ ref, keyCommands, ...inputProps }: ComposerInputProps): ReactElement {

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { memo, type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import type { AttachableFile } from '@/domains/messaging/attachments/attachment.
 import { findMentionQuery, insertMention } from '@/domains/messaging/mention.rules';
 import { AttachButton } from '@/features/attachments/components/attach/attach-button';
 import { VoiceRecorderRow } from '@/features/voice/components/voice-recorder-row';
-import type { Conversation, Message, User } from '@/infrastructure/api/api.generated';
+import type { Message, User } from '@/infrastructure/api/api.generated';
 import { hasHoverPointer } from '@/infrastructure/feedback/pointer';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useBreakpoint } from '@/theme/use-breakpoint.hook';
@@ -26,27 +26,33 @@ export type ComposerHandle = Pick<ComposerState, 'startReply' | 'startEdit'>;
 
 interface ComposerProps {
   ref: Ref<ComposerHandle>;
-  conversation: Conversation;
+  conversationId: string;
+  isGroup: boolean;
   onSent: () => void;
 }
 
-export function Composer({ ref, conversation, onSent }: ComposerProps): ReactElement {
+export const Composer = memo(function Composer({
+  ref,
+  conversationId,
+  isGroup,
+  onSent,
+}: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useBreakpoint('medium');
   const inputRef = useRef<TextInput>(null);
-  const composer = useComposer(conversation.id, onSent);
+  const composer = useComposer(conversationId, onSent);
   const { text } = composer;
   const isEditing = composer.editedMessage !== null;
   const isEmpty = text.body === '' && !isEditing;
   // The input controls its own selection, except directly after the composer has moved the cursor.
   const [cursor, setCursor] = useState({ index: text.body.length, isControlled: true });
-  const mentionQuery = findMentionQuery(text.body, cursor.index, text.mentions);
+  const mentionQuery = isGroup ? findMentionQuery(text.body, cursor.index, text.mentions) : null;
   const {
     users: suggestedUsers,
     activeUser,
     moveActiveIndex,
     dismissSuggestions,
-  } = useMentionSuggestions(conversation, mentionQuery);
+  } = useMentionSuggestions(conversationId, mentionQuery);
 
   function focusInput(cursorIndex?: number): void {
     if (cursorIndex !== undefined) setCursor({ index: cursorIndex, isControlled: true });
@@ -118,13 +124,13 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
       <ComposerContextBar composer={composer} />
       <LengthCounter remainingLength={composer.remainingLength} />
       <VoiceRecorderRow
-        conversationId={conversation.id}
+        conversationId={conversationId}
         canRecord={isEmpty}
         onSend={(file) => composer.sendFiles([file])}
       >
         {!isEditing && (
           <AttachButton
-            conversationId={conversation.id}
+            conversationId={conversationId}
             renderCaptionRow={(onSubmit) => <CaptionRow composer={composer} onSubmit={onSubmit} />}
             onSend={sendFiles.run}
           />
@@ -158,4 +164,4 @@ export function Composer({ ref, conversation, onSent }: ComposerProps): ReactEle
       </VoiceRecorderRow>
     </View>
   );
-}
+});

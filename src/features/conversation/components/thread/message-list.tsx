@@ -2,6 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { VirtualList } from '@/components/ui/virtual-list';
 import type { Conversation } from '@/infrastructure/api/api.generated';
@@ -77,6 +78,7 @@ export function MessageList({
         extraData={highlightedSequence}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
+        itemsAreEqual={shallow}
         renderItem={({ item }) => (
           <ThreadRowView
             row={item}

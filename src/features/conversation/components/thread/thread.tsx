@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -50,10 +50,10 @@ export function Thread({ conversation, initialSequence }: ThreadProps): ReactEle
     [jumpToSequence, toggleReaction],
   );
 
-  function handleSent(): void {
+  const handleSent = useCallback(() => {
     clearUnreadBoundary();
     jumpToLatest();
-  }
+  }, [clearUnreadBoundary, jumpToLatest]);
 
   return (
     <ThreadActionsContext value={actions}>
@@ -74,7 +74,12 @@ export function Thread({ conversation, initialSequence }: ThreadProps): ReactEle
           />
         </View>
       ) : (
-        <Composer ref={composerRef} conversation={conversation} onSent={handleSent} />
+        <Composer
+          ref={composerRef}
+          conversationId={conversation.id}
+          isGroup={conversation.type === 'group'}
+          onSent={handleSent}
+        />
       )}
       {sheet !== null && (
         <ActiveSheet
