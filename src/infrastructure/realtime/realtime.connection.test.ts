@@ -193,6 +193,18 @@ describe('revalidation', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
+  it('is immediate when the socket closes just after a return to the foreground', async () => {
+    const { server, connection, appActivity, waitForStatus, listener } = await openObservedConnection();
+    appActivity.state.setState('background');
+    appActivity.state.setState('active');
+
+    server.realtime.dropConnections();
+    await waitForStatusChange(connection);
+    await waitForStatus('connected');
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   it('is scheduled with jitter after the server drops the connection', async () => {
     const { server, connection, waitForStatus, listener } = await openObservedConnection();
     const scheduleWithJitter = jest.spyOn(RevalidationScheduler.prototype, 'scheduleWithJitter');

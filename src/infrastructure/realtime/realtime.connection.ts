@@ -12,6 +12,8 @@ import { RevalidationScheduler } from './revalidation.scheduler';
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const INITIAL_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 10_000;
+/** A connection counts as caused by the device for this long after a network change or a return to the foreground. */
+const DEVICE_EVENT_WINDOW_MS = 15_000;
 
 export type RealtimeStatus = 'connecting' | 'connected' | 'offline';
 
@@ -44,7 +46,7 @@ export class RealtimeConnection {
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private refusalCount = 0;
   private receivedPacketCount = 0;
-  private isLocallyInitiated = false;
+  private lastDeviceEventAtMs = 0;
 
   constructor(private readonly options: RealtimeConnectionOptions) {
     this.socket = io(options.serverUrl, {
@@ -73,7 +75,10 @@ export class RealtimeConnection {
         if (this.socket.connected) this.reconnectAfterDeviceEvent();
       }),
       appActivity.state.subscribe((_state, previousState) => {
-        if (previousState === 'background' && !this.socket.connected) this.reconnectAfterDeviceEvent();
+        if (previousState !== 'background') return;
+        // A socket that died in the background can still report `connected` for a moment.
+        this.lastDeviceEventAtMs = Date.now();
+        if (!this.socket.connected) this.reconnect();
       }),
     ];
     this.reconnectAfterDeviceEvent();
@@ -128,16 +133,17 @@ export class RealtimeConnection {
   }
 
   private reconnectAfterDeviceEvent(): void {
-    this.isLocallyInitiated = true;
+    this.lastDeviceEventAtMs = Date.now();
     this.reconnect();
   }
 
   private handleConnect(): void {
     this.refusalCount = 0;
     this.statusStore.setState('connected');
-    if (this.isLocallyInitiated) this.revalidationScheduler.notifyListeners();
+    const isCausedByDevice = Date.now() - this.lastDeviceEventAtMs < DEVICE_EVENT_WINDOW_MS;
+    this.lastDeviceEventAtMs = 0;
+    if (isCausedByDevice) this.revalidationScheduler.notifyListeners();
     else this.revalidationScheduler.scheduleWithJitter();
-    this.isLocallyInitiated = false;
   }
 
   private handleDisconnect(reason: Socket.DisconnectReason): void {
@@ -148,7 +154,6 @@ export class RealtimeConnection {
   }
 
   private handleConnectError(error: Error): void {
-    this.isLocallyInitiated = false;
     const refusal = 'data' in error && isApiErrorBody(error.data) ? new ApiError(error.data) : null;
     if (refusal && isSessionEndError(refusal)) this.options.onSessionEnded(refusal.code);
     else if (!this.socket.active) this.scheduleReconnect();

@@ -2,7 +2,7 @@ import { random } from 'es-toolkit/math';
 
 import type { Unsubscribe } from '@/infrastructure/observable.types';
 
-/** Leaves the server to the handshakes and syncs of the other devices first. */
+/** After a server restart, every device's handshake and GET /sync complete within this time. */
 export const MIN_REVALIDATION_DELAY_MS = 20_000;
 export const MAX_REVALIDATION_DELAY_MS = 90_000;
 
