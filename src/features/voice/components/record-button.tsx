@@ -1,6 +1,6 @@
 import { type ReactElement, type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, Pressable, View } from 'react-native';
+import { type GestureResponderEvent, type PointerEvent, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
@@ -25,6 +25,14 @@ interface RecordButtonProps {
   onHoldEnd: (outcome: HoldOutcome) => void;
   /** A press in `send` mode, or activation by a keyboard or a screen reader, which cannot hold. */
   onActivate: () => void;
+}
+
+/**
+ * A mouse press moves the focus after the hold has started, and React Native for Web terminates a responder
+ * whose ancestor loses the focus. A touch leaves the focus in the message field, so the keyboard stays open.
+ */
+function focusBeforeMouseHold({ nativeEvent, currentTarget }: PointerEvent): void {
+  if (nativeEvent.pointerType === 'mouse') currentTarget.focus();
 }
 
 /**
@@ -117,6 +125,7 @@ export function RecordButton({
           role="button"
           aria-label={canHold ? t('voice.record') : t('voice.send')}
           aria-busy={mode === 'busy'}
+          onPointerDown={focusBeforeMouseHold}
           onPress={handlePress}
           onAccessibilityTap={onActivate}
           className="h-11 w-11 items-center justify-center rounded-full bg-primary hover:bg-primary/90 active:opacity-80 web:focus-visible:outline-offset-2"
