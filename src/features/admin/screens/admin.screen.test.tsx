@@ -145,6 +145,21 @@ it('turns archiving on for every new conversation', async () => {
   expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
 });
 
+it('does not refetch the archiving default for a search', async () => {
+  const { server, openSection } = await createAdminFixture();
+  await openSection('Archiving');
+  await screen.findByRole('switch', { name: 'Archive every new conversation', disabled: false });
+
+  await fillField('Search conversations', 'Deal');
+
+  await waitFor(() =>
+    expect(server.getRequests('get', '/admin/conversations').at(-1)).toMatchObject({
+      query: { query: 'Deal' },
+    }),
+  );
+  expect(server.getRequests('get', '/admin/organisation')).toHaveLength(1);
+});
+
 describe("the organisation's settings", () => {
   it('save pasted coordinates as the map area', async () => {
     const { server, openSection } = await createAdminFixture();

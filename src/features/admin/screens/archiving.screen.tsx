@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,9 +7,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { FilterSelect } from '@/components/ui/select/filter-select';
 import type { TableColumn } from '@/components/ui/table/table.types';
 import { TableText } from '@/components/ui/table/table-text';
+import { useSession } from '@/domains/session/session.provider';
 import type { AdminConversation, ConversationType } from '@/infrastructure/api/api.generated';
 import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 
+import { ADMIN_QUERY_KEY } from '../admin.constants';
 import { AdminPage } from '../components/admin-page';
 import { AdminTable } from '../components/admin-table';
 import { ArchivingBadge } from '../components/archiving/archiving-badge';
@@ -22,12 +25,18 @@ const ARCHIVING_STATES = ['on', 'off'] as const;
 
 export function ArchivingScreen(): ReactElement {
   const { t } = useTranslation();
+  const { api } = useSession();
   const dateFormat = useDateFormat();
   const [query, setQuery] = useState('');
   const [type, setType] = useState<ConversationType>();
   const [archiving, setArchiving] = useState<(typeof ARCHIVING_STATES)[number]>();
   const conversations = useAllConversations({ query, type, archiving });
   const isFiltered = query !== '' || type !== undefined || archiving !== undefined;
+  const settings = useQuery({
+    queryKey: [...ADMIN_QUERY_KEY, 'organisation'],
+    queryFn: () => api.get('/admin/organisation'),
+    staleTime: 0,
+  });
 
   const columns: TableColumn<AdminConversation>[] = [
     {
@@ -82,7 +91,7 @@ export function ArchivingScreen(): ReactElement {
     >
       <AdminTable
         label={t('admin.sections.archiving')}
-        header={<ArchivingDefault />}
+        header={<ArchivingDefault settings={settings} />}
         list={conversations}
         totalCount={conversations.firstPage?.totalCount}
         columns={columns}

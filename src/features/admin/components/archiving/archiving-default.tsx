@@ -1,24 +1,24 @@
-import { useQuery } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useSession } from '@/domains/session/session.provider';
+import type { ApiResponse } from '@/infrastructure/api/api.types';
 import { PageError } from '@/infrastructure/feedback/page-error';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
-import { ADMIN_QUERY_KEY } from '../../admin.constants';
 import { useAdminMutation } from '../../hooks/use-admin-mutation.hook';
 
-export function ArchivingDefault(): ReactElement {
+interface ArchivingDefaultProps {
+  /** The screen owns the query, because a table remounts its header whenever a filter changes. */
+  settings: UseQueryResult<ApiResponse<'get', '/admin/organisation'>>;
+}
+
+export function ArchivingDefault({ settings }: ArchivingDefaultProps): ReactElement {
   const { t } = useTranslation();
   const { api } = useSession();
-  const settings = useQuery({
-    queryKey: [...ADMIN_QUERY_KEY, 'organisation'],
-    queryFn: () => api.get('/admin/organisation'),
-    staleTime: 0,
-  });
   const update = useAdminMutation((archiveNewConversations: boolean) =>
     api.patch('/admin/organisation', { body: { archiveNewConversations } }),
   );
