@@ -26,7 +26,9 @@ test('archive folder filters', async ({ openApp }) => {
   await captureScreen(page, 'archive-folder-empty');
 
   await getButton(page, 'Any date').click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.getByRole('dialog').getByText('1', { exact: true }).click();
+  await page.getByRole('dialog').getByText('8', { exact: true }).click();
+  await expect(getButton(page, 'Apply')).toBeEnabled();
   await captureScreen(page, 'archive-folder-dates');
 });
 

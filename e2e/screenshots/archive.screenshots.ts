@@ -31,6 +31,7 @@ test('empty archive', async ({ openApp }) => {
   await patchResponse(page, '/archive/overview', () => ({ groupCount: 0, directCount: 0, entryCount: 0 }));
   await page.getByRole('tab', { name: 'Archive' }).click();
   await expect(page.getByText('Nothing is archived yet')).toBeVisible();
+  await expect(page.getByText('Choose a folder')).toBeHidden();
   await captureScreen(page, 'archive-empty');
 });
 

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { ConnectionBanner } from '@/domains/messaging/components/connection-banner';
 
 import type { FolderSelection } from '../archive.types';
+import { useArchiveOverview } from '../hooks/use-archive-overview.hook';
 import { ArchiveHeader } from './archive-header';
 import { FolderView } from './folder/folder-view';
 import { FolderBrowser } from './tree/folder-browser';
@@ -19,6 +20,8 @@ export function ArchiveWorkspace(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<WorkspaceParamList>>();
   const { folderId, entryNumber } = useRoute<RouteProp<WorkspaceParamList>>().params ?? {};
+  const overview = useArchiveOverview().data;
+  const hasFolders = overview !== undefined && overview.groupCount + overview.directCount > 0;
   return (
     <Screen>
       <ArchiveHeader />
@@ -30,13 +33,14 @@ export function ArchiveWorkspace(): ReactElement {
           />
         </View>
         <View className="flex-1">
-          {folderId === undefined ? (
+          {folderId === undefined && hasFolders && (
             <EmptyState
               icon="folder-open-outline"
               title={t('archive.selectFolder')}
               description={t('archive.selectFolderHint')}
             />
-          ) : (
+          )}
+          {folderId !== undefined && (
             <FolderView key={`${folderId}:${entryNumber}`} selection={{ folderId, entryNumber }} />
           )}
         </View>

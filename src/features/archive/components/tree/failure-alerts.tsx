@@ -12,7 +12,7 @@ export function FailureAlerts({ folders }: { folders: FailedArchiveFolder[] }): 
   if (folders.length === 0) return null;
   const omittedCount = folders.length - MAX_LISTED_FOLDER_COUNT;
   return (
-    <View className="gap-2 px-4 py-1">
+    <View className="gap-2 px-4 pb-3 pt-1">
       {folders.slice(0, MAX_LISTED_FOLDER_COUNT).map(({ id, name, isMissing, failedEntryNumber }) => (
         <InlineAlert
           key={id}

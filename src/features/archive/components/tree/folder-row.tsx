@@ -32,28 +32,31 @@ export function FolderRow({ folder, isIndented = false, isSelected, onPress }: F
         shape={folder.type === 'group' ? 'square' : 'circle'}
       />
       <View className="flex-1">
-        <AppText weight="semibold" numberOfLines={2}>
-          {folder.name}
-        </AppText>
-        <AppText variant="secondary" color="foreground-muted">
-          {joinDetails([entryCount, !folder.isRecording && t('archive.notRecording')])}
-        </AppText>
-      </View>
-      <View className="items-end gap-1">
-        <AppText variant="caption" color="foreground-muted">
-          {dateFormat.formatRecency(folder.lastEntryAt)}
-        </AppText>
-        {lastCheck?.isValid === true && (
-          <Icon name="shield-checkmark" size={16} color="success" label={t('archive.integrity.passed')} />
-        )}
-        {lastCheck?.isValid === false && (
-          <Icon
-            name="alert-circle"
-            size={16}
-            color="danger"
-            label={t('archive.integrity.failed', { entryNumber: lastCheck.failedEntryNumber })}
-          />
-        )}
+        <View className="flex-row items-center gap-2">
+          <AppText weight="semibold" numberOfLines={2} className="flex-1">
+            {folder.name}
+          </AppText>
+          {lastCheck?.isValid === true && (
+            <Icon name="shield-checkmark" size={16} color="success" label={t('archive.integrity.passed')} />
+          )}
+          {lastCheck?.isValid === false && (
+            <Icon
+              name="alert-circle"
+              size={16}
+              color="danger"
+              label={t('archive.integrity.failed', { entryNumber: lastCheck.failedEntryNumber })}
+            />
+          )}
+        </View>
+        {/* The date moves below the count when both do not fit. */}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText variant="secondary" color="foreground-muted" className="shrink">
+            {joinDetails([entryCount, !folder.isRecording && t('archive.notRecording')])}
+          </AppText>
+          <AppText variant="caption" color="foreground-muted">
+            {dateFormat.formatRecency(folder.lastEntryAt)}
+          </AppText>
+        </View>
       </View>
     </PressableRow>
   );
