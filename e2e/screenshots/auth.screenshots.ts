@@ -58,7 +58,7 @@ test('unreachable server', async ({ openApp }) => {
   await page.route('**/org', (route) => route.abort());
   await page.reload();
   await expect(page.getByText('Server not reachable')).toBeVisible();
-  await captureScreen(page, 'server');
+  await captureScreen(page, 'server-unreachable');
 });
 
 test('set password', async ({ openApp }) => {

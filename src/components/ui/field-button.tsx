@@ -31,7 +31,7 @@ export function FieldButton({ label, value, hasError = false, onPress }: FieldBu
           hasError ? 'border-danger' : 'border-outline',
         )}
       >
-        <AppText className="flex-1">{value}</AppText>
+        <AppText className="min-w-0 shrink grow">{value}</AppText>
         <Icon name="chevron-down" size={18} />
       </Pressable>
     </View>

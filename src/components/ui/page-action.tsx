@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import { Button } from './button';
 import type { IconName } from './icon';
@@ -17,5 +17,11 @@ interface PageActionProps {
 export function PageAction({ variant = 'primary', ...buttonProps }: PageActionProps): ReactElement {
   const isWide = useIsPageWide();
   if (isWide) return <Button size="compact" variant={variant} {...buttonProps} />;
-  return <IconButton variant={variant === 'primary' ? 'primary' : 'plain'} {...buttonProps} />;
+  if (variant === 'tonal') return <IconButton {...buttonProps} />;
+  // A phone's bar is padded for plain icons; a filled button aligns with the screen's margin.
+  return (
+    <View className="me-2 medium:me-0">
+      <IconButton variant="primary" {...buttonProps} />
+    </View>
+  );
 }

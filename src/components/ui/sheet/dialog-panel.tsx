@@ -27,8 +27,8 @@ export function DialogPanel({ progress, heading, onDismiss, children }: PanelPro
           className="my-6 w-[420px] shrink rounded-xl bg-background p-2"
           style={{ boxShadow: shadows.overlay }}
         >
-          <View className="flex-row items-center">
-            <View className="flex-1">{heading}</View>
+          <View className="flex-row">
+            <View className="flex-1 justify-center">{heading}</View>
             <IconButton
               icon="close"
               iconColor="foreground-muted"

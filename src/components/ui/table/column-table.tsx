@@ -86,7 +86,7 @@ export function ColumnTable<Item>({
         </ScrollView>
       </View>
       {items.length === 0 ? (
-        <View className="h-96 shrink">{fallback}</View>
+        <View className="h-[360px] shrink">{fallback}</View>
       ) : (
         <View className="flex-row items-center border-t border-divider bg-surface py-0.5 pe-1 ps-4">
           <AppText variant="secondary" color="foreground-muted" aria-live="polite" className="flex-1">

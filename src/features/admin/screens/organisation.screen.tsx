@@ -60,6 +60,7 @@ export function OrganisationScreen(): ReactElement {
           isDisabled={!isDirty}
           isLoading={save.isPending}
           onPress={createSubmitHandler(form, save)}
+          className="me-2 medium:me-0"
         />
       }
     >

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { PageAction } from '@/components/ui/page-action';
+import { CardSkeleton } from '@/components/ui/skeleton';
 import { useSession } from '@/domains/session/session.provider';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 
@@ -38,7 +39,7 @@ export function ServicesScreen(): ReactElement {
       }
     >
       {services.data === undefined ? (
-        <QueryFallback query={services} />
+        <QueryFallback query={services} skeleton={<CardSkeleton className="px-4 pt-2 large:px-8" />} />
       ) : (
         <ScrollView tabIndex={0}>
           <View className="gap-3 px-4 pb-6 pt-2 large:px-8">

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { FormScrollView } from '@/components/form/form-scroll-view';
 import { InlineAlert } from '@/components/ui/inline-alert';
+import { CardSkeleton } from '@/components/ui/skeleton';
 import { useSession } from '@/domains/session/session.provider';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
@@ -34,7 +35,10 @@ export function TelephonyScreen(): ReactElement {
   return (
     <AdminPage section="telephony" subtitle={t('telephony.admin.subtitle')} hasUnsavedInput={isDirty}>
       {settings.data === undefined ? (
-        <QueryFallback query={settings} />
+        <QueryFallback
+          query={settings}
+          skeleton={<CardSkeleton className="max-w-[800px] px-4 pt-2 large:px-8" />}
+        />
       ) : (
         <FormScrollView>
           <View className="w-full max-w-[800px] gap-3 px-4 pb-6 pt-2 large:px-8">

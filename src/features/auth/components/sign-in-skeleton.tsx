@@ -7,7 +7,7 @@ import { AuthLayout } from './auth-layout';
 
 export function SignInSkeleton(): ReactElement {
   return (
-    <AuthLayout>
+    <AuthLayout actions={<View className="h-[52px] rounded-md bg-divider/60" />}>
       <View className="h-80">
         <Skeleton>
           <View className="h-16 rounded-md bg-divider" />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { CardSkeleton } from '@/components/ui/skeleton';
 import { useSession } from '@/domains/session/session.provider';
 import { ADMIN_QUERY_KEY } from '@/features/admin/admin.constants';
 import { AdminPage } from '@/features/admin/components/admin-page';
@@ -26,7 +27,7 @@ export function AdminPluginsScreen(): ReactElement {
   return (
     <AdminPage section="plugins" subtitle={t('plugins.admin.subtitle')}>
       {plugins.data === undefined ? (
-        <QueryFallback query={plugins} />
+        <QueryFallback query={plugins} skeleton={<CardSkeleton className="px-4 pt-2 large:px-8" />} />
       ) : (
         <ScrollView>
           <View className="gap-4 px-4 pb-6 pt-2 large:px-8">

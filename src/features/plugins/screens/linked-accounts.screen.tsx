@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
+import { CardSkeleton } from '@/components/ui/skeleton';
 import { Footnote } from '@/features/settings/components/footnote';
 import { SettingsPage } from '@/features/settings/components/settings-page';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
@@ -14,7 +15,7 @@ export function LinkedAccountsScreen(): ReactElement {
   const plugins = usePlugins();
 
   function renderContent(): ReactElement {
-    if (plugins.data === undefined) return <QueryFallback query={plugins} />;
+    if (plugins.data === undefined) return <QueryFallback query={plugins} skeleton={<CardSkeleton />} />;
     if (plugins.data.length === 0)
       return (
         <EmptyState

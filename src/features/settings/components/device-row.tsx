@@ -1,6 +1,7 @@
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useConfirmation } from '@/components/ui/confirm.provider';
 import type { IconName } from '@/components/ui/icon';
@@ -49,13 +50,15 @@ export function DeviceRow({ device }: { device: Device }): ReactElement {
       label={name}
       description={t('settings.devices.lastActive', { time })}
       accessory={
-        <IconButton
-          icon="log-out-outline"
-          iconColor="danger"
-          label={t('settings.devices.signOutLabel', { name })}
-          isDisabled={signOut.isRunning}
-          onPress={() => signOut.run()}
-        />
+        <View className="-mx-2.5">
+          <IconButton
+            icon="log-out-outline"
+            iconColor="danger"
+            label={t('settings.devices.signOutLabel', { name })}
+            isDisabled={signOut.isRunning}
+            onPress={() => signOut.run()}
+          />
+        </View>
       }
     />
   );

@@ -13,7 +13,7 @@ export function SettingsPage({ title, children }: PropsWithChildren<{ title: str
     <Screen background="surface">
       <DetailHeader title={title} onBack={goBack} />
       <FormScrollView>
-        <View className="w-full max-w-content gap-2 self-center p-4">{children}</View>
+        <View className="w-full max-w-content grow gap-2 self-center p-4">{children}</View>
       </FormScrollView>
     </Screen>
   );

@@ -35,12 +35,14 @@ export function NewGroupPanel({ onClosed }: { onClosed: () => void }): ReactElem
   const footer = (
     <>
       {owner !== undefined && (
-        <SelectField
-          label={t('groups.owner')}
-          options={ownerOptions}
-          selectedValue={owner.id}
-          onSelect={setChosenOwnerId}
-        />
+        <View className="pb-1">
+          <SelectField
+            label={t('groups.owner')}
+            options={ownerOptions}
+            selectedValue={owner.id}
+            onSelect={setChosenOwnerId}
+          />
+        </View>
       )}
       <PanelSubmit
         label={t('admin.groups.create')}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Icon, type IconName } from '@/components/ui/icon';
+import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { type Tone, TONE_STYLES } from '@/components/ui/tone.styles';
 import type { EndpointState, ServiceName, ServiceStatus } from '@/infrastructure/api/api.generated';
@@ -31,7 +32,7 @@ function StatusRow({ text, state }: { text: string; state: keyof typeof STATE_TO
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <AppText variant="secondary" selectable className="max-w-full shrink">
+        <AppText variant="secondary" selectable className="min-w-0 shrink grow basis-36">
           {text}
         </AppText>
         <StatusBadge tone={tone} icon={TONE_STYLES[tone].icon} label={t(`services.states.${state}`)} />
@@ -52,11 +53,9 @@ export function ServiceCard({ status: { service, endpoints } }: { status: Servic
 
   return (
     <View role="group" aria-label={name} className="rounded-lg border border-divider large:flex-row">
-      <View className="flex-row items-center gap-3 p-4 large:flex-1">
-        <View className="h-12 w-12 items-center justify-center self-start rounded-md bg-accent-tint">
-          <Icon name={icon} color="accent" />
-        </View>
-        <View className="flex-1 self-start">
+      <View className="flex-row gap-3 p-4 large:flex-1">
+        <IconTile icon={icon} />
+        <View className="flex-1">
           <AppText role="heading" weight="semibold">
             {name}
           </AppText>

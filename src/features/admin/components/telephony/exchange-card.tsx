@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { IconTile } from '@/components/ui/icon-tile';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { type Tone, TONE_STYLES } from '@/components/ui/tone.styles';
 import type { SipRegistrationState, TelephonySettings } from '@/infrastructure/api/api.generated';
@@ -39,16 +40,19 @@ export function ExchangeCard({ settings }: { settings: TelephonySettings }): Rea
       aria-label={t('telephony.admin.exchange')}
       className="rounded-lg border border-divider"
     >
-      <View className="gap-1 p-4">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-          <AppText role="heading" weight="semibold">
-            {t('telephony.admin.exchange')}
-          </AppText>
-          <StatusBadge
-            tone={tone}
-            icon={TONE_STYLES[tone].icon}
-            label={t(`telephony.states.${state}.label`)}
-          />
+      <View className="gap-3 p-4">
+        <View className="flex-row items-center gap-3">
+          <IconTile icon="call-outline" />
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            <AppText role="heading" weight="semibold">
+              {t('telephony.admin.exchange')}
+            </AppText>
+            <StatusBadge
+              tone={tone}
+              icon={TONE_STYLES[tone].icon}
+              label={t(`telephony.states.${state}.label`)}
+            />
+          </View>
         </View>
         <AppText variant="secondary" color={tone === 'danger' ? tone : 'foreground-muted'}>
           {t(`telephony.states.${state}.description`)}
