@@ -12,7 +12,7 @@ const VoiceContext = createContext<VoiceClient | null>(null);
 
 /** Provides voice notes, and interrupts them when their controls leave the screen or a call needs the audio. */
 export function VoiceProvider({ children }: PropsWithChildren): ReactNode {
-  const { cache } = useSession();
+  const { cache, realtime } = useSession();
   const { appActivity, audioPlayer, audioRecorder, permissions } = useDependencies();
   const navigationContainer = use(NavigationContainerRefContext);
   const hasCall = useHasCall();
@@ -31,6 +31,10 @@ export function VoiceProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(
     () => navigationContainer?.addListener('state', () => client.interruptAudio()),
     [navigationContainer, client],
+  );
+  useEffect(
+    () => realtime.subscribe('message:deleted', ({ id }) => client.player.pauseMessage(id)),
+    [realtime, client],
   );
   useEffect(() => client.setHasCall(hasCall), [hasCall, client]);
   useEffect(() => () => client.interruptAudio(), [client]);

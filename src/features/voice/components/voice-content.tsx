@@ -21,6 +21,8 @@ import { SeekBar } from './seek-bar';
 
 interface VoiceContentProps {
   file: MessageFile;
+  /** Undefined until the note has been sent. */
+  messageId?: string;
   upload?: Transfer;
   isOwn: boolean;
   /** The time and the delivery state. */
@@ -39,13 +41,14 @@ function describeProgress(
 }
 
 /** The content of a voice note's bubble. The player runs left to right in all languages. */
-export function VoiceContent({ file, upload, isOwn, footer }: VoiceContentProps): ReactElement {
+export function VoiceContent({ file, messageId, upload, isOwn, footer }: VoiceContentProps): ReactElement {
   const { t } = useTranslation();
   const { api } = useSession();
   const layoutDirection = useLayoutDirection();
   const id = file.localUri ?? file.id ?? '';
   const playback = useNotePlayback({
     id,
+    messageId,
     getUri: async () => file.localUri ?? fetchAttachmentUrl(api, id),
   });
   const durationMs = file.durationMs ?? 0;

@@ -103,3 +103,11 @@ it('fails when no link can be fetched', async () => {
 
   expect(player.state.getState().status).toBe('failed');
 });
+
+it('keeps playing when another message is paused', async () => {
+  await player.playNote({ ...buildNote('first'), messageId: 'message-1' });
+
+  player.pauseMessage('message-2');
+
+  expect(audioPlayer.activePlaybacks).toHaveLength(1);
+});

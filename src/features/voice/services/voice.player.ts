@@ -8,6 +8,8 @@ const NEXT_RATES = { 1: 1.5, 1.5: 2, 2: 1 } as const;
 
 export interface VoiceNote {
   id: string;
+  /** Undefined until the note has been sent. */
+  messageId?: string;
   /** Resolves with a local file or a new signed link. */
   getUri: () => Promise<string>;
 }
@@ -31,6 +33,7 @@ export class VoicePlayer {
     rate: 1,
   }));
   private playback: Playback | null = null;
+  private messageId: VoiceNote['messageId'];
   /** Increases with every stop, so that a link which arrives afterwards starts nothing. */
   private generation = 0;
 
@@ -39,11 +42,16 @@ export class VoicePlayer {
   constructor(private readonly audioPlayer: AudioPlayer) {}
 
   playNote(note: VoiceNote): Promise<void> {
+    this.messageId = note.messageId;
     return this.startPlayback(note, { canRetry: true });
   }
 
   pausePlayback(): void {
     this.stopPlayback('paused');
+  }
+
+  pauseMessage(messageId: string): void {
+    if (messageId === this.messageId) this.pausePlayback();
   }
 
   seekNote(noteId: string, positionMs: number): void {
