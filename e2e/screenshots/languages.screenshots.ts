@@ -20,11 +20,12 @@ const PATHS_BY_EMAIL = {
 
 /**
  * Emulates a phone's text size of 200%.
- * React Native for Web ignores `maxFontSizeMultiplier`, so this repeats the value of tabs, badges and action tiles.
+ * React Native for Web ignores `maxFontSizeMultiplier`, so this repeats the value of tabs, badges, action tiles
+ * and the next meeting's code.
  */
 const LARGE_TEXT_CSS = [
   ':root { --font-scale: 2 }',
-  '[role=navigation], [role=img], [role=button] > .text-secondary.max-w-full { --font-scale: 1.4 }',
+  '[role=navigation], [role=img], [role=button] .text-secondary.max-w-full { --font-scale: 1.4 }',
   ':root input { font-size: calc(16px * var(--font-scale)) }',
   ...Object.entries(textSizesPx).map(
     ([variant, { fontSize, lineHeight }]) => `.text-${variant} {

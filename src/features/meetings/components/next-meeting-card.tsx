@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
 import type { Meeting } from '@/infrastructure/api/api.generated';
 import { useToday } from '@/infrastructure/dates/use-today.hook';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
-import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
 import { useMeetingFormat } from '../hooks/use-meeting-format.hook';
 import { formatMeetingCode } from '../rules/meeting-code.rules';
@@ -28,11 +28,26 @@ export function NextMeetingCard({ meeting }: { meeting: Meeting }): ReactElement
         <AppText weight="semibold" color="on-primary" numberOfLines={2}>
           {meeting.title}
         </AppText>
-        <AppText variant="secondary" color="on-primary">
-          {isToday
-            ? joinDetails([formatHours(meeting), formatMeetingCode(meeting.code)])
-            : formatSchedule(meeting)}
-        </AppText>
+        <View className="flex-row flex-wrap items-center gap-x-2.5">
+          <AppText variant="secondary" color="on-primary" className="shrink">
+            {isToday ? formatHours(meeting) : formatSchedule(meeting)}
+          </AppText>
+          {isToday && (
+            <View className="flex-row items-center gap-1">
+              <Icon name="keypad" size={12} color="on-primary" />
+              <AppText
+                variant="secondary"
+                color="on-primary"
+                direction="ltr"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+                className="max-w-full"
+              >
+                {formatMeetingCode(meeting.code)}
+              </AppText>
+            </View>
+          )}
+        </View>
       </Pressable>
       <Pressable
         role="button"

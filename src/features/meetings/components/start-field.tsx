@@ -26,8 +26,8 @@ export function StartField({ value, errorMessage, onChange }: StartFieldProps): 
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-3">
-        <View className="flex-[3]">
+      <View className="flex-row flex-wrap gap-3">
+        <View className="max-w-full grow-[3]">
           <FieldButton
             label={t('meetings.form.date')}
             value={formatDay(value)}
@@ -35,7 +35,7 @@ export function StartField({ value, errorMessage, onChange }: StartFieldProps): 
             onPress={() => setPickerMode('date')}
           />
         </View>
-        <View className="flex-[2]">
+        <View className="max-w-full grow-[2]">
           <FieldButton
             label={t('meetings.form.time')}
             value={dateFormat.formatTime(value)}
