@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 export function LoadFailure({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="mx-14 max-w-80 items-center gap-3 rounded-lg bg-scrim/80 p-4">
+    <View className="mx-14 max-w-80 items-center gap-3 rounded-lg bg-call-tile p-4">
       <AppText role="alert" variant="secondary" color="on-primary" className="text-center">
         {t('attachments.viewer.loadFailed')}
       </AppText>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -31,7 +32,11 @@ export function CallHistoryList({ header }: { header: ReactNode }): ReactElement
       ListHeaderComponent={
         <>
           {header}
-          {(history.isPending || entries.length > 0) && <SectionLabel label={t('calls.history.recent')} />}
+          {history.isPending || entries.length > 0 ? (
+            <SectionLabel label={t('calls.history.recent')} />
+          ) : (
+            <View className="h-12" />
+          )}
         </>
       }
       ListEmptyComponent={

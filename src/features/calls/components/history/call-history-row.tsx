@@ -64,7 +64,7 @@ function SubjectRow({ entry }: { entry: CallHistoryEntry }): ReactElement {
         className="min-h-16 py-2"
       >
         <Avatar {...avatar} size={44} />
-        <View className="flex-1 pe-9">
+        <View className="flex-1 pe-8">
           <View className="flex-row items-baseline gap-2">
             <AppText weight="semibold" direction={titleDirection} numberOfLines={1} className="flex-1">
               {title}
@@ -73,8 +73,8 @@ function SubjectRow({ entry }: { entry: CallHistoryEntry }): ReactElement {
               {dateFormat.formatRecency(entry.startedAt)}
             </AppText>
           </View>
-          <View className="flex-row items-center gap-1">
-            <View style={DIAGONAL_STYLE}>
+          <View className="flex-row items-start gap-1">
+            <View className="py-[3px]" style={DIAGONAL_STYLE}>
               <Icon
                 name={entry.direction === 'incoming' ? 'arrow-down' : 'arrow-up'}
                 size={14}
