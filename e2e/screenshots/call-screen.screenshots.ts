@@ -1,4 +1,4 @@
-import { installSyntheticMedia } from '../conferences/synthetic-media';
+import { installSyntheticMedia, readTilePicture } from '../conferences/synthetic-media';
 import {
   answerCall,
   CALL_TEST_OPTIONS,
@@ -27,7 +27,7 @@ test('direct call', async ({ organisation, openApp }) => {
   await captureCallScreen(peerPage, 'call-ringing');
 
   await getButton(page, 'Decline').click();
-  await expect(peerPage.getByText('Call declined')).toBeVisible();
+  await expect(peerPage.getByText('Call declined', { exact: true })).toBeVisible();
   await captureCallScreen(peerPage, 'call-declined');
 
   await getButton(peerPage, 'Call again').click();
@@ -82,7 +82,7 @@ test('conference call with a shared screen', async ({ organisation, openApp }) =
   const lucas = await organisation.signIn('lucas.moreau@halden.example');
   const page = await openApp({ email: 'mei.tanaka@halden.example' });
   const presenterPage = await openApp({ email: 'daniel.kim@halden.example', ...DESKTOP });
-  await installSyntheticMedia(presenterPage, { greyLevel: 4 });
+  await installSyntheticMedia(presenterPage, { greyLevel: 4, cameraSize: { width: 320, height: 180 } });
   await lucas.api.post('/calls', { body: { kind: 'extension', extension: '2308' } });
   await getButton(page, 'Answer').click();
   await getButton(page, 'Add participant').click();
@@ -96,7 +96,7 @@ test('conference call with a shared screen', async ({ organisation, openApp }) =
   await captureCallScreen(page, 'call-roster');
 
   await getButton(presenterPage, 'Share screen').click();
-  await expect(page.locator('video')).toBeVisible();
+  await expect.poll(() => readTilePicture(page, 'Daniel Kim')).toMatchObject({ greyLevel: 4 });
   await captureCallScreen(page, 'call-shared-screen');
 });
 

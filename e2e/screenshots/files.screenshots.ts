@@ -46,7 +46,7 @@ test('media, viewer and documents', async () => {
   await captureScreen(page, 'files-media');
 
   await getButton(page, 'Photo').first().click();
-  await expect(page.locator('img[src*="/content"]')).toHaveJSProperty('complete', true);
+  await expect(page.locator('img[src*="/content"]').first()).toHaveJSProperty('complete', true);
   await captureScreen(page, 'files-viewer');
 
   await page.route(/\/content\?/, (route) => route.abort());
