@@ -10,6 +10,7 @@ import { useLayoutDirection } from '@/theme/direction.context';
 import { useTheme } from '@/theme/theme.provider';
 
 import { getAuthScreens } from './auth.routes';
+import { LayoutErrorBoundary } from './components/layout-error-boundary';
 import { renderScreenLayout } from './components/render-screen-layout';
 import { getSignedInLinking } from './linking.config';
 import { PendingLink } from './pending-link';
@@ -55,7 +56,9 @@ export function RootNavigator(): ReactElement | null {
         </RootStack.Navigator>
       ) : (
         <AppLockProvider>
-          <SignedInNavigator />
+          <LayoutErrorBoundary>
+            <SignedInNavigator />
+          </LayoutErrorBoundary>
         </AppLockProvider>
       )}
     </NavigationContainer>

@@ -6,6 +6,7 @@ import type { Unsubscribe } from '@/infrastructure/observable.types';
 import { HistoryCache } from './cache/history.cache';
 import { ConversationService } from './conversations/conversation.service';
 import { DraftService } from './drafts/draft.service';
+import { EditService } from './messages/edit.service';
 import { MessageService } from './messages/message.service';
 import { createMessagingStore } from './messaging.store';
 import type { MessagingDependencies } from './messaging.types';
@@ -21,6 +22,7 @@ export class MessagingClient {
   readonly conversations: ConversationService;
   readonly timelines: TimelineService;
   readonly messages: MessageService;
+  readonly edits: EditService;
   readonly outbox: OutboxService;
   readonly receipts: ReceiptService;
   readonly drafts: DraftService;
@@ -39,6 +41,7 @@ export class MessagingClient {
       return this.conversations.loadConversation(id);
     });
     this.messages = new MessageService(store, dependencies);
+    this.edits = new EditService(store, this.messages, dependencies.userId);
     this.outbox = new OutboxService(store, dependencies);
     this.receipts = new ReceiptService(store, dependencies);
     this.drafts = new DraftService(store, dependencies.cache);

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Conversation, Mention, Quote } from '@/infrastructure/api/api.generated';
+import type { Conversation, Mention, Message, Quote } from '@/infrastructure/api/api.generated';
 
 import type { ReadPosition } from './conversations/conversation.rules';
+import type { MentionText } from './mention.rules';
 import type { OutboxEntry } from './outbox/outbox.rules';
 import type { Timeline } from './timeline/timeline.rules';
 
@@ -10,6 +11,11 @@ export interface Draft {
   body: string;
   mentions: Mention[];
   quote: Quote | null;
+}
+
+/** The text that is to replace that of `message`. */
+export interface MessageEdit extends MentionText {
+  message: Message;
 }
 
 /**
@@ -37,6 +43,10 @@ export interface MessagingState {
   /** Read positions that the server has not acknowledged. */
   pendingReads: Record<string, ReadPosition>;
   drafts: Record<string, Draft>;
+  /** The edit that the composer shows instead of the draft. */
+  openEdits: Record<string, MessageEdit>;
+  /** Edits whose request failed, until their message is edited again. */
+  failedEdits: Record<string, MessageEdit[]>;
   typingUserIds: Record<string, string[]>;
 }
 
@@ -56,6 +66,8 @@ export function createMessagingStore(): MessagingStore {
     outbox: [],
     pendingReads: {},
     drafts: {},
+    openEdits: {},
+    failedEdits: {},
     typingUserIds: {},
   }));
 }

@@ -18,6 +18,7 @@ import type { TabName } from '../routes.types';
 import { getStackedPages, getTabs } from '../tabs.config';
 import type { TabDefinition } from '../tabs.types';
 import { DocumentTitle } from './document-title';
+import { LayoutErrorBoundary } from './layout-error-boundary';
 import { NavigationRail } from './navigation-rail';
 
 /** A detail that was opened by its URL has no focused tab below it and selects the tab that lists it. */
@@ -72,7 +73,9 @@ export function PaneLayout({ routes, children }: PaneLayoutProps): ReactElement 
           style={{ borderEndWidth: 1 }}
         >
           <SelectedRouteContext value={routes[1]}>
-            <selectedTab.ListScreen />
+            <LayoutErrorBoundary key={selectedTab.name}>
+              <selectedTab.ListScreen />
+            </LayoutErrorBoundary>
           </SelectedRouteContext>
         </View>
       )}

@@ -42,6 +42,8 @@ export function removeConversation(state: MessagingState, conversationId: string
     timelines: omitKeys(state.timelines, conversationId),
     pendingReads: omitKeys(state.pendingReads, conversationId),
     drafts: omitKeys(state.drafts, conversationId),
+    openEdits: omitKeys(state.openEdits, conversationId),
+    failedEdits: omitKeys(state.failedEdits, conversationId),
   };
 }
 

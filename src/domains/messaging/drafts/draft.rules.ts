@@ -7,6 +7,14 @@ export function hasDraftContent({ body, quote }: Draft): boolean {
   return body.trim() !== '' || quote !== null;
 }
 
+/** Puts the text of `second` on a new line after that of `first`. */
+export function mergeDrafts(first: Draft, second: Draft): Draft {
+  const body = [first.body, second.body].filter((text) => text !== '').join('\n');
+  const offset = body.length - second.body.length;
+  const shiftedMentions = second.mentions.map((mention) => ({ ...mention, start: mention.start + offset }));
+  return { body, mentions: [...first.mentions, ...shiftedMentions], quote: first.quote ?? second.quote };
+}
+
 /** Applies an edit or deletion of `message` to the draft that quotes it. */
 export function refreshDraftQuote(state: MessagingState, message: Message): MessagingState {
   const { id, conversationId, revision } = message;

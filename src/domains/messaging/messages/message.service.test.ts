@@ -61,6 +61,17 @@ describe('a reaction', () => {
     expect(getShownMessage().reactions).toEqual([{ emoji: '👍', userIds: [USER_ID] }]);
   });
 
+  it('is not delayed by a stalled request for another message', async () => {
+    const { backend, chatId, device } = await setUpOpenChat(2);
+    device.network.isHoldingResponses = true;
+
+    for (const message of device.getMessages(chatId))
+      void device.client.messages.toggleReaction(message, '👍');
+    await flushPromises();
+
+    expect(backend.listMessages(PEER_ID, chatId).map(({ reactions }) => reactions.length)).toEqual([1, 1]);
+  });
+
   it('is rolled back when its request fails', async () => {
     const { device, getShownMessage, toggleReaction } = await setUpMessage();
     await device.setOnline(false);

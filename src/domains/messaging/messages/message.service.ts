@@ -10,9 +10,10 @@ import type { MessagingStore } from '../messaging.store';
 import type { MessagingDependencies } from '../messaging.types';
 import { hasReaction, type MessageChange } from './message-change.rules';
 
-/** Receives messages, and changes those that the server already has. New ones leave through the outbox. */
+/** Stores received messages and submits edits, deletions and reactions. OutboxService sends new messages. */
 export class MessageService {
-  private readonly changeQueue = new SerialQueue();
+  /** One queue for each message id, so that a stalled request delays no other message. */
+  private readonly changeQueues = new Map<string, SerialQueue>();
   private readonly changeStore = createStore<MessageChange[]>(() => []);
   /** Kept apart from the messages, so that neither the cache nor a cursor holds what the server may refuse. */
   readonly pendingChanges: Observable<MessageChange[]> = this.changeStore;
@@ -62,11 +63,16 @@ export class MessageService {
 
   /** Lists `change` as pending until its request settles. Requests run in order, so the last change wins. */
   private async submitChange(change: MessageChange, sendRequest: () => Promise<Message>): Promise<void> {
+    const { messageId } = change;
+    const queue = this.changeQueues.get(messageId) ?? new SerialQueue();
+    this.changeQueues.set(messageId, queue);
     this.changeStore.setState((changes) => [...changes, change], true);
     try {
-      this.storeMessage(await this.changeQueue.enqueue(sendRequest));
+      this.storeMessage(await queue.enqueue(sendRequest));
     } finally {
       this.changeStore.setState((changes) => changes.filter((pending) => pending !== change), true);
+      const isQueueEmpty = this.changeStore.getState().every((pending) => pending.messageId !== messageId);
+      if (isQueueEmpty) this.changeQueues.delete(messageId);
     }
   }
 

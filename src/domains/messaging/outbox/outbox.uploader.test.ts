@@ -51,7 +51,7 @@ it("uploads a video's poster before its content", async () => {
   ]);
 });
 
-it('lets a text and a voice note pass a running upload, but not another file', async () => {
+it('sends text and voice notes during an upload and queues other files', async () => {
   const { device, chatId, fileStore, sendFile, getSentLabels } = await setUpUploads();
   const finishUpload = fileStore.pauseNextUpload();
   await sendFile({ fileName: 'First.pdf' });
@@ -78,7 +78,7 @@ it('aborts a cancelled upload and continues with the next file', async () => {
   expect(fileStore.getPendingUris()).toEqual([]);
 });
 
-it('repeats a broken upload after the backoff', async () => {
+it('retries an interrupted upload after the backoff', async () => {
   const { fileStore, sendFile, getSentLabels } = await setUpUploads();
   fileStore.uploadFile.mockRejectedValueOnce(new NetworkError('connection was reset'));
   await sendFile();

@@ -10,16 +10,18 @@ import type { Conversation } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 
-export interface ChatMenu {
-  conversation: Conversation;
+export interface ChatActionTarget {
+  conversationId: string;
   anchor: AnchorPoint | undefined;
 }
 
-export function ChatActionSheet({
-  conversation,
-  anchor,
-  onClosed,
-}: ChatMenu & { onClosed: () => void }): ReactElement {
+interface ChatActionSheetProps {
+  conversation: Conversation;
+  anchor: AnchorPoint | undefined;
+  onClosed: () => void;
+}
+
+export function ChatActionSheet({ conversation, anchor, onClosed }: ChatActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const openDetail = useOpenDetail();
   const { conversations, receipts } = useMessaging();

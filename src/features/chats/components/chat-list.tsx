@@ -14,7 +14,7 @@ import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook'
 import { useSelectedRouteParam } from '@/infrastructure/navigation/use-selected-route.hook';
 
 import { type ChatFilter, matchesChatFilter } from '../chat-filter.rules';
-import { ChatActionSheet, type ChatMenu } from './chat-action-sheet';
+import { ChatActionSheet, type ChatActionTarget } from './chat-action-sheet';
 import { CHAT_ROW_HEIGHT_PX, ChatRow } from './chat-row';
 
 const EMPTY_STATE_ICONS: Record<ChatFilter, IconName> = {
@@ -35,7 +35,10 @@ export function ChatList({ filter, onShowAll }: ChatListProps): ReactElement {
   const selectedId = useSelectedRouteParam('conversationId');
   const { conversations, status, error, refresh } = useConversationList();
   const refreshList = useAction(refresh);
-  const [menu, setMenu] = useState<ChatMenu | null>(null);
+  const [actionTarget, setActionTarget] = useState<ChatActionTarget | null>(null);
+  const targetConversation =
+    actionTarget && conversations.find(({ id }) => id === actionTarget.conversationId);
+  if (actionTarget !== null && targetConversation === undefined) setActionTarget(null);
   // The open conversation stays listed, although reading it takes it out of Unread and Mentions.
   const listedConversations = useMemo(
     () =>
@@ -46,30 +49,48 @@ export function ChatList({ filter, onShowAll }: ChatListProps): ReactElement {
     [conversations, filter, selectedId],
   );
 
-  if (status === 'loading') return <ListSkeleton />;
-  if (status === 'error')
-    return <ErrorState message={getErrorMessage(t, error)} onRetry={() => refreshList.run()} />;
-  if (listedConversations.length === 0) {
-    const action =
-      filter === 'all' ? (
-        <Button size="compact" label={t('chats.startChat')} onPress={() => openDetail('Chats', 'NewChat')} />
-      ) : (
-        <Button size="compact" variant="tonal" label={t('chats.showAll')} onPress={onShowAll} />
+  function renderList(): ReactElement {
+    if (status === 'loading') return <ListSkeleton />;
+    if (status === 'error')
+      return <ErrorState message={getErrorMessage(t, error)} onRetry={() => refreshList.run()} />;
+    if (listedConversations.length === 0) {
+      const action =
+        filter === 'all' ? (
+          <Button
+            size="compact"
+            label={t('chats.startChat')}
+            onPress={() => openDetail('Chats', 'NewChat')}
+          />
+        ) : (
+          <Button size="compact" variant="tonal" label={t('chats.showAll')} onPress={onShowAll} />
+        );
+      return (
+        <EmptyState icon={EMPTY_STATE_ICONS[filter]} title={t(`chats.empty.${filter}`)} action={action} />
       );
-    return <EmptyState icon={EMPTY_STATE_ICONS[filter]} title={t(`chats.empty.${filter}`)} action={action} />;
-  }
-  return (
-    <>
+    }
+    return (
       <VirtualList
         data={listedConversations}
         dataKey={filter}
         keyExtractor={(conversation) => conversation.id}
-        renderItem={({ item }) => <ChatRow conversation={item} onOpenMenu={setMenu} />}
+        renderItem={({ item }) => <ChatRow conversation={item} onOpenActions={setActionTarget} />}
         estimatedItemSize={CHAT_ROW_HEIGHT_PX}
         refreshing={refreshList.isRunning}
         onRefresh={() => refreshList.run()}
       />
-      {menu !== null && <ChatActionSheet {...menu} onClosed={() => setMenu(null)} />}
+    );
+  }
+
+  return (
+    <>
+      {renderList()}
+      {targetConversation && (
+        <ChatActionSheet
+          conversation={targetConversation}
+          anchor={actionTarget?.anchor}
+          onClosed={() => setActionTarget(null)}
+        />
+      )}
     </>
   );
 }

@@ -16,17 +16,17 @@ import { playGestureHaptic } from '@/infrastructure/feedback/haptics';
 import { useOpenDetail } from '@/infrastructure/navigation/use-open-detail.hook';
 import { useSelectedRouteParam } from '@/infrastructure/navigation/use-selected-route.hook';
 
-import type { ChatMenu } from './chat-action-sheet';
+import type { ChatActionTarget } from './chat-action-sheet';
 import { ChatPreview } from './chat-preview';
 
 export const CHAT_ROW_HEIGHT_PX = 72;
 
 interface ChatRowProps {
   conversation: Conversation;
-  onOpenMenu?: (menu: ChatMenu) => void;
+  onOpenActions?: (target: ChatActionTarget) => void;
 }
 
-export const ChatRow = memo(function ChatRow({ conversation, onOpenMenu }: ChatRowProps): ReactElement {
+export const ChatRow = memo(function ChatRow({ conversation, onOpenActions }: ChatRowProps): ReactElement {
   const { t } = useTranslation();
   const dateFormat = useDateFormat();
   const openDetail = useOpenDetail();
@@ -35,28 +35,28 @@ export const ChatRow = memo(function ChatRow({ conversation, onOpenMenu }: ChatR
   const unsentEntry = useOutboxEntries(conversation.id).at(-1);
   const lastActivityAt = unsentEntry?.createdAt ?? conversation.lastMessageAt;
   const { unreadCount, membership } = conversation;
-  const hasOpenedMenuRef = useRef(false);
+  const hasOpenedActionsRef = useRef(false);
   const isEmphasised = unreadCount > 0 && !membership.muted;
 
-  function openMenu(event: GestureResponderEvent): void {
+  function openActions(event: GestureResponderEvent): void {
     event.preventDefault();
-    hasOpenedMenuRef.current = true;
+    hasOpenedActionsRef.current = true;
     playGestureHaptic();
-    onOpenMenu?.({ conversation, anchor: getAnchorPoint(event) });
+    onOpenActions?.({ conversationId: conversation.id, anchor: getAnchorPoint(event) });
   }
 
   function handleTouchEnd(event: GestureResponderEvent): void {
     // In a browser, lifting the finger would click the sheet that has opened below it.
-    if (hasOpenedMenuRef.current) event.preventDefault();
+    if (hasOpenedActionsRef.current) event.preventDefault();
   }
 
   // Only browsers have a context menu, so React Native's types lack the prop.
-  const menuProps = onOpenMenu && { onLongPress: openMenu, onContextMenu: openMenu };
+  const actionProps = onOpenActions && { onLongPress: openActions, onContextMenu: openActions };
 
   return (
     <PressableRow
-      {...menuProps}
-      onTouchStart={() => (hasOpenedMenuRef.current = false)}
+      {...actionProps}
+      onTouchStart={() => (hasOpenedActionsRef.current = false)}
       onTouchEnd={handleTouchEnd}
       isSelected={isSelected}
       onPress={() => openDetail('Chats', 'Conversation', { conversationId: conversation.id })}

@@ -19,7 +19,7 @@ export function ChatListScreen(): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ChatFilter>('all');
-  const hasConversationBeside = useSelectedRouteParam('conversationId') !== undefined;
+  const isConversationSelected = useSelectedRouteParam('conversationId') !== undefined;
   // Keeps typing responsive while the results render.
   const deferredQuery = useDeferredValue(query);
   const isSearching = deferredQuery.trim() !== '';
@@ -40,7 +40,7 @@ export function ChatListScreen(): ReactElement {
           onSelect={setFilter}
         />
       )}
-      {!hasConversationBeside && <ConnectionBanner />}
+      {!isConversationSelected && <ConnectionBanner />}
       {!isSearching && <NotificationsBanner />}
       <UnsentMessageAlert />
       {isSearching ? (

@@ -1,22 +1,17 @@
-import { useState } from 'react';
-
 import type { AttachableFile } from '@/domains/messaging/attachments/attachment.rules';
+import { mergeDrafts } from '@/domains/messaging/drafts/draft.rules';
+import { useMessagingState } from '@/domains/messaging/hooks/use-messaging-state.hook';
 import { adjustMentions, type MentionText, trimBody } from '@/domains/messaging/mention.rules';
-import { canEditMessage, createQuote, MAX_MESSAGE_LENGTH } from '@/domains/messaging/message.rules';
-import { applyMessageChange } from '@/domains/messaging/messages/message-change.rules';
+import { createQuote, MAX_MESSAGE_LENGTH } from '@/domains/messaging/message.rules';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
-import type { Draft } from '@/domains/messaging/messaging.store';
-import { useSession } from '@/domains/session/session.provider';
+import { getOpenEdit, getStoredMessage } from '@/domains/messaging/messaging.selectors';
+import type { Draft, MessageEdit } from '@/domains/messaging/messaging.store';
 import type { Message, Quote } from '@/infrastructure/api/api.generated';
 import { useDependencies } from '@/infrastructure/dependencies/dependencies.context';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { countCodePoints } from '@/infrastructure/text/code-point.utils';
 
 import { EMPTY_DRAFT, useDraftState } from './use-draft-state.hook';
-
-interface Edit extends MentionText {
-  message: Message;
-}
 
 export interface ComposerState {
   /** The edit in progress, else the draft. */
@@ -41,11 +36,10 @@ export interface ComposerState {
 }
 
 export function useComposer(conversationId: string, onSent: () => void): ComposerState {
-  const { messages, outbox, store, typing } = useMessaging();
-  const ownUserId = useSession().user.id;
+  const { edits, outbox, store, typing } = useMessaging();
   const { appActivity } = useDependencies();
   const [draft, setDraft] = useDraftState(conversationId);
-  const [edit, setEdit] = useState<Edit | null>(null);
+  const edit = useMessagingState((state) => getOpenEdit(state, conversationId));
   const text = edit ?? draft;
   const trimmedText = trimBody(text);
   const remainingLength = MAX_MESSAGE_LENGTH - countCodePoints(trimmedText.body);
@@ -56,24 +50,14 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
     try {
       await (file ? outbox.enqueueFile({ ...message, file }) : outbox.enqueueMessage(message));
     } catch (error) {
-      setDraft((laterDraft) => ({ ...sentDraft, body: sentDraft.body + laterDraft.body }));
+      setDraft((laterDraft) => mergeDrafts(sentDraft, laterDraft));
       throw error;
     }
     onSent();
   }
 
   const sendText = useAction(enqueueDraft);
-
-  const saveEdit = useAction(async (savedEdit: Edit) => {
-    const { body, mentions } = trimBody(savedEdit);
-    if (body === savedEdit.message.body) return;
-    try {
-      await messages.editMessage(savedEdit.message.id, body, mentions);
-    } catch (error) {
-      setEdit((laterEdit) => laterEdit ?? savedEdit);
-      throw error;
-    }
-  });
+  const saveEdit = useAction((savedEdit: MessageEdit) => edits.saveEdit(savedEdit));
 
   const canSubmit = trimmedText.body !== '' && remainingLength >= 0;
 
@@ -81,7 +65,7 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
     // Touches on a phone's keyboard never reach the root view, which records all other activity.
     appActivity.recordInteraction();
     if (edit !== null) {
-      setEdit({ ...edit, body, mentions });
+      edits.setOpenEdit({ ...edit, body, mentions });
       return;
     }
     setDraft({ ...draft, body, mentions });
@@ -89,27 +73,14 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
   }
 
   function startReply(message: Message): void {
-    setEdit(null);
-    setDraft({ ...draft, quote: createQuote(message) });
-  }
-
-  function startEdit(message: Message): void {
-    setEdit({ message, body: message.body ?? '', mentions: message.mentions });
-  }
-
-  function findEditableMessage(): Message | undefined {
-    const { timelines, serverClockOffsetMs } = store.getState();
-    const now = Date.now() + serverClockOffsetMs;
-    const message = timelines[conversationId]?.messages.findLast((candidate) =>
-      canEditMessage(candidate, ownUserId, now),
-    );
-    return message && messages.pendingChanges.getState().reduce(applyMessageChange, message);
+    edits.closeEdit(conversationId);
+    // `message` can include an edit that the server may still refuse.
+    setDraft({ ...draft, quote: createQuote(getStoredMessage(store.getState(), message)) });
   }
 
   function submitText(): void {
     if (!canSubmit) return;
     if (edit !== null) {
-      setEdit(null);
       saveEdit.run(edit);
       return;
     }
@@ -132,9 +103,10 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
     setText,
     setBody: (body) => setText({ body, mentions: adjustMentions(text.body, body, text.mentions) }),
     startReply,
-    startEdit,
-    findEditableMessage,
-    cancelContext: () => (edit === null ? setDraft({ ...draft, quote: null }) : setEdit(null)),
+    startEdit: (message) => edits.startEdit(message),
+    findEditableMessage: () => edits.findEditableMessage(conversationId),
+    cancelContext: () =>
+      edit === null ? setDraft({ ...draft, quote: null }) : edits.closeEdit(conversationId),
     submitText,
     sendFiles,
   };

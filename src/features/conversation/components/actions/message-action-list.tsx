@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { SheetAction } from '@/components/ui/sheet/sheet-action';
 import { canDeleteMessage, canEditMessage } from '@/domains/messaging/message.rules';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
+import { getServerTimeMs, getStoredMessage } from '@/domains/messaging/messaging.selectors';
 import { useSession } from '@/domains/session/session.provider';
 import { FileExportActions } from '@/features/attachments/components/file-export-actions';
 import { useExportActions } from '@/features/plugins/hooks/use-export-actions.hook';
@@ -30,7 +31,7 @@ export function MessageActionList({ message, conversation }: MessageActionListPr
   const requestConfirmation = useConfirmation();
   const copyText = useCopyText();
   const ownUserId = useSession().user.id;
-  const [openedAt] = useState(() => Date.now() + store.getState().serverClockOffsetMs);
+  const [openedAt] = useState(() => getServerTimeMs(store.getState()));
   const { body } = message;
 
   const deleteMessage = useAction(async () => {
@@ -63,7 +64,7 @@ export function MessageActionList({ message, conversation }: MessageActionListPr
       <SheetAction
         icon="arrow-redo-outline"
         label={t('conversation.actions.forward')}
-        onSelect={() => openSheet({ type: 'forward', message })}
+        onSelect={() => openSheet({ type: 'forward', message: getStoredMessage(store.getState(), message) })}
       />
       {message.attachment !== null && <FileExportActions attachment={message.attachment} />}
       {exportActions.map(({ type, icon, label }) => (

@@ -144,6 +144,16 @@ describe('Edit', () => {
   });
 });
 
+it('closes when its message is deleted', async () => {
+  const message = await openChatWithMessage(jonas.id);
+  await openMessageActions();
+
+  fixture.backend.deleteMessage(jonas.id, message.id);
+
+  await waitUntil(() => screen.queryByText('Copy') === null);
+  expect(screen.queryByText(/Pay 100/)).toBeNull();
+});
+
 it('copies the text', async () => {
   await openChatWithMessage(jonas.id);
 

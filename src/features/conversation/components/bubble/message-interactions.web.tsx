@@ -61,11 +61,18 @@ function HoverInteractions({
   );
 }
 
+/** Lifting the finger would click the row of the sheet that has opened below it. */
+function preventClickAfterLongPress(): void {
+  const controller = new AbortController();
+  const options = { capture: true, signal: controller.signal };
+  document.addEventListener('touchend', (event) => event.preventDefault(), options);
+  // The press can also end in `touchcancel`, so it is the next touch that removes the listeners.
+  document.addEventListener('touchstart', () => controller.abort(), options);
+}
+
 export function MessageInteractions(props: MessageInteractionsProps): ReactElement {
   function handleLongPress(anchor?: AnchorPoint): void {
-    // Lifting the finger would click the row of the sheet that has opened below it.
-    if (anchor !== undefined)
-      document.addEventListener('touchend', (event) => event.preventDefault(), { once: true, capture: true });
+    if (anchor !== undefined) preventClickAfterLongPress();
     props.onOpenActions(anchor);
   }
 

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { memo, type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
 import { type ComposerState, useComposer } from '../../hooks/use-composer.hook';
 import { useMentionSuggestions } from '../../hooks/use-mention-suggestions.hook';
+import { useTextSelection } from '../../hooks/use-text-selection.hook';
 import { CaptionRow } from './caption-row';
 import { ComposerContextBar } from './composer-context-bar';
 import { ComposerField } from './composer-field';
@@ -44,9 +45,11 @@ export const Composer = memo(function Composer({
   const { text } = composer;
   const isEditing = composer.editedMessage !== null;
   const isEmpty = text.body === '' && !isEditing;
-  // The input controls its own selection, except directly after the composer has moved the cursor.
-  const [cursor, setCursor] = useState({ index: text.body.length, isControlled: true });
-  const mentionQuery = isGroup ? findMentionQuery(text.body, cursor.index, text.mentions) : null;
+  const { selection, isControlled, moveCursor, recordSelection } = useTextSelection(
+    composer.editedMessage?.id,
+    text.body.length,
+  );
+  const mentionQuery = isGroup ? findMentionQuery(text.body, selection.end, text.mentions) : null;
   const {
     users: suggestedUsers,
     activeUser,
@@ -55,7 +58,7 @@ export const Composer = memo(function Composer({
   } = useMentionSuggestions(conversationId, mentionQuery);
 
   function focusInput(cursorIndex?: number): void {
-    if (cursorIndex !== undefined) setCursor({ index: cursorIndex, isControlled: true });
+    if (cursorIndex !== undefined) moveCursor(cursorIndex);
     inputRef.current?.focus();
   }
 
@@ -72,7 +75,7 @@ export const Composer = memo(function Composer({
   function startEdit(message: Message | undefined): void {
     if (message === undefined) return;
     composer.startEdit(message);
-    focusInput(message.body?.length);
+    focusInput();
   }
 
   useImperativeHandle(ref, () => ({
@@ -84,14 +87,14 @@ export const Composer = memo(function Composer({
   }));
 
   function changeBody(body: string): void {
-    setCursor({ ...cursor, isControlled: false });
+    recordSelection();
     composer.setBody(body);
   }
 
   function insertEmoji(emoji: string): void {
-    const textThroughEmoji = text.body.slice(0, cursor.index) + emoji;
-    composer.setBody(textThroughEmoji + text.body.slice(cursor.index));
-    setCursor({ index: textThroughEmoji.length, isControlled: true });
+    const textBeforeCursor = text.body.slice(0, selection.start) + emoji;
+    composer.setBody(textBeforeCursor + text.body.slice(selection.end));
+    moveCursor(textBeforeCursor.length);
   }
 
   function selectMention(user: User): void {
@@ -140,10 +143,8 @@ export const Composer = memo(function Composer({
           label={t('conversation.composer.placeholder')}
           value={text.body}
           onChangeText={changeBody}
-          selection={cursor.isControlled ? { start: cursor.index, end: cursor.index } : undefined}
-          onSelectionChange={(event) =>
-            setCursor({ index: event.nativeEvent.selection.end, isControlled: false })
-          }
+          selection={isControlled ? selection : undefined}
+          onSelectionChange={(event) => recordSelection(event.nativeEvent.selection)}
           keyCommands={keyCommands}
         />
         {/* A phone's keyboard has its own emoji. */}

@@ -9,7 +9,7 @@ import { EmojiPicker } from '@/features/emoji/components/emoji-picker';
 
 interface InsertEmojiButtonProps {
   onSelect: (emoji: string) => void;
-  /** Called before the sheet opens, which later returns the focus to whatever has it then. */
+  /** Called before the sheet opens. On close, the sheet restores focus to the element that this focused. */
   onOpen: () => void;
 }
 

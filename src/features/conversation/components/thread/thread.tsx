@@ -4,7 +4,9 @@ import { Keyboard, View } from 'react-native';
 
 import { InlineAlert } from '@/components/ui/inline-alert';
 import { useUser } from '@/domains/directory/use-user.hook';
+import { useMessagingState } from '@/domains/messaging/hooks/use-messaging-state.hook';
 import { useMessaging } from '@/domains/messaging/messaging.provider';
+import { isMessageDeleted } from '@/domains/messaging/messaging.selectors';
 import type { Conversation, Message } from '@/infrastructure/api/api.generated';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
@@ -35,6 +37,16 @@ export function Thread({ conversation, initialSequence }: ThreadProps): ReactEle
   const toggleReaction = useAction(({ message, emoji }: { message: Message; emoji: string }) =>
     messages.toggleReaction(message, emoji),
   ).run;
+
+  // A sheet holds a copy of its message. Only the media viewer follows the timeline itself.
+  const isSheetMessageDeleted = useMessagingState(
+    (state) =>
+      sheet !== null &&
+      'message' in sheet &&
+      sheet.type !== 'media' &&
+      isMessageDeleted(state, sheet.message),
+  );
+  if (isSheetMessageDeleted) setSheet(null);
 
   const actions = useMemo<ThreadActions>(
     () => ({
