@@ -36,7 +36,9 @@ export function BubbleBody({ content, isOwn, footer, upload, onOpenMedia }: Bubb
     return <LocationContent lat={lat} lng={lng} placeLabel={placeLabel} isOwn={isOwn} footer={plainFooter} />;
   if (file === null) return text;
   if (file.kind === 'voice')
-    return <VoiceContent file={file} upload={upload} isOwn={isOwn} footer={plainFooter} />;
+    return (
+      <VoiceContent file={file} messageId={content.id} upload={upload} isOwn={isOwn} footer={plainFooter} />
+    );
   if (isVisualMedia(file)) {
     return (
       <>

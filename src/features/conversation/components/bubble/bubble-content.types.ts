@@ -17,5 +17,7 @@ type SharedField =
 
 /** The fields that a stored message and an outbox entry both provide. */
 export interface BubbleContent extends Pick<Message, SharedField> {
+  /** Undefined for an outbox entry. */
+  id?: Message['id'];
   attachment: MessageFile | null;
 }
