@@ -73,8 +73,8 @@ function SubjectRow({ entry }: { entry: CallHistoryEntry }): ReactElement {
               {dateFormat.formatRecency(entry.startedAt)}
             </AppText>
           </View>
-          <View className="flex-row items-start gap-1">
-            <View className="py-[3px]" style={DIAGONAL_STYLE}>
+          <View className="flex-row items-center gap-1">
+            <View style={DIAGONAL_STYLE}>
               <Icon
                 name={entry.direction === 'incoming' ? 'arrow-down' : 'arrow-up'}
                 size={14}
