@@ -61,7 +61,7 @@ export function MemberPicker({
   }
 
   return (
-    <View className="flex-1">
+    <View className="w-full max-w-content flex-1 self-center">
       <SearchField
         value={query}
         onChangeText={setQuery}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DetailHeader } from '@/components/ui/detail-header';
 import { KeyboardSpacer } from '@/components/ui/keyboard-spacer';
@@ -34,14 +35,16 @@ export function NewChatScreen(): ReactElement {
   return (
     <Screen>
       <DetailHeader title={t('chats.newChat')} onBack={goBack} />
-      <SearchField
-        value={query}
-        onChangeText={setQuery}
-        placeholder={t('contacts.search')}
-        autoFocus
-        className="mx-4 mb-2 mt-3"
-      />
-      <DirectoryList query={query} renderUser={renderUser} />
+      <View className="w-full max-w-content flex-1 self-center">
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('contacts.search')}
+          autoFocus
+          className="mx-4 mb-2 mt-3"
+        />
+        <DirectoryList query={query} renderUser={renderUser} />
+      </View>
       <KeyboardSpacer />
     </Screen>
   );

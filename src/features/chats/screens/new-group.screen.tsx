@@ -57,7 +57,7 @@ export function NewGroupScreen(): ReactElement {
           />
         }
       />
-      <View className="gap-3 px-4 pt-4">
+      <View className="w-full max-w-content gap-3 self-center px-4 pt-4">
         <GroupTitleField value={title} onChangeText={setTitle} isSubmitted={isSubmitted} />
         {isSubmitted && members.length === 0 && <InlineAlert message={t('groups.membersRequired')} />}
       </View>

@@ -35,7 +35,7 @@ export function ContactListScreen(): ReactElement {
           onPress={() => openDetail('Contacts', 'ContactProfile', { userId: user.id })}
           accessory={
             user.extension !== null && (
-              <AppText variant="caption" color="foreground-muted">
+              <AppText variant="caption" color="foreground-muted" maxFontSizeMultiplier={1.2}>
                 {t('contacts.extensionShort', { extension: user.extension })}
               </AppText>
             )

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { DetailHeader } from '@/components/ui/detail-header';
@@ -21,6 +21,9 @@ import { useBreakpoint } from '@/theme/use-breakpoint.hook';
 
 import { useInfoPanel } from '../hooks/use-info-panel.hook';
 
+/** In a narrower window, the lock icon replaces the label. */
+const MIN_ARCHIVE_LABEL_WINDOW_WIDTH_PX = 375;
+
 type ConversationHeaderProps = ConversationIdentity & Pick<Conversation, 'archived' | 'memberCount'>;
 
 /** Takes single fields, because every message and receipt replaces the conversation object. */
@@ -36,13 +39,13 @@ export const ConversationHeader = memo(function ConversationHeader(
   const typingLabel = useTypingLabel(conversation);
   const peer = useUser(conversation.peerId);
   const peerDescription = peer === undefined ? '' : formatJobDescription(peer);
-  const description = [
-    conversation.archived ? t('conversation.archive.on') : '',
+  const description =
     conversation.type === 'group'
       ? t('groups.memberCount', { count: conversation.memberCount })
-      : peerDescription,
-  ];
-  const subtitle = typingLabel ?? joinDetails(description);
+      : peerDescription;
+  const archiveLabel = conversation.archived ? t('conversation.archive.on') : '';
+  const isCompact = useWindowDimensions().width < MIN_ARCHIVE_LABEL_WINDOW_WIDTH_PX && description !== '';
+  const subtitle = typingLabel ?? joinDetails([isCompact ? '' : archiveLabel, description]);
   const infoLabel = t(`conversation.info.${conversation.type}`);
 
   function showInfo(): void {
@@ -67,7 +70,9 @@ export const ConversationHeader = memo(function ConversationHeader(
             </AppText>
             {subtitle !== '' && (
               <View className="flex-row items-center gap-1">
-                {conversation.archived && typingLabel === null && <Icon name="lock-closed" size={11} />}
+                {conversation.archived && typingLabel === null && (
+                  <Icon name="lock-closed" size={11} label={isCompact ? archiveLabel : undefined} />
+                )}
                 <AppText
                   variant="caption"
                   color={typingLabel === null ? 'foreground-muted' : 'accent'}

@@ -39,6 +39,8 @@ export function CalendarDay({ date, state, onPress }: CalendarDayProps): ReactEl
     <Pressable
       role="button"
       aria-label={label ?? dateFormat.formatDate(parseISO(date.dateString))}
+      aria-current={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={() => onPress?.(date)}
       className={clsx(
