@@ -9,9 +9,11 @@ const TOOLKIT_CATEGORIES = [
   'string',
   'util',
 ];
+const TOOLKIT_MODULE_PATTERN = `^es-toolkit(/(${TOOLKIT_CATEGORIES.join('|')}))?$`;
 
 function getToolkitModule(exportName) {
   const category = TOOLKIT_CATEGORIES.find((name) => exportName in require(`es-toolkit/${name}`));
+  if (!category) throw new Error(`exportName ${exportName} is in none of TOOLKIT_CATEGORIES`);
   return `es-toolkit/${category}/${exportName}`;
 }
 
@@ -22,7 +24,7 @@ const WEB_PLUGINS = [
     'transform-imports',
     {
       'date-fns': { transform: (exportName) => `date-fns/${exportName}`, skipDefaultConversion: true },
-      '^es-toolkit(/\\w+)?$': { transform: getToolkitModule, skipDefaultConversion: true },
+      [TOOLKIT_MODULE_PATTERN]: { transform: getToolkitModule, skipDefaultConversion: true },
     },
   ],
   // Omits the copy of each worklet's source, which only a phone's UI runtime evaluates.
