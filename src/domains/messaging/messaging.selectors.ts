@@ -6,9 +6,10 @@ export function getServerTimeMs({ serverClockOffsetMs }: MessagingState): number
   return Date.now() + serverClockOffsetMs;
 }
 
-/** Returns the latest confirmed version of `message`, or `message` itself when its timeline no longer has it. */
+/** Returns the latest confirmed version of `message`, or `message` itself when its timeline lacks that revision. */
 export function getStoredMessage({ timelines }: MessagingState, message: Message): Message {
-  return timelines[message.conversationId]?.messages.findLast(({ id }) => id === message.id) ?? message;
+  const storedMessage = timelines[message.conversationId]?.messages.findLast(({ id }) => id === message.id);
+  return storedMessage !== undefined && storedMessage.revision >= message.revision ? storedMessage : message;
 }
 
 export function isMessageDeleted(state: MessagingState, message: Message): boolean {
