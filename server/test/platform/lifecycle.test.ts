@@ -59,13 +59,13 @@ describe('shutdown', () => {
   it('fails readiness while it still answers liveness and requests', async () => {
     const node = await server.startNode();
     const statuses: number[] = [];
-    const close = async () => {
+    const closeApplication = async () => {
       for (const path of ['/health', '/health/live', '/org']) {
         statuses.push((await node.api.get(path)).status);
       }
     };
 
-    await node.app.get(ShutdownService).shutDownApplication({ close });
+    await node.app.get(ShutdownService).shutDownApplication({ close: closeApplication });
 
     expect(statuses).toEqual([503, 200, 200]);
   });

@@ -64,14 +64,14 @@ export function ArchivedMediaViewer({
   function renderPhoto(url: string): ReactElement {
     // An entry records no dimensions.
     const photo = { url, size: {} };
-    const render = (bounds: Dimensions): ReactElement => (
+    const renderPhoto = (bounds: Dimensions): ReactElement => (
       <View accessible role="img" aria-label={file.fileName} style={bounds}>
         <PhotoImage {...photo} onError={handleLoadError} />
       </View>
     );
     return (
       <ZoomableGallery
-        pages={[{ id: file.id, render }]}
+        pages={[{ id: file.id, render: renderPhoto }]}
         activePageId={file.id}
         photo={photo}
         onClose={onClose}
