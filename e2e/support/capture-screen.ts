@@ -1,4 +1,4 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { findAccessibilityViolations } from './accessibility';
 import { DESKTOP, PHONE, SMALL_PHONE_VIEWPORT, TABLET_VIEWPORT } from './viewports';
