@@ -29,6 +29,8 @@ function findScrollPosition(rows: ThreadRow[], target: ScrollTarget | null): Scr
 
 interface ScrollState {
   initialPosition: ScrollPosition | undefined;
+  /** Call it when the first rows have been measured: the list applies `initialPosition` with estimated heights. */
+  correctInitialPosition: () => void;
   highlightedSequence: number | null;
 }
 
@@ -57,6 +59,11 @@ export function useScrollTarget(
     if (target !== initial.target) void scrollToTarget().then(() => scrollToTarget());
   }, [initial, target]);
 
+  function correctInitialPosition(): void {
+    const position = findScrollPosition(rows, target);
+    if (position !== undefined) void listRef.current?.scrollToIndex({ ...position, animated: false });
+  }
+
   const scrollToMarker = useEffectEvent(() => {
     const position = findScrollPosition(rows, null);
     if (isShowingLatest && position !== undefined)
@@ -74,5 +81,9 @@ export function useScrollTarget(
   }, [target]);
 
   const isHighlighted = target !== null && target.type !== 'latest' && target !== expiredTarget;
-  return { initialPosition: initial.position, highlightedSequence: isHighlighted ? target.sequence : null };
+  return {
+    initialPosition: initial.position,
+    correctInitialPosition,
+    highlightedSequence: isHighlighted ? target.sequence : null,
+  };
 }

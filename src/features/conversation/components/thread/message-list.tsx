@@ -20,8 +20,6 @@ import { ThreadRowView } from './thread-row-view';
 const PREFETCH_ROW_COUNT = 20;
 /** An estimate that is too low makes the first render include bubbles outside the viewport. */
 const ESTIMATED_ROW_HEIGHT_PX = 96;
-/** How far beyond the viewport rows are rendered, once the visible ones have been painted. */
-const DRAW_DISTANCE_PX = 250;
 
 /** A row that only flashes past during a jump does not count as seen. */
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 80 };
@@ -56,7 +54,12 @@ export function MessageList({
     isAtEnd: true,
   });
   const isShowingLatest = viewport.isAtEnd && !hasNewer;
-  const { initialPosition, highlightedSequence } = useScrollTarget(listRef, rows, target, isShowingLatest);
+  const { initialPosition, correctInitialPosition, highlightedSequence } = useScrollTarget(
+    listRef,
+    rows,
+    target,
+    isShowingLatest,
+  );
 
   const visibleMessages = viewport.rows.flatMap((row) => ('message' in row ? row.message : []));
   const olderPage = usePageLoader(conversation.id, 'loadOlder', {
@@ -88,10 +91,10 @@ export function MessageList({
         )}
         recycleItems={false}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
-        drawDistance={viewport.rows.length === 0 ? 0 : DRAW_DISTANCE_PX}
         alignItemsAtEnd
         initialScrollAtEnd={initialPosition === undefined}
         initialScrollIndex={initialPosition}
+        onLoad={correctInitialPosition}
         maintainScrollAtEnd={!hasNewer}
         maintainVisibleContentPosition={POSITION_MAINTENANCE}
         ListHeaderComponent={<PageStatus loader={olderPage} hasArchiveNotice={conversation.archived} />}
