@@ -19,10 +19,13 @@ const PARTICIPANT_COLUMNS = `id, call_id AS "callId", user_id AS "userId", invit
  * User $1 may enter a running call that rings or includes them, and that of a group of theirs. A direct
  * call that continues with others is closed to the member who left it.
  */
-const IS_OPEN_TO_USER = `ended_at IS NULL AND (
-  id IN (SELECT call_id FROM call_participants WHERE user_id = $1 AND state IN ('ringing', 'joined'))
-  OR title IS NOT NULL AND conversation_id IN (SELECT conversation_id FROM memberships WHERE user_id = $1)
+/** Returns the condition that a running call rings or includes the user, or belongs to one of their groups. */
+function formatIsOpenToUser(userIdExpression: '$1' | 'viewer_id'): string {
+  return `ended_at IS NULL AND (
+  id IN (SELECT call_id FROM call_participants WHERE user_id = ${userIdExpression} AND state IN ('ringing', 'joined'))
+  OR title IS NOT NULL AND conversation_id IN (SELECT conversation_id FROM memberships WHERE user_id = ${userIdExpression})
 )`;
+}
 
 @Injectable()
 export class CallsRepository {
@@ -34,7 +37,17 @@ export class CallsRepository {
   }
 
   findOpenCalls(queryable: Queryable, userId: string): Promise<StoredCall[]> {
-    return this.findCalls(queryable, IS_OPEN_TO_USER, [userId]);
+    return this.findCalls(queryable, formatIsOpenToUser('$1'), [userId]);
+  }
+
+  /** Returns for each user whether `findOpenCalls` would find a call. */
+  async checkForOpenCalls(userIds: readonly string[]): Promise<boolean[]> {
+    const rows = await this.database.query<{ exists: boolean }>(
+      `SELECT EXISTS (SELECT FROM calls WHERE ${formatIsOpenToUser('viewer_id')})
+       FROM unnest($1::uuid[]) WITH ORDINALITY AS input (viewer_id, ordinal) ORDER BY ordinal`,
+      [userIds],
+    );
+    return rows.map((row) => row.exists);
   }
 
   async findMeetingCall(queryable: Queryable, meetingId: string): Promise<StoredCall | undefined> {

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../access/caller.js';
+import { createBatchLoader } from '../common/batch-loader.js';
 import { Clock } from '../common/clock.js';
 import { ConferenceRoomsService } from '../conferences/conference-rooms.service.js';
 import type { LockedConversation } from '../conversation-store/locked-conversation.js';
@@ -51,6 +52,10 @@ function getOnlyTarget({ conversationId, userId, extension }: StartCallRequest):
 /** Starts calls, and lets users into and out of them. */
 @Injectable()
 export class CallsService {
+  private readonly hasOpenCallLoader = createBatchLoader((userIds: readonly string[]) =>
+    this.calls.checkForOpenCalls(userIds),
+  );
+
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
@@ -178,6 +183,10 @@ export class CallsService {
 
   /** Returns the calls that ring or include the user, and those running in their groups. */
   async listRunningCalls(userId: string): Promise<CallList> {
+    // Every reconnecting client asks, and few have a call, so they first share one statement.
+    if (!(await this.hasOpenCallLoader.load(userId))) {
+      return { items: [], nextCursor: null };
+    }
     const calls = await this.database.readSnapshot((snapshot) => this.calls.findOpenCalls(snapshot, userId));
     return { items: calls.map((call) => toCall(call, this.clock.now())), nextCursor: null };
   }
