@@ -50,6 +50,17 @@ it('saves an unchanged edit that was opened on text which was then rolled back',
   expect(device.getMessages(chatId)).toMatchObject([{ body: 'Pay 25' }]);
 });
 
+it('reopens the later of two failed edits of one message', async () => {
+  const { device, message, edits, getEdit } = await setUpOwnMessage();
+  await device.setOnline(false);
+
+  await Promise.allSettled(
+    ['Pay 25', 'Pay 50'].map((body) => edits.saveEdit({ message, body, mentions: [] })),
+  );
+
+  expect(getEdit()?.body).toBe('Pay 50');
+});
+
 it('ends an edit when its message is deleted', async () => {
   const { backend, message, edits, getEdit } = await setUpOwnMessage();
   edits.startEdit(message);

@@ -46,7 +46,7 @@ export class EditService {
     this.store.setState(({ openEdits }) => ({ openEdits: omitKeys(openEdits, conversationId) }));
   }
 
-  /** Closes `edit` at once. A failure reopens it, unless the user has since typed or opened another edit. */
+  /** Closes `edit` at once. A failure reopens it, unless the user has since typed, or opened or saved another edit. */
   async saveEdit(edit: MessageEdit): Promise<void> {
     const { message } = edit;
     const { conversationId } = message;
@@ -60,6 +60,7 @@ export class EditService {
       await this.messages.editMessage(message.id, body, mentions);
       this.setFailedEdit(message, null);
     } catch (error) {
+      if (this.hasPendingEdit(message)) throw error;
       this.setFailedEdit(message, edit);
       const state = this.store.getState();
       const isDraftUnchanged =
@@ -67,6 +68,12 @@ export class EditService {
       if (isDraftUnchanged && getOpenEdit(state, conversationId) === null) this.startEdit(message);
       throw error;
     }
+  }
+
+  private hasPendingEdit({ id }: Message): boolean {
+    return this.messages.pendingChanges
+      .getState()
+      .some((change) => change.type === 'edit' && change.messageId === id);
   }
 
   private getOptimisticMessage(message: Message): Message {
