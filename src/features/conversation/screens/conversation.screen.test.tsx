@@ -158,6 +158,8 @@ describe('rendering', () => {
   it('renders the covered tab bar at most once when the conversation opens', async () => {
     const renderSpy = jest.spyOn(tabButtons, 'TabButtons');
     await fixture.openChats();
+    // The tab bar's second render at start-up precedes the loaded list.
+    await screen.findByRole('button', { name: /Jonas Weber/ });
     renderSpy.mockClear();
 
     await pressButton(/Jonas Weber/);
