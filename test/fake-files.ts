@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 import { NetworkError } from '@/infrastructure/api/api.errors';
 import type {
   DownloadOutcome,
@@ -29,6 +31,7 @@ export function createFakeFileStore() {
       findUri: (key) => urisByKey.get(key),
       removeFile: (key) => void urisByKey.delete(key),
     },
+    isShareSheetOpen: createStore<boolean>(() => false),
     getSize: jest.fn(async () => 1024),
     readBytes: jest.fn(async (_uri: string): Promise<Uint8Array> => new Uint8Array()),
     releaseFile: jest.fn(),

@@ -3,7 +3,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { exportFile } from './file.exporter';
+import { exportFile, isShareSheetOpen } from './file.exporter';
 import type { Download } from './files.types';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -31,6 +31,15 @@ it.each(['open', 'save', 'share'] as const)('shows the share sheet for %s on iOS
   await exportOnPlatform('ios', action);
 
   expect(shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: 'application/pdf' });
+});
+
+it('reports the share sheet as open until it closes', async () => {
+  const exporting = exportOnPlatform('ios', 'share');
+  expect(isShareSheetOpen.getState()).toBe(true);
+
+  await exporting;
+
+  expect(isShareSheetOpen.getState()).toBe(false);
 });
 
 describe('on Android', () => {

@@ -2,11 +2,14 @@ import { Directory, type File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { createStore } from 'zustand';
 
 import { getLocalFileName } from './file-format.utils';
 import type { Download, DownloadOutcome } from './files.types';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+export const isShareSheetOpen = createStore<boolean>(() => false);
 
 function rethrowUnlessCode(error: unknown, code: string): void {
   if (!(error instanceof Error && 'code' in error && error.code === code)) throw error;
@@ -35,8 +38,13 @@ async function saveToPickedDirectory(file: File): Promise<DownloadOutcome> {
   }
 }
 
-function shareFile(file: File, mime: string): Promise<void> {
-  return shareAsync(file.uri, { mimeType: mime });
+async function shareFile(file: File, mime: string): Promise<void> {
+  isShareSheetOpen.setState(true);
+  try {
+    await shareAsync(file.uri, { mimeType: mime });
+  } finally {
+    isShareSheetOpen.setState(false);
+  }
 }
 
 async function openInViewer(file: File, mime: string): Promise<void> {

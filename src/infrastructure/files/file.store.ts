@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { type Directory, File, Paths } from 'expo-file-system';
 
 import { createCacheDirectory, deleteCacheEntries, TEMPORARY_DIRECTORY_NAME } from './cache-directory';
-import { exportFile } from './file.exporter';
+import { exportFile, isShareSheetOpen } from './file.exporter';
 import { BINARY_MIME, getLocalFileName } from './file-format.utils';
 import type { FileStore, PendingFileStore, TransferOptions } from './files.types';
 import { assertUploadAccepted, rethrowTransferError } from './upload-response.rules';
@@ -52,6 +52,7 @@ const pendingFiles: PendingFileStore = {
 
 export const fileStore: FileStore = {
   pendingFiles,
+  isShareSheetOpen,
   getSize: (uri) => Promise.resolve(new File(uri).size),
   readBytes: (uri) => new File(uri).bytes(),
   releaseFile: (uri) => deleteIfPresent(new File(uri)),

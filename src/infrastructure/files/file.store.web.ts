@@ -1,4 +1,5 @@
 import { create as createAxios } from 'axios';
+import { createStore } from 'zustand';
 
 import { BINARY_MIME } from './file-format.utils';
 import type { FileStore, PendingFileStore } from './files.types';
@@ -38,6 +39,7 @@ const pendingFiles: PendingFileStore = {
 
 export const fileStore: FileStore = {
   pendingFiles,
+  isShareSheetOpen: createStore<boolean>(() => false),
   getSize: async (uri) => (await readBlob(uri)).size,
   readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
   releaseFile: (uri) => URL.revokeObjectURL(uri),

@@ -1,3 +1,5 @@
+import type { Observable } from '@/infrastructure/observable.types';
+
 /** A file on this device: a `file:` URI on phones, an object URL in browsers. */
 export interface LocalFile {
   uri: string;
@@ -47,6 +49,8 @@ export interface PendingFileStore {
 
 export interface FileStore {
   pendingFiles: PendingFileStore;
+  /** True while `saveDownload` shows a phone's share sheet. */
+  isShareSheetOpen: Observable<boolean>;
   getSize(uri: string): Promise<number>;
   readBytes(uri: string): Promise<Uint8Array>;
   /** Deletes the app's temporary copy of a picked, captured or converted file. */
