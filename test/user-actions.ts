@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 export async function pressByRole(role: string, name: string | RegExp) {
   await userEvent.press(await screen.findByRole(role, { name }));
@@ -6,6 +6,11 @@ export async function pressByRole(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressByRole('button', name);
+}
+
+/** A chat row has a long press, which `userEvent.press` triggers when a slow render delays its release. */
+export async function pressChatRow(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 /** Replaces the field's text in one step, as pasting or autofill does. */
