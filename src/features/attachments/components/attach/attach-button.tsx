@@ -23,6 +23,8 @@ import { FilePreviewSheet } from './file-preview-sheet';
 
 interface AttachButtonProps {
   conversationId: string;
+  /** Hides the button and ignores dropped files. A picker or preview that is already open stays open. */
+  isHidden?: boolean;
   /** Returns the preview's caption field and its send button, which calls `onSubmit`. */
   renderCaptionRow: (onSubmit: () => void) => ReactNode;
   /** Takes ownership of the files. */
@@ -30,7 +32,12 @@ interface AttachButtonProps {
 }
 
 /** The attach menu, with its pickers, the camera and the preview of the selected files. */
-export function AttachButton({ conversationId, renderCaptionRow, onSend }: AttachButtonProps): ReactElement {
+export function AttachButton({
+  conversationId,
+  isHidden = false,
+  renderCaptionRow,
+  onSend,
+}: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { filePicker } = useDependencies();
@@ -61,11 +68,12 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
 
   return (
     <>
-      {isBusy ? (
+      {!isHidden && isBusy && (
         <View className="h-11 w-11 items-center justify-center rounded-full bg-accent-tint">
           <Spinner />
         </View>
-      ) : (
+      )}
+      {!isHidden && !isBusy && (
         <IconButton variant="tonal" icon="add" label={t('attachments.attach')} onPress={openMenu} />
       )}
       {menu !== null && (
@@ -125,7 +133,7 @@ export function AttachButton({ conversationId, renderCaptionRow, onSend }: Attac
           {renderCaptionRow(() => sendFiles(selection.files))}
         </FilePreviewSheet>
       )}
-      <FileDropZone onReceive={(files) => selectFiles({ source: 'media', files })} />
+      {!isHidden && <FileDropZone onReceive={(files) => selectFiles({ source: 'media', files })} />}
     </>
   );
 }
