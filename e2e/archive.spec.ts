@@ -1,19 +1,16 @@
 import { execFile } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { basename } from 'node:path';
 import { promisify } from 'node:util';
 
-import type { Page } from '@playwright/test';
-
+import { createGroup, createNumberedBodies } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
 import {
-  createNumberedBodies,
+  downloadFile,
   expectDeliveryState,
   getBubble,
   getButton,
   getComposer,
   openMessageActions,
+  scrollUntilInViewport,
   sendText,
 } from './support/messaging.actions';
 import type { TestOrganisation } from './support/test-organisation';
@@ -25,40 +22,21 @@ async function createArchivedGroup(organisation: TestOrganisation, title: string
     organisation.createMember('Anna Berg'),
     organisation.createMember('Ruth Keller', { roles: ['auditor'] }),
   ]);
-  const { id } = await anna.api.post('/conversations', {
-    body: { type: 'group', title, memberIds: [admin.user.id] },
-  });
+  const group = await createGroup(organisation, title, anna, [admin]);
   const { archiveFolderId } = await admin.api.put('/admin/conversations/{id}/archiving', {
-    path: { id },
+    path: { id: group.id },
     body: { enabled: true },
   });
-  const socket = await organisation.connectSocket(anna);
-  await Promise.all(
-    bodies.map((body) =>
-      socket.emit('message:send', { conversationId: id, clientId: randomUUID(), kind: 'text', body }),
-    ),
-  );
-  socket.close();
-  return {
-    anna,
-    auditor,
-    conversationId: id,
-    chatPath: `chats/${id}`,
-    folderPath: `archive/${archiveFolderId}`,
-  };
-}
-
-async function downloadFile(page: Page, buttonName: string) {
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);
-  return download.path();
+  await group.sendMessages(anna, bodies);
+  return { anna, auditor, group, folderPath: `archive/${archiveFolderId}` };
 }
 
 test('a message in an archived group cannot be deleted and appears in the archive', async ({
   organisation,
   openApp,
 }) => {
-  const { anna, chatPath, folderPath } = await createArchivedGroup(organisation, 'Project Birch');
-  const memberPage = await openApp({ email: anna.user.email, path: chatPath });
+  const { anna, group, folderPath } = await createArchivedGroup(organisation, 'Project Birch');
+  const memberPage = await openApp({ email: anna.user.email, path: group.path });
   await expect(memberPage.getByRole('log').getByText('Amara Okafor turned on archiving')).toBeVisible();
 
   await sendText(memberPage, 'Draft ready');
@@ -100,29 +78,9 @@ for (const { kind, mime, filePath, buttonName } of [
     buttonName: /Play voice message/,
   },
 ] as const) {
-  test(`an auditor plays an archived ${kind} message in the app`, async ({
-    organisation,
-    openApp,
-    request,
-  }) => {
-    const { anna, auditor, conversationId, folderPath } = await createArchivedGroup(
-      organisation,
-      'Project Gum',
-    );
-    const data = await readFile(filePath);
-    const { id: attachmentId, uploadUrl } = await anna.api.post('/attachments', {
-      body: {
-        conversationId,
-        kind,
-        mime,
-        fileName: basename(filePath),
-        sizeBytes: data.length,
-        durationMs: 5000,
-      },
-    });
-    await request.put(uploadUrl, { data });
-    const socket = await organisation.connectSocket(anna);
-    await socket.emit('message:send', { conversationId, clientId: randomUUID(), kind, attachmentId });
+  test(`an auditor plays an archived ${kind} message in the app`, async ({ organisation, openApp }) => {
+    const { anna, auditor, group, folderPath } = await createArchivedGroup(organisation, 'Project Gum');
+    await group.sendFile(anna, { kind, mime, filePath, durationMs: 5000 });
     const page = await openApp({ email: auditor.user.email, path: folderPath });
 
     await getButton(page, buttonName).click();
@@ -145,31 +103,18 @@ test('a long folder opens at its newest entry and scrolls back to its first', as
 
   await getBubble(page, 'Item 130.').hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, -3000);
-    await expect(getBubble(page, 'turned on archiving')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  await scrollUntilInViewport(getBubble(page, 'turned on archiving'), -3000);
 });
 
 test('a reply leads to its original a second time', async ({ organisation, openApp }) => {
-  const { anna, auditor, conversationId, folderPath } = await createArchivedGroup(
-    organisation,
-    'Project Hazel',
-  );
-  const socket = await organisation.connectSocket(anna);
-  const sendMessage = (body: string, replyToId?: string) =>
-    socket.emit('message:send', { conversationId, clientId: randomUUID(), kind: 'text', body, replyToId });
-  const { message: original } = await sendMessage('Is the cap agreed?');
-  await Promise.all(createNumberedBodies(20).map((body) => sendMessage(body)));
-  await sendMessage('Yes, at 12%', original.id);
+  const { anna, auditor, group, folderPath } = await createArchivedGroup(organisation, 'Project Hazel');
+  const [original] = await group.sendMessages(anna, ['Is the cap agreed?', ...createNumberedBodies(20)]);
+  await group.sendMessages(anna, ['Yes, at 12%'], original!.id);
   const page = await openApp({ email: auditor.user.email, path: folderPath });
   const replyBadge = getButton(page, 'Reply to #2');
   await replyBadge.click();
   await getBubble(page, 'Is the cap agreed?').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(replyBadge).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  await scrollUntilInViewport(replyBadge, 3000);
 
   await replyBadge.click();
 
@@ -183,11 +128,11 @@ test('verify-export accepts a downloaded export with the downloaded key', async 
   const { auditor } = await createArchivedGroup(organisation, 'Project Elm', ['Signed']);
   const page = await openApp({ email: auditor.user.email });
   await getButton(page, 'Verification key').click();
-  const keyPath = await downloadFile(page, 'Download key');
+  const keyPath = await (await downloadFile(page, 'Download key')).path();
   await page.keyboard.press('Escape');
   await getButton(page, /Project Elm/).click();
   await getButton(page, 'Export this folder').click();
-  const zipPath = await downloadFile(page, 'Export');
+  const zipPath = await (await downloadFile(page, 'Export')).path();
   await expect(page.getByText('Export complete')).toBeVisible();
 
   const { stdout } = await promisify(execFile)('npm', [

@@ -1,14 +1,18 @@
 import {
   answerCall,
   CALL_TEST_OPTIONS,
+  createMeeting,
   expectConnected,
   expectMediaReleased,
   expectReceivedStreams,
   getTiles,
+  joinMeeting,
   observeMedia,
 } from './support/call.actions';
+import { createDirectChat, createGroup } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import { createDirectChat, getButton } from './support/messaging.actions';
+import { activateByKeyboard } from './support/keyboard.actions';
+import { getButton } from './support/messaging.actions';
 
 test.use(CALL_TEST_OPTIONS);
 
@@ -18,10 +22,8 @@ test('four members see and hear each other, and see who is muted', async ({ orga
   const callees = await Promise.all(
     ['Ben Carter', 'Cleo Diaz', 'Dora Evans'].map((name) => organisation.createMember(name)),
   );
-  const { id } = await anna.api.post('/conversations', {
-    body: { type: 'group', title: 'Project Birch', memberIds: callees.map(({ user }) => user.id) },
-  });
-  const annaPage = await openApp({ email: anna.user.email, path: `chats/${id}` });
+  const { path } = await createGroup(organisation, 'Project Birch', anna, callees);
+  const annaPage = await openApp({ email: anna.user.email, path });
   const calleePages = await Promise.all(callees.map(({ user }) => openApp({ email: user.email })));
   const pages = [annaPage, ...calleePages];
   await Promise.all(pages.map(observeMedia));
@@ -80,14 +82,11 @@ test('a host mutes a guest, removes them, and ends the meeting for all', async (
 }) => {
   const anna = await organisation.createMember('Anna Berg');
   const ben = await organisation.createMember('Ben Carter');
-  const { code } = await anna.api.post('/meetings', {
-    body: { title: 'Signing', startAt: new Date().toISOString(), durationMin: 30 },
-  });
-  const hostPage = await openApp({ email: anna.user.email, path: `meetings/join/${code}` });
-  const guestPage = await openApp({ email: ben.user.email, path: `meetings/join/${code}` });
+  const { code, path } = await createMeeting(anna);
+  const hostPage = await openApp({ email: anna.user.email, path });
+  const guestPage = await openApp({ email: ben.user.email, path });
   await getButton(hostPage, 'Join now').click();
-  await getButton(guestPage, 'Join now').click();
-  await expectConnected(guestPage);
+  await joinMeeting(guestPage);
   const { id } = await organisation.admin.api.post('/meetings/join', { body: { code } });
 
   await getButton(hostPage, '3 participants').click();
@@ -110,12 +109,8 @@ test('a member answers, mutes and hangs up by keyboard alone', async ({ organisa
   const page = await openApp({ email: ben.user.email });
   await anna.api.post('/calls', { body: { kind: 'voice', userId: ben.user.id } });
 
-  for (const name of ['Answer', 'Mute', 'Unmute', 'End call']) {
-    const button = getButton(page, name);
-    while (!(await button.evaluate((element) => element === document.activeElement)))
-      await page.keyboard.press('Tab');
-    await page.keyboard.press('Enter');
-  }
+  for (const name of ['Answer', 'Mute', 'Unmute', 'End call'])
+    await activateByKeyboard(getButton(page, name));
 
   await expect.poll(() => anna.api.get('/calls')).toMatchObject({ items: [{ outcome: 'answered' }] });
 });

@@ -1,15 +1,12 @@
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/messaging.actions';
+import { getButton, scrollUntilInViewport } from './support/messaging.actions';
 
 test('Contacts loads further pages while scrolling', async ({ organisation, openApp }) => {
   for (let index = 10; index <= 70; index += 1) await organisation.inviteMember(`Zoe Trainee ${index}`);
   const page = await openApp({ email: organisation.admin.user.email, path: 'contacts' });
   await getButton(page, /Amara Okafor/).hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    await expect(getButton(page, /Zoe Trainee 70/).first()).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
+  await scrollUntilInViewport(getButton(page, /Zoe Trainee 70/).first(), 5000);
 });
 
 test('a profile link with a malformed id says that the profile is unavailable', async ({

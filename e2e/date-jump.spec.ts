@@ -1,8 +1,8 @@
 import { format, isSameMonth, subMonths } from 'date-fns';
 
-import { SAMPLE_MEMBER_EMAIL } from './support/capture-screen';
 import { expect, test } from './support/fixtures';
 import { getBubble, getButton } from './support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from './support/sample-firm';
 
 test.use({ hasSampleData: true });
 

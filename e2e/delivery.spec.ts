@@ -1,13 +1,6 @@
+import { createDirectChat, createNumberedBodies, type DirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import {
-  createDirectChat,
-  createNumberedBodies,
-  type DirectChat,
-  expectDeliveryState,
-  getBubble,
-  getButton,
-  sendText,
-} from './support/messaging.actions';
+import { expectDeliveryState, getBubble, getButton, sendText } from './support/messaging.actions';
 
 let chat: DirectChat;
 

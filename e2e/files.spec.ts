@@ -3,16 +3,17 @@ import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { createDirectChat, type DirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
 import {
   chooseFiles,
-  createDirectChat,
-  type DirectChat,
+  downloadFile,
   expectDeliveryState,
   getBubble,
   getButton,
   getComposer,
   sendText,
+  submitPreview,
 } from './support/messaging.actions';
 
 const PDF_FILE = { name: '契約 v2.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4 sample') };
@@ -29,22 +30,15 @@ test.beforeEach(async ({ organisation, openApp }) => {
   page = await openApp({ email: chat.anna.user.email, path: chat.path });
 });
 
-async function submitPreview() {
-  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
-}
-
 async function saveDownload(activePage: Page, buttonName: string | RegExp) {
-  const [download] = await Promise.all([
-    activePage.waitForEvent('download'),
-    getButton(activePage, buttonName).click(),
-  ]);
+  const download = await downloadFile(activePage, buttonName);
   return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 
 /** Returns the image that the zoom buttons scale. */
 async function openSentPhoto() {
   await chooseFiles(page, 'Photo or video', [GPS_PHOTO_PATH]);
-  await submitPreview();
+  await submitPreview(page);
   await getButton(page, 'Photo').click();
   const zoomedPhoto = page.getByTestId('zoom-layer').locator('img');
   await expect(zoomedPhoto).toHaveJSProperty('naturalWidth', 800);
@@ -52,8 +46,7 @@ async function openSentPhoto() {
 }
 
 async function fetchAttachments() {
-  const { items } = await chat.ben.api.get('/conversations');
-  return items.map(({ lastMessage }) => lastMessage?.attachment);
+  return (await chat.fetchMessages()).map(({ attachment }) => attachment);
 }
 
 test('a 150 MB document is refused and nothing is uploaded', async () => {
@@ -74,7 +67,7 @@ test('the recipient downloads a document with its name and its bytes', async ({ 
   await chooseFiles(page, 'Document', [PDF_FILE]);
   await page.getByRole('textbox', { name: 'Add a caption' }).fill('For your signature');
 
-  await submitPreview();
+  await submitPreview(page);
 
   await expect(getBubble(benPage, 'For your signature')).toContainText(PDF_FILE.name);
   expect(await saveDownload(benPage, /契約 v2/)).toEqual({ name: PDF_FILE.name, content: PDF_FILE.buffer });
@@ -82,7 +75,7 @@ test('the recipient downloads a document with its name and its bytes', async ({ 
 
 test('a small photo loses its GPS tags and is not enlarged', async () => {
   await chooseFiles(page, 'Photo or video', [GPS_PHOTO_PATH]);
-  await submitPreview();
+  await submitPreview(page);
   await getButton(page, 'Photo').click();
 
   const { content } = await saveDownload(page, 'Save');
@@ -95,7 +88,7 @@ test('a small photo loses its GPS tags and is not enlarged', async () => {
 test('a large photo with an orientation tag is sent upright with a 2,560 px long edge', async () => {
   await chooseFiles(page, 'Photo or video', [ROTATED_PHOTO_PATH]);
 
-  await submitPreview();
+  await submitPreview(page);
 
   await expect.poll(fetchAttachments).toMatchObject([{ mime: 'image/jpeg', width: 1920, height: 2560 }]);
 });
@@ -123,7 +116,7 @@ test('"Zoom out" continues from the scale of a double click', async () => {
 
 test('a video plays with a new link when its first link is refused', async () => {
   await chooseFiles(page, 'Photo or video', [VIDEO_PATH]);
-  await submitPreview();
+  await submitPreview(page);
   await expectDeliveryState(getBubble(page, '0:30'), 'Sent');
   await page.route(CONTENT_URL_PATTERN, (route) => route.fulfill({ status: 403 }), { times: 1 });
 
@@ -136,7 +129,7 @@ test('a video plays with a new link when its first link is refused', async () =>
 
 test('a video that fails in the middle continues there with a new link', async () => {
   await chooseFiles(page, 'Photo or video', [VIDEO_PATH]);
-  await submitPreview();
+  await submitPreview(page);
   await getButton(page, 'Video').click();
   const player = page.locator('video');
   await expect(player).toHaveJSProperty('paused', false);
@@ -155,7 +148,7 @@ test('a file sent offline makes the browser warn before closing, and arrives aft
   await expectDeliveryState(getBubble(page, 'Coming'), 'Sent');
   await page.context().setOffline(true);
   await chooseFiles(page, 'Document', [PDF_FILE]);
-  await submitPreview();
+  await submitPreview(page);
   await expect(getButton(page, 'Cancel upload')).toBeVisible();
 
   const [dialog] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
@@ -177,7 +170,7 @@ for (const eventType of ['drop', 'paste']) {
       );
     }, eventType);
 
-    await submitPreview();
+    await submitPreview(page);
 
     await expectDeliveryState(getBubble(page, 'Positions.csv'), 'Sent');
   });

@@ -1,3 +1,4 @@
+import { createGroup } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
 import { getBubble, getButton, sendText } from './support/messaging.actions';
 import { DESKTOP } from './support/viewports';
@@ -22,12 +23,10 @@ test('a new group reaches its members at once', async ({ organisation, openApp }
 test('a removed member loses the open group at once', async ({ organisation, openApp }) => {
   const anna = await organisation.createMember('Anna Berg');
   const ben = await organisation.createMember('Ben Carter');
-  const { id } = await anna.api.post('/conversations', {
-    body: { type: 'group', title: 'Project Birch', memberIds: [ben.user.id] },
-  });
-  const benPage = await openApp({ email: ben.user.email, path: `chats/${id}` });
+  const { path } = await createGroup(organisation, 'Project Birch', anna, [ben]);
+  const benPage = await openApp({ email: ben.user.email, path });
   await expect(benPage.getByRole('heading', { name: 'Project Birch' })).toBeVisible();
-  const page = await openApp({ email: anna.user.email, path: `chats/${id}`, ...DESKTOP });
+  const page = await openApp({ email: anna.user.email, path, ...DESKTOP });
 
   await getButton(page, /Ben Carter/).click();
   await getButton(page, 'Remove from group').click();

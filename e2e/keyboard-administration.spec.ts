@@ -1,22 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { createGroup } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
+import { activateByKeyboard, tabTo } from './support/keyboard.actions';
 import { getButton } from './support/messaging.actions';
 import { PASSWORD } from './support/test-organisation';
 import { DESKTOP } from './support/viewports';
 
-const MAX_TAB_STOP_COUNT = 80;
-
-async function tabTo(target: Locator) {
-  await expect(target).toBeVisible();
-  for (let stopCount = 0; stopCount < MAX_TAB_STOP_COUNT; stopCount += 1) {
-    if (await target.evaluate((element) => element === document.activeElement)) return;
-    await target.page().keyboard.press('Tab');
-  }
-  throw new Error(`${target} is not among the next ${MAX_TAB_STOP_COUNT} tab stops`);
-}
-
-async function pressKeyOn(target: Locator, key = 'Enter') {
+async function pressKeyOn(target: Locator, key: string) {
   await tabTo(target);
   await target.page().keyboard.press(key);
 }
@@ -30,10 +21,9 @@ test('an admin signs in, creates a member and runs an integrity check by keyboar
   organisation,
   openApp,
 }) => {
-  const { api, user } = await organisation.createMember('Ida Novak', { roles: ['member', 'admin'] });
-  const { id } = await api.post('/conversations', {
-    body: { type: 'group', title: 'Project Fir', memberIds: [organisation.admin.user.id] },
-  });
+  const ida = await organisation.createMember('Ida Novak', { roles: ['member', 'admin'] });
+  const { api, user } = ida;
+  const { id } = await createGroup(organisation, 'Project Fir', ida, [organisation.admin]);
   await api.put('/admin/conversations/{id}/archiving', { path: { id }, body: { enabled: true } });
   const page = await openApp(DESKTOP);
 
@@ -43,19 +33,19 @@ test('an admin signs in, creates a member and runs an integrity check by keyboar
 
   await pressKeyOn(page.getByRole('tab', { name: 'Admin' }), 'Space');
   await expect(page).toHaveTitle(/Admin · Sotto/);
-  await pressKeyOn(getButton(page, 'New member'));
+  await activateByKeyboard(getButton(page, 'New member'));
   await typeInto(page, 'Name', 'Karl Sommer');
   await typeInto(page, 'Email', 'karl.sommer@halden.example');
   await typeInto(page, 'Extension', '4711');
   const auditorRole = page.getByRole('checkbox', { name: 'Auditor' });
   await pressKeyOn(auditorRole, 'Space');
   await expect(auditorRole).toBeChecked();
-  await pressKeyOn(getButton(page, 'Create and invite'));
+  await activateByKeyboard(getButton(page, 'Create and invite'));
   await expect(page.getByText('Invitation sent to karl.sommer@halden.example')).toBeVisible();
 
-  await pressKeyOn(page.getByRole('tab', { name: 'Archive', exact: true }));
-  await pressKeyOn(getButton(page, /Project Fir/));
-  await pressKeyOn(getButton(page, /^Run (check|again)$/));
+  await activateByKeyboard(page.getByRole('tab', { name: 'Archive', exact: true }));
+  await activateByKeyboard(getButton(page, /Project Fir/));
+  await activateByKeyboard(getButton(page, /^Run (check|again)$/));
   await expect(page.getByText('Integrity check passed')).toBeVisible();
   await expect(getButton(page, 'Run again')).toBeFocused();
 });
@@ -65,7 +55,7 @@ test('a side panel keeps the focus until Escape returns it to its button', async
   openApp,
 }) => {
   const page = await openApp({ email: organisation.admin.user.email, path: 'admin', ...DESKTOP });
-  await pressKeyOn(getButton(page, 'Import'));
+  await activateByKeyboard(getButton(page, 'Import'));
   await expect(getButton(page, 'Close')).toBeFocused();
 
   await pressKeyOn(getButton(page, 'Dismiss'), 'Tab');
@@ -85,9 +75,9 @@ test('arrow keys move between tabs', async ({ organisation, openApp }) => {
 
 test('going back returns the focus to the row that opened the screen', async ({ organisation, openApp }) => {
   const page = await openApp({ email: organisation.admin.user.email, path: 'settings' });
-  await pressKeyOn(getButton(page, /^Appearance/));
+  await activateByKeyboard(getButton(page, /^Appearance/));
 
-  await pressKeyOn(getButton(page, 'Back'));
+  await activateByKeyboard(getButton(page, 'Back'));
 
   await expect(getButton(page, /^Appearance/)).toBeFocused();
 });
@@ -95,7 +85,7 @@ test('going back returns the focus to the row that opened the screen', async ({ 
 test('a covered tab cannot take the focus', async ({ organisation, openApp }) => {
   const page = await openApp({ email: organisation.admin.user.email, path: 'settings' });
   const signOutRow = page.getByRole('button', { name: 'Sign out', includeHidden: true });
-  await pressKeyOn(page.getByRole('tab', { name: 'Contacts' }));
+  await activateByKeyboard(page.getByRole('tab', { name: 'Contacts' }));
   await expect(page.getByRole('heading', { name: 'Contacts' })).toBeVisible();
 
   await signOutRow.focus();

@@ -1,10 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import { createDirectChat, createGroup, type DirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
+import { activateByKeyboard } from './support/keyboard.actions';
 import {
   closeSheet,
-  createDirectChat,
-  type DirectChat,
   expectDeliveryState,
   getBubble,
   getButton,
@@ -14,23 +14,11 @@ import { DESKTOP } from './support/viewports';
 import { waitForRecordingTime } from './support/voice.actions';
 
 const QUESTION = 'Is the draft ready?';
-const MAX_TAB_COUNT = 60;
 
 test.use({ permissions: ['microphone', 'notifications'] });
 
 let chat: DirectChat;
 let page: Page;
-
-/** Presses `key` until `target` has the focus, then Enter. */
-async function activateByKeyboard(target: Locator, key = 'Tab') {
-  await expect(target).toBeVisible();
-  for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
-    if (await target.evaluate((element) => element === document.activeElement)) break;
-    await page.keyboard.press(key);
-  }
-  await expect(target).toBeFocused();
-  await page.keyboard.press('Enter');
-}
 
 async function submitText(text: string) {
   await expect(getComposer(page)).toBeFocused();
@@ -100,10 +88,8 @@ test('the up arrow edits the latest own message', async () => {
   await expect.poll(chat.fetchBodies).toEqual([QUESTION, 'Pay 100']);
 });
 
-test('Escape dismisses the mention suggestions, so that Enter sends', async () => {
-  await chat.ben.api.post('/conversations', {
-    body: { type: 'group', title: 'Project Birch', memberIds: [chat.anna.user.id] },
-  });
+test('Escape dismisses the mention suggestions, so that Enter sends', async ({ organisation }) => {
+  await createGroup(organisation, 'Project Birch', chat.ben, [chat.anna]);
   await activateByKeyboard(getButton(page, /Project Birch/), 'Shift+Tab');
   await expect(getComposer(page)).toBeFocused();
   await page.keyboard.type('@b');

@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 
+import { createDirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import { createDirectChat, getBubble, getButton } from './support/messaging.actions';
+import { getBubble, getButton } from './support/messaging.actions';
 import { createTranslator } from './support/translator';
 
 async function expectLeftOf(left: Locator, right: Locator) {

@@ -1,12 +1,7 @@
+import { createDirectChat, type DirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
 import { DEVICE_POSITION, expectStreetTiles, getMap, openLocationPicker } from './support/location.actions';
-import {
-  createDirectChat,
-  type DirectChat,
-  expectDeliveryState,
-  getBubble,
-  getButton,
-} from './support/messaging.actions';
+import { expectDeliveryState, getBubble, getButton } from './support/messaging.actions';
 import { DESKTOP } from './support/viewports';
 
 test.use({ geolocation: DEVICE_POSITION, permissions: ['geolocation'] });
@@ -45,9 +40,9 @@ test('with location denied, the pin starts on the default area and can be dragge
   await getButton(page, 'Send location').click();
 
   await expectDeliveryState(getBubble(page, 'Location'), 'Sent');
-  const { lastMessage } = (await chat.ben.api.get('/conversations')).items[0]!;
-  expect(lastMessage?.lat).toBeGreaterThan(37.7664);
-  expect(lastMessage?.lng).toBeLessThan(-122.4481);
+  const [message] = await chat.fetchMessages();
+  expect(message?.lat).toBeGreaterThan(37.7664);
+  expect(message?.lng).toBeLessThan(-122.4481);
 });
 
 test('a location beyond the tiles shows the world outline and its coordinates', async ({ openApp }) => {

@@ -1,5 +1,6 @@
+import { createDirectChat, createGroup } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import { createDirectChat, getBubble, getButton } from './support/messaging.actions';
+import { getBubble, getButton } from './support/messaging.actions';
 
 const GROUP_COUNT = 80;
 
@@ -9,9 +10,7 @@ test('a long chat list stays virtualised while a conversation covers it', async 
 }) => {
   const { anna, ben, sendMessages } = await createDirectChat(organisation);
   for (let index = 0; index < GROUP_COUNT; index += 1) {
-    await ben.api.post('/conversations', {
-      body: { type: 'group', title: 'Team', memberIds: [anna.user.id] },
-    });
+    await createGroup(organisation, 'Team', ben, [anna]);
   }
   await sendMessages(ben, ['Good morning']);
   const page = await openApp({ email: anna.user.email });

@@ -1,13 +1,8 @@
 import type { Page, Route } from '@playwright/test';
 
+import { createDirectChat, createNumberedBodies, type DirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import {
-  createDirectChat,
-  createNumberedBodies,
-  type DirectChat,
-  getBubble,
-  getButton,
-} from './support/messaging.actions';
+import { getBubble, getButton, scrollUntilInViewport } from './support/messaging.actions';
 
 const MESSAGE_COUNT = 250;
 const MAX_MOUNTED_ROW_COUNT = 80;
@@ -18,13 +13,9 @@ test.beforeAll(async ({ organisation }) => {
   await chat.sendMessages(chat.anna, createNumberedBodies(MESSAGE_COUNT));
 });
 
-/** Turns the mouse wheel by `deltaY` until the bubble with `text` is in the viewport. */
 async function scrollToBubble(page: Page, text: string, deltaY: number) {
   await page.getByRole('log').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, deltaY);
-    await expect(getBubble(page, text)).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0], timeout: 40_000 });
+  await scrollUntilInViewport(getBubble(page, text), deltaY);
 }
 
 test('an older page loads without moving the visible messages', async ({ openApp }) => {

@@ -1,4 +1,4 @@
-import { CALL_TEST_OPTIONS } from './support/call.actions';
+import { CALL_TEST_OPTIONS, createMeeting } from './support/call.actions';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/messaging.actions';
 
@@ -30,10 +30,8 @@ test('a scheduled meeting appears at once for its invitee', async ({ organisatio
 test('a member checks camera and microphone, then joins by code', async ({ organisation, openApp }) => {
   const host = await organisation.createMember('Hanna Lind');
   const guest = await organisation.createMember('Gita Rao');
-  const { code } = await host.api.post('/meetings', {
-    body: { title: 'Atlas signing call', startAt: new Date().toISOString(), durationMin: 30 },
-  });
-  const hostPage = await openApp({ email: host.user.email, path: `meetings/join/${code}` });
+  const { code, path } = await createMeeting(host);
+  const hostPage = await openApp({ email: host.user.email, path });
   await getButton(hostPage, 'Turn camera off').click();
   await getButton(hostPage, 'Join now').click();
   const page = await openApp({ email: guest.user.email, path: 'calls' });

@@ -1,7 +1,6 @@
+import { createDirectChat, type DirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
 import {
-  createDirectChat,
-  type DirectChat,
   expectDeliveryState,
   getBubble,
   getButton,

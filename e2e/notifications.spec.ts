@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { CALL_TEST_OPTIONS } from './support/call.actions';
+import { createDirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import { createDirectChat, getBubble, getButton } from './support/messaging.actions';
+import { getBubble, getButton } from './support/messaging.actions';
 import {
   deliverPush,
   getNotifications,

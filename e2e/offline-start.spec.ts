@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { createDirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import { createDirectChat, getButton } from './support/messaging.actions';
+import { getButton } from './support/messaging.actions';
 import { hideTab } from './support/notification.actions';
 
 test.use({ serviceWorkers: 'allow' });

@@ -1,5 +1,5 @@
+import { createDirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import { createDirectChat } from './support/messaging.actions';
 
 test('the list pane has its full width on a tablet and shrinks in a narrower window', async ({
   organisation,

@@ -2,14 +2,9 @@ import { text as readText } from 'node:stream/consumers';
 
 import type { Page } from '@playwright/test';
 
+import { createDirectChat, type DirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import {
-  createDirectChat,
-  type DirectChat,
-  getBubble,
-  getButton,
-  openMessageActions,
-} from './support/messaging.actions';
+import { getBubble, getButton, openMessageActions } from './support/messaging.actions';
 import { SamplePlugins } from './support/sample-plugins';
 
 const samplePlugins = new SamplePlugins();

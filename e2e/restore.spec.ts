@@ -2,14 +2,9 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { signIn } from './support/auth.actions';
+import { createDirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import {
-  createDirectChat,
-  expectDeliveryState,
-  getBubble,
-  getButton,
-  sendText,
-} from './support/messaging.actions';
+import { expectDeliveryState, getBubble, getButton, sendText } from './support/messaging.actions';
 import type { ProductionServer } from './support/production-server';
 import { createTemporaryDatabase } from './support/temporary-database';
 

@@ -6,8 +6,9 @@ import {
   observeMedia,
 } from './support/call.actions';
 import { CHROMIUM_ARGUMENTS, findChromium } from './support/chromium';
+import { createDirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import { createDirectChat, getButton } from './support/messaging.actions';
+import { getButton } from './support/messaging.actions';
 import { DESKTOP } from './support/viewports';
 
 // The flag answers the screen picker. It also grants every permission, so the other call tests go without it.

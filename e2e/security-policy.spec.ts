@@ -2,9 +2,16 @@ import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { createDirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
 import { DEVICE_POSITION, expectStreetTiles, getMap, openLocationPicker } from './support/location.actions';
-import { createDirectChat, expectDeliveryState, getButton, sendText } from './support/messaging.actions';
+import {
+  chooseFiles,
+  expectDeliveryState,
+  getButton,
+  sendText,
+  submitPreview,
+} from './support/messaging.actions';
 import { DESKTOP } from './support/viewports';
 import { waitForRecordingTime } from './support/voice.actions';
 
@@ -25,11 +32,8 @@ async function observePage(page: Page) {
 }
 
 async function sendPhoto(page: Page) {
-  await getButton(page, 'Attach').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Photo or video').click();
-  await (await fileChooser).setFiles(join(__dirname, 'files/gps-800x600.jpg'));
-  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+  await chooseFiles(page, 'Photo or video', join(__dirname, 'files/gps-800x600.jpg'));
+  await submitPreview(page);
 }
 
 async function sendLocation(page: Page) {

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { fillNewPassword, signIn } from './support/auth.actions';
+import { createDirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
 import { PASSWORD } from './support/test-organisation';
 
@@ -8,19 +7,9 @@ test('choosing German changes the labels at once and leaves messages as written'
   organisation,
   openApp,
 }) => {
-  const sender = await organisation.createMember('Paul Quist');
-  const { user } = await organisation.createMember('Rita Sand');
-  const conversation = await sender.api.post('/conversations', {
-    body: { type: 'direct', memberIds: [user.id] },
-  });
-  const socket = await organisation.connectSocket(sender);
-  await socket.emit('message:send', {
-    conversationId: conversation.id,
-    clientId: randomUUID(),
-    kind: 'text',
-    body: 'Draft ready',
-  });
-  const page = await openApp({ email: user.email, path: 'settings' });
+  const { anna, ben, sendMessages } = await createDirectChat(organisation);
+  await sendMessages(ben, ['Draft ready']);
+  const page = await openApp({ email: anna.user.email, path: 'settings' });
 
   await page.getByRole('button', { name: 'Language' }).click();
   await page.getByRole('radio', { name: 'Deutsch' }).click();

@@ -1,6 +1,6 @@
 import { signIn, signOut, submitPassword } from './support/auth.actions';
+import { createDirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import { createDirectChat } from './support/messaging.actions';
 import { ORGANISATION_NAME, PASSWORD } from './support/test-organisation';
 import { DESKTOP } from './support/viewports';
 

@@ -1,5 +1,5 @@
-import { SAMPLE_MEMBER_EMAIL } from './support/capture-screen';
 import { expect, test } from './support/fixtures';
+import { SAMPLE_MEMBER_EMAIL } from './support/sample-firm';
 
 test.use({ hasSampleData: true });
 

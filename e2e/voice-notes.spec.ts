@@ -1,15 +1,9 @@
 import type { Page } from '@playwright/test';
 import { BufferSource, Input, MP4 } from 'mediabunny';
 
+import { createDirectChat, type DirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
-import {
-  createDirectChat,
-  type DirectChat,
-  expectDeliveryState,
-  getBubble,
-  getButton,
-  getComposer,
-} from './support/messaging.actions';
+import { expectDeliveryState, getBubble, getButton, getComposer } from './support/messaging.actions';
 import { DESKTOP } from './support/viewports';
 import { holdMicrophoneUntil, waitForRecordingTime } from './support/voice.actions';
 
@@ -20,13 +14,6 @@ let chat: DirectChat;
 test.beforeEach(async ({ organisation }) => {
   chat = await createDirectChat(organisation);
 });
-
-async function fetchVoiceNoteUrl() {
-  const { api } = chat.ben;
-  const { items } = await api.get('/conversations');
-  const id = items[0]!.lastMessage!.attachmentId!;
-  return api.resolveUrl((await api.get('/attachments/{id}/link', { path: { id } })).url);
-}
 
 function decodeAudio(page: Page, url: string) {
   return page.evaluate(async (audioUrl) => {
@@ -61,7 +48,7 @@ test('holding the microphone for 5 s sends mono AAC in M4A that the recipient pl
   await getButton(benPage, 'Play voice message').tap();
   await expect(benPage.getByText(/0:0[2-5] \/ 0:05/)).toBeVisible();
 
-  const url = await fetchVoiceNoteUrl();
+  const url = await chat.fetchLastFileUrl();
   const file = new Input({
     source: new BufferSource(await (await fetch(url)).arrayBuffer()),
     formats: [MP4],
@@ -112,7 +99,7 @@ test('a recording survives the loss of the microphone', async ({ openApp }) => {
   await getButton(page, 'Send voice message').click();
 
   await expectDeliveryState(page.getByRole('article'), 'Sent');
-  expect((await decodeAudio(page, await fetchVoiceNoteUrl())).durationSeconds).toBeGreaterThan(1);
+  expect((await decodeAudio(page, await chat.fetchLastFileUrl())).durationSeconds).toBeGreaterThan(1);
 });
 
 test('a denied microphone says where to allow it', async ({ openApp }) => {

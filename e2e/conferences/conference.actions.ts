@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import { expectConnected } from '../support/call.actions';
 import { getButton } from '../support/messaging.actions';
 import type { TestMember, TestOrganisation } from '../support/test-organisation';
 import { readTilePicture } from './synthetic-media';
@@ -16,19 +15,6 @@ export async function createGuests(organisation: TestOrganisation, guestCount: n
     guests.push(...(await Promise.all(names.map((name) => organisation.createMember(name)))));
   }
   return guests;
-}
-
-export async function createMeeting(host: TestMember) {
-  const { code } = await host.api.post('/meetings', {
-    body: { title: 'Quarterly review', startAt: new Date().toISOString(), durationMin: 30 },
-  });
-  return { code, path: `meetings/join/${code}` };
-}
-
-/** `page` must show the meeting's lobby. */
-export async function joinMeeting(page: Page) {
-  await getButton(page, 'Join now').click();
-  await expectConnected(page);
 }
 
 export function expectTilePicture(

@@ -3,21 +3,18 @@ import type { Page } from '@playwright/test';
 import {
   answerCall,
   CALL_TEST_OPTIONS,
+  createMeeting,
   expectConnected,
   expectMediaReleased,
   expectReceivedStreams,
   getTiles,
-} from '../support/call.actions';
-import { expect } from '../support/fixtures';
-import { createDirectChat, getButton } from '../support/messaging.actions';
-import { DESKTOP } from '../support/viewports';
-import {
-  addParticipant,
-  createGuests,
-  createMeeting,
-  expectTilePicture,
   joinMeeting,
-} from './conference.actions';
+} from '../support/call.actions';
+import { createDirectChat, createGroup } from '../support/conversation.builders';
+import { expect } from '../support/fixtures';
+import { getButton } from '../support/messaging.actions';
+import { DESKTOP } from '../support/viewports';
+import { addParticipant, createGuests, expectTilePicture } from './conference.actions';
 import { test } from './conference.fixtures';
 import { joinScriptedParticipant, MUTED, ON_CAMERA, SPEAKING } from './scripted-participant';
 import { installSyntheticMedia, isReceivingSound, readStats, readTilePicture } from './synthetic-media';
@@ -37,13 +34,11 @@ test('five members on two nodes see and hear each other, and leave nothing in Ja
 }) => {
   const names = ['Anna Berg', 'Ben Carter', 'Cleo Diaz', 'Dora Evans', 'Emil Frey'];
   const members = await Promise.all(names.map((name) => organisation.createMember(name)));
-  const { id } = await members[0]!.api.post('/conversations', {
-    body: { type: 'group', title: 'Project Birch', memberIds: members.slice(1).map(({ user }) => user.id) },
-  });
+  const { path } = await createGroup(organisation, 'Project Birch', members[0]!, members.slice(1));
   const pages: Page[] = [];
   for (const [index, { user }] of members.entries()) {
     const nodeUrl = index % 2 === 0 ? undefined : secondNodeUrl;
-    const page = await openApp({ email: user.email, path: `chats/${id}`, nodeUrl });
+    const page = await openApp({ email: user.email, path, nodeUrl });
     await installSyntheticMedia(page, { greyLevel: index + 1 });
     pages.push(page);
   }

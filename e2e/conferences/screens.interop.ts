@@ -1,8 +1,14 @@
-import { CALL_TEST_OPTIONS, captureCallScreen, getTiles } from '../support/call.actions';
+import {
+  CALL_TEST_OPTIONS,
+  captureCallScreen,
+  createMeeting,
+  getTiles,
+  joinMeeting,
+} from '../support/call.actions';
 import { expect } from '../support/fixtures';
 import { getButton } from '../support/messaging.actions';
 import { DESKTOP } from '../support/viewports';
-import { createGuests, createMeeting, joinMeeting } from './conference.actions';
+import { createGuests } from './conference.actions';
 import { test } from './conference.fixtures';
 import { joinScriptedParticipant, ON_CAMERA } from './scripted-participant';
 import { installSyntheticMedia } from './synthetic-media';

@@ -1,8 +1,9 @@
-import { openArchiveFolder, SAMPLE_AUDITOR_EMAIL } from '../support/admin.actions';
+import { openArchiveFolder } from '../support/admin.actions';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/load-states';
 import { getButton } from '../support/messaging.actions';
+import { SAMPLE_AUDITOR_EMAIL } from '../support/sample-firm';
 
 test('archive folder', async ({ openApp }) => {
   const page = await openApp({ email: SAMPLE_AUDITOR_EMAIL });

@@ -1,8 +1,9 @@
-import { openArchiveFolder, SAMPLE_AUDITOR_EMAIL } from '../support/admin.actions';
+import { openArchiveFolder } from '../support/admin.actions';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates, LONG_NAME, patchResponse } from '../support/load-states';
 import { getButton } from '../support/messaging.actions';
+import { SAMPLE_AUDITOR_EMAIL } from '../support/sample-firm';
 
 const PERIOD = { from: '2026-11-02T02:00:00.000Z', until: '2026-11-02T14:30:00.000Z' };
 

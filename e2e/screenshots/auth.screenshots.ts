@@ -1,8 +1,9 @@
 import { fillNewPassword, submitPassword } from '../support/auth.actions';
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { LONG_NAME, patchResponse } from '../support/load-states';
 import { getButton } from '../support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 import { PASSWORD } from '../support/test-organisation';
 
 test('sign-in', async ({ openApp }) => {

@@ -6,10 +6,11 @@ import {
   expectConnected,
   observeMedia,
 } from '../support/call.actions';
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { LONG_NAME } from '../support/load-states';
 import { getButton } from '../support/messaging.actions';
+import { SAMPLE_ADMIN_EMAIL, SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 import { DESKTOP } from '../support/viewports';
 
 // These calls add history and messages, which the other screenshots must not show.
@@ -54,7 +55,7 @@ test('direct call', async ({ organisation, openApp }) => {
 
 test('group call', async ({ openApp }) => {
   const page = await openApp({ email: SAMPLE_MEMBER_EMAIL });
-  const amaraPage = await openApp({ email: 'amara.okafor@halden.example' });
+  const amaraPage = await openApp({ email: SAMPLE_ADMIN_EMAIL });
   const jonasPage = await openApp({ email: 'jonas.weber@halden.example' });
   const priyaPage = await openApp({ email: 'priya.nair@halden.example' });
   await getButton(priyaPage, /Project Atlas/).click();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import {
   captureLoadStates,
@@ -10,6 +10,7 @@ import {
   rejectRequests,
 } from '../support/load-states';
 import { getButton } from '../support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 
 const UNKNOWN_USER_ID = '00000000-0000-4000-8000-000000000000';
 let page: Page;

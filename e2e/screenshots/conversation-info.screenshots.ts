@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { closeSheet, getButton, getComposer } from '../support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 
 let page: Page;
 

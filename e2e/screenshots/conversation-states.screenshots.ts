@@ -1,16 +1,16 @@
 import { captureScreen } from '../support/capture-screen';
+import { createDirectChat, createGroup, type DirectChat } from '../support/conversation.builders';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates, LONG_NAME, rejectRequests } from '../support/load-states';
 import {
   chooseFiles,
-  createDirectChat,
-  type DirectChat,
   expectDeliveryState,
   getBubble,
   getButton,
   getComposer,
   openMessageActions,
   sendText,
+  submitPreview,
 } from '../support/messaging.actions';
 
 /** A static file, so that a test can intercept the app's first requests. */
@@ -63,7 +63,7 @@ test('editing, deleting and a failed message', async ({ openApp }) => {
 
   await rejectRequests(page, '/attachments', 403, 'forbidden');
   await chooseFiles(page, 'Document', 'server/dev/sample-files/q4-exposure.xlsx');
-  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+  await submitPreview(page);
   await expectDeliveryState(getBubble(page, 'q4-exposure'), 'Not sent');
   await openMessageActions(getBubble(page, 'The call'));
   await getButton(page, 'Edit').click();
@@ -74,10 +74,8 @@ test('editing, deleting and a failed message', async ({ openApp }) => {
 test('very long content', async ({ openApp, organisation }) => {
   const owner = await organisation.createMember(LONG_NAME);
   const title = 'Steering committee for the cross-border refinancing of the Nordic logistics portfolio';
-  const { id } = await owner.api.post('/conversations', {
-    body: { type: 'group', title, memberIds: [chat.anna.user.id] },
-  });
-  const ownerPage = await openApp({ email: owner.user.email, path: `chats/${id}` });
+  const { path } = await createGroup(organisation, title, owner, [chat.anna]);
+  const ownerPage = await openApp({ email: owner.user.email, path });
   await sendText(ownerPage, `https://intranet.halden.example/${'refinancing'.repeat(9)}`);
   await sendText(ownerPage, 'Grundstücksverkehrsgenehmigungszuständigkeitsübertragungsverordnung');
   await sendText(ownerPage, 'يسعدنا حضور الاجتماع السنوي في سان فرانسيسكو');
@@ -88,7 +86,7 @@ test('very long content', async ({ openApp, organisation }) => {
   await getButton(page, /Steering committee/).click();
   await getComposer(page).fill('The lenders have asked for one more week. '.repeat(96));
   await captureScreen(page, 'conversation-long');
-  await page.goto(`chats/${id}/info`);
+  await page.goto(`${path}/info`);
   await expect(getButton(page, 'Leave group')).toBeVisible();
   await captureScreen(page, 'info-long');
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import {
   closeSheet,
@@ -11,6 +11,7 @@ import {
   openMessageActions,
   sendText,
 } from '../support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 
 const LAST_MESSAGE = 'Thank you, all.';
 let page: Page;

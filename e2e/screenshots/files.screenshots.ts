@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/load-states';
-import { chooseFiles, closeSheet, getButton } from '../support/messaging.actions';
+import { chooseFiles, closeSheet, getButton, submitPreview } from '../support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 
 const SAMPLE_PHOTO_PATHS = ['harbour.jpg', 'whiteboard.jpg'].map((name) => `server/dev/sample-files/${name}`);
 let page: Page;
@@ -26,7 +27,7 @@ test('attach menu, preview and upload', async () => {
   await captureScreen(page, 'files-preview');
 
   await page.route('**/attachments', () => {});
-  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+  await submitPreview(page);
   await expect(getButton(page, 'Cancel upload')).toHaveCount(2);
   await captureScreen(page, 'files-uploading', { isLoading: true });
 });

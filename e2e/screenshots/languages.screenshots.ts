@@ -4,14 +4,14 @@ import { escapeRegExp } from 'es-toolkit';
 import { textSizesPx } from '@/theme/tokens';
 
 import { CALL_TEST_OPTIONS } from '../support/call.actions';
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { closeSheet, getBubble, getButton, openMenu } from '../support/messaging.actions';
+import { SAMPLE_ADMIN_EMAIL, SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 import { createTranslator } from '../support/translator';
 
 /** Long words, a mirrored layout, and the scripts that need taller lines or fonts of their own. */
 const LANGUAGE_NAMES = { de: 'German', fi: 'Finnish', ar: 'Arabic', hi: 'Hindi', th: 'Thai', ja: 'Japanese' };
-const SAMPLE_ADMIN_EMAIL = 'amara.okafor@halden.example';
 const LAST_MESSAGE = 'Thank you, all.';
 const PATHS_BY_EMAIL = {
   [SAMPLE_MEMBER_EMAIL]: ['calls', 'meetings/new', 'contacts', 'settings', 'settings/language'],

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { DEVICE_POSITION, expectStreetTiles, getMap, openLocationPicker } from '../support/location.actions';
 import { getButton } from '../support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 
 const POSITION_BEYOND_TILES = { latitude: 60.2934, longitude: 25.0378, accuracy: 20 };
 let page: Page;

@@ -1,8 +1,9 @@
 import { CALL_TEST_OPTIONS } from '../support/call.actions';
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates, LONG_NAME, patchResponse } from '../support/load-states';
 import { getButton } from '../support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 
 test.use({ ...CALL_TEST_OPTIONS, permissions: ['notifications', ...CALL_TEST_OPTIONS.permissions] });
 

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates, LONG_NAME, patchResponse, rejectRequests } from '../support/load-states';
 import { getBubble, getButton, openMenu } from '../support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 
 function openSampleChat(page: Page) {
   return getButton(page, /Project Atlas/)

@@ -1,7 +1,8 @@
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates, LONG_NAME, patchResponse } from '../support/load-states';
 import { getButton } from '../support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 
 const SCREENS = [
   { name: 'settings', path: 'settings', heading: 'Settings' },

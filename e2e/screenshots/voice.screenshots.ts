@@ -1,6 +1,7 @@
-import { captureScreen, SAMPLE_MEMBER_EMAIL } from '../support/capture-screen';
+import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { getButton, startTouch } from '../support/messaging.actions';
+import { SAMPLE_MEMBER_EMAIL } from '../support/sample-firm';
 import { waitForRecordingTime } from '../support/voice.actions';
 
 test('a received note and a held button', async ({ openApp, hasTouch }) => {

@@ -1,7 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-export const SAMPLE_AUDITOR_EMAIL = 'ruth.keller@halden.example';
-
 /** Starts on Archive. */
 export async function openArchiveFolder(page: Page, name = 'Project Atlas') {
   await page.getByRole('button', { name }).first().click();

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { captureScreen } from './capture-screen';
 import { getButton } from './messaging.actions';
+import type { TestMember } from './test-organisation';
 
 declare global {
   interface Window {
@@ -78,6 +79,19 @@ export async function expectConnected(page: Page) {
 
 export async function answerCall(page: Page) {
   await getButton(page, 'Answer').click();
+  await expectConnected(page);
+}
+
+export async function createMeeting(host: TestMember) {
+  const { code } = await host.api.post('/meetings', {
+    body: { title: 'Quarterly review', startAt: new Date().toISOString(), durationMin: 30 },
+  });
+  return { code, path: `meetings/join/${code}` };
+}
+
+/** `page` must show the meeting's lobby. */
+export async function joinMeeting(page: Page) {
+  await getButton(page, 'Join now').click();
   await expectConnected(page);
 }
 

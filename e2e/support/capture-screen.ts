@@ -3,9 +3,6 @@ import { expect, type Page } from '@playwright/test';
 import { findAccessibilityViolations } from './accessibility';
 import { DESKTOP, PHONE, SMALL_PHONE_VIEWPORT, TABLET_VIEWPORT } from './viewports';
 
-/** The member of the sample firm whose screens are captured. */
-export const SAMPLE_MEMBER_EMAIL = 'elena.rossi@halden.example';
-
 const OUTPUT_DIRECTORY = 'screenshots';
 /** A resize takes one frame each to reach React, to be measured by lists and to be drawn. */
 const LAYOUT_FRAME_COUNT = 6;

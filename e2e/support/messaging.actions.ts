@@ -1,44 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
-
-import type { TestMember, TestOrganisation } from './test-organisation';
-
-/** Creates Anna Berg, Ben Carter and their direct chat. */
-export async function createDirectChat(organisation: TestOrganisation) {
-  const [anna, ben] = await Promise.all([
-    organisation.createMember('Anna Berg'),
-    organisation.createMember('Ben Carter'),
-  ]);
-  const { id } = await anna.api.post('/conversations', {
-    body: { type: 'direct', memberIds: [ben.user.id] },
-  });
-
-  /** Sends from a device without an interface. */
-  async function sendMessages(sender: TestMember, bodies: string[]) {
-    const socket = await organisation.connectSocket(sender);
-    await Promise.all(
-      bodies.map((body) =>
-        socket.emit('message:send', { conversationId: id, clientId: randomUUID(), kind: 'text', body }),
-      ),
-    );
-    socket.close();
-  }
-
-  async function fetchBodies() {
-    const { items } = await ben.api.get('/conversations/{id}/messages', { path: { id } });
-    return items.map(({ body }) => body);
-  }
-
-  return { anna, ben, path: `chats/${id}`, sendMessages, fetchBodies };
-}
-
-export type DirectChat = Awaited<ReturnType<typeof createDirectChat>>;
-
-/** Returns "Item 1.", "Item 2." and so on. The full stop keeps one from being a prefix of another. */
-export function createNumberedBodies(count: number) {
-  return Array.from({ length: count }, (_, index) => `Item ${index + 1}.`);
-}
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -92,6 +52,11 @@ export async function chooseFiles(page: Page, option: string, files: Parameters<
   await (await fileChooser).setFiles(files);
 }
 
+/** Sends the files that `chooseFiles` previews. */
+export async function submitPreview(page: Page) {
+  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+}
+
 /** Long-presses `target` on a touch screen and right-clicks it otherwise. */
 export async function openMenu(target: Locator, actionName: string | RegExp) {
   const page = target.page();
@@ -108,4 +73,17 @@ export async function openMenu(target: Locator, actionName: string | RegExp) {
 
 export function openMessageActions(bubble: Locator) {
   return openMenu(bubble, 'Copy');
+}
+
+export async function downloadFile(page: Page, buttonName: string | RegExp) {
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);
+  return download;
+}
+
+/** Turns the mouse wheel by `deltaY`, where the pointer is, until `target` is in the viewport. */
+export async function scrollUntilInViewport(target: Locator, deltaY: number) {
+  await expect(async () => {
+    await target.page().mouse.wheel(0, deltaY);
+    await expect(target).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 40_000 });
 }

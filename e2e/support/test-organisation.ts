@@ -5,15 +5,15 @@ import type { CreateUserRequest, User, VerifyRequest } from '@/infrastructure/ap
 import { AppActivityTracker } from '@/infrastructure/app-activity/app-activity.tracker';
 import { RealtimeConnection } from '@/infrastructure/realtime/realtime.connection';
 
-import { SAMPLE_MEMBER_EMAIL } from './capture-screen';
 import { ProductionServer } from './production-server';
+import { SAMPLE_ADMIN_EMAIL, SAMPLE_MEMBER_EMAIL } from './sample-firm';
 import { SamplePlugins } from './sample-plugins';
 
 export const ORGANISATION_NAME = 'Halden Capital';
 /** The sample firm's password, which every account created here also gets. */
 export const PASSWORD = 'halden-sample-password';
 
-const ADMIN = { email: 'amara.okafor@halden.example', name: 'Amara Okafor' };
+const ADMIN = { email: SAMPLE_ADMIN_EMAIL, name: 'Amara Okafor' };
 const BOOTSTRAP_COMMAND = [
   'bootstrap',
   '--',

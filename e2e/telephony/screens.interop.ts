@@ -1,6 +1,11 @@
-import { createMeeting, joinMeeting } from '../conferences/conference.actions';
 import { installSyntheticMedia } from '../conferences/synthetic-media';
-import { answerCall, CALL_TEST_OPTIONS, captureCallScreen } from '../support/call.actions';
+import {
+  answerCall,
+  CALL_TEST_OPTIONS,
+  captureCallScreen,
+  createMeeting,
+  joinMeeting,
+} from '../support/call.actions';
 import { captureScreen } from '../support/capture-screen';
 import { expect } from '../support/fixtures';
 import { rejectRequests } from '../support/load-states';

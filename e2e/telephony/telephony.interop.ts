@@ -1,11 +1,12 @@
-import { createMeeting, joinMeeting } from '../conferences/conference.actions';
 import { installSyntheticMedia } from '../conferences/synthetic-media';
 import {
   answerCall,
   CALL_TEST_OPTIONS,
+  createMeeting,
   expectConnected,
   expectMediaReleased,
   getTiles,
+  joinMeeting,
 } from '../support/call.actions';
 import { expect } from '../support/fixtures';
 import { getButton } from '../support/messaging.actions';
