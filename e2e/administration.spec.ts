@@ -28,6 +28,7 @@ test('a group that an admin creates appears in the Chats of its member', async (
   await page.getByRole('button', { name: 'New group' }).click();
   await page.getByLabel('Group name').fill('Credit committee');
   await page.getByRole('dialog').getByRole('searchbox').fill('Lindqvist');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
   await page.getByRole('checkbox', { name: 'Greta Lindqvist' }).click();
   await page.getByRole('button', { name: 'Create group' }).click();
 
@@ -43,6 +44,7 @@ test('signing out all devices ends the session and enters the audit log', async 
   const page = await openApp({ email: organisation.admin.user.email, ...DESKTOP });
   await page.getByRole('tab', { name: 'Admin' }).click();
   await page.getByRole('searchbox', { name: 'Name, email or extension' }).fill('Marchetti');
+  await expect(page.getByRole('row', { name: '@halden.example' })).toHaveCount(1);
 
   await page.getByRole('row', { name: 'Hugo Marchetti' }).click();
   await page.getByRole('button', { name: 'Sign out all devices' }).click();

@@ -1,4 +1,4 @@
-import { format, isSameMonth, subMonths } from 'date-fns';
+import { format, isSameMonth, isToday, subMonths } from 'date-fns';
 
 import { expect, test } from './support/fixtures';
 import { getBubble, getButton } from './support/messaging.actions';
@@ -16,17 +16,19 @@ test('a date in the middle month of three scrolls to the first message of that d
     path: { id },
     query: { limit: 200 },
   });
-  const middleMonth = subMonths(messages.at(-1)!.createdAt, 1);
+  const lastMessage = messages.at(-1)!;
+  const middleMonth = subMonths(lastMessage.createdAt, 1);
   const firstMessage = messages.find(
     ({ kind, createdAt }) => kind === 'text' && isSameMonth(createdAt, middleMonth),
   )!;
   // A bubble puts invisible direction marks around a link or a mention.
   const leadingText = firstMessage.body!.split(/https:|@\w+/).find(Boolean)!;
   const page = await openApp({ email: SAMPLE_MEMBER_EMAIL, path: `chats/${id}` });
-  await expect(getBubble(page, messages.at(-1)!.body!)).toBeInViewport();
+  await expect(getBubble(page, lastMessage.body!)).toBeInViewport();
   await expect(getBubble(page, leadingText).first()).not.toBeInViewport();
 
-  await getButton(page, /jump to date/)
+  // The calendar opens at the month of the pressed date, and an earlier date can be in the previous month.
+  await getButton(page, `${isToday(lastMessage.createdAt) ? 'Today' : 'Yesterday'}, jump to date`)
     .last()
     .click();
   await getButton(page, 'Previous month').click();

@@ -1,3 +1,4 @@
+import { waitUntilConnected } from './support/auth.actions';
 import { createGroup } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
 import { getBubble, getButton, sendText } from './support/messaging.actions';
@@ -8,6 +9,7 @@ test('a new group reaches its members at once', async ({ organisation, openApp }
   const greta = await organisation.createMember('Greta Lund');
   const gretaPage = await openApp({ email: greta.user.email });
   const page = await openApp({ email: anna.user.email, path: 'chats/new-group' });
+  await waitUntilConnected(greta);
 
   await page.getByLabel('Group name').fill('Project Birch');
   await page.getByPlaceholder('Name, department or extension').fill(greta.user.email);

@@ -83,6 +83,7 @@ test('the up arrow edits the latest own message', async () => {
   await expectDeliveryState(getBubble(page, 'Pay 10'), 'Sent');
 
   await page.keyboard.press('ArrowUp');
+  await expect(getComposer(page)).toHaveValue('Pay 10');
   await submitText('0');
 
   await expect.poll(chat.fetchBodies).toEqual([QUESTION, 'Pay 100']);

@@ -5,10 +5,11 @@ import { expect, test } from './support/fixtures';
 import { getBubble, getButton } from './support/messaging.actions';
 import { createTranslator } from './support/translator';
 
+/** Unlike `expect.poll`, `toPass` also retries while a hidden element has no bounding box. */
 async function expectLeftOf(left: Locator, right: Locator) {
-  await expect
-    .poll(async () => (await right.boundingBox())!.x - (await left.boundingBox())!.x)
-    .toBeGreaterThan(0);
+  await expect(async () => {
+    expect((await left.boundingBox())!.x).toBeLessThan((await right.boundingBox())!.x);
+  }).toPass({ timeout: 10_000 });
 }
 
 test('choosing Arabic mirrors the layout at once, and English restores it', async ({

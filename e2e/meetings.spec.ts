@@ -1,3 +1,4 @@
+import { waitUntilConnected } from './support/auth.actions';
 import { CALL_TEST_OPTIONS, createMeeting } from './support/call.actions';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/messaging.actions';
@@ -9,6 +10,7 @@ test('a scheduled meeting appears at once for its invitee', async ({ organisatio
   const invitee = await organisation.createMember('Ivo Marek');
   const inviteePage = await openApp({ email: invitee.user.email, path: 'calls' });
   const page = await openApp({ email: host.user.email, path: 'calls' });
+  await waitUntilConnected(invitee);
 
   await getButton(page, 'New meeting').click();
   await page.getByLabel('Title').fill('Atlas signing call');
@@ -19,6 +21,7 @@ test('a scheduled meeting appears at once for its invitee', async ({ organisatio
   await page.getByRole('radio', { name: '10:15' }).click();
   await getButton(page, 'Invite people').click();
   await page.getByRole('searchbox').fill('Ivo Marek');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
   await page.getByRole('checkbox', { name: 'Ivo Marek' }).click();
   await getButton(page, 'Done').click();
   await getButton(page, 'Schedule').click();

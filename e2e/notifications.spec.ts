@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { waitUntilConnected } from './support/auth.actions';
 import { CALL_TEST_OPTIONS } from './support/call.actions';
 import { createDirectChat } from './support/conversation.builders';
 import { expect, test } from './support/fixtures';
@@ -12,17 +13,12 @@ import {
   pressNotification,
   pressNotificationWithoutTab,
 } from './support/notification.actions';
-import type { TestMember } from './support/test-organisation';
 
 test.use({
   ...CALL_TEST_OPTIONS,
   permissions: ['notifications', ...CALL_TEST_OPTIONS.permissions],
   serviceWorkers: 'allow',
 });
-
-function waitUntilConnected({ api }: TestMember) {
-  return expect.poll(async () => (await api.get('/auth/me')).presence).not.toBe('offline');
-}
 
 test('a call that is missed after 45 s can be returned from its notification', async ({
   organisation,

@@ -1,12 +1,16 @@
-import { signIn, signOut } from './support/auth.actions';
+import { signIn, signOut, waitUntilConnected } from './support/auth.actions';
 import { expect, test } from './support/fixtures';
 
 test('a deactivated member is signed out at once and told why', async ({ organisation, openApp }) => {
-  const { user } = await organisation.createMember('Ivan Jansen');
-  const page = await openApp({ email: user.email });
+  const member = await organisation.createMember('Ivan Jansen');
+  const page = await openApp({ email: member.user.email });
   await expect(page.getByText('No conversations yet – start one.')).toBeVisible();
+  await waitUntilConnected(member);
 
-  await organisation.admin.api.patch('/admin/users/{id}', { path: { id: user.id }, body: { active: false } });
+  await organisation.admin.api.patch('/admin/users/{id}', {
+    path: { id: member.user.id },
+    body: { active: false },
+  });
 
   await expect(page.getByText('Your account has been deactivated.')).toBeVisible();
 });

@@ -36,6 +36,8 @@ test('the dark appearance overrides a light system and survives a reload', async
   const page = await openApp({ email: user.email, path: 'settings/appearance', colorScheme: 'light' });
 
   await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+
   await page.reload();
 
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');

@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { PASSWORD, type TestOrganisation } from './test-organisation';
+import { PASSWORD, type TestMember, type TestOrganisation } from './test-organisation';
 
 export async function submitPassword(page: Page, email: string, password = PASSWORD) {
   await page.getByLabel('Username').fill(email);
@@ -22,4 +22,9 @@ export async function fillNewPassword(page: Page, password: string) {
 export async function signOut(page: Page) {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('button', { name: 'Sign out now' }).click();
+}
+
+/** Waits until a device of the member has an open socket. An event that is published earlier does not reach it. */
+export function waitUntilConnected({ api }: TestMember) {
+  return expect.poll(async () => (await api.get('/auth/me')).presence).not.toBe('offline');
 }
