@@ -19,6 +19,9 @@ export class SessionConnection {
   readonly realtime: RealtimeConnection;
   readonly queryClient = createQueryClient();
 
+  /** The changes that events have reported since the last request for the profile. */
+  private eventChanges: Partial<Profile> = {};
+
   constructor(
     dependencies: AppDependencies,
     readonly credentials: Credentials,
@@ -34,10 +37,10 @@ export class SessionConnection {
 
   open(): void {
     this.realtime.subscribe('user:changed', (user) => {
-      if (user.id === this.credentials.userId) this.listeners.onProfileChanged({ user });
+      if (user.id === this.credentials.userId) this.handleProfileEvent({ user });
     });
     this.realtime.subscribe('organisation:changed', (organisation) =>
-      this.listeners.onProfileChanged({ organisation }),
+      this.handleProfileEvent({ organisation }),
     );
     this.realtime.status.subscribe((status) => {
       if (status === 'connected') this.retryFailedQueries();
@@ -54,6 +57,11 @@ export class SessionConnection {
     return pendingWrites;
   }
 
+  private handleProfileEvent(changes: Partial<Profile>): void {
+    this.eventChanges = { ...this.eventChanges, ...changes };
+    this.listeners.onProfileChanged(changes);
+  }
+
   private retryFailedQueries(): void {
     void this.queryClient.refetchQueries(
       { type: 'active', predicate: (query) => query.state.status === 'error' },
@@ -64,7 +72,9 @@ export class SessionConnection {
   /** Fetches what may have changed while the socket was disconnected. */
   private async refreshServerData(): Promise<void> {
     void this.queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    this.eventChanges = {};
     const [user, organisation] = await Promise.all([this.api.get('/auth/me'), this.api.get('/org')]);
-    this.listeners.onProfileChanged({ user, organisation });
+    // An event that arrived while the responses were in flight may be newer than they are.
+    this.listeners.onProfileChanged({ user, organisation, ...this.eventChanges });
   }
 }

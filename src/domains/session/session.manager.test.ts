@@ -1,4 +1,4 @@
-import { buildApiError, buildUser } from '@test/account.builders';
+import { buildApiError, buildOrganisation, buildUser } from '@test/account.builders';
 import { createFakeDependencies } from '@test/fake-dependencies';
 import { startStubServer } from '@test/stub-server';
 import { createSessionManager, createTestSession, stubAccount } from '@test/test-session';
@@ -174,6 +174,24 @@ describe('ended by the server', () => {
 
     expect(manager.state.getState().status).toBe('signedIn');
   });
+});
+
+it('keeps a profile change that arrives while an older profile is in flight', async () => {
+  const server = await startStubServer();
+  const { credentials, profile } = stubAccount(server, buildUser({ title: 'Partner' }));
+  const manager = createSessionManager(createFakeDependencies());
+  server.handle('get', '/org', () => buildOrganisation({ name: 'Halden Group' }));
+  server.handle('get', '/auth/me', async () => {
+    const stateChange = new Promise((resolve) => manager.state.subscribe(resolve));
+    server.realtime.publish('user:changed', { ...profile.user, title: 'Chair' });
+    await stateChange;
+    return profile.user;
+  });
+
+  await manager.beginSession(credentials, profile);
+  await expectState(manager, { session: { organisation: { name: 'Halden Group' } } });
+
+  expect(manager.state.getState()).toMatchObject({ session: { user: { title: 'Chair' } } });
 });
 
 it('deletes the files when the member role is removed', async () => {
