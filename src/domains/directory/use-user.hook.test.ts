@@ -15,7 +15,10 @@ const useTwoUsers = () => [useUser(ada.id), useUser(jonas.id)];
 async function setUpLoadedUsers() {
   const server = await startStubServer();
   const dependencies = createFakeDependencies();
-  server.handle('get', '/users', () => ({ items: [ada, jonas], nextCursor: null }));
+  server.handle('get', '/users', ({ query: { ids = '' } }) => ({
+    items: [ada, jonas].filter(({ id }) => ids.includes(id)),
+    nextCursor: null,
+  }));
   const hook = await renderMessagingHook(server, useTwoUsers, { user: jonas, dependencies });
   await waitFor(() => expect(hook.result.current).toEqual([ada, jonas]));
   await waitFor(() => expect(server.realtime.getConnectionCount()).toBe(1));

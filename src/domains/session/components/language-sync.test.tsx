@@ -2,6 +2,7 @@ import { buildUser } from '@test/account.builders';
 import { renderSignedInApp, restartApp } from '@test/render-app';
 import { startStubServer, type StubServer } from '@test/stub-server';
 import { pressButton, pressByRole } from '@test/user-actions';
+import { waitUntil } from '@test/wait-until';
 import { screen, waitFor } from '@testing-library/react-native';
 
 function expectReportedLanguages(server: StubServer, expected: string[]) {
@@ -19,8 +20,9 @@ async function chooseGerman() {
 
 it("reports the device's language once, and not again after a restart", async () => {
   const server = await startStubServer();
-  const { dependencies } = await renderSignedInApp(server, { user: buildUser({ language: 'ar' }) });
+  const { dependencies, cache } = await renderSignedInApp(server, { user: buildUser({ language: 'ar' }) });
   await expectReportedLanguages(server, ['en']);
+  await waitUntil(async () => (await cache.get('reported-language')) === 'en');
 
   await restartApp(dependencies);
   await waitFor(() => expect(server.getRequests('get', '/auth/me')).toHaveLength(2));

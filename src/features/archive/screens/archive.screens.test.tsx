@@ -6,7 +6,7 @@ import {
   buildArchiveRestore,
   buildIntegrityResult,
 } from '@test/archive.builders';
-import { createFakeDependencies } from '@test/fake-dependencies';
+import { createFakeDependencies, type FakeDependencies } from '@test/fake-dependencies';
 import { renderSignedInApp } from '@test/render-app';
 import { startStubServer, type StubServer } from '@test/stub-server';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
@@ -20,7 +20,7 @@ import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
 const LINK = { url: 'https://chat.halden.example/signed', expiresAt: '2027-01-08T09:15:00.000Z' };
 
 let server: StubServer;
-let dependencies: ReturnType<typeof createFakeDependencies>;
+let dependencies: FakeDependencies;
 
 function stubEntries(items: ArchiveEntry[]) {
   server.handle('get', '/archive/folders/{id}/entries', () => ({ items, nextCursor: null }));
@@ -136,7 +136,9 @@ describe('a folder', () => {
   });
 
   it('lists the periods when archiving was off', async () => {
-    const gaps = [{ from: '2026-11-02T12:00:00.000Z', until: '2026-11-09T12:00:00.000Z' }];
+    const gaps = [
+      { from: new Date('2026-11-02T12:00').toISOString(), until: new Date('2026-11-09T12:00').toISOString() },
+    ];
     server.handle('get', '/archive/folders/{id}', () => buildArchiveFolder({ gaps }));
     await openFolder();
 

@@ -27,7 +27,7 @@ async function findMentionLink(userId: string) {
   const chatId = fixture.backend.createDirectChat(elena.id, jonas.id);
   fixture.backend.sendText(jonas.id, chatId, 'Ask @Someone', { mentions: [{ userId, start: 4, length: 8 }] });
   await fixture.openConversation(/Jonas Weber/);
-  return (await findThread()).getByRole('link');
+  return (await findThread()).findByRole('link');
 }
 
 it('shows the contact details', async () => {
