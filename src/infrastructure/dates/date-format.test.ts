@@ -14,7 +14,7 @@ it.each([
   ['2027-01-21T00:01', 'Thu 21 January'],
   ['2026-12-15T09:38', '15 December 2026'],
 ])('formats the day of %s as %s', (date, expected) => {
-  expect(english.formatDay(date)).toMatch(expected);
+  expect(english.formatDay(date)).toBe(expected);
 });
 
 it.each([

@@ -1,9 +1,13 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { createFakeDependencies } from '@test/fake-dependencies';
 import { waitUntil } from '@test/wait-until';
 
 describe('PermissionService', () => {
-  it('shows no prompt before the first use', () => {
+  it('shows no prompt before the first use', async () => {
     const { permissions } = createFakeDependencies();
+
+    await flushPromises();
 
     expect(permissions.requestAccess).not.toHaveBeenCalled();
   });

@@ -78,7 +78,8 @@ it('delivers the press that started the app once', () => {
   const gateway = launchWithAction('callBack');
   const handler = jest.fn();
 
-  gateway.onAction(handler)();
+  const unsubscribe = gateway.onAction(handler);
+  unsubscribe();
   gateway.onAction(handler);
 
   expect(handler.mock.calls).toEqual([[{ type: 'callBack', notification: MISSED_CALL }]]);

@@ -23,6 +23,7 @@ it('spreads 1,000 devices between the minimum and the maximum delay', () => {
     return listeners.filter((listener) => listener.mock.calls.length === 1).length;
   });
 
+  // A precision of -2.5 allows 500 ± 158, which is ten standard deviations.
   expect(notifiedCounts).toEqual([0, expect.closeTo(500, -2.5), 1000]);
 });
 
