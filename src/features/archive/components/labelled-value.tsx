@@ -3,11 +3,6 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 
-/** Splits a hash into groups that a person can compare. */
-export function formatFingerprint(hash: string): string {
-  return hash.replace(/.{8}(?!$)/g, '$& ');
-}
-
 export function LabelledValue({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View className="px-4 py-1.5">

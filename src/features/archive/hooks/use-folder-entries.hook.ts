@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { useSession } from '@/domains/session/session.provider';
 
+import { ARCHIVE_QUERY_KEY } from '../archive.constants';
 import { type EntryFilter, toFilterParameters } from '../rules/entry-filter.rules';
 import { buildEntryRows, type EntryListRow } from '../rules/entry-rows.rules';
 
@@ -39,7 +40,7 @@ export function useFolderEntries(
   const order = opensAtEnd ? 'descending' : 'ascending';
   const { data, error, hasNextPage, hasPreviousPage, fetchNextPage, fetchPreviousPage, refetch } =
     useInfiniteQuery({
-      queryKey: ['archive', 'entries', folderId, parameters, anchorEntryNumber],
+      queryKey: [...ARCHIVE_QUERY_KEY, 'entries', folderId, parameters, anchorEntryNumber],
       queryFn: ({ pageParam }: { pageParam: PagePosition }) =>
         api.get('/archive/folders/{id}/entries', {
           path: { id: folderId },

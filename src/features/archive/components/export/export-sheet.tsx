@@ -15,6 +15,7 @@ import { PageError } from '@/infrastructure/feedback/page-error';
 import { formatFileSize } from '@/infrastructure/i18n/format-file-size';
 import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
+import { ARCHIVE_QUERY_KEY } from '../../archive.constants';
 import type { ExportSelection } from '../../archive.types';
 import { useExport } from '../../hooks/use-export.hook';
 import { type EntryFilter, toFilterParameters } from '../../rules/entry-filter.rules';
@@ -48,7 +49,7 @@ export function ExportSheet({
   const exportState = useExport();
   const selection = { ...toFilterParameters(filter), scope, id: subject.id };
   const summary = useQuery({
-    queryKey: ['archive', 'export-summary', selection],
+    queryKey: [...ARCHIVE_QUERY_KEY, 'export-summary', selection],
     queryFn: () => api.get('/archive/export-summary', { query: selection }),
     staleTime: 0,
   });

@@ -9,7 +9,8 @@ import { Sheet } from '@/components/ui/sheet/sheet';
 import { useSession } from '@/domains/session/session.provider';
 import { useDownload } from '@/infrastructure/files/use-download.hook';
 
-import { formatFingerprint, LabelledValue } from '../labelled-value';
+import { formatFingerprint } from '../../rules/fingerprint.rules';
+import { LabelledValue } from '../labelled-value';
 
 const KEY_FILE = { fileName: 'sotto-archive-key.pem', mime: 'application/x-pem-file' };
 

@@ -15,6 +15,8 @@ import { useSession } from '@/domains/session/session.provider';
 import type { ArchivePerson } from '@/infrastructure/api/api.generated';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 
+import { ARCHIVE_QUERY_KEY } from '../../archive.constants';
+
 /** Anyone beyond these is found by searching. */
 const MAX_LISTED_PERSON_COUNT = 200;
 
@@ -52,7 +54,7 @@ export function PersonSheet({ title, folderId, onSelect, onClosed }: PersonSheet
   const { api } = useSession();
   const [query, setQuery] = useState('');
   const people = usePagedSearch({
-    queryKey: ['archive', 'participants', folderId],
+    queryKey: [...ARCHIVE_QUERY_KEY, 'participants', folderId],
     query,
     staleTimeMs: 0,
     fetchPage: (debouncedQuery) =>

@@ -8,8 +8,9 @@ import { SheetAction } from '@/components/ui/sheet/sheet-action';
 import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 
+import { formatFingerprint } from '../../rules/fingerprint.rules';
 import { formatSenderName } from '../../rules/sender-name.rules';
-import { formatFingerprint, LabelledValue } from '../labelled-value';
+import { LabelledValue } from '../labelled-value';
 
 interface EntrySheetProps {
   entry: ArchiveEntry;

@@ -12,6 +12,7 @@ import type { ArchiveEntry } from '@/infrastructure/api/api.generated';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useDebouncedValue } from '@/infrastructure/use-debounced-value.hook';
 
+import { ARCHIVE_QUERY_KEY } from '../../archive.constants';
 import type { FolderSelection } from '../../archive.types';
 import type { EntryFilter } from '../../rules/entry-filter.rules';
 import { ExportSheet } from '../export/export-sheet';
@@ -42,7 +43,7 @@ export function FolderView({ selection: { folderId, entryNumber }, onBack }: Fol
   const [inspectedEntry, setInspectedEntry] = useState<ArchiveEntry | null>(null);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const folderQuery = useQuery({
-    queryKey: ['archive', 'folder', folderId],
+    queryKey: [...ARCHIVE_QUERY_KEY, 'folder', folderId],
     queryFn: () => api.get('/archive/folders/{id}', { path: { id: folderId } }),
     staleTime: 0,
   });

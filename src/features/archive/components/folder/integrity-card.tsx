@@ -15,6 +15,8 @@ import { useAction } from '@/infrastructure/feedback/use-action.hook';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 import { joinDetails } from '@/infrastructure/text/bidi.utils';
 
+import { ARCHIVE_QUERY_KEY } from '../../archive.constants';
+
 /** A folder with millions of entries takes longer than an ordinary request may. */
 const CHECK_TIMEOUT_MS = 600_000;
 /** At the default text size. */
@@ -38,8 +40,8 @@ export function IntegrityCard({ folder }: { folder: ArchiveFolder }): ReactEleme
       path: { id: folder.id },
       timeoutMs: CHECK_TIMEOUT_MS,
     });
-    queryClient.setQueryData(['archive', 'folder', folder.id], { ...folder, lastCheck });
-    await queryClient.invalidateQueries({ queryKey: ['archive'] });
+    queryClient.setQueryData([...ARCHIVE_QUERY_KEY, 'folder', folder.id], { ...folder, lastCheck });
+    await queryClient.invalidateQueries({ queryKey: ARCHIVE_QUERY_KEY });
   });
 
   function getContent({ lastCheck, entryCount }: ArchiveFolder): CardContent {

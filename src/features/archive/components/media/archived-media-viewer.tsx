@@ -64,14 +64,14 @@ export function ArchivedMediaViewer({
   function renderPhoto(url: string): ReactElement {
     // An entry records no dimensions.
     const photo = { url, size: {} };
-    const renderPhoto = (bounds: Dimensions): ReactElement => (
+    const renderPage = (bounds: Dimensions): ReactElement => (
       <View accessible role="img" aria-label={file.fileName} style={bounds}>
         <PhotoImage {...photo} onError={handleLoadError} />
       </View>
     );
     return (
       <ZoomableGallery
-        pages={[{ id: file.id, render: renderPhoto }]}
+        pages={[{ id: file.id, render: renderPage }]}
         activePageId={file.id}
         photo={photo}
         onClose={onClose}

@@ -11,6 +11,7 @@ import { PageError } from '@/infrastructure/feedback/page-error';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';
 
+import { ARCHIVE_QUERY_KEY } from '../../archive.constants';
 import { useArchiveOverview } from '../../hooks/use-archive-overview.hook';
 import { RestoreNotice } from '../restore-notice';
 import { BranchRow } from './branch-row';
@@ -30,7 +31,7 @@ export function FolderTree({ selection, onSelect }: SelectionProps): ReactElemen
   const overview = useArchiveOverview();
   const onlyType = expandedTypes.length === 1 ? expandedTypes[0] : undefined;
   const folders = usePagedSearch({
-    queryKey: ['archive', 'tree', onlyType],
+    queryKey: [...ARCHIVE_QUERY_KEY, 'tree', onlyType],
     query: '',
     staleTimeMs: 0,
     fetchPage: (_query, cursor) => api.get('/archive/folders', { query: { type: onlyType, cursor } }),

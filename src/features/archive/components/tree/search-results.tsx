@@ -12,6 +12,7 @@ import type { ArchiveEntry, ArchiveFolder } from '@/infrastructure/api/api.gener
 import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 import { PageError } from '@/infrastructure/feedback/page-error';
 
+import { ARCHIVE_QUERY_KEY } from '../../archive.constants';
 import { FolderRow } from './folder-row';
 import { MatchRow } from './match-row';
 import type { SelectionProps } from './tree.types';
@@ -30,14 +31,14 @@ export function SearchResults({
   const { t } = useTranslation();
   const { api } = useSession();
   const folders = usePagedSearch({
-    queryKey: ['archive', 'folder-search'],
+    queryKey: [...ARCHIVE_QUERY_KEY, 'folder-search'],
     query,
     staleTimeMs: 0,
     fetchPage: (debouncedQuery, cursor) =>
       api.get('/archive/folders', { query: { query: debouncedQuery, cursor } }),
   });
   const entries = usePagedSearch({
-    queryKey: ['archive', 'entry-search'],
+    queryKey: [...ARCHIVE_QUERY_KEY, 'entry-search'],
     query,
     staleTimeMs: 0,
     fetchPage: (debouncedQuery, cursor) =>

@@ -1,0 +1,2 @@
+/** The prefix of the queries that an integrity check invalidates. */
+export const ARCHIVE_QUERY_KEY = ['archive'];
