@@ -5,8 +5,9 @@ type AvatarColorPair = (typeof avatarColorPairs)[number];
 /** Returns the first letter or digit of the first and last word; a name without any gives its first symbol. */
 export function getInitials(name: string): string {
   const letters = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
-  if (letters.length === 0) return Array.from(name.trim())[0] ?? '';
-  return [...letters.slice(0, 1), ...letters.slice(1).slice(-1)].join('').toUpperCase();
+  const [firstLetter, ...otherLetters] = letters;
+  if (firstLetter === undefined) return Array.from(name.trim())[0] ?? '';
+  return (firstLetter + (otherLetters.at(-1) ?? '')).toUpperCase();
 }
 
 export function getAvatarColorPair(id: string): AvatarColorPair {

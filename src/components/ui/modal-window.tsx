@@ -8,7 +8,7 @@ import { useTheme } from '@/theme/theme.provider';
 
 import { DirectionView } from './direction-view';
 import { ModalSuspensionContext } from './modal-suspension.context';
-import { useIsAppInactive } from './sheet/use-is-app-inactive.hook';
+import { useIsAppInactive } from './use-is-app-inactive.hook';
 
 interface ModalWindowProps {
   title: string;

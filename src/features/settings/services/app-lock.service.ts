@@ -22,7 +22,10 @@ interface AppLockState {
   preferences: AppLockPreferences;
 }
 
-/** The user can set the wall clock back, and the monotonic clock stops while the phone sleeps. */
+/**
+ * Returns a function that reports whether the period is still running. It reads two clocks: the user can set the
+ * wall clock back, and the monotonic clock stops while the phone sleeps.
+ */
 function startGracePeriod(): () => boolean {
   const wallClockStartMs = Date.now();
   const monotonicStartMs = performance.now();
