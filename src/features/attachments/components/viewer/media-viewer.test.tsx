@@ -2,8 +2,9 @@ import { startMinimisedCall } from '@test/call.actions';
 import { createMessagingFixture, elena, findThread, jonas } from '@test/messaging/screen.actions';
 import { pressButton } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 async function openFirstOfTwoPhotos() {
   const { backend, dependencies, openConversation } = await createMessagingFixture();
@@ -66,6 +67,21 @@ it('enables "Zoom out" after "Zoom in"', async () => {
 
   await pressButton('Zoom in');
 
+  expect(screen.getByLabelText('Zoom out')).toBeEnabled();
+});
+
+it('keeps the zoom of a gesture while the photo is saved', async () => {
+  const { fileStore } = await openFirstOfTwoPhotos();
+  // Only a gallery that has finished its initial reset changes the page.
+  await pressButton('Next');
+  await screen.findByLabelText('Previous');
+  await screen.findByLabelText('Zoom out');
+  await act(async () => fireGestureHandler(getByGestureTestId('doubleTap')));
+  await waitFor(() => expect(screen.getByLabelText('Zoom out')).toBeEnabled());
+
+  await pressButton('Save');
+
+  await waitUntil(() => fileStore.saveDownload.mock.calls.length > 0);
   expect(screen.getByLabelText('Zoom out')).toBeEnabled();
 });
 

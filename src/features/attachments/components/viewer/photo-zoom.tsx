@@ -4,11 +4,9 @@ import { type ReactElement, type RefObject, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type GalleryRefType, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
-import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/icon-button';
 import type { Dimensions } from '@/infrastructure/files/files.types';
-import type { Observable } from '@/infrastructure/observable.types';
 
 import { getViewerMediaSize } from '../../file-message.rules';
 import { ArrowKeyListener } from './arrow-key-listener';
@@ -23,7 +21,7 @@ interface PhotoZoomProps {
   bounds: Dimensions;
   galleryRef: RefObject<GalleryRefType | null>;
   /** A gesture has zoomed the gallery's page. */
-  isGalleryZoomed: Observable<boolean>;
+  isGalleryZoomed: boolean;
   /** Not called while this layer is zoomed, when the arrow keys pan. */
   onArrowKey: (direction: ArrowDirection) => void;
 }
@@ -43,7 +41,7 @@ export function PhotoZoom({
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [scale, setScale] = useState(1);
   const isZoomed = scale > 1;
-  const canZoomOut = useStore(isGalleryZoomed) || isZoomed;
+  const canZoomOut = isGalleryZoomed || isZoomed;
 
   function changeScale(offset: number): void {
     const transform = (isZoomed ? zoomRef : galleryRef).current?.getState();

@@ -2,8 +2,7 @@ import { clsx } from 'clsx';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
-import { createStore } from 'zustand';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { IconButton } from '@/components/ui/icon-button';
 import type { Dimensions } from '@/infrastructure/files/files.types';
@@ -11,10 +10,10 @@ import { useDirectionSign } from '@/theme/direction.context';
 
 import { ArrowKeyListener } from './arrow-key-listener';
 import type { ArrowDirection } from './arrow-key-listener.types';
+import { GalleryPager } from './gallery-pager';
 import type { Photo } from './photo-image';
-import { MAX_SCALE, PhotoZoom } from './photo-zoom';
+import { PhotoZoom } from './photo-zoom';
 
-const PAGE_GAP_PX = 16;
 const STEP_BUTTONS = [
   { name: 'previous', offset: -1, icon: 'chevron-back', className: 'start-2' },
   { name: 'next', offset: 1, icon: 'chevron-forward', className: 'end-2' },
@@ -25,7 +24,7 @@ interface ZoomableGalleryProps {
   activePageId: string;
   /** The active page's photo, which gets zoom buttons. */
   photo?: Photo;
-  /** Also called for the initial page. `Gallery` keeps the callback of its first render. */
+  /** Also called for the initial page. `GalleryPager` keeps this and `onClose` from its first render. */
   onActivate?: (pageId: string) => void;
   onClose: () => void;
   /** Centred above the pages, which receive no touch. */
@@ -45,8 +44,7 @@ export default function ZoomableGallery({
   const directionSign = useDirectionSign();
   const galleryRef = useRef<GalleryRefType>(null);
   const [bounds, setBounds] = useState<Dimensions>({ width: 0, height: 0 });
-  // Not React state, because `Gallery` resets its scale whenever it renders.
-  const [isZoomedStore] = useState(() => createStore<boolean>(() => false));
+  const [isGalleryZoomed, setIsGalleryZoomed] = useState(false);
   const pageIds = pages.map((page) => page.id);
   const activeIndex = pageIds.indexOf(activePageId);
 
@@ -59,6 +57,8 @@ export default function ZoomableGallery({
   }
 
   function handleIndexChange(index: number): void {
+    // A pager that has been remounted starts at scale 1 without calling `onZoomChange`.
+    setIsGalleryZoomed(false);
     const pageId = pageIds[index];
     if (pageId !== undefined) onActivate?.(pageId);
   }
@@ -69,22 +69,16 @@ export default function ZoomableGallery({
       onLayout={({ nativeEvent: { layout } }) => setBounds({ width: layout.width, height: layout.height })}
     >
       <View collapsable={false} className="absolute inset-0">
-        <Gallery
-          // The gallery tracks an index, which an added or deleted page would shift.
+        <GalleryPager
+          // The pager tracks an index, which an added or deleted page would shift.
           key={pageIds.join()}
           ref={galleryRef}
-          data={pages}
-          keyExtractor={(page) => page.id}
-          renderItem={(page) => page.render(bounds)}
+          pageIds={pageIds}
           initialIndex={activeIndex}
-          gap={PAGE_GAP_PX}
-          maxScale={MAX_SCALE}
-          rtl={directionSign === -1}
-          tapOnEdgeToItem={false}
+          renderPage={(index) => pages[index]?.render(bounds)}
           onIndexChange={handleIndexChange}
-          onZoomBegin={() => isZoomedStore.setState(true)}
-          onZoomEnd={() => isZoomedStore.setState(false)}
-          onSwipe={(direction) => direction === 'down' && onClose()}
+          onZoomChange={setIsGalleryZoomed}
+          onSwipeDown={onClose}
         />
       </View>
       {photo === undefined ? (
@@ -95,7 +89,7 @@ export default function ZoomableGallery({
           photo={photo}
           bounds={bounds}
           galleryRef={galleryRef}
-          isGalleryZoomed={isZoomedStore}
+          isGalleryZoomed={isGalleryZoomed}
           onArrowKey={handleArrowKey}
         />
       )}
