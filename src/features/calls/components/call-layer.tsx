@@ -11,6 +11,7 @@ import { useIncomingCall } from '@/domains/calling/hooks/use-incoming-call.hook'
 import { useIsCallScreenOpen } from '@/domains/calling/hooks/use-is-call-screen-open.hook';
 import { useLockSuspension } from '@/features/settings/lock-suspension.context';
 
+import { useModalSuspension } from '../hooks/use-modal-suspension.hook';
 import { CallScreen } from '../screens/call.screen';
 import { IncomingCallScreen } from '../screens/incoming-call.screen';
 import { CallRefusalSheet } from './call-refusal-sheet';
@@ -23,6 +24,7 @@ export function CallLayer({ children }: PropsWithChildren): ReactElement {
   // A locked app shows who is calling and nothing else. The lock screen returns when the ringing ends.
   const isLocked = useLockSuspension(incomingCall !== undefined);
   const isCallScreenOpen = useIsCallScreenOpen();
+  const areModalsSuspended = useModalSuspension(isCallScreenOpen);
   const isCovered = isCallScreenOpen || isLocked;
   const insets = useSafeAreaInsets();
   const contentInsets = useMemo(() => (isMinimised ? { ...insets, top: 0 } : insets), [insets, isMinimised]);
@@ -47,7 +49,7 @@ export function CallLayer({ children }: PropsWithChildren): ReactElement {
         className={isCovered ? 'invisible flex-1' : 'visible flex-1'}
       >
         <SafeAreaInsetsContext value={contentInsets}>
-          <ModalSuspensionContext value={isCallScreenOpen}>
+          <ModalSuspensionContext value={areModalsSuspended}>
             <ConfirmProvider>{children}</ConfirmProvider>
           </ModalSuspensionContext>
         </SafeAreaInsetsContext>

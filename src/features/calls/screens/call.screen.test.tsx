@@ -74,6 +74,20 @@ it('hides an open sheet until the incoming call has ended', async () => {
   expect(await screen.findByText('New group')).toBeOnTheScreen();
 });
 
+it('hides an open sheet only after the share sheet above it has closed', async () => {
+  const { isShareSheetOpen } = fixture.dependencies.fileStore;
+  await fixture.openChats();
+  await pressButton('New');
+  await act(async () => isShareSheetOpen.setState(true));
+  createGroupCallBackend({}).ring();
+  await screen.findByText('Jonas Weber is calling');
+  expect(screen.getByText('New group', { includeHiddenElements: true })).toBeOnTheScreen();
+
+  await act(async () => isShareSheetOpen.setState(false));
+
+  expect(screen.queryByText('New group', { includeHiddenElements: true })).toBeNull();
+});
+
 it('hides an open confirmation while a call rings', async () => {
   await fixture.openChats();
   await pressByRole('tab', 'Settings');
@@ -231,15 +245,17 @@ describe("a meeting's host", () => {
     expect(fixture.server.getRequests('post', path)[0]?.path.participantId).toBe(call.participants[0]?.id);
   });
 
-  it('sees sheets and confirmations in the dark colours under the light theme', async () => {
-    const darkTextStyle = { color: colorPalettes.dark.foreground };
+  it.each([
+    ['a sheet', ['3 participants'], '3 participants'],
+    ['a confirmation', ['3 participants', 'Remove Jonas Weber'], 'Remove Jonas Weber?'],
+  ])('sees %s in the dark colours under the light theme', async (_description, buttonNames, title) => {
     await answerGroupCall(MEETING_CALL);
 
-    await pressButton('3 participants');
-    expect(await screen.findByRole('heading', { name: '3 participants' })).toHaveStyle(darkTextStyle);
+    for (const name of buttonNames) await pressButton(name);
 
-    await pressButton('Remove Jonas Weber');
-    expect(await screen.findByRole('heading', { name: 'Remove Jonas Weber?' })).toHaveStyle(darkTextStyle);
+    expect(await screen.findByRole('heading', { name: title })).toHaveStyle({
+      color: colorPalettes.dark.foreground,
+    });
   });
 
   it('ends the meeting for all', async () => {

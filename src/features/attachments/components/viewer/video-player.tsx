@@ -1,11 +1,13 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer as Player, VideoView } from 'expo-video';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { VideoPlayerProps } from './video-player.types';
 
 const POSITION_INTERVAL_SECONDS = 0.5;
+/** On iOS, the viewer's modal cannot be dismissed while the player's own full-screen view is above it. */
+const FULLSCREEN_OPTIONS = { enable: Platform.OS !== 'ios' };
 
 function enablePositionEvents(player: Player): void {
   player.timeUpdateEventInterval = POSITION_INTERVAL_SECONDS;
@@ -32,5 +34,5 @@ export default function VideoPlayer({ url, onError }: VideoPlayerProps): ReactEl
     startPlayback(player, url, positionSecondsRef.current).catch(() => reportError());
   }, [player, url]);
 
-  return <VideoView player={player} style={StyleSheet.absoluteFill} />;
+  return <VideoView player={player} fullscreenOptions={FULLSCREEN_OPTIONS} style={StyleSheet.absoluteFill} />;
 }
