@@ -46,7 +46,7 @@ async function pickStart(fieldName: RegExp, value: Date) {
   await pressButton(fieldName);
   await fireEventAsync(screen.getByTestId('date-time-picker'), 'valueChange', {}, value);
   if (Platform.OS === 'ios') await pressButton('Done');
-  await waitFor(() => expect(screen.queryByTestId('date-time-picker')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('date-time-picker')).not.toBeOnTheScreen());
 }
 
 describe('scheduling', () => {
