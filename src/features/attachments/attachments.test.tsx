@@ -1,4 +1,4 @@
-import { startMinimisedCall } from '@test/call.actions';
+import { startMinimisedCall } from '@test/calling/call.actions';
 import { buildLocalFile } from '@test/fake-files';
 import { createMessagingFixture, elena, findThread, jonas } from '@test/messaging/screen.actions';
 import { fillField, pressButton } from '@test/user-actions';
@@ -43,18 +43,31 @@ it('sends the chosen photos in order, with the caption on the first', async () =
   );
 });
 
-it('shows the progress of an upload and removes its bubble when it is cancelled', async () => {
-  const { filePicker, fileStore } = await openGroup();
-  filePicker.pickDocuments.mockResolvedValueOnce([buildLocalFile()]);
-  fileStore.pauseNextUpload(1024);
-  await selectAttachOption('Document');
-  await submitPreview();
-  await screen.findByText('1 KB of 2 KB');
+describe('an upload', () => {
+  async function startUpload() {
+    const { filePicker, fileStore } = await openGroup();
+    filePicker.pickDocuments.mockResolvedValueOnce([buildLocalFile()]);
+    fileStore.pauseNextUpload(1024);
+    await selectAttachOption('Document');
+    await submitPreview();
+    return fileStore;
+  }
 
-  await pressButton('Cancel upload');
+  it('shows its progress', async () => {
+    await startUpload();
 
-  await waitUntil(() => screen.queryByText('Term sheet.pdf') === null);
-  expect(fileStore.getPendingUris()).toEqual([]);
+    expect(await screen.findByText('1 KB of 2 KB')).toBeOnTheScreen();
+  });
+
+  it('loses its bubble and its file when it is cancelled', async () => {
+    const fileStore = await startUpload();
+    await waitUntil(() => fileStore.uploadFile.mock.calls.length > 0);
+
+    await pressButton('Cancel upload');
+
+    await waitUntil(() => screen.queryByText('Term sheet.pdf') === null);
+    await waitFor(() => expect(fileStore.getPendingUris()).toEqual([]));
+  });
 });
 
 it('shows the name of a video that has no poster', async () => {
@@ -123,16 +136,16 @@ describe("a download from the message's actions", () => {
   it('shows its progress', async () => {
     await startDownload();
 
-    expect(screen.getByLabelText('Progress')).toHaveAccessibilityValue({ now: 25 });
+    await waitFor(() => expect(screen.getByLabelText('Progress')).toHaveAccessibilityValue({ now: 25 }));
   });
 
   it.each(['Cancel download', 'Dismiss'])('ends with its sheet on "%s"', async (label) => {
     const signal = await startDownload();
 
-    await userEvent.press(screen.getByLabelText(label, { includeHiddenElements: true }));
+    await userEvent.press(await screen.findByLabelText(label, { includeHiddenElements: true }));
 
     await waitUntil(() => screen.queryByText('Forward') === null);
-    expect(signal.aborted).toBe(true);
+    await waitFor(() => expect(signal.aborted).toBe(true));
   });
 });
 

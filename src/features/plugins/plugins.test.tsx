@@ -38,19 +38,30 @@ function expectTransfer(body: object) {
 }
 
 describe('the drive browser', () => {
-  it('attaches the selected file, and says in the chat when it no longer exists', async () => {
+  async function attachFile() {
     stubRootDirectory([buildFileEntry('Memo.pdf')]);
-    server.reject('put', TRANSFER_PATH, buildApiError('plugin_item_missing'));
     await openPlugin('Halden Drive');
-
     await pressByRole('checkbox', /Memo\.pdf/);
     await pressButton('Send');
+  }
+
+  it('attaches the selected file', async () => {
+    server.handle('put', TRANSFER_PATH, () => new Promise(() => {}));
+
+    await attachFile();
 
     await expectTransfer({
       type: 'attach',
       conversationId: fixture.chatId,
       remoteSource: { path: 'Memo.pdf' },
     });
+  });
+
+  it('says in the chat when the selected file no longer exists', async () => {
+    server.reject('put', TRANSFER_PATH, buildApiError('plugin_item_missing'));
+
+    await attachFile();
+
     expect(await screen.findByText('This has been moved or deleted.')).toBeOnTheScreen();
   });
 

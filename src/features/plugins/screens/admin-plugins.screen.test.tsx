@@ -2,7 +2,7 @@ import { buildApiError, buildUser } from '@test/account.builders';
 import { renderSignedInApp } from '@test/render-app';
 import { startStubServer } from '@test/stub-server';
 import { fillField, pressButton, pressByRole } from '@test/user-actions';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { AdminPlugin } from '@/infrastructure/api/api.generated';
 
@@ -37,7 +37,11 @@ async function openEditor() {
 it('turns a plug-in off without sending its address', async () => {
   const server = await openPlugins();
 
-  fireEvent(await screen.findByRole('switch', { name: 'Halden Drive', checked: true }), 'valueChange', false);
+  await fireEventAsync(
+    await screen.findByRole('switch', { name: 'Halden Drive', checked: true }),
+    'valueChange',
+    false,
+  );
 
   await screen.findByRole('switch', { name: 'Halden Drive', checked: false });
   expect(server.getRequests('patch', PLUGIN_PATH).map(({ body }) => body)).toEqual([{ enabled: false }]);

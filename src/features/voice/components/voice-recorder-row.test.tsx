@@ -16,6 +16,7 @@ beforeEach(async () => {
   conversationId = fixture.backend.createGroup(elena.id, 'Project Atlas', [jonas.id]);
   fixture.dependencies.audioRecorder.progress.durationMs = 5000;
   await fixture.openConversation(/Project Atlas/);
+  await screen.findByLabelText('Record voice message');
 });
 
 function fireTouch(eventName: string, { offsetX = 0, offsetY = 0 } = {}) {

@@ -1,4 +1,4 @@
-import { startMinimisedCall } from '@test/call.actions';
+import { startMinimisedCall } from '@test/calling/call.actions';
 import { createMessagingFixture, elena, findThread, jonas } from '@test/messaging/screen.actions';
 import { pressButton } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
