@@ -51,6 +51,16 @@ describe('entering a call', () => {
     expect(network.getCalls('post /calls')).toEqual([]);
   });
 
+  it('rings nobody when the microphone is missing or busy', async () => {
+    const { calls, media, network } = await createCallerDevice();
+    media.openMicrophone.mockRejectedValue(new Error('device is busy'));
+
+    await calls.startCall(VIDEO_REQUEST);
+
+    expect(calls.state.getState()).toMatchObject({ phase: 'idle', refusal: 'microphoneUnavailable' });
+    expect(network.getCalls('post /calls')).toEqual([]);
+  });
+
   it('joins a video call with audio when the camera is denied', async () => {
     const { calls, media, permissions, getCallState } = await createRingingDevice({ kind: 'video' });
     permissions.setAllowed('camera', false);

@@ -118,10 +118,7 @@ export class CallManager {
     this.pendingLeaveCallId = null;
     this.store.setState({ phase: 'preparing' });
     const localMedia = await this.openMicrophone();
-    if (!(localMedia instanceof LocalMedia)) {
-      this.store.setState({ phase: 'idle', refusal: localMedia });
-      return false;
-    }
+    if (localMedia === null) return false;
     try {
       localMedia.setMicrophoneOn(choice.isMicrophoneOn);
       await localMedia.setCameraOn(choice.isCameraOn);
@@ -139,14 +136,18 @@ export class CallManager {
     }
   }
 
-  private async openMicrophone(): Promise<LocalMedia | CallRefusal> {
+  /** Returns null after setting `refusal`. */
+  private async openMicrophone(): Promise<LocalMedia | null> {
     const { callMedia, permissions } = this.dependencies;
     try {
-      if (!(await permissions.requestPermission('microphone'))) return 'microphoneDenied';
-      return new LocalMedia(this.dependencies, await callMedia.openMicrophone());
+      if (await permissions.requestPermission('microphone')) {
+        return new LocalMedia(this.dependencies, await callMedia.openMicrophone());
+      }
+      this.store.setState({ phase: 'idle', refusal: 'microphoneDenied' });
     } catch {
-      return 'microphoneUnavailable';
+      this.store.setState({ phase: 'idle', refusal: 'microphoneUnavailable' });
     }
+    return null;
   }
 
   private activateCall(call: Call, localMedia: LocalMedia): void {
