@@ -35,7 +35,7 @@ interface MeetingDetailsProps {
   status: MeetingStatus;
 }
 
-function MeetingSummary({ meeting, status }: MeetingDetailsProps): ReactElement {
+function MeetingHeader({ meeting, status }: MeetingDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { formatSchedule } = useMeetingFormat();
   const navigation = useNavigation();
@@ -111,7 +111,7 @@ export function MeetingDetails({
             onPress={() => navigation.navigate('ContactProfile', { userId: user.id })}
           />
         )}
-        ListHeaderComponent={<MeetingSummary meeting={meeting} status={status} />}
+        ListHeaderComponent={<MeetingHeader meeting={meeting} status={status} />}
         ListFooterComponent={canManage ? <CancelMeetingRow meetingId={meeting.id} /> : null}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT_PX}
       />

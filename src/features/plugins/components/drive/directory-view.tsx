@@ -10,14 +10,14 @@ import { findBlockingError } from '../../rules/list-error.rules';
 import { ProviderList } from '../provider-list';
 import { Breadcrumbs } from './breadcrumbs';
 import { DirectoryRow } from './directory-row';
-import { FileRow, type FileSelection } from './file-row';
+import { FileRow, type EntrySelection } from './file-row';
 
 interface DirectoryViewProps {
   provider: DriveProviderId;
   path: string;
   onOpenDirectory: (path: string) => void;
   /** Without it, files cannot be selected. */
-  selection?: FileSelection;
+  selection?: EntrySelection;
   /** Shown below the entries, unless they failed to load. */
   footer?: ReactNode;
 }

@@ -9,7 +9,7 @@ import { useDateFormat } from '@/infrastructure/dates/use-date-format.hook';
 import { findRefusalMessage } from '../../rules/remote-file.rules';
 import { RemoteFileLabel } from '../remote-file-label';
 
-export interface FileSelection {
+export interface EntrySelection {
   entries: DriveEntry[];
   onChange: (entries: DriveEntry[]) => void;
 }
@@ -18,7 +18,7 @@ interface FileRowProps {
   entry: DriveEntry;
   file: RemoteFile;
   /** Without it the row only displays. */
-  selection: FileSelection | undefined;
+  selection: EntrySelection | undefined;
 }
 
 export function FileRow({ entry, file, selection }: FileRowProps): ReactElement {
