@@ -2,20 +2,15 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterAll, assert, beforeEach, describe, expect, it, vi } from 'vitest';
 import { MAX_BODY_SIZE_BYTES } from '../../src/http/configure-http.js';
 import {
   MAX_REQUESTS_PER_WINDOW,
   MAX_SIGN_IN_REQUESTS_PER_WINDOW,
   RATE_WINDOW_MS,
+  RateLimiter,
 } from '../../src/throttle/rate-limiter.js';
 import { useTestServer } from '../support/test-server.js';
-
-vi.mock('../../src/throttle/rate-limiter.js', async (importOriginal) => ({
-  ...(await importOriginal<object>()),
-  MAX_REQUESTS_PER_WINDOW: 5,
-  MAX_SIGN_IN_REQUESTS_PER_WINDOW: 10,
-}));
 
 const INDEX_HTML = '<!doctype html><title>Sotto</title>';
 const ALLOWED_ORIGIN = 'https://intranet.bank.example';
@@ -31,6 +26,20 @@ const server = useTestServer({
   allowedOrigins: [ALLOWED_ORIGIN],
   tlsProxyAddresses: ['127.0.0.1'],
 });
+
+/** Sends the first and the last of `requestCount` requests, and only counts the others in their rate limiter. */
+async function consumeRequests(requestCount: number, sendRequest: () => Promise<unknown>) {
+  const consumeOperation = vi.spyOn(RateLimiter.prototype, 'consumeOperation');
+  await sendRequest();
+  const [rateLimiter] = consumeOperation.mock.contexts;
+  const [clientKey] = consumeOperation.mock.lastCall ?? [];
+  consumeOperation.mockRestore();
+  assert(rateLimiter instanceof RateLimiter && clientKey, 'the request passed no rate limiter');
+  for (let index = 0; index < requestCount - 2; index += 1) {
+    rateLimiter.consumeOperation(clientKey);
+  }
+  await sendRequest();
+}
 
 describe('errors', () => {
   it('answers an unknown route with not_found', async () => {
@@ -87,9 +96,7 @@ describe('limits', () => {
 
   it('refuse only the user who exceeds the request rate, until the window ends', async () => {
     const [member, otherMember] = await Promise.all([server.createMember(), server.createMember()]);
-    await Promise.all(
-      Array.from({ length: MAX_REQUESTS_PER_WINDOW }, () => member.get('/auth/me').expect(200)),
-    );
+    await consumeRequests(MAX_REQUESTS_PER_WINDOW, () => member.get('/auth/me').expect(200));
 
     await member.get('/auth/me').expect(429).expect('Retry-After', /^\d+$/);
     await otherMember.get('/auth/me').expect(200);
@@ -107,11 +114,7 @@ describe('an address that has reached the sign-in request rate', () => {
 
   beforeEach(async () => {
     server.clock.advance(RATE_WINDOW_MS);
-    await Promise.all(
-      Array.from({ length: MAX_SIGN_IN_REQUESTS_PER_WINDOW }, () =>
-        postEmptyBody(OFFICE_ADDRESS).expect(400),
-      ),
-    );
+    await consumeRequests(MAX_SIGN_IN_REQUESTS_PER_WINDOW, () => postEmptyBody(OFFICE_ADDRESS).expect(400));
   });
 
   it.each(['/auth/login', '/AUTH/login', '/auth/verify', '/auth/set-password'])(
