@@ -14,6 +14,7 @@ export default defineConfig({
     // A test server holds at most 8 connections and a file starts at most two, so three workers use less
     // than half of PostgreSQL's default max_connections of 100.
     maxWorkers: 3,
+    globalSetup: 'test/support/global-setup.ts',
     // Many tests cause a failure that the server logs. A test that fails still prints its log.
     silent: 'passed-only',
     projects: [

@@ -5,9 +5,9 @@ import { promisify } from 'node:util';
 import { findFreePort } from './free-port.js';
 import { SupervisedProcess } from './supervised-process.js';
 
-const SERVER_DIRECTORY = resolve(import.meta.dirname, '../..');
+export const SERVER_DIRECTORY = resolve(import.meta.dirname, '../..');
 /** Separate from dist/, from which another server may be running. */
-const BUILD_DIRECTORY = join(SERVER_DIRECTORY, '.build');
+export const BUILD_DIRECTORY = join(SERVER_DIRECTORY, '.build');
 /** As in the `start` script. */
 const PRODUCTION_NODE_OPTIONS = ['--enable-source-maps', '--max-semi-space-size=64'];
 const MASTER_KEY = randomBytes(32).toString('base64');

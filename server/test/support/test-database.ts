@@ -15,6 +15,12 @@ export class TestDatabase {
     await createDatabaseIfAbsent(this.url);
   }
 
+  /** Commits in the copy do not wait for the disk, so it does not suit a benchmark. */
+  async createFromTemplate(templateName: string) {
+    await runMaintenanceStatement(this.url, `CREATE DATABASE ${this.name} TEMPLATE ${templateName}`);
+    await runMaintenanceStatement(this.url, `ALTER DATABASE ${this.name} SET synchronous_commit = off`);
+  }
+
   async drop() {
     await runMaintenanceStatement(this.url, `DROP DATABASE IF EXISTS ${this.name} WITH (FORCE)`);
   }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, inject, onTestFinished } from 'vitest';
 import { loadDevConfig } from '../../dev/dev-config.js';
 import { ManualClock } from '../../dev/manual-clock.js';
 import type { CreateUserRequest, UpdateUserRequest } from '../../src/admin/admin-users.schemas.js';
@@ -144,7 +144,7 @@ export class TestServer {
 export function useTestServer(configOverrides: Partial<Config> = {}) {
   const server = new TestServer(configOverrides);
   beforeAll(async () => {
-    await server.testDatabase.create();
+    await server.testDatabase.createFromTemplate(inject('templateDatabaseName'));
     await server.start();
   });
   afterAll(async () => {
