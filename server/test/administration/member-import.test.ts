@@ -120,8 +120,7 @@ describe('a file of 3,000 rows', () => {
       await expect.poll(() => server.database.query('SELECT id FROM graphile_worker.jobs')).toEqual([]);
 
       const pendingInvitations = await server.database.query('SELECT user_id FROM pending_invitations');
-      // The schedule adds a second batch when a minute begins during the test.
-      expect([2900, 2800]).toContain(pendingInvitations.length);
+      expect(pendingInvitations).toHaveLength(2900);
     });
   });
 });

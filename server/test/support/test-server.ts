@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, inject, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, inject, onTestFinished, vi } from 'vitest';
 import { loadDevConfig } from '../../dev/dev-config.js';
 import { ManualClock } from '../../dev/manual-clock.js';
 import type { CreateUserRequest, UpdateUserRequest } from '../../src/admin/admin-users.schemas.js';
@@ -13,6 +13,7 @@ import { OPERATOR_ACTOR } from '../../src/audit-log/audit-actor.js';
 import type { Config } from '../../src/config/config.js';
 import { Database } from '../../src/database/database.js';
 import { DevicesService } from '../../src/devices/devices.service.js';
+import { JobQueue } from '../../src/jobs/job-queue.js';
 import { OrganisationRepository } from '../../src/organisation/organisation.repository.js';
 import { TestDatabase } from './test-database.js';
 import { TestMailer } from './test-mailer.js';
@@ -38,6 +39,13 @@ let lastExtension = 900_000;
 export function generateExtension() {
   lastExtension += 1;
   return String(lastExtension);
+}
+
+/** Schedules follow the system's clock, and would run a task in the middle of a test. A test runs it itself. */
+function disableSchedules(jobQueue: JobQueue) {
+  vi.spyOn(jobQueue, 'scheduleTask').mockImplementation((taskName, _schedule, handler) =>
+    jobQueue.registerTask(taskName, handler),
+  );
 }
 
 /** The real application on a temporary database, with a manual clock and a recording mailer. */
@@ -76,6 +84,7 @@ export class TestServer {
       ...this.configOverrides,
     };
     this.app = await createApplication({ config, clock: this.clock, mailer: this.mailer });
+    disableSchedules(this.app.get(JobQueue));
     await startApplication(this.app);
     this.isRunning = true;
     this.url = await this.app.getUrl();
