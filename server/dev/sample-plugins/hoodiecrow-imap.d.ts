@@ -1,7 +1,8 @@
 declare module 'hoodiecrow-imap' {
+  import type { EventEmitter } from 'node:events';
   import type { Server } from 'node:net';
 
-  export interface ImapServer {
+  export interface ImapServer extends EventEmitter {
     server: Server;
     appendMessage(mailbox: string, flags: string[], receivedAt: Date, source: string): void;
   }

@@ -81,6 +81,8 @@ export async function startMailServer(
     users: { [credentials.username]: credentials },
     storage: { INBOX: {}, '': { separator: '/', folders } },
   });
+  // Every open connection adds a listener.
+  imapServer.setMaxListeners(0);
   const imap = await listenOnLoopback(imapServer.server, imapPort);
   const smtp = await startSubmissionServer(credentials, smtpPort, certificate);
   return {

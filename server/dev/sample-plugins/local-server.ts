@@ -22,7 +22,12 @@ export async function listenOnLoopback(
   port: number,
 ): Promise<{ host: string; stop: () => Promise<void> }> {
   const sockets = new Set<Socket>();
-  server.on('connection', (socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
+  server.on('connection', (socket) => {
+    // With Nagle's algorithm, each reply of several lines waits 40 ms for a delayed acknowledgement.
+    socket.setNoDelay();
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
   await once(server.listen(port, LOOPBACK_HOST), 'listening');
   return {
     host: `${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,

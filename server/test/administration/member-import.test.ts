@@ -79,7 +79,7 @@ it('refuses a body that is not CSV', async () => {
 
 describe('a file of 3,000 rows', () => {
   const rows = Array.from({ length: 3000 }, (_, index) =>
-    [`Clerk ${index}`, `clerk${index}@branch.example`, index === 0 ? '007' : 10_000 + index].join(),
+    [`Clerk ${index}`, `clerk${index}@branch.example`, index === 0 ? '007' : 10_000 + index, ''].join(),
   );
   const rowsWithDuplicate = rows.with(2500, 'Clerk,clerk2500@branch.example,10020');
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { seedAccounts } from '../support/bulk-seed.js';
 import { useTestServer } from '../support/test-server.js';
-import { createGroup, getRange, type Participant } from './participants.js';
+import { createGroup, type Participant } from './participants.js';
 
 const server = useTestServer();
 
@@ -45,7 +46,7 @@ describe('creating a group', () => {
 
   it('accepts 500 members and no more', async () => {
     const { owner, outsider } = await createGroup(server);
-    const memberIds = await Promise.all(getRange(2, 500).map(async () => (await server.createMember()).id));
+    const memberIds = (await seedAccounts(server.database, 499)).map(({ id }) => id);
     const { body: group } = await owner.post('/conversations', {
       type: 'group',
       title: 'Everyone',

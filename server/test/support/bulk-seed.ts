@@ -22,7 +22,7 @@ export interface SeededConversation {
 
 /** Inserts signed-in accounts directly, because signing thousands in would hash as many passwords. */
 export async function seedAccounts(
-  database: Pool,
+  database: { query(statement: string, values?: unknown[]): Promise<unknown> },
   accountCount: number,
   roles: Role[] = ['member'],
 ): Promise<SeededAccount[]> {
