@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { CallBackend } from './call.backend';
-import { buildCall, buildParticipant, buildRingingParticipant } from './call.builders';
 import { elena, jonas } from '../messaging/screen.actions';
 import type { StubServer } from '../stub-server';
 import { pressButton } from '../user-actions';
+import { CallBackend } from './call.backend';
+import { buildCall, buildParticipant, buildRingingParticipant } from './call.builders';
 
 /** Calls Jonas from the open conversation, and returns to it while his phone rings. */
 export async function startMinimisedCall(server: StubServer, conversationId: string) {

@@ -10,7 +10,7 @@ import { findBlockingError } from '../../rules/list-error.rules';
 import { ProviderList } from '../provider-list';
 import { Breadcrumbs } from './breadcrumbs';
 import { DirectoryRow } from './directory-row';
-import { FileRow, type EntrySelection } from './file-row';
+import { type EntrySelection, FileRow } from './file-row';
 
 interface DirectoryViewProps {
   provider: DriveProviderId;
