@@ -37,8 +37,13 @@ async function saveDownload(activePage: Page, buttonName: string | RegExp) {
 
 /** Returns the image that the zoom buttons scale. */
 async function openSentPhoto() {
-  await chooseFiles(page, 'Photo or video', [GPS_PHOTO_PATH]);
-  await submitPreview(page);
+  await chat.sendFile(chat.anna, {
+    kind: 'image',
+    mime: 'image/jpeg',
+    filePath: GPS_PHOTO_PATH,
+    width: 800,
+    height: 600,
+  });
   await getButton(page, 'Photo').click();
   const zoomedPhoto = page.getByTestId('zoom-layer').locator('img');
   await expect(zoomedPhoto).toHaveJSProperty('naturalWidth', 800);
@@ -128,8 +133,14 @@ test('a video plays with a new link when its first link is refused', async () =>
 });
 
 test('a video that fails in the middle continues there with a new link', async () => {
-  await chooseFiles(page, 'Photo or video', [VIDEO_PATH]);
-  await submitPreview(page);
+  await chat.sendFile(chat.anna, {
+    kind: 'video',
+    mime: 'video/webm',
+    filePath: VIDEO_PATH,
+    durationMs: 30_000,
+    width: 320,
+    height: 240,
+  });
   await getButton(page, 'Video').click();
   const player = page.locator('video');
   await expect(player).toHaveJSProperty('paused', false);

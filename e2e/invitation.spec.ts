@@ -24,6 +24,7 @@ test('an invited member chooses a password from the mailed link and signs in', a
   const page = await openApp({ path: link });
 
   await choosePassword(page);
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   await signIn(page, organisation, email, CHOSEN_PASSWORD);
 
   await expect(page.getByRole('heading', { name: 'Chats' })).toBeVisible();
@@ -39,12 +40,9 @@ test('the token is removed from the address bar', async ({ organisation, openApp
 });
 
 test('a link works only once', async ({ organisation, openApp }) => {
-  const { link } = await inviteMember(organisation);
-  const page = await openApp({ path: link });
-  await choosePassword(page);
-  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  const { email } = await organisation.inviteMember('Greta Holm');
+  const page = await openApp({ path: await organisation.acceptInvitation(email) });
 
-  await page.goto(link);
   await choosePassword(page);
 
   await expect(page.getByText('This link has expired or was already used.')).toBeVisible();

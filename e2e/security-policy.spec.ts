@@ -12,13 +12,14 @@ import {
   sendText,
   submitPreview,
 } from './support/messaging.actions';
+import { BLANK_PATH } from './support/signed-in-page';
 import { DESKTOP } from './support/viewports';
 import { waitForRecordingTime } from './support/voice.actions';
 
 test.use({ geolocation: DEVICE_POSITION, permissions: ['geolocation', 'microphone'] });
 
-/** Reloads `page`, and records from its start. The policy blocks a request before Playwright sees it. */
-async function observePage(page: Page) {
+/** Opens `path` and records from its start. The policy blocks a request before Playwright sees it. */
+async function openObservedApp(page: Page, path: string) {
   const origins = new Set<string>();
   const violations: string[] = [];
   page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
@@ -27,7 +28,7 @@ async function observePage(page: Page) {
   await page.addInitScript(
     "addEventListener('securitypolicyviolation', (event) => reportViolation(`${event.effectiveDirective} ${event.blockedURI}`))",
   );
-  await page.reload();
+  await page.goto(path);
   return { origins, violations };
 }
 
@@ -53,8 +54,8 @@ test('the web app requests nothing from another host and raises no policy violat
   organisation,
 }) => {
   const chat = await createDirectChat(organisation);
-  const page = await openApp({ ...DESKTOP, email: chat.anna.user.email, path: chat.path });
-  const { origins, violations } = await observePage(page);
+  const page = await openApp({ ...DESKTOP, email: chat.anna.user.email, path: BLANK_PATH });
+  const { origins, violations } = await openObservedApp(page, chat.path);
 
   await sendText(page, 'See https://other.example/logo.png 👍');
   await sendPhoto(page);
@@ -67,8 +68,8 @@ test('the web app requests nothing from another host and raises no policy violat
 });
 
 test('the policy blocks an inline script', async ({ openApp }) => {
-  const page = await openApp();
-  const { violations } = await observePage(page);
+  const page = await openApp({ path: BLANK_PATH });
+  const { violations } = await openObservedApp(page, '');
 
   await page.evaluate(() => {
     document.head.append(Object.assign(document.createElement('script'), { text: 'document.title = ""' }));

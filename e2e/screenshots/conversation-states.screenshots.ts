@@ -12,9 +12,7 @@ import {
   sendText,
   submitPreview,
 } from '../support/messaging.actions';
-
-/** A static file, so that a test can intercept the app's first requests. */
-const BLANK_PATH = 'metadata.json';
+import { BLANK_PATH } from '../support/signed-in-page';
 
 test.use({ hasSampleData: false });
 

@@ -5,6 +5,9 @@ import { SessionRepository } from '@/domains/session/session.repository';
 
 import type { TestMember } from './test-organisation';
 
+/** A static file, from which a test observes or intercepts the app's first requests. */
+export const BLANK_PATH = 'metadata.json';
+
 /** Returns the `localStorage` entries that the app leaves after a sign-in, written by its own repository. */
 async function createSessionEntries(serverUrl: string, { user, accessToken, deviceId, api }: TestMember) {
   const keyValueStorage = new FakeKeyValueStorage();

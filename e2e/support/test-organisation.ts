@@ -82,9 +82,10 @@ export class TestOrganisation {
   async signIn(
     email: string,
     device: Pick<VerifyRequest, 'platform' | 'deviceName'> = { platform: 'ios' },
+    password = PASSWORD,
   ): Promise<TestMember> {
     const api = this.createApiClient();
-    const { challengeId } = await api.post('/auth/login', { body: { username: email, password: PASSWORD } });
+    const { challengeId } = await api.post('/auth/login', { body: { username: email, password } });
     const oneTimeCode = await this.server.mailbox.readOneTimeCode(email);
     const result = await api.post('/auth/verify', { body: { challengeId, oneTimeCode, ...device } });
     return { ...result, api: this.createApiClient(result.accessToken) };
@@ -105,10 +106,12 @@ export class TestOrganisation {
     return connection;
   }
 
+  /** Sets the password from the invitation's link, and returns that link. */
   async acceptInvitation(email: string) {
-    const link = new URL(await this.server.mailbox.readPasswordLink(email));
-    const token = new URLSearchParams(link.hash.slice(1)).get('token')!;
+    const link = await this.server.mailbox.readPasswordLink(email);
+    const token = new URLSearchParams(new URL(link).hash.slice(1)).get('token')!;
     await this.createApiClient().post('/auth/set-password', { body: { token, password: PASSWORD } });
+    return link;
   }
 
   private createApiClient(accessToken?: string) {

@@ -40,3 +40,14 @@ test('a date in the middle month of three scrolls to the first message of that d
     .poll(async () => (await bubble.boundingBox())?.y)
     .toBeLessThan(page.viewportSize()!.height / 4);
 });
+
+test('a chat whose unread message follows a tall bubble opens with that message in view', async ({
+  openApp,
+}) => {
+  const page = await openApp({ email: SAMPLE_MEMBER_EMAIL });
+
+  await page.getByRole('button', { name: /Jonas Weber/ }).click();
+
+  await expect(page.getByText('1 unread message', { exact: true })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Play voice message' })).toBeInViewport({ ratio: 1 });
+});
