@@ -1,10 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
-import { formatTsQuery } from '../search/search-tokenizer.js';
+import { formatListFilter } from '../search/search-tokenizer.js';
 import type { AuditEntry, AuditLogQuery } from './audit-log.schemas.js';
 
-interface AuditFilter extends Pick<AuditLogQuery, 'category' | 'from' | 'until' | 'limit'> {
-  terms: string[];
+interface AuditFilter extends Pick<AuditLogQuery, 'query' | 'category' | 'from' | 'until' | 'limit'> {
   /** Matches exactly, or in the IPv4-mapped form that a dual-stack listener reports. */
   ipAddress: string | null;
   beforeId: number | null;
@@ -44,7 +43,7 @@ export class AuditLogRepository {
 
   /** Returns the newest entries first. */
   async findEntries(filter: AuditFilter): Promise<AuditEntry[]> {
-    const { terms, category, from, until, beforeId, ipAddress, limit } = filter;
+    const { query, category, from, until, beforeId, ipAddress, limit } = filter;
     const rows = await this.database.query<AuditEntryRow>(
       `SELECT id, created_at AS "createdAt", ip_address AS "ipAddress", category, event,
          CASE WHEN actor_id IS NOT NULL
@@ -60,7 +59,7 @@ export class AuditLogRepository {
        ORDER BY id DESC
        LIMIT $7`,
       [
-        terms.length > 0 ? formatTsQuery(terms) : null,
+        formatListFilter(query),
         category,
         from && new Date(from),
         until && new Date(until),

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { Clock } from '../common/clock.js';
 import { createPage, decodeCursor } from '../common/pagination.js';
 import type { Queryable } from '../database/database.js';
-import { getIndexTokens, getQueryTerms } from '../search/search-tokenizer.js';
+import { getIndexTokens } from '../search/search-tokenizer.js';
 import type { AuditActor } from './audit-actor.js';
 import { CATEGORY_BY_EVENT_TYPE, type AuditEvent } from './audit-event.schemas.js';
 import { AuditLogRepository } from './audit-log.repository.js';
@@ -56,7 +56,7 @@ export class AuditLogService {
   async listEntries({ query = '', cursor, limit, ...filter }: AuditLogQuery): Promise<AuditEntryList> {
     const entries = await this.repository.findEntries({
       ...filter,
-      terms: getQueryTerms(query),
+      query,
       ipAddress: isIP(query) ? query.toLowerCase() : null,
       beforeId: decodeCursor(cursor, z.int()),
       limit: limit + 1,

@@ -106,6 +106,11 @@ export function formatTsQuery(terms: string[]): string {
   return terms.map((term) => `'${term.replace(/['\\]/g, '\\$&')}':*`).join(' & ');
 }
 
+/** Returns the `tsquery` that filters a list, or null for no filter. A `query` without a term matches nothing. */
+export function formatListFilter(query: string | undefined): string | null {
+  return query ? formatTsQuery(getQueryTerms(query)) : null;
+}
+
 /** Returns the length of the shortest prefix of `source` that covers `term` and splits no letter from its marks. */
 function getMatchedLength(source: string, term: string): number {
   let prefix = '';
