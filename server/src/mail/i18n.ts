@@ -22,3 +22,17 @@ await i18n.init({
   // renderMailHtml escapes every part; plain text needs none.
   interpolation: { escapeValue: false },
 });
+
+/** Returns the translation that serves `language`, which is English when there is none. */
+export function resolveLanguage(language: string): string {
+  return i18n.t('greeting', { lng: language, returnDetails: true }).usedLng;
+}
+
+/** Returns the locale that formats as the app does. In Intl, a plain `pt` is Brazilian. */
+export function getFormatLocale(language: string): Intl.Locale {
+  const resolvedLanguage = resolveLanguage(language);
+  return new Intl.Locale(resolvedLanguage === 'pt' ? 'pt-PT' : resolvedLanguage, {
+    calendar: 'gregory',
+    numberingSystem: 'latn',
+  });
+}

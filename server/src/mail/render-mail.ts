@@ -1,21 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/clock.js';
 import type { Organisation } from '../organisation/organisation.schemas.js';
 import type { User } from '../users/users.schemas.js';
-import { i18n } from './i18n.js';
+import { getFormatLocale, i18n, resolveLanguage } from './i18n.js';
 import { renderMailHtml, renderMailText, type MailContent } from './mail-layout.js';
 import type { MailTemplate, MeetingDetails } from './mail-template.js';
 import type { Mail } from './mailer.js';
 
 export type Recipient = Pick<User, 'email' | 'displayName' | 'language'>;
 type Sender = Pick<Organisation, 'name' | 'serverUrl'>;
-
-/** Returns the locale that formats as the app does. In Intl, a plain `pt` is Brazilian. */
-function getFormatLocale(language: string): Intl.Locale {
-  return new Intl.Locale(language === 'pt' ? 'pt-PT' : language, {
-    calendar: 'gregory',
-    numberingSystem: 'latn',
-  });
-}
 
 function formatDuration(durationMs: number, language: string): string {
   const formatUnit = (unit: string, unitMs: number): string =>
@@ -71,7 +63,7 @@ function getPlaceholderValues(
 
 /** Renders `template` in the recipient's language, or in English when that has no translation. */
 export function renderMail(template: MailTemplate, recipient: Recipient, organisation: Sender): Mail {
-  const language = i18n.t('greeting', { lng: recipient.language, returnDetails: true }).usedLng;
+  const language = resolveLanguage(recipient.language);
   const values = getPlaceholderValues(template, recipient, organisation, language);
   const translateKey = (key: string): string => i18n.t(key, { lng: language, replace: values });
   const content: MailContent = {

@@ -1,14 +1,15 @@
 import MailComposer from 'nodemailer/lib/mail-composer';
 import type { Readable } from 'node:stream';
 import type { StoredMessage } from '../../conversation-store/stored-message.js';
+import { getFormatLocale } from '../../mail/i18n.js';
 import type { User } from '../../users/users.schemas.js';
 import type { SendMailRequest } from '../transfers/transfers.schemas.js';
 
-interface MessageMail extends SendMailRequest {
+interface MessageMail extends Pick<SendMailRequest, 'recipients' | 'subject' | 'note'> {
   transferId: string;
-  sender: User;
+  sender: Pick<User, 'displayName' | 'language'>;
   senderAddress: string;
-  message: StoredMessage;
+  message: Pick<StoredMessage, 'body' | 'placeLabel' | 'lat' | 'lng' | 'attachment' | 'createdAt'>;
   authorName: string;
   /** The content of the message's attachment, if it has one. */
   content: Readable | null;
@@ -17,7 +18,7 @@ interface MessageMail extends SendMailRequest {
 /** Adds no label or greeting, because the recipients' language is unknown. */
 function renderText({ note, message, authorName, sender }: MessageMail): string {
   const { body, placeLabel, lat, lng, attachment, createdAt } = message;
-  const sentAt = new Date(createdAt).toLocaleString(sender.language, {
+  const sentAt = new Date(createdAt).toLocaleString(getFormatLocale(sender.language), {
     dateStyle: 'medium',
     timeStyle: 'long',
     timeZone: 'UTC',
