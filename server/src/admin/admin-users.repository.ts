@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
-import { formatTsQuery, getQueryTerms } from '../search/search-tokenizer.js';
+import { formatListFilter } from '../search/search-tokenizer.js';
 import { toUser, USER_COLUMNS, type UserRow } from '../users/user-row.js';
 import type { UserSortKey } from '../users/users.repository.js';
 import type { AccountStatus, AdminUser, AdminUserQuery } from './admin-users.schemas.js';
@@ -25,7 +25,7 @@ const MATCHES_FILTER = `($1::tsquery IS NULL OR search_vector @@ $1)
   AND ($3::text IS NULL OR account_status = $3)`;
 
 function getFilterValues({ query, role, status }: AccountFilter): unknown[] {
-  return [query ? formatTsQuery(getQueryTerms(query)) : null, role, status];
+  return [formatListFilter(query), role, status];
 }
 
 @Injectable()

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from '../common/common.schemas.js';
-import { createListSchema } from '../common/pagination.js';
+import { createListSchema, searchablePageQuerySchema } from '../common/pagination.js';
 import {
   emailSchema,
   extensionSchema,
@@ -9,7 +9,6 @@ import {
   optionalNameSchema,
   roleSchema,
   userSchema,
-  userSearchQuerySchema,
 } from '../users/users.schemas.js';
 
 const rolesSchema = z
@@ -56,7 +55,7 @@ export const adminUserListSchema = createListSchema(adminUserSchema)
   .meta({ id: 'AdminUserList' });
 export type AdminUserList = z.infer<typeof adminUserListSchema>;
 
-export const adminUserQuerySchema = userSearchQuerySchema.extend({
+export const adminUserQuerySchema = searchablePageQuerySchema.extend({
   role: roleSchema.optional(),
   status: accountStatusSchema.optional(),
 });

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { formatOpaqueLimit } from '../conversation-store/message-row.js';
 import { Database } from '../database/database.js';
-import { formatTsQuery, getQueryTerms } from '../search/search-tokenizer.js';
+import { formatListFilter } from '../search/search-tokenizer.js';
 import type { Entry, EntryFilter, EntryListQuery, StoredEntry } from './entry.schemas.js';
 
 const BATCH_SIZE = 1000;
@@ -62,7 +62,7 @@ function getSelectionValues(selection: EntrySelection): unknown[] {
     selection.from && new Date(selection.from),
     selection.until && new Date(selection.until),
     selection.senderId,
-    selection.query ? formatTsQuery(getQueryTerms(selection.query)) : null,
+    formatListFilter(selection.query),
     selection.hasAttachment,
   ];
 }

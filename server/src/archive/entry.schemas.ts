@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createTextSchema, MAX_QUERY_LENGTH, timestampSchema, uuidSchema } from '../common/common.schemas.js';
+import {
+  createTextSchema,
+  MAX_QUERY_LENGTH,
+  searchQuerySchema,
+  timestampSchema,
+  uuidSchema,
+} from '../common/common.schemas.js';
 import { createListSchema, pageQuerySchema } from '../common/pagination.js';
 import { messageSchema, textRangeSchema } from '../messages/messages.schemas.js';
 
@@ -95,8 +101,6 @@ export type Entry = z.infer<typeof entrySchema>;
 
 export const entryListSchema = createListSchema(entrySchema).meta({ id: 'ArchiveEntryList' });
 export type EntryList = z.infer<typeof entryListSchema>;
-
-export const searchQuerySchema = createTextSchema({ minLength: 0, maxLength: MAX_QUERY_LENGTH, trim: true });
 
 export const entryNumberSchema = z.coerce.number().int().min(1).max(MAX_ENTRY_NUMBER);
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { timestampSchema, uuidSchema } from '../common/common.schemas.js';
+import { searchQuerySchema, timestampSchema, uuidSchema } from '../common/common.schemas.js';
 import { createListSchema, pageQuerySchema } from '../common/pagination.js';
 import { conversationSchema } from '../conversations/conversations.schemas.js';
-import { personSchema, searchQuerySchema } from './entry.schemas.js';
+import { personSchema } from './entry.schemas.js';
 import { integrityResultSchema } from './integrity/integrity.schemas.js';
 import { discontinuitySchema, restoreSchema } from './restores/restore.schemas.js';
 

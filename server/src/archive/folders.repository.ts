@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
-import { formatTsQuery, getQueryTerms } from '../search/search-tokenizer.js';
+import { formatListFilter } from '../search/search-tokenizer.js';
 import type {
   ArchivingState,
   FailedFolder,
@@ -87,7 +87,7 @@ export class FoldersRepository {
        WHERE ($1::text IS NULL OR type = $1) AND ($2::tsquery IS NULL OR search_vector @@ $2)
          AND ($3::boolean IS NULL OR (type = 'direct', name, id) > ($3, $4::text, $5::uuid))
        ORDER BY type = 'direct', name, id LIMIT $6`,
-      [type, query ? formatTsQuery(getQueryTerms(query)) : null, after?.[0], after?.[1], after?.[2], limit],
+      [type, formatListFilter(query), after?.[0], after?.[1], after?.[2], limit],
     );
     return rows.map(toFolder);
   }

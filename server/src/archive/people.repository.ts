@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
 import type { Recipient } from '../mail/render-mail.js';
-import { formatTsQuery, getQueryTerms } from '../search/search-tokenizer.js';
+import { formatListFilter } from '../search/search-tokenizer.js';
 import type { Person } from './entry.schemas.js';
 import type { ParticipantListQuery } from './folder.schemas.js';
 
@@ -37,7 +37,7 @@ export class PeopleRepository {
          AND ($2::tsquery IS NULL OR search_vector @@ $2)
          AND ($3::text IS NULL OR (display_name, id) > ($3, $4::uuid))
        ORDER BY display_name, id LIMIT $5`,
-      [folderId, query ? formatTsQuery(getQueryTerms(query)) : null, after?.[0], after?.[1], limit],
+      [folderId, formatListFilter(query), after?.[0], after?.[1], limit],
     );
   }
 

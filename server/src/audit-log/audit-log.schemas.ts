@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema, uuidSchema } from '../common/common.schemas.js';
-import { createListSchema } from '../common/pagination.js';
-import { userSearchQuerySchema } from '../users/users.schemas.js';
+import { createListSchema, searchablePageQuerySchema } from '../common/pagination.js';
 import { auditCategorySchema, auditEventSchema } from './audit-event.schemas.js';
 
 const auditEntrySchema = z
@@ -22,7 +21,7 @@ export type AuditEntry = z.infer<typeof auditEntrySchema>;
 export const auditEntryListSchema = createListSchema(auditEntrySchema).meta({ id: 'AuditEntryList' });
 export type AuditEntryList = z.infer<typeof auditEntryListSchema>;
 
-export const auditLogQuerySchema = userSearchQuerySchema.extend({
+export const auditLogQuerySchema = searchablePageQuerySchema.extend({
   category: auditCategorySchema.optional(),
   from: timestampSchema.optional().describe('Inclusive'),
   until: timestampSchema.optional().describe('Exclusive'),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, uuidSchema } from '../common/common.schemas.js';
+import { createTextSchema, normaliseNumericCode, uuidSchema } from '../common/common.schemas.js';
 import { platformSchema } from '../devices/devices.schemas.js';
 import { passwordSchema } from '../passwords/passwords.schemas.js';
 import { MAX_EMAIL_LENGTH, optionalNameSchema, userSchema } from '../users/users.schemas.js';
@@ -9,7 +9,7 @@ export const ONE_TIME_CODE_LENGTH = 6;
 /** Accepts a code as it is pasted: with spaces, dashes or full-width digits. */
 const oneTimeCodeSchema = z
   .string()
-  .transform((text) => text.normalize('NFKC').replace(/[\s\p{Dash}\p{Format}]/gu, ''))
+  .transform(normaliseNumericCode)
   .pipe(z.string().length(ONE_TIME_CODE_LENGTH).regex(/^\d+$/, 'must contain only digits'));
 
 export const loginRequestSchema = z

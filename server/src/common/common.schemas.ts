@@ -11,6 +11,22 @@ export const uuidSchema = z.uuid().toLowerCase();
 
 export const timestampSchema = z.iso.datetime({ offset: true });
 
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z
+  .string()
+  .refine(isTimeZone, 'must be an IANA time zone, such as Europe/Helsinki');
+
 interface TextOptions {
   minLength?: number;
   maxLength: number;
@@ -40,6 +56,14 @@ export function createTextSchema({ minLength = 1, maxLength, trim = false }: Tex
       }
     })
     .meta({ minLength, maxLength });
+}
+
+/** The search text that filters a list. An empty one filters nothing. */
+export const searchQuerySchema = createTextSchema({ minLength: 0, maxLength: MAX_QUERY_LENGTH, trim: true });
+
+/** Folds full-width digits, and removes spaces, dashes and the invisible marks that copying adds. */
+export function normaliseNumericCode(text: string): string {
+  return text.normalize('NFKC').replace(/[\s\p{Dash}\p{Format}]/gu, '');
 }
 
 /** A query parameter of comma-separated UUIDs. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ApiError } from '../errors/api-error.js';
-import { limitSchema, uuidSchema } from './common.schemas.js';
+import { limitSchema, searchQuerySchema, uuidSchema } from './common.schemas.js';
 
 const MAX_CURSOR_LENGTH = 1024;
 
@@ -13,6 +13,8 @@ export const pageQuerySchema = z.object({
   cursor: z.string().max(MAX_CURSOR_LENGTH).optional(),
   limit: limitSchema,
 });
+
+export const searchablePageQuerySchema = pageQuerySchema.extend({ query: searchQuerySchema.optional() });
 
 /** The sort key of a list in time order. PostgreSQL refuses year 0 and large offsets, which ISO 8601 allows. */
 export const timeSortKeySchema = z.tuple([

@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { latitudeSchema, longitudeSchema } from '../common/common.schemas.js';
 
 const MAX_TILE_ZOOM = 22;
 
-const latitudeSchema = z.number().min(-90).max(90);
-const longitudeSchema = z.number().min(-180).max(180);
 const zoomSchema = z.int().min(0).max(MAX_TILE_ZOOM);
 
 /** The content of tile-set.json in the tiles directory. */

@@ -8,9 +8,8 @@ export function generateMeetingCode(): string {
   return String(randomInt(MIN_CODE, CODE_LIMIT));
 }
 
-/** Folds full-width digits, and removes spaces, dashes and the invisible marks that copying adds. */
-export function normaliseMeetingCode(text: string): string {
-  return text.normalize('NFKC').replace(/[\s\p{Dash}\p{Format}]/gu, '');
+export function isMeetingCode(text: string): boolean {
+  return /^\d{9}$/.test(text);
 }
 
 /** "482 913 067" */

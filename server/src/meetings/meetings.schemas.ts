@@ -1,16 +1,19 @@
 import { z } from 'zod';
-import { timestampSchema, uuidSchema } from '../common/common.schemas.js';
+import {
+  normaliseNumericCode,
+  timestampSchema,
+  timeZoneSchema,
+  uuidSchema,
+} from '../common/common.schemas.js';
 import { createListSchema, type pageQuerySchema } from '../common/pagination.js';
-import { isTimeZone } from '../messages/calendar-days.js';
+import { MAX_CONFERENCE_PARTICIPANT_COUNT } from '../conferences/conference-limits.js';
 import { nameSchema } from '../users/users.schemas.js';
-import { normaliseMeetingCode } from './meeting-code.js';
+import { isMeetingCode } from './meeting-code.js';
 
 const MIN_DURATION_MINUTES = 5;
 const MAX_DURATION_MINUTES = 24 * 60;
-/** A conference takes 100 participants, and the host is one. */
-const MAX_INVITEE_COUNT = 99;
-
-const timeZoneSchema = z.string().refine(isTimeZone, 'must be an IANA time zone');
+/** The host is one of the conference's participants. */
+const MAX_INVITEE_COUNT = MAX_CONFERENCE_PARTICIPANT_COUNT - 1;
 
 export const meetingSchema = z
   .object({
@@ -63,8 +66,8 @@ export const meetingCodeRequestSchema = z
   .object({
     code: z
       .string()
-      .overwrite(normaliseMeetingCode)
-      .refine((code) => /^\d{9}$/.test(code), 'must have 9 digits')
+      .overwrite(normaliseNumericCode)
+      .refine(isMeetingCode, 'must have 9 digits')
       .describe('Nine digits; spaces and dashes are ignored'),
   })
   .meta({ id: 'MeetingCodeRequest' });

@@ -8,15 +8,6 @@ export interface CalendarDay {
   endsAt: Date;
 }
 
-export function isTimeZone(timeZone: string): boolean {
-  try {
-    Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 /** Returns the days of `month` (YYYY-MM) in `timeZone`, where a day can last 23 or 25 hours. */
 export function getCalendarDays(month: string, timeZone: string): CalendarDay[] {
   const year = Number(month.slice(0, 4));

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { timestampSchema } from '../common/common.schemas.js';
+import { timestampSchema, timeZoneSchema } from '../common/common.schemas.js';
 import { createListSchema, pageQuerySchema } from '../common/pagination.js';
-import { isTimeZone } from './calendar-days.js';
 import { messageSchema } from './messages.schemas.js';
 
 const counterSchema = z.coerce.number().int().min(0);
@@ -38,7 +37,7 @@ export type MessagePage = z.infer<typeof messagePageSchema>;
 
 export const messageDaysQuerySchema = z.object({
   month: z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/, 'must be a year and month, such as 2026-12'),
-  timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone, such as Europe/Helsinki'),
+  timeZone: timeZoneSchema,
 });
 export type MessageDaysQuery = z.infer<typeof messageDaysQuerySchema>;
 

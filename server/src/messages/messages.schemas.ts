@@ -3,6 +3,8 @@ import { attachmentSchema } from '../attachments/attachments.schemas.js';
 import {
   acknowledgementSchema,
   createTextSchema,
+  latitudeSchema,
+  longitudeSchema,
   timestampSchema,
   uuidSchema,
 } from '../common/common.schemas.js';
@@ -141,8 +143,8 @@ export const sendMessagePayloadSchema = z
       .describe("The text, or a file's caption"),
     mentions: mentionListSchema,
     attachmentId: uuidSchema.nullish(),
-    lat: z.number().min(-90).max(90).nullish(),
-    lng: z.number().min(-180).max(180).nullish(),
+    lat: latitudeSchema.nullish(),
+    lng: longitudeSchema.nullish(),
     placeLabel: createTextSchema({ minLength: 0, maxLength: MAX_PLACE_LABEL_LENGTH, trim: true }).nullish(),
     replyToId: uuidSchema.nullish(),
     forwardedFromId: uuidSchema

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { uuidSchema } from '../common/common.schemas.js';
+import { latitudeSchema, longitudeSchema, uuidSchema } from '../common/common.schemas.js';
 import { languageSchema, nameSchema } from '../users/users.schemas.js';
 
 const MIN_MAP_ZOOM = 2;
@@ -7,8 +7,8 @@ const MAX_MAP_ZOOM = 18;
 
 const mapAreaSchema = z
   .object({
-    lat: z.number().min(-90).max(90),
-    lng: z.number().min(-180).max(180),
+    lat: latitudeSchema,
+    lng: longitudeSchema,
     zoom: z.number().min(MIN_MAP_ZOOM).max(MAX_MAP_ZOOM),
   })
   .meta({ id: 'MapArea' });

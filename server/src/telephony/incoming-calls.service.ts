@@ -4,6 +4,7 @@ import { PhoneCallsService, type PhoneReference } from '../calls/phone-calls.ser
 import { Clock, MINUTE_MS } from '../common/clock.js';
 import { ApiError } from '../errors/api-error.js';
 import type { ErrorCode } from '../errors/errors.schemas.js';
+import { isMeetingCode } from '../meetings/meeting-code.js';
 import { MeetingJoinService } from '../meetings/meeting-join.service.js';
 import { PhoneLegsService } from './phone-legs.service.js';
 import { SIP_STATUS } from './sip/sip-status.js';
@@ -11,8 +12,6 @@ import type { IncomingCall } from './sip/sip-trunk.js';
 
 /** How long a phone rings for a meeting that no member has joined yet. */
 export const MEETING_WAIT_TIMEOUT_MS = 3 * MINUTE_MS;
-
-const MEETING_CODE_PATTERN = /^\d{9}$/;
 
 const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
   extension_unavailable: SIP_STATUS.temporarilyUnavailable,
@@ -58,8 +57,7 @@ export class IncomingCallsService {
   }
 
   private async routeCall(call: PendingCall): Promise<void> {
-    const isMeetingCode = MEETING_CODE_PATTERN.test(call.dialledNumber);
-    const phone = await (isMeetingCode ? this.joinMeeting(call) : this.ringMember(call));
+    const phone = await (isMeetingCode(call.dialledNumber) ? this.joinMeeting(call) : this.ringMember(call));
     if (phone) {
       this.pendingCalls.delete(call);
       this.legs.addLeg(phone, call.dialog);

@@ -1,12 +1,6 @@
 import { z } from 'zod';
-import {
-  createTextSchema,
-  idListSchema,
-  MAX_QUERY_LENGTH,
-  timestampSchema,
-  uuidSchema,
-} from '../common/common.schemas.js';
-import { createListSchema, pageQuerySchema } from '../common/pagination.js';
+import { createTextSchema, idListSchema, timestampSchema, uuidSchema } from '../common/common.schemas.js';
+import { createListSchema, searchablePageQuerySchema } from '../common/pagination.js';
 import { presenceSchema } from '../presence/presence.schemas.js';
 
 export const MAX_EMAIL_LENGTH = 254;
@@ -74,11 +68,7 @@ export type UserList = z.infer<typeof userListSchema>;
 
 export const userSortKeySchema = z.tuple([nameSchema, uuidSchema]);
 
-export const userSearchQuerySchema = pageQuerySchema.extend({
-  query: createTextSchema({ minLength: 0, maxLength: MAX_QUERY_LENGTH, trim: true }).optional(),
-});
-
-export const directoryQuerySchema = userSearchQuerySchema.extend({
+export const directoryQuerySchema = searchablePageQuerySchema.extend({
   ids: idListSchema.optional(),
   language: languageSchema.optional().describe('The language in whose alphabetical order names are listed'),
 });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { timestampSchema, uuidSchema } from '../../common/common.schemas.js';
-import { createListSchema } from '../../common/pagination.js';
+import { createListSchema, searchablePageQuerySchema } from '../../common/pagination.js';
 import { conversationSchema, renameGroupRequestSchema } from '../../conversations/conversations.schemas.js';
-import { userSchema, userSearchQuerySchema } from '../../users/users.schemas.js';
+import { userSchema } from '../../users/users.schemas.js';
 
 const adminConversationSchema = z
   .object({
@@ -23,7 +23,7 @@ export const adminConversationListSchema = createListSchema(adminConversationSch
   .meta({ id: 'AdminConversationList' });
 export type AdminConversationList = z.infer<typeof adminConversationListSchema>;
 
-export const adminConversationQuerySchema = userSearchQuerySchema.extend({
+export const adminConversationQuerySchema = searchablePageQuerySchema.extend({
   type: conversationSchema.shape.type.optional(),
   archiving: z.enum(['on', 'off']).optional(),
 });

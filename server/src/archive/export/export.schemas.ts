@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema, uuidSchema } from '../../common/common.schemas.js';
-import { messageDaysQuerySchema } from '../../messages/message-history.schemas.js';
+import { timestampSchema, timeZoneSchema, uuidSchema } from '../../common/common.schemas.js';
 import { entryFilterSchema, personSchema } from '../entry.schemas.js';
 import { folderSchema } from '../folder.schemas.js';
 import { integrityResultSchema } from '../integrity/integrity.schemas.js';
@@ -23,7 +22,7 @@ export type ExportFormatName = z.infer<typeof exportFormatSchema>;
 
 export const exportQuerySchema = entryFilterSchema.extend({
   format: exportFormatSchema,
-  timeZone: messageDaysQuerySchema.shape.timeZone.default('UTC'),
+  timeZone: timeZoneSchema.default('UTC'),
   exportId: uuidSchema.optional().describe('Identifies this export in the `archive:export-…` events'),
 });
 export type ExportQuery = z.infer<typeof exportQuerySchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, MAX_QUERY_LENGTH, timestampSchema } from '../../common/common.schemas.js';
+import { searchQuerySchema, timestampSchema } from '../../common/common.schemas.js';
 import { createListSchema, pageQuerySchema } from '../../common/pagination.js';
 import { mailboxPathSchema, mailReferenceSchema, remoteFileSchema } from '../remote-file.schemas.js';
 
@@ -45,7 +45,7 @@ export type MailDetails = z.infer<typeof mailDetailsSchema>;
 
 export const mailListQuerySchema = pageQuerySchema.extend({
   mailbox: mailboxPathSchema.default('INBOX'),
-  query: createTextSchema({ minLength: 0, maxLength: MAX_QUERY_LENGTH, trim: true })
+  query: searchQuerySchema
     .overwrite((text) => text.replace(/\s+/g, ' '))
     .default('')
     .describe('A phrase in the headers or the text'),
