@@ -74,9 +74,8 @@ export class AttachmentLinksService {
     if (this.clock.now().getTime() > Number(expiresAtMs)) {
       throw new ApiError('link_invalid', `token expired at ${new Date(Number(expiresAtMs)).toISOString()}`);
     }
-    const [caller] = await this.sessionsService.validateDevices([deviceId]);
-    const isSignedIn = caller !== undefined && !(caller instanceof ApiError);
-    if (!isSignedIn || !(await this.policies.get(policyName)?.(caller, target.attachmentId))) {
+    const caller = await this.sessionsService.findDeviceCaller(deviceId);
+    if (!caller || !(await this.policies.get(policyName)?.(caller, target.attachmentId))) {
       throw new ApiError(
         'link_invalid',
         `device ${deviceId} has lost access to attachment ${target.attachmentId}`,

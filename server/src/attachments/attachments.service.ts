@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { Clock, DAY_MS } from '../common/clock.js';
 import { createConversationNotFoundError } from '../conversation-store/member.js';
 import { ApiError } from '../errors/api-error.js';
+import { hasSystemErrorCode } from '../errors/system-error.js';
 import { describeError } from '../logging/describe-error.js';
 import {
   AttachmentsRepository,
@@ -21,11 +22,11 @@ import { createThumbnail } from './thumbnails.js';
 
 /** Longer than the 24 hours for which an outbox repeats a send. */
 const UNSENT_RETENTION_MS = 2 * DAY_MS;
-const STORAGE_FULL_CODES: unknown[] = ['ENOSPC', 'EDQUOT'];
+const STORAGE_FULL_CODES = ['ENOSPC', 'EDQUOT'];
 
 type Content = AsyncIterable<Buffer>;
 
-function assertWithinLimit(sizeBytes: number, maxSizeBytes: number): void {
+export function assertWithinSizeLimit(sizeBytes: number, maxSizeBytes: number): void {
   if (sizeBytes > maxSizeBytes) {
     throw new ApiError('payload_too_large', `sizeBytes ${sizeBytes} exceeds limit ${maxSizeBytes}`);
   }
@@ -39,7 +40,7 @@ async function* limitSize(content: Content, maxSizeBytes: number): Content {
   let sizeBytes = 0;
   for await (const chunk of content) {
     sizeBytes += chunk.length;
-    assertWithinLimit(sizeBytes, maxSizeBytes);
+    assertWithinSizeLimit(sizeBytes, maxSizeBytes);
     yield chunk;
   }
 }
@@ -73,7 +74,7 @@ export class AttachmentsService {
     request: CreateAttachmentRequest,
     source: Attachment['source'],
   ): Promise<PendingAttachment> {
-    assertWithinLimit(request.sizeBytes, MAX_SIZE_BYTES[request.kind]);
+    assertWithinSizeLimit(request.sizeBytes, MAX_SIZE_BYTES[request.kind]);
     const expiresAt = this.clock.getOffsetTime(UNSENT_RETENTION_MS);
     const attachment = await this.repository.insertAttachment({ ...request, uploaderId, source, expiresAt });
     if (!attachment) {
@@ -153,7 +154,7 @@ export class AttachmentsService {
     try {
       return await this.fileStorage.writeFile(id, content);
     } catch (error) {
-      if (error instanceof Error && 'code' in error && STORAGE_FULL_CODES.includes(error.code)) {
+      if (hasSystemErrorCode(error, ...STORAGE_FULL_CODES)) {
         this.logger.error(`STORAGE_DIRECTORY is full: ${error.message}`);
         throw new ApiError('storage_full', `no space is left for attachment ${id}`);
       }

@@ -3,6 +3,7 @@ import { create as createContentDisposition } from 'content-disposition';
 import type { Request, Response } from 'express';
 import { pipeline } from 'node:stream/promises';
 import { ApiError } from '../errors/api-error.js';
+import { hasSystemErrorCode } from '../errors/system-error.js';
 import { createAttachmentNotFoundError } from './attachment-links.service.js';
 import { AttachmentsRepository } from './attachments.repository.js';
 import type { Attachment, FileVariant } from './attachments.schemas.js';
@@ -64,7 +65,7 @@ export class FileDownloadService {
       await this.streamFile(id, variant, request, response);
     } catch (error) {
       // A restored database can refer to a file that the storage lacks. The app would retry a server error.
-      if (error instanceof Error && 'code' in error && error.code === 'ENOENT') {
+      if (hasSystemErrorCode(error, 'ENOENT')) {
         this.logger.warn(`STORAGE_DIRECTORY lacks the ${variant} of attachment ${id}`);
         throw createAttachmentNotFoundError(id);
       }

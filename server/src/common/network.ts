@@ -3,9 +3,14 @@ import ipaddr from 'ipaddr.js';
 /** Some proxies write `[IPv6]:port` or `IPv4:port` in X-Forwarded-For. */
 const ADDRESS_WITH_PORT_PATTERN = /^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/;
 
+/** Returns a URL's `hostname` as a socket takes it. */
+export function removeIpv6Brackets(hostname: string): string {
+  return hostname.replace(/^\[(.*)\]$/, '$1');
+}
+
 /** Accepts a host name, an IP address, or an IPv6 address in URL brackets. */
 export function isLoopbackHost(host: string): boolean {
-  const address = host.replace(/^\[(.*)\]$/, '$1');
+  const address = removeIpv6Brackets(host);
   if (ipaddr.isValid(address)) {
     return ipaddr.process(address).range() === 'loopback';
   }

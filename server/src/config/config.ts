@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { SECOND_MS } from '../common/clock.js';
 import { describeMissingValue } from '../common/common.schemas.js';
-import { isLoopbackHost } from '../common/network.js';
+import { isLoopbackHost, removeIpv6Brackets } from '../common/network.js';
 import { OperatorError } from '../errors/operator-error.js';
 import { environmentSchema, type Environment } from './config.schemas.js';
 import { getSipSettings, type SipSettings } from './sip-settings.js';
@@ -117,7 +117,7 @@ function getPublicUrl(environment: Environment): string {
 function getListenHost(environment: Environment): string | null {
   if (!hasTls(environment)) {
     const { hostname } = new URL(environment.PUBLIC_URL);
-    return hostname === 'localhost' ? LOOPBACK_ADDRESS : hostname.replace(/[[\]]/g, '');
+    return hostname === 'localhost' ? LOOPBACK_ADDRESS : removeIpv6Brackets(hostname);
   }
   const isBehindLocalProxy =
     environment.TLS_CERTIFICATE_FILE === undefined &&

@@ -46,6 +46,12 @@ export class SessionsService {
     return deviceIds.map((deviceId) => this.validateSession(sessionsById.get(deviceId)));
   }
 
+  /** Returns null unless the device is still signed in. */
+  async findDeviceCaller(deviceId: string): Promise<Caller | null> {
+    const [result = null] = await this.validateDevices([deviceId]);
+    return result instanceof ApiError ? null : result;
+  }
+
   private async validateTokens(accessTokens: readonly string[]): Promise<(Caller | ApiError)[]> {
     const tokens = accessTokens.map((accessToken) => ({ accessToken, tokenHash: hashToken(accessToken) }));
     const sessions = await this.repository.findSessionsByTokenHashes(

@@ -3,6 +3,7 @@ import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { connect as connectTcp, isIP, isIPv6 } from 'node:net';
 import { connect as connectTls } from 'node:tls';
+import { removeIpv6Brackets } from '../common/network.js';
 
 const DEFAULT_PORT = 3478;
 const DEFAULT_TLS_PORT = 5349;
@@ -19,7 +20,7 @@ interface TurnAddress {
 
 function parseTurnUri(uri: string): TurnAddress {
   const { protocol, hostname, port, searchParams } = new URL(uri.replace(':', '://'));
-  const host = hostname.replace(/[[\]]/g, '');
+  const host = removeIpv6Brackets(hostname);
   if (protocol === 'turns:') {
     return { host, port: Number(port || DEFAULT_TLS_PORT), transport: 'tls' };
   }

@@ -49,8 +49,8 @@ export class ExportLinksService {
     if (this.clock.now() > new Date(expiresAt)) {
       throw new ApiError('link_invalid', `token expired at ${expiresAt}`);
     }
-    const [caller] = await this.sessions.validateDevices([deviceId]);
-    if (caller === undefined || caller instanceof ApiError || !canReadArchive(caller)) {
+    const caller = await this.sessions.findDeviceCaller(deviceId);
+    if (!caller || !canReadArchive(caller)) {
       throw new ApiError('link_invalid', `device ${deviceId} has lost access to the archive`);
     }
     return { userId: caller.userId, request };

@@ -2,7 +2,7 @@ import { ImapFlow } from 'imapflow';
 import { Socket } from 'node:net';
 import { createTransport, type Mail, type SMTPSentMessageInfo } from 'nodemailer';
 import { MINUTE_MS, SECOND_MS } from '../../common/clock.js';
-import { isLoopbackHost } from '../../common/network.js';
+import { isLoopbackHost, removeIpv6Brackets } from '../../common/network.js';
 import { getSmtpTransportUrl } from '../../mail/smtp-mailer.js';
 import type { ProviderConnection } from '../provider-connection.js';
 
@@ -21,7 +21,7 @@ export function createImapClient({ address, credentials, signal }: ProviderConne
   const secure = protocol === 'imaps:';
   const client = new ImapFlow({
     ...TIMEOUTS,
-    host: hostname.replace(/^\[|\]$/g, ''),
+    host: removeIpv6Brackets(hostname),
     port: Number(port) || (secure ? IMAPS_PORT : IMAP_PORT),
     secure,
     // By default ImapFlow logs in without TLS when the server does not offer STARTTLS.

@@ -1,4 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
+import { assertWithinSizeLimit } from '../../attachments/attachments.service.js';
 import { FileStorage } from '../../attachments/storage/file-storage.js';
 import { ConversationWriter } from '../../conversation-store/conversation-writer.js';
 import type { ExportAction } from '../../conversation-store/locked-conversation.js';
@@ -93,12 +94,7 @@ export class MessageExportService {
   async sendMail(attempt: TransferAttempt, request: SendMailRequest): Promise<TransferResult> {
     const message = await this.getMessage(attempt.userId, request.messageId);
     const sizeBytes = message.attachment?.sizeBytes ?? 0;
-    if (sizeBytes > MAX_MAIL_ATTACHMENT_SIZE_BYTES) {
-      throw new ApiError(
-        'payload_too_large',
-        `sizeBytes ${sizeBytes} exceeds limit ${MAX_MAIL_ATTACHMENT_SIZE_BYTES}`,
-      );
-    }
+    assertWithinSizeLimit(sizeBytes, MAX_MAIL_ATTACHMENT_SIZE_BYTES);
     if (this.bufferedSizeBytes + sizeBytes > MAX_BUFFERED_SIZE_BYTES) {
       throw new ApiError('service_unavailable', `mails in progress hold ${this.bufferedSizeBytes} bytes`);
     }
