@@ -1,7 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.js';
-import { toUser, USER_COLUMNS, type UserRow } from '../users/user-row.js';
-import type { User } from '../users/users.schemas.js';
 import type { StoredCall, StoredParticipant } from './stored-call.js';
 
 type CallRow = Omit<StoredCall, 'participants'>;
@@ -89,14 +87,6 @@ export class CallsRepository {
          left_at = excluded.left_at, host_mute_revision = excluded.host_mute_revision`,
       [JSON.stringify(participants)],
     );
-  }
-
-  async findUserByExtension(extension: string): Promise<User | null> {
-    const row = await this.database.queryOptional<UserRow>(
-      `SELECT ${USER_COLUMNS} FROM users WHERE extension = $1`,
-      [extension],
-    );
-    return row && toUser(row);
   }
 
   /** `queryable` must hold the call's lock or be a snapshot, so that both statements see one state. */

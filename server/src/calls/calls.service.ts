@@ -10,7 +10,7 @@ import { Database, type Queryable } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
 import { DialPlanService } from '../telephony/dial-plan.service.js';
 import { UsersRepository } from '../users/users.repository.js';
-import { isActiveMember, type User } from '../users/users.schemas.js';
+import type { User } from '../users/users.schemas.js';
 import { CallParticipantsRepository } from './call-participants.repository.js';
 import { CallStateMachine } from './call-state-machine.js';
 import { CallWriter } from './call-writer.js';
@@ -154,8 +154,8 @@ export class CallsService {
 
   async inviteUser(caller: Caller, callId: string, userId: string): Promise<void> {
     await this.writer.changeCall(callId, async (machine, transaction) => {
-      const [user] = await this.users.findByIds([userId], transaction);
-      if (!user || !isActiveMember(user)) {
+      const unavailableIds = await this.users.findUnavailableIds(transaction, [userId]);
+      if (unavailableIds.length > 0) {
         throw new ApiError('member_unavailable', `user ${userId} is not an active member`);
       }
       const busyUserIds = await this.findBusyUserIds(transaction, [userId]);
@@ -192,8 +192,8 @@ export class CallsService {
   }
 
   async getMemberByExtension(extension: string): Promise<User> {
-    const user = await this.calls.findUserByExtension(extension);
-    if (!user?.roles.includes('member')) {
+    const user = await this.users.findMemberByExtension(extension);
+    if (!user) {
       throw new ApiError('extension_not_found', `no member has extension ${extension}`);
     }
     if (!user.active) {

@@ -25,16 +25,6 @@ export class ConversationManagementRepository {
     return rows.map((row) => row.id);
   }
 
-  /** Returns one of `userIds` that is not an active member account, or null when all are. */
-  async findUnavailableUserId(transaction: Queryable, userIds: string[]): Promise<string | null> {
-    const row = await transaction.queryOptional<{ user_id: string }>(
-      `SELECT user_id FROM unnest($1::uuid[]) AS user_id
-       WHERE NOT EXISTS (SELECT FROM users WHERE id = user_id AND is_active_member) LIMIT 1`,
-      [userIds],
-    );
-    return row?.user_id ?? null;
-  }
-
   async updateTitle(transaction: Queryable, conversationId: string, title: string): Promise<void> {
     await transaction.query(
       'UPDATE conversations SET title = $2, title_search_vector = array_to_tsvector($3) WHERE id = $1',

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ConversationStoreModule } from '../conversation-store/conversation-store.module.js';
+import { UsersModule } from '../users/users.module.js';
 import { ConversationManagementController } from './conversation-management.controller.js';
 import { ConversationManagementRepository } from './conversation-management.repository.js';
 import { ConversationManagementService } from './conversation-management.service.js';
@@ -9,7 +10,7 @@ import { ConversationsService } from './conversations.service.js';
 import { GroupEditor } from './group-editor.js';
 
 @Module({
-  imports: [ConversationStoreModule],
+  imports: [ConversationStoreModule, UsersModule],
   controllers: [ConversationsController, ConversationManagementController],
   providers: [
     ConversationManagementRepository,

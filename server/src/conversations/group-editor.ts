@@ -3,6 +3,7 @@ import type { LockedConversation } from '../conversation-store/locked-conversati
 import { getActiveUserIds } from '../conversation-store/member.js';
 import type { Queryable } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
+import { UsersRepository } from '../users/users.repository.js';
 import { ConversationManagementRepository } from './conversation-management.repository.js';
 
 const MAX_MEMBER_COUNT = 500;
@@ -13,7 +14,10 @@ const MAX_MEMBER_COUNT = 500;
  */
 @Injectable()
 export class GroupEditor {
-  constructor(private readonly repository: ConversationManagementRepository) {}
+  constructor(
+    private readonly repository: ConversationManagementRepository,
+    private readonly usersRepository: UsersRepository,
+  ) {}
 
   /** Adds the first members of a group or of a direct chat. */
   async addInitialMembers(
@@ -112,7 +116,7 @@ export class GroupEditor {
     if (memberCount > MAX_MEMBER_COUNT) {
       throw new ApiError('group_full', `memberCount ${memberCount} exceeds limit ${MAX_MEMBER_COUNT}`);
     }
-    const unavailableId = await this.repository.findUnavailableUserId(transaction, newIds);
+    const [unavailableId] = await this.usersRepository.findUnavailableIds(transaction, newIds);
     if (unavailableId) {
       throw new ApiError('member_unavailable', `user ${unavailableId} is not an active member account`);
     }

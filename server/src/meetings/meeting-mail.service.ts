@@ -39,7 +39,7 @@ export class MeetingMailService {
     meeting: Meeting,
     recipientIds: string[],
   ): Promise<void> {
-    const host = await this.getHost(transaction, meeting);
+    const host = await this.users.getById(meeting.hostId, transaction);
     const attendees = await this.users.findByIds(getParticipantIds(meeting), transaction);
     const joinUrl = this.getJoinUrl(meeting);
     await this.queueMails(transaction, await this.users.findByIds(recipientIds, transaction), {
@@ -64,7 +64,7 @@ export class MeetingMailService {
     meeting: Meeting,
     recipientIds: string[],
   ): Promise<void> {
-    const host = await this.getHost(transaction, meeting);
+    const host = await this.users.getById(meeting.hostId, transaction);
     const attendees = await this.users.findByIds(recipientIds, transaction);
     const joinUrl = this.getJoinUrl(meeting);
     await this.queueMails(transaction, attendees, {
@@ -88,7 +88,7 @@ export class MeetingMailService {
       participants.filter(({ presence }) => presence === 'offline'),
       {
         type: 'meetingReminder',
-        meeting: getMeetingDetails(meeting, await this.getHost(transaction, meeting)),
+        meeting: getMeetingDetails(meeting, await this.users.getById(meeting.hostId, transaction)),
         code: formatMeetingCode(meeting.code),
         url: this.getJoinUrl(meeting),
         validityMs: -this.clock.getElapsedMs(getEndTime(meeting)),
@@ -104,14 +104,6 @@ export class MeetingMailService {
     for (const recipient of recipients.filter(isActiveMember)) {
       await this.mailService.queueMail(transaction, recipient, template);
     }
-  }
-
-  private async getHost(transaction: Queryable, { id, hostId }: Meeting): Promise<User> {
-    const [host] = await this.users.findByIds([hostId], transaction);
-    if (!host) {
-      throw new Error(`host ${hostId} of meeting ${id} does not exist`);
-    }
-    return host;
   }
 
   private getJoinUrl({ code }: Meeting): string {

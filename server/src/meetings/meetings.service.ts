@@ -6,7 +6,6 @@ import { Database, type Queryable, type Transaction } from '../database/database
 import { ApiError } from '../errors/api-error.js';
 import { RealtimePublisher } from '../realtime/realtime.publisher.js';
 import { UsersRepository } from '../users/users.repository.js';
-import { isActiveMember } from '../users/users.schemas.js';
 import { generateMeetingCode } from './meeting-code.js';
 import { MeetingMailService } from './meeting-mail.service.js';
 import { MeetingReminderService } from './meeting-reminder.service.js';
@@ -140,11 +139,7 @@ export class MeetingsService {
   }
 
   private async assertActiveMembers(transaction: Queryable, userIds: string[]): Promise<void> {
-    const users = await this.users.findByIds(userIds, transaction);
-    const unavailableIds = excludeIds(
-      userIds,
-      users.filter(isActiveMember).map(({ id }) => id),
-    );
+    const unavailableIds = await this.users.findUnavailableIds(transaction, userIds);
     if (unavailableIds.length > 0) {
       throw new ApiError(
         'member_unavailable',

@@ -4,6 +4,7 @@ import type { Queryable } from '../database/database.js';
 import { ApiError } from '../errors/api-error.js';
 import { getPhoneCallLimit } from '../throttle/throttle-limits.js';
 import { ThrottleService } from '../throttle/throttle.service.js';
+import { UsersRepository } from '../users/users.repository.js';
 import { matchesNumberPattern } from './number-patterns.js';
 import { TelephonyRepository } from './telephony.repository.js';
 
@@ -16,11 +17,12 @@ export class DialPlanService {
     private readonly config: Config,
     private readonly throttle: ThrottleService,
     private readonly repository: TelephonyRepository,
+    private readonly usersRepository: UsersRepository,
   ) {}
 
   /** A member's extension never goes to the PBX, even while that member is inactive. */
   async isRoutedToExchange(dialledNumber: string): Promise<boolean> {
-    if (this.config.sip === null || (await this.repository.hasMemberWithExtension(dialledNumber))) {
+    if (this.config.sip === null || (await this.usersRepository.findMemberByExtension(dialledNumber))) {
       return false;
     }
     const patterns = await this.repository.getNumberPatterns();

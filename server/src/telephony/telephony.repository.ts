@@ -41,14 +41,6 @@ export class TelephonyRepository {
     await this.database.query('UPDATE sip_registration SET state = $1 WHERE state <> $1', [state]);
   }
 
-  async hasMemberWithExtension(extension: string): Promise<boolean> {
-    const rows = await this.database.query(
-      "SELECT FROM users WHERE extension = $1 AND 'member' = ANY (roles)",
-      [extension],
-    );
-    return rows.length > 0;
-  }
-
   findActivePhones(): Promise<ActivePhone[]> {
     return this.database.query<ActivePhone>(
       `SELECT call_id AS "callId", generation, phone.state, phone_number AS "phoneNumber", media,

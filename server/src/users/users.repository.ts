@@ -54,10 +54,29 @@ export class UsersRepository {
   }
 
   /** Users are never deleted, so an id that was read from the database always has its row. */
-  async getById(userId: string): Promise<User> {
+  async getById(userId: string, queryable: Queryable = this.database): Promise<User> {
     return toUser(
-      await this.database.queryOne<UserRow>(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]),
+      await queryable.queryOne<UserRow>(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]),
     );
+  }
+
+  /** Also finds an inactive member. */
+  async findMemberByExtension(extension: string): Promise<User | null> {
+    const row = await this.database.queryOptional<UserRow>(
+      `SELECT ${USER_COLUMNS} FROM users WHERE extension = $1 AND 'member' = ANY (roles)`,
+      [extension],
+    );
+    return row && toUser(row);
+  }
+
+  /** Returns those of `userIds` that are not the id of an active member. */
+  async findUnavailableIds(transaction: Queryable, userIds: string[]): Promise<string[]> {
+    const rows = await transaction.query<{ user_id: string }>(
+      `SELECT user_id FROM unnest($1::uuid[]) AS user_id
+       WHERE NOT EXISTS (SELECT FROM users WHERE id = user_id AND is_active_member)`,
+      [userIds],
+    );
+    return rows.map((row) => row.user_id);
   }
 
   /** Only the root collation has an index. For any other the subquery sorts every match, so it reads no other column. */
