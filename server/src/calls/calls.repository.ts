@@ -14,10 +14,9 @@ const PARTICIPANT_COLUMNS = `id, call_id AS "callId", user_id AS "userId", invit
   host_mute_revision AS "hostMuteRevision", phone_number AS "phoneNumber"`;
 
 /**
- * User $1 may enter a running call that rings or includes them, and that of a group of theirs. A direct
- * call that continues with others is closed to the member who left it.
+ * Returns the condition that a running call rings or includes the user, or belongs to one of their groups. A
+ * direct call that continues with others is closed to the member who left it.
  */
-/** Returns the condition that a running call rings or includes the user, or belongs to one of their groups. */
 function formatIsOpenToUser(userIdExpression: '$1' | 'viewer_id'): string {
   return `ended_at IS NULL AND (
   id IN (SELECT call_id FROM call_participants WHERE user_id = ${userIdExpression} AND state IN ('ringing', 'joined'))

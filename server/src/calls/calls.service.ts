@@ -22,6 +22,12 @@ import { createCallNotFoundError, createStoredCall, toCall } from './stored-call
 /** A call in a larger group rings nobody. Its members join from the conversation. */
 export const MAX_RUNG_GROUP_SIZE = 32;
 
+interface CallTarget {
+  type: 'conversation' | 'user' | 'extension';
+  /** An id, or the dialled number. */
+  value: string;
+}
+
 interface CallMeeting {
   id: string;
   title: string;
@@ -36,10 +42,13 @@ function getCalleeIds(conversation: LockedConversation, callerId: string): strin
   return memberIds.length > MAX_RUNG_GROUP_SIZE ? [] : memberIds.filter((userId) => userId !== callerId);
 }
 
-function getOnlyTarget({ conversationId, userId, extension }: StartCallRequest): string {
-  const [target, ...otherTargets] = [conversationId, userId, extension].filter(
-    (value) => value !== undefined,
-  );
+function getCallTarget({ conversationId, userId, extension }: StartCallRequest): CallTarget {
+  const candidates = [
+    { type: 'conversation', value: conversationId },
+    { type: 'user', value: userId },
+    { type: 'extension', value: extension },
+  ] as const;
+  const [target, ...otherTargets] = candidates.flatMap(({ type, value }) => (value ? { type, value } : []));
   if (!target || otherTargets.length > 0) {
     throw new ApiError(
       'validation_failed',
@@ -69,46 +78,17 @@ export class CallsService {
     private readonly participants: CallParticipantsRepository,
   ) {}
 
-  /** Joins the conversation's running call if there is one, which connects two people who call each other. */
   async startCall(caller: Caller, request: StartCallRequest): Promise<Call> {
-    const { userId: initiatorId } = caller;
-    if (request.extension && (await this.dialPlan.isRoutedToExchange(getOnlyTarget(request)))) {
-      const phoneCall = await this.phoneCalls.startOutgoingCall(caller, request.extension);
-      await this.leaveOtherCalls(initiatorId, phoneCall);
-      return phoneCall;
-    }
-    const conversationId = await this.resolveConversationId(caller, request);
-    const call = await this.writer.changeConversationCall(
-      conversationId,
-      async (transaction, conversation) => {
-        conversation.getActiveMember(initiatorId);
-        const { title } = conversation.initialState;
-        const attributes = {
-          conversationId,
-          meetingId: null,
-          kind: request.kind,
-          title,
-          initiatorId,
-          hostId: null,
-        };
-        const openCalls = await this.calls.findOpenCalls(transaction, initiatorId);
-        const machine = new CallStateMachine(
-          openCalls.find((openCall) => openCall.conversationId === conversationId) ??
-            createStoredCall(attributes, conversation.now),
-          conversation.now,
+    const target = getCallTarget(request);
+    const isPhoneCall = target.type === 'extension' && (await this.dialPlan.isRoutedToExchange(target.value));
+    const call = isPhoneCall
+      ? await this.phoneCalls.startOutgoingCall(caller, target.value)
+      : await this.joinConversationCall(
+          caller,
+          await this.resolveConversationId(caller, target),
+          request.kind,
         );
-        if (conversation.initialState.type === 'group') {
-          this.moveToConferenceIfAvailable(machine);
-        }
-        machine.join(caller);
-        if (machine.isNew) {
-          const calleeIds = getCalleeIds(conversation, initiatorId);
-          machine.start(calleeIds, await this.findBusyUserIds(transaction, calleeIds));
-        }
-        return machine;
-      },
-    );
-    await this.leaveOtherCalls(initiatorId, call);
+    await this.leaveOtherCalls(caller.userId, call);
     return call;
   }
 
@@ -203,18 +183,39 @@ export class CallsService {
   }
 
   /** A call to a user or an extension belongs to the direct chat, which holds its system messages. */
-  private async resolveConversationId(caller: Caller, request: StartCallRequest): Promise<string> {
-    const { conversationId, extension } = request;
-    const target = getOnlyTarget(request);
-    if (conversationId) {
-      return conversationId;
+  private async resolveConversationId(caller: Caller, { type, value }: CallTarget): Promise<string> {
+    if (type === 'conversation') {
+      return value;
     }
-    const calleeId = extension ? (await this.getMemberByExtension(extension)).id : target;
+    const calleeId = type === 'extension' ? (await this.getMemberByExtension(value)).id : value;
     const { id } = await this.conversations.createConversation(caller, {
       type: 'direct',
       memberIds: [calleeId],
     });
     return id;
+  }
+
+  /** Joins the conversation's running call, which connects two people who call each other, or starts it. */
+  private joinConversationCall(caller: Caller, conversationId: string, kind: Call['kind']): Promise<Call> {
+    const { userId: initiatorId } = caller;
+    return this.writer.changeConversationCall(conversationId, async (transaction, conversation) => {
+      conversation.assertActiveMember(initiatorId);
+      const { now } = conversation;
+      const { type, title } = conversation.initialState;
+      const attributes = { conversationId, meetingId: null, kind, title, initiatorId, hostId: null };
+      const openCalls = await this.calls.findOpenCalls(transaction, initiatorId);
+      const runningCall = openCalls.find((openCall) => openCall.conversationId === conversationId);
+      const machine = new CallStateMachine(runningCall ?? createStoredCall(attributes, now), now);
+      if (type === 'group') {
+        this.moveToConferenceIfAvailable(machine);
+      }
+      machine.join(caller);
+      if (machine.isNew) {
+        const calleeIds = getCalleeIds(conversation, initiatorId);
+        machine.start(calleeIds, await this.findBusyUserIds(transaction, calleeIds));
+      }
+      return machine;
+    });
   }
 
   /** A call that starts during an outage of Janus uses the mesh until someone joins or is added after it. */
@@ -231,9 +232,12 @@ export class CallsService {
 
   /** A user is in one call at a time, on any device. */
   private async leaveOtherCalls(userId: string, currentCall: Call): Promise<void> {
+    if (currentCall.endedAt) {
+      return;
+    }
     const participations = await this.participants.findActiveParticipations(this.database, [userId]);
     for (const { callId } of participations) {
-      if (callId !== currentCall.id && !currentCall.endedAt) {
+      if (callId !== currentCall.id) {
         await this.writer.changeCall(callId, (machine) => machine.withdraw(userId));
       }
     }

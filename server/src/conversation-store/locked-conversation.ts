@@ -100,6 +100,10 @@ export class LockedConversation {
     return member;
   }
 
+  assertActiveMember(userId: string): void {
+    this.getActiveMember(userId);
+  }
+
   /** The new member reads from the next message on. */
   addMember(userId: string): void {
     const member: Member = {

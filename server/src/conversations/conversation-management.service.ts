@@ -90,11 +90,11 @@ export class ConversationManagementService implements OnModuleInit {
 
   private leaveGroup(userId: string, groupId: string): Promise<void> {
     return this.writer.changeConversation(groupId, async (group, transaction) => {
-      const member = group.getActiveMember(userId);
+      group.assertActiveMember(userId);
       if (group.initialState.type === 'direct') {
         throw new ApiError('forbidden', `conversation ${groupId} is a direct chat and cannot be left`);
       }
-      await this.groupEditor.removeMember(transaction, group, userId, member.userId);
+      await this.groupEditor.removeMember(transaction, group, userId, userId);
     });
   }
 
@@ -103,8 +103,8 @@ export class ConversationManagementService implements OnModuleInit {
     group: LockedConversation,
     userId: string,
   ): Promise<void> {
-    const member = group.getActiveMember(userId);
-    if (member.userId !== (await this.repository.findOwnerId(transaction, group.id))) {
+    group.assertActiveMember(userId);
+    if (userId !== (await this.repository.findOwnerId(transaction, group.id))) {
       throw new ApiError('not_group_owner', `user ${userId} is not the owner of conversation ${group.id}`);
     }
   }

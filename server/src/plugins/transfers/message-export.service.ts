@@ -163,8 +163,8 @@ export class MessageExportService {
       targets,
     };
     return this.writer.changeConversation(message.conversationId, (conversation) => {
-      const member = conversation.getActiveMember(userId);
-      conversation.recordExport(action, member.userId, message, destination);
+      conversation.assertActiveMember(userId);
+      conversation.recordExport(action, userId, message, destination);
       return Promise.resolve();
     });
   }
