@@ -2,8 +2,8 @@ import { Global, Module, type DynamicModule } from '@nestjs/common';
 import { Clock } from './common/clock.js';
 import { Config } from './config/config.js';
 import { Database } from './database/database.js';
-import { JobLeasesRepository } from './jobs/job-leases.repository.js';
 import { JobQueue } from './jobs/job-queue.js';
+import { JobsRepository } from './jobs/jobs.repository.js';
 import { KeyStore } from './keys/key-store.js';
 import { KeysRepository } from './keys/keys.repository.js';
 import { Mailer } from './mail/mailer.js';
@@ -33,7 +33,7 @@ const SHARED_PROVIDERS = [
 
 /** The infrastructure that every module can inject. As a global module it starts first and stops last. */
 @Global()
-@Module({ providers: [...SHARED_PROVIDERS, JobLeasesRepository, KeysRepository], exports: SHARED_PROVIDERS })
+@Module({ providers: [...SHARED_PROVIDERS, JobsRepository, KeysRepository], exports: SHARED_PROVIDERS })
 export class CoreModule {
   /** `getDependencies` is not called in Nest's preview mode, which needs no settings. */
   static register(getDependencies: () => Dependencies): DynamicModule {

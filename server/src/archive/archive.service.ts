@@ -17,6 +17,7 @@ import type {
 } from './folder.schemas.js';
 import { FoldersRepository } from './folders.repository.js';
 import { ArchiveSigner, getKeyFingerprint } from './integrity/archive-signer.js';
+import type { IntegrityResult } from './integrity/integrity.schemas.js';
 import { IntegrityService } from './integrity/integrity.service.js';
 import { PeopleRepository } from './people.repository.js';
 import { RestoreStore } from './restores/restore-store.js';
@@ -36,7 +37,7 @@ function addHighlights(entries: ListedEntry[], query = ''): Entry[] {
   }));
 }
 
-/** Browsing and searching. Every page is logged, since a caller can start at any cursor. */
+/** Browsing, searching and checking. Every page is logged, since a caller can start at any cursor. */
 @Injectable()
 export class ArchiveService {
   constructor(
@@ -94,6 +95,12 @@ export class ArchiveService {
     const entries = await this.entries.findNewestEntries(filter, decodeCursor(cursor, z.int()), limit + 1);
     await this.accessLog.recordRead(actor, null, filter);
     return createPage(addHighlights(entries, filter.query), limit, (entry) => entry.id);
+  }
+
+  async checkIntegrity(actor: UserActor, folderId: string): Promise<IntegrityResult> {
+    const { folder, result } = await this.integrity.checkFolder(folderId);
+    await this.accessLog.recordCheck(actor, folder, result.isValid);
+    return result;
   }
 
   async listParticipants({ cursor, limit, ...filter }: ParticipantListQuery): Promise<ParticipantList> {

@@ -6,8 +6,8 @@ import { Config } from '../config/config.js';
 import { SessionsService } from '../devices/sessions.service.js';
 import { ApiError } from '../errors/api-error.js';
 import { KeyStore } from '../keys/key-store.js';
-import { AttachmentsRepository } from './attachments.repository.js';
-import type { AttachmentLink, FileVariant } from './attachments.schemas.js';
+import { AttachmentsRepository, type PendingAttachment } from './attachments.repository.js';
+import type { AttachmentLink, AttachmentUpload, FileVariant } from './attachments.schemas.js';
 
 export const FILES_PATH = '/files';
 
@@ -47,8 +47,14 @@ export class AttachmentLinksService {
     this.policies.set(policyName, policy);
   }
 
-  createUploadUrl({ deviceId }: Caller, attachmentId: string, variant: FileVariant): string {
-    return this.signLink({ method: 'PUT', attachmentId, variant }, deviceId, 'upload').url;
+  createUploadLinks({ deviceId }: Caller, { id, kind }: PendingAttachment): AttachmentUpload {
+    const createUrl = (variant: FileVariant): string =>
+      this.signLink({ method: 'PUT', attachmentId: id, variant }, deviceId, 'upload').url;
+    return {
+      id,
+      uploadUrl: createUrl('content'),
+      thumbnailUploadUrl: kind === 'video' ? createUrl('thumbnail') : null,
+    };
   }
 
   async createReadLink(

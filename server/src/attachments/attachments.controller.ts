@@ -30,13 +30,8 @@ export class AttachmentsController {
     @CurrentCaller() caller: Caller,
     @Body({ schema: createAttachmentRequestSchema }) request: CreateAttachmentRequest,
   ): Promise<AttachmentUpload> {
-    const { id, kind } = await this.attachmentsService.registerAttachment(caller.userId, request, 'device');
-    return {
-      id,
-      uploadUrl: this.linksService.createUploadUrl(caller, id, 'content'),
-      thumbnailUploadUrl:
-        kind === 'video' ? this.linksService.createUploadUrl(caller, id, 'thumbnail') : null,
-    };
+    const attachment = await this.attachmentsService.registerAttachment(caller.userId, request, 'device');
+    return this.linksService.createUploadLinks(caller, attachment);
   }
 
   @Get(':id/link')

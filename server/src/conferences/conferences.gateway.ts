@@ -33,11 +33,8 @@ export class ConferencesGateway {
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: descriptionPayloadSchema }) payload: DescriptionPayload,
   ): Promise<AnswerResult> {
-    const { handles } = this.sessions.getSession(socket.id, payload);
-    return {
-      ok: true,
-      sdp: await handles.publisher.sendOffer({ request: 'publish' }, payload.sdp).catch(rethrowAsApiError),
-    };
+    const session = this.sessions.getSession(socket.id, payload);
+    return { ok: true, sdp: await session.publishVideo(payload.sdp).catch(rethrowAsApiError) };
   }
 
   @SubscribeMessage('conference:select-videos')
@@ -45,10 +42,8 @@ export class ConferencesGateway {
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: selectionPayloadSchema }) payload: SelectionPayload,
   ): Promise<Acknowledgement> {
-    await this.sessions
-      .getSession(socket.id, payload)
-      .subscription.selectVideos(payload.videos)
-      .catch(rethrowAsApiError);
+    const session = this.sessions.getSession(socket.id, payload);
+    await session.subscription.selectVideos(payload.videos).catch(rethrowAsApiError);
     return { ok: true };
   }
 
@@ -57,10 +52,8 @@ export class ConferencesGateway {
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: descriptionPayloadSchema }) payload: DescriptionPayload,
   ): Promise<Acknowledgement> {
-    await this.sessions
-      .getSession(socket.id, payload)
-      .subscription.acceptAnswer(payload.sdp)
-      .catch(rethrowAsApiError);
+    const session = this.sessions.getSession(socket.id, payload);
+    await session.subscription.acceptAnswer(payload.sdp).catch(rethrowAsApiError);
     return { ok: true };
   }
 
@@ -69,10 +62,8 @@ export class ConferencesGateway {
     @ConnectedSocket() socket: RealtimeSocket,
     @MessageBody({ schema: candidatePayloadSchema }) payload: CandidatePayload,
   ): Promise<Acknowledgement> {
-    await this.sessions
-      .getSession(socket.id, payload)
-      .handles[payload.linkName].sendCandidate(payload)
-      .catch(rethrowAsApiError);
+    const session = this.sessions.getSession(socket.id, payload);
+    await session.addCandidate(payload.linkName, payload).catch(rethrowAsApiError);
     return { ok: true };
   }
 }

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import pLimit from 'p-limit';
 import type { JanusHandle } from '../janus/janus-handle.js';
 import type { JanusSession } from '../janus/janus-session.js';
-import type { JanusMessage } from '../janus/janus.schemas.js';
+import type { IceCandidate, JanusMessage } from '../janus/janus.schemas.js';
 import { describeError } from '../logging/describe-error.js';
 import type { ServerEventName, ServerEvents } from '../realtime/realtime-events.schemas.js';
 import { applyAudioEvent, INITIAL_AUDIO_STATE } from './audio-activity.js';
@@ -33,7 +33,7 @@ export class ParticipantSession {
   private constructor(
     readonly connection: ConferenceConnection,
     readonly janusSession: JanusSession,
-    readonly handles: Record<LinkName, JanusHandle>,
+    private readonly handles: Record<LinkName, JanusHandle>,
     private readonly publishEvent: PublishEvent,
   ) {
     const { callId, generation, roomId, media } = connection;
@@ -66,6 +66,15 @@ export class ParticipantSession {
       this.handles.publisher.sendMessage({ ...join, ptype: 'publisher' }),
     ]);
     return answerSdp;
+  }
+
+  /** Returns the answer to `videoSdp`. */
+  publishVideo(videoSdp: string): Promise<string> {
+    return this.handles.publisher.sendOffer({ request: 'publish' }, videoSdp);
+  }
+
+  addCandidate(linkName: LinkName, candidate: IceCandidate): Promise<void> {
+    return this.handles[linkName].sendCandidate(candidate);
   }
 
   /** The mixer discards a muted participant's audio, whatever their device sends. */

@@ -16,8 +16,8 @@ import { PeriodicTask } from '../common/periodic-task.js';
 import { Config } from '../config/config.js';
 import type { Queryable } from '../database/database.js';
 import { createPool } from '../database/pool.js';
-import { JobLeasesRepository } from './job-leases.repository.js';
 import { jobLogger } from './job-logger.js';
+import { JobsRepository } from './jobs.repository.js';
 
 export const HOURLY_SCHEDULE = '17 * * * *';
 
@@ -44,7 +44,7 @@ export class JobQueue implements BeforeApplicationShutdown {
 
   constructor(
     config: Config,
-    private readonly leasesRepository: JobLeasesRepository,
+    private readonly repository: JobsRepository,
   ) {
     this.pool = createPool({ connectionString: config.databaseUrl, max: POOL_SIZE });
   }
@@ -68,12 +68,7 @@ export class JobQueue implements BeforeApplicationShutdown {
     priority: number,
     runAt?: Date,
   ): Promise<void> {
-    await transaction.query('SELECT graphile_worker.add_job($1, $2::json, priority => $3, run_at => $4)', [
-      taskName,
-      JSON.stringify(payload),
-      priority,
-      runAt,
-    ]);
+    await this.repository.insertJob(transaction, { taskName, payload, priority, runAt });
   }
 
   async startWorkers(): Promise<void> {
@@ -108,9 +103,9 @@ export class JobQueue implements BeforeApplicationShutdown {
   /** Left to graphile-worker, the jobs of a killed node would stay locked for four hours. */
   private async updateLeases(): Promise<void> {
     if (this.workerPoolId !== null) {
-      await this.leasesRepository.renewLease(this.workerPoolId);
+      await this.repository.renewLease(this.workerPoolId);
     }
-    await this.leasesRepository.unlockOrphanedJobs();
+    await this.repository.unlockOrphanedJobs();
   }
 
   /** graphile-worker stops its runner after a long database outage, so the supervisor starts another. */

@@ -12,8 +12,6 @@ export class DirectoryController {
   @AllowSignedIn()
   @ApiOkResponse({ standardSchema: userListSchema })
   listUsers(@Query({ schema: directoryQuerySchema }) query: DirectoryQuery): Promise<UserList> {
-    return query.ids
-      ? this.directoryService.listUsersByIds(query.ids)
-      : this.directoryService.searchUsers(query);
+    return this.directoryService.listUsers(query);
   }
 }

@@ -8,7 +8,10 @@ import { userSortKeySchema, type DirectoryQuery, type UserList } from './users.s
 export class DirectoryService {
   constructor(private readonly usersRepository: UsersRepository) {}
 
-  async searchUsers({ query = '', cursor, limit, language }: DirectoryQuery): Promise<UserList> {
+  async listUsers({ ids, query = '', cursor, limit, language }: DirectoryQuery): Promise<UserList> {
+    if (ids) {
+      return { items: await this.usersRepository.findByIds(ids), nextCursor: null };
+    }
     const terms = getQueryTerms(query);
     if (query !== '' && terms.length === 0) {
       return { items: [], nextCursor: null };
@@ -16,9 +19,5 @@ export class DirectoryService {
     const after = decodeCursor(cursor, userSortKeySchema);
     const users = await this.usersRepository.findMatchingUsers({ terms, after, language, limit: limit + 1 });
     return createPage(users, limit, (user) => [user.displayName, user.id]);
-  }
-
-  async listUsersByIds(userIds: string[]): Promise<UserList> {
-    return { items: await this.usersRepository.findByIds(userIds), nextCursor: null };
   }
 }

@@ -3,32 +3,28 @@ import { ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 import { AllowPublic, AllowRoles } from '../../access/access.decorators.js';
 import { CurrentActor, type UserActor } from '../../audit-log/audit-actor.js';
 import { uuidSchema } from '../../common/common.schemas.js';
-import { ArchiveAccessLog } from '../archive-access-log.js';
 import { ARCHIVE_ROLES } from '../archive-roles.js';
+import { ArchiveService } from '../archive.service.js';
 import { ArchiveSigner } from './archive-signer.js';
 import { integrityResultSchema, type IntegrityResult } from './integrity.schemas.js';
-import { IntegrityService } from './integrity.service.js';
 
 const PEM_MIME = 'application/x-pem-file';
 
 @Controller('archive')
 export class IntegrityController {
   constructor(
-    private readonly accessLog: ArchiveAccessLog,
-    private readonly integrity: IntegrityService,
+    private readonly archive: ArchiveService,
     private readonly signer: ArchiveSigner,
   ) {}
 
   @Get('folders/:id/integrity')
   @AllowRoles(...ARCHIVE_ROLES)
   @ApiOkResponse({ standardSchema: integrityResultSchema })
-  async checkArchiveIntegrity(
+  checkArchiveIntegrity(
     @CurrentActor() actor: UserActor,
     @Param('id', { schema: uuidSchema }) id: string,
   ): Promise<IntegrityResult> {
-    const { folder, result } = await this.integrity.checkFolder(id);
-    await this.accessLog.recordCheck(actor, folder, result.isValid);
-    return result;
+    return this.archive.checkIntegrity(actor, id);
   }
 
   /** Public, so that the recipient of an export need not take the key from its sender. */

@@ -1,12 +1,28 @@
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
+import { Database, type Queryable } from '../database/database.js';
 
 /** Outlasts two missed renewals. Leases use PostgreSQL's clock, as graphile-worker's locks do. */
 const LEASE_DURATION = '90 seconds';
 
+interface NewJob {
+  taskName: string;
+  payload: object;
+  priority: number;
+  runAt?: Date;
+}
+
 @Injectable()
-export class JobLeasesRepository {
+export class JobsRepository {
   constructor(private readonly database: Database) {}
+
+  async insertJob(transaction: Queryable, { taskName, payload, priority, runAt }: NewJob): Promise<void> {
+    await transaction.query('SELECT graphile_worker.add_job($1, $2::json, priority => $3, run_at => $4)', [
+      taskName,
+      JSON.stringify(payload),
+      priority,
+      runAt,
+    ]);
+  }
 
   async renewLease(workerPoolId: string): Promise<void> {
     await this.database.query(
