@@ -19,7 +19,7 @@ export class ArchiveAccessLog {
   constructor(
     private readonly auditLog: AuditLogService,
     private readonly database: Database,
-    private readonly people: PeopleRepository,
+    private readonly peopleRepository: PeopleRepository,
   ) {}
 
   /** `scope` is null for the list of folders and for a search across them. */
@@ -62,6 +62,10 @@ export class ArchiveAccessLog {
     if (!from && !until && !senderId) {
       return undefined;
     }
-    return { from, until, sender: senderId ? toSubject(await this.people.getPerson(senderId)) : undefined };
+    return {
+      from,
+      until,
+      sender: senderId ? toSubject(await this.peopleRepository.getPerson(senderId)) : undefined,
+    };
   }
 }

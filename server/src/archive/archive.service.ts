@@ -42,17 +42,17 @@ function addHighlights(entries: ListedEntry[], query = ''): Entry[] {
 export class ArchiveService {
   constructor(
     private readonly accessLog: ArchiveAccessLog,
-    private readonly entries: EntriesRepository,
-    private readonly folders: FoldersRepository,
+    private readonly entriesRepository: EntriesRepository,
+    private readonly foldersRepository: FoldersRepository,
     private readonly integrity: IntegrityService,
-    private readonly people: PeopleRepository,
+    private readonly peopleRepository: PeopleRepository,
     private readonly restores: RestoreStore,
     private readonly signer: ArchiveSigner,
   ) {}
 
   async getOverview(): Promise<Overview> {
     return {
-      ...(await this.folders.countFolders()),
+      ...(await this.foldersRepository.countFolders()),
       failedFolders: await this.integrity.findFailedFolders(),
       restores: (await this.restores.readRecords()).map(summarizeRestore),
       publicKeyFingerprint: getKeyFingerprint(this.signer.getPublicKey()),
@@ -60,11 +60,11 @@ export class ArchiveService {
   }
 
   async getFolder(id: string): Promise<Folder> {
-    return addDiscontinuities(await this.folders.getFolder(id), await this.restores.readRecords());
+    return addDiscontinuities(await this.foldersRepository.getFolder(id), await this.restores.readRecords());
   }
 
   async listFolders(actor: UserActor, { cursor, limit, ...filter }: FolderListQuery): Promise<FolderList> {
-    const folders = await this.folders.findFolders(
+    const folders = await this.foldersRepository.findFolders(
       filter,
       decodeCursor(cursor, folderSortKeySchema),
       limit + 1,
@@ -81,8 +81,8 @@ export class ArchiveService {
     { cursor, limit, order, ...filter }: EntryListQuery,
   ): Promise<EntryList> {
     const cursorEntryNumber = decodeCursor(cursor, z.int32());
-    await this.accessLog.recordRead(actor, await this.folders.getFolder(folderId), filter);
-    const entries = await this.entries.findFolderEntries(
+    await this.accessLog.recordRead(actor, await this.foldersRepository.getFolder(folderId), filter);
+    const entries = await this.entriesRepository.findFolderEntries(
       { ...filter, folderId },
       order,
       cursorEntryNumber,
@@ -92,7 +92,11 @@ export class ArchiveService {
   }
 
   async searchEntries(actor: UserActor, { cursor, limit, ...filter }: EntrySearchQuery): Promise<EntryList> {
-    const entries = await this.entries.findNewestEntries(filter, decodeCursor(cursor, z.int()), limit + 1);
+    const entries = await this.entriesRepository.findNewestEntries(
+      filter,
+      decodeCursor(cursor, z.int()),
+      limit + 1,
+    );
     await this.accessLog.recordRead(actor, null, filter);
     return createPage(addHighlights(entries, filter.query), limit, (entry) => entry.id);
   }
@@ -104,7 +108,7 @@ export class ArchiveService {
   }
 
   async listParticipants({ cursor, limit, ...filter }: ParticipantListQuery): Promise<ParticipantList> {
-    const people = await this.people.findParticipants(
+    const people = await this.peopleRepository.findParticipants(
       filter,
       decodeCursor(cursor, personSortKeySchema),
       limit + 1,

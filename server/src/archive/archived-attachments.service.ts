@@ -16,8 +16,8 @@ const READ_POLICY = 'archive';
 export class ArchivedAttachmentsService implements OnModuleInit {
   constructor(
     private readonly accessLog: ArchiveAccessLog,
-    private readonly attachments: AttachmentsRepository,
-    private readonly entries: EntriesRepository,
+    private readonly attachmentsRepository: AttachmentsRepository,
+    private readonly entriesRepository: EntriesRepository,
     private readonly links: AttachmentLinksService,
   ) {}
 
@@ -33,9 +33,13 @@ export class ArchivedAttachmentsService implements OnModuleInit {
     entryNumber: number,
   ): Promise<AttachmentLink> {
     const selection = { folderId, fromEntryNumber: entryNumber, throughEntryNumber: entryNumber };
-    const [entry] = await this.entries.findFolderEntries(selection, 'ascending', null, 1);
+    const [entry] = await this.entriesRepository.findFolderEntries(selection, 'ascending', null, 1);
     const [file] = getEntryFiles(entry ? [entry] : []);
-    if (!entry || !file || !isSameFile(file, await this.attachments.findStoredAttachment(file.id))) {
+    if (
+      !entry ||
+      !file ||
+      !isSameFile(file, await this.attachmentsRepository.findStoredAttachment(file.id))
+    ) {
       throw new ApiError('not_found', `entry ${entryNumber} of folder ${folderId} has no intact attachment`);
     }
     const { id, fileName } = file;

@@ -9,7 +9,7 @@ import { FoldersRepository } from './folders.repository.js';
 export class ArchivingService {
   constructor(
     private readonly auditLog: AuditLogService,
-    private readonly folders: FoldersRepository,
+    private readonly foldersRepository: FoldersRepository,
     private readonly writer: ConversationWriter,
   ) {}
 
@@ -24,13 +24,13 @@ export class ArchivingService {
       } else {
         conversation.disableArchiving(actor.userId);
       }
-      const name = await this.folders.getConversationName(transaction, conversationId);
+      const name = await this.foldersRepository.getConversationName(transaction, conversationId);
       await this.auditLog.recordEvent(transaction, actor, {
         type: 'archiving_changed',
         conversation: { id: conversationId, name },
         enabled,
       });
     });
-    return this.folders.getArchivingState(conversationId);
+    return this.foldersRepository.getArchivingState(conversationId);
   }
 }

@@ -33,7 +33,7 @@ export class CallSignallingService {
     private readonly publisher: RealtimePublisher,
     private readonly conferenceRooms: ConferenceRoomsService,
     private readonly writer: CallWriter,
-    private readonly participants: CallParticipantsRepository,
+    private readonly participantsRepository: CallParticipantsRepository,
   ) {}
 
   /** Connecting and reconnecting are the same: the device gets a new generation and rebuilds its media. */
@@ -58,7 +58,7 @@ export class CallSignallingService {
 
   async renewLease(socketId: string, callId: string): Promise<HeartbeatResult> {
     const expiresAt = this.clock.getOffsetTime(LEASE_DURATION_MS);
-    const revision = await this.participants.renewLease(callId, socketId, expiresAt);
+    const revision = await this.participantsRepository.renewLease(callId, socketId, expiresAt);
     if (revision === null) {
       throw createCallNotFoundError(callId);
     }
@@ -67,7 +67,7 @@ export class CallSignallingService {
 
   /** A signal for a generation that has ended is dropped: the sender's next `call:updated` tells it why. */
   async relaySignal(socketId: string, signal: Signal): Promise<void> {
-    const connections = await this.participants.findConnections(signal.callId);
+    const connections = await this.participantsRepository.findConnections(signal.callId);
     const sender = connections.find(({ generation }) => generation === signal.senderGeneration);
     if (sender?.socketId !== socketId) {
       throw createCallNotFoundError(signal.callId);

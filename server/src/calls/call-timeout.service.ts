@@ -19,7 +19,7 @@ export class CallTimeoutService implements OnModuleInit, OnModuleDestroy {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly writer: CallWriter,
-    private readonly participants: CallParticipantsRepository,
+    private readonly participantsRepository: CallParticipantsRepository,
   ) {}
 
   onModuleInit(): void {
@@ -31,7 +31,10 @@ export class CallTimeoutService implements OnModuleInit, OnModuleDestroy {
   }
 
   async expireOverdueCalls(): Promise<void> {
-    const overdue = await this.participants.findOverdueParticipants(this.database, this.clock.now());
+    const overdue = await this.participantsRepository.findOverdueParticipants(
+      this.database,
+      this.clock.now(),
+    );
     for (const callId of new Set(overdue.map((participant) => participant.callId))) {
       await this.expireParticipants(callId);
     }
@@ -40,7 +43,11 @@ export class CallTimeoutService implements OnModuleInit, OnModuleDestroy {
   /** Checks again under the call's lock, since an answer or a heartbeat may have come first. */
   private async expireParticipants(callId: string): Promise<void> {
     await this.writer.changeCall(callId, async (machine, transaction) => {
-      const overdue = await this.participants.findOverdueParticipants(transaction, machine.now, callId);
+      const overdue = await this.participantsRepository.findOverdueParticipants(
+        transaction,
+        machine.now,
+        callId,
+      );
       const participantsByDeadline = machine.call.participants.toSorted(
         (left, right) => Number(left.expiresAt) - Number(right.expiresAt),
       );

@@ -62,7 +62,7 @@ function getCallTarget({ conversationId, userId, extension }: StartCallRequest):
 @Injectable()
 export class CallsService {
   private readonly hasOpenCallLoader = createBatchLoader((userIds: readonly string[]) =>
-    this.calls.checkForOpenCalls(userIds),
+    this.callsRepository.checkForOpenCalls(userIds),
   );
 
   constructor(
@@ -72,10 +72,10 @@ export class CallsService {
     private readonly conversations: ConversationManagementService,
     private readonly dialPlan: DialPlanService,
     private readonly phoneCalls: PhoneCallsService,
-    private readonly users: UsersRepository,
+    private readonly usersRepository: UsersRepository,
     private readonly writer: CallWriter,
-    private readonly calls: CallsRepository,
-    private readonly participants: CallParticipantsRepository,
+    private readonly callsRepository: CallsRepository,
+    private readonly participantsRepository: CallParticipantsRepository,
   ) {}
 
   async startCall(caller: Caller, request: StartCallRequest): Promise<Call> {
@@ -105,7 +105,7 @@ export class CallsService {
     } as const;
     const call = await this.writer.changeStandaloneCall(meetingId, async (transaction) => {
       const now = this.clock.now();
-      const runningCall = await this.calls.findMeetingCall(transaction, meetingId);
+      const runningCall = await this.callsRepository.findMeetingCall(transaction, meetingId);
       const machine = new CallStateMachine(runningCall ?? createStoredCall(attributes, now), now);
       this.moveToConferenceIfAvailable(machine);
       machine.join(caller);
@@ -134,7 +134,7 @@ export class CallsService {
 
   async inviteUser(caller: Caller, callId: string, userId: string): Promise<void> {
     await this.writer.changeCall(callId, async (machine, transaction) => {
-      const unavailableIds = await this.users.findUnavailableIds(transaction, [userId]);
+      const unavailableIds = await this.usersRepository.findUnavailableIds(transaction, [userId]);
       if (unavailableIds.length > 0) {
         throw new ApiError('member_unavailable', `user ${userId} is not an active member`);
       }
@@ -154,7 +154,9 @@ export class CallsService {
   }
 
   async getCall(userId: string, callId: string): Promise<Call> {
-    const call = await this.database.readSnapshot((snapshot) => this.calls.findCall(snapshot, callId));
+    const call = await this.database.readSnapshot((snapshot) =>
+      this.callsRepository.findCall(snapshot, callId),
+    );
     if (!call?.participants.some((participant) => participant.userId === userId)) {
       throw createCallNotFoundError(callId);
     }
@@ -167,12 +169,14 @@ export class CallsService {
     if (!(await this.hasOpenCallLoader.load(userId))) {
       return { items: [], nextCursor: null };
     }
-    const calls = await this.database.readSnapshot((snapshot) => this.calls.findOpenCalls(snapshot, userId));
+    const calls = await this.database.readSnapshot((snapshot) =>
+      this.callsRepository.findOpenCalls(snapshot, userId),
+    );
     return { items: calls.map((call) => toCall(call, this.clock.now())), nextCursor: null };
   }
 
   async getMemberByExtension(extension: string): Promise<User> {
-    const user = await this.users.findMemberByExtension(extension);
+    const user = await this.usersRepository.findMemberByExtension(extension);
     if (!user) {
       throw new ApiError('extension_not_found', `no member has extension ${extension}`);
     }
@@ -203,7 +207,7 @@ export class CallsService {
       const { now } = conversation;
       const { type, title } = conversation.initialState;
       const attributes = { conversationId, meetingId: null, kind, title, initiatorId, hostId: null };
-      const openCalls = await this.calls.findOpenCalls(transaction, initiatorId);
+      const openCalls = await this.callsRepository.findOpenCalls(transaction, initiatorId);
       const runningCall = openCalls.find((openCall) => openCall.conversationId === conversationId);
       const machine = new CallStateMachine(runningCall ?? createStoredCall(attributes, now), now);
       if (type === 'group') {
@@ -226,7 +230,7 @@ export class CallsService {
   }
 
   private async findBusyUserIds(transaction: Queryable, userIds: string[]): Promise<string[]> {
-    const participations = await this.participants.findActiveParticipations(transaction, userIds);
+    const participations = await this.participantsRepository.findActiveParticipations(transaction, userIds);
     return participations.map(({ userId }) => userId);
   }
 
@@ -235,7 +239,9 @@ export class CallsService {
     if (currentCall.endedAt) {
       return;
     }
-    const participations = await this.participants.findActiveParticipations(this.database, [userId]);
+    const participations = await this.participantsRepository.findActiveParticipations(this.database, [
+      userId,
+    ]);
     for (const { callId } of participations) {
       if (callId !== currentCall.id) {
         await this.writer.changeCall(callId, (machine) => machine.withdraw(userId));

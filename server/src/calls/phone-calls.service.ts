@@ -33,15 +33,15 @@ export class PhoneCallsService {
     private readonly database: Database,
     private readonly dialPlan: DialPlanService,
     private readonly writer: CallWriter,
-    private readonly calls: CallsRepository,
-    private readonly participants: CallParticipantsRepository,
+    private readonly callsRepository: CallsRepository,
+    private readonly participantsRepository: CallParticipantsRepository,
   ) {}
 
   /** Repeating the request returns the same call, so a lost response does not ring the phone twice. */
   async startOutgoingCall(caller: Caller, phoneNumber: string): Promise<Call> {
     await this.dialPlan.consumeDialAttempt(caller.userId);
     return this.writer.changeStandaloneCall(caller.userId, async (transaction) => {
-      const runningCall = (await this.calls.findOpenCalls(transaction, caller.userId)).find(
+      const runningCall = (await this.callsRepository.findOpenCalls(transaction, caller.userId)).find(
         (call) =>
           findPhones(call, phoneNumber).some(isActiveParticipant) &&
           call.participants.some(({ deviceId }) => deviceId === caller.deviceId),
@@ -69,7 +69,9 @@ export class PhoneCallsService {
 
   async startIncomingCall(phoneNumber: string | null, calleeId: string): Promise<PhoneReference> {
     const call = await this.writer.changeStandaloneCall(calleeId, async (transaction) => {
-      const participations = await this.participants.findActiveParticipations(transaction, [calleeId]);
+      const participations = await this.participantsRepository.findActiveParticipations(transaction, [
+        calleeId,
+      ]);
       const machine = this.createPhoneCallMachine(null);
       admitPhone(machine, phoneNumber);
       machine.start([calleeId], participations.length > 0 ? [calleeId] : []);
@@ -80,7 +82,7 @@ export class PhoneCallsService {
 
   /** Returns null while no member is in the meeting. */
   async joinMeetingCall(phoneNumber: string | null, meetingId: string): Promise<PhoneReference | null> {
-    const runningCall = await this.calls.findMeetingCall(this.database, meetingId);
+    const runningCall = await this.callsRepository.findMeetingCall(this.database, meetingId);
     if (!runningCall) {
       return null;
     }
@@ -109,7 +111,7 @@ export class PhoneCallsService {
     ringPhone(machine, caller, phoneNumber);
     if (machine.roster.changedParticipants.size > 0) {
       // The call's lock does not cover this member's requests in another call.
-      await this.calls.acquireLock(transaction, `phones:${caller.userId}`);
+      await this.callsRepository.acquireLock(transaction, `phones:${caller.userId}`);
       await this.dialPlan.assertBelowPhoneLimit(transaction, caller.userId);
     }
   }

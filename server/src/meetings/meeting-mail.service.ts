@@ -29,7 +29,7 @@ export class MeetingMailService {
     private readonly clock: Clock,
     private readonly config: Config,
     private readonly mailService: MailService,
-    private readonly users: UsersRepository,
+    private readonly usersRepository: UsersRepository,
   ) {}
 
   /** Adds the meeting to the calendars of `recipientIds`, or updates it there. */
@@ -39,10 +39,10 @@ export class MeetingMailService {
     meeting: Meeting,
     recipientIds: string[],
   ): Promise<void> {
-    const host = await this.users.getById(meeting.hostId, transaction);
-    const attendees = await this.users.findByIds(getParticipantIds(meeting), transaction);
+    const host = await this.usersRepository.getById(meeting.hostId, transaction);
+    const attendees = await this.usersRepository.findByIds(getParticipantIds(meeting), transaction);
     const joinUrl = this.getJoinUrl(meeting);
-    await this.queueMails(transaction, await this.users.findByIds(recipientIds, transaction), {
+    await this.queueMails(transaction, await this.usersRepository.findByIds(recipientIds, transaction), {
       type,
       meeting: getMeetingDetails(meeting, host),
       code: formatMeetingCode(meeting.code),
@@ -64,8 +64,8 @@ export class MeetingMailService {
     meeting: Meeting,
     recipientIds: string[],
   ): Promise<void> {
-    const host = await this.users.getById(meeting.hostId, transaction);
-    const attendees = await this.users.findByIds(recipientIds, transaction);
+    const host = await this.usersRepository.getById(meeting.hostId, transaction);
+    const attendees = await this.usersRepository.findByIds(recipientIds, transaction);
     const joinUrl = this.getJoinUrl(meeting);
     await this.queueMails(transaction, attendees, {
       type,
@@ -82,13 +82,13 @@ export class MeetingMailService {
 
   /** Mails only the participants without a connected device, since the app reminds the others. */
   async queueReminders(transaction: Queryable, meeting: Meeting): Promise<void> {
-    const participants = await this.users.findByIds(getParticipantIds(meeting), transaction);
+    const participants = await this.usersRepository.findByIds(getParticipantIds(meeting), transaction);
     await this.queueMails(
       transaction,
       participants.filter(({ presence }) => presence === 'offline'),
       {
         type: 'meetingReminder',
-        meeting: getMeetingDetails(meeting, await this.users.getById(meeting.hostId, transaction)),
+        meeting: getMeetingDetails(meeting, await this.usersRepository.getById(meeting.hostId, transaction)),
         code: formatMeetingCode(meeting.code),
         url: this.getJoinUrl(meeting),
         validityMs: -this.clock.getElapsedMs(getEndTime(meeting)),

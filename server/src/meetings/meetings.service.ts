@@ -40,7 +40,7 @@ export class MeetingsService {
     private readonly publisher: RealtimePublisher,
     private readonly reminderService: MeetingReminderService,
     private readonly repository: MeetingsRepository,
-    private readonly users: UsersRepository,
+    private readonly usersRepository: UsersRepository,
   ) {}
 
   async listUpcomingMeetings(userId: string, { cursor, limit }: MeetingListQuery): Promise<MeetingList> {
@@ -139,7 +139,7 @@ export class MeetingsService {
   }
 
   private async assertActiveMembers(transaction: Queryable, userIds: string[]): Promise<void> {
-    const unavailableIds = await this.users.findUnavailableIds(transaction, userIds);
+    const unavailableIds = await this.usersRepository.findUnavailableIds(transaction, userIds);
     if (unavailableIds.length > 0) {
       throw new ApiError(
         'member_unavailable',

@@ -14,7 +14,7 @@ export class AdminTelephonyService {
     private readonly auditLog: AuditLogService,
     private readonly config: Config,
     private readonly database: Database,
-    private readonly organisation: OrganisationRepository,
+    private readonly organisationRepository: OrganisationRepository,
     private readonly repository: TelephonyRepository,
   ) {}
 
@@ -35,7 +35,7 @@ export class AdminTelephonyService {
   async setNumberPatterns(actor: AuditActor, patterns: string[]): Promise<TelephonySettings> {
     const newPatterns = [...new Set(patterns)];
     await this.database.runTransaction(async (transaction) => {
-      await this.organisation.lockOrganisation(transaction);
+      await this.organisationRepository.lockOrganisation(transaction);
       const oldPatterns = await this.repository.getNumberPatterns(transaction);
       if (!isDeepStrictEqual(oldPatterns, newPatterns)) {
         await this.repository.setNumberPatterns(transaction, newPatterns);

@@ -13,7 +13,7 @@ import type { IncomingCall } from './sip/sip-trunk.js';
 /** How long a phone rings for a meeting that no member has joined yet. */
 export const MEETING_WAIT_TIMEOUT_MS = 3 * MINUTE_MS;
 
-const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
+const SIP_STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
   extension_unavailable: SIP_STATUS.temporarilyUnavailable,
   conference_full: SIP_STATUS.busyHere,
   removed_from_call: SIP_STATUS.forbidden,
@@ -76,7 +76,7 @@ export class IncomingCallsService {
 
   private refuseCall({ dialog }: PendingCall, error: unknown): void {
     if (error instanceof ApiError) {
-      dialog.hangUp(STATUS_BY_ERROR_CODE[error.code] ?? SIP_STATUS.notFound);
+      dialog.hangUp(SIP_STATUS_BY_ERROR_CODE[error.code] ?? SIP_STATUS.notFound);
     } else {
       this.logger.error(error);
       dialog.hangUp(SIP_STATUS.serviceUnavailable);

@@ -38,7 +38,7 @@ export class TelephonyService implements OnApplicationBootstrap, OnModuleDestroy
     private readonly server: RealtimeServer,
     private readonly incomingCalls: IncomingCallsService,
     private readonly legs: PhoneLegsService,
-    private readonly lock: RegistrationLockRepository,
+    private readonly lockRepository: RegistrationLockRepository,
     private readonly repository: TelephonyRepository,
   ) {}
 
@@ -97,7 +97,7 @@ export class TelephonyService implements OnApplicationBootstrap, OnModuleDestroy
   private async renewOwnership(): Promise<void> {
     let isOwner = false;
     try {
-      isOwner = await this.lock.tryAcquireLock();
+      isOwner = await this.lockRepository.tryAcquireLock();
     } finally {
       if (isOwner) {
         this.ownership ??= new AbortController();

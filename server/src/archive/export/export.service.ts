@@ -53,12 +53,12 @@ export class ExportService {
   constructor(
     private readonly accessLog: ArchiveAccessLog,
     private readonly clock: Clock,
-    private readonly entries: EntriesRepository,
+    private readonly entriesRepository: EntriesRepository,
     private readonly fileStorage: FileStorage,
-    private readonly folders: FoldersRepository,
+    private readonly foldersRepository: FoldersRepository,
     private readonly integrity: IntegrityService,
     private readonly organisation: OrganisationService,
-    private readonly people: PeopleRepository,
+    private readonly peopleRepository: PeopleRepository,
     private readonly publisher: RealtimePublisher,
     private readonly restores: RestoreStore,
     private readonly signer: ArchiveSigner,
@@ -118,7 +118,7 @@ export class ExportService {
   private async measureFolders(folders: StoredFolder[], filter: EntryFilter): Promise<SelectionSize[]> {
     const sizes: SelectionSize[] = [];
     for (const folder of folders) {
-      sizes.push(await this.entries.measureSelection({ ...filter, folderId: folder.id }));
+      sizes.push(await this.entriesRepository.measureSelection({ ...filter, folderId: folder.id }));
     }
     return sizes;
   }
@@ -128,21 +128,21 @@ export class ExportService {
     id,
   }: ExportSelection): Promise<{ name: string; folders: StoredFolder[] }> {
     if (scope === 'participant') {
-      const { name } = await this.people.getPerson(id);
-      return { name, folders: await this.folders.findMemberFolders(id) };
+      const { name } = await this.peopleRepository.getPerson(id);
+      return { name, folders: await this.foldersRepository.findMemberFolders(id) };
     }
-    const folder = await this.folders.getFolder(id);
+    const folder = await this.foldersRepository.getFolder(id);
     return { name: folder.name, folders: [folder] };
   }
 
   private async createHeader(actor: UserActor, request: ExportRequest, name: string): Promise<ExportHeader> {
-    const sender = request.senderId ? await this.people.getPerson(request.senderId) : undefined;
+    const sender = request.senderId ? await this.peopleRepository.getPerson(request.senderId) : undefined;
     const missingFolders = request.scope === 'participant' ? await this.integrity.findMissingFolders() : [];
     const restores = request.scope === 'participant' ? await this.restores.readRecords() : [];
     return {
       organisation: (await this.organisation.getOrganisation()).name,
       exportedAt: this.clock.now().toISOString(),
-      exportedBy: await this.people.getPerson(actor.userId),
+      exportedBy: await this.peopleRepository.getPerson(actor.userId),
       timeZone: request.timeZone,
       scope: { type: request.scope, id: request.id, name },
       filter: { ...entryFilterSchema.parse(request), senderName: sender?.name },
@@ -172,15 +172,15 @@ export class ExportService {
     // A folder that failed is exported as it is, with the failure stated.
     const readSelection = (selection: EntrySelection): AsyncIterable<StoredEntry[]> =>
       result.isValid && batchHeads
-        ? readVerifiedEntries(this.entries, selection, batchHeads)
-        : this.entries.readBatches({ ...selection, ...range });
-    const gaps = await this.folders.findGaps(folderId, result.entryCount);
+        ? readVerifiedEntries(this.entriesRepository, selection, batchHeads)
+        : this.entriesRepository.readBatches({ ...selection, ...range });
+    const gaps = await this.foldersRepository.findGaps(folderId, result.entryCount);
     return {
       folder: addDiscontinuities({ ...folder, gaps }, await this.restores.readRecords()),
-      members: await this.people.findFolderMembers(folderId),
+      members: await this.peopleRepository.findFolderMembers(folderId),
       integrity: result,
       headHash: head.hash,
-      ...(await this.entries.measureSelection({ ...filter, ...range })),
+      ...(await this.entriesRepository.measureSelection({ ...filter, ...range })),
       readEntries: () => readSelection(filter),
       readEntriesWithFiles: () => readSelection({ ...filter, hasAttachment: true }),
       isFileLost: await this.integrity.createLostFilePredicate(),

@@ -38,12 +38,12 @@ export class IntegrityJobs implements OnModuleInit {
 
   constructor(
     private readonly database: Database,
-    private readonly folders: FoldersRepository,
+    private readonly foldersRepository: FoldersRepository,
     private readonly integrity: IntegrityService,
     private readonly jobQueue: JobQueue,
     private readonly mail: MailService,
     private readonly metrics: Metrics,
-    private readonly people: PeopleRepository,
+    private readonly peopleRepository: PeopleRepository,
   ) {}
 
   onModuleInit(): void {
@@ -53,7 +53,7 @@ export class IntegrityJobs implements OnModuleInit {
 
   async signCheckpoints(): Promise<void> {
     const failures: Failure[] = [];
-    for (const folder of await this.folders.findChangedFolders()) {
+    for (const folder of await this.foldersRepository.findChangedFolders()) {
       failures.push(...(await this.runIsolatedCheck(folder.name, () => this.signFolder(folder))));
     }
     await this.reportFailures(failures);
@@ -61,7 +61,7 @@ export class IntegrityJobs implements OnModuleInit {
 
   async checkArchive(): Promise<void> {
     const failures: Failure[] = await this.integrity.findMissingFolders();
-    for (const folderId of await this.folders.findFolderIds()) {
+    for (const folderId of await this.foldersRepository.findFolderIds()) {
       const checkFolder = async (): Promise<Failure[]> =>
         getFailures(await this.integrity.checkFolder(folderId, { includesFiles: true }));
       failures.push(...(await this.runIsolatedCheck(folderId, checkFolder)));
@@ -75,7 +75,7 @@ export class IntegrityJobs implements OnModuleInit {
   ): Promise<Failure[]> {
     const isSigned = await this.integrity
       .signNewEntries(folder)
-      .finally(() => this.folders.updateProcessedEntryCount(folder.id, folder.entryCount));
+      .finally(() => this.foldersRepository.updateProcessedEntryCount(folder.id, folder.entryCount));
     const isNewFailure = !isSigned && folder.lastCheck?.isValid !== false;
     return isNewFailure ? getFailures(await this.integrity.checkFolder(folder.id)) : [];
   }
@@ -100,7 +100,7 @@ export class IntegrityJobs implements OnModuleInit {
     this.metrics.integrityFailures.inc(failures.length);
     this.logger.warn(`${failures.length} archive folders failed the integrity check`);
     const template = { type: 'archiveCheckFailed', failures: formatFailures(failures) } as const;
-    for (const recipient of await this.people.findAdminsAndAuditors()) {
+    for (const recipient of await this.peopleRepository.findAdminsAndAuditors()) {
       await this.mail.queueMail(this.database, recipient, template);
     }
   }

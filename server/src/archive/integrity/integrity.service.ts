@@ -32,12 +32,12 @@ export class IntegrityService {
   private readonly logger = new Logger(IntegrityService.name);
 
   constructor(
-    private readonly attachments: AttachmentsRepository,
+    private readonly attachmentsRepository: AttachmentsRepository,
     private readonly checkpoints: CheckpointStore,
     private readonly clock: Clock,
-    private readonly entries: EntriesRepository,
+    private readonly entriesRepository: EntriesRepository,
     private readonly fileStorage: FileStorage,
-    private readonly folders: FoldersRepository,
+    private readonly foldersRepository: FoldersRepository,
     private readonly restores: RestoreStore,
   ) {}
 
@@ -45,7 +45,7 @@ export class IntegrityService {
   async checkFolder(folderId: string, { includesFiles = false } = {}): Promise<FolderCheck> {
     // In this order, a checkpoint that is appended meanwhile cannot be ahead of the entries that are read.
     const latest = await this.checkpoints.findLatestCheckpoint(folderId);
-    const storedFolder = await this.folders.findFolder(folderId);
+    const storedFolder = await this.foldersRepository.findFolder(folderId);
     if (!storedFolder) {
       if (!latest) {
         throw createFolderNotFoundError(folderId);
@@ -64,7 +64,7 @@ export class IntegrityService {
     // A row with a duplicate number, or one below 1, is outside the chain, so reading the chain can miss it.
     if (
       !chain.failure &&
-      (await this.entries.countRows(folderId, chain.head.entryNumber)) !== chain.head.entryNumber
+      (await this.entriesRepository.countRows(folderId, chain.head.entryNumber)) !== chain.head.entryNumber
     ) {
       chain.failure = { entryNumber: 1, reason: 'checkpoint_mismatch' };
     }
@@ -73,7 +73,7 @@ export class IntegrityService {
       chain.failure = await this.findChangedFile(folderId);
     }
     const check = this.createFolderCheck(storedFolder, chain);
-    await this.folders.updateLastCheck(folderId, check.result);
+    await this.foldersRepository.updateLastCheck(folderId, check.result);
     return check;
   }
 
@@ -86,7 +86,7 @@ export class IntegrityService {
 
   /** Returns the missing folders and those whose last check failed. */
   async findFailedFolders(): Promise<FailedFolder[]> {
-    return [...(await this.findMissingFolders()), ...(await this.folders.findFailedFolders())];
+    return [...(await this.findMissingFolders()), ...(await this.foldersRepository.findFailedFolders())];
   }
 
   /** The predicate is true for a file that a restore recorded as lost and that is still missing. */
@@ -98,7 +98,7 @@ export class IntegrityService {
   /** Returns the folders that have checkpoints but are no longer in the database. */
   async findMissingFolders(): Promise<FailedFolder[]> {
     const signedIds = await this.checkpoints.listFolderIds();
-    const storedIds = new Set(await this.folders.findFolderIds());
+    const storedIds = new Set(await this.foldersRepository.findFolderIds());
     const missingFolders: FailedFolder[] = [];
     for (const id of signedIds.filter((signedId) => !storedIds.has(signedId))) {
       const latest = await this.checkpoints.findLatestCheckpoint(id);
@@ -122,13 +122,13 @@ export class IntegrityService {
       start,
       // The stream reads ahead, so the database prepares a batch while the previous one is hashed.
       batches: Readable.from(
-        this.entries.readBatches({ folderId: folder.id, fromEntryNumber: start.entryNumber + 1 }),
+        this.entriesRepository.readBatches({ folderId: folder.id, fromEntryNumber: start.entryNumber + 1 }),
       ),
       checkpoints,
       minEntryCount: Math.max(folder.entryCount, signedEntryCount),
     });
     if (!chain.failure && chain.head.entryNumber > signedEntryCount) {
-      await this.folders.runWithCheckpointLock(folder.id, async () => {
+      await this.foldersRepository.runWithCheckpointLock(folder.id, async () => {
         const current = await this.checkpoints.findLatestCheckpoint(folder.id);
         if (current?.hash === latest?.hash) {
           await this.checkpoints.appendCheckpoint(chain.head, folder.name);
@@ -140,7 +140,7 @@ export class IntegrityService {
 
   private async findChangedFile(folderId: string): Promise<IntegrityFailure | null> {
     const isFileLost = await this.createLostFilePredicate();
-    for await (const batch of this.entries.readBatches({ folderId, hasAttachment: true })) {
+    for await (const batch of this.entriesRepository.readBatches({ folderId, hasAttachment: true })) {
       for (const file of getEntryFiles(batch)) {
         if (!isFileLost(file) && !(await this.isFileIntact(file))) {
           return { entryNumber: file.entryNumber, reason: 'attachment_changed' };
@@ -152,7 +152,7 @@ export class IntegrityService {
 
   private async isFileIntact(file: EntryFile): Promise<boolean> {
     const { id, storageKey, sha256 } = file;
-    if (!isSameFile(file, await this.attachments.findStoredAttachment(id))) {
+    if (!isSameFile(file, await this.attachmentsRepository.findStoredAttachment(id))) {
       return false;
     }
     try {

@@ -40,8 +40,8 @@ function toEntryContent(draft: EntryDraft, people: ReadonlyMap<string, Person>, 
 @Injectable()
 export class ArchiveRecorder {
   constructor(
-    private readonly folders: FoldersRepository,
-    private readonly people: PeopleRepository,
+    private readonly foldersRepository: FoldersRepository,
+    private readonly peopleRepository: PeopleRepository,
     private readonly repository: ArchiveRecorderRepository,
   ) {}
 
@@ -73,7 +73,7 @@ export class ArchiveRecorder {
     const userIds = changes.flatMap(({ drafts }) =>
       drafts.flatMap(({ actorId, namedUserIds = [] }) => [actorId, ...namedUserIds]),
     );
-    const people = await this.people.findPeople(transaction, [...new Set(userIds)]);
+    const people = await this.peopleRepository.findPeople(transaction, [...new Set(userIds)]);
     const peopleById = new Map(people.map((person) => [person.id, person]));
     const heads = await this.repository.findChainHeads(
       transaction,
@@ -94,7 +94,7 @@ export class ArchiveRecorder {
     conversation: LockedConversation,
     drafts: EntryDraft[],
   ): Promise<void> {
-    const name = await this.folders.getConversationName(transaction, conversation.id);
+    const name = await this.foldersRepository.getConversationName(transaction, conversation.id);
     const folderId = await this.repository.upsertFolder(transaction, conversation, name);
     await this.repository.insertParticipants(transaction, folderId, {
       memberIds: conversation.members.map((member) => member.userId),

@@ -31,9 +31,9 @@ export class RestoreRecorder {
   constructor(
     private readonly checkpoints: CheckpointStore,
     private readonly clock: Clock,
-    private readonly entries: EntriesRepository,
+    private readonly entriesRepository: EntriesRepository,
     private readonly fileStorage: FileStorage,
-    private readonly folders: FoldersRepository,
+    private readonly foldersRepository: FoldersRepository,
     private readonly integrity: IntegrityService,
     private readonly restores: RestoreStore,
   ) {}
@@ -41,7 +41,7 @@ export class RestoreRecorder {
   async recordRestore(lastActivityAt: Date): Promise<RestoreReport> {
     await this.reapplyEarlierRecords();
     const losses = await this.excludeDeletedFiles(await this.measureLosses(lastActivityAt));
-    const unarchivedKeys = await this.entries.findUnarchivedStorageKeys();
+    const unarchivedKeys = await this.entriesRepository.findUnarchivedStorageKeys();
     // The record comes first, so that a crash cannot leave a loss unrecorded.
     const record = await this.restores.addRecord({
       from: lastActivityAt.toISOString(),
@@ -74,7 +74,7 @@ export class RestoreRecorder {
   /** Also stores the failed check of each folder whose state no restore explains. */
   private async measureLosses(lastActivityAt: Date): Promise<FolderLoss[]> {
     const folderIds = new Set([
-      ...(await this.folders.findFolderIds()),
+      ...(await this.foldersRepository.findFolderIds()),
       ...(await this.checkpoints.listFolderIds()),
     ]);
     const losses: FolderLoss[] = [];
@@ -91,7 +91,7 @@ export class RestoreRecorder {
 
   /** Returns null when the folder was changed, or lacks entries that the backup must have had. */
   private async measureLoss(folderId: string, lastActivityAt: Date): Promise<FolderLoss | null> {
-    const folder = await this.folders.findFolder(folderId);
+    const folder = await this.foldersRepository.findFolder(folderId);
     const { head, failure } = await this.verifyKeptEntries(folderId, folder?.entryCount ?? 0);
     const { reached, unreached } = await this.checkpoints.splitCheckpoints(folderId, head.entryNumber);
     const [lastReached, firstLost, lastLost] = [reached.at(-1), unreached.at(0), unreached.at(-1)];
@@ -121,7 +121,7 @@ export class RestoreRecorder {
     const checkpoints = this.checkpoints.readCheckpoints(folderId);
     return verifyChain({
       start: createEmptyHead(folderId),
-      batches: this.entries.readBatches({ folderId }),
+      batches: this.entriesRepository.readBatches({ folderId }),
       checkpoints,
       minEntryCount: entryCount,
     }).finally(() => checkpoints.return(undefined));
@@ -129,7 +129,11 @@ export class RestoreRecorder {
 
   private async findMissingStorageKeys(folderId: string, fromEntryNumber: number): Promise<string[]> {
     const storageKeys = new Set<string>();
-    for await (const batch of this.entries.readBatches({ folderId, fromEntryNumber, hasAttachment: true })) {
+    for await (const batch of this.entriesRepository.readBatches({
+      folderId,
+      fromEntryNumber,
+      hasAttachment: true,
+    })) {
       getEntryFiles(batch).forEach(({ storageKey }) => storageKeys.add(storageKey));
     }
     return [...storageKeys].filter((storageKey) => !this.fileStorage.hasFile(storageKey));
@@ -137,7 +141,9 @@ export class RestoreRecorder {
 
   /** A file is stored before any of its entries is signed, so a storage with such a checkpoint had the file. */
   private async excludeDeletedFiles(losses: FolderLoss[]): Promise<FolderLoss[]> {
-    const references = await this.entries.findFileReferences(losses.flatMap((loss) => loss.lostStorageKeys));
+    const references = await this.entriesRepository.findFileReferences(
+      losses.flatMap((loss) => loss.lostStorageKeys),
+    );
     const deletedKeys = new Set<string>();
     for (const { folderId, entryNumber, storageKey } of references) {
       const latest = await this.checkpoints.findLatestCheckpoint(folderId);

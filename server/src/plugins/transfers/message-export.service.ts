@@ -57,9 +57,9 @@ export class MessageExportService {
   constructor(
     private readonly database: Database,
     private readonly fileStorage: FileStorage,
-    private readonly messages: MessagesRepository,
-    private readonly transfers: TransfersRepository,
-    private readonly users: UsersRepository,
+    private readonly messagesRepository: MessagesRepository,
+    private readonly transfersRepository: TransfersRepository,
+    private readonly usersRepository: UsersRepository,
     private readonly writer: ConversationWriter,
   ) {}
 
@@ -79,7 +79,7 @@ export class MessageExportService {
       takenNames.push(fileName);
       const path = [...directory, fileName];
       const url = [getRootUrl(attempt.connection), ...path].join('/');
-      if (await this.transfers.reserveFile(attempt.id, url)) {
+      if (await this.transfersRepository.reserveFile(attempt.id, url)) {
         await this.recordExport(attempt, 'saved_to_drive', message, [url]);
         const plaintext = mapStreamErrors(() => this.fileStorage.readFile(storageKey), toApiError);
         const content = attempt.trackContent(plaintext, sizeBytes);
@@ -116,7 +116,7 @@ export class MessageExportService {
     // Checked first, so that rejected credentials or an unreachable server cause no archive entry.
     await provider.checkConnection();
 
-    const sender = await this.users.getById(attempt.userId);
+    const sender = await this.usersRepository.getById(attempt.userId);
     const senderAddress = emailSchema.catch(sender.email).parse(attempt.account.credentials.username);
     const source = await composeMessageMail({
       ...request,
@@ -124,7 +124,7 @@ export class MessageExportService {
       sender,
       senderAddress,
       message,
-      authorName: (await this.users.getById(message.senderId)).displayName,
+      authorName: (await this.usersRepository.getById(message.senderId)).displayName,
       content: attachment && (await this.fileStorage.readFile(attachment.storageKey)),
     });
     await this.recordExport(attempt, 'sent_by_mail', message, request.recipients);
@@ -138,13 +138,13 @@ export class MessageExportService {
         `result or sent copy of attempt ${attempt.id} was not stored: ${describeError(error)}`,
       );
     const result = { rejectedRecipients };
-    await this.transfers.storeResult(attempt.id, result).catch(logFailure);
+    await this.transfersRepository.storeResult(attempt.id, result).catch(logFailure);
     await provider.storeSentMail(source).catch(logFailure);
     return result;
   }
 
   private async getMessage(userId: string, messageId: string): Promise<StoredMessage> {
-    const message = await this.messages.getReadableMessage(this.database, userId, messageId);
+    const message = await this.messagesRepository.getReadableMessage(this.database, userId, messageId);
     if (message.deletedAt || message.kind === 'system') {
       throw createMessageNotFoundError(messageId);
     }
