@@ -38,6 +38,15 @@ function startGroupCall(busyUserIds: string[] = []) {
   return startCall(['ben', 'cleo'], { title: 'Atlas' }, busyUserIds);
 }
 
+/** Anna and seven others have joined. Ben and Cleo have not answered. */
+function startFullGroupCall() {
+  const machine = startGroupCall();
+  for (let index = 2; index <= 8; index += 1) {
+    machine.join(getDevice(`member-${index}`));
+  }
+  return machine;
+}
+
 /** Anna hosts, and Ben has joined. */
 function startMeeting() {
   const machine = startCall([], { title: 'Signing', hostId: 'anna' });
@@ -140,15 +149,16 @@ describe('a group call', () => {
     expect(machine.call.state).toBe('ended');
   });
 
-  it('refuses a ninth participant and stops ringing them', () => {
-    const machine = startGroupCall();
-    for (let index = 2; index <= 8; index += 1) {
-      machine.join(getDevice(`member-${index}`));
-    }
+  it('stops ringing the others once it is full', () => {
+    expect(startFullGroupCall().roster.countParticipants('ringing')).toBe(0);
+  });
 
-    expect(machine.roster.countParticipants('ringing')).toBe(0);
-    expectRefusal(() => machine.join(ben), 'call_full');
-    expectRefusal(() => machine.invite(anna, 'dora', false), 'call_full');
+  it('refuses a ninth participant who joins', () => {
+    expectRefusal(() => startFullGroupCall().join(ben), 'call_full');
+  });
+
+  it('refuses to invite a ninth participant', () => {
+    expectRefusal(() => startFullGroupCall().invite(anna, 'dora', false), 'call_full');
   });
 
   it('lets only a joined participant invite', () => {
@@ -168,23 +178,35 @@ describe('a meeting', () => {
     expect(() => machine.join(anna)).not.toThrow();
   });
 
-  it('lets only the host remove and end for all', () => {
+  it('lets only the host remove a participant', () => {
     const { machine } = startMeeting();
 
     expectRefusal(
       () => machine.removeParticipant(ben, machine.roster.getParticipant('anna').id),
       'forbidden',
     );
+  });
+
+  it('lets only the host end it for all', () => {
+    const { machine } = startMeeting();
+
     expectRefusal(() => machine.endForAll(ben), 'forbidden');
   });
 
-  it('keeps a removed participant out, also when another guest invites them', () => {
+  it('refuses a removed participant who joins again', () => {
+    const { machine, guestId } = startMeeting();
+
+    machine.removeParticipant(anna, guestId);
+
+    expectRefusal(() => machine.join(ben), 'removed_from_call');
+  });
+
+  it('refuses to let a guest invite a removed participant', () => {
     const { machine, guestId } = startMeeting();
     machine.join(cleo);
 
     machine.removeParticipant(anna, guestId);
 
-    expectRefusal(() => machine.join(ben), 'removed_from_call');
     expectRefusal(() => machine.invite(cleo, 'ben', false), 'forbidden');
   });
 
