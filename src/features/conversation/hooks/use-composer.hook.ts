@@ -13,17 +13,22 @@ import { countCodePoints } from '@/infrastructure/text/code-point.utils';
 
 import { EMPTY_DRAFT, useDraftState } from './use-draft-state.hook';
 
-export interface ComposerState {
-  /** The edit in progress, else the draft. */
+export interface TextFieldState {
   text: MentionText;
-  quote: Quote | null;
-  editedMessage: Message | null;
   /** Negative when the text is too long. */
   remainingLength: number;
-  canSubmit: boolean;
   setText: (text: MentionText) => void;
   /** Moves the mentions along with the change. */
   setBody: (body: string) => void;
+}
+
+/** Its own text is the edit in progress, else the draft. */
+export interface ComposerState extends TextFieldState {
+  /** Always the draft, because a failed edit can reopen while a file is previewed. */
+  caption: TextFieldState;
+  quote: Quote | null;
+  editedMessage: Message | null;
+  canSubmit: boolean;
   startReply: (message: Message) => void;
   startEdit: (message: Message) => void;
   /** Returns the latest loaded message that the user can still edit. */
@@ -35,14 +40,35 @@ export interface ComposerState {
   sendFiles: (files: AttachableFile[]) => Promise<void>;
 }
 
+function createFieldState(text: MentionText, setText: (text: MentionText) => void): TextFieldState {
+  return {
+    text,
+    remainingLength: MAX_MESSAGE_LENGTH - countCodePoints(text.body.trim()),
+    setText,
+    setBody: (body) => setText({ body, mentions: adjustMentions(text.body, body, text.mentions) }),
+  };
+}
+
 export function useComposer(conversationId: string, onSent: () => void): ComposerState {
   const { edits, outbox, store, typing } = useMessaging();
   const { appActivity } = useDependencies();
   const [draft, setDraft] = useDraftState(conversationId);
   const edit = useMessagingState((state) => getOpenEdit(state, conversationId));
-  const text = edit ?? draft;
-  const trimmedText = trimBody(text);
-  const remainingLength = MAX_MESSAGE_LENGTH - countCodePoints(trimmedText.body);
+
+  const draftField = createFieldState(draft, ({ body, mentions }) => {
+    // Touches on a phone's keyboard never reach the root view, which records all other activity.
+    appActivity.recordInteraction();
+    setDraft({ ...draft, body, mentions });
+    if (body !== '') typing.reportTyping(conversationId);
+  });
+  const editField =
+    edit &&
+    createFieldState(edit, ({ body, mentions }) => {
+      appActivity.recordInteraction();
+      edits.setOpenEdit({ ...edit, body, mentions });
+    });
+  const field = editField ?? draftField;
+  const canSubmit = field.text.body.trim() !== '' && field.remainingLength >= 0;
 
   /** Restores `sentDraft` when the outbox cannot store it. */
   async function enqueueDraft(sentDraft: Draft, file?: AttachableFile): Promise<void> {
@@ -58,19 +84,6 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
 
   const sendText = useAction(enqueueDraft);
   const saveEdit = useAction((savedEdit: MessageEdit) => edits.saveEdit(savedEdit));
-
-  const canSubmit = trimmedText.body !== '' && remainingLength >= 0;
-
-  function setText({ body, mentions }: MentionText): void {
-    // Touches on a phone's keyboard never reach the root view, which records all other activity.
-    appActivity.recordInteraction();
-    if (edit !== null) {
-      edits.setOpenEdit({ ...edit, body, mentions });
-      return;
-    }
-    setDraft({ ...draft, body, mentions });
-    if (body !== '') typing.reportTyping(conversationId);
-  }
 
   function startReply(message: Message): void {
     edits.closeEdit(conversationId);
@@ -95,13 +108,11 @@ export function useComposer(conversationId: string, onSent: () => void): Compose
   }
 
   return {
-    text,
+    ...field,
+    caption: draftField,
     quote: draft.quote,
     editedMessage: edit?.message ?? null,
-    remainingLength,
     canSubmit,
-    setText,
-    setBody: (body) => setText({ body, mentions: adjustMentions(text.body, body, text.mentions) }),
     startReply,
     startEdit: (message) => edits.startEdit(message),
     findEditableMessage: () => edits.findEditableMessage(conversationId),

@@ -1,4 +1,5 @@
 import { buildApiError } from '@test/account.builders';
+import { buildLocalFile } from '@test/fake-files';
 import {
   confirmQuestion,
   createMessagingFixture,
@@ -141,6 +142,43 @@ describe('Edit', () => {
     await screen.findByText('Messages can only be edited or deleted for 15 minutes.');
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Pay 25');
     expect((await findThread()).getByText(/Pay 100/)).toBeOnTheScreen();
+  });
+
+  describe('that fails while a file is previewed', () => {
+    beforeEach(async () => {
+      let rejectEdit: (error: Error) => void;
+      fixture.server.handle(
+        'patch',
+        '/messages/{id}',
+        () => new Promise((_resolve, reject) => (rejectEdit = reject)),
+      );
+      fixture.dependencies.filePicker.pickDocuments.mockResolvedValueOnce([buildLocalFile()]);
+      await submitEdit();
+      await pressButton('Attach');
+      await pressButton('Document');
+      await screen.findByLabelText('Add a caption');
+      await waitUntil(() => fixture.server.getRequests('patch', '/messages/{id}').length > 0);
+
+      rejectEdit!(buildApiError('edit_window_expired'));
+      await screen.findByDisplayValue('Pay 25');
+    });
+
+    it('keeps the preview open, with the draft as its caption', () => {
+      expect(screen.getByLabelText('Add a caption')).toHaveDisplayValue('Unsent draft');
+    });
+
+    it('stays in the composer while the file is captioned and sent', async () => {
+      await fillField('Add a caption', 'Signed');
+      await pressButton('Send');
+
+      await waitFor(() =>
+        expect(fixture.backend.listMessages(jonas.id, chatId).at(-1)).toMatchObject({
+          body: 'Signed',
+          attachment: { fileName: 'Term sheet.pdf' },
+        }),
+      );
+      expect(screen.getByLabelText('Message')).toHaveDisplayValue('Pay 25');
+    });
   });
 });
 

@@ -4,29 +4,29 @@ import { type TextInput, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 
-import type { ComposerState } from '../../hooks/use-composer.hook';
+import type { TextFieldState } from '../../hooks/use-composer.hook';
 import { ComposerField } from './composer-field';
 import { LengthCounter } from './length-counter';
 
 interface CaptionRowProps {
-  composer: ComposerState;
+  caption: TextFieldState;
   onSubmit: () => void;
 }
 
 /** The caption is the conversation's draft, so closing the preview loses no text. */
-export function CaptionRow({ composer, onSubmit }: CaptionRowProps): ReactElement {
+export function CaptionRow({ caption, onSubmit }: CaptionRowProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
-  const isTooLong = composer.remainingLength < 0;
+  const isTooLong = caption.remainingLength < 0;
   return (
     <>
-      <LengthCounter remainingLength={composer.remainingLength} />
+      <LengthCounter remainingLength={caption.remainingLength} />
       <View className="flex-row items-end gap-2 px-4 py-2">
         <ComposerField
           ref={inputRef}
           label={t('attachments.preview.caption')}
-          value={composer.text.body}
-          onChangeText={composer.setBody}
+          value={caption.text.body}
+          onChangeText={caption.setBody}
           keyCommands={isTooLong ? {} : { Enter: onSubmit }}
         />
         <IconButton

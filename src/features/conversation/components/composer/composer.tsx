@@ -131,13 +131,12 @@ export const Composer = memo(function Composer({
         canRecord={isEmpty}
         onSend={(file) => composer.sendFiles([file])}
       >
-        {!isEditing && (
-          <AttachButton
-            conversationId={conversationId}
-            renderCaptionRow={(onSubmit) => <CaptionRow composer={composer} onSubmit={onSubmit} />}
-            onSend={sendFiles.run}
-          />
-        )}
+        <AttachButton
+          conversationId={conversationId}
+          isHidden={isEditing}
+          renderCaptionRow={(onSubmit) => <CaptionRow caption={composer.caption} onSubmit={onSubmit} />}
+          onSend={sendFiles.run}
+        />
         <ComposerField
           ref={inputRef}
           label={t('conversation.composer.placeholder')}
