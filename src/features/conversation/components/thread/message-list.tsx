@@ -73,8 +73,10 @@ export function MessageList({
 
   useReadReceipt(visibleMessages.at(-1));
 
+  // A browser lays out a narrowed window before React removes the list pane, which can leave this pane no
+  // width. Without a minimum width, the rows would then have no area and the scroll offset would reset to 0.
   return (
-    <View role="log" aria-label={t('conversation.messages')} aria-live="off" className="flex-1">
+    <View role="log" aria-label={t('conversation.messages')} aria-live="off" className="flex-1 web:min-w-40">
       <VirtualList
         ref={listRef}
         data={rows}
