@@ -61,6 +61,20 @@ describe('on returning to the foreground', () => {
     expect(device.getState().drafts).toEqual({});
   });
 
+  it('adopts the draft of another tab in a conversation whose composer it has emptied', async () => {
+    const { backend, device, chatId } = await setUpChat();
+    device.client.drafts.saveDraft(chatId, { ...draft, body: '' });
+    await device.moveToBackground();
+    const otherTab = await startDevice(backend, { storage: device.storage });
+    otherTab.client.drafts.saveDraft(chatId, draft);
+    await otherTab.moveToBackground();
+
+    device.dependencies.appActivity.state.setState('active');
+    await flushPromises();
+
+    expect(device.getState().drafts).toEqual({ [chatId]: draft });
+  });
+
   it('keeps text that is typed while the drafts load', async () => {
     const { device, chatId } = await clearDraftInOtherTab();
 

@@ -13,6 +13,10 @@ import { hasDraftContent } from './draft.rules';
 
 const SAVE_INTERVAL_MS = 500;
 
+function selectStorableDrafts(drafts: Record<string, Draft>): Record<string, Draft> {
+  return Object.fromEntries(Object.entries(drafts).filter(([, draft]) => hasDraftContent(draft)));
+}
+
 export class DraftService {
   private readonly storedDrafts: CacheCollection<Draft>;
   private readonly queue = new CoalescingQueue();
@@ -40,10 +44,12 @@ export class DraftService {
     return this.queue.enqueue(async () => {
       const storedDrafts = await this.storedDrafts.getAll();
       const { drafts } = this.store.getState();
-      const unsavedIds = getChangedKeys(drafts, this.savedDrafts);
+      const storableDrafts = selectStorableDrafts(drafts);
+      const emptyDrafts = omitKeys(drafts, ...Object.keys(storableDrafts));
+      const unsavedIds = getChangedKeys(storableDrafts, this.savedDrafts);
       this.savedDrafts = storedDrafts;
       this.store.setState({
-        drafts: { ...omitKeys(storedDrafts, ...unsavedIds), ...pick(drafts, unsavedIds) },
+        drafts: { ...emptyDrafts, ...omitKeys(storedDrafts, ...unsavedIds), ...pick(drafts, unsavedIds) },
       });
     });
   }
@@ -56,8 +62,7 @@ export class DraftService {
   saveChanges(): Promise<void> {
     return this.queue
       .enqueueOnce('save', async () => {
-        const entries = Object.entries(this.store.getState().drafts);
-        const drafts = Object.fromEntries(entries.filter(([, draft]) => hasDraftContent(draft)));
+        const drafts = selectStorableDrafts(this.store.getState().drafts);
         await this.storedDrafts.saveChanges(drafts, this.savedDrafts);
         this.savedDrafts = drafts;
       })
