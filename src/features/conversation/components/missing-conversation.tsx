@@ -6,7 +6,8 @@ import { Button } from '@/components/ui/button';
 import { DetailHeader } from '@/components/ui/detail-header';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { useConversationList } from '@/domains/messaging/hooks/use-conversation-list.hook';
+import { useMessagingState } from '@/domains/messaging/hooks/use-messaging-state.hook';
+import { useMessaging } from '@/domains/messaging/messaging.provider';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useBackAction } from '@/infrastructure/navigation/use-back-action.hook';
 
@@ -15,12 +16,15 @@ export function MissingConversation(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useBackAction();
-  const { status, error, refresh } = useConversationList();
+  const { sync } = useMessaging();
+  // The cached list lacks a conversation that began while the app was closed.
+  const hasServerList = useMessagingState((state) => state.listSource === 'server');
+  const syncError = useMessagingState((state) => state.syncError);
 
   return (
     <Screen>
       <DetailHeader title={t('chats.title')} onBack={goBack} />
-      {status === 'ready' ? (
+      {hasServerList ? (
         <EmptyState
           icon="chatbubbles-outline"
           title={t('conversation.missing.title')}
@@ -35,7 +39,7 @@ export function MissingConversation(): ReactElement {
           }
         />
       ) : (
-        <QueryFallback query={{ error, refetch: refresh }} />
+        <QueryFallback query={{ error: syncError, refetch: () => sync.synchronise() }} />
       )}
     </Screen>
   );
