@@ -20,6 +20,10 @@ export class OutboxRepository {
     this.storedEntries = new CacheCollection(dependencies.cache, OUTBOX_KEY_PREFIX);
   }
 
+  findEntry(clientId: string): OutboxEntry | undefined {
+    return this.store.getState().outbox.find((entry) => entry.clientId === clientId);
+  }
+
   /** Adopts what an earlier run or another browser tab has stored, sent or discarded. */
   reloadEntries(): Promise<void> {
     const entriesAtCall = this.store.getState().outbox;
@@ -48,7 +52,7 @@ export class OutboxRepository {
   /** Does nothing when the entry has been confirmed or removed in the meantime. */
   updateEntry(clientId: string, changes: Partial<OutboxEntry>): Promise<void> {
     return this.queue.enqueue(async () => {
-      const entry = this.store.getState().outbox.find((candidate) => candidate.clientId === clientId);
+      const entry = this.findEntry(clientId);
       if (!entry || !isUnsent(entry)) return;
       if (await this.isRemovedExternally(entry)) return this.removeFromStore(clientId);
       await this.storeEntry({ ...entry, ...changes });

@@ -84,8 +84,7 @@ export class OutboxService {
 
   /** Moves a failed entry to the end of the sending order. It keeps its `clientId`, in case the server has it. */
   async retryMessage(clientId: string): Promise<void> {
-    const { outbox } = this.store.getState();
-    const entry = outbox.find((candidate) => candidate.clientId === clientId);
+    const entry = this.repository.findEntry(clientId);
     if (entry?.state !== 'failed') return;
     const { attachment } = entry;
     const repeatsUpload =
@@ -93,7 +92,7 @@ export class OutboxService {
     await this.repository.updateEntry(clientId, {
       state: 'pending',
       errorCode: null,
-      createdAt: getNextTimestamp(outbox, Date.now()),
+      createdAt: getNextTimestamp(this.store.getState().outbox, Date.now()),
       attachment: repeatsUpload ? { ...attachment, id: undefined } : attachment,
     });
   }
@@ -105,7 +104,7 @@ export class OutboxService {
 
   /** Resolves with false, and changes nothing, when the message is sent or being sent. */
   async discardMessage(clientId: string): Promise<boolean> {
-    const entry = this.store.getState().outbox.find((candidate) => candidate.clientId === clientId);
+    const entry = this.repository.findEntry(clientId);
     if (!entry || !isUnsent(entry) || this.sendScheduler.isInFlight(clientId)) return false;
     const resumeSending = this.pauseMessage(clientId);
     await this.repository.removeEntry(clientId).finally(resumeSending);

@@ -1,10 +1,10 @@
 import { buildApiError } from '@test/account.builders';
 import { buildLocalFile } from '@test/fake-files';
+import { rejectNextSend } from '@test/messaging/outbox.actions';
 import { advanceTime, flushPromises, PEER_ID, setUpOpenChat, startDevice } from '@test/messaging/test-device';
 import { addDays } from 'date-fns/addDays';
 
 import { NetworkError } from '@/infrastructure/api/api.errors';
-import type { ErrorCode } from '@/infrastructure/api/api.generated';
 
 import type { OutgoingFile } from '../attachments/attachment.rules';
 
@@ -20,15 +20,9 @@ async function setUpUploads() {
     return clientId;
   }
 
-  function rejectNextSend(code: ErrorCode) {
-    jest.spyOn(backend, 'sendMessage').mockImplementationOnce(() => {
-      throw buildApiError(code);
-    });
-  }
-
   const getSentLabels = () =>
     backend.listMessages(PEER_ID, chatId).map(({ attachment, body }) => attachment?.fileName ?? body);
-  return { ...chat, fileStore: device.dependencies.fileStore, sendFile, rejectNextSend, getSentLabels };
+  return { ...chat, fileStore: device.dependencies.fileStore, sendFile, getSentLabels };
 }
 
 it('sends a file after uploading it, then removes the local copy', async () => {
@@ -126,8 +120,8 @@ describe('a retry of an uploaded file', () => {
     ['repeats the upload', 'not_found', 2],
     ['reuses the upload', 'member_unavailable', 1],
   ] as const)('%s after %s', async (_description, code, expectedUploadCount) => {
-    const { device, fileStore, sendFile, rejectNextSend, getSentLabels } = await setUpUploads();
-    rejectNextSend(code);
+    const { backend, device, fileStore, sendFile, getSentLabels } = await setUpUploads();
+    rejectNextSend(backend, buildApiError(code));
     const clientId = await sendFile();
 
     await device.client.outbox.retryMessage(clientId);
@@ -138,9 +132,9 @@ describe('a retry of an uploaded file', () => {
   });
 
   it('repeats the upload after a timeout', async () => {
-    const { device, fileStore, sendFile, rejectNextSend, getSentLabels } = await setUpUploads();
+    const { backend, device, fileStore, sendFile, getSentLabels } = await setUpUploads();
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-    rejectNextSend('service_unavailable');
+    rejectNextSend(backend, buildApiError('service_unavailable'));
     const clientId = await sendFile();
     jest.setSystemTime(addDays(Date.now(), 3));
     await advanceTime(2000);
@@ -153,9 +147,9 @@ describe('a retry of an uploaded file', () => {
   });
 
   it('stays one entry when a browser reloads the outbox during the upload', async () => {
-    const { device, fileStore, sendFile, rejectNextSend } = await setUpUploads();
+    const { backend, device, fileStore, sendFile } = await setUpUploads();
     fileStore.pendingFiles.isPersistent = false;
-    rejectNextSend('not_found');
+    rejectNextSend(backend, buildApiError('not_found'));
     const clientId = await sendFile();
     fileStore.pauseNextUpload();
     await device.client.outbox.retryMessage(clientId);

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { runTransfer } from '@/domains/plugins/transfer.service';
 import { hasErrorCode } from '@/infrastructure/api/api.errors';
+import type { TransferRequest } from '@/infrastructure/api/api.generated';
 import { splitFileName } from '@/infrastructure/files/file-format.utils';
 
 import type { MessageFile, OutgoingFile } from '../attachments/attachment.rules';
@@ -73,38 +74,47 @@ export class OutboxUploader implements OutboxStage {
   }
 
   async processEntry({ clientId, conversationId, attachment }: OutboxEntry): Promise<void> {
-    const { api, fileStore } = this.dependencies;
-    if (attachment?.remoteSource) {
-      const request = { type: 'attach', conversationId, remoteSource: attachment.remoteSource } as const;
-      return this.runUpload(clientId, attachment, async (signal, onProgress) => {
-        const result = await runTransfer(api, { id: clientId, request, signal, onProgress });
-        return result?.attachmentId;
-      });
-    }
+    if (attachment === null) throw new Error(`outbox entry ${clientId} has no attachment to upload`);
+    const { remoteSource } = attachment;
+    return remoteSource
+      ? this.transferRemoteFile(clientId, attachment, { type: 'attach', conversationId, remoteSource })
+      : this.uploadLocalFile(clientId, attachment, conversationId);
+  }
 
-    const file = attachment && this.locateFile(clientId, attachment);
+  private transferRemoteFile(
+    clientId: string,
+    attachment: MessageFile,
+    request: TransferRequest,
+  ): Promise<void> {
+    return this.runUpload(clientId, attachment, async (signal, onProgress) => {
+      const result = await runTransfer(this.dependencies.api, { id: clientId, request, signal, onProgress });
+      return result?.attachmentId;
+    });
+  }
+
+  private uploadLocalFile(clientId: string, attachment: MessageFile, conversationId: string): Promise<void> {
+    const { api, fileStore } = this.dependencies;
+    const { localUri, localThumbnailUri } = this.locateFile(clientId, attachment);
     // A phone that runs short of space empties its cache directory.
-    if (attachment === null || file?.localUri === undefined)
+    if (localUri === undefined)
       return this.repository.updateEntry(clientId, { state: 'failed', errorCode: 'not_found' });
 
-    const { localUri } = file;
-    const uploadLocalFile: CreateAttachment = async (signal, onProgress) => {
+    const attemptUpload: CreateAttachment = async (signal, onProgress) => {
       const upload = await api.post('/attachments', { body: { conversationId, ...attachment }, signal });
-      if (upload.thumbnailUploadUrl !== null && file.localThumbnailUri !== undefined)
-        await fileStore.uploadFile(file.localThumbnailUri, api.resolveUrl(upload.thumbnailUploadUrl), {
-          signal,
-        });
+      if (upload.thumbnailUploadUrl !== null && localThumbnailUri !== undefined)
+        await fileStore.uploadFile(localThumbnailUri, api.resolveUrl(upload.thumbnailUploadUrl), { signal });
       await fileStore.uploadFile(localUri, api.resolveUrl(upload.uploadUrl), {
         signal,
-        onProgress: ({ transferredBytes }) => onProgress(transferredBytes / file.sizeBytes),
+        onProgress: ({ transferredBytes }) => onProgress(transferredBytes / attachment.sizeBytes),
       });
       return upload.id;
     };
+
     return this.runUpload(clientId, attachment, (signal, onProgress) =>
-      uploadLocalFile(signal, onProgress).catch((error: unknown) => {
+      attemptUpload(signal, onProgress).catch((error: unknown) => {
         // The links expire while the app is suspended, or while iOS waits for a connection.
         if (!hasErrorCode(error, 'link_invalid')) throw error;
-        return uploadLocalFile(signal, onProgress);
+        return attemptUpload(signal, onProgress);
       }),
     );
   }
