@@ -92,7 +92,7 @@ export class StoredConversation {
     if (after !== undefined) {
       const changes = messages
         .filter(({ revision }) => revision > after)
-        .sort((a, b) => a.revision - b.revision);
+        .sort((first, second) => first.revision - second.revision);
       const items = changes.slice(0, limit);
       const hasNewer = changes.length > limit;
       return {
@@ -120,11 +120,11 @@ export class StoredConversation {
 function getIndexRange(messages: Message[], query: PageQuery, limit: number): [start: number, end: number] {
   const { beforeSequence = Infinity, afterSequence, aroundSequence, fromTimestamp } = query;
   const countBefore = (sequence: number) => messages.filter((message) => message.sequence < sequence).length;
-  const rangeFrom = (start: number): [number, number] => [start, start + limit];
+  const getRangeFrom = (start: number): [number, number] => [start, start + limit];
 
-  if (afterSequence !== undefined) return rangeFrom(countBefore(afterSequence + 1));
-  if (aroundSequence !== undefined) return rangeFrom(countBefore(aroundSequence) - Math.floor(limit / 2));
+  if (afterSequence !== undefined) return getRangeFrom(countBefore(afterSequence + 1));
+  if (aroundSequence !== undefined) return getRangeFrom(countBefore(aroundSequence) - Math.floor(limit / 2));
   if (fromTimestamp !== undefined)
-    return rangeFrom(messages.filter(({ createdAt }) => createdAt < fromTimestamp).length);
-  return rangeFrom(countBefore(beforeSequence) - limit);
+    return getRangeFrom(messages.filter(({ createdAt }) => createdAt < fromTimestamp).length);
+  return getRangeFrom(countBefore(beforeSequence) - limit);
 }

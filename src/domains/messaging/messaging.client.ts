@@ -93,7 +93,7 @@ export class MessagingClient {
 
   /** A successful sync shows that the server is reachable, so whatever failed earlier is repeated. */
   private handleSynchronised(): void {
-    this.timelines.refreshOutdated();
+    this.timelines.refreshOutdatedTimelines();
     this.timelines.schedulePreload();
     this.receipts.scheduleSend();
   }

@@ -17,7 +17,7 @@ export class ConversationService {
     const { realtime } = this.dependencies;
     return [
       realtime.subscribe('conversation:changed', ({ conversationId }) =>
-        this.refetchConversation(conversationId),
+        this.invalidateConversation(conversationId),
       ),
       realtime.subscribe('conversation:removed', ({ conversationId }) =>
         this.store.setState((state) => removeConversation(state, conversationId)),
@@ -62,7 +62,7 @@ export class ConversationService {
 
   async removeMember(id: string, userId: string): Promise<void> {
     await this.dependencies.api.delete('/conversations/{id}/members/{userId}', { path: { id, userId } });
-    this.refetchConversation(id);
+    this.invalidateConversation(id);
   }
 
   async leaveGroup(id: string): Promise<void> {
@@ -91,7 +91,7 @@ export class ConversationService {
     return conversation;
   }
 
-  private refetchConversation(id: string): void {
+  private invalidateConversation(id: string): void {
     this.store.setState((state) => invalidateConversations(state, id));
     this.invalidateMembers(id);
   }

@@ -33,7 +33,7 @@ export class SyncService {
         .enqueueOnce('refetch', () => this.refetchInvalidated())
         .catch((error) => this.scheduleRetry(error));
     });
-    return [unsubscribe, () => this.stopTimer()];
+    return [unsubscribe, () => this.stopScheduling()];
   }
 
   /** Never rejects: a failure is kept as `syncError` and retried with backoff. */
@@ -81,7 +81,7 @@ export class SyncService {
     if (this.isStarted) this.timer = setTimeout(() => void this.synchronise(), delayMs);
   }
 
-  private stopTimer(): void {
+  private stopScheduling(): void {
     this.isStarted = false;
     clearTimeout(this.timer);
   }

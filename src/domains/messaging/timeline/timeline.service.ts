@@ -41,8 +41,8 @@ export class TimelineService {
   /** Loads the most recently active conversations, so that they open at once and can be read offline. */
   readonly schedulePreload = throttle(
     () =>
-      void this.preloadRecent()
-        .then(() => this.catchUpStored())
+      void this.preloadRecentTimelines()
+        .then(() => this.catchUpStoredTimelines())
         .catch(logBackgroundError),
     PRELOAD_DELAY_MS,
     { edges: ['trailing'] },
@@ -78,14 +78,14 @@ export class TimelineService {
     return () => this.store.setState((state) => removeTimelineView(state, id));
   }
 
-  refreshOutdated(): void {
+  refreshOutdatedTimelines(): void {
     for (const id of getOutdatedIds(this.store.getState())) void this.refreshTimeline(id);
   }
 
   /** Loads the timeline or catches it up. Never rejects: a failure is kept in `timelineErrors`. */
   refreshTimeline(id: string): Promise<void> {
     return this.getQueue(id).enqueueOnce('refresh', () =>
-      this.loadOutdated(id).catch((error: Error) =>
+      this.loadOutdatedTimeline(id).catch((error: Error) =>
         this.store.setState((state) => setTimelineError(state, id, error)),
       ),
     );
@@ -123,12 +123,10 @@ export class TimelineService {
     });
   }
 
-  private async preloadRecent(): Promise<void> {
+  private async preloadRecentTimelines(): Promise<void> {
     const { conversations, outbox } = this.store.getState();
-    for (const { id } of sortByActivity(Object.values(conversations), outbox).slice(
-      0,
-      PRELOADED_TIMELINE_COUNT,
-    )) {
+    const sorted = sortByActivity(Object.values(conversations), outbox);
+    for (const { id } of sorted.slice(0, PRELOADED_TIMELINE_COUNT)) {
       if (id in this.store.getState().conversations)
         await this.runOperation(id, (loader) => this.loadAndCatchUp(loader));
       this.store.setState(evictClosedTimelines);
@@ -136,7 +134,7 @@ export class TimelineService {
   }
 
   /** Erases deleted text from the stored timelines that no timeline in memory overwrites. */
-  private async catchUpStored(): Promise<void> {
+  private async catchUpStoredTimelines(): Promise<void> {
     for (const id of await this.history.getTimelineIds()) {
       const { conversations, timelines } = this.store.getState();
       if (!(id in conversations) || timelines[id]?.hasNewer === false) continue;
@@ -146,7 +144,7 @@ export class TimelineService {
     }
   }
 
-  private async loadOutdated(id: string): Promise<void> {
+  private async loadOutdatedTimeline(id: string): Promise<void> {
     this.store.setState(({ timelineErrors }) => ({ timelineErrors: omitKeys(timelineErrors, id) }));
     if (!getOutdatedIds(this.store.getState()).includes(id)) return;
     await this.loadAndCatchUp(await this.createLoader(id));
