@@ -1,11 +1,10 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { buildUser } from '../account.builders';
 import { createFakeDependencies } from '../fake-dependencies';
 import { renderSignedInApp } from '../render-app';
 import { startStubServer } from '../stub-server';
-import { fillField, pressButton } from '../user-actions';
+import { fillField, pressButton, pressChatRow } from '../user-actions';
 import { waitUntil } from '../wait-until';
 import { MessagingBackend } from './messaging.backend';
 import { mountBackend } from './mount-backend';
@@ -32,14 +31,13 @@ export async function createMessagingFixture() {
   mountBackend(server, backend, elena.id);
 
   async function openChats() {
-    Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
     await renderSignedInApp(server, { user: elena, dependencies });
     await waitUntil(() => server.realtime.getPayloads('presence:set').length > 0);
   }
 
   async function openConversation(title: RegExp) {
     await openChats();
-    await pressButton(title);
+    await pressChatRow(title);
     await screen.findByHintText(/ info$/);
   }
 

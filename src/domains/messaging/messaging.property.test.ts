@@ -127,6 +127,8 @@ function expectSentOnceInOrder({ backend, enqueued }: Simulation, chatId: string
 jest.setTimeout(TEST_TIMEOUT_MS);
 
 it('ends equal to a fresh fetch after any interleaving of changes, paging, network faults and restarts', async () => {
+  // The jitter of the periodic sync would otherwise make a run differ despite SEED.
+  jest.spyOn(Math, 'random').mockReturnValue(0.5);
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const simulation = await createSimulation();
     const [chatId = '', groupId = ''] = simulation.conversationIds;

@@ -67,6 +67,7 @@ describe('with conversations', () => {
     });
     await fixture.openChats();
     await screen.findByText('Jonas Weber');
+    await screen.findByText('Mei Tanaka');
     await waitUntil(() => fixture.server.realtime.getPayloads('message:delivered').length >= 2);
   });
 
@@ -138,7 +139,7 @@ describe('with conversations', () => {
   });
 
   it('keeps the matching chats when the message search fails', async () => {
-    fixture.server.reject('get', '/search/messages', buildApiError('internal_error'));
+    fixture.server.reject('get', '/search/messages', buildApiError('forbidden'));
 
     await fillField('Search chats and messages', 'atlas');
 

@@ -123,7 +123,9 @@ describe('another member', () => {
     return openInfo();
   });
 
-  it('can neither rename the group nor add members', () => {
+  it('can neither rename the group nor add members', async () => {
+    await screen.findByText('Leave group');
+
     expect(screen.queryByText(/^(Rename group|Add members)$/)).toBeNull();
   });
 

@@ -10,15 +10,16 @@ import {
   type MessagingFixture,
   sendText,
 } from '@test/messaging/screen.actions';
-import { pressButton } from '@test/user-actions';
+import { addTeardown } from '@test/teardown';
+import { pressButton, pressChatRow } from '@test/user-actions';
 import { waitUntil } from '@test/wait-until';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { uniq } from 'es-toolkit/array';
 
 import * as userUtils from '@/domains/directory/user.utils';
-import * as mentionRules from '@/domains/messaging/mention.rules';
 import * as tabButtons from '@/navigation/components/tab-buttons';
 
+import * as composerHook from '../hooks/use-composer.hook';
 import * as messageTextRules from '../rules/message-text.rules';
 
 let fixture: MessagingFixture;
@@ -162,7 +163,7 @@ describe('rendering', () => {
     await screen.findByRole('button', { name: /Jonas Weber/ });
     renderSpy.mockClear();
 
-    await pressButton(/Jonas Weber/);
+    await pressChatRow(/Jonas Weber/);
     await findThread();
 
     expect(renderSpy.mock.calls.length).toBeLessThanOrEqual(1);
@@ -181,7 +182,7 @@ describe('rendering', () => {
   // Each part calls the observed function in every render.
   it.each([
     ['header', () => jest.spyOn(userUtils, 'formatJobDescription')],
-    ['composer', () => jest.spyOn(mentionRules, 'trimBody')],
+    ['composer', () => jest.spyOn(composerHook, 'useComposer')],
   ])('does not render the %s when a message arrives', async (_partName, createRenderSpy) => {
     const { thread } = await openObservedThread();
     const renderSpy = createRenderSpy();
@@ -198,7 +199,7 @@ describe('rendering', () => {
 
     await userEvent.type(screen.getByLabelText('Message'), 'Yes');
     await pressButton('Send');
-    await waitFor(() => expect(thread.getAllByLabelText('Sent')).toHaveLength(2));
+    await waitFor(() => expect(thread.getAllByLabelText('Sent').length).toBe(2));
 
     expect(getRenderedTexts()).toEqual(['Yes']);
   });
@@ -227,7 +228,7 @@ it('loads the messages again after a failure', async () => {
   await fixture.openChats();
   // Each change of the conversation retries the load, so the start-up's receipt has to precede it.
   await waitUntil(() => fixture.backend.getConversation(jonas.id, chatId).deliveredSequence > 0);
-  await pressButton(/Jonas Weber/);
+  await pressChatRow(/Jonas Weber/);
   await screen.findByText('This didn’t load');
   mountBackend(fixture.server, fixture.backend, elena.id);
 
@@ -237,12 +238,13 @@ it('loads the messages again after a failure', async () => {
 });
 
 it('renders the screen again on Retry after a rendering error', async () => {
-  jest.spyOn(console, 'error').mockImplementation();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  addTeardown(() => consoleError.mockRestore());
   const getTextDirection = jest.spyOn(messageTextRules, 'getTextDirection').mockImplementation(() => {
     throw new Error('rendering failed');
   });
   await fixture.openChats();
-  await pressButton(/Jonas Weber/);
+  await pressChatRow(/Jonas Weber/);
   await screen.findByText('This didn’t load');
   getTextDirection.mockRestore();
 

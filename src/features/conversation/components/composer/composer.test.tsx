@@ -7,7 +7,7 @@ import {
   type MessagingFixture,
   sendText,
 } from '@test/messaging/screen.actions';
-import { fillField, pressButton } from '@test/user-actions';
+import { fillField, pressButton, pressChatRow } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
 
 let fixture: MessagingFixture;
@@ -59,7 +59,7 @@ it('shows a draft in Chats and restores it in the conversation', async () => {
   await fillField('Message', 'Could we move it to');
   await pressButton('Back');
 
-  await pressButton(/Draft: Could we move it to/);
+  await pressChatRow(/Draft: Could we move it to/);
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Could we move it to');
 });
