@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CallStateMachine } from '../src/calls/call-state-machine.js';
 import { CallsRepository } from '../src/calls/calls.repository.js';
-import { admitPhone, answerPhone, ringPhone } from '../src/calls/phone-transitions.js';
+import { addIncomingPhone, answerPhone, ringPhone } from '../src/calls/phone-transitions.js';
 import { createStoredCall } from '../src/calls/stored-call.js';
 import { HOUR_MS, SECOND_MS } from '../src/common/clock.js';
 import { Database } from '../src/database/database.js';
@@ -32,7 +32,7 @@ export async function seedSamplePhoneCalls({ app, users, clock }: SeedContext): 
     );
     const atStart = new CallStateMachine(call, startedAt);
     if (isIncoming) {
-      admitPhone(atStart, phoneNumber);
+      addIncomingPhone(atStart, phoneNumber);
       atStart.join(device);
     } else {
       atStart.join(device);

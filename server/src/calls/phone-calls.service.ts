@@ -9,7 +9,7 @@ import { CallWriter } from './call-writer.js';
 import { CallsRepository } from './calls.repository.js';
 import type { Call } from './calls.schemas.js';
 import {
-  admitPhone,
+  addIncomingPhone,
   answerPhone,
   findPhones,
   finishPhone,
@@ -73,7 +73,7 @@ export class PhoneCallsService {
         calleeId,
       ]);
       const machine = this.createPhoneCallMachine(null);
-      admitPhone(machine, phoneNumber);
+      addIncomingPhone(machine, phoneNumber);
       machine.start([calleeId], participations.length > 0 ? [calleeId] : []);
       return machine;
     });
@@ -88,7 +88,7 @@ export class PhoneCallsService {
     }
     const call = await this.writer.changeCall(runningCall.id, (machine) => {
       if (!machine.call.endedAt) {
-        admitPhone(machine, phoneNumber);
+        addIncomingPhone(machine, phoneNumber);
       }
     });
     return call.endedAt ? null : { callId: call.id, generation: call.revision };

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { CallStateMachine } from './call-state-machine.js';
-import { admitPhone, admitWaitingPhone, hangUpPhone, ringPhone } from './phone-transitions.js';
+import { addIncomingPhone, admitWaitingPhone, hangUpPhone, ringPhone } from './phone-transitions.js';
 import { createStoredCall, type CallAttributes } from './stored-call.js';
 
 const NOW = new Date('2027-01-08T09:00:00Z');
@@ -21,7 +21,7 @@ function startCall(
   );
   const machine = new CallStateMachine(call, NOW);
   machine.join(anna);
-  admitPhone(machine, phoneNumber);
+  addIncomingPhone(machine, phoneNumber);
   return new CallStateMachine(call, NOW);
 }
 
@@ -48,7 +48,7 @@ describe('when the last member leaves while another rings', () => {
 
   it('two phones are disconnected', () => {
     const machine = startCall(DIRECT_CALL);
-    admitPhone(machine, '3002');
+    addIncomingPhone(machine, '3002');
     machine.invite(anna, 'ben', false);
 
     machine.leave(anna);
@@ -72,7 +72,7 @@ describe('a withheld number', () => {
     const machine = startCall(MEETING, phoneNumber);
     machine.removeParticipant(anna, getLastId(machine));
 
-    admitPhone(machine, null);
+    addIncomingPhone(machine, null);
 
     expect(getStates(machine)).toEqual(['joined', 'removed', 'ringing']);
   });
@@ -81,7 +81,7 @@ describe('a withheld number', () => {
     const machine = startCall(MEETING);
     machine.removeParticipant(anna, getLastId(machine));
     machine.join(ben);
-    admitPhone(machine, null);
+    addIncomingPhone(machine, null);
 
     expect(() => admitWaitingPhone(machine, ben, getLastId(machine))).toThrow(FORBIDDEN);
   });

@@ -64,7 +64,7 @@ export function ringPhone(machine: CallStateMachine, inviter: CallDevice, phoneN
  * Joins a phone that dialled in. Its generation is the call's new revision. After a removal, a withheld number could
  * be the removed caller, so it rings until the host admits it.
  */
-export function admitPhone(machine: CallStateMachine, phoneNumber: string | null): void {
+export function addIncomingPhone(machine: CallStateMachine, phoneNumber: string | null): void {
   if (phoneNumber === null && machine.call.participants.some(isRemovedPhone)) {
     const expiresAt = machine.getDeadline(RING_TIMEOUT_MS);
     activatePhone(machine, phoneNumber, { state: 'ringing', inviterId: null, expiresAt });
