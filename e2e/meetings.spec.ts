@@ -1,5 +1,5 @@
 import { waitUntilConnected } from './support/auth.actions';
-import { CALL_TEST_OPTIONS, createMeeting } from './support/call.actions';
+import { CALL_TEST_OPTIONS, createMeeting, expectConnected } from './support/call.actions';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/messaging.actions';
 
@@ -47,6 +47,6 @@ test('a member checks camera and microphone, then joins by code', async ({ organ
   await page.waitForFunction(() => Number(document.querySelector('[role=meter]')?.ariaValueNow) > 0);
   await getButton(page, 'Join now').click();
 
-  await expect(page.getByText(/^Connected/)).toBeVisible();
+  await expectConnected(page);
   await expect(hostPage.getByText('Gita Rao').first()).toBeVisible();
 });
