@@ -33,8 +33,8 @@ function getActionsButton() {
 test.beforeEach(async ({ organisation, openApp }) => {
   chat = await createDirectChat(organisation);
   await chat.sendMessages(chat.ben, [QUESTION]);
-  page = await openApp({ email: chat.anna.user.email, ...DESKTOP });
-  await activateByKeyboard(getButton(page, /Ben Carter/));
+  page = await openApp({ email: chat.anna.user.email, path: chat.path, ...DESKTOP });
+  await expect(getBubble(page, QUESTION)).toBeVisible();
   await expect(getComposer(page)).toBeFocused();
 });
 

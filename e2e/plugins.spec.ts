@@ -7,9 +7,12 @@ import { SamplePlugins } from './support/sample-plugins';
 
 const samplePlugins = new SamplePlugins();
 
-test.use({ organisationKey: 'plugins' });
 test.beforeAll(() => samplePlugins.start());
-test.afterAll(() => samplePlugins.stop());
+test.afterAll(async ({ organisation }) => {
+  // Later files share this organisation.
+  await samplePlugins.disablePlugins(organisation.admin.api);
+  await samplePlugins.stop();
+});
 
 async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await getButton(page, name).click();

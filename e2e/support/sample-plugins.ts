@@ -66,4 +66,10 @@ export class SamplePlugins {
         await memberApi.put('/plugins/links/{provider}', { path: { provider }, body: credentials });
     }
   }
+
+  async disablePlugins(adminApi: ApiClient) {
+    for (const { provider } of this.servers) {
+      await adminApi.patch('/admin/plugins/{provider}', { path: { provider }, body: { enabled: false } });
+    }
+  }
 }
