@@ -14,10 +14,10 @@ import { DOCUMENT_BYTES, sendDocument, useArchiveFixture } from '../archive/arch
 import { downloadFile } from '../attachments/file-transfers.js';
 import { createMeeting } from '../meetings/meeting-fixture.js';
 import { connectDevice, getBodies } from '../messaging/participants.js';
-import { useTemporaryDirectory } from '../plugins/plugin-actions.js';
 import { runCommandProcess } from '../support/command-process.js';
 import { findJobs } from '../support/jobs.js';
 import { createMemberWithPassword, startSignIn, submitPassword } from '../support/sign-in.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
 import { TestDatabase } from '../support/test-database.js';
 import type { TestMember } from '../support/test-member.js';
 import { useTestServer } from '../support/test-server.js';

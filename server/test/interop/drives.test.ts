@@ -1,7 +1,8 @@
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { getRange } from '../messaging/participants.js';
 import { defineDriveTests, listNames } from '../plugins/drive-contract.js';
-import { createConnectedChat, putLink, useTemporaryDirectory } from '../plugins/plugin-actions.js';
+import { createConnectedChat, putLink } from '../plugins/plugin-actions.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
 import { useTestServer } from '../support/test-server.js';
 import { startRclone } from './plugin-support/rclone-server.js';
 

@@ -25,11 +25,11 @@ import {
   createConnectedChat,
   CREDENTIALS,
   startTransfer,
-  useTemporaryDirectory,
   waitForTransfer,
 } from '../plugins/plugin-actions.js';
 import { completeJobs } from '../support/jobs.js';
 import { RedisServer } from '../support/redis-server.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
 import { useTestServer } from '../support/test-server.js';
 
 const redis = await RedisServer.create();

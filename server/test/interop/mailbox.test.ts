@@ -1,7 +1,8 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { getRange } from '../messaging/participants.js';
 import { defineMailTests, getSubjects, listMails } from '../plugins/mail-contract.js';
-import { createConnectedChat, useTemporaryDirectory } from '../plugins/plugin-actions.js';
+import { createConnectedChat } from '../plugins/plugin-actions.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
 import { useTestServer } from '../support/test-server.js';
 import { startDovecot } from './plugin-support/dovecot-server.js';
 

@@ -1,8 +1,7 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { afterAll, assert, beforeEach, describe, expect, it, vi } from 'vitest';
+import { assert, beforeEach, describe, expect, it, vi } from 'vitest';
 import { MAX_BODY_SIZE_BYTES } from '../../src/http/configure-http.js';
 import {
   MAX_REQUESTS_PER_WINDOW,
@@ -10,16 +9,16 @@ import {
   RATE_WINDOW_MS,
   RateLimiter,
 } from '../../src/throttle/rate-limiter.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
 import { useTestServer } from '../support/test-server.js';
 
 const INDEX_HTML = '<!doctype html><title>Sotto</title>';
 const ALLOWED_ORIGIN = 'https://intranet.bank.example';
 
-const webDirectory = await mkdtemp(join(tmpdir(), 'sotto-web-'));
+const webDirectory = useTemporaryDirectory();
 await mkdir(join(webDirectory, '_expo/static'), { recursive: true });
 await writeFile(join(webDirectory, 'index.html'), INDEX_HTML);
 await writeFile(join(webDirectory, '_expo/static/index-1a2b.js'), 'start();'.repeat(1000));
-afterAll(() => rm(webDirectory, { recursive: true }));
 
 const server = useTestServer({
   webDirectory,

@@ -1,8 +1,6 @@
 import { Logger } from '@nestjs/common';
 import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
-import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { listenOnLoopback } from '../../dev/sample-plugins/local-server.js';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { JsonLogger } from '../../src/logging/json-logger.js';
 import { SmtpMailer } from '../../src/mail/smtp-mailer.js';
 import { SearchService } from '../../src/search/search.service.js';
@@ -10,6 +8,7 @@ import { getLinkUrl, putContent, registerFile } from '../attachments/file-transf
 import { createDirectChat } from '../messaging/participants.js';
 import { EventLog } from '../support/event-log.js';
 import { createMemberWithPassword, PASSWORD, startSignIn, submitPassword } from '../support/sign-in.js';
+import { startStubSmtpServer } from '../support/stub-servers.js';
 import { useTestServer } from '../support/test-server.js';
 
 const SECRET_TEXT = 'takeover';
@@ -129,15 +128,12 @@ describe('the log omits', () => {
   });
 
   it('the mail that an SMTP server quotes in its refusal', async () => {
-    const smtpServer = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
-      disableReverseLookup: true,
+    const smtpUrl = await startStubSmtpServer({
+      authOptional: true,
       onData: (stream, _session, callback) =>
         void text(stream).then(() => callback(new Error(`Spam: ${SECRET_TEXT}`))),
     });
-    const { host, stop } = await listenOnLoopback(smtpServer.server, 0);
-    onTestFinished(stop);
-    const mailer = new SmtpMailer({ smtpUrl: `smtp://${host}`, mailFrom: 'sotto@bank.example' });
+    const mailer = new SmtpMailer({ smtpUrl, mailFrom: 'sotto@bank.example' });
     vi.spyOn(server.mailer, 'sendMail').mockImplementationOnce((mail) => mailer.sendMail(mail));
 
     await submitPassword(server, (await createMemberWithPassword(server)).user.email);

@@ -1,8 +1,8 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { MailService, SEND_MAIL_TASK } from '../../src/mail/mail.service.js';
 import { SmtpMailer } from '../../src/mail/smtp-mailer.js';
-import { startStubSmtpServer } from '../plugins/stub-servers.js';
 import { completeJobs } from '../support/jobs.js';
+import { startStubSmtpServer } from '../support/stub-servers.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();

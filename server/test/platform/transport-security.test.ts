@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { generate } from 'selfsigned';
 import { describe, expect, it } from 'vitest';
 import { WebSocket, type ClientOptions } from 'ws';
-import { useTemporaryDirectory } from '../plugins/plugin-actions.js';
+import { generateCertificate } from '../support/certificate.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
 import { useTestServer, type TestServer } from '../support/test-server.js';
 
 const PUBLIC_URL = 'https://chat.bank.example';
@@ -31,11 +31,7 @@ async function canOpenWebSocket({ url }: TestServer, options: ClientOptions = {}
 describe('with a certificate', () => {
   it('serves requests and sockets over TLS only', async () => {
     const tls = { certificateFile: join(directory, 'certificate.pem'), keyFile: join(directory, 'key.pem') };
-    const { cert: ca, private: key } = await generate([{ name: 'commonName', value: 'Test' }], {
-      algorithm: 'sha256',
-      keyType: 'ec',
-      extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-    });
+    const { cert: ca, key } = await generateCertificate();
     await Promise.all([writeFile(tls.certificateFile, ca), writeFile(tls.keyFile, key)]);
 
     const node = await server.startNode({ tls, tlsProxyAddresses: [] });

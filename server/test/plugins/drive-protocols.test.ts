@@ -5,8 +5,9 @@ import { ApiError } from '../../src/errors/api-error.js';
 import { WebDavDrive } from '../../src/plugins/drives/webdav.drive.js';
 import type { DriveProviderId } from '../../src/plugins/plugins.schemas.js';
 import { createDriveProvider } from '../../src/plugins/providers.js';
-import { CREDENTIALS, useTemporaryDirectory } from './plugin-actions.js';
-import { startHttpServer } from './stub-servers.js';
+import { startHttpServer } from '../support/stub-servers.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
+import { CREDENTIALS } from './plugin-actions.js';
 
 const MODIFIED_AT = 'Mon, 12 Jan 2026 09:25:56 GMT';
 

@@ -10,6 +10,8 @@ import { TransfersRepository } from '../../src/plugins/transfers/transfers.repos
 import type { SendMailRequest } from '../../src/plugins/transfers/transfers.schemas.js';
 import { DEFAULT_CONTENT, sendFile } from '../attachments/file-transfers.js';
 import { createDirectChat } from '../messaging/participants.js';
+import { startStubSmtpServer } from '../support/stub-servers.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
 import { useTestServer } from '../support/test-server.js';
 import { listNames } from './drive-contract.js';
 import {
@@ -17,10 +19,8 @@ import {
   CREDENTIALS,
   runTransfer,
   startTransfer,
-  useTemporaryDirectory,
   waitForTransfer,
 } from './plugin-actions.js';
-import { startStubSmtpServer } from './stub-servers.js';
 
 const server = useTestServer();
 const drive = await startWebDavServer(useTemporaryDirectory(), CREDENTIALS);

@@ -1,15 +1,11 @@
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startWebDavServer } from '../../dev/sample-plugins/local-drives.js';
+import { startHttpServer } from '../support/stub-servers.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
 import { useTestServer } from '../support/test-server.js';
 import { listNames } from './drive-contract.js';
-import {
-  createConnectedChat,
-  CREDENTIALS,
-  enablePlugin,
-  putLink,
-  useTemporaryDirectory,
-} from './plugin-actions.js';
-import { createMultistatus, startHttpServer } from './stub-servers.js';
+import { createConnectedChat, CREDENTIALS, enablePlugin, putLink } from './plugin-actions.js';
+import { createMultistatus } from './webdav-responses.js';
 
 const ENTRIES_PATH = '/plugins/drives/drive_a/entries';
 const ADMIN_PATH = '/admin/plugins/drive_a';

@@ -3,26 +3,21 @@ import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { PassThrough, Readable } from 'node:stream';
 import tls from 'node:tls';
-import { generate } from 'selfsigned';
 import { afterAll, afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startMailServer } from '../../dev/sample-plugins/local-mail-server.js';
-import { LOOPBACK_HOST } from '../../dev/sample-plugins/local-server.js';
 import * as network from '../../src/common/network.js';
 import { ApiError } from '../../src/errors/api-error.js';
 import { SmtpMailer } from '../../src/mail/smtp-mailer.js';
 import { throwSmtpError } from '../../src/plugins/mail/mail-errors.js';
 import { MailProvider } from '../../src/plugins/mail/mail-provider.js';
 import type { PluginAddress } from '../../src/plugins/plugins.schemas.js';
-import { listenDuringTest, startStubSmtpServer } from './stub-servers.js';
+import { generateCertificate } from '../support/certificate.js';
+import { listenDuringTest, startStubSmtpServer } from '../support/stub-servers.js';
 
 const CREDENTIALS = { username: 'alice', password: 'secret' };
 const ENVELOPE = { from: 'alice@bank.example', to: ['jk@counsel.example'] };
 
-const { cert, private: key } = await generate([{ name: 'commonName', value: 'Test' }], {
-  algorithm: 'sha256',
-  keyType: 'ec',
-  extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: LOOPBACK_HOST }] }],
-});
+const { cert, key } = await generateCertificate();
 const plaintextServer = await startMailServer(CREDENTIALS);
 const startTlsServer = await startMailServer(CREDENTIALS, { certificate: { cert, key } });
 afterEach(() => void vi.restoreAllMocks());

@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { afterAll, expect, vi } from 'vitest';
+import { expect, vi } from 'vitest';
 import type { LocalServer } from '../../dev/sample-plugins/local-server.js';
 import type { RemoteSource } from '../../src/plugins/remote-file.schemas.js';
 import type { TransferRequest, TransferStatus } from '../../src/plugins/transfers/transfers.schemas.js';
@@ -15,13 +11,6 @@ import type { TestServer } from '../support/test-server.js';
 export const CREDENTIALS = { username: 'alice@bank.example', password: 'Pässwort für 契約' };
 
 type ProviderServer = Omit<LocalServer, 'stop'>;
-
-/** Returns a directory that is removed after the tests of the calling file. */
-export function useTemporaryDirectory() {
-  const directory = mkdtempSync(join(tmpdir(), 'sotto-plugins-'));
-  afterAll(() => rm(directory, { recursive: true, force: true }));
-  return directory;
-}
 
 export function putLink(member: RestClient, { provider, credentials }: Omit<ProviderServer, 'address'>) {
   return member.put(`/plugins/links/${provider}`, credentials);

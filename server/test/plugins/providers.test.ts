@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -11,11 +12,13 @@ import {
   type ProviderId,
 } from '../../src/plugins/plugins.schemas.js';
 import { findFreePort } from '../support/free-port.js';
+import { startHttpServer } from '../support/stub-servers.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
 import { useTestServer } from '../support/test-server.js';
 import { defineDriveTests } from './drive-contract.js';
 import { defineMailTests } from './mail-contract.js';
-import { CREDENTIALS, useTemporaryDirectory } from './plugin-actions.js';
-import { createMultistatus, startHttpServer } from './stub-servers.js';
+import { CREDENTIALS } from './plugin-actions.js';
+import { createMultistatus } from './webdav-responses.js';
 
 const server = useTestServer();
 const directory = useTemporaryDirectory();
@@ -95,10 +98,10 @@ describe('a connection', () => {
   ] as const)('of %s rejects an untrusted certificate', async (provider, scheme) => {
     // smtp-server brings a self-signed certificate, and the handshake precedes any protocol.
     const tlsServer = new SMTPServer({ secure: true }).on('error', vi.fn());
-    const port = await findFreePort();
-    await once(tlsServer.listen(port, LOOPBACK_HOST), 'listening');
+    // Not `listenDuringTest`: destroying the TCP socket of an unfinished TLS handshake can crash Node.
+    await once(tlsServer.listen(0, LOOPBACK_HOST), 'listening');
     onTestFinished(() => new Promise<void>((resolve) => tlsServer.close(resolve)));
-    const host = `${LOOPBACK_HOST}:${port}`;
+    const host = `${LOOPBACK_HOST}:${(tlsServer.server.address() as AddressInfo).port}`;
 
     const { body } = await testConnection(provider, {
       url: `${scheme}://${host}/files`,

@@ -5,6 +5,7 @@ import type { DriveProviderId } from '../../src/plugins/plugins.schemas.js';
 import { TransfersRepository } from '../../src/plugins/transfers/transfers.repository.js';
 import { sendFile } from '../attachments/file-transfers.js';
 import { createDirectChat } from '../messaging/participants.js';
+import { startHttpServer } from '../support/stub-servers.js';
 import { useTestServer } from '../support/test-server.js';
 import {
   createConnectedChat,
@@ -14,7 +15,7 @@ import {
   startTransfer,
   waitForTransfer,
 } from './plugin-actions.js';
-import { createMultistatus, startHttpServer } from './stub-servers.js';
+import { createMultistatus } from './webdav-responses.js';
 
 const HALF_CONTENT = Buffer.alloc(1000);
 

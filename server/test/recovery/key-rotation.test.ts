@@ -11,13 +11,9 @@ import { RecoveryRepository } from '../../src/recovery/recovery.repository.js';
 import { DOCUMENT_BYTES, sendDocument, useArchiveFixture } from '../archive/archive-fixture.js';
 import { downloadFile } from '../attachments/file-transfers.js';
 import { connectDevice, type Participant } from '../messaging/participants.js';
-import {
-  createConnectedChat,
-  CREDENTIALS,
-  readRemoteFile,
-  useTemporaryDirectory,
-} from '../plugins/plugin-actions.js';
+import { createConnectedChat, CREDENTIALS, readRemoteFile } from '../plugins/plugin-actions.js';
 import { runCommandProcess } from '../support/command-process.js';
+import { useTemporaryDirectory } from '../support/temporary-directory.js';
 import { TestDatabase } from '../support/test-database.js';
 import { useTestServer } from '../support/test-server.js';
 

@@ -26,7 +26,3 @@ export async function startStubSmtpServer(options: SMTPServerOptions) {
   });
   return `smtp://${await listenDuringTest(server)}`;
 }
-
-export function createMultistatus(sizeBytes: number) {
-  return `<multistatus xmlns="DAV:"><response><href>/</href><propstat><prop><getcontentlength>${sizeBytes}</getcontentlength></prop></propstat></response></multistatus>`;
-}
