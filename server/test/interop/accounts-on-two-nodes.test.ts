@@ -16,9 +16,9 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await Promise.all([firstNode.stop(), secondNode.stop()]);
+  await secondNode.stop();
+  await firstNode.destroy();
   await redis.stop();
-  await firstNode.testDatabase.drop();
 });
 
 async function startRedis() {

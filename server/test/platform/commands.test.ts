@@ -29,10 +29,7 @@ describe('bootstrap', { timeout: COMMAND_TIMEOUT_MS }, () => {
   it('prints and mails a link with which the first admin signs in', async () => {
     const newServer = new TestServer();
     await newServer.testDatabase.create();
-    onTestFinished(async () => {
-      await newServer.stop();
-      await newServer.testDatabase.drop();
-    });
+    onTestFinished(() => newServer.destroy());
 
     const { stdout, smtpServer } = await runOperatorCommand('bootstrap', BOOTSTRAP_ARGUMENTS, newServer);
 

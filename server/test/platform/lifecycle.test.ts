@@ -45,8 +45,8 @@ describe('start', () => {
     const secondNode = firstNode.createNode();
     await firstNode.testDatabase.create();
     onTestFinished(async () => {
-      await Promise.all([firstNode.stop(), secondNode.stop()]);
-      await firstNode.testDatabase.drop();
+      await secondNode.stop();
+      await firstNode.destroy();
     });
 
     await Promise.all([firstNode.start(), secondNode.start()]);

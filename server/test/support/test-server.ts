@@ -19,6 +19,7 @@ import { TestDatabase } from './test-database.js';
 import { TestMailer } from './test-mailer.js';
 import { RestClient, TestMember } from './test-member.js';
 
+/** Replaces the development settings, which a developer's .env file can point at real services. */
 const TEST_CONFIG: Partial<Config> = {
   databasePoolSize: 5,
   port: 0,
@@ -27,6 +28,8 @@ const TEST_CONFIG: Partial<Config> = {
   redisUrl: null,
   janus: null,
   sip: null,
+  turn: null,
+  pushRelayUrl: null,
   tls: null,
   tlsProxyAddresses: [],
   allowedOrigins: [],
@@ -100,6 +103,13 @@ export class TestServer {
     }
   }
 
+  /** Stops this node, and deletes the database and the storage that it shares with the others. */
+  async destroy() {
+    await this.stop();
+    await this.testDatabase.drop();
+    await rm(this.storageDirectory, { force: true, recursive: true });
+  }
+
   /** Returns another node, not yet started, that shares this one's database, clock and mailer. */
   createNode(configOverrides: Partial<Config> = {}) {
     return new TestServer(
@@ -156,10 +166,6 @@ export function useTestServer(configOverrides: Partial<Config> = {}) {
     await server.testDatabase.createFromTemplate(inject('templateDatabaseName'));
     await server.start();
   });
-  afterAll(async () => {
-    await server.stop();
-    await server.testDatabase.drop();
-    await rm(server.storageDirectory, { force: true, recursive: true });
-  });
+  afterAll(() => server.destroy());
   return server;
 }
