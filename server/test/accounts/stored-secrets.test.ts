@@ -69,9 +69,12 @@ describe('the database, job queue included', () => {
   });
 
   it('holds passwords as argon2id hashes', async () => {
-    const { id } = await createMemberWithPassword(server);
+    const member = await createMemberWithPassword(server);
+    const request = { currentPassword: PASSWORD, newPassword: 'a new long password' };
 
-    const row = await server.database.queryOne('SELECT password_hash FROM users WHERE id = $1', [id]);
+    await member.post('/auth/change-password', request).expect(204);
+
+    const row = await server.database.queryOne('SELECT password_hash FROM users WHERE id = $1', [member.id]);
 
     expect(row.password_hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
   });

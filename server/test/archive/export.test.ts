@@ -65,18 +65,25 @@ describe('a group title that looks like a formula', () => {
 });
 
 describe('an export', () => {
-  it('states its time zone and every period when archiving was off', async () => {
-    const { alice } = await createDirectChat(server);
-    await alice.sendText('Before');
-    server.clock.advanceMinutes(1);
-    const folderId = await archive.setArchiving(alice, true);
-    await archive.setArchiving(alice, false);
+  it('uses and states the requested time zone', async () => {
+    const { folderId } = await archive.createArchivedGroup();
 
     const { entries, notices } = await exportRows(`folders/${folderId}`, { timeZone: 'Asia/Tokyo' });
 
     expect(entries[0]?.Time).toMatch(/\+09:00$/);
     expect(new Date(String(entries[0]?.Time))).toEqual(server.clock.now());
     expect(notices).toContain('Times are in the time zone Asia/Tokyo.');
+  });
+
+  it('states every period when archiving was off', async () => {
+    const { alice } = await createDirectChat(server);
+    await alice.sendText('Before');
+    server.clock.advanceMinutes(1);
+    const folderId = await archive.setArchiving(alice, true);
+    await archive.setArchiving(alice, false);
+
+    const { notices } = await exportRows(`folders/${folderId}`);
+
     expect(notices.slice(-2)).toEqual([
       expect.stringMatching(/^Archiving was off from .* to /),
       expect.stringMatching(/^Archiving has been off since /),

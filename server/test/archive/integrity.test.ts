@@ -236,17 +236,6 @@ describe('the daily check', () => {
     await expect.poll(() => getMailTexts(user.email)).toContain(`For ${role} (#2)`);
   });
 
-  it('finds a file whose row was changed, which then no longer opens', async () => {
-    const { alice, folderId } = await archive.createArchivedGroup();
-    const { attachmentId } = await sendDocument(alice);
-    await archive.runAsSuperuser('UPDATE attachments SET size_bytes = 4 WHERE id = $1', [attachmentId]);
-
-    await runDailyCheck();
-
-    expect((await archive.getFolder(folderId)).lastCheck?.failureReason).toBe('attachment_changed');
-    await archive.auditor.get(`/archive/folders/${folderId}/entries/2/attachment-link`).expect(404);
-  });
-
   it('mails a folder that cannot be checked', async () => {
     const { user } = await server.createMember({ roles: ['auditor'] });
     const { folderId } = await createSignedFolder();
@@ -270,6 +259,29 @@ describe('the daily check', () => {
       failedEntryNumber: 2,
       failureReason: 'attachment_changed',
     });
+  });
+});
+
+describe('a file whose row was changed', () => {
+  async function createFolderWithChangedFile() {
+    const { alice, folderId } = await archive.createArchivedGroup();
+    const { attachmentId } = await sendDocument(alice);
+    await archive.runAsSuperuser('UPDATE attachments SET size_bytes = 4 WHERE id = $1', [attachmentId]);
+    return folderId;
+  }
+
+  it('fails the daily check', async () => {
+    const folderId = await createFolderWithChangedFile();
+
+    await runDailyCheck();
+
+    expect((await archive.getFolder(folderId)).lastCheck?.failureReason).toBe('attachment_changed');
+  });
+
+  it('no longer opens', async () => {
+    const folderId = await createFolderWithChangedFile();
+
+    await archive.auditor.get(`/archive/folders/${folderId}/entries/2/attachment-link`).expect(404);
   });
 });
 

@@ -249,7 +249,7 @@ describe('removal', () => {
     const { body } = await alice.deleteMessage(message);
 
     expect(body).toMatchObject({ attachmentId: null, attachment: null });
-    await expect.poll(() => listStoredPaths(server, message.attachmentId), { timeout: 10_000 }).toEqual([]);
+    await expect.poll(() => listStoredPaths(server, message.attachmentId)).toEqual([]);
   });
 
   it('keeps a file that a forward refers to', async () => {

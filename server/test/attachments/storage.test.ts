@@ -157,12 +157,12 @@ describe('an upload', () => {
     const request = createRequest(uploadUrl, { method: 'PUT' });
     const failure = new Promise((resolve) => request.on('error', resolve));
     request.write(Buffer.alloc(100_000));
-    await expect.poll(() => listStoredPaths(server, id), { timeout: 10_000 }).toHaveLength(1);
+    await expect.poll(() => listStoredPaths(server, id)).toHaveLength(1);
 
     request.destroy();
     await failure;
 
-    await expect.poll(() => listStoredPaths(server, id), { timeout: 10_000 }).toEqual([]);
+    await expect.poll(() => listStoredPaths(server, id)).toEqual([]);
     expect(await alice.emitText('', { kind: 'document', attachmentId: id })).toMatchObject({
       error: { code: 'not_found' },
     });

@@ -116,9 +116,7 @@ describe('the ring timeout', () => {
     await server.start();
 
     const device = await server.addDevice(ben.api);
-    await expect
-      .poll(async () => (await device.get(`/calls/${call.id}`)).body.state, { timeout: 10_000 })
-      .toBe('missed');
+    await expect.poll(async () => (await device.get(`/calls/${call.id}`)).body.state).toBe('missed');
   });
 });
 

@@ -162,6 +162,7 @@ describe('typing:set', () => {
     await alice.socket.emitOk('typing:set', { conversationId });
 
     expect(await bob.socket.waitForEvent('typing:changed')).toEqual({ conversationId, userId: alice.id });
+    await alice.socket.flush();
     expect(alice.socket.getEvents('typing:changed')).toEqual([]);
   });
 });

@@ -30,6 +30,7 @@ describe('message:send', () => {
     const message = await alice.sendText('Draft ready');
 
     expect(await otherDevice.socket.waitForEvent('message:new')).toEqual(message);
+    await alice.socket.flush();
     expect(alice.socket.getEvents('message:new')).toEqual([]);
   });
 

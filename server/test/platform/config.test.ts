@@ -72,8 +72,11 @@ describe('loadConfig', () => {
     expect(loadSettings({ PUBLIC_URL, ...overrides }).listenHost).toBeNull();
   });
 
-  it('serves no metrics by default, and on loopback once METRICS_PORT is set', () => {
+  it('serves no metrics by default', () => {
     expect(loadSettings({}).metricsAddress).toBeNull();
+  });
+
+  it('serves metrics on loopback once METRICS_PORT is set', () => {
     expect(loadSettings({ METRICS_PORT: '9464' }).metricsAddress).toEqual({ host: '127.0.0.1', port: 9464 });
   });
 

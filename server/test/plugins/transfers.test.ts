@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerResponse } from 'node:http';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { MINUTE_MS } from '../../src/common/clock.js';
 import type { DriveProviderId } from '../../src/plugins/plugins.schemas.js';
 import { TransfersRepository } from '../../src/plugins/transfers/transfers.repository.js';
 import { sendFile } from '../attachments/file-transfers.js';
@@ -149,7 +150,7 @@ describe('a transfer', () => {
     const { alice, transferFirstHalf } = await connectSlowDrive();
     const id = await transferFirstHalf();
 
-    server.clock.advanceMinutes(2);
+    server.clock.advance(MINUTE_MS + 1);
 
     await expect.poll(() => getTransferStatus(alice, id)).toMatchObject({ errorCode: 'plugin_timeout' });
   });
