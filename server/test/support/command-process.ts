@@ -13,7 +13,7 @@ const SWC_OPTIONS: Options = {
     target: 'es2023',
     parser: { syntax: 'typescript', decorators: true },
     transform: { legacyDecorator: true, decoratorMetadata: true, useDefineForClassFields: false },
-    experimental: { keepImportAttributes: true },
+    experimental: { keepImportAssertions: true },
   },
 };
 
