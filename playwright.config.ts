@@ -40,7 +40,8 @@ export default defineConfig<object, WorkerOptions>({
   // One more than the two cores of a small machine, because recordings and a 45 s ring wait in real time.
   workers: 3,
   timeout: 90_000,
-  expect: { timeout: 10_000 },
+  // The first assertion of a test also waits for the app's start, perhaps beside a call of four.
+  expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
     locale: 'en-GB',
@@ -51,7 +52,12 @@ export default defineConfig<object, WorkerOptions>({
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
-    { name: 'e2e', testMatch: '*.spec.ts', use: LOW_DENSITY_PHONE },
+    {
+      name: 'e2e',
+      testMatch: '*.spec.ts',
+      // The server would otherwise compress the web build again for every browser context.
+      use: { ...LOW_DENSITY_PHONE, extraHTTPHeaders: { 'Accept-Encoding': 'identity' } },
+    },
     { name: 'interop', testMatch: '*.interop.ts', ...MEDIA_SERVER_PROJECT },
     { name: 'bench', testMatch: 'conferences/*.bench.ts', ...MEDIA_SERVER_PROJECT },
     {
