@@ -1,7 +1,25 @@
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
+import { waitUntil } from './wait-until';
+
+type HostElement = ReturnType<typeof screen.getByRole>;
+
+function ignoresTouches(element: HostElement | null): boolean {
+  return element !== null && (element.props.pointerEvents === 'none' || ignoresTouches(element.parent));
+}
+
+/**
+ * Waits until a control accepts a press, because Testing Library drops any other press silently. A virtual list
+ * ignores touches until it has scrolled to its initial position.
+ */
+async function findPressable(role: string, name: string | RegExp) {
+  const element = await screen.findByRole(role, { name, disabled: false });
+  await waitUntil(() => !ignoresTouches(element));
+  return element;
+}
+
 export async function pressByRole(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await findPressable(role, name));
 }
 
 export function pressButton(name: string | RegExp) {
@@ -10,7 +28,7 @@ export function pressButton(name: string | RegExp) {
 
 /** A chat row has a long press, which `userEvent.press` triggers when a slow render delays its release. */
 export async function pressChatRow(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await findPressable('button', name));
 }
 
 /** Replaces the field's text in one step, as pasting or autofill does. */
