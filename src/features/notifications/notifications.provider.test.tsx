@@ -11,6 +11,7 @@ import {
 } from '@test/messaging/screen.actions';
 import { renderSignedInApp, restartApp } from '@test/render-app';
 import { pressButton, pressByRole } from '@test/user-actions';
+import { waitUntil } from '@test/wait-until';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 const MISSED_CALL = { kind: 'missedCall', callId: randomUUID(), callerId: jonas.id } as const;
@@ -212,7 +213,10 @@ describe('registration', () => {
       pushGateway.permission = permission;
       await act(async () => appActivity.state.setState('active'));
     };
+    const register = jest.spyOn(pushGateway, 'register');
     await fixture.openChats();
+    // A start-up registration that ended later would grant the permission again.
+    await waitUntil(() => register.mock.calls.some(([, options]) => options?.config !== undefined));
     await changePermission('prompt');
     await pressButton('Hide this notice');
     await waitFor(() => expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen());
