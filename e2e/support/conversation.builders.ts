@@ -4,7 +4,7 @@ import { basename } from 'node:path';
 
 import type { CreateAttachmentRequest } from '@/infrastructure/api/api.generated';
 
-import { type TestMember, TestOrganisation } from './test-organisation';
+import type { TestMember, TestOrganisation } from './test-organisation';
 
 export type DirectChat = Awaited<ReturnType<typeof createDirectChat>>;
 

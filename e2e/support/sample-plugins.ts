@@ -68,7 +68,9 @@ export class SamplePlugins {
   }
 
   async disablePlugins(adminApi: ApiClient) {
+    const { pluginsEnabled } = await adminApi.get('/org');
     for (const { provider } of this.servers) {
+      if (!pluginsEnabled.includes(provider)) continue;
       await adminApi.patch('/admin/plugins/{provider}', { path: { provider }, body: { enabled: false } });
     }
   }
