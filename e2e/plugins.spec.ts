@@ -1,3 +1,5 @@
+import { text as readText } from 'node:stream/consumers';
+
 import type { Page } from '@playwright/test';
 
 import { createDirectChat, type DirectChat } from './support/conversation.builders';
@@ -58,11 +60,14 @@ test.describe('a connected member', () => {
     await expect.poll(chat.fetchBodies).toEqual(['Final figures']);
   }
 
-  test('attaches a drive file, which the recipient downloads', async () => {
+  test('attaches a drive file, which the recipient downloads', async ({ openApp }) => {
     await attachFundsFlow();
 
-    await expect(getBubble(page, 'Final figures')).toContainText('Funds flow.csv');
-    expect(await (await fetch(await chat.fetchLastFileUrl())).text()).toContain('Escrow,23200000');
+    const benPage = await openApp({ email: chat.ben.user.email, path: chat.path });
+    const download = benPage.waitForEvent('download');
+    await getBubble(benPage, 'Final figures').getByRole('button', { name: 'Funds flow.csv' }).click();
+
+    expect(await readText(await (await download).createReadStream())).toContain('Escrow,23200000');
   });
 
   test('saves a file beside one of the same name', async () => {

@@ -1,7 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { ErrorCode } from '@/infrastructure/api/api.generated';
-
 import { PASSWORD, type TestMember, type TestOrganisation } from './test-organisation';
 
 export async function submitPassword(page: Page, email: string, password = PASSWORD) {
@@ -29,12 +27,4 @@ export async function signOut(page: Page) {
 /** Waits until a device of the member has an open socket. An event that is published earlier does not reach it. */
 export function waitUntilConnected({ api }: TestMember) {
   return expect.poll(async () => (await api.get('/auth/me')).presence).not.toBe('offline');
-}
-
-/** Connects the device of `member`, and returns the list that collects the code of each `session:ended`. */
-export async function observeSessionEnd(organisation: TestOrganisation, member: TestMember) {
-  const codes: ErrorCode[] = [];
-  const socket = await organisation.connectSocket(member);
-  socket.subscribe('session:ended', ({ code }) => codes.push(code));
-  return codes;
 }

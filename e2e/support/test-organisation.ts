@@ -82,10 +82,9 @@ export class TestOrganisation {
   async signIn(
     email: string,
     device: Pick<VerifyRequest, 'platform' | 'deviceName'> = { platform: 'ios' },
-    password = PASSWORD,
   ): Promise<TestMember> {
     const api = this.createApiClient();
-    const { challengeId } = await api.post('/auth/login', { body: { username: email, password } });
+    const { challengeId } = await api.post('/auth/login', { body: { username: email, password: PASSWORD } });
     const oneTimeCode = await this.server.mailbox.readOneTimeCode(email);
     const result = await api.post('/auth/verify', { body: { challengeId, oneTimeCode, ...device } });
     return { ...result, api: this.createApiClient(result.accessToken) };
