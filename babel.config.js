@@ -17,21 +17,21 @@ function getToolkitModule(exportName) {
   return `es-toolkit/${category}/${exportName}`;
 }
 
-/** These only make the download smaller. scripts/check-bundles.mjs enforces its limit. */
-const WEB_PLUGINS = [
-  // Metro does no tree shaking, so an import from a library's index would bundle all of its functions.
-  [
-    'transform-imports',
-    {
-      'date-fns': { transform: (exportName) => `date-fns/${exportName}`, skipDefaultConversion: true },
-      [TOOLKIT_MODULE_PATTERN]: { transform: getToolkitModule, skipDefaultConversion: true },
-    },
-  ],
-  // Omits the copy of each worklet's source, which only a phone's UI runtime evaluates.
-  ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+/** Neither Metro nor Jest does tree shaking, so an import from a library's index would load all of its functions. */
+const DIRECT_IMPORTS_PLUGIN = [
+  'transform-imports',
+  {
+    'date-fns': { transform: (exportName) => `date-fns/${exportName}`, skipDefaultConversion: true },
+    [TOOLKIT_MODULE_PATTERN]: { transform: getToolkitModule, skipDefaultConversion: true },
+  },
 ];
+
+/** Omits the copy of each worklet's source, which only a phone's UI runtime evaluates. */
+const WEB_WORKLETS_PLUGIN = ['react-native-worklets/plugin', { omitNativeOnlyData: true }];
 
 module.exports = (api) => ({
   presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-  plugins: api.caller((caller) => caller?.platform === 'web') ? WEB_PLUGINS : [],
+  plugins: api.caller((caller) => caller?.platform === 'web')
+    ? [DIRECT_IMPORTS_PLUGIN, WEB_WORKLETS_PLUGIN]
+    : [DIRECT_IMPORTS_PLUGIN],
 });
