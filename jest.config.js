@@ -55,6 +55,8 @@ function createProject(displayName, { watchPlugins, ...preset }, ignoredTests = 
       // Jest has no XMLHttpRequest, so requests reach the stub server through axios's Node build.
       '^axios$': require.resolve('axios'),
     },
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Object'],
     setupFilesAfterEnv: ['<rootDir>/test/jest.setup.ts'],
   };
 }

@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
+import { once } from 'es-toolkit';
 import { Dimensions } from 'react-native';
 
 import { runTeardowns } from './teardown';
@@ -20,6 +21,12 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Each read of an export of React Native calls `require`, which is slow in Jest, and NativeWind reads one per element.
+const reactNative = jest.requireActual('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  if (get) Object.defineProperty(reactNative, name, { get: once(get) });
+}
 
 // React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
