@@ -4,13 +4,13 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { NetworkError } from '@/infrastructure/api/api.errors';
 import type { User } from '@/infrastructure/api/api.generated';
+import { type PagedSearchState, usePagedSearch } from '@/infrastructure/api/use-paged-search.hook';
 import { useLanguage } from '@/infrastructure/i18n/language.provider';
 import { getCollator } from '@/infrastructure/text/collation.utils';
 import { normaliseDigits } from '@/infrastructure/text/digits.utils';
 import { matchesQuery } from '@/infrastructure/text/text-match.utils';
 
 import { useDirectory } from './directory.provider';
-import { type PagedSearchState, usePagedSearch } from './use-paged-search.hook';
 import { hasMemberRole } from './user.utils';
 
 const STALE_TIME_MS = 30_000;

@@ -1,6 +1,6 @@
-import { type PagedSearchState, usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { MessageMatch } from '@/infrastructure/api/api.generated';
+import { type PagedSearchState, usePagedSearch } from '@/infrastructure/api/use-paged-search.hook';
 
 import { messagingQueryKeys } from '../messaging.query-keys';
 

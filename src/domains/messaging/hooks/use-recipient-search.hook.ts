@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
 import { useDirectorySearch } from '@/domains/directory/use-directory-search.hook';
-import type { PagedSearchState } from '@/domains/directory/use-paged-search.hook';
 import { useUsers } from '@/domains/directory/use-user.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { Conversation, User } from '@/infrastructure/api/api.generated';
+import type { PagedSearchState } from '@/infrastructure/api/use-paged-search.hook';
 import { matchesQuery } from '@/infrastructure/text/text-match.utils';
 
 import { useConversationList } from './use-conversation-list.hook';

@@ -1,4 +1,3 @@
-import { type PagedSearchState, usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type {
   AdminConversationList,
@@ -6,6 +5,7 @@ import type {
   AuditEntryList,
 } from '@/infrastructure/api/api.generated';
 import type { ApiPath, ApiRequest } from '@/infrastructure/api/api.types';
+import { type PagedSearchState, usePagedSearch } from '@/infrastructure/api/use-paged-search.hook';
 
 import { ADMIN_QUERY_KEY } from '../admin.constants';
 

@@ -7,8 +7,8 @@ import { InlineAlert } from '@/components/ui/inline-alert';
 import { SearchField } from '@/components/ui/search-field';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { VirtualList } from '@/components/ui/virtual-list';
-import type { PagedSearchState } from '@/domains/directory/use-paged-search.hook';
 import type { ProviderId } from '@/infrastructure/api/api.generated';
+import type { PagedSearchState } from '@/infrastructure/api/use-paged-search.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 
 import { findBlockingError } from '../rules/list-error.rules';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { type PagedSearchState, usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { DriveEntry, DriveProviderId } from '@/infrastructure/api/api.generated';
+import { type PagedSearchState, usePagedSearch } from '@/infrastructure/api/use-paged-search.hook';
 
 import { CONTENT_CACHE_TIMES, pluginQueryKeys } from '../plugins.constants';
 

@@ -10,9 +10,9 @@ import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { useCloseSheet } from '@/components/ui/sheet/sheet.context';
 import { SheetList } from '@/components/ui/sheet/sheet-list';
-import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { ArchivePerson } from '@/infrastructure/api/api.generated';
+import { usePagedSearch } from '@/infrastructure/api/use-paged-search.hook';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 
 import { ARCHIVE_QUERY_KEY } from '../../archive.constants';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { VirtualList } from '@/components/ui/virtual-list';
-import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { ArchiveFolder, ConversationType } from '@/infrastructure/api/api.generated';
+import { usePagedSearch } from '@/infrastructure/api/use-paged-search.hook';
 import { PageError } from '@/infrastructure/feedback/page-error';
 import { QueryFallback } from '@/infrastructure/feedback/query-fallback';
 import { useAction } from '@/infrastructure/feedback/use-action.hook';

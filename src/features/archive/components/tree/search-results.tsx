@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { SectionLabel } from '@/components/ui/section-label';
 import { VirtualList } from '@/components/ui/virtual-list';
-import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { EmptySearchResult } from '@/domains/messaging/components/empty-search-result';
 import { useSession } from '@/domains/session/session.provider';
 import type { ArchiveEntry, ArchiveFolder } from '@/infrastructure/api/api.generated';
+import { usePagedSearch } from '@/infrastructure/api/use-paged-search.hook';
 import { getTimeZoneLabel } from '@/infrastructure/dates/time-zone';
 import { PageError } from '@/infrastructure/feedback/page-error';
 

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
-import { usePagedSearch } from '@/domains/directory/use-paged-search.hook';
 import { useSession } from '@/domains/session/session.provider';
 import type { Mailbox, MailSummary } from '@/infrastructure/api/api.generated';
+import { usePagedSearch } from '@/infrastructure/api/use-paged-search.hook';
 
 import { CONTENT_CACHE_TIMES, pluginQueryKeys } from '../../plugins.constants';
 import { ProviderFailure } from '../provider-failure';
