@@ -85,6 +85,19 @@ describe('entering a call', () => {
     expectMediaReleased(device);
   });
 
+  it('continues when the user declines another call directly after answering', async () => {
+    const device = await createRingingDevice();
+    device.network.host.handle('post', '/calls/{id}/decline', () => device.backend.call);
+
+    await Promise.all([
+      device.calls.answerCall(CALL_ID, { isCameraOn: true }),
+      device.calls.declineCall('another-call'),
+    ]);
+    await flushPromises();
+
+    expect(device.getCallState().status).toBe('connected');
+  });
+
   it('keeps the current call when the user starts another', async () => {
     const { calls, getCallState } = await createConnectedDevice();
 

@@ -39,8 +39,9 @@ export class CallManager {
   readonly state: Observable<CallManagerState> = this.store;
 
   private endNoticeTimer: ReturnType<typeof setTimeout> | undefined;
-  /** Set when the user declines, or the session ends, while a call is being prepared. */
-  private isJoinCancelled = false;
+  private isStopped = false;
+  /** The calls that the user has declined since the latest preparation began. */
+  private readonly declinedCallIds = new Set<string>();
   /** The call that this device has left without the server's confirmation. */
   private pendingLeaveCallId: string | null = null;
 
@@ -51,13 +52,14 @@ export class CallManager {
 
   /** The returned function hangs up, for the end of the session. */
   start(): Unsubscribe {
+    this.isStopped = false;
     const unsubscribe = this.dependencies.realtime.status.subscribe((status) => {
       if (status === 'connected' && this.pendingLeaveCallId !== null)
         this.requestLeave(this.pendingLeaveCallId);
     });
     return () => {
       unsubscribe();
-      this.isJoinCancelled = true;
+      this.isStopped = true;
       this.store.getState().activeCall?.hangUp();
       clearTimeout(this.endNoticeTimer);
     };
@@ -82,7 +84,7 @@ export class CallManager {
   }
 
   async declineCall(id: string): Promise<void> {
-    this.isJoinCancelled = true;
+    this.declinedCallIds.add(id);
     this.runningCalls.stopRinging(id);
     await this.dependencies.api.post('/calls/{id}/decline', { path: { id } });
   }
@@ -114,7 +116,7 @@ export class CallManager {
     if (phase === 'inCall') this.store.setState({ refusal: 'alreadyInCall' });
     if (phase !== 'idle') return false;
 
-    this.isJoinCancelled = false;
+    this.declinedCallIds.clear();
     this.pendingLeaveCallId = null;
     this.store.setState({ phase: 'preparing' });
     const localMedia = await this.openMicrophone();
@@ -158,7 +160,7 @@ export class CallManager {
     });
     this.store.setState({ activeCall, phase: 'inCall', isMinimised: false });
     this.runningCalls.applyCall(call);
-    if (this.isJoinCancelled) activeCall.hangUp();
+    if (this.isStopped || this.declinedCallIds.has(call.id)) activeCall.hangUp();
     else activeCall.start();
   }
 
