@@ -26,6 +26,9 @@ const PLATFORM_INDEPENDENT_TESTS = [
   '<rootDir>/test/locales/',
 ];
 
+const COMPONENT_TESTS = '\\.test\\.tsx$';
+const MODULE_TESTS = '\\.test\\.ts$';
+
 function createProject(displayName, { watchPlugins, ...preset }, ignoredTests = []) {
   const [transformer, babelOptions] = preset.transform[SOURCE_PATTERN];
   return {
@@ -64,10 +67,12 @@ function createProject(displayName, { watchPlugins, ...preset }, ignoredTests = 
 module.exports = {
   projects: [
     createProject('ios', iosPreset),
-    createProject('android', androidPreset, PLATFORM_INDEPENDENT_TESTS),
+    createProject('android', androidPreset, [...PLATFORM_INDEPENDENT_TESTS, COMPONENT_TESTS]),
+    // Repeats the slowest tests of `ios`, so `npm test` leaves it to `npm run test:android-screens`.
+    createProject('android-screens', androidPreset, [...PLATFORM_INDEPENDENT_TESTS, MODULE_TESTS]),
   ],
-  // The default is one worker on two cores, and a worker is idle for 130 ms during each press.
-  maxWorkers: Math.max(3, availableParallelism() - 1),
+  // The default is one worker on two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   // The first screen test of a worker compiles React Native's lazily required modules.
   testTimeout: 60_000,
 };
