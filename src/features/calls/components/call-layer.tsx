@@ -21,10 +21,10 @@ import { MinimisedCallBar } from './minimised-call-bar';
 export function CallLayer({ children }: PropsWithChildren): ReactElement {
   const { activeCall, isMinimised, refusal } = useStore(useCalling().calls.state);
   const incomingCall = useIncomingCall();
-  // A locked app shows who is calling and nothing else. The lock screen returns when the ringing ends.
-  const isLocked = useLockSuspension(incomingCall !== undefined);
   const isCallScreenOpen = useIsCallScreenOpen();
   const areModalsSuspended = useModalSuspension(isCallScreenOpen);
+  // A locked app shows who is calling and nothing else, so its lock screen stays while a modal may be visible.
+  const isLocked = useLockSuspension(incomingCall !== undefined && areModalsSuspended);
   const isCovered = isCallScreenOpen || isLocked;
   const insets = useSafeAreaInsets();
   const contentInsets = useMemo(() => (isMinimised ? { ...insets, top: 0 } : insets), [insets, isMinimised]);

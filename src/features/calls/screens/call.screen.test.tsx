@@ -48,6 +48,15 @@ async function answerGroupCall(overrides: Partial<Call> = {}) {
   return callBackend;
 }
 
+async function openLockedApp() {
+  await fixture.openChats();
+  await pressByRole('tab', 'Settings');
+  await pressButton(/^Security/);
+  await fireEventAsync(await screen.findByLabelText('App lock'), 'valueChange', true);
+  await act(async () => fixture.dependencies.appActivity.state.setState('background'));
+  await screen.findByRole('button', { name: 'Unlock' });
+}
+
 it('rings for an incoming call until it is declined', async () => {
   await fixture.openChats();
   createGroupCallBackend({}).ring();
@@ -101,18 +110,23 @@ it('hides an open confirmation while a call rings', async () => {
 });
 
 it('rings above the app lock, which returns once the call is answered', async () => {
-  await fixture.openChats();
-  await pressByRole('tab', 'Settings');
-  await pressButton(/^Security/);
-  await fireEventAsync(await screen.findByLabelText('App lock'), 'valueChange', true);
-  await act(async () => fixture.dependencies.appActivity.state.setState('background'));
-  await screen.findByRole('button', { name: 'Unlock' });
+  await openLockedApp();
 
   createGroupCallBackend({}).ring();
   await pressButton('Answer');
 
   expect(await screen.findByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add participant' })).toBeNull();
+});
+
+it('keeps the app lock above a ringing call while the share sheet is open', async () => {
+  await openLockedApp();
+  await act(async () => fixture.dependencies.fileStore.isShareSheetOpen.setState(true));
+
+  createGroupCallBackend({}).ring();
+  await screen.findByText('Jonas Weber is calling', { includeHiddenElements: true });
+
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
 });
 
 it('keeps a minimised call running above the chat', async () => {
