@@ -74,5 +74,5 @@ module.exports = {
   // The default is one worker on two cores.
   maxWorkers: Math.max(2, availableParallelism() - 1),
   // The first screen test of a worker compiles React Native's lazily required modules.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

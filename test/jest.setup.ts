@@ -20,7 +20,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 10_000 });
+// With an empty cache, a query for a lazily imported screen also waits while Babel compiles it.
+configure({ asyncUtilTimeout: 20_000 });
 
 // Each read of an export of React Native calls `require`, which is slow in Jest, and NativeWind reads one per element.
 const reactNative = jest.requireActual('react-native');
