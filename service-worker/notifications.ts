@@ -5,7 +5,10 @@ import { SerialQueue } from '@/infrastructure/storage/serial.queue';
 
 declare const self: ServiceWorkerGlobalScope;
 
-/** Runs displays and dismissals in the order of their events. */
+/**
+ * Runs displays and dismissals one at a time, in the order of their events. Chromium deletes a notification when
+ * the list is read while it is being shown.
+ */
 const displayQueue = new SerialQueue();
 
 /** Returns the app's tabs, the most recently focused first. */

@@ -5,15 +5,25 @@ import type { PushMessage } from '@/infrastructure/api/api.generated';
 /** The part of a service worker's global scope that these functions use. The DOM library lacks it. */
 declare const self: EventTarget & {
   registration: {
+    showNotification(title: string, options: object): Promise<void>;
     getNotifications(): Promise<(Notification & { actions: { action: string; title: string }[] })[]>;
   };
   clients: { matchAll(): Promise<unknown[]>; openWindow(): Promise<unknown> };
   NotificationEvent: new (type: string, fields: object) => Event;
 };
 
+/** Chromium deletes a notification when the list is read while it is being shown, so both take this lock. */
+const DISPLAY_LOCK_NAME = 'notification-display';
+
 export async function getServiceWorker(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-  return page.context().serviceWorkers()[0] ?? (await page.context().waitForEvent('serviceworker'));
+  const worker = page.context().serviceWorkers()[0] ?? (await page.context().waitForEvent('serviceworker'));
+  await worker.evaluate((lockName) => {
+    const showNotification = self.registration.showNotification.bind(self.registration);
+    self.registration.showNotification = (title, options) =>
+      navigator.locks.request(lockName, () => showNotification(title, options));
+  }, DISPLAY_LOCK_NAME);
+  return worker;
 }
 
 /** Headless pages are always visible, so this reports what a browser does for a tab in the background. */
@@ -25,13 +35,14 @@ export function hideTab(page: Page) {
 }
 
 export function getNotifications(worker: Worker) {
-  return worker.evaluate(async () =>
-    (await self.registration.getNotifications()).map(({ title, body, actions }) => ({
+  return worker.evaluate(async (lockName) => {
+    const notifications = await navigator.locks.request(lockName, () => self.registration.getNotifications());
+    return notifications.map(({ title, body, actions }) => ({
       title,
       body,
       buttons: actions.map((action) => action.title),
-    })),
-  );
+    }));
+  }, DISPLAY_LOCK_NAME);
 }
 
 /** Dispatches the event of a press on the only notification. No automation API can press a system notification. */
